@@ -1,0 +1,9 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  testTimeout: 30_000,
+  transformIgnorePatterns: [
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify/flash-list|color))',
+  ],
+};
