@@ -1,0 +1,22 @@
+import type { BackgroundTasks } from './backgroundTasks';
+import type { Connectivity } from './connectivity';
+import type { DeviceInfo } from './deviceInfo';
+import type { ErrorReporter } from './errorReporter';
+import type { Geolocation } from './geolocation';
+import type { KeyValueStorage } from './keyValueStorage';
+import type { Notifications } from './notifications';
+import type { SecureStorage } from './secureStorage';
+import type { Sharing } from './sharing';
+
+/** The device capabilities that an entry point hands to `createServices`. */
+export interface PlatformAdapters {
+  backgroundTasks: BackgroundTasks;
+  connectivity: Connectivity;
+  deviceInfo: DeviceInfo;
+  errorReporter: ErrorReporter;
+  geolocation: Geolocation;
+  notifications: Notifications;
+  secureStorage: SecureStorage;
+  sharing: Sharing;
+  storage: KeyValueStorage;
+}

@@ -1,0 +1,5 @@
+export interface DeviceInfo {
+  platform: 'ios' | 'android';
+  appVersion: string;
+  buildNumber: string;
+}

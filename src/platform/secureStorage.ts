@@ -1,0 +1,6 @@
+/** The keychain. On iOS its entries survive a reinstall. */
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
