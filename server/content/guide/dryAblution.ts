@@ -1,0 +1,47 @@
+import type { IllustratedGuideContent } from './types.js';
+import { basmala } from './words.js';
+
+export const dryAblution: IllustratedGuideContent = {
+  key: 'dry-ablution',
+  topic: 'purification',
+  title: 'Les ablutions sèches',
+  body: 'Le tayammum remplace les ablutions quand l’eau manque, ou quand son usage nuirait à la santé (Coran 5:6). Ce qui annule les ablutions l’annule aussi, et il prend fin dès que l’on peut de nouveau utiliser de l’eau.',
+  steps: [
+    {
+      drawing: 'intention',
+      title: 'L’intention',
+      caption:
+        'Si vous ne trouvez pas d’eau ou ne pouvez pas l’utiliser, cherchez de la terre propre et sèche. Formez l’intention de vous purifier pour la prière, et dites :',
+      words: basmala,
+    },
+    {
+      drawing: 'earth',
+      title: 'Toucher la terre',
+      caption:
+        'Posez les deux paumes à plat sur la terre, d’une frappe légère.',
+    },
+    {
+      drawing: 'dust',
+      title: 'Ôter le surplus',
+      caption:
+        'Secouez les mains ou soufflez doucement dessus : il ne s’agit pas de se couvrir de poussière.',
+    },
+    {
+      drawing: 'face',
+      title: 'Le visage',
+      caption: 'Passez les deux paumes sur tout le visage, une fois.',
+    },
+    {
+      drawing: 'right-hand',
+      title: 'La main droite',
+      caption:
+        'Essuyez la main droite avec la paume gauche. Plusieurs écoles demandent de toucher de nouveau la terre et d’aller jusqu’au coude : le faire les satisfait toutes.',
+    },
+    {
+      drawing: 'left-hand',
+      title: 'La main gauche',
+      caption:
+        'Essuyez de la même façon la main gauche avec la paume droite. Vous pouvez maintenant prier.',
+    },
+  ],
+};

@@ -1,0 +1,132 @@
+import { getPassage } from '../../src/features/quran/quranText.js';
+import type { IllustratedGuideContent } from './types.js';
+import { takbir, prostrationPraise } from './words.js';
+
+const fatiha = getPassage('1:1-7');
+
+export const prayer: IllustratedGuideContent = {
+  key: 'prayer',
+  topic: 'prayer',
+  title: 'La prière',
+  body: 'Ce guide suit une prière de deux unités (rakʿa), comme celle du Fajr. Le Maghrib en compte trois ; le Dhuhr, le Asr et le Isha, quatre. La place des mains, la façon de s’asseoir et certaines formules varient d’une école à l’autre : gardez celles que vous avez apprises.',
+  steps: [
+    {
+      drawing: 'qibla',
+      title: 'Face à la qibla',
+      caption:
+        'L’heure venue, en état d’ablutions et couvert d’un vêtement propre, tenez-vous debout en direction de la Kaaba. Formez dans votre cœur l’intention de cette prière.',
+    },
+    {
+      drawing: 'opening',
+      title: 'L’entrée en prière',
+      caption:
+        'Levez les mains à hauteur des épaules ou des oreilles, et dites :',
+      words: takbir,
+    },
+    {
+      drawing: 'recitation',
+      title: 'La récitation',
+      caption:
+        'Debout, récitez la Fatiha. Dans les deux premières unités, ajoutez une courte sourate ou quelques versets. La place des mains varie selon les écoles.',
+      words: {
+        textAr: fatiha.textAr,
+        transliteration:
+          'Bismi Llāhi r-raḥmāni r-raḥīm. Al-ḥamdu li-Llāhi rabbi l-ʿālamīn. Ar-raḥmāni r-raḥīm. Māliki yawmi d-dīn. Iyyāka naʿbudu wa iyyāka nastaʿīn. Ihdinā ṣ-ṣirāṭa l-mustaqīm. Ṣirāṭa lladhīna anʿamta ʿalayhim, ghayri l-maghḍūbi ʿalayhim wa lā ḍ-ḍāllīn',
+        textFr: fatiha.textFr,
+      },
+    },
+    {
+      drawing: 'bowing',
+      title: 'L’inclinaison',
+      caption:
+        'Dites « Allāhu akbar » et inclinez-vous, le dos droit et les mains sur les genoux. Marquez un temps d’arrêt et dites trois fois :',
+      words: {
+        textAr: 'سُبْحَانَ رَبِّيَ الْعَظِيمِ',
+        transliteration: 'Subḥāna rabbiya l-ʿaẓīm',
+        textFr: 'Gloire à mon Seigneur, l’Immense.',
+      },
+    },
+    {
+      drawing: 'rising',
+      title: 'Le redressement',
+      caption:
+        'Relevez-vous jusqu’à vous tenir bien droit. Si vous priez seul, dites la première phrase en vous relevant, et la seconde une fois debout :',
+      words: {
+        textAr: 'سَمِعَ اللَّهُ لِمَنْ حَمِدَهُ، رَبَّنَا وَلَكَ الْحَمْدُ',
+        transliteration: 'Samiʿa Llāhu li-man ḥamidah. Rabbanā wa laka l-ḥamd',
+        textFr:
+          'Allah entend celui qui Le loue. Notre Seigneur, à Toi la louange.',
+      },
+    },
+    {
+      drawing: 'prostration',
+      title: 'La prosternation',
+      caption:
+        'Dites « Allāhu akbar » et prosternez-vous. Le front et le nez, les mains, les genoux et les orteils touchent le sol. Dites trois fois :',
+      words: prostrationPraise,
+    },
+    {
+      drawing: 'sitting',
+      title: 'L’assise',
+      caption:
+        'Dites « Allāhu akbar » et asseyez-vous, les mains sur les cuisses. Marquez un temps d’arrêt. Vous pouvez dire :',
+      words: {
+        textAr: 'رَبِّ اغْفِرْ لِي',
+        transliteration: 'Rabbi ghfir lī',
+        textFr: 'Seigneur, pardonne-moi.',
+      },
+    },
+    {
+      drawing: 'second-prostration',
+      title: 'La seconde prosternation',
+      caption:
+        'Dites « Allāhu akbar » et prosternez-vous de nouveau, ce qui achève l’unité. Dites trois fois :',
+      words: prostrationPraise,
+    },
+    {
+      drawing: 'next-unit',
+      title: 'L’unité suivante',
+      caption:
+        'Relevez-vous pour la deuxième unité, et reprenez de la récitation à la seconde prosternation. En vous relevant, dites :',
+      words: takbir,
+    },
+    {
+      drawing: 'testimony',
+      title: 'Le tashahhud',
+      caption:
+        'Après la deuxième unité, restez assis et récitez le tashahhud, en faisant signe de l’index droit. S’il reste des unités, relevez-vous ensuite ; vous le redirez après la dernière. En voici l’une des formules :',
+      words: {
+        textAr:
+          'التَّحِيَّاتُ لِلَّهِ وَالصَّلَوَاتُ وَالطَّيِّبَاتُ، السَّلَامُ عَلَيْكَ أَيُّهَا النَّبِيُّ وَرَحْمَةُ اللَّهِ وَبَرَكَاتُهُ، السَّلَامُ عَلَيْنَا وَعَلَى عِبَادِ اللَّهِ الصَّالِحِينَ، أَشْهَدُ أَنْ لَا إِلَهَ إِلَّا اللَّهُ وَأَشْهَدُ أَنَّ مُحَمَّدًا عَبْدُهُ وَرَسُولُهُ',
+        transliteration:
+          'At-taḥiyyātu li-Llāhi wa ṣ-ṣalawātu wa ṭ-ṭayyibāt. As-salāmu ʿalayka ayyuhā n-nabiyyu wa raḥmatu Llāhi wa barakātuh. As-salāmu ʿalaynā wa ʿalā ʿibādi Llāhi ṣ-ṣāliḥīn. Ashhadu an lā ilāha illā Llāh, wa ashhadu anna Muḥammadan ʿabduhu wa rasūluh',
+        textFr:
+          'Les salutations sont à Allah, ainsi que les prières et les bonnes choses. Que la paix soit sur toi, ô Prophète, avec la miséricorde d’Allah et Ses bénédictions. Que la paix soit sur nous et sur les serviteurs vertueux d’Allah. J’atteste qu’il n’y a de divinité qu’Allah, et j’atteste que Muhammad est Son serviteur et Son messager.',
+      },
+    },
+    {
+      drawing: 'blessings',
+      title: 'La prière sur le Prophète',
+      caption: 'Dans la dernière assise, ajoutez après le tashahhud :',
+      words: {
+        textAr:
+          'اللَّهُمَّ صَلِّ عَلَى مُحَمَّدٍ وَعَلَى آلِ مُحَمَّدٍ، كَمَا صَلَّيْتَ عَلَى إِبْرَاهِيمَ وَعَلَى آلِ إِبْرَاهِيمَ، إِنَّكَ حَمِيدٌ مَجِيدٌ، اللَّهُمَّ بَارِكْ عَلَى مُحَمَّدٍ وَعَلَى آلِ مُحَمَّدٍ، كَمَا بَارَكْتَ عَلَى إِبْرَاهِيمَ وَعَلَى آلِ إِبْرَاهِيمَ، إِنَّكَ حَمِيدٌ مَجِيدٌ',
+        transliteration:
+          'Allāhumma ṣalli ʿalā Muḥammadin wa ʿalā āli Muḥammad, kamā ṣallayta ʿalā Ibrāhīma wa ʿalā āli Ibrāhīm, innaka ḥamīdun majīd. Allāhumma bārik ʿalā Muḥammadin wa ʿalā āli Muḥammad, kamā bārakta ʿalā Ibrāhīma wa ʿalā āli Ibrāhīm, innaka ḥamīdun majīd',
+        textFr:
+          'Ô Allah, prie sur Muhammad et sur sa famille, comme Tu as prié sur Abraham et sur sa famille : Tu es digne de louange et de gloire. Ô Allah, bénis Muhammad et sa famille, comme Tu as béni Abraham et sa famille : Tu es digne de louange et de gloire.',
+      },
+    },
+    {
+      drawing: 'salutation',
+      title: 'Le salut final',
+      caption:
+        'Tournez la tête vers la droite en saluant : la prière est terminée. La plupart des écoles ajoutent un second salut vers la gauche.',
+      words: {
+        textAr: 'السَّلَامُ عَلَيْكُمْ وَرَحْمَةُ اللَّهِ',
+        transliteration: 'As-salāmu ʿalaykum wa raḥmatu Llāh',
+        textFr: 'Que la paix soit sur vous, et la miséricorde d’Allah.',
+      },
+    },
+  ],
+};

@@ -1,0 +1,37 @@
+import type { GuideTopic } from '../../src/features/guide/constants.js';
+
+interface ItemContent {
+  /** Identifies the item across loads; never change it. */
+  key: string;
+  topic: GuideTopic;
+  title: string;
+  body: string;
+}
+
+export interface VerseReminderContent extends ItemContent {
+  verseReference: string;
+}
+
+export interface HadithReminderContent extends ItemContent {
+  textAr: string;
+  textFr: string;
+  source: string;
+}
+
+export interface Words {
+  textAr: string;
+  transliteration: string;
+  textFr: string;
+}
+
+export interface StepContent {
+  /** Name of the SVG file in the directory named after the guide's `key`. */
+  drawing: string;
+  title: string;
+  caption: string;
+  words?: Words;
+}
+
+export interface IllustratedGuideContent extends ItemContent {
+  steps: StepContent[];
+}
