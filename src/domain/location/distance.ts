@@ -1,0 +1,36 @@
+import type { Coordinates } from '../../platform/geolocation';
+
+const EARTH_RADIUS_KM = 6371;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+function haversine(degrees: number): number {
+  return Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
+}
+
+/** Returns the great-circle distance. */
+export function calculateDistanceKm(
+  start: Coordinates,
+  end: Coordinates,
+): number {
+  const centralAngleHaversine =
+    haversine(end.latitude - start.latitude) +
+    Math.cos(start.latitude * RADIANS_PER_DEGREE) *
+      Math.cos(end.latitude * RADIANS_PER_DEGREE) *
+      haversine(end.longitude - start.longitude);
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(centralAngleHaversine));
+}
+
+/** `candidates` must not be empty. */
+export function findNearest<Candidate extends Coordinates>(
+  position: Coordinates,
+  candidates: Candidate[],
+): Candidate {
+  return candidates
+    .map((candidate) => ({
+      candidate,
+      distanceKm: calculateDistanceKm(position, candidate),
+    }))
+    .reduce((nearest, other) =>
+      other.distanceKm < nearest.distanceKm ? other : nearest,
+    ).candidate;
+}

@@ -1,0 +1,117 @@
+import { normalizeSearchText } from '../text/normalizeSearchText';
+import { calculateDistanceKm } from './distance';
+import { loadTable, type TableName } from './locationTables';
+import type { TablePlace } from './place';
+import { isPostalCountryCode } from './postalCode';
+
+interface IndexEntry {
+  place: TablePlace;
+  /** The normalized names, each between two `NAME_DELIMITER`s. */
+  key: string;
+}
+
+const MAX_RESULT_COUNT = 6;
+const NAME_DELIMITER = '=';
+const ROW_DELIMITER = '|';
+
+/** The suffix that tells homonyms apart, as in "Springfield (IL)". */
+const QUALIFIER = / \([^)|]*\)/g;
+
+/** A postal row this close to a result of the same name is the same town. */
+const SAME_TOWN_RADIUS_KM = 20;
+
+const indexes = new Map<TableName, IndexEntry[]>();
+
+/** Adds a spelling with spaces for apostrophes, so that "isle adam" finds "L’Isle-Adam". */
+function listSpellings(names: string): string {
+  return names.includes('’') ? `${names};${names.replace(/’/g, ' ')}` : names;
+}
+
+async function loadIndex(tableName: TableName): Promise<IndexEntry[]> {
+  const rows = await loadTable(tableName);
+  const cachedIndex = indexes.get(tableName);
+  if (cachedIndex) {
+    return cachedIndex;
+  }
+  // One call for the whole table, since `String.normalize` crosses into native code on Hermes.
+  const keys = normalizeSearchText(
+    rows
+      .map((row) => listSpellings(row.names))
+      .join(ROW_DELIMITER)
+      .replace(QUALIFIER, '')
+      .replace(/;/g, NAME_DELIMITER),
+  ).split(ROW_DELIMITER);
+  const index = rows.map(({ place }, rowIndex) => ({
+    place,
+    key: `${NAME_DELIMITER}${keys[rowIndex]}${NAME_DELIMITER}`,
+  }));
+  indexes.set(tableName, index);
+  return index;
+}
+
+function normalizeQuery(query: string): string {
+  return normalizeSearchText(query).replace(/\bst(e?) /g, 'saint$1 ');
+}
+
+/** Lower is better: a whole name, then the start of a name, then the start of a later word. */
+function getMatchRank(key: string, query: string): number | null {
+  if (key.includes(`${NAME_DELIMITER}${query}${NAME_DELIMITER}`)) {
+    return 0;
+  }
+  if (key.includes(`${NAME_DELIMITER}${query}`)) {
+    return 1;
+  }
+  return key.includes(` ${query}`) ? 2 : null;
+}
+
+function isSameTown(first: TablePlace, second: TablePlace): boolean {
+  return (
+    normalizeSearchText(first.placeName) ===
+      normalizeSearchText(second.placeName) &&
+    calculateDistanceKm(first, second) < SAME_TOWN_RADIUS_KM
+  );
+}
+
+/**
+ * Searches the cities worldwide and the smaller towns of the postal table of `countryCode`.
+ * Among equal matches, cities precede towns, then that country comes first, then the most populous.
+ */
+export async function searchCities(
+  input: string,
+  countryCode: string | null,
+): Promise<TablePlace[]> {
+  const query = normalizeQuery(input);
+  if (query === '') {
+    return [];
+  }
+  const towns =
+    countryCode !== null && isPostalCountryCode(countryCode)
+      ? await loadIndex(countryCode)
+      : [];
+  const matches = [...(await loadIndex('cities')), ...towns]
+    .filter(({ key }) => key.includes(query))
+    .flatMap(({ place, key }, order) => {
+      const rank = getMatchRank(key, query);
+      const isAbroad = Number(place.countryCode !== countryCode);
+      const isTown = Number(place.postalCode !== undefined);
+      return rank === null ? [] : [{ place, rank, isTown, isAbroad, order }];
+    })
+    .sort(
+      (first, second) =>
+        first.rank - second.rank ||
+        first.isTown - second.isTown ||
+        first.isAbroad - second.isAbroad ||
+        first.order - second.order,
+    );
+
+  const results: TablePlace[] = [];
+  for (const { place } of matches) {
+    if (results.length === MAX_RESULT_COUNT) {
+      break;
+    }
+    if (!results.some((result) => isSameTown(result, place))) {
+      results.push(place);
+    }
+  }
+  return results;
+}

@@ -1,0 +1,175 @@
+import { RAMADAN_MONTH, toHijriDate } from '../hijri/hijriDate';
+import {
+  addDays,
+  countDaysBetween,
+  HOUR_MS,
+  MINUTE_MS,
+  type IsoDate,
+} from '../time/isoDate';
+import { getDateInTimeZone } from '../time/timeZone';
+import {
+  calculateSolarEvents,
+  type SolarEvents,
+  type SolarInput,
+} from './calculateSolarEvents';
+import { METHOD_PARAMETERS } from './calculationMethod';
+import type { PrayerName, PrayerTime, PrayerTimes } from './prayer';
+
+export interface PrayerParameters extends SolarInput {
+  timeZone: string;
+  /** Minutes added to each time, to match a mosque's timetable. */
+  corrections?: Partial<Record<PrayerName, number>>;
+  /** Moves Ramadan, and with it the longer Isha interval of Umm al-Qura. */
+  hijriOffsetDays?: number;
+}
+
+export interface PrayerTimesInput extends PrayerParameters {
+  /** The calendar day in `timeZone`. */
+  date: IsoDate;
+}
+
+/** A time in epoch milliseconds, before rounding and correction. */
+interface RawTime {
+  timeMs: number;
+  isEstimated: boolean;
+}
+
+const NIGHT_FRACTION = 1 / 7;
+
+function validateCoordinates({ latitude, longitude }: SolarInput): void {
+  if (!(Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180)) {
+    throw new RangeError(
+      `latitude must be within ±90 and longitude within ±180, received ${latitude}, ${longitude}`,
+    );
+  }
+}
+
+/** Near the date line, the transit of a local day falls on the previous or next UTC day. */
+function getTransitUtcDate({
+  date,
+  longitude,
+  timeZone,
+}: PrayerTimesInput): IsoDate {
+  const meanNoonUtcHours = (36 - longitude / 15) % 24;
+  const meanNoon = new Date(Date.parse(date) + meanNoonUtcHours * HOUR_MS);
+  const localDate = getDateInTimeZone(meanNoon, timeZone);
+  return addDays(date, countDaysBetween(localDate, date));
+}
+
+function toExactTime(timeMs: number | null): RawTime | null {
+  return timeMs === null ? null : { timeMs, isEstimated: false };
+}
+
+/** Returns the time one seventh of the night away from `edge`, toward `oppositeEdge`. */
+function estimateTwilight(
+  edge: number | null,
+  oppositeEdge: number | null,
+): RawTime | null {
+  if (edge === null || oppositeEdge === null) {
+    return null;
+  }
+  const timeMs = edge + (oppositeEdge - edge) * NIGHT_FRACTION;
+  return { timeMs, isEstimated: true };
+}
+
+function getFajr(day: SolarEvents, previousDay: SolarEvents): RawTime | null {
+  return (
+    toExactTime(day.dawn) ?? estimateTwilight(day.sunrise, previousDay.sunset)
+  );
+}
+
+function getMaghrib({ sunset }: SolarEvents): RawTime | null {
+  return sunset === null
+    ? null
+    : toExactTime(Math.ceil(sunset / MINUTE_MS) * MINUTE_MS);
+}
+
+function getIsha(
+  day: SolarEvents,
+  nextDay: SolarEvents,
+  { date, method, hijriOffsetDays = 0 }: PrayerTimesInput,
+): RawTime | null {
+  const { isha } = METHOD_PARAMETERS[method];
+  if ('angle' in isha) {
+    return (
+      toExactTime(day.dusk) ?? estimateTwilight(day.sunset, nextDay.sunrise)
+    );
+  }
+  const maghrib = getMaghrib(day);
+  const intervalMinutes =
+    toHijriDate(date, hijriOffsetDays).month === RAMADAN_MONTH
+      ? isha.ramadanIntervalMinutes
+      : isha.intervalMinutes;
+  return maghrib && toExactTime(maghrib.timeMs + intervalMinutes * MINUTE_MS);
+}
+
+/** Returns `candidate` if it is after all of `earlier` and before all of `later`, else null. */
+function keepInOrder(
+  candidate: PrayerTime | null,
+  earlier: (PrayerTime | null)[],
+  later: (PrayerTime | null)[],
+): PrayerTime | null {
+  const isInOrder =
+    candidate !== null &&
+    earlier.every((other) => other === null || other.time < candidate.time) &&
+    later.every((other) => other === null || other.time > candidate.time);
+  return isInOrder ? candidate : null;
+}
+
+/** The result does not depend on the device's time zone. docs/prayer-times.md gives the rules. */
+export function calculatePrayerTimes(input: PrayerTimesInput): PrayerTimes {
+  validateCoordinates(input);
+  const utcDate = getTransitUtcDate(input);
+  const previousDay = calculateSolarEvents(addDays(utcDate, -1), input);
+  const day = calculateSolarEvents(utcDate, input);
+  const nextDay = calculateSolarEvents(addDays(utcDate, 1), input);
+
+  function roundAndCorrect(
+    prayer: PrayerName,
+    rawTime: RawTime | null,
+  ): PrayerTime | null {
+    if (rawTime === null) {
+      return null;
+    }
+    const minutes =
+      Math.round(rawTime.timeMs / MINUTE_MS) +
+      (input.corrections?.[prayer] ?? 0);
+    return {
+      time: new Date(minutes * MINUTE_MS),
+      isEstimated: rawTime.isEstimated,
+    };
+  }
+
+  const previousMaghrib = roundAndCorrect('maghrib', getMaghrib(previousDay));
+  const nextFajr = roundAndCorrect('fajr', getFajr(nextDay, day));
+  const nextSunrise = roundAndCorrect('sunrise', toExactTime(nextDay.sunrise));
+
+  // When two times conflict, the one that is checked later is dropped.
+  const dhuhr = roundAndCorrect('dhuhr', toExactTime(day.transit + MINUTE_MS));
+  const maghrib = keepInOrder(
+    roundAndCorrect('maghrib', getMaghrib(day)),
+    [dhuhr],
+    [],
+  );
+  const sunrise = keepInOrder(
+    roundAndCorrect('sunrise', toExactTime(day.sunrise)),
+    [previousMaghrib],
+    [dhuhr],
+  );
+  const fajr = keepInOrder(
+    roundAndCorrect('fajr', getFajr(day, previousDay)),
+    [previousMaghrib],
+    [sunrise, dhuhr],
+  );
+  const asr = keepInOrder(
+    roundAndCorrect('asr', toExactTime(day.asr)),
+    [dhuhr],
+    [maghrib, nextFajr, nextSunrise],
+  );
+  const isha = keepInOrder(
+    roundAndCorrect('isha', getIsha(day, nextDay, input)),
+    [dhuhr, asr, maghrib],
+    [nextFajr, nextSunrise],
+  );
+  return { fajr, sunrise, dhuhr, asr, maghrib, isha };
+}
