@@ -27,6 +27,10 @@ function listSpellings(names: string): string {
   return names.includes('’') ? `${names};${names.replace(/’/g, ' ')}` : names;
 }
 
+function normalizePlaceName(name: string): string {
+  return normalizeSearchText(name).replace(/\bst(e?) /g, 'saint$1 ');
+}
+
 async function loadIndex(tableName: TableName): Promise<IndexEntry[]> {
   const rows = await loadTable(tableName);
   const cachedIndex = indexes.get(tableName);
@@ -34,7 +38,7 @@ async function loadIndex(tableName: TableName): Promise<IndexEntry[]> {
     return cachedIndex;
   }
   // One call for the whole table, since `String.normalize` crosses into native code on Hermes.
-  const keys = normalizeSearchText(
+  const keys = normalizePlaceName(
     rows
       .map((row) => listSpellings(row.names))
       .join(ROW_DELIMITER)
@@ -47,10 +51,6 @@ async function loadIndex(tableName: TableName): Promise<IndexEntry[]> {
   }));
   indexes.set(tableName, index);
   return index;
-}
-
-function normalizeQuery(query: string): string {
-  return normalizeSearchText(query).replace(/\bst(e?) /g, 'saint$1 ');
 }
 
 /** Lower is better: a whole name, then the start of a name, then the start of a later word. */
@@ -80,7 +80,7 @@ export async function searchCities(
   input: string,
   countryCode: string | null,
 ): Promise<TablePlace[]> {
-  const query = normalizeQuery(input);
+  const query = normalizePlaceName(input);
   if (query === '') {
     return [];
   }

@@ -65,7 +65,11 @@ export function buildCityRows(
     )
     .map((place) => ({
       ...place,
-      frenchName: frenchNameByGeoNamesId.get(place.id) ?? place.name,
+      // In France, GeoNames has the official name, which GeoLite2 often abbreviates.
+      frenchName:
+        place.countryCode === 'FR'
+          ? place.name
+          : (frenchNameByGeoNamesId.get(place.id) ?? place.name),
     }));
 
   const usedNames = new Set<string>();

@@ -12,8 +12,6 @@ interface SwissLocality {
 
 const CODE_PATTERNS = { BE: /^\d{4}$/, LU: /^\d{4}$/, CA: /^[A-Z]\d[A-Z]$/ };
 
-const BRUSSELS_MUNICIPALITY = /^Bruxelles \((.+)\)$/;
-
 const NAME_CORRECTIONS: Record<string, string> = {
   'BE 1060': 'Saint-Gilles',
   'BE 1070': 'Anderlecht',
@@ -46,9 +44,7 @@ export function buildGeoLiteRows(
     )
     .map((row) => ({
       ...row,
-      name:
-        NAME_CORRECTIONS[`${countryCode} ${row.postalCode}`] ??
-        row.name.replace(BRUSSELS_MUNICIPALITY, '$1'),
+      name: NAME_CORRECTIONS[`${countryCode} ${row.postalCode}`] ?? row.name,
       timeZone: findNearest(row, nationalPlaces).timeZone,
     }));
 }

@@ -20,6 +20,8 @@ interface ReaderInternals {
   resolveDataPointer(pointer: number): CityResponse;
 }
 
+const BRUSSELS_MUNICIPALITY = /^Bruxelles \((.+)\)$/;
+
 const POSTAL_COUNTRY_CODES = ['BE', 'LU', 'CA', 'FR'];
 
 /** Yields each distinct record once, the one that the most networks use first. */
@@ -47,12 +49,17 @@ function* listRecords(): Generator<CityResponse> {
   }
 }
 
+function getFrenchName({ fr }: { fr?: string }): string | undefined {
+  return fr?.replace(BRUSSELS_MUNICIPALITY, '$1');
+}
+
 export function readGeoLiteData(): GeoLiteData {
   const frenchNameByGeoNamesId = new Map<number, string>();
   const postalCodes = new Map<string, GeoLitePostalCode>();
   for (const { city, country, postal, location } of listRecords()) {
-    if (city?.names.fr) {
-      frenchNameByGeoNamesId.set(city.geoname_id, city.names.fr);
+    const frenchName = city && getFrenchName(city.names);
+    if (frenchName) {
+      frenchNameByGeoNamesId.set(city.geoname_id, frenchName);
     }
     if (!city || !country || !postal || !location) {
       continue;
@@ -66,7 +73,7 @@ export function readGeoLiteData(): GeoLiteData {
       postalCodes.set(key, {
         countryCode: country.iso_code,
         postalCode,
-        name: city.names.fr ?? city.names.en,
+        name: frenchName ?? city.names.en,
         latitude: location.latitude,
         longitude: location.longitude,
       });
