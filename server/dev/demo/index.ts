@@ -1,0 +1,22 @@
+import type { Context } from '../../src/context.js';
+import { claimNewItems } from '../../src/features/content/ledger.js';
+import {
+  runLoaders,
+  type ContentLoader,
+} from '../../src/features/content/loadContent.js';
+import { loadDemoUsers } from './users.js';
+
+/** Each loader runs once per database, in this order, after the production content. */
+const demoLoaders: { key: string; load: ContentLoader }[] = [
+  { key: 'users', load: loadDemoUsers },
+];
+
+async function loadNewDemoData(context: Context): Promise<void> {
+  for (const { load } of await claimNewItems(context.db, 'demo', demoLoaders)) {
+    await load(context);
+  }
+}
+
+export function loadDemoData(context: Context): Promise<void> {
+  return runLoaders(context, [loadNewDemoData]);
+}

@@ -1,0 +1,25 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import generateTypes, { astToString, COMMENT_HEADER } from 'openapi-typescript';
+import { collectRoutes } from '../src/features/index.js';
+import { createOpenApiDocument } from '../src/http/openApi.js';
+import { serverDirectory } from '../src/paths.js';
+
+async function writeOutput(relativePath: string, text: string): Promise<void> {
+  const filePath = path.join(serverDirectory, relativePath);
+  await mkdir(path.dirname(filePath), { recursive: true });
+  await writeFile(filePath, text);
+}
+
+const document = JSON.stringify(
+  createOpenApiDocument(collectRoutes()),
+  null,
+  2,
+);
+const types =
+  COMMENT_HEADER +
+  astToString(await generateTypes(document, { defaultNonNullable: false }));
+
+await writeOutput('openapi.json', `${document}\n`);
+await writeOutput('../src/services/api/schema.generated.ts', types);
+await writeOutput('admin/src/api/schema.generated.ts', types);

@@ -1,0 +1,28 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import pg from 'pg';
+
+export const UNIQUE_VIOLATION = '23505';
+export const FOREIGN_KEY_VIOLATION = '23503';
+
+/** Returns the driver's error, because drizzle's message holds the bound parameters. */
+export function unwrapQueryError(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
+
+export function getSqlState(error: unknown): string | undefined {
+  const cause = unwrapQueryError(error);
+  return cause instanceof pg.DatabaseError ? cause.code : undefined;
+}
+
+export function createConnectionError(
+  databaseUrl: string,
+  cause: unknown,
+): Error {
+  const url = new URL(databaseUrl);
+  url.password = '';
+  url.search = '';
+  const reason = cause instanceof Error ? cause.message : String(cause);
+  return new Error(
+    `Cannot connect to PostgreSQL at ${url.href} (${reason}). Start PostgreSQL, or set DATABASE_URL to its address.`,
+  );
+}

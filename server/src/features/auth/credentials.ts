@@ -1,0 +1,55 @@
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { ApiError } from '../../http/errors.js';
+import {
+  consumeRateLimit,
+  resetRateLimit,
+  type RateLimit,
+} from '../rateLimits/rateLimit.js';
+import { verifyPassword } from './passwords.js';
+import { users, type User } from './tables.js';
+
+const ACCOUNT_LIMIT: RateLimit = {
+  name: 'signInByAccount',
+  maxAttempts: 10,
+  windowSec: 15 * 60,
+};
+
+/** High, because a whole congregation can share one address. */
+const IP_ADDRESS_LIMIT: RateLimit = {
+  name: 'signInByIpAddress',
+  maxAttempts: 300,
+  windowSec: 15 * 60,
+};
+
+interface SignInAttempt {
+  email: string;
+  password: string;
+  ipAddress: string | undefined;
+}
+
+/** Returns the active user with these credentials. Every refusal is the same 401. */
+export async function verifyCredentials(
+  { db, pool }: Pick<Context, 'db' | 'pool'>,
+  { email, password, ipAddress }: SignInAttempt,
+  allowedRoles: User['role'][],
+): Promise<User> {
+  await consumeRateLimit(pool, IP_ADDRESS_LIMIT, ipAddress);
+  await consumeRateLimit(pool, ACCOUNT_LIMIT, email);
+
+  const [user] = await db.select().from(users).where(eq(users.email, email));
+  const isPasswordValid = await verifyPassword(user?.passwordHash, password);
+  if (
+    !isPasswordValid ||
+    !user?.isActive ||
+    !allowedRoles.includes(user.role)
+  ) {
+    throw new ApiError(
+      401,
+      'invalid_credentials',
+      'Adresse e-mail ou mot de passe incorrect.',
+    );
+  }
+  await resetRateLimit(pool, ACCOUNT_LIMIT, email);
+  return user;
+}

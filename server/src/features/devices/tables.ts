@@ -1,0 +1,26 @@
+import {
+  index,
+  pgEnum,
+  pgTable,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { timestampConfig } from '../../db/columns.js';
+import { users } from '../auth/tables.js';
+
+export const devicePlatform = pgEnum('device_platform', ['ios', 'android']);
+
+export const devices = pgTable(
+  'devices',
+  {
+    id: uuid().primaryKey(),
+    tokenHash: text().notNull().unique('devices_token_hash_unique'),
+    platform: devicePlatform().notNull(),
+    pushToken: text(),
+    /** The member signed in on the device, whose private push messages it receives. */
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    lastSeenAt: timestamp(timestampConfig).notNull().defaultNow(),
+  },
+  (table) => [index('devices_user_index').on(table.userId)],
+);

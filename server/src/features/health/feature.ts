@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { ApiError } from '../../http/errors.js';
+import type { Feature } from '../feature.js';
+
+const healthSchema = z.object({ status: z.literal('ok') });
+
+export const healthFeature: Feature = {
+  registerRoutes(addRoute) {
+    addRoute({
+      method: 'get',
+      path: '/health/live',
+      summary: 'Check that the process is running',
+      role: 'visitor',
+      response: healthSchema,
+      handle: async () => ({ status: 'ok' as const }),
+    });
+
+    addRoute({
+      method: 'get',
+      path: '/health/ready',
+      summary: 'Check that the process reaches its database',
+      role: 'visitor',
+      response: healthSchema,
+      async handle({ pool, logger }) {
+        await pool.query('select 1').catch((error: unknown) => {
+          logger.warn({ err: error }, 'readiness check failed');
+          throw new ApiError(503, 'unavailable', 'Service indisponible.');
+        });
+        return { status: 'ok' as const };
+      },
+    });
+  },
+};

@@ -1,0 +1,40 @@
+import type { Route } from '../http/route.js';
+import type { Job } from '../jobs/job.js';
+import { authFeature } from './auth/feature.js';
+import { devicesFeature } from './devices/feature.js';
+import type { Feature } from './feature.js';
+import { healthFeature } from './health/feature.js';
+import { createMediaCleanupJob } from './media/cleanup.js';
+import { mediaFeature } from './media/feature.js';
+import { newsFeature } from './news/feature.js';
+import { pushFeature } from './push/feature.js';
+import { rateLimitsFeature } from './rateLimits/feature.js';
+
+/** Routes are matched, and content is loaded, in this order. */
+export const features: Feature[] = [
+  newsFeature,
+  mediaFeature,
+  healthFeature,
+  devicesFeature,
+  pushFeature,
+  authFeature,
+  rateLimitsFeature,
+];
+
+export function collectRoutes(): Route[] {
+  const routes: Route[] = [];
+  for (const feature of features) {
+    feature.registerRoutes?.((route) => routes.push(route));
+  }
+  return routes;
+}
+
+export function collectJobs(): Job<unknown>[] {
+  const mediaColumns = features.flatMap(
+    ({ mediaColumns = [] }) => mediaColumns,
+  );
+  return [
+    ...features.flatMap(({ jobs = [] }) => jobs),
+    createMediaCleanupJob(mediaColumns),
+  ];
+}

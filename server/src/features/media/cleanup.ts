@@ -1,0 +1,86 @@
+import { mkdir, readdir, rm, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { Database } from '../../db/database.js';
+import { getUploadDirectory } from '../../http/uploads.js';
+import type { Job } from '../../jobs/job.js';
+import { getPublicMediaDirectory } from './storage.js';
+import { media } from './tables.js';
+import { MEDIA_CLEANUP_JOB_NAME, UUID_PATTERN } from './usage.js';
+
+/** How long an upload waits for its form to be saved. */
+const GRACE_PERIOD_MS = 24 * 60 * 60_000;
+
+/** Deletes the rows that no column of `mediaColumns` mentions, and returns their ids. */
+async function deleteUnusedRows(
+  db: Database,
+  mediaColumns: PgColumn[],
+  cutoff: Date,
+): Promise<string[]> {
+  const mentionedIds = sql.join(
+    mediaColumns.map(
+      (column) =>
+        sql`select (regexp_matches(${column}::text, ${UUID_PATTERN}, 'g'))[1]::uuid as id from ${column.table}`,
+    ),
+    sql` union `,
+  );
+  const { rows } = await db.execute<{ id: string }>(sql`
+    with mentioned as (${mentionedIds}),
+    marked as (
+      update ${media} set was_referenced = true
+      where not was_referenced and id in (select id from mentioned)
+    )
+    delete from ${media}
+    where (was_referenced or created_at < ${cutoff})
+      and not exists (select from mentioned where mentioned.id = ${media.id})
+    returning id`);
+  return rows.map(({ id }) => id);
+}
+
+function deletePath(entryPath: string): Promise<void> {
+  return rm(entryPath, { recursive: true, force: true });
+}
+
+/** Deletes the entries of `directory` that are older than `cutoff` and not in `keptNames`. */
+async function deleteStaleEntries(
+  directory: string,
+  cutoff: Date,
+  keptNames = new Set<string>(),
+): Promise<void> {
+  for (const name of await readdir(directory)) {
+    if (keptNames.has(name)) continue;
+    const entryPath = path.join(directory, name);
+    if ((await stat(entryPath)).mtime < cutoff) await deletePath(entryPath);
+  }
+}
+
+function getCutoff(): Date {
+  return new Date(Date.now() - GRACE_PERIOD_MS);
+}
+
+export function createMediaCleanupJob(mediaColumns: PgColumn[]): Job {
+  return {
+    name: MEDIA_CLEANUP_JOB_NAME,
+    schedule: '30 * * * *',
+    async run({ db, config }) {
+      for (const id of await deleteUnusedRows(db, mediaColumns, getCutoff())) {
+        await deletePath(path.join(getPublicMediaDirectory(config), id));
+      }
+    },
+  };
+}
+
+/** Deletes the files that a crash or a rolled-back transaction left without a row. */
+export const deleteOrphanFilesJob: Job = {
+  name: 'deleteOrphanFiles',
+  schedule: '40 3 * * *',
+  async run({ db, config }) {
+    const publicDirectory = getPublicMediaDirectory(config);
+    await mkdir(publicDirectory, { recursive: true });
+    const rows = await db.select({ id: media.id }).from(media);
+    const ids = new Set(rows.map(({ id }) => id));
+    await deleteStaleEntries(publicDirectory, getCutoff(), ids);
+    await deleteStaleEntries(getUploadDirectory(config), getCutoff());
+  },
+};

@@ -1,0 +1,73 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import sharp from 'sharp';
+import { createValidationError } from '../../http/errors.js';
+import { createMedia, getMediaUrl, type MediaContext } from './storage.js';
+import type { Media } from './tables.js';
+
+const MAX_MEGAPIXELS = 60;
+const LARGE_VARIANT = { fileName: 'large.webp', maxSide: 1600 };
+const THUMBNAIL_VARIANT = { fileName: 'thumbnail.webp', maxSide: 480 };
+
+// libvips would keep deleted uploads open, and no image is decoded twice.
+sharp.cache(false);
+
+export interface ImageUrls {
+  imageUrl: string | null;
+  thumbnailUrl: string | null;
+}
+
+export function getImageUrls(id: string | null): ImageUrls {
+  return {
+    imageUrl: id && getMediaUrl({ id, ...LARGE_VARIANT }),
+    thumbnailUrl: id && getMediaUrl({ id, ...THUMBNAIL_VARIANT }),
+  };
+}
+
+/** Applies the EXIF orientation, then re-encodes, which drops all metadata. */
+function resizeImage(input: string | Buffer, maxSide: number): Promise<Buffer> {
+  return sharp(input, { autoOrient: true, failOn: 'error' })
+    .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true })
+    .webp({ quality: 82, effort: 2 })
+    .toBuffer();
+}
+
+function throwUnreadableImage(): never {
+  throw createValidationError({
+    file: 'Cette image est illisible ou endommagée.',
+  });
+}
+
+/** Stores an image, given as a file path or as bytes, in its large and thumbnail sizes. */
+export async function storeImage(
+  context: MediaContext,
+  input: string | Buffer,
+): Promise<Media> {
+  // The header gives the dimensions without decoding any pixel.
+  const { width, height } = await sharp(input, { limitInputPixels: false })
+    .metadata()
+    .catch(throwUnreadableImage);
+  if (width * height > MAX_MEGAPIXELS * 1e6) {
+    throw createValidationError({
+      file: `Cette image dépasse ${MAX_MEGAPIXELS} millions de pixels.`,
+    });
+  }
+  const large = await resizeImage(input, LARGE_VARIANT.maxSide).catch(
+    throwUnreadableImage,
+  );
+  const thumbnail = await resizeImage(large, THUMBNAIL_VARIANT.maxSide);
+
+  return createMedia(context, async (directory) => {
+    await writeFile(path.join(directory, LARGE_VARIANT.fileName), large);
+    await writeFile(
+      path.join(directory, THUMBNAIL_VARIANT.fileName),
+      thumbnail,
+    );
+    return {
+      kind: 'image',
+      fileName: LARGE_VARIANT.fileName,
+      contentType: 'image/webp',
+      sizeBytes: large.length,
+    };
+  });
+}

@@ -1,0 +1,46 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Database } from '../../db/database.js';
+import { createValidationError } from '../../http/errors.js';
+import { addJob } from '../../jobs/job.js';
+import { media, type Media } from './tables.js';
+
+export const MEDIA_CLEANUP_JOB_NAME = 'deleteUnusedMedia';
+
+/** Valid as both a JavaScript and a PostgreSQL regular expression. */
+export const UUID_PATTERN = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
+
+export async function queueMediaCleanup(db: Database): Promise<void> {
+  await addJob(db, MEDIA_CLEANUP_JOB_NAME, undefined);
+}
+
+/**
+ * Call it in a transaction that adds, replaces or removes media references, with the
+ * rows involved. The media that they no longer use is deleted after the commit.
+ */
+export async function trackMediaChange(
+  transaction: Database,
+  rows: unknown,
+): Promise<void> {
+  const ids = JSON.stringify(rows).match(new RegExp(UUID_PATTERN, 'g')) ?? [];
+  await transaction
+    .update(media)
+    .set({ wasReferenced: true })
+    .where(and(inArray(media.id, ids), eq(media.wasReferenced, false)));
+  await queueMediaCleanup(transaction);
+}
+
+/** Returns the media that a form's `field` names, or throws a 400 error on that field. */
+export async function requireMedia(
+  db: Database,
+  field: string,
+  id: string,
+  kind: Media['kind'],
+): Promise<Media> {
+  const [row] = await db.select().from(media).where(eq(media.id, id));
+  if (row?.kind !== kind) {
+    throw createValidationError({
+      [field]: 'Ce fichier n’est plus disponible ou ne convient pas ici.',
+    });
+  }
+  return row;
+}

@@ -1,0 +1,69 @@
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../../db/database.js';
+import { createPage, PAGE_SIZE, type Page } from '../../http/paging.js';
+import { getImageUrls } from '../media/images.js';
+import type { NewsItem } from './schemas.js';
+import { newsItems, type NewsRow } from './tables.js';
+
+interface NewsFilter {
+  page: number;
+  category?: NewsRow['category'];
+  before?: string;
+}
+
+const isPublished = eq(newsItems.status, 'published');
+
+function toNewsItem(row: NewsRow): NewsItem {
+  return {
+    ...row,
+    ...getImageUrls(row.imageId),
+    publishedAt: row.publishedAt ?? row.createdAt,
+  };
+}
+
+/** Matches the items after `id` in the feed, or is undefined when `id` has no position in it. */
+async function findCursorCondition(
+  db: Database,
+  id: string,
+): Promise<SQL | undefined> {
+  const [cursor] = await db
+    .select({ publishedAt: newsItems.publishedAt, status: newsItems.status })
+    .from(newsItems)
+    .where(eq(newsItems.id, id));
+  if (!cursor?.publishedAt || cursor.status === 'scheduled') return undefined;
+  return sql`(${newsItems.publishedAt}, ${newsItems.id}) < (${cursor.publishedAt}, ${id})`;
+}
+
+export async function listPublishedNews(
+  db: Database,
+  { page, category, before }: NewsFilter,
+): Promise<Page<NewsItem>> {
+  const afterCursor = before
+    ? await findCursorCondition(db, before)
+    : undefined;
+  const rows = await db
+    .select()
+    .from(newsItems)
+    .where(
+      and(
+        isPublished,
+        category && eq(newsItems.category, category),
+        afterCursor,
+      ),
+    )
+    .orderBy(desc(newsItems.publishedAt), desc(newsItems.id))
+    .limit(PAGE_SIZE + 1)
+    .offset(afterCursor ? 0 : (page - 1) * PAGE_SIZE);
+  return createPage(rows.map(toNewsItem), page);
+}
+
+export async function findPublishedNewsItem(
+  db: Database,
+  id: string,
+): Promise<NewsItem | null> {
+  const [row] = await db
+    .select()
+    .from(newsItems)
+    .where(and(isPublished, eq(newsItems.id, id)));
+  return row ? toNewsItem(row) : null;
+}

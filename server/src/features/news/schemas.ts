@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { editableRecordSchema } from '../../http/crud.js';
+import { createTextSchema, dateTimeInputSchema } from '../../http/schemas.js';
+import { newsCategory, newsStatus } from './tables.js';
+
+export const newsCategorySchema = z
+  .enum(newsCategory.enumValues)
+  .meta({ id: 'NewsCategory' });
+
+export const newsStatusSchema = z.enum(newsStatus.enumValues);
+
+export const newsItemSchema = z
+  .object({
+    id: z.uuid(),
+    category: newsCategorySchema,
+    title: z.string(),
+    body: z.string(),
+    imageUrl: z.string().nullable(),
+    thumbnailUrl: z.string().nullable(),
+    publishedAt: z.date(),
+  })
+  .meta({ id: 'NewsItem' });
+
+export type NewsItem = z.infer<typeof newsItemSchema>;
+
+export const newsInputSchema = z.object({
+  category: newsCategorySchema,
+  title: createTextSchema(120),
+  body: createTextSchema(20_000),
+  imageId: z.uuid().nullable().default(null),
+  status: newsStatusSchema.default('draft'),
+  /** Read only when `status` is `scheduled`. */
+  publishedAt: dateTimeInputSchema.nullish(),
+  shouldNotify: z.boolean().default(false),
+});
+
+export type NewsInput = z.output<typeof newsInputSchema>;
+
+export const staffNewsItemSchema = editableRecordSchema
+  .extend({
+    category: newsCategorySchema,
+    title: z.string(),
+    body: z.string(),
+    imageId: z.uuid().nullable(),
+    status: newsStatusSchema,
+    publishedAt: z.date().nullable(),
+    shouldNotify: z.boolean(),
+    notifiedAt: z.date().nullable(),
+  })
+  .meta({ id: 'StaffNewsItem' });

@@ -1,0 +1,79 @@
+import { and, eq } from 'drizzle-orm';
+import { registerCrudRoutes } from '../../http/crud.js';
+import { ApiError, requireRow } from '../../http/errors.js';
+import type { AddRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../http/schemas.js';
+import { addJob } from '../../jobs/job.js';
+import { requireMedia } from '../media/usage.js';
+import {
+  publishScheduledNewsJob,
+  resolvePublishedAt,
+  sendPendingNotification,
+} from './publication.js';
+import {
+  newsCategorySchema,
+  newsInputSchema,
+  newsStatusSchema,
+  staffNewsItemSchema,
+} from './schemas.js';
+import { NEWS_CACHE_TOPIC, newsItems } from './tables.js';
+
+export function registerStaffNewsRoutes(addRoute: AddRoute): void {
+  registerCrudRoutes(addRoute, {
+    path: '/staff/news',
+    table: newsItems,
+    inputSchema: newsInputSchema,
+    recordSchema: staffNewsItemSchema,
+    searchColumns: [newsItems.title, newsItems.body],
+    filters: { category: newsCategorySchema, status: newsStatusSchema },
+    cacheTopics: [NEWS_CACHE_TOPIC],
+    async beforeSave(transaction, input, previous) {
+      if (input.imageId) {
+        await requireMedia(transaction, 'imageId', input.imageId, 'image');
+      }
+      return { ...input, publishedAt: resolvePublishedAt(input, previous) };
+    },
+    async afterSave(transaction, { id, status, publishedAt }) {
+      if (status === 'scheduled' && publishedAt) {
+        await addJob(
+          transaction,
+          publishScheduledNewsJob,
+          { id },
+          { runAt: publishedAt, key: `publishNews:${id}` },
+        );
+      }
+      await sendPendingNotification(transaction, id);
+    },
+  });
+
+  addRoute({
+    method: 'post',
+    path: '/staff/news/{id}/notify',
+    summary: 'Send the notification of a published item, at most once',
+    role: 'editor',
+    params: idParamsSchema,
+    response: staffNewsItemSchema,
+    handle: ({ db, params: { id } }) =>
+      db.transaction(async (transaction) => {
+        await transaction
+          .update(newsItems)
+          .set({ shouldNotify: true })
+          .where(and(eq(newsItems.id, id), eq(newsItems.status, 'published')));
+        await sendPendingNotification(transaction, id);
+        const item = requireRow(
+          await transaction
+            .select()
+            .from(newsItems)
+            .where(eq(newsItems.id, id)),
+        );
+        if (item.status !== 'published') {
+          throw new ApiError(
+            409,
+            'not_published',
+            'Publiez l’actualité avant d’envoyer sa notification.',
+          );
+        }
+        return item;
+      }),
+  });
+}

@@ -1,0 +1,59 @@
+import {
+  boolean,
+  index,
+  pgEnum,
+  pgTable,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { editableColumns, timestampConfig } from '../../db/columns.js';
+import { media } from '../media/tables.js';
+
+export const NEWS_CACHE_TOPIC = 'news';
+
+export const newsCategory = pgEnum('news_category', [
+  'reminder',
+  'prayer',
+  'alms',
+  'pilgrimage',
+  'general',
+]);
+
+export const newsStatus = pgEnum('news_status', [
+  'draft',
+  'scheduled',
+  'published',
+  'archived',
+]);
+
+export const newsItems = pgTable(
+  'news_items',
+  {
+    ...editableColumns,
+    category: newsCategory().notNull(),
+    title: text().notNull(),
+    body: text().notNull(),
+    imageId: uuid().references(() => media.id),
+    status: newsStatus().notNull().default('draft'),
+    /** The planned time while scheduled, then the time of the publication. */
+    publishedAt: timestamp(timestampConfig),
+    shouldNotify: boolean().notNull().default(false),
+    notifiedAt: timestamp(timestampConfig),
+  },
+  (table) => [
+    index('news_items_feed_index').on(
+      table.status,
+      table.publishedAt,
+      table.id,
+    ),
+    index('news_items_category_feed_index').on(
+      table.status,
+      table.category,
+      table.publishedAt,
+      table.id,
+    ),
+  ],
+);
+
+export type NewsRow = typeof newsItems.$inferSelect;

@@ -1,0 +1,106 @@
+import type { Server } from 'node:http';
+import { WebSocket, WebSocketServer, type RawData } from 'ws';
+import type { Context } from '../../context.js';
+import { findDeviceId } from '../devices/queries.js';
+import { authenticateFrameSchema, type ServerFrame } from './schemas.js';
+
+const AUTHENTICATION_TIMEOUT_MS = 10_000;
+const MAX_CLIENT_FRAME_BYTES = 1024;
+const CLOSE_UNAUTHORIZED = 4401;
+const CLOSE_INTERNAL_ERROR = 1011;
+
+interface Connection {
+  deviceId: string;
+  isAwaitingPong: boolean;
+}
+
+export interface PushConnections {
+  /** Sends `frame` to every authenticated device, or only to `deviceIds`. */
+  send(frame: ServerFrame, deviceIds?: Set<string>): void;
+  /** Drops the sockets that did not answer the previous heartbeat, and sends the next. */
+  sendHeartbeat(): void;
+  close(): void;
+}
+
+function parseDeviceToken(data: RawData): string | null {
+  try {
+    return authenticateFrameSchema.parse(JSON.parse(String(data))).deviceToken;
+  } catch {
+    return null;
+  }
+}
+
+/** Accepts and authenticates the WebSocket connections at /push. */
+export function acceptPushConnections(
+  server: Server,
+  { db, logger }: Context,
+): PushConnections {
+  const connections = new Map<WebSocket, Connection>();
+  const webSocketServer = new WebSocketServer({
+    noServer: true,
+    path: '/push',
+    maxPayload: MAX_CLIENT_FRAME_BYTES,
+  });
+
+  async function authenticate(socket: WebSocket, data: RawData): Promise<void> {
+    const deviceToken = parseDeviceToken(data);
+    const deviceId = deviceToken && (await findDeviceId(db, deviceToken));
+    if (!deviceId) return socket.close(CLOSE_UNAUTHORIZED);
+    if (socket.readyState !== WebSocket.OPEN) return;
+
+    const connection = { deviceId, isAwaitingPong: false };
+    connections.set(socket, connection);
+    socket.on('pong', () => (connection.isAwaitingPong = false));
+    socket.send(JSON.stringify({ type: 'ready' } satisfies ServerFrame));
+  }
+
+  function handleConnection(socket: WebSocket): void {
+    // Not 4401, which would make a slow client discard its valid token.
+    const timer = setTimeout(
+      () => socket.terminate(),
+      AUTHENTICATION_TIMEOUT_MS,
+    );
+    socket.on('error', (error) => logger.debug({ err: error }, 'socket error'));
+    socket.on('close', () => {
+      clearTimeout(timer);
+      connections.delete(socket);
+    });
+    socket.once('message', (data) => {
+      clearTimeout(timer);
+      authenticate(socket, data).catch((error: unknown) => {
+        logger.error({ err: error }, 'socket authentication failed');
+        socket.close(CLOSE_INTERNAL_ERROR);
+      });
+    });
+  }
+
+  function send(frame: ServerFrame, deviceIds?: Set<string>): void {
+    const bytes = Buffer.from(JSON.stringify(frame));
+    for (const [socket, { deviceId }] of connections) {
+      if (!deviceIds || deviceIds.has(deviceId)) {
+        socket.send(bytes, { binary: false });
+      }
+    }
+  }
+
+  server.on('upgrade', (request, socket, head) =>
+    webSocketServer.handleUpgrade(request, socket, head, handleConnection),
+  );
+
+  return {
+    send,
+    sendHeartbeat() {
+      for (const [socket, connection] of connections) {
+        if (connection.isAwaitingPong) socket.terminate();
+        else socket.ping();
+        connection.isAwaitingPong = true;
+      }
+      // A client cannot observe pings, so it gets a frame too.
+      send({ type: 'heartbeat' });
+    },
+    close() {
+      webSocketServer.close();
+      for (const socket of webSocketServer.clients) socket.terminate();
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import { lt } from 'drizzle-orm';
+import type { Feature } from '../feature.js';
+import { getRetentionCutoff } from './messages.js';
+import { registerPushRoutes } from './routes.js';
+import { pushMessages } from './tables.js';
+
+export const pushFeature: Feature = {
+  registerRoutes: registerPushRoutes,
+  jobs: [
+    {
+      name: 'deleteExpiredPushMessages',
+      schedule: '50 3 * * *',
+      async run({ db }) {
+        await db
+          .delete(pushMessages)
+          .where(lt(pushMessages.createdAt, getRetentionCutoff()));
+      },
+    },
+  ],
+};

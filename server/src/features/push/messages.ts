@@ -1,0 +1,60 @@
+import {
+  and,
+  eq,
+  getTableColumns,
+  gt,
+  isNull,
+  max,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import { getOnlyRow, type Database } from '../../db/database.js';
+import { sendNotification } from '../../db/notifications.js';
+import { newsItems } from '../news/tables.js';
+import { pushMessages, type PushMessageRow } from './tables.js';
+
+const RETENTION_MS = 3 * 24 * 60 * 60_000;
+
+export function getRetentionCutoff(): Date {
+  return new Date(Date.now() - RETENTION_MS);
+}
+
+/** Sends a message to every device, or to those of `userId`, when `transaction` commits. */
+export async function sendPushMessage(
+  transaction: Database,
+  message: typeof pushMessages.$inferInsert,
+): Promise<void> {
+  // Held until the commit, so that ids become visible in order and a cursor skips none.
+  await transaction.execute(
+    sql`select pg_advisory_xact_lock(hashtext('push_messages'))`,
+  );
+  await transaction.insert(pushMessages).values(message);
+  await sendNotification(transaction, 'push_message_added');
+}
+
+export async function getLatestMessageId(db: Database): Promise<number> {
+  const rows = await db.select({ id: max(pushMessages.id) }).from(pushMessages);
+  return getOnlyRow(rows).id ?? 0;
+}
+
+/** Lists the messages after `afterId` that are still worth delivering, oldest first. */
+export function listDeliverableMessages(
+  db: Database,
+  afterId: number,
+  condition?: SQL,
+): Promise<PushMessageRow[]> {
+  return db
+    .select(getTableColumns(pushMessages))
+    .from(pushMessages)
+    .leftJoin(newsItems, eq(newsItems.id, pushMessages.newsItemId))
+    .where(
+      and(
+        gt(pushMessages.id, afterId),
+        gt(pushMessages.createdAt, getRetentionCutoff()),
+        or(isNull(newsItems.id), eq(newsItems.status, 'published')),
+        condition,
+      ),
+    )
+    .orderBy(pushMessages.id);
+}

@@ -1,0 +1,51 @@
+import MarkdownIt from 'markdown-it';
+
+export const { escapeHtml } = new MarkdownIt().utils;
+
+const STYLES = `
+*{box-sizing:border-box}
+body{margin:0;background:#F7F3E9;color:#1B2622;font:16px/1.6 system-ui,sans-serif}
+header,main{max-width:600px;margin:auto;padding:16px}
+header{display:flex;gap:10px;align-items:center;padding:24px 16px 4px;color:#2E6F59;font-size:22px;font-weight:600}
+article{padding:24px;border:1px solid #E6E2D4;border-radius:20px;background:#FFFDF8;overflow:hidden;overflow-wrap:anywhere}
+h1{margin:4px 0 12px;font-size:24px;line-height:1.3}
+h2{margin:24px 0 4px;font-size:18px}
+a{color:#2E6F59}
+.cover{display:block;width:calc(100% + 48px);margin:-24px -24px 20px;aspect-ratio:16/9;object-fit:cover}
+.caption{margin:0;color:#7A5F2A;font-size:14px}
+.button{display:block;margin-top:20px;padding:13px;border-radius:16px;background:#2E6F59;color:#FFFDF8;font-weight:600;text-align:center;text-decoration:none}`;
+
+const STAR =
+  '<svg width="30" height="30" viewBox="-12 -12 24 24" fill="#D8BA61" aria-hidden="true"><path d="M-8-8H8V8H-8z"/><path d="M-8-8H8V8H-8z" transform="rotate(45)"/><circle r="4" fill="#F7F3E9"/></svg>';
+
+interface HtmlPage {
+  title: string;
+  /** Open Graph properties, without the `og:` prefix. */
+  openGraph?: Record<string, string>;
+  /** Markup whose variable parts went through `escapeHtml`. */
+  bodyHtml: string;
+}
+
+/** Renders a small public page in Oulfa's colours. */
+export function renderHtmlPage({
+  title,
+  openGraph = {},
+  bodyHtml,
+}: HtmlPage): string {
+  const metaTags = Object.entries(openGraph).map(
+    ([name, value]) =>
+      `<meta property="og:${name}" content="${escapeHtml(value)}">`,
+  );
+  return `<!doctype html>
+<html lang="fr">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width,initial-scale=1">
+<title>${escapeHtml(title)} · Oulfa</title>
+<link rel="icon" href="data:,">
+${metaTags.join('\n')}
+<style>${STYLES}</style>
+</head>
+<body><header>${STAR}Oulfa</header><main><article>${bodyHtml}</article></main></body>
+</html>`;
+}

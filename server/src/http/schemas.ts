@@ -1,0 +1,58 @@
+import { z } from 'zod';
+
+/** PostgreSQL rejects NUL in text, and unpaired surrogates in JSON. */
+function isStorableText(value: string): boolean {
+  return !value.includes('\0') && !/\p{Surrogate}/u.test(value);
+}
+
+/** Trimmed text. Use it for every string that a client sends. Lengths count code points. */
+export function createTextSchema(
+  maxLength: number,
+  minLength = 1,
+): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(minLength)
+    .max(maxLength)
+    .refine(isStorableText, 'Ce texte contient un caractère non autorisé.');
+}
+
+/** Trimmed text for a nullable column: missing, null and blank all give null. */
+export function createOptionalTextSchema(
+  maxLength: number,
+): z.ZodType<string | null, string | null | undefined> {
+  return createTextSchema(maxLength, 0)
+    .nullish()
+    .transform((value) => value || null);
+}
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .check(z.email('Cette adresse e-mail est incorrecte.'));
+
+/** An ISO 8601 instant in a request. A response declares `z.date()`. */
+export const dateTimeInputSchema = z.iso
+  .datetime({ offset: true })
+  .refine((value) => /^(19|2\d)/.test(value), 'Cette date est incorrecte.')
+  .transform((value) => new Date(value));
+
+export const idParamsSchema = z.object({ id: z.uuid() });
+
+export const pageNumberSchema = z.coerce
+  .number()
+  .int()
+  .min(1)
+  .max(100_000)
+  .default(1);
+
+export const errorSchema = z
+  .object({
+    code: z.string(),
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+  })
+  .meta({ id: 'ApiError' });

@@ -1,0 +1,22 @@
+import { pino, type DestinationStream, type Logger } from 'pino';
+import { unwrapQueryError } from './db/errors.js';
+
+/** Keeps only the error fields that cannot hold user data. */
+function serializeError(error: unknown): object {
+  const cause = unwrapQueryError(error);
+  if (!(cause instanceof Error)) return { message: String(cause) };
+  return {
+    type: cause.name,
+    code: 'code' in cause ? cause.code : undefined,
+    message: cause.message,
+    stack: cause.stack,
+  };
+}
+
+/** Errors are logged under the `err` key, which is redacted. */
+export function createLogger(
+  level: string,
+  destination?: DestinationStream,
+): Logger {
+  return pino({ level, serializers: { err: serializeError } }, destination);
+}
