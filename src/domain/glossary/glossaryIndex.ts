@@ -1,0 +1,71 @@
+import { normalizeSearchText } from '../text/normalizeSearchText';
+
+export interface GlossaryTerm {
+  id: string;
+  term: string;
+  termAr: string;
+  meaningFr: string;
+  /** Comma-separated. */
+  alternateSpellings: string;
+  definition: string;
+}
+
+export interface GlossaryEntry {
+  term: GlossaryTerm;
+  /** A to Z, or `#` for a term that starts with no Latin letter. */
+  initial: string;
+  sortKey: string;
+  /** The term, its Arabic form, its meaning and its other spellings, normalized. */
+  nameKeys: string[];
+  definitionKey: string;
+}
+
+function createEntry(term: GlossaryTerm): GlossaryEntry {
+  const sortKey = normalizeSearchText(term.term);
+  const otherNames = [
+    term.termAr,
+    ...term.meaningFr.split(','),
+    ...term.alternateSpellings.split(','),
+  ];
+  return {
+    term,
+    initial: /^[a-z]/.test(sortKey) ? sortKey.charAt(0).toUpperCase() : '#',
+    sortKey,
+    nameKeys: [sortKey, ...otherNames.map(normalizeSearchText)],
+    definitionKey: normalizeSearchText(term.definition),
+  };
+}
+
+/** Sorts and normalizes `terms` once, so that a keystroke only compares strings. */
+export function buildGlossaryIndex(
+  terms: readonly GlossaryTerm[],
+): GlossaryEntry[] {
+  return terms
+    .map(createEntry)
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
+}
+
+/** From the best kind of match to the weakest. */
+const MATCHERS: ((entry: GlossaryEntry, queryKey: string) => boolean)[] = [
+  ({ nameKeys }, queryKey) => nameKeys.includes(queryKey),
+  ({ sortKey }, queryKey) => sortKey.startsWith(queryKey),
+  ({ nameKeys }, queryKey) => nameKeys.some((key) => key.startsWith(queryKey)),
+  ({ nameKeys }, queryKey) => nameKeys.some((key) => key.includes(queryKey)),
+  ({ definitionKey }, queryKey) => definitionKey.includes(queryKey),
+];
+
+/** The article, which people type before an Arabic word and the entries omit. */
+const LEADING_ARTICLE = /^(?:(?:al|el|le|la|les) |ال)(?=..)/;
+
+/** Returns the matching entries, best first and then in alphabetical order. */
+export function searchGlossary(
+  entries: readonly GlossaryEntry[],
+  query: string,
+): GlossaryEntry[] {
+  const queryKey = normalizeSearchText(query);
+  const queryKeys = [queryKey, queryKey.replace(LEADING_ARTICLE, '')];
+  const matches = MATCHERS.flatMap((isMatch) =>
+    entries.filter((entry) => queryKeys.some((key) => isMatch(entry, key))),
+  );
+  return [...new Set(matches)];
+}
