@@ -1,9 +1,51 @@
 CREATE TYPE "public"."user_role" AS ENUM('member', 'editor', 'scholar');--> statement-breakpoint
 CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
+CREATE TYPE "public"."occasion_group" AS ENUM('daily', 'worship', 'life', 'hardship');--> statement-breakpoint
 CREATE TYPE "public"."media_kind" AS ENUM('image', 'audio', 'video');--> statement-breakpoint
 CREATE TYPE "public"."news_category" AS ENUM('reminder', 'prayer', 'alms', 'pilgrimage', 'general');--> statement-breakpoint
 CREATE TYPE "public"."news_status" AS ENUM('draft', 'scheduled', 'published', 'archived');--> statement-breakpoint
 CREATE TYPE "public"."push_topic" AS ENUM('reminder', 'prayer', 'alms', 'pilgrimage', 'general', 'lessons', 'questions');--> statement-breakpoint
+CREATE TABLE "arabic_letters" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"position" integer NOT NULL,
+	"text_ar" text NOT NULL,
+	"name" text NOT NULL,
+	"name_ar" text NOT NULL,
+	"transliteration" text NOT NULL,
+	"pronunciation" text NOT NULL,
+	"example_ar" text NOT NULL,
+	"example_transliteration" text NOT NULL,
+	"example_fr" text NOT NULL,
+	"audio_id" uuid,
+	CONSTRAINT "arabic_letters_position_unique" UNIQUE("position")
+);
+--> statement-breakpoint
+CREATE TABLE "vocabulary_lists" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"position" integer NOT NULL,
+	"title" text NOT NULL,
+	"title_ar" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "vocabulary_words" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"list_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"text_ar" text NOT NULL,
+	"transliteration" text NOT NULL,
+	"meaning_fr" text NOT NULL,
+	"audio_id" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"token_hash" text NOT NULL,
@@ -40,6 +82,61 @@ CREATE TABLE "devices" (
 	"user_id" uuid,
 	"last_seen_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "devices_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "divine_names" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"number" integer NOT NULL,
+	"text_ar" text NOT NULL,
+	"transliteration" text NOT NULL,
+	"meaning_fr" text NOT NULL,
+	"explanation" text NOT NULL,
+	"audio_id" uuid,
+	CONSTRAINT "divine_names_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
+CREATE TABLE "glossary_terms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"term" text NOT NULL,
+	"term_ar" text NOT NULL,
+	"meaning_fr" text NOT NULL,
+	"alternate_spellings" text DEFAULT '' NOT NULL,
+	"definition" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invocations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"occasion_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"title" text NOT NULL,
+	"verse_reference" text,
+	"text_ar" text,
+	"text_fr" text,
+	"transliteration" text NOT NULL,
+	"source" text NOT NULL,
+	"note" text,
+	"repeat_count" integer NOT NULL,
+	"audio_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "occasions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"title" text NOT NULL,
+	"group" "occasion_group" NOT NULL,
+	"icon" text NOT NULL,
+	"position" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "media" (
@@ -79,17 +176,47 @@ CREATE TABLE "push_messages" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "quiz_questions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"theme_id" uuid NOT NULL,
+	"prompt" text NOT NULL,
+	"options" text[] NOT NULL,
+	"correct_index" integer NOT NULL,
+	"explanation" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "quiz_themes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"position" integer NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"icon" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
 );
 --> statement-breakpoint
+ALTER TABLE "arabic_letters" ADD CONSTRAINT "arabic_letters_audio_id_media_id_fk" FOREIGN KEY ("audio_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vocabulary_words" ADD CONSTRAINT "vocabulary_words_list_id_vocabulary_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."vocabulary_lists"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vocabulary_words" ADD CONSTRAINT "vocabulary_words_audio_id_media_id_fk" FOREIGN KEY ("audio_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "divine_names" ADD CONSTRAINT "divine_names_audio_id_media_id_fk" FOREIGN KEY ("audio_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invocations" ADD CONSTRAINT "invocations_occasion_id_occasions_id_fk" FOREIGN KEY ("occasion_id") REFERENCES "public"."occasions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invocations" ADD CONSTRAINT "invocations_audio_id_media_id_fk" FOREIGN KEY ("audio_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "news_items" ADD CONSTRAINT "news_items_image_id_media_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_news_item_id_news_items_id_fk" FOREIGN KEY ("news_item_id") REFERENCES "public"."news_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_questions" ADD CONSTRAINT "quiz_questions_theme_id_quiz_themes_id_fk" FOREIGN KEY ("theme_id") REFERENCES "public"."quiz_themes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "devices_user_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "news_items_feed_index" ON "news_items" USING btree ("status","published_at","id");--> statement-breakpoint

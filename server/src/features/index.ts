@@ -1,18 +1,28 @@
 import type { Route } from '../http/route.js';
 import type { Job } from '../jobs/job.js';
+import { arabicFeature } from './arabic/feature.js';
 import { authFeature } from './auth/feature.js';
 import { devicesFeature } from './devices/feature.js';
+import { divineNamesFeature } from './divineNames/feature.js';
 import type { Feature } from './feature.js';
+import { glossaryFeature } from './glossary/feature.js';
 import { healthFeature } from './health/feature.js';
+import { invocationsFeature } from './invocations/feature.js';
 import { createMediaCleanupJob } from './media/cleanup.js';
 import { mediaFeature } from './media/feature.js';
 import { newsFeature } from './news/feature.js';
 import { pushFeature } from './push/feature.js';
+import { quizFeature } from './quiz/feature.js';
 import { rateLimitsFeature } from './rateLimits/feature.js';
 
 /** Routes are matched, and content is loaded, in this order. */
 export const features: Feature[] = [
   newsFeature,
+  invocationsFeature,
+  divineNamesFeature,
+  glossaryFeature,
+  arabicFeature,
+  quizFeature,
   mediaFeature,
   healthFeature,
   devicesFeature,

@@ -1,0 +1,35 @@
+import { eq } from 'drizzle-orm';
+import type { Database } from '../../db/database.js';
+import { attachAudio } from '../media/attachedAudio.js';
+import { media } from '../media/tables.js';
+import type { ArabicContent } from './schemas.js';
+import { arabicLetters, vocabularyLists, vocabularyWords } from './tables.js';
+
+/** Returns the alphabet, and the vocabulary lists that have at least one word. */
+export async function getArabicContent(db: Database): Promise<ArabicContent> {
+  const letterRows = await db
+    .select({ row: arabicLetters, audio: media })
+    .from(arabicLetters)
+    .leftJoin(media, eq(media.id, arabicLetters.audioId))
+    .orderBy(arabicLetters.position);
+  const listRows = await db
+    .select()
+    .from(vocabularyLists)
+    .orderBy(vocabularyLists.position, vocabularyLists.id);
+  const wordRows = await db
+    .select({ row: vocabularyWords, audio: media })
+    .from(vocabularyWords)
+    .leftJoin(media, eq(media.id, vocabularyWords.audioId))
+    .orderBy(vocabularyWords.position, vocabularyWords.id);
+
+  const lists = listRows.map((list) => ({
+    ...list,
+    words: wordRows
+      .filter(({ row }) => row.listId === list.id)
+      .map(attachAudio),
+  }));
+  return {
+    letters: letterRows.map(attachAudio),
+    lists: lists.filter(({ words }) => words.length > 0),
+  };
+}

@@ -1,0 +1,52 @@
+import { eq } from 'drizzle-orm';
+import type { Database } from '../../db/database.js';
+import { attachAudio, type AttachedAudio } from '../media/attachedAudio.js';
+import { media } from '../media/tables.js';
+import { getPassage } from '../quran/quranText.js';
+import type { Invocation, Occasion } from './schemas.js';
+import { invocations, occasions, type InvocationRow } from './tables.js';
+
+type OccasionWithAudio = Omit<Occasion, 'invocations'> & {
+  invocations: (Invocation & AttachedAudio)[];
+};
+
+function resolveText(
+  row: InvocationRow,
+): Pick<Invocation, 'textAr' | 'textFr' | 'source' | 'isQuranic'> {
+  if (row.verseReference === null) {
+    const { textAr, textFr, source } = row;
+    return {
+      textAr: textAr ?? '',
+      textFr: textFr ?? '',
+      source,
+      isQuranic: false,
+    };
+  }
+  const passage = getPassage(row.verseReference);
+  const source = `${passage.source} · ${row.source}`;
+  return { ...passage, source, isQuranic: true };
+}
+
+/** Lists the occasions that have at least one invocation. */
+export async function listOccasions(
+  db: Database,
+): Promise<OccasionWithAudio[]> {
+  const occasionRows = await db
+    .select()
+    .from(occasions)
+    .orderBy(occasions.position, occasions.id);
+  const invocationRows = await db
+    .select({ row: invocations, audio: media })
+    .from(invocations)
+    .leftJoin(media, eq(media.id, invocations.audioId))
+    .orderBy(invocations.position, invocations.id);
+  return occasionRows
+    .map((occasion) => ({
+      ...occasion,
+      invocations: invocationRows
+        .filter(({ row }) => row.occasionId === occasion.id)
+        .map(attachAudio)
+        .map((row) => ({ ...row, ...resolveText(row) })),
+    }))
+    .filter((occasion) => occasion.invocations.length > 0);
+}

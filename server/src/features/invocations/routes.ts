@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { registerCrudRoutes } from '../../http/crud.js';
+import type { AddRoute } from '../../http/route.js';
+import { validateAudioId } from '../media/attachedAudio.js';
+import { listOccasions } from './queries.js';
+import {
+  invocationInputSchema,
+  occasionInputSchema,
+  occasionSchema,
+  staffInvocationSchema,
+  staffOccasionSchema,
+} from './schemas.js';
+import { INVOCATIONS_CACHE_TOPIC, invocations, occasions } from './tables.js';
+
+const cacheTopics = [INVOCATIONS_CACHE_TOPIC];
+
+export function registerInvocationRoutes(addRoute: AddRoute): void {
+  addRoute({
+    method: 'get',
+    path: '/invocations',
+    summary: 'List the occasions with their invocations',
+    role: 'visitor',
+    response: z.object({ items: z.array(occasionSchema) }),
+    cacheTopics,
+    handle: async ({ db }) => ({ items: await listOccasions(db) }),
+  });
+
+  registerCrudRoutes(addRoute, {
+    path: '/staff/occasions',
+    table: occasions,
+    inputSchema: occasionInputSchema,
+    recordSchema: staffOccasionSchema,
+    searchColumns: [occasions.title],
+    cacheTopics,
+  });
+
+  registerCrudRoutes(addRoute, {
+    path: '/staff/invocations',
+    table: invocations,
+    inputSchema: invocationInputSchema,
+    recordSchema: staffInvocationSchema,
+    searchColumns: [
+      invocations.title,
+      invocations.transliteration,
+      invocations.textFr,
+    ],
+    filters: { occasionId: z.uuid() },
+    cacheTopics,
+    beforeSave: validateAudioId,
+  });
+}

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import type { Database } from '../../db/database.js';
+import { getMediaUrl } from './storage.js';
+import type { Media } from './tables.js';
+import { requireMedia } from './usage.js';
+
+export const audioIdSchema = z.uuid().nullable().default(null);
+
+export interface AttachedAudio {
+  audioUrl: string | null;
+  /** The size and content type that a download pack lists. Response schemas omit it. */
+  audio: Media | null;
+}
+
+/** Flattens the result of a left join on `media`. */
+export function attachAudio<Row>({
+  row,
+  audio,
+}: {
+  row: Row;
+  audio: Media | null;
+}): Row & AttachedAudio {
+  return { ...row, audio, audioUrl: audio && getMediaUrl(audio) };
+}
+
+/** The `beforeSave` of a resource that has an optional recording. */
+export async function validateAudioId<Input extends { audioId: string | null }>(
+  transaction: Database,
+  input: Input,
+): Promise<Input> {
+  if (input.audioId) {
+    await requireMedia(transaction, 'audioId', input.audioId, 'audio');
+  }
+  return input;
+}

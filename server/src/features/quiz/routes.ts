@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { registerCrudRoutes } from '../../http/crud.js';
+import type { AddRoute } from '../../http/route.js';
+import { listPlayableThemes } from './queries.js';
+import {
+  questionInputSchema,
+  staffQuestionSchema,
+  staffThemeSchema,
+  themeInputSchema,
+  themeSchema,
+} from './schemas.js';
+import { QUIZ_CACHE_TOPIC, quizQuestions, quizThemes } from './tables.js';
+
+const cacheTopics = [QUIZ_CACHE_TOPIC];
+
+export function registerQuizRoutes(addRoute: AddRoute): void {
+  addRoute({
+    method: 'get',
+    path: '/quiz',
+    summary:
+      'List the themes that have 10 questions or more, with their questions',
+    role: 'visitor',
+    response: z.object({ items: z.array(themeSchema) }),
+    cacheTopics,
+    handle: async ({ db }) => ({ items: await listPlayableThemes(db) }),
+  });
+
+  registerCrudRoutes(addRoute, {
+    path: '/staff/quiz-themes',
+    table: quizThemes,
+    inputSchema: themeInputSchema,
+    recordSchema: staffThemeSchema,
+    searchColumns: [quizThemes.title],
+    cacheTopics,
+  });
+
+  registerCrudRoutes(addRoute, {
+    path: '/staff/quiz-questions',
+    table: quizQuestions,
+    inputSchema: questionInputSchema,
+    recordSchema: staffQuestionSchema,
+    searchColumns: [quizQuestions.prompt, quizQuestions.explanation],
+    filters: { themeId: z.uuid() },
+    cacheTopics,
+  });
+}
