@@ -1,6 +1,9 @@
 CREATE TYPE "public"."user_role" AS ENUM('member', 'editor', 'scholar');--> statement-breakpoint
 CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."occasion_group" AS ENUM('daily', 'worship', 'life', 'hardship');--> statement-breakpoint
+CREATE TYPE "public"."cover_tint" AS ENUM('green', 'gold', 'blue', 'clay', 'plum');--> statement-breakpoint
+CREATE TYPE "public"."lesson_status" AS ENUM('draft', 'published');--> statement-breakpoint
+CREATE TYPE "public"."teacher_role" AS ENUM('student', 'imam');--> statement-breakpoint
 CREATE TYPE "public"."media_kind" AS ENUM('image', 'audio', 'video');--> statement-breakpoint
 CREATE TYPE "public"."news_category" AS ENUM('reminder', 'prayer', 'alms', 'pilgrimage', 'general');--> statement-breakpoint
 CREATE TYPE "public"."news_status" AS ENUM('draft', 'scheduled', 'published', 'archived');--> statement-breakpoint
@@ -139,6 +142,37 @@ CREATE TABLE "occasions" (
 	"position" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "lesson_series" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"position" integer NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"teacher_role" "teacher_role" NOT NULL,
+	"teacher_title" text NOT NULL,
+	"tint" "cover_tint" NOT NULL,
+	"cover_word" text,
+	"cover_id" uuid,
+	"status" "lesson_status" DEFAULT 'draft' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "lessons" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"series_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"title" text NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"media_id" uuid NOT NULL,
+	"status" "lesson_status" DEFAULT 'draft' NOT NULL,
+	"should_notify" boolean DEFAULT false NOT NULL,
+	"notified_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"kind" "media_kind" NOT NULL,
@@ -213,11 +247,15 @@ ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "divine_names" ADD CONSTRAINT "divine_names_audio_id_media_id_fk" FOREIGN KEY ("audio_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invocations" ADD CONSTRAINT "invocations_occasion_id_occasions_id_fk" FOREIGN KEY ("occasion_id") REFERENCES "public"."occasions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invocations" ADD CONSTRAINT "invocations_audio_id_media_id_fk" FOREIGN KEY ("audio_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lesson_series" ADD CONSTRAINT "lesson_series_cover_id_media_id_fk" FOREIGN KEY ("cover_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_series_id_lesson_series_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."lesson_series"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "news_items" ADD CONSTRAINT "news_items_image_id_media_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_news_item_id_news_items_id_fk" FOREIGN KEY ("news_item_id") REFERENCES "public"."news_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quiz_questions" ADD CONSTRAINT "quiz_questions_theme_id_quiz_themes_id_fk" FOREIGN KEY ("theme_id") REFERENCES "public"."quiz_themes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "devices_user_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "lessons_series_index" ON "lessons" USING btree ("series_id","position");--> statement-breakpoint
 CREATE INDEX "news_items_feed_index" ON "news_items" USING btree ("status","published_at","id");--> statement-breakpoint
 CREATE INDEX "news_items_category_feed_index" ON "news_items" USING btree ("status","category","published_at","id");

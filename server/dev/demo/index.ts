@@ -4,11 +4,13 @@ import {
   runLoaders,
   type ContentLoader,
 } from '../../src/features/content/loadContent.js';
+import { loadDemoLessons } from './lessons.js';
 import { loadDemoUsers } from './users.js';
 
 /** Each loader runs once per database, in this order, after the production content. */
 const demoLoaders: { key: string; load: ContentLoader }[] = [
   { key: 'users', load: loadDemoUsers },
+  { key: 'lessons', load: loadDemoLessons },
 ];
 
 async function loadNewDemoData(context: Context): Promise<void> {

@@ -8,6 +8,7 @@ import type { Feature } from './feature.js';
 import { glossaryFeature } from './glossary/feature.js';
 import { healthFeature } from './health/feature.js';
 import { invocationsFeature } from './invocations/feature.js';
+import { lessonsFeature } from './lessons/feature.js';
 import { createMediaCleanupJob } from './media/cleanup.js';
 import { mediaFeature } from './media/feature.js';
 import { newsFeature } from './news/feature.js';
@@ -24,6 +25,7 @@ export const features: Feature[] = [
   arabicFeature,
   quizFeature,
   mediaFeature,
+  lessonsFeature,
   healthFeature,
   devicesFeature,
   pushFeature,

@@ -1,8 +1,12 @@
 import type { Feature } from '../feature.js';
 import { deleteOrphanFilesJob } from './cleanup.js';
+import { registerRecordingRoutes } from './recordingRoutes.js';
 import { registerMediaRoutes } from './routes.js';
 
 export const mediaFeature: Feature = {
-  registerRoutes: registerMediaRoutes,
+  registerRoutes(addRoute) {
+    registerMediaRoutes(addRoute);
+    registerRecordingRoutes(addRoute);
+  },
   jobs: [deleteOrphanFilesJob],
 };

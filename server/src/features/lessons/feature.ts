@@ -1,0 +1,16 @@
+import type { Feature } from '../feature.js';
+import { registerLessonRoutes } from './routes.js';
+import {
+  registerStaffLessonRoutes,
+  registerStaffSeriesRoutes,
+} from './staffRoutes.js';
+import { lessons, lessonSeries } from './tables.js';
+
+export const lessonsFeature: Feature = {
+  registerRoutes(addRoute) {
+    registerLessonRoutes(addRoute);
+    registerStaffSeriesRoutes(addRoute);
+    registerStaffLessonRoutes(addRoute);
+  },
+  mediaColumns: [lessonSeries.coverId, lessons.mediaId, lessons.notes],
+};

@@ -1,0 +1,64 @@
+import {
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { editableColumns, timestampConfig } from '../../db/columns.js';
+import { media } from '../media/tables.js';
+
+export const LESSONS_CACHE_TOPIC = 'lessons';
+
+export const teacherRole = pgEnum('teacher_role', ['student', 'imam']);
+
+export const coverTint = pgEnum('cover_tint', [
+  'green',
+  'gold',
+  'blue',
+  'clay',
+  'plum',
+]);
+
+export const lessonStatus = pgEnum('lesson_status', ['draft', 'published']);
+
+export const lessonSeries = pgTable('lesson_series', {
+  ...editableColumns,
+  position: integer().notNull(),
+  title: text().notNull(),
+  description: text().notNull(),
+  teacherRole: teacherRole().notNull(),
+  teacherTitle: text().notNull(),
+  /** With `coverWord`, draws the cover of a series that has no `coverId`. */
+  tint: coverTint().notNull(),
+  coverWord: text(),
+  coverId: uuid().references(() => media.id),
+  status: lessonStatus().notNull().default('draft'),
+});
+
+/** An episode. The app sees it once both it and its series are published. */
+export const lessons = pgTable(
+  'lessons',
+  {
+    ...editableColumns,
+    seriesId: uuid()
+      .notNull()
+      .references(() => lessonSeries.id, { onDelete: 'cascade' }),
+    position: integer().notNull(),
+    title: text().notNull(),
+    notes: text().notNull().default(''),
+    mediaId: uuid()
+      .notNull()
+      .references(() => media.id),
+    status: lessonStatus().notNull().default('draft'),
+    shouldNotify: boolean().notNull().default(false),
+    notifiedAt: timestamp(timestampConfig),
+  },
+  (table) => [index('lessons_series_index').on(table.seriesId, table.position)],
+);
+
+export type LessonSeriesRow = typeof lessonSeries.$inferSelect;
+export type LessonRow = typeof lessons.$inferSelect;
