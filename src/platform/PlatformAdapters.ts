@@ -4,6 +4,7 @@ import type { DeviceInfo } from './deviceInfo';
 import type { ErrorReporter } from './errorReporter';
 import type { Geolocation } from './geolocation';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { Links } from './links';
 import type { Notifications } from './notifications';
 import type { SecureStorage } from './secureStorage';
 import type { Sharing } from './sharing';
@@ -15,6 +16,7 @@ export interface PlatformAdapters {
   deviceInfo: DeviceInfo;
   errorReporter: ErrorReporter;
   geolocation: Geolocation;
+  links: Links;
   notifications: Notifications;
   secureStorage: SecureStorage;
   sharing: Sharing;

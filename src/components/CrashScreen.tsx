@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../theme';
+import { EmptyState } from './ui';
+
+export function CrashScreen({
+  resetErrorBoundary,
+}: FallbackProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.screen}>
+      <EmptyState
+        icon="alert-circle-outline"
+        title={t('common.crash.title')}
+        message={t('common.crash.message')}
+        action={{
+          label: t('common.crash.restart'),
+          icon: 'refresh',
+          onPress: resetErrorBoundary,
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    justifyContent: 'center',
+    backgroundColor: colors.background,
+  },
+});

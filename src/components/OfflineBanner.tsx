@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { QueryState } from '../hooks/QueryState';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { formatUpdateTime } from '../i18n/formatDate';
+import { OfflineError } from '../services/api/ApiError';
+import { Notice } from './ui';
+
+interface OfflineBannerProps {
+  query: Omit<QueryState<unknown>, 'refetch'>;
+}
+
+/** Says how old the data is while it cannot be refreshed. */
+export function OfflineBanner({
+  query: { data, error, dataUpdatedAt },
+}: OfflineBannerProps): ReactElement | null {
+  const { t } = useTranslation();
+  const isOffline = !useIsOnline() || error instanceof OfflineError;
+  if (data === undefined || (!isOffline && !error)) return null;
+  const time = formatUpdateTime(new Date(dataUpdatedAt));
+  return (
+    <Notice
+      tone="warning"
+      icon={isOffline ? 'cloud-off-outline' : 'alert-outline'}
+      message={
+        isOffline
+          ? t('common.offline.since', { time })
+          : t('common.errors.refreshFailed', { time })
+      }
+    />
+  );
+}

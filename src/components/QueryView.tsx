@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { QueryState } from '../hooks/QueryState';
+import { getErrorMessage, OfflineError } from '../services/api/ApiError';
+import { EmptyState, ListSkeleton } from './ui';
+
+interface QueryPlaceholderProps {
+  query: Pick<QueryState<unknown>, 'error' | 'refetch'>;
+  skeleton?: ReactElement;
+  isCompact?: boolean;
+}
+
+/** What a query shows while it has no data: a skeleton, or the cause of the failure with a retry. */
+export function QueryPlaceholder({
+  query: { error, refetch },
+  skeleton = <ListSkeleton />,
+  isCompact,
+}: QueryPlaceholderProps): ReactElement {
+  const { t } = useTranslation();
+  if (!error) return skeleton;
+  const isOffline = error instanceof OfflineError;
+  return (
+    <EmptyState
+      isCompact={isCompact}
+      icon={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
+      title={t(isOffline ? 'common.offline.title' : 'common.errors.title')}
+      message={isOffline ? t('common.offline.message') : getErrorMessage(error)}
+      action={{
+        label: t('common.retry'),
+        icon: 'refresh',
+        onPress: () => void refetch(),
+      }}
+    />
+  );
+}
+
+interface QueryViewProps<Data> extends QueryPlaceholderProps {
+  query: QueryState<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders the query's data, even when its last refresh failed, or else its placeholder. */
+export function QueryView<Data>({
+  children,
+  ...props
+}: QueryViewProps<Data>): ReactNode {
+  const { data } = props.query;
+  return data === undefined ? <QueryPlaceholder {...props} /> : children(data);
+}

@@ -1,0 +1,61 @@
+import { memo, type ReactElement } from 'react';
+import { Text } from 'react-native';
+import Markdown, {
+  MarkdownIt,
+  type RenderRules,
+} from 'react-native-markdown-display';
+import {
+  isAllowedLink,
+  isOwnMediaPath,
+} from '../../domain/links/markdownUrls';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { MarkdownImage } from './MarkdownImage';
+import { markdownStyles } from './markdownStyles';
+
+const parser = MarkdownIt({ html: false, linkify: true });
+
+function createRules(openUrl: (url: string) => void): RenderRules {
+  const renderLink: RenderRules['link'] = ({ key, attributes }, children) => {
+    const url = String(attributes.href);
+    if (!isAllowedLink(url)) return <Text key={key}>{children}</Text>;
+    return (
+      <Text
+        key={key}
+        role="link"
+        onPress={() => openUrl(url)}
+        style={[markdownStyles.link, { textDecorationLine: 'underline' }]}
+      >
+        {children}
+      </Text>
+    );
+  };
+  return {
+    link: renderLink,
+    blocklink: (_node, children) => children,
+    image: ({ key, attributes, children }) => {
+      const path = String(attributes.src);
+      const description = children.map((child) => child.content).join('');
+      return isOwnMediaPath(path) ? (
+        <MarkdownImage key={key} path={path} description={description} />
+      ) : null;
+    },
+  };
+}
+
+/** Markdown with no raw HTML, only https, mailto and tel links, and only our own images. */
+export const MarkdownText = memo(function MarkdownText({
+  text,
+}: {
+  text: string;
+}): ReactElement {
+  const openUrl = useOpenUrl();
+  return (
+    <Markdown
+      markdownit={parser}
+      rules={createRules(openUrl)}
+      style={markdownStyles}
+    >
+      {text}
+    </Markdown>
+  );
+});

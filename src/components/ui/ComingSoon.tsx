@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from './Badge';
+import { EmptyState } from './EmptyState';
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
+import { Sheet, type SheetVisibilityProps } from './Sheet';
+
+interface ComingSoonProps {
+  icon: IconName;
+  message: string;
+}
+
+export function ComingSoonSheet({
+  icon,
+  message,
+  ...sheetProps
+}: ComingSoonProps & SheetVisibilityProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('common.comingSoon')} isTitleHidden {...sheetProps}>
+      <EmptyState
+        isCompact
+        icon={icon}
+        title={t('common.comingSoon')}
+        message={message}
+        action={{ label: t('common.understood'), onPress: sheetProps.onClose }}
+      />
+    </Sheet>
+  );
+}
+
+/** A greyed-out row that opens only its notice. */
+export function ComingSoonRow({
+  title,
+  icon,
+  message,
+}: ComingSoonProps & { title: string }): ReactElement {
+  const { t } = useTranslation();
+  const [isNoticeVisible, setIsNoticeVisible] = useState(false);
+  return (
+    <>
+      <ListRow
+        title={title}
+        icon={icon}
+        tone="muted"
+        accessory={<Badge label={t('common.soon')} />}
+        onPress={() => setIsNoticeVisible(true)}
+      />
+      <ComingSoonSheet
+        icon={icon}
+        message={message}
+        isVisible={isNoticeVisible}
+        onClose={() => setIsNoticeVisible(false)}
+      />
+    </>
+  );
+}

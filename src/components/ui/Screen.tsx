@@ -1,0 +1,65 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { use, type ReactElement, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  StatusBar,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../../theme';
+
+interface ScreenProps {
+  children: ReactNode;
+  /** The content draws behind the status bar and applies the top inset itself. */
+  isEdgeToEdge?: boolean;
+  hasDarkTop?: boolean;
+  /** A full-screen background, such as `PatternBackground`. */
+  background?: ReactNode;
+  /** Actions docked under the content and above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** The root of every screen: safe areas, status bar style and keyboard avoidance. */
+export function Screen({
+  children,
+  isEdgeToEdge = false,
+  hasDarkTop = false,
+  background,
+  footer,
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const padding = {
+    paddingTop: isEdgeToEdge ? 0 : insets.top,
+    paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    // An edge-to-edge Android window does not resize for the keyboard, so both systems need the padding.
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {isFocused && (
+        <StatusBar barStyle={hasDarkTop ? 'light-content' : 'dark-content'} />
+      )}
+      {background}
+      <View style={[styles.content, padding]}>
+        {children}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flex: 1 },
+  footer: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+});

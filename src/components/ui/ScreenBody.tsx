@@ -1,0 +1,39 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { spacing } from '../../theme';
+
+export const screenStyles = StyleSheet.create({
+  /** For the `contentContainerStyle` of a virtualized list. */
+  listContent: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
+  },
+  /** For controls fixed between the header and a list, or for a list's header. */
+  toolbar: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+  stack: { gap: spacing.md },
+  fill: { flex: 1 },
+});
+
+/** The scrolling content of a screen, with the screen's padding and the gap between cards. */
+export function ScreenBody(props: ScrollViewProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+      contentContainerStyle={[
+        screenStyles.listContent,
+        screenStyles.stack,
+        props.contentContainerStyle,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ANIMATION_DURATION_MS, colors, radii, spacing } from '../../theme';
+import { AppText } from './AppText';
+import { useReducedMotion } from './useReducedMotion';
+
+export interface SheetVisibilityProps {
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+interface SheetProps extends SheetVisibilityProps {
+  title: string;
+  /** For content that draws its own title. */
+  isTitleHidden?: boolean;
+  /** False for content that is a virtualized list, which needs a height of its own. */
+  isScrollable?: boolean;
+  /** iOS presents one modal at a time: open the next sheet, picker or share sheet from here. */
+  onHidden?: () => void;
+  children: ReactNode;
+}
+
+export function Sheet({
+  isVisible,
+  onClose,
+  onHidden,
+  title,
+  isTitleHidden = false,
+  isScrollable = true,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const durationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
+  return (
+    <Modal
+      isVisible={isVisible}
+      aria-label={title}
+      avoidKeyboard
+      statusBarTranslucent
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={1}
+      backdropOpacity={1}
+      customBackdrop={
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={onClose}
+          style={styles.backdrop}
+        />
+      }
+      onBackButtonPress={onClose}
+      onModalHide={() => onHidden?.()}
+      style={styles.modal}
+    >
+      <View
+        onAccessibilityEscape={onClose}
+        style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
+        <View style={styles.handle} />
+        {!isTitleHidden && (
+          <AppText
+            role="heading"
+            variant="heading"
+            align="center"
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+        )}
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0, justifyContent: 'flex-end' },
+  backdrop: { flex: 1, backgroundColor: colors.scrim },
+  sheet: {
+    maxHeight: '88%',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  title: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import type { Sharing } from '../platform/sharing';
+import { useServices } from './useServices';
+import { useToast } from './useToast';
+
+type SharedText = Parameters<Sharing['shareText']>[0];
+
+export function useShareText(): (content: SharedText) => void {
+  const { t } = useTranslation();
+  const { adapters, reportError } = useServices();
+  const showToast = useToast();
+  return (content) => {
+    adapters.sharing.shareText(content).catch((error: unknown) => {
+      reportError(error);
+      showToast(t('common.errors.unexpected'));
+    });
+  };
+}

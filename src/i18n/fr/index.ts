@@ -1,0 +1,57 @@
+import { about } from './about';
+import { account } from './account';
+import { arabic } from './arabic';
+import { bookmarks } from './bookmarks';
+import { calendar } from './calendar';
+import { common } from './common';
+import { downloads } from './downloads';
+import { glossary } from './glossary';
+import { guide } from './guide';
+import { home } from './home';
+import { information } from './information';
+import { invocations } from './invocations';
+import { lessons } from './lessons';
+import { more } from './more';
+import { names } from './names';
+import { news } from './news';
+import { notifications } from './notifications';
+import { outbox } from './outbox';
+import { partners } from './partners';
+import { player } from './player';
+import { prayer } from './prayer';
+import { questions } from './questions';
+import { quiz } from './quiz';
+import { quran } from './quran';
+import { religion } from './religion';
+import { tabs } from './tabs';
+import { will } from './will';
+
+export const fr = {
+about,
+account,
+arabic,
+bookmarks,
+calendar,
+common,
+downloads,
+glossary,
+guide,
+home,
+information,
+invocations,
+lessons,
+more,
+names,
+news,
+notifications,
+outbox,
+partners,
+player,
+prayer,
+questions,
+quiz,
+quran,
+religion,
+tabs,
+will,
+} as const;

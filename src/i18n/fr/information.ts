@@ -1,0 +1,1 @@
+export const information = { title: 'Informations', subtitle: 'Les démarches, expliquées simplement' } as const;

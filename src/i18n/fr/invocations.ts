@@ -1,0 +1,1 @@
+export const invocations = {} as const;

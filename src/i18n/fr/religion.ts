@@ -1,0 +1,21 @@
+export const religion = {
+  title: 'Religion',
+  subtitle: 'Apprendre, écouter, pratiquer',
+  guide: 'Guide',
+  guideHint: 'Rappels et pas à pas',
+  lessons: 'Cours',
+  lessonsHint: 'Séries audio et vidéo',
+  tiles: {
+    Quran: 'Coran',
+    Invocations: 'Invocations',
+    PrayerTimes: 'Horaires',
+    Questions: 'Questions',
+    DivineNames: 'Noms d’Allah',
+    Calendar: 'Calendrier',
+    Arabic: 'Arabe',
+    Glossary: 'Glossaire',
+    Quiz: 'Quiz',
+  },
+  zakat: 'Zakat',
+  zakatNotice: 'Le calcul de la zakat arrivera dans une prochaine version.',
+} as const;

@@ -1,0 +1,113 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+  type InitialState,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useReducedMotion } from '../components/ui';
+import { useServices } from '../hooks/useServices';
+import { navigationTheme } from '../theme/libraryThemes';
+import { createLinkAction } from './createLinkAction';
+import { routes } from './routes';
+import { TabBar } from './TabBar';
+import { TABS } from './tabs';
+import type { RouteDefinition, TabName } from './types';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const tabRoutes = routes.filter((route) => !route.presentation);
+const fullScreenRoutes = routes.filter((route) => route.presentation);
+
+interface ScreenStackProps {
+  stackRoutes: {
+    name: string;
+    getComponent: () => ComponentType<never>;
+    presentation?: RouteDefinition['presentation'];
+  }[];
+}
+
+function ScreenStack({ stackRoutes }: ScreenStackProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {stackRoutes.map(({ name, getComponent, presentation }) => {
+        const animation =
+          presentation === 'fromBottom' ? 'slide_from_bottom' : 'default';
+        return (
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={getComponent as () => ComponentType}
+            options={{ animation: isMotionReduced ? 'none' : animation }}
+          />
+        );
+      })}
+    </Stack.Navigator>
+  );
+}
+
+/** Every tab holds every screen, so that a screen opens in the current tab and Back returns to it. */
+function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      {(Object.keys(TABS) as TabName[]).map((tabName) => {
+        const { firstScreen, getComponent } = TABS[tabName];
+        return (
+          <Tab.Screen key={tabName} name={tabName}>
+            {() => (
+              <ScreenStack
+                stackRoutes={[{ name: firstScreen, getComponent }, ...tabRoutes]}
+              />
+            )}
+          </Tab.Screen>
+        );
+      })}
+    </Tab.Navigator>
+  );
+}
+
+export function RootNavigator({
+  initialState,
+}: {
+  initialState?: InitialState;
+}): ReactElement {
+  const { adapters, pushGateway } = useServices();
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (!isReady) return;
+    function openLink(url: string): void {
+      const action = createLinkAction(url, routes);
+      if (action) navigationRef.dispatch(action);
+    }
+    const unsubscribeFromLinks = adapters.links.onOpen(openLink);
+    const unsubscribeFromPush = pushGateway.onOpen(openLink);
+    return () => {
+      unsubscribeFromLinks();
+      unsubscribeFromPush();
+    };
+  }, [adapters, isReady, navigationRef, pushGateway]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      initialState={initialState}
+      onReady={() => setIsReady(true)}
+    >
+      <ScreenStack
+        stackRoutes={[
+          { name: 'Tabs', getComponent: () => TabNavigator },
+          ...fullScreenRoutes,
+        ]}
+      />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,94 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Icon, Touchable } from '../components/ui';
+import { colors, radii, shadows, spacing } from '../theme';
+import { TABS } from './tabs';
+import type { TabName } from './types';
+
+/** It takes its own space under the screens, so it never covers the end of a list. */
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.dock}>
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          { paddingBottom: Math.max(insets.bottom, spacing.sm) },
+        ]}
+      >
+        {state.routes.map((route, index) => {
+          const name = route.name as TabName;
+          const isActive = state.index === index;
+
+          function selectTab(): void {
+            // On the active tab, this event returns its stack to the first screen.
+            navigation.emit({
+              type: 'tabPress',
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (!isActive) navigation.navigate(name);
+          }
+
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isActive}
+              onPress={selectTab}
+              style={styles.tab}
+            >
+              <View style={[styles.pill, isActive && styles.activePill]}>
+                <Icon
+                  name={TABS[name][isActive ? 'activeIcon' : 'icon']}
+                  color={isActive ? colors.primary : colors.textSecondary}
+                />
+              </View>
+              <AppText
+                variant="caption"
+                weight={isActive ? 'semiBold' : 'medium'}
+                color={isActive ? 'primary' : 'textSecondary'}
+                numberOfLines={1}
+                allowFontScaling={false}
+                style={styles.label}
+              >
+                {t(`tabs.${name}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { backgroundColor: colors.background },
+  bar: {
+    flexDirection: 'row',
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.dock,
+  },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2 },
+  pill: {
+    width: 54,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: spacing.lg,
+    overflow: 'hidden',
+  },
+  activePill: { backgroundColor: colors.primaryTintStrong },
+  label: { fontSize: 11 },
+});

@@ -1,0 +1,3 @@
+import type { RouteDefinition } from '../types';
+
+export const referenceRoutes: RouteDefinition[] = [];

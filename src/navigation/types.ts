@@ -1,0 +1,94 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+/** A parameter that a link carries arrives as a string. */
+export type ScreenParams = {
+  // First screen of each tab
+  Home: undefined;
+  Information: undefined;
+  Religion: undefined;
+  Partners: undefined;
+  More: undefined;
+
+  // News
+  NewsFeed: undefined;
+  NewsDetail: { id: string };
+
+  // Prayer times and calendar
+  PrayerTimes: undefined;
+  PrayerSettings: undefined;
+  Calendar: undefined;
+
+  // Guide
+  Guide: undefined;
+  GuideItem: { id: string };
+
+  // Lessons and player
+  Lessons: undefined;
+  LessonSeries: { id: string };
+
+  // Quran
+  Quran: undefined;
+  Surah: { surah: string; verse?: string };
+
+  // Invocations, names, glossary, Arabic and quiz
+  Invocations: undefined;
+  DivineNames: undefined;
+  Glossary: undefined;
+  Arabic: undefined;
+  Quiz: undefined;
+
+  // Questions
+  Questions: undefined;
+
+  // Account
+  SignIn: undefined;
+
+  // Death procedures and travel
+  DeathProcedures: undefined;
+
+  // Will
+  Will: undefined;
+
+  // Partners
+  Partner: { id: string };
+
+  // More
+  Bookmarks: undefined;
+  NotificationPreferences: undefined;
+  Downloads: undefined;
+  About: undefined;
+};
+
+export type TabName =
+  'HomeTab' | 'InformationTab' | 'ReligionTab' | 'PartnersTab' | 'MoreTab';
+
+export type TabParams = Record<TabName, NavigatorScreenParams<ScreenParams>>;
+
+export type RootParams = ScreenParams & {
+  Tabs: NavigatorScreenParams<TabParams>;
+};
+
+export type ScreenProps<Name extends keyof ScreenParams> =
+  NativeStackScreenProps<RootParams, Name>;
+
+export type RouteDefinition = {
+  [Name in keyof ScreenParams]: {
+    name: Name;
+    /** A function, so that Metro evaluates the screen's module only when it is first shown. */
+    getComponent: () => ComponentType<ScreenProps<Name>>;
+    /** A task that covers the tab bar. Other screens open inside the current tab. */
+    presentation?: 'fullScreen' | 'fromBottom';
+    /** The path after `oulfa://`, and the tab that the link opens. */
+    link?: { path: string; tab: TabName };
+  };
+}[keyof ScreenParams];
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging.
+    interface RootParamList extends RootParams {}
+  }
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ComingSoonRow,
+  LargeTitle,
+  ListGroup,
+  ListRow,
+  Screen,
+  ScreenBody,
+} from '../../components/ui';
+import type { ScreenProps } from '../../navigation/types';
+
+export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenBody>
+        <LargeTitle title={t('more.title')} subtitle={t('more.subtitle')} />
+        <ListGroup>
+          <ListRow
+            icon="bookmark-outline"
+            title={t('more.bookmarks')}
+            onPress={() => navigation.navigate('Bookmarks')}
+          />
+          <ListRow
+            icon="bell-outline"
+            title={t('more.notifications')}
+            onPress={() => navigation.navigate('NotificationPreferences')}
+          />
+          <ListRow
+            icon="tray-arrow-down"
+            title={t('more.downloads')}
+            onPress={() => navigation.navigate('Downloads')}
+          />
+        </ListGroup>
+        <ListGroup>
+          <ComingSoonRow
+            icon="theme-light-dark"
+            title={t('more.appearance')}
+            message={t('more.appearanceNotice')}
+          />
+          <ComingSoonRow
+            icon="translate"
+            title={t('more.language')}
+            message={t('more.languageNotice')}
+          />
+          <ListRow
+            icon="information-outline"
+            title={t('more.about')}
+            onPress={() => navigation.navigate('About')}
+          />
+        </ListGroup>
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,113 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { NewsRow } from '../../components/news/NewsRow';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryView } from '../../components/QueryView';
+import {
+  AppText,
+  EmptyState,
+  FilterChips,
+  ListGroupItem,
+  Screen,
+  ScreenHeader,
+  screenStyles,
+} from '../../components/ui';
+import {
+  NEWS_CATEGORIES,
+  type NewsCategory,
+} from '../../domain/news/pushTopics';
+import { useNewsFeed } from '../../hooks/useNews';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { OfflineError } from '../../services/api/ApiError';
+import { colors, spacing } from '../../theme';
+import { FeaturedNewsCard } from './FeaturedNewsCard';
+
+export function NewsFeedScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [category, setCategory] = useState<NewsCategory>();
+  const feed = useNewsFeed(category);
+  const pullToRefresh = usePullToRefresh(feed.refetch);
+  const items = feed.data ?? [];
+
+  const emptyState = (
+    <EmptyState
+      icon="newspaper-variant-outline"
+      title={t('news.empty.title')}
+      message={t('news.empty.message')}
+      action={
+        category && {
+          label: t('news.empty.showAll'),
+          onPress: () => setCategory(undefined),
+        }
+      }
+    />
+  );
+
+  const footer = (
+    <View style={styles.footer}>
+      {feed.isLoadingMore && (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors.primary}
+        />
+      )}
+      {items.length > 0 && feed.error instanceof OfflineError && (
+        <AppText variant="secondary" color="textSecondary" align="center">
+          {t('news.olderOnline')}
+        </AppText>
+      )}
+    </View>
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('news.title')} />
+      <View style={screenStyles.toolbar}>
+        <OfflineBanner query={feed} />
+        <FilterChips
+          label={t('news.filter')}
+          value={category}
+          onChange={setCategory}
+          options={[
+            { value: undefined, label: t('common.all') },
+            ...NEWS_CATEGORIES.map((value) => ({
+              value,
+              label: t(`news.categories.${value}`),
+            })),
+          ]}
+        />
+      </View>
+      <FlashList
+        key={category}
+        data={items}
+        keyExtractor={(item) => item.id}
+        getItemType={(_, index) => (index === 0 ? 'featured' : 'row')}
+        renderItem={({ item, index }) =>
+          index === 0 ? (
+            <FeaturedNewsCard item={item} />
+          ) : (
+            <ListGroupItem
+              isFirst={index === 1}
+              isLast={index === items.length - 1}
+            >
+              <NewsRow item={item} />
+            </ListGroupItem>
+          )
+        }
+        // By default a new first item would be inserted above the viewport, out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={feed.loadMore}
+        ListEmptyComponent={
+          <QueryView query={feed}>{() => emptyState}</QueryView>
+        }
+        ListFooterComponent={footer}
+        contentContainerStyle={screenStyles.listContent}
+        {...pullToRefresh}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { paddingTop: spacing.lg } });

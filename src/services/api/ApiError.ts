@@ -1,0 +1,44 @@
+import { t } from '../../i18n';
+
+export interface ApiErrorBody {
+  code: string;
+  message: string;
+  fields?: Record<string, string>;
+}
+
+/** The server answered with an error. `body.message` is French, for the user. */
+export class ApiError extends Error {
+  override name = 'ApiError';
+  readonly status: number;
+  readonly body: ApiErrorBody;
+
+  constructor(status: number, body: ApiErrorBody) {
+    super(`Request failed with status ${status} and code ${body.code}`);
+    this.status = status;
+    this.body = body;
+  }
+}
+
+/** The server was not reached: no network, a timeout, or a captive portal's page. */
+export class OfflineError extends Error {
+  override name = 'OfflineError';
+}
+
+export function hasStatus(error: unknown, status: number): error is ApiError {
+  return error instanceof ApiError && error.status === status;
+}
+
+/** True when the same request may succeed later. */
+export function isRetryableError(error: unknown): boolean {
+  if (error instanceof ApiError) {
+    return error.status === 408 || error.status === 429 || error.status >= 500;
+  }
+  return error instanceof OfflineError;
+}
+
+/** The French sentence that tells the user about `error`. */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof ApiError) return error.body.message;
+  if (error instanceof OfflineError) return t('common.errors.offline');
+  return t('common.errors.unexpected');
+}

@@ -1,0 +1,104 @@
+import axios, {
+  type AxiosAdapter,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
+import { ApiError, OfflineError, type ApiErrorBody } from './ApiError';
+import type {
+  Method,
+  PathWith,
+  RequestBody,
+  RequestParameters,
+  ResponseBody,
+} from './apiTypes';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+type TransportOptions = Pick<
+  AxiosRequestConfig,
+  'signal' | 'timeout' | 'headers' | 'onUploadProgress'
+>;
+
+type RequestFunction<M extends Method> = <P extends PathWith<M>>(
+  path: P,
+  options?: RequestParameters<M, P> &
+    TransportOptions & { body?: RequestBody<M, P> },
+) => Promise<ResponseBody<M, P>>;
+
+export type ApiClient = { [M in Method]: RequestFunction<M> } & {
+  /** For interceptors that add credentials. */
+  http: AxiosInstance;
+  /** Turns a path from the server, such as a media URL, into an absolute URL. */
+  resolveUrl(path: string): string;
+};
+
+interface UntypedOptions extends TransportOptions {
+  path?: Record<string, string | number>;
+  query?: object;
+  body?: unknown;
+}
+
+function checkResponse(response: AxiosResponse<unknown>): AxiosResponse {
+  const { status, data } = response;
+  const isJson = typeof data === 'object' && data !== null;
+  // Every reply of the API is JSON or empty: anything else comes from a captive portal or a proxy.
+  if (!isJson && status !== 204) {
+    throw new OfflineError(`Response with status ${status} is not JSON`);
+  }
+  if (status >= 400) throw new ApiError(status, data as ApiErrorBody);
+  return response;
+}
+
+function convertTransportError(error: unknown): never {
+  if (axios.isAxiosError(error) && !axios.isCancel(error)) {
+    throw new OfflineError(`Request failed with code ${error.code}`);
+  }
+  throw error;
+}
+
+export function createApiClient(
+  apiUrl: string,
+  adapter?: AxiosAdapter,
+): ApiClient {
+  const baseURL = apiUrl.replace(/\/$/, '');
+  const http = axios.create({
+    baseURL,
+    adapter,
+    timeout: REQUEST_TIMEOUT_MS,
+    validateStatus: null,
+  });
+  http.interceptors.response.use(checkResponse, convertTransportError);
+
+  function createRequestFunction<M extends Method>(
+    method: M,
+  ): RequestFunction<M> {
+    async function sendRequest(
+      pathTemplate: string,
+      { path = {}, query, body, ...transport }: UntypedOptions = {},
+    ): Promise<unknown> {
+      const url = pathTemplate.replace(/{(\w+)}/g, (_, name: string) =>
+        encodeURIComponent(String(path[name])),
+      );
+      const response = await http.request<unknown>({
+        ...transport,
+        method,
+        url,
+        params: query,
+        data: body,
+      });
+      return response.data;
+    }
+    return sendRequest as RequestFunction<M>;
+  }
+
+  return {
+    get: createRequestFunction('get'),
+    post: createRequestFunction('post'),
+    put: createRequestFunction('put'),
+    patch: createRequestFunction('patch'),
+    delete: createRequestFunction('delete'),
+    http,
+    resolveUrl: (path) => `${baseURL}${path}`,
+  };
+}

@@ -1,0 +1,81 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { AxiosAdapter } from 'axios';
+import { t } from '../i18n';
+import type { PlatformAdapters } from '../platform/PlatformAdapters';
+import {
+  createConnectionStore,
+  type ConnectionStore,
+} from '../store/connectionStore';
+import type { StoreContext } from '../store/createPersistedStore';
+import {
+  createToastStore,
+  showToast,
+  type ToastStore,
+} from '../store/toastStore';
+import { isRetryableError } from './api/ApiError';
+import { createApiClient, type ApiClient } from './api/createApiClient';
+import { createLifecycle, type Lifecycle } from './createLifecycle';
+import { createQueryClient } from './queries/createQueryClient';
+
+export interface CoreConfig {
+  apiUrl: string;
+  /** Replaces axios's network transport. */
+  httpAdapter?: AxiosAdapter;
+}
+
+/** What the service of every area is built from. */
+export interface CoreServices {
+  adapters: PlatformAdapters;
+  api: ApiClient;
+  queryClient: QueryClient;
+  lifecycle: Lifecycle;
+  storeContext: StoreContext;
+  connectionStore: ConnectionStore;
+  toastStore: ToastStore;
+  /** Resolves once every persisted store has loaded. */
+  waitUntilLoaded: () => Promise<unknown>;
+  /** Reports an error of background work, unless it only means that the server is unavailable. */
+  reportError: (error: unknown) => void;
+}
+
+export function createCoreServices(
+  adapters: PlatformAdapters,
+  config: CoreConfig,
+): CoreServices {
+  const connectionStore = createConnectionStore();
+  const toastStore = createToastStore();
+  const loadingPromises: Promise<void>[] = [];
+
+  function waitUntilLoaded(): Promise<unknown> {
+    return Promise.all(loadingPromises);
+  }
+
+  function reportError(error: unknown): void {
+    if (!isRetryableError(error)) adapters.errorReporter.report(error);
+  }
+
+  return {
+    adapters,
+    api: createApiClient(config.apiUrl, config.httpAdapter),
+    queryClient: createQueryClient(adapters.storage),
+    lifecycle: createLifecycle({
+      adapters,
+      connectionStore,
+      waitUntilLoaded,
+      reportError,
+    }),
+    storeContext: {
+      storage: adapters.storage,
+      trackLoading: (loaded) => void loadingPromises.push(loaded),
+      onReadError: reportError,
+      onWriteError(error) {
+        reportError(error);
+        showToast(toastStore, t('common.errors.saveFailed'));
+      },
+    },
+    connectionStore,
+    toastStore,
+    waitUntilLoaded,
+    reportError,
+  };
+}

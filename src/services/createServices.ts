@@ -1,0 +1,50 @@
+import type { PlatformAdapters } from '../platform/PlatformAdapters';
+import {
+  createNotificationPreferencesStore,
+  isTopicEnabled,
+} from '../store/notificationPreferencesStore';
+import {
+  createCoreServices,
+  type CoreConfig,
+  type CoreServices,
+} from './createCoreServices';
+import { createDeviceService, type DeviceService } from './createDeviceService';
+import { createSocketPushGateway } from './push/createSocketPushGateway';
+import type { PushGateway } from './push/PushGateway';
+import { setUpPush } from './push/setUpPush';
+import { setUpContentRefresh } from './queries/setUpContentRefresh';
+
+export interface ServicesConfig extends CoreConfig {
+  createPushGateway?: (
+    core: CoreServices,
+    device: DeviceService,
+  ) => PushGateway;
+}
+
+export type Services = ReturnType<typeof createServices>;
+
+/** Builds every store and service once, outside React, so that background handlers share them. */
+export function createServices(
+  adapters: PlatformAdapters,
+  { createPushGateway = createSocketPushGateway, ...config }: ServicesConfig,
+) {
+  const core = createCoreServices(adapters, config);
+  setUpContentRefresh(core);
+
+  const device = createDeviceService(core, () => pushGateway.register());
+  const pushGateway: PushGateway = createPushGateway(core, device);
+
+  const notificationPreferencesStore = createNotificationPreferencesStore(
+    core.storeContext,
+  );
+  setUpPush(core, pushGateway, (topic) =>
+    isTopicEnabled(notificationPreferencesStore.getState(), topic),
+  );
+
+  return {
+    ...core,
+    device,
+    notificationPreferencesStore,
+    pushGateway,
+  };
+}

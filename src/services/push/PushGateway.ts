@@ -1,0 +1,18 @@
+import type { Schemas } from '../api/apiTypes';
+
+export type PushMessage = Schemas['PushMessage'];
+
+export interface PushGateway {
+  /** Resolves to the push token that `POST /devices` receives. */
+  register(): Promise<string>;
+  /** Calls `listener` once for each message. The message counts as handled when it resolves. */
+  onMessage(listener: (message: PushMessage) => Promise<void>): void;
+  /** Calls `listener` with the link of each notification that the user taps. */
+  onOpen(listener: (link: string) => void): () => void;
+  /** Calls `listener` when a news item is published, corrected or archived. */
+  onNewsChange(listener: () => void): () => void;
+  /** Receives messages as they are sent, until the returned function is called. */
+  connect(): () => void;
+  /** Delivers the messages that were sent while the gateway was not connected. */
+  catchUp(): Promise<void>;
+}

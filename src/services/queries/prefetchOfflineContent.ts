@@ -1,0 +1,14 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { ApiClient } from '../api/createApiClient';
+import { createLatestNewsQuery } from './newsQueries';
+
+/**
+ * Fetches or revalidates the text that must be readable offline before its screen was ever opened.
+ * The requests run one after the other, so that they do not delay the screen in view.
+ */
+export async function prefetchOfflineContent(
+  queryClient: QueryClient,
+  api: ApiClient,
+): Promise<void> {
+  await queryClient.prefetchQuery(createLatestNewsQuery(api));
+}
