@@ -5,7 +5,12 @@ import {
   type InitialState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import {
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import { useReducedMotion } from '../components/ui';
 import { useServices } from '../hooks/useServices';
 import { navigationTheme } from '../theme/libraryThemes';
@@ -62,7 +67,10 @@ function TabNavigator(): ReactElement {
           <Tab.Screen key={tabName} name={tabName}>
             {() => (
               <ScreenStack
-                stackRoutes={[{ name: firstScreen, getComponent }, ...tabRoutes]}
+                stackRoutes={[
+                  { name: firstScreen, getComponent },
+                  ...tabRoutes,
+                ]}
               />
             )}
           </Tab.Screen>

@@ -4,10 +4,7 @@ import Markdown, {
   MarkdownIt,
   type RenderRules,
 } from 'react-native-markdown-display';
-import {
-  isAllowedLink,
-  isOwnMediaPath,
-} from '../../domain/links/markdownUrls';
+import { isAllowedLink, isOwnMediaPath } from '../../domain/links/markdownUrls';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { MarkdownImage } from './MarkdownImage';
 import { markdownStyles } from './markdownStyles';

@@ -31,7 +31,12 @@ export function Card({
   label,
   style,
 }: CardProps): ReactElement {
-  const cardStyle = [styles.card, TONES[tone], isPadded && styles.padded, style];
+  const cardStyle = [
+    styles.card,
+    TONES[tone],
+    isPadded && styles.padded,
+    style,
+  ];
   return onPress ? (
     <Touchable aria-label={label} onPress={onPress} style={cardStyle}>
       {children}

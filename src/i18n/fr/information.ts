@@ -1,1 +1,4 @@
-export const information = { title: 'Informations', subtitle: 'Les démarches, expliquées simplement' } as const;
+export const information = {
+  title: 'Informations',
+  subtitle: 'Les démarches, expliquées simplement',
+} as const;

@@ -1,1 +1,4 @@
-export const partners = { title: 'Partenaires', subtitle: 'Des services au profit de la communauté' } as const;
+export const partners = {
+  title: 'Partenaires',
+  subtitle: 'Des services au profit de la communauté',
+} as const;

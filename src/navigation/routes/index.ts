@@ -13,16 +13,16 @@ import { referenceRoutes } from './referenceRoutes';
 import { willRoutes } from './willRoutes';
 
 export const routes: RouteDefinition[] = [
-...accountRoutes,
-...guideRoutes,
-...informationRoutes,
-...lessonsRoutes,
-...moreRoutes,
-...newsRoutes,
-...partnersRoutes,
-...prayerRoutes,
-...questionsRoutes,
-...quranRoutes,
-...referenceRoutes,
-...willRoutes,
+  ...accountRoutes,
+  ...guideRoutes,
+  ...informationRoutes,
+  ...lessonsRoutes,
+  ...moreRoutes,
+  ...newsRoutes,
+  ...partnersRoutes,
+  ...prayerRoutes,
+  ...questionsRoutes,
+  ...quranRoutes,
+  ...referenceRoutes,
+  ...willRoutes,
 ];

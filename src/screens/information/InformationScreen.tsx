@@ -7,7 +7,10 @@ export function InformationScreen(): ReactElement {
   return (
     <Screen>
       <ScreenBody>
-        <LargeTitle title={t('information.title')} subtitle={t('information.subtitle')} />
+        <LargeTitle
+          title={t('information.title')}
+          subtitle={t('information.subtitle')}
+        />
       </ScreenBody>
     </Screen>
   );

@@ -7,7 +7,10 @@ export function PartnersScreen(): ReactElement {
   return (
     <Screen>
       <ScreenBody>
-        <LargeTitle title={t('partners.title')} subtitle={t('partners.subtitle')} />
+        <LargeTitle
+          title={t('partners.title')}
+          subtitle={t('partners.subtitle')}
+        />
       </ScreenBody>
     </Screen>
   );

@@ -1,0 +1,71 @@
+import packageJson from '../../package.json';
+import type { PlatformAdapters } from '../../src/platform/PlatformAdapters';
+import type { DeviceState, SimulatedDevice } from './createSimulatedDevice';
+import { createSimulatedNotifications } from './createSimulatedNotifications';
+
+type SimulatedAdapters = Pick<
+  PlatformAdapters,
+  | 'backgroundTasks'
+  | 'connectivity'
+  | 'deviceInfo'
+  | 'geolocation'
+  | 'links'
+  | 'notifications'
+  | 'sharing'
+>;
+
+/** The stand-ins that only read and write the simulated device's state. */
+export function createSimulatedAdapters(
+  device: SimulatedDevice,
+): SimulatedAdapters {
+  async function recordShare(
+    item: DeviceState['sharedItems'][number],
+  ): Promise<void> {
+    device.setState((state) => ({ sharedItems: [...state.sharedItems, item] }));
+  }
+
+  return {
+    backgroundTasks: {
+      register: async (task) => void device.backgroundTasks.push(task),
+    },
+    connectivity: {
+      subscribe(listener) {
+        const { isOnline, isUnmetered } = device.getState();
+        listener({ isOnline, isUnmetered });
+        return device.subscribe(({ isOnline, isUnmetered }, previous) => {
+          const hasChanged =
+            isOnline !== previous.isOnline ||
+            isUnmetered !== previous.isUnmetered;
+          if (hasChanged) listener({ isOnline, isUnmetered });
+        });
+      },
+    },
+    deviceInfo: {
+      platform: 'android',
+      appVersion: packageJson.version,
+      buildNumber: '1',
+    },
+    geolocation: {
+      async requestPermission() {
+        device.setState((state) => ({
+          locationPromptCount: state.locationPromptCount + 1,
+        }));
+        return device.getState().isLocationGranted;
+      },
+      async getCurrentPosition() {
+        const { isLocationGranted, position } = device.getState();
+        return isLocationGranted ? (position ?? 'unavailable') : 'denied';
+      },
+    },
+    links: {
+      async open(url) {
+        device.setState((state) => ({
+          openedUrls: [...state.openedUrls, url],
+        }));
+      },
+      onOpen: device.incomingLinks.subscribe,
+    },
+    notifications: createSimulatedNotifications(device),
+    sharing: { shareText: recordShare, shareFile: recordShare },
+  };
+}

@@ -1,0 +1,88 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { Coordinates } from '../../src/platform/geolocation';
+import type {
+  LocalNotification,
+  NotificationPermissions,
+} from '../../src/platform/notifications';
+import { createEmitter, type Emitter } from '../../src/services/createEmitter';
+
+/** What the user and the system decide, and what the app asked of the system. */
+export interface DeviceState {
+  isOnline: boolean;
+  isUnmetered: boolean;
+  isLocationGranted: boolean;
+  /** Null when the receiver has no fix. */
+  position: Coordinates | null;
+  locationPromptCount: number;
+  notificationPermission: NotificationPermissions['display'];
+  notificationPromptAnswer: 'granted' | 'denied';
+  canScheduleExactly: boolean;
+  shownNotifications: LocalNotification[];
+  scheduledNotifications: (LocalNotification & { timestamp: number })[];
+  /** The link of the notification that launches the app. */
+  launchLink: string | null;
+  sharedItems: {
+    title: string;
+    message?: string;
+    url?: string;
+    path?: string;
+  }[];
+  /** URLs opened in other apps, and system settings pages. */
+  openedUrls: string[];
+}
+
+const BRUSSELS = { latitude: 50.8467, longitude: 4.3525 };
+
+export const DEFAULT_DEVICE_STATE: DeviceState = {
+  isOnline: true,
+  isUnmetered: true,
+  isLocationGranted: true,
+  position: BRUSSELS,
+  locationPromptCount: 0,
+  notificationPermission: 'undetermined',
+  notificationPromptAnswer: 'granted',
+  canScheduleExactly: true,
+  shownNotifications: [],
+  scheduledNotifications: [],
+  launchLink: null,
+  sharedItems: [],
+  openedUrls: [],
+};
+
+export interface SimulatedDevice extends StoreApi<DeviceState> {
+  notificationPresses: Emitter<string>;
+  incomingLinks: Emitter<string>;
+  backgroundTasks: (() => Promise<void>)[];
+  pressNotification(id: string): void;
+  runBackgroundFetch(): Promise<void>;
+}
+
+/** The phone around the app, shared by the preview's and Jest's stand-ins. */
+export function createSimulatedDevice(
+  initialState: Partial<DeviceState> = {},
+): SimulatedDevice {
+  const store = createStore<DeviceState>(() => ({
+    ...DEFAULT_DEVICE_STATE,
+    ...initialState,
+  }));
+  const notificationPresses = createEmitter<string>();
+  const backgroundTasks: SimulatedDevice['backgroundTasks'] = [];
+  return {
+    ...store,
+    notificationPresses,
+    incomingLinks: createEmitter<string>(),
+    backgroundTasks,
+    pressNotification(id) {
+      const { shownNotifications } = store.getState();
+      const notification = shownNotifications.find((item) => item.id === id);
+      if (!notification) throw new Error(`No shown notification has id ${id}`);
+      store.setState({
+        shownNotifications: shownNotifications.filter((item) => item.id !== id),
+      });
+      notificationPresses.emit(notification.link);
+    },
+    async runBackgroundFetch() {
+      await Promise.all(backgroundTasks.map((task) => task()));
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import type { PlatformAdapters } from '../../src/platform/PlatformAdapters';
+import { createSimulatedAdapters } from '../device/createSimulatedAdapters';
+import type { SimulatedDevice } from '../device/createSimulatedDevice';
+import { createMemoryStorage } from './createMemoryStorage';
+
+export type MemoryAdapters = ReturnType<typeof createMemoryAdapters>;
+
+/** The stand-ins for Jest. Each keeps its own type, so that a test can drive and inspect it. */
+export function createMemoryAdapters(device: SimulatedDevice) {
+  const errors: unknown[] = [];
+  const adapters = {
+    ...createSimulatedAdapters(device),
+    errorReporter: {
+      errors,
+      report: (error: unknown) => void errors.push(error),
+    },
+    secureStorage: createMemoryStorage(),
+    storage: createMemoryStorage(),
+  };
+  return adapters satisfies PlatformAdapters;
+}

@@ -1,0 +1,13 @@
+import type { KeyValueStorage } from '../../src/platform/keyValueStorage';
+
+export function createMemoryStorage(
+  initialEntries: Record<string, string> = {},
+): KeyValueStorage {
+  const entries = new Map(Object.entries(initialEntries));
+  return {
+    getItem: async (key) => entries.get(key) ?? null,
+    setItem: async (key, value) => void entries.set(key, value),
+    removeItem: async (key) => void entries.delete(key),
+    getAllKeys: async () => [...entries.keys()],
+  };
+}

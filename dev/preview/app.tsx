@@ -1,0 +1,32 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../../src/App';
+import { createServices } from '../../src/services/createServices';
+import { createSocketPushGateway } from '../../src/services/push/createSocketPushGateway';
+import {
+  createFakePushGateway,
+  type FakePushGateway,
+} from '../device/createFakePushGateway';
+import './app.css';
+import { createPreviewAdapters } from './createPreviewAdapters';
+import { createPreviewDevice } from './createPreviewDevice';
+import { API_PREFIX } from './previewContract';
+
+const device = createPreviewDevice();
+const services = createServices(createPreviewAdapters(device), {
+  apiUrl: `${location.origin}${API_PREFIX}`,
+  createPushGateway: (core, deviceService) =>
+    createFakePushGateway(core, createSocketPushGateway(core, deviceService)),
+});
+
+window.preview = {
+  device,
+  async emitFakePush() {
+    const [item] = (await services.api.get('/news')).items;
+    if (item)
+      await (services.pushGateway as FakePushGateway).emitNewsPush(item);
+  },
+};
+
+createRoot(document.getElementById('root')!).render(
+  <App services={services} />,
+);

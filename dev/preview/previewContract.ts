@@ -1,0 +1,19 @@
+import type { SimulatedDevice } from '../device/createSimulatedDevice';
+
+/** The localStorage key of the simulated device's state, which survives a reload. */
+export const DEVICE_STATE_KEY = 'device';
+
+/** While a request carries this cookie, the preview's proxy drops it. */
+export const OFFLINE_COOKIE = 'offline';
+
+export const API_PREFIX = '/api';
+
+declare global {
+  interface Window {
+    /** Set by the app's page, for the controls around it and for end-to-end tests. */
+    preview: {
+      device: SimulatedDevice;
+      emitFakePush(): Promise<void>;
+    };
+  }
+}

@@ -1,0 +1,53 @@
+import { expect, type Page } from '@playwright/test';
+import type { DeviceState } from '../../dev/device/createSimulatedDevice';
+import { DEVICE_STATE_KEY } from '../../dev/preview/previewContract';
+
+/** The app in one browser page, and the simulated device around it. */
+export interface Phone {
+  page: Page;
+  /** Starts the app. `state` applies to the first launch only. */
+  launch(state?: Partial<DeviceState>): Promise<void>;
+  /** Ends the app's process and starts it again. Stored data stays. */
+  restart(): Promise<void>;
+  /** Opens `oulfa://` followed by `path`. */
+  openLink(path: string): Promise<void>;
+  openTab(name: string): Promise<void>;
+  pressButton(name: string | RegExp): Promise<void>;
+  getState(): Promise<DeviceState>;
+  setState(state: Partial<DeviceState>): Promise<void>;
+}
+
+export function createPhone(page: Page, previewUrl: string): Phone {
+  async function waitUntilReady(): Promise<void> {
+    await expect(page.getByRole('heading').first()).toBeVisible();
+  }
+
+  return {
+    page,
+    async launch(state = {}) {
+      await page.addInitScript(
+        ({ key, value }) => {
+          const isFirstLaunch = window === top && !localStorage.getItem(key);
+          if (isFirstLaunch) localStorage.setItem(key, value);
+        },
+        { key: DEVICE_STATE_KEY, value: JSON.stringify(state) },
+      );
+      await page.goto(`${previewUrl}/app.html`);
+      await waitUntilReady();
+    },
+    async restart() {
+      await page.reload();
+      await waitUntilReady();
+    },
+    openLink: (path) =>
+      page.evaluate(
+        (link) => window.preview.device.incomingLinks.emit(link),
+        `oulfa://${path}`,
+      ),
+    openTab: (name) => page.getByRole('tab', { name, exact: true }).click(),
+    pressButton: (name) => page.getByRole('button', { name }).click(),
+    getState: () => page.evaluate(() => window.preview.device.getState()),
+    setState: (state) =>
+      page.evaluate((update) => window.preview.device.setState(update), state),
+  };
+}

@@ -1,0 +1,93 @@
+import getPort from 'get-port';
+import { execFile, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { preview } from 'vite';
+import { expect } from '@playwright/test';
+import { createApiProxy } from '../../dev/preview/createApiProxy';
+
+const DEFAULT_DATABASE_URL = 'postgres://oulfa:oulfa@127.0.0.1:5432/postgres';
+const START_TIMEOUT_MS = 150_000;
+
+export interface Backend {
+  apiUrl: string;
+  previewUrl: string;
+  mailInboxUrl: string;
+  databaseUrl: string;
+  stop(): Promise<void>;
+}
+
+function getLoopbackUrl(port: number): string {
+  return `http://127.0.0.1:${port}`;
+}
+
+/** Starts the development server on a new database, and serves the built preview in front of it. */
+export async function startBackend(): Promise<Backend> {
+  const [apiPort, inboxPort, smtpPort, previewPort] = await Promise.all([
+    getPort(),
+    getPort(),
+    getPort(),
+    getPort(),
+  ]);
+  const apiUrl = getLoopbackUrl(apiPort);
+  const databaseUrl = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
+  databaseUrl.pathname = `oulfa_e2e_${randomUUID().slice(0, 8)}`;
+  const mediaDirectory = await mkdtemp(join(tmpdir(), 'oulfa-media-'));
+  const processOptions = {
+    cwd: 'server',
+    env: {
+      ...process.env,
+      DATABASE_URL: databaseUrl.href,
+      PORT: String(apiPort),
+      PUBLIC_URL: apiUrl,
+      MAIL_INBOX_PORT: String(inboxPort),
+      MAIL_SMTP_PORT: String(smtpPort),
+      MEDIA_DIRECTORY: mediaDirectory,
+    },
+  };
+
+  const server = spawn('node', ['--import', 'tsx', 'dev/main.ts'], {
+    ...processOptions,
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  const serverExit = once(server, 'exit');
+  await Promise.race([
+    expect(() => fetch(`${apiUrl}/health/ready`)).toPass({
+      timeout: START_TIMEOUT_MS,
+      intervals: [200],
+    }),
+    serverExit,
+  ]);
+  if (server.exitCode !== null) {
+    throw new Error(`The server exited with code ${server.exitCode}`);
+  }
+
+  const previewServer = await preview({
+    configFile: false,
+    logLevel: 'silent',
+    build: { outDir: '.output/preview' },
+    preview: {
+      host: '127.0.0.1',
+      port: previewPort,
+      proxy: createApiProxy(apiUrl),
+    },
+  });
+
+  return {
+    apiUrl,
+    previewUrl: getLoopbackUrl(previewPort),
+    mailInboxUrl: getLoopbackUrl(inboxPort),
+    databaseUrl: databaseUrl.href,
+    async stop() {
+      await previewServer.close();
+      server.kill();
+      await serverExit;
+      await promisify(execFile)('npm', ['run', 'db:drop'], processOptions);
+      await rm(mediaDirectory, { recursive: true });
+    },
+  };
+}
