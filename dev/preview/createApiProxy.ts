@@ -1,5 +1,5 @@
 import type { ProxyOptions } from 'vite';
-import { API_PREFIX, OFFLINE_COOKIE } from './previewContract';
+import { API_PREFIX, OFFLINE_COOKIE } from './previewContract.ts';
 
 /** Forwards the preview's API calls. Offline, it drops them, media and WebSockets included. */
 export function createApiProxy(apiUrl: string): Record<string, ProxyOptions> {

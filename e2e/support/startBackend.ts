@@ -1,16 +1,14 @@
 import getPort from 'get-port';
-import { execFile, spawn } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
 import { preview } from 'vite';
 import { expect } from '@playwright/test';
 import { createApiProxy } from '../../dev/preview/createApiProxy';
+import { dropDatabase, generateDatabaseUrl } from '../../server/dev/databases';
 
-const DEFAULT_DATABASE_URL = 'postgres://oulfa:oulfa@127.0.0.1:5432/postgres';
 const START_TIMEOUT_MS = 150_000;
 
 export interface Backend {
@@ -34,25 +32,20 @@ export async function startBackend(): Promise<Backend> {
     getPort(),
   ]);
   const apiUrl = getLoopbackUrl(apiPort);
-  const databaseUrl = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
-  databaseUrl.pathname = `oulfa_e2e_${randomUUID().slice(0, 8)}`;
+  const databaseUrl = generateDatabaseUrl('oulfa_e2e');
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'oulfa-media-'));
-  const processOptions = {
+  const server = spawn('node', ['--import', 'tsx', 'dev/main.ts'], {
     cwd: 'server',
+    stdio: ['ignore', 'ignore', 'inherit'],
     env: {
       ...process.env,
-      DATABASE_URL: databaseUrl.href,
+      DATABASE_URL: databaseUrl,
       PORT: String(apiPort),
       PUBLIC_URL: apiUrl,
       MAIL_INBOX_PORT: String(inboxPort),
       MAIL_SMTP_PORT: String(smtpPort),
       MEDIA_DIRECTORY: mediaDirectory,
     },
-  };
-
-  const server = spawn('node', ['--import', 'tsx', 'dev/main.ts'], {
-    ...processOptions,
-    stdio: ['ignore', 'ignore', 'inherit'],
   });
   const serverExit = once(server, 'exit');
   await Promise.race([
@@ -81,12 +74,12 @@ export async function startBackend(): Promise<Backend> {
     apiUrl,
     previewUrl: getLoopbackUrl(previewPort),
     mailInboxUrl: getLoopbackUrl(inboxPort),
-    databaseUrl: databaseUrl.href,
+    databaseUrl,
     async stop() {
       await previewServer.close();
       server.kill();
       await serverExit;
-      await promisify(execFile)('npm', ['run', 'db:drop'], processOptions);
+      await dropDatabase(databaseUrl);
       await rm(mediaDirectory, { recursive: true });
     },
   };

@@ -8,7 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
   useEffect,
   useState,
-  type ComponentType,
+  type FunctionComponent,
   type ReactElement,
 } from 'react';
 import { useReducedMotion } from '../components/ui';
@@ -29,7 +29,7 @@ const fullScreenRoutes = routes.filter((route) => route.presentation);
 interface ScreenStackProps {
   stackRoutes: {
     name: string;
-    getComponent: () => ComponentType<never>;
+    getComponent: () => FunctionComponent<never>;
     presentation?: RouteDefinition['presentation'];
   }[];
 }
@@ -45,7 +45,7 @@ function ScreenStack({ stackRoutes }: ScreenStackProps): ReactElement {
           <Stack.Screen
             key={name}
             name={name}
-            getComponent={getComponent as () => ComponentType}
+            getComponent={getComponent as () => FunctionComponent}
             options={{ animation: isMotionReduced ? 'none' : animation }}
           />
         );

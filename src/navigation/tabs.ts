@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { FunctionComponent } from 'react';
 import type { IconName } from '../components/ui';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { InformationScreen } from '../screens/information/InformationScreen';
@@ -9,7 +9,7 @@ import type { ScreenParams, TabName } from './types';
 
 interface TabDefinition {
   firstScreen: keyof ScreenParams;
-  getComponent: () => ComponentType<never>;
+  getComponent: () => FunctionComponent<never>;
   icon: IconName;
   activeIcon: IconName;
 }

@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import type { FunctionComponent } from 'react';
 
 /** A parameter that a link carries arrives as a string. */
 export type ScreenParams = {
@@ -77,7 +77,7 @@ export type RouteDefinition = {
   [Name in keyof ScreenParams]: {
     name: Name;
     /** A function, so that Metro evaluates the screen's module only when it is first shown. */
-    getComponent: () => ComponentType<ScreenProps<Name>>;
+    getComponent: () => FunctionComponent<ScreenProps<Name>>;
     /** A task that covers the tab bar. Other screens open inside the current tab. */
     presentation?: 'fullScreen' | 'fromBottom';
     /** The path after `oulfa://`, and the tab that the link opens. */

@@ -1,7 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { resolve } from 'node:path';
 import { defineConfig } from 'vite';
-import { createApiProxy } from './createApiProxy';
+import { createApiProxy } from './createApiProxy.ts';
 
 // React Native libraries publish JSX in .js files, import names that only the phone has, and keep web code in .web.* files.
 const extensions = [
