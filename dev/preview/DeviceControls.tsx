@@ -80,6 +80,7 @@ export function DeviceControls({
         Run a background fetch
       </button>
       <button onClick={() => restartApp(null)}>Restart the app</button>
+      <button onClick={preview.pressBack}>Android back button</button>
 
       <h2>Notifications ({state.scheduledNotifications.length} scheduled)</h2>
       <ul>

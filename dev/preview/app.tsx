@@ -10,6 +10,7 @@ import './app.css';
 import { createPreviewAdapters } from './createPreviewAdapters';
 import { createPreviewDevice } from './createPreviewDevice';
 import { API_PREFIX } from './previewContract';
+import { simulateBackButton } from './simulateBackButton';
 
 const device = createPreviewDevice();
 const services = createServices(createPreviewAdapters(device), {
@@ -20,6 +21,7 @@ const services = createServices(createPreviewAdapters(device), {
 
 window.preview = {
   device,
+  pressBack: simulateBackButton(),
   async emitFakePush() {
     const [item] = (await services.api.get('/news')).items;
     if (item)

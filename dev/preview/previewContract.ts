@@ -14,6 +14,7 @@ declare global {
     preview: {
       device: SimulatedDevice;
       emitFakePush(): Promise<void>;
+      pressBack(): void;
     };
   }
 }
