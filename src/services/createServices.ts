@@ -1,8 +1,6 @@
 import type { PlatformAdapters } from '../platform/PlatformAdapters';
-import {
-  createNotificationPreferencesStore,
-  isTopicEnabled,
-} from '../store/notificationPreferencesStore';
+import { isTopicEnabled } from '../store/memberRecords/accessors';
+import { createMemberRecords } from '../store/memberRecords/createMemberRecords';
 import {
   createCoreServices,
   type CoreConfig,
@@ -34,17 +32,13 @@ export function createServices(
   const device = createDeviceService(core, () => pushGateway.register());
   const pushGateway: PushGateway = createPushGateway(core, device);
 
-  const notificationPreferencesStore = createNotificationPreferencesStore(
-    core.storeContext,
-  );
-  setUpPush(core, pushGateway, (topic) =>
-    isTopicEnabled(notificationPreferencesStore.getState(), topic),
-  );
+  const memberRecords = createMemberRecords(core.storeContext);
+  setUpPush(core, pushGateway, (topic) => isTopicEnabled(memberRecords, topic));
 
   return {
     ...core,
     device,
-    notificationPreferencesStore,
+    memberRecords,
     pushGateway,
   };
 }

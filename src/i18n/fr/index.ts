@@ -1,6 +1,7 @@
 import { about } from './about';
 import { account } from './account';
 import { arabic } from './arabic';
+import { bookmarkButton } from './bookmarkButton';
 import { bookmarks } from './bookmarks';
 import { calendar } from './calendar';
 import { common } from './common';
@@ -30,6 +31,7 @@ export const fr = {
   about,
   account,
   arabic,
+  bookmarkButton,
   bookmarks,
   calendar,
   common,

@@ -20,7 +20,7 @@ import type { ScreenProps } from '../../navigation/types';
 import {
   isTopicEnabled,
   setTopicEnabled,
-} from '../../store/notificationPreferencesStore';
+} from '../../store/memberRecords/accessors';
 
 interface TopicRowProps {
   topic: PushTopic;
@@ -29,14 +29,16 @@ interface TopicRowProps {
 
 function TopicRow({ topic, icon }: TopicRowProps): ReactElement {
   const { t } = useTranslation();
-  const store = useServices().notificationPreferencesStore;
-  const isEnabled = useStore(store, (state) => isTopicEnabled(state, topic));
+  const { memberRecords } = useServices();
+  const isEnabled = useStore(memberRecords.store, () =>
+    isTopicEnabled(memberRecords, topic),
+  );
   return (
     <SwitchRow
       icon={icon}
       title={t(`notifications.topics.${topic}`)}
       isOn={isEnabled}
-      onChange={(isOn) => setTopicEnabled(store, topic, isOn)}
+      onChange={(isOn) => setTopicEnabled(memberRecords, topic, isOn)}
     />
   );
 }

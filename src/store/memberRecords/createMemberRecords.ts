@@ -1,0 +1,186 @@
+import { createStore, type StoreApi } from 'zustand';
+import {
+  getNextChangeTime,
+  isLaterChange,
+  shouldApplyRemoteChange,
+  VISITOR_ID,
+  type MemberRecord,
+  type RecordChange,
+  type RecordKind,
+  type RecordValues,
+} from '../../domain/records/memberRecord';
+import {
+  createPersistedStore,
+  type StoreContext,
+} from '../createPersistedStore';
+import {
+  selectCollection,
+  selectOwnerRecords,
+  updateCollections,
+  type RecordCollection,
+  type RecordCollections,
+} from './recordCollections';
+import { createRecordShards } from './recordShards';
+
+interface MemberRecordsState {
+  ownerId: string;
+  collections: RecordCollections;
+}
+
+/** Bookmarks, playback progress, quiz attempts and notification preferences. */
+export interface MemberRecords {
+  store: StoreApi<MemberRecordsState>;
+  /** Only `writeRecord` may be called before this resolves. */
+  loaded: Promise<void>;
+  flush(): Promise<void>;
+  /** The current owner's records of `kind`, tombstones included. */
+  getCollection<Kind extends RecordKind>(kind: Kind): RecordCollection<Kind>;
+  /** Writes for the current owner. A `value` of null deletes the record. */
+  writeRecord<Kind extends RecordKind>(
+    kind: Kind,
+    key: string,
+    value: RecordValues[Kind] | null,
+  ): void;
+  /** Selects whose records are read and written. A member takes over the visitor's records. */
+  setOwner(ownerId: string): void;
+  removeOwner(ownerId: string): Promise<void>;
+  listUnsynced(ownerId: string): MemberRecord[];
+  /** Skips a record that has changed since `listUnsynced` returned it. */
+  markSynced(records: MemberRecord[]): void;
+  getCursor(ownerId: string): number;
+  applyRemoteChanges(
+    ownerId: string,
+    changes: RecordChange[],
+    cursor: number,
+  ): Promise<void>;
+}
+
+export function createMemberRecords(context: StoreContext): MemberRecords {
+  let isLoaded = false;
+  let hasUnreadableShard = false;
+  const store = createStore<MemberRecordsState>(() => ({
+    ownerId: VISITOR_ID,
+    collections: {},
+  }));
+  const cursorStore = createPersistedStore(context, {
+    name: 'syncCursors',
+    version: 1,
+    initialState: { cursors: {} as Record<string, number> },
+  });
+  const shards = createRecordShards({
+    ...context,
+    onReadError: (error) => {
+      hasUnreadableShard = true;
+      context.onReadError(error);
+    },
+  });
+
+  async function loadRecords(): Promise<void> {
+    const [records] = await Promise.all([shards.loaded, cursorStore.loaded]);
+    // A sync from cursor 0 restores the records of an unreadable shard.
+    if (hasUnreadableShard) cursorStore.setState({ cursors: {} });
+    isLoaded = true;
+    store.setState({ collections: updateCollections({}, records, []) });
+  }
+
+  const loaded = loadRecords();
+  context.trackLoading(loaded);
+
+  function updateRecords(
+    saved: MemberRecord[],
+    removed: MemberRecord[] = [],
+  ): void {
+    if (saved.length + removed.length === 0) return;
+    shards.updateRecords(saved, removed);
+    store.setState(({ collections }) => ({
+      collections: updateCollections(collections, saved, removed),
+    }));
+  }
+
+  function findRecord(
+    ownerId: string,
+    { kind, key }: Pick<RecordChange, 'kind' | 'key'>,
+  ): MemberRecord | undefined {
+    return selectCollection(store.getState().collections, ownerId, kind)[key];
+  }
+
+  function listRecords(ownerId: string): MemberRecord[] {
+    return selectOwnerRecords(store.getState().collections, ownerId);
+  }
+
+  function getCursor(ownerId: string): number {
+    return cursorStore.getState().cursors[ownerId] ?? 0;
+  }
+
+  function setCursor(ownerId: string, cursor: number): void {
+    if (cursor === getCursor(ownerId)) return;
+    const cursors = { ...cursorStore.getState().cursors, [ownerId]: cursor };
+    if (cursor === 0) delete cursors[ownerId];
+    cursorStore.setState({ cursors });
+  }
+
+  const writeRecord: MemberRecords['writeRecord'] = (kind, key, value) => {
+    if (!isLoaded) {
+      void loaded.then(() => writeRecord(kind, key, value));
+      return;
+    }
+    const { ownerId } = store.getState();
+    const previous = findRecord(ownerId, { kind, key });
+    const changedAt = getNextChangeTime(previous, Date.now());
+    updateRecords([{ ownerId, kind, key, value, changedAt, isSynced: false }]);
+  };
+
+  return {
+    store,
+    loaded,
+    flush: shards.flush,
+    writeRecord,
+    getCursor,
+    getCollection(kind) {
+      const { collections, ownerId } = store.getState();
+      return selectCollection(collections, ownerId, kind);
+    },
+    setOwner(ownerId) {
+      if (ownerId !== VISITOR_ID) {
+        const visitorRecords = listRecords(VISITOR_ID);
+        // A visitor never saw the account's records, so a visitor's tombstone must not delete one.
+        const mergedRecords = visitorRecords
+          .filter((record) => record.value !== null)
+          .filter((record) =>
+            isLaterChange(record, findRecord(ownerId, record)),
+          )
+          .map((record) => ({ ...record, ownerId }));
+        updateRecords(mergedRecords, visitorRecords);
+      }
+      store.setState({ ownerId });
+    },
+    async removeOwner(ownerId) {
+      // A cursor that outlived its records would skip them at the next sign-in.
+      setCursor(ownerId, 0);
+      await cursorStore.flush();
+      updateRecords([], listRecords(ownerId));
+      await shards.flush();
+    },
+    listUnsynced: (ownerId) =>
+      listRecords(ownerId).filter((record) => !record.isSynced),
+    markSynced(records) {
+      updateRecords(
+        records
+          .filter((record) => findRecord(record.ownerId, record) === record)
+          .map((record) => ({ ...record, isSynced: true })),
+      );
+    },
+    async applyRemoteChanges(ownerId, changes, cursor) {
+      updateRecords(
+        changes
+          .filter((change) =>
+            shouldApplyRemoteChange(change, findRecord(ownerId, change)),
+          )
+          .map((change) => ({ ...change, ownerId, isSynced: true })),
+      );
+      // The cursor is stored last: if the process dies before, the same changes are fetched again.
+      await shards.flush();
+      if (store.getState().ownerId === ownerId) setCursor(ownerId, cursor);
+    },
+  };
+}
