@@ -1,0 +1,5 @@
+import { newsResource } from './news';
+import type { AdminResource } from './resource';
+
+/** In menu order. A user lands on the first resource that their role may open. */
+export const resources: AdminResource[] = [newsResource];

@@ -1,0 +1,102 @@
+import { Alert, Box, Divider } from '@mui/material';
+import type { ReactElement } from 'react';
+import {
+  BooleanInput,
+  DateTimeInput,
+  RadioButtonGroupInput,
+  required,
+  SelectInput,
+  TextInput,
+  useRecordContext,
+} from 'react-admin';
+import { useWatch } from 'react-hook-form';
+import { createChoices } from '../../components/choices';
+import { formatDateTime } from '../../components/formatDateTime';
+import { ImageUploadInput } from '../../components/ImageUploadInput';
+import { MarkdownInput } from '../../components/MarkdownInput';
+import { ResourceForm } from '../../components/ResourceForm';
+import { CATEGORY_LABELS, STATUS_LABELS, type NewsRecord } from './labels';
+
+const STATUS_HINTS: Record<NewsRecord['status'], string> = {
+  draft: 'Visible par la rédaction seulement.',
+  scheduled: 'Paraîtra dans l’application à l’heure choisie.',
+  published: 'Visible dans l’application dès l’enregistrement.',
+  archived: 'Retirée de l’application, et conservée ici.',
+};
+
+function convertToIsoDateTime(localDateTime: string): string | null {
+  return localDateTime ? new Date(localDateTime).toISOString() : null;
+}
+
+function PublicationInputs(): ReactElement {
+  const status = useWatch<NewsRecord, 'status'>({ name: 'status' }) ?? 'draft';
+  const notifiedAt = useRecordContext<NewsRecord>()?.notifiedAt;
+  return (
+    <>
+      <RadioButtonGroupInput
+        source="status"
+        label="État"
+        choices={createChoices(STATUS_LABELS)}
+        helperText={STATUS_HINTS[status]}
+      />
+      {status === 'scheduled' && (
+        <DateTimeInput
+          source="publishedAt"
+          label="Date et heure de publication"
+          parse={convertToIsoDateTime}
+          validate={required()}
+          sx={{ maxWidth: 320, mt: 2 }}
+        />
+      )}
+      {notifiedAt ? (
+        <Alert severity="success" role="status" sx={{ my: 1 }}>
+          Notification envoyée le {formatDateTime(notifiedAt)}.
+        </Alert>
+      ) : (
+        <BooleanInput
+          source="shouldNotify"
+          label="Envoyer une notification à la publication"
+          helperText={false}
+          sx={{ my: 1 }}
+        />
+      )}
+    </>
+  );
+}
+
+export function NewsForm(): ReactElement {
+  return (
+    <ResourceForm defaultValues={{ status: 'draft', category: 'general' }}>
+      <Box
+        sx={{
+          display: 'grid',
+          gridTemplateColumns: { md: '1fr 220px' },
+          columnGap: 2,
+          width: '100%',
+        }}
+      >
+        <TextInput
+          source="title"
+          label="Titre"
+          helperText="120 caractères au plus."
+          validate={required()}
+        />
+        <SelectInput
+          source="category"
+          label="Catégorie"
+          choices={createChoices(CATEGORY_LABELS)}
+          validate={required()}
+        />
+      </Box>
+      <MarkdownInput
+        source="body"
+        label="Texte"
+        allowsImages
+        validate={required()}
+      />
+      <ImageUploadInput source="imageId" label="Image de couverture" />
+      <Divider flexItem sx={{ mb: 2 }} />
+      <PublicationInputs />
+    </ResourceForm>
+  );
+}

@@ -1,0 +1,91 @@
+import { Stack } from '@mui/material';
+import type { ReactElement } from 'react';
+import { DataTable, SearchInput, SelectInput } from 'react-admin';
+import { createChoices } from '../../components/choices';
+import { formatDateTime } from '../../components/formatDateTime';
+import { ImageThumbnail } from '../../components/ImageThumbnail';
+import { ResourceList } from '../../components/ResourceList';
+import { StatusChip } from '../../components/StatusChip';
+import {
+  CATEGORY_LABELS,
+  STATUS_LABELS,
+  STATUS_TONES,
+  type NewsRecord,
+} from './labels';
+import { NotifyButton } from './NotifyButton';
+
+const Column = DataTable.Col<NewsRecord>;
+
+const filters = [
+  <SearchInput source="q" alwaysOn />,
+  <SelectInput
+    source="category"
+    label="Catégorie"
+    choices={createChoices(CATEGORY_LABELS)}
+    emptyText="Toutes"
+    alwaysOn
+  />,
+  <SelectInput
+    source="status"
+    label="État"
+    choices={createChoices(STATUS_LABELS)}
+    emptyText="Tous"
+    alwaysOn
+  />,
+];
+
+export function NewsList(): ReactElement {
+  return (
+    <ResourceList
+      createLabel="Nouvelle actualité"
+      emptyMessage="Aucune actualité pour le moment."
+      filters={filters}
+      sort={{ field: 'publishedAt', order: 'DESC' }}
+    >
+      <DataTable bulkActionButtons={false}>
+        <Column
+          source="title"
+          label="Titre"
+          render={({ imageId, title }) => (
+            <Stack
+              direction="row"
+              sx={{
+                gap: 1.5,
+                alignItems: 'center',
+                fontWeight: 500,
+                overflowWrap: 'anywhere',
+              }}
+            >
+              <ImageThumbnail imageId={imageId} />
+              {title}
+            </Stack>
+          )}
+        />
+        <Column
+          source="category"
+          label="Catégorie"
+          render={({ category }) => CATEGORY_LABELS[category]}
+        />
+        <Column
+          source="status"
+          label="État"
+          render={({ status }) => (
+            <StatusChip
+              label={STATUS_LABELS[status]}
+              tone={STATUS_TONES[status]}
+            />
+          )}
+        />
+        <Column
+          source="publishedAt"
+          label="Publication"
+          sx={{ whiteSpace: 'nowrap' }}
+          render={({ publishedAt }) => formatDateTime(publishedAt)}
+        />
+        <Column label="Notification">
+          <NotifyButton />
+        </Column>
+      </DataTable>
+    </ResourceList>
+  );
+}

@@ -1,0 +1,61 @@
+import NotifyIcon from '@mui/icons-material/NotificationsActiveOutlined';
+import { Button } from '@mui/material';
+import { useState, type ReactElement } from 'react';
+import { Confirm, useNotify, useRecordContext, useRefresh } from 'react-admin';
+import { callApi } from '../../api/client';
+import { StatusChip } from '../../components/StatusChip';
+import type { NewsRecord } from './labels';
+
+/** Shows the state of an item's notification, and offers to send it when it is published. */
+export function NotifyButton(): ReactElement | null {
+  const record = useRecordContext<NewsRecord>();
+  const notify = useNotify();
+  const refresh = useRefresh();
+  const [isConfirming, setIsConfirming] = useState(false);
+  if (!record) return null;
+  if (record.notifiedAt) return <StatusChip label="Envoyée" tone="positive" />;
+  if (record.status !== 'published') {
+    return record.shouldNotify ? (
+      <StatusChip label="À la publication" tone="pending" />
+    ) : null;
+  }
+
+  const sendNotification = (): void => {
+    setIsConfirming(false);
+    callApi('post', '/staff/news/{id}/notify', { params: { id: record.id } })
+      .then(
+        () => notify('Notification envoyée'),
+        (error: Error) => notify(error.message, { type: 'error' }),
+      )
+      .finally(refresh);
+  };
+
+  return (
+    <>
+      <Button
+        size="small"
+        startIcon={<NotifyIcon />}
+        onClick={(event) => {
+          // A click on the row opens the item.
+          event.stopPropagation();
+          setIsConfirming(true);
+        }}
+      >
+        Notifier
+      </Button>
+      <Confirm
+        isOpen={isConfirming}
+        title={'Envoyer la notification\u00a0?'}
+        content={
+          <p>
+            «&nbsp;{record.title}&nbsp;» sera annoncée une seule fois, à toutes
+            les personnes qui suivent cette catégorie.
+          </p>
+        }
+        confirm="Envoyer"
+        onConfirm={sendNotification}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,125 @@
+import { createTheme } from '@mui/material';
+import { frFR } from '@mui/material/locale';
+import { defaultTheme } from 'react-admin';
+
+export const colors = {
+  background: '#F7F3E9',
+  surface: '#FFFDF8',
+  mutedSurface: '#EFEBDF',
+  border: '#E6E2D4',
+  text: '#1B2622',
+  secondaryText: '#55635C',
+  primary: '#2E6F59',
+  primaryTint: '#DCEEE5',
+  darkSurface: '#16302A',
+  gold: '#D8BA61',
+  goldTint: '#F7EFD2',
+  goldText: '#7A5F2A',
+  goldOnDark: '#F5E6B0',
+  error: '#B3392F',
+  errorTint: '#FBEAE7',
+};
+
+export const FONT_FAMILY = '"Readex Pro", sans-serif';
+export const ARABIC_FONT_FAMILY = 'Amiri, "Readex Pro", serif';
+
+export const theme = createTheme(
+  {
+    palette: {
+      primary: { main: colors.primary },
+      secondary: { main: colors.darkSurface },
+      error: { main: colors.error },
+      success: { main: colors.primary },
+      info: { main: colors.primary },
+      warning: { main: colors.goldText },
+      background: { default: colors.background, paper: colors.surface },
+      text: { primary: colors.text, secondary: colors.secondaryText },
+      divider: colors.border,
+    },
+    shape: { borderRadius: 12 },
+    typography: {
+      fontFamily: FONT_FAMILY,
+      fontWeightBold: 600,
+      h5: { fontWeight: 600 },
+      h6: { fontWeight: 600, fontSize: 18 },
+      button: { textTransform: 'none' },
+    },
+    sidebar: { width: 252, closedWidth: 0 },
+    components: {
+      ...defaultTheme.components,
+      MuiAppBar: { defaultProps: { elevation: 0 } },
+      MuiButton: { defaultProps: { disableElevation: true } },
+      MuiTextField: {
+        defaultProps: {
+          variant: 'outlined',
+          margin: 'dense',
+          size: 'small',
+          fullWidth: true,
+        },
+      },
+      MuiFormControl: {
+        defaultProps: {
+          variant: 'outlined',
+          margin: 'dense',
+          size: 'small',
+          fullWidth: true,
+        },
+      },
+      MuiOutlinedInput: {
+        styleOverrides: { root: { background: colors.surface } },
+      },
+      MuiCard: {
+        defaultProps: { variant: 'outlined' },
+        styleOverrides: { root: { borderRadius: 20 } },
+      },
+      MuiDialog: {
+        styleOverrides: { paper: { borderRadius: 20, padding: 8 } },
+      },
+      MuiTableCell: {
+        styleOverrides: {
+          root: { borderColor: colors.border },
+          sizeSmall: { paddingBlock: 10 },
+          head: { color: colors.secondaryText, whiteSpace: 'nowrap' },
+        },
+      },
+      RaLayout: {
+        styleOverrides: {
+          root: {
+            minWidth: 0,
+            '& .RaLayout-content': { minWidth: 0, padding: '8px 24px 32px' },
+          },
+        },
+      },
+      RaList: {
+        styleOverrides: {
+          root: {
+            '& .RaList-content': { overflowX: 'auto', minWidth: 0 },
+            '& .RaList-actions': { marginBottom: 8 },
+          },
+        },
+      },
+      RaMenuItemLink: {
+        styleOverrides: {
+          root: {
+            marginInline: 12,
+            paddingInline: 12,
+            borderRadius: 12,
+            fontSize: 14,
+            '&.RaMenuItemLink-active': {
+              background: colors.primaryTint,
+              color: colors.primary,
+              fontWeight: 600,
+              '& svg': { color: colors.primary },
+            },
+          },
+        },
+      },
+      RaToolbar: {
+        styleOverrides: {
+          root: { background: 'none', borderTop: `1px solid ${colors.border}` },
+        },
+      },
+    },
+  },
+  frFR,
+);
