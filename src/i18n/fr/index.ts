@@ -15,6 +15,7 @@ import { lessons } from './lessons';
 import { more } from './more';
 import { names } from './names';
 import { news } from './news';
+import { notificationChannels } from './notificationChannels';
 import { notifications } from './notifications';
 import { outbox } from './outbox';
 import { partners } from './partners';
@@ -45,6 +46,7 @@ export const fr = {
   more,
   names,
   news,
+  notificationChannels,
   notifications,
   outbox,
   partners,

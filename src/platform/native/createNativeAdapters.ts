@@ -1,0 +1,35 @@
+import type { PlatformAdapters } from '../PlatformAdapters';
+import { createNativeBackgroundTasks } from './backgroundTasks';
+import { createNativeConnectivity } from './connectivity';
+import { createNativeDeviceInfo } from './deviceInfo';
+import { createNativeErrorReporter } from './errorReporter';
+import { createNativeGeolocation } from './geolocation';
+import { createNativeKeyValueStorage } from './keyValueStorage';
+import { createNativeLinks } from './links';
+import { createNativeNotifications } from './notifications';
+import { createNativeSecureStorage } from './secureStorage';
+import { createNativeSharing } from './sharing';
+
+/**
+ * Call once, while the bundle loads: this registers the handlers that Android
+ * invokes when it starts the app without an activity.
+ */
+export function createNativeAdapters(options: {
+  sentryDsn: string | undefined;
+}): PlatformAdapters {
+  const errorReporter = createNativeErrorReporter(options.sentryDsn);
+  const storage = createNativeKeyValueStorage();
+
+  return {
+    backgroundTasks: createNativeBackgroundTasks(errorReporter),
+    connectivity: createNativeConnectivity(),
+    deviceInfo: createNativeDeviceInfo(),
+    errorReporter,
+    geolocation: createNativeGeolocation(),
+    links: createNativeLinks(errorReporter),
+    notifications: createNativeNotifications(storage, errorReporter),
+    secureStorage: createNativeSecureStorage(),
+    sharing: createNativeSharing(),
+    storage,
+  };
+}
