@@ -1,3 +1,4 @@
+CREATE TYPE "public"."code_purpose" AS ENUM('sign_up', 'password_reset');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('member', 'editor', 'scholar');--> statement-breakpoint
 CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."occasion_group" AS ENUM('daily', 'worship', 'life', 'hardship');--> statement-breakpoint
@@ -8,6 +9,7 @@ CREATE TYPE "public"."media_kind" AS ENUM('image', 'audio', 'video');--> stateme
 CREATE TYPE "public"."news_category" AS ENUM('reminder', 'prayer', 'alms', 'pilgrimage', 'general');--> statement-breakpoint
 CREATE TYPE "public"."news_status" AS ENUM('draft', 'scheduled', 'published', 'archived');--> statement-breakpoint
 CREATE TYPE "public"."push_topic" AS ENUM('reminder', 'prayer', 'alms', 'pilgrimage', 'general', 'lessons', 'questions');--> statement-breakpoint
+CREATE TYPE "public"."record_kind" AS ENUM('bookmark', 'progress', 'attempt', 'preference');--> statement-breakpoint
 CREATE TABLE "arabic_letters" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
@@ -49,6 +51,15 @@ CREATE TABLE "vocabulary_words" (
 	"audio_id" uuid
 );
 --> statement-breakpoint
+CREATE TABLE "email_codes" (
+	"email" text NOT NULL,
+	"purpose" "code_purpose" NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "email_codes_email_purpose_pk" PRIMARY KEY("email","purpose")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"token_hash" text NOT NULL,
@@ -56,6 +67,13 @@ CREATE TABLE "sessions" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "staff_invitations" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"token_hash" text,
+	"expires_at" timestamp (3) with time zone,
+	CONSTRAINT "staff_invitations_token_hash_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -83,6 +101,7 @@ CREATE TABLE "devices" (
 	"platform" "device_platform" NOT NULL,
 	"push_token" text,
 	"user_id" uuid,
+	"session_id" uuid,
 	"last_seen_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "devices_token_hash_unique" UNIQUE("token_hash")
 );
@@ -239,11 +258,28 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "member_records" (
+	"user_id" uuid NOT NULL,
+	"kind" "record_kind" NOT NULL,
+	"key" text NOT NULL,
+	"value" jsonb,
+	"changed_at" timestamp (3) with time zone NOT NULL,
+	"sequence_number" bigint NOT NULL,
+	CONSTRAINT "member_records_user_id_kind_key_pk" PRIMARY KEY("user_id","kind","key")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_counters" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"last_sequence_number" bigint NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "arabic_letters" ADD CONSTRAINT "arabic_letters_audio_id_media_id_fk" FOREIGN KEY ("audio_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vocabulary_words" ADD CONSTRAINT "vocabulary_words_list_id_vocabulary_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."vocabulary_lists"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vocabulary_words" ADD CONSTRAINT "vocabulary_words_audio_id_media_id_fk" FOREIGN KEY ("audio_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_invitations" ADD CONSTRAINT "staff_invitations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "divine_names" ADD CONSTRAINT "divine_names_audio_id_media_id_fk" FOREIGN KEY ("audio_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invocations" ADD CONSTRAINT "invocations_occasion_id_occasions_id_fk" FOREIGN KEY ("occasion_id") REFERENCES "public"."occasions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invocations" ADD CONSTRAINT "invocations_audio_id_media_id_fk" FOREIGN KEY ("audio_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -254,8 +290,12 @@ ALTER TABLE "news_items" ADD CONSTRAINT "news_items_image_id_media_id_fk" FOREIG
 ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_news_item_id_news_items_id_fk" FOREIGN KEY ("news_item_id") REFERENCES "public"."news_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quiz_questions" ADD CONSTRAINT "quiz_questions_theme_id_quiz_themes_id_fk" FOREIGN KEY ("theme_id") REFERENCES "public"."quiz_themes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "member_records" ADD CONSTRAINT "member_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_counters" ADD CONSTRAINT "sync_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "devices_user_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "devices_session_index" ON "devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "lessons_series_index" ON "lessons" USING btree ("series_id","position");--> statement-breakpoint
 CREATE INDEX "news_items_feed_index" ON "news_items" USING btree ("status","published_at","id");--> statement-breakpoint
-CREATE INDEX "news_items_category_feed_index" ON "news_items" USING btree ("status","category","published_at","id");
+CREATE INDEX "news_items_category_feed_index" ON "news_items" USING btree ("status","category","published_at","id");--> statement-breakpoint
+CREATE INDEX "member_records_sequence_index" ON "member_records" USING btree ("user_id","sequence_number");

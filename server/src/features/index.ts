@@ -1,6 +1,7 @@
 import type { Route } from '../http/route.js';
 import type { Job } from '../jobs/job.js';
 import { arabicFeature } from './arabic/feature.js';
+import { createAccountFeature } from './account/feature.js';
 import { authFeature } from './auth/feature.js';
 import { devicesFeature } from './devices/feature.js';
 import { divineNamesFeature } from './divineNames/feature.js';
@@ -15,6 +16,8 @@ import { newsFeature } from './news/feature.js';
 import { pushFeature } from './push/feature.js';
 import { quizFeature } from './quiz/feature.js';
 import { rateLimitsFeature } from './rateLimits/feature.js';
+import { staffFeature } from './staff/feature.js';
+import { syncFeature } from './sync/feature.js';
 
 /** Routes are matched, and content is loaded, in this order. */
 export const features: Feature[] = [
@@ -30,6 +33,9 @@ export const features: Feature[] = [
   devicesFeature,
   pushFeature,
   authFeature,
+  createAccountFeature(() => features),
+  staffFeature,
+  syncFeature,
   rateLimitsFeature,
 ];
 

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { ApiError } from '../../http/errors.js';
+import { ApiError, createValidationError } from '../../http/errors.js';
 import {
   consumeRateLimit,
   resetRateLimit,
@@ -28,6 +28,14 @@ interface SignInAttempt {
   ipAddress: string | undefined;
 }
 
+export function createInvalidCredentialsError(): ApiError {
+  return new ApiError(
+    401,
+    'invalid_credentials',
+    'Adresse e-mail ou mot de passe incorrect.',
+  );
+}
+
 /** Returns the active user with these credentials. Every refusal is the same 401. */
 export async function verifyCredentials(
   { db, pool }: Pick<Context, 'db' | 'pool'>,
@@ -44,12 +52,28 @@ export async function verifyCredentials(
     !user?.isActive ||
     !allowedRoles.includes(user.role)
   ) {
-    throw new ApiError(
-      401,
-      'invalid_credentials',
-      'Adresse e-mail ou mot de passe incorrect.',
-    );
+    throw createInvalidCredentialsError();
   }
-  await resetRateLimit(pool, ACCOUNT_LIMIT, email);
+  await resetSignInLimit(pool, email);
   return user;
+}
+
+export function resetSignInLimit(
+  pool: Context['pool'],
+  email: string,
+): Promise<void> {
+  return resetRateLimit(pool, ACCOUNT_LIMIT, email);
+}
+
+/** Checks a signed-in user's password. It refuses with 400, because the session is still valid. */
+export async function confirmPassword(
+  pool: Context['pool'],
+  user: User,
+  password: string,
+): Promise<void> {
+  await consumeRateLimit(pool, ACCOUNT_LIMIT, user.id);
+  if (!(await verifyPassword(user.passwordHash, password))) {
+    throw createValidationError({ password: 'Mot de passe incorrect.' });
+  }
+  await resetRateLimit(pool, ACCOUNT_LIMIT, user.id);
 }

@@ -1,16 +1,25 @@
 import { lt } from 'drizzle-orm';
 import type { Feature } from '../feature.js';
+import { sendCodeMailJob } from './codeMail.js';
+import { registerAuthRoutes } from './routes.js';
+import { revokeSessions } from './sessions.js';
 import { registerStaffAuthRoutes } from './staffRoutes.js';
-import { sessions } from './tables.js';
+import { emailCodes, sessions } from './tables.js';
 
 export const authFeature: Feature = {
-  registerRoutes: registerStaffAuthRoutes,
+  registerRoutes(addRoute) {
+    registerAuthRoutes(addRoute);
+    registerStaffAuthRoutes(addRoute);
+  },
   jobs: [
+    sendCodeMailJob,
     {
-      name: 'deleteExpiredSessions',
-      schedule: '20 3 * * *',
+      name: 'deleteExpiredCredentials',
+      schedule: '20 * * * *',
       async run({ db }) {
-        await db.delete(sessions).where(lt(sessions.expiresAt, new Date()));
+        const now = new Date();
+        await revokeSessions(db, lt(sessions.expiresAt, now));
+        await db.delete(emailCodes).where(lt(emailCodes.expiresAt, now));
       },
     },
   ],

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emailSchema } from '../../http/schemas.js';
+import { createTextSchema, emailSchema } from '../../http/schemas.js';
 import { userRole } from './tables.js';
 
 export const userSchema = z
@@ -16,7 +16,18 @@ export const sessionSchema = z
   .object({ token: z.string(), user: userSchema })
   .meta({ id: 'Session' });
 
+export const displayNameSchema = createTextSchema(80);
+
+export const passwordSchema = z.string().min(1).max(200);
+
+export const newPasswordSchema = z.string().min(8).max(200);
+
+export const codeSchema = z
+  .string()
+  .transform((value) => value.replace(/[\s-]/g, ''))
+  .pipe(z.string().regex(/^\d{6}$/, 'Le code compte 6 chiffres.'));
+
 export const credentialsSchema = z.object({
   email: emailSchema,
-  password: z.string().min(1).max(200),
+  password: passwordSchema,
 });

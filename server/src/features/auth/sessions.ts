@@ -1,7 +1,13 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
+import { devices } from '../devices/tables.js';
+import { createInvalidCredentialsError } from './credentials.js';
 import { sessions, users, type User } from './tables.js';
 import { generateToken, hashToken } from './tokens.js';
+
+const DAY_MS = 24 * 60 * 60_000;
+const MEMBER_LIFETIME_MS = 365 * DAY_MS;
+const STAFF_LIFETIME_MS = 7 * DAY_MS;
 
 export type SessionUser = User & { sessionId: string };
 
@@ -38,9 +44,44 @@ export async function findSessionUser(
   return row ? { ...row.user, sessionId: row.sessionId } : null;
 }
 
-export async function deleteSession(
+/** Opens a session for a user whose password has just been verified or set. */
+export function startSession(
   db: Database,
-  sessionId: string,
+  user: User,
+): Promise<{ token: string; user: User }> {
+  return db.transaction(async (transaction) => {
+    // Without this lock, a sign-in with the old password could commit after a reset and survive it.
+    const [current] = await transaction
+      .select()
+      .from(users)
+      .where(eq(users.id, user.id))
+      .for('share');
+    if (current?.passwordHash !== user.passwordHash) {
+      throw createInvalidCredentialsError();
+    }
+    const lifetimeMs =
+      user.role === 'member' ? MEMBER_LIFETIME_MS : STAFF_LIFETIME_MS;
+    const token = await createSession(transaction, user.id, lifetimeMs);
+    return { token, user };
+  });
+}
+
+/** Deletes the sessions that match `condition`, and unlinks their devices. */
+export async function revokeSessions(
+  db: Database,
+  condition: SQL,
 ): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.id, sessionId));
+  const sessionIds = db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(condition);
+  await db
+    .update(devices)
+    .set({ userId: null, sessionId: null })
+    .where(inArray(devices.sessionId, sessionIds));
+  await db.delete(sessions).where(condition);
+}
+
+export function revokeSession(db: Database, sessionId: string): Promise<void> {
+  return revokeSessions(db, eq(sessions.id, sessionId));
 }

@@ -1,9 +1,7 @@
 import type { AddRoute } from '../../http/route.js';
 import { verifyCredentials } from './credentials.js';
 import { credentialsSchema, sessionSchema } from './schemas.js';
-import { createSession, deleteSession } from './sessions.js';
-
-const STAFF_SESSION_LIFETIME_MS = 7 * 24 * 60 * 60_000;
+import { revokeSession, startSession } from './sessions.js';
 
 export function registerStaffAuthRoutes(addRoute: AddRoute): void {
   addRoute({
@@ -19,8 +17,7 @@ export function registerStaffAuthRoutes(addRoute: AddRoute): void {
         { ...body, ipAddress: request.ip },
         ['editor', 'scholar'],
       );
-      const token = await createSession(db, user.id, STAFF_SESSION_LIFETIME_MS);
-      return { token, user };
+      return startSession(db, user);
     },
   });
 
@@ -29,6 +26,6 @@ export function registerStaffAuthRoutes(addRoute: AddRoute): void {
     path: '/staff/auth/signout',
     summary: 'Revoke the current back-office session',
     role: 'staff',
-    handle: ({ db, caller }) => deleteSession(db, caller.user.sessionId),
+    handle: ({ db, caller }) => revokeSession(db, caller.user.sessionId),
   });
 }

@@ -1,8 +1,10 @@
 import {
   boolean,
   index,
+  integer,
   pgEnum,
   pgTable,
+  primaryKey,
   text,
   timestamp,
   uuid,
@@ -35,5 +37,35 @@ export const sessions = pgTable(
   },
   (table) => [index('sessions_user_index').on(table.userId)],
 );
+
+export const codePurpose = pgEnum('code_purpose', [
+  'sign_up',
+  'password_reset',
+]);
+
+/** The latest code sent to an address for a purpose. */
+export const emailCodes = pgTable(
+  'email_codes',
+  {
+    email: text().notNull(),
+    purpose: codePurpose().notNull(),
+    codeHash: text().notNull(),
+    attemptCount: integer().notNull().default(0),
+    expiresAt: timestamp(timestampConfig).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.email, table.purpose] })],
+);
+
+/** Exists until the invited user chooses a password. */
+export const staffInvitations = pgTable('staff_invitations', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  /** Null until the invitation is mailed. */
+  tokenHash: text().unique('staff_invitations_token_hash_unique'),
+  expiresAt: timestamp(timestampConfig),
+});
+
+export type CodePurpose = (typeof codePurpose.enumValues)[number];
 
 export type User = typeof users.$inferSelect;

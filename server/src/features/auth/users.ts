@@ -1,6 +1,8 @@
+import { eq, ne, sql } from 'drizzle-orm';
 import { getOnlyRow, type Database } from '../../db/database.js';
 import { hashPassword } from './passwords.js';
-import { users, type User } from './tables.js';
+import { revokeSessions } from './sessions.js';
+import { sessions, staffInvitations, users, type User } from './tables.js';
 
 type NewUser = Omit<typeof users.$inferInsert, 'passwordHash'> & {
   password: string;
@@ -17,4 +19,40 @@ export async function createUser(
       .values({ ...values, passwordHash })
       .returning(),
   );
+}
+
+export async function findUserByEmail(
+  db: Database,
+  email: string,
+): Promise<User | undefined> {
+  const [user] = await db.select().from(users).where(eq(users.email, email));
+  return user;
+}
+
+/** Also revokes the user's pending invitation, and every session but `keptSessionId`. */
+export async function setPassword(
+  transaction: Database,
+  userId: string,
+  password: string,
+  keptSessionId?: string,
+): Promise<User> {
+  const passwordHash = await hashPassword(password);
+  const user = getOnlyRow(
+    await transaction
+      .update(users)
+      .set({ passwordHash })
+      .where(eq(users.id, userId))
+      .returning(),
+  );
+  await transaction
+    .delete(staffInvitations)
+    .where(eq(staffInvitations.userId, userId));
+  const isOwned = eq(sessions.userId, userId);
+  await revokeSessions(
+    transaction,
+    keptSessionId
+      ? sql`${isOwned} and ${ne(sessions.id, keptSessionId)}`
+      : isOwned,
+  );
+  return user;
 }

@@ -6,6 +6,7 @@ import type { AddRoute } from '../../http/route.js';
 import { createOptionalTextSchema } from '../../http/schemas.js';
 import { generateToken, hashToken } from '../auth/tokens.js';
 import { consumeRateLimit, type RateLimit } from '../rateLimits/rateLimit.js';
+import { linkDevice } from './linkDevice.js';
 import { devicePlatform, devices } from './tables.js';
 
 /** High, because a mobile carrier puts many phones behind one address. */
@@ -58,5 +59,14 @@ export function registerDeviceRoutes(addRoute: AddRoute): void {
       }
       return { deviceToken };
     },
+  });
+
+  addRoute({
+    method: 'put',
+    path: '/devices/session',
+    summary:
+      'Link the device to the session of the request, or unlink it when there is none. Its previous session is revoked',
+    role: 'device',
+    handle: ({ db, caller }) => linkDevice(db, caller.deviceId, caller.user),
   });
 }

@@ -7,7 +7,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { timestampConfig } from '../../db/columns.js';
-import { users } from '../auth/tables.js';
+import { sessions, users } from '../auth/tables.js';
 
 export const devicePlatform = pgEnum('device_platform', ['ios', 'android']);
 
@@ -20,7 +20,12 @@ export const devices = pgTable(
     pushToken: text(),
     /** The member signed in on the device, whose private push messages it receives. */
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** The session that set `userId`. Revoking it unlinks the device. */
+    sessionId: uuid().references(() => sessions.id, { onDelete: 'set null' }),
     lastSeenAt: timestamp(timestampConfig).notNull().defaultNow(),
   },
-  (table) => [index('devices_user_index').on(table.userId)],
+  (table) => [
+    index('devices_user_index').on(table.userId),
+    index('devices_session_index').on(table.sessionId),
+  ],
 );

@@ -1,0 +1,10 @@
+import type { Feature } from '../feature.js';
+import { registerAccountRoutes } from './routes.js';
+
+/** `getFeatures` is a function because this feature is itself in the list. */
+export function createAccountFeature(getFeatures: () => Feature[]): Feature {
+  return {
+    registerRoutes: (addRoute) =>
+      registerAccountRoutes(addRoute, getFeatures()),
+  };
+}

@@ -1,0 +1,83 @@
+import type { Context } from '../../context.js';
+import { addJob, type Job } from '../../jobs/job.js';
+import type { MailContent } from '../../mail/renderMail.js';
+import { sendMail } from '../../mail/sendMail.js';
+import { consumeRateLimit, type RateLimit } from '../rateLimits/rateLimit.js';
+import {
+  CODE_LIFETIME_MINUTES,
+  issueCode,
+  type CodeRecipient,
+} from './codes.js';
+import { findUserByEmail } from './users.js';
+
+const HOUR_SEC = 60 * 60;
+
+/** High, because a whole congregation can sign up from one address. */
+const IP_ADDRESS_LIMIT: RateLimit = {
+  name: 'codeMailByIpAddress',
+  maxAttempts: 300,
+  windowSec: HOUR_SEC,
+};
+
+const RECIPIENT_LIMITS: RateLimit[] = [
+  { name: 'codeMailByHour', maxAttempts: 5, windowSec: HOUR_SEC },
+  { name: 'codeMailByDay', maxAttempts: 15, windowSec: 24 * HOUR_SEC },
+];
+
+const CODE_NOTE = `Ce code est valable ${CODE_LIFETIME_MINUTES} minutes. Ne le communiquez à personne. Si vous n’avez rien demandé, ignorez ce message.`;
+
+const CODE_MAILS = {
+  sign_up: {
+    subject: 'Votre code de vérification Oulfa',
+    heading: 'Bienvenue sur Oulfa',
+    paragraphs: [
+      'Saisissez ce code dans l’application pour confirmer votre adresse.',
+    ],
+  },
+  password_reset: {
+    subject: 'Votre code pour changer de mot de passe',
+    heading: 'Mot de passe oublié',
+    paragraphs: ['Saisissez ce code pour choisir un nouveau mot de passe.'],
+  },
+};
+
+const EXISTING_ACCOUNT_MAIL: MailContent = {
+  subject: 'Vous avez déjà un compte Oulfa',
+  heading: 'Vous avez déjà un compte',
+  paragraphs: [
+    'Une inscription vient d’être demandée avec cette adresse, qui a déjà un compte.',
+    'Connectez-vous dans l’application, ou touchez «\u00a0Mot de passe oublié\u00a0» pour en choisir un nouveau.',
+  ],
+  note: 'Si vous n’avez rien demandé, ignorez ce message. Votre compte n’a pas changé.',
+};
+
+/**
+ * The job looks the address up, so a request takes the same time for known and unknown addresses.
+ * It also generates the code, which is therefore never stored in a job's payload.
+ */
+export const sendCodeMailJob: Job<CodeRecipient> = {
+  name: 'sendCodeMail',
+  async run({ db, config }, { email, purpose }) {
+    const user = await findUserByEmail(db, email);
+    if (purpose === 'password_reset' && !user?.isActive) return;
+    if (purpose === 'sign_up' && user) {
+      return sendMail(config, { to: email, ...EXISTING_ACCOUNT_MAIL });
+    }
+    const code = await issueCode(db, { email, purpose });
+    const content = { ...CODE_MAILS[purpose], code, note: CODE_NOTE };
+    await sendMail(config, { to: email, ...content });
+  },
+};
+
+export async function requestCodeMail(
+  { db, pool }: Pick<Context, 'db' | 'pool'>,
+  recipient: CodeRecipient,
+  ipAddress: string | undefined,
+): Promise<void> {
+  const key = `${recipient.purpose}:${recipient.email}`;
+  await consumeRateLimit(pool, IP_ADDRESS_LIMIT, ipAddress);
+  for (const limit of RECIPIENT_LIMITS) {
+    await consumeRateLimit(pool, limit, key);
+  }
+  await addJob(db, sendCodeMailJob, recipient, { key });
+}

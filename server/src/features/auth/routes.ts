@@ -1,0 +1,138 @@
+import { z } from 'zod';
+import type { AddRoute } from '../../http/route.js';
+import { emailSchema } from '../../http/schemas.js';
+import { consumeRateLimit, type RateLimit } from '../rateLimits/rateLimit.js';
+import { requestCodeMail } from './codeMail.js';
+import { createInvalidCodeError, redeemCode } from './codes.js';
+import { resetSignInLimit, verifyCredentials } from './credentials.js';
+import {
+  codeSchema,
+  credentialsSchema,
+  displayNameSchema,
+  newPasswordSchema,
+  sessionSchema,
+} from './schemas.js';
+import { revokeSession, startSession } from './sessions.js';
+import { userRole } from './tables.js';
+import { createUser, findUserByEmail, setPassword } from './users.js';
+
+/** Each code has its own limit of attempts. This one bounds the hashing that one address can cause. */
+const CODE_ATTEMPT_LIMIT: RateLimit = {
+  name: 'codeAttemptByIpAddress',
+  maxAttempts: 300,
+  windowSec: 15 * 60,
+};
+
+const signUpSchema = z.object({
+  displayName: displayNameSchema,
+  email: emailSchema,
+  password: newPasswordSchema,
+});
+
+export function registerAuthRoutes(addRoute: AddRoute): void {
+  // Only the verification stores a name and a password, so an unverified sign-up reserves nothing.
+  addRoute({
+    method: 'post',
+    path: '/auth/signup',
+    summary: 'Validate a sign-up and mail its verification code',
+    role: 'visitor',
+    body: signUpSchema,
+    handle: ({ db, pool, body: { email }, request }) =>
+      requestCodeMail({ db, pool }, { email, purpose: 'sign_up' }, request.ip),
+  });
+
+  addRoute({
+    method: 'post',
+    path: '/auth/verify',
+    summary: 'Create the account with the mailed code, and sign in',
+    role: 'visitor',
+    body: signUpSchema.extend({ code: codeSchema }),
+    response: sessionSchema,
+    status: 201,
+    async handle({ db, pool, body: { code, ...account }, request }) {
+      await consumeRateLimit(pool, CODE_ATTEMPT_LIMIT, request.ip);
+      const recipient = { email: account.email, purpose: 'sign_up' } as const;
+      const user = await redeemCode(
+        db,
+        recipient,
+        code,
+        async (transaction) => {
+          if (await findUserByEmail(transaction, account.email)) {
+            throw createInvalidCodeError();
+          }
+          return createUser(transaction, account);
+        },
+      );
+      return startSession(db, user);
+    },
+  });
+
+  addRoute({
+    method: 'post',
+    path: '/auth/signin',
+    summary: 'Sign in to the app',
+    role: 'visitor',
+    body: credentialsSchema,
+    response: sessionSchema,
+    async handle({ db, pool, body, request }) {
+      const user = await verifyCredentials(
+        { db, pool },
+        { ...body, ipAddress: request.ip },
+        userRole.enumValues,
+      );
+      return startSession(db, user);
+    },
+  });
+
+  addRoute({
+    method: 'post',
+    path: '/auth/signout',
+    summary: 'Revoke the current session and unlink its device',
+    role: 'member',
+    handle: ({ db, caller }) => revokeSession(db, caller.user.sessionId),
+  });
+
+  addRoute({
+    method: 'post',
+    path: '/auth/password-reset',
+    summary: 'Mail a password reset code if the address has an account',
+    role: 'visitor',
+    body: z.object({ email: emailSchema }),
+    handle: ({ db, pool, body: { email }, request }) =>
+      requestCodeMail(
+        { db, pool },
+        { email, purpose: 'password_reset' },
+        request.ip,
+      ),
+  });
+
+  addRoute({
+    method: 'post',
+    path: '/auth/password-reset/confirm',
+    summary:
+      'Set the password with the mailed code, revoke every session, and sign in',
+    role: 'visitor',
+    body: z.object({
+      email: emailSchema,
+      code: codeSchema,
+      password: newPasswordSchema,
+    }),
+    response: sessionSchema,
+    async handle({ db, pool, body: { email, code, password }, request }) {
+      await consumeRateLimit(pool, CODE_ATTEMPT_LIMIT, request.ip);
+      const recipient = { email, purpose: 'password_reset' } as const;
+      const user = await redeemCode(
+        db,
+        recipient,
+        code,
+        async (transaction) => {
+          const current = await findUserByEmail(transaction, email);
+          if (!current?.isActive) throw createInvalidCodeError();
+          return setPassword(transaction, current.id, password);
+        },
+      );
+      await resetSignInLimit(pool, email);
+      return startSession(db, user);
+    },
+  });
+}

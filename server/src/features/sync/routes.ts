@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import type { AddRoute } from '../../http/route.js';
+import { listChanges, saveChanges } from './queries.js';
+import {
+  changePageSchema,
+  createChangeSchema,
+  MAX_BATCH_SIZE,
+} from './schemas.js';
+import { recordKind, type RecordKind } from './tables.js';
+
+const PATHS: Record<RecordKind, string> = {
+  bookmark: '/bookmarks',
+  progress: '/progress',
+  attempt: '/attempts',
+  preference: '/notification-preferences',
+};
+
+export function registerSyncRoutes(addRoute: AddRoute): void {
+  for (const kind of recordKind.enumValues) {
+    addRoute({
+      method: 'put',
+      path: PATHS[kind],
+      summary: `Merge changed ${kind} records. The latest change to each one wins`,
+      role: 'member',
+      body: z.object({
+        items: z.array(createChangeSchema(kind)).max(MAX_BATCH_SIZE),
+      }),
+      handle: ({ db, caller, body }) =>
+        db.transaction((transaction) =>
+          saveChanges(transaction, caller.user.id, kind, body.items),
+        ),
+    });
+  }
+
+  addRoute({
+    method: 'get',
+    path: '/sync',
+    summary: 'List the records of every kind that were written after a cursor',
+    role: 'member',
+    query: z.object({ cursor: z.coerce.number().int().min(0).default(0) }),
+    response: changePageSchema,
+    handle: ({ db, caller, query }) =>
+      listChanges(db, caller.user.id, query.cursor),
+  });
+}
