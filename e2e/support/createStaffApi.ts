@@ -17,7 +17,7 @@ export async function createStaffApi(
   const options = { baseURL: apiUrl, failOnStatusCode: true };
   const visitorApi = await request.newContext(options);
   const { token } = await readJson<{ token: string }>(
-    await visitorApi.post('/staff/signin', { data: testLogins[role] }),
+    await visitorApi.post('/staff/auth/signin', { data: testLogins[role] }),
   );
   return request.newContext({
     ...options,
