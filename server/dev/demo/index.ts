@@ -5,11 +5,13 @@ import {
   type ContentLoader,
 } from '../../src/features/content/loadContent.js';
 import { loadDemoLessons } from './lessons.js';
+import { loadDemoNews } from './news/index.js';
 import { loadDemoUsers } from './users.js';
 
 /** Each loader runs once per database, in this order, after the production content. */
 const demoLoaders: { key: string; load: ContentLoader }[] = [
   { key: 'users', load: loadDemoUsers },
+  { key: 'news', load: loadDemoNews },
   { key: 'lessons', load: loadDemoLessons },
 ];
 

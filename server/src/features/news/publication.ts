@@ -3,7 +3,7 @@ import type { Database } from '../../db/database.js';
 import { createValidationError } from '../../http/errors.js';
 import { createExcerpt } from '../../http/markdown.js';
 import { invalidateCache } from '../../http/responseCache.js';
-import type { Job } from '../../jobs/job.js';
+import { addJob, type Job } from '../../jobs/job.js';
 import { sendPushMessage } from '../push/messages.js';
 import type { NewsInput } from './schemas.js';
 import { getNewsLink } from './sharePage.js';
@@ -74,3 +74,16 @@ export const publishScheduledNewsJob: Job<{ id: string }> = {
       await sendPendingNotification(transaction, id);
     }),
 };
+
+export async function schedulePublication(
+  transaction: Database,
+  { id, status, publishedAt }: NewsRow,
+): Promise<void> {
+  if (status !== 'scheduled' || !publishedAt) return;
+  await addJob(
+    transaction,
+    publishScheduledNewsJob,
+    { id },
+    { runAt: publishedAt, key: `publishNews:${id}` },
+  );
+}

@@ -3,11 +3,10 @@ import { registerCrudRoutes } from '../../http/crud.js';
 import { ApiError, requireRow } from '../../http/errors.js';
 import type { AddRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import { addJob } from '../../jobs/job.js';
 import { requireMedia } from '../media/usage.js';
 import {
-  publishScheduledNewsJob,
   resolvePublishedAt,
+  schedulePublication,
   sendPendingNotification,
 } from './publication.js';
 import {
@@ -33,16 +32,9 @@ export function registerStaffNewsRoutes(addRoute: AddRoute): void {
       }
       return { ...input, publishedAt: resolvePublishedAt(input, previous) };
     },
-    async afterSave(transaction, { id, status, publishedAt }) {
-      if (status === 'scheduled' && publishedAt) {
-        await addJob(
-          transaction,
-          publishScheduledNewsJob,
-          { id },
-          { runAt: publishedAt, key: `publishNews:${id}` },
-        );
-      }
-      await sendPendingNotification(transaction, id);
+    async afterSave(transaction, row) {
+      await schedulePublication(transaction, row);
+      await sendPendingNotification(transaction, row.id);
     },
   });
 
