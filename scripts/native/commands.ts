@@ -1,0 +1,32 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
+export const PLATFORMS = ['android', 'ios'] as const;
+export type NativePlatform = (typeof PLATFORMS)[number];
+
+/** Like every path in this directory, relative to the project root, where npm runs scripts. */
+export const OUTPUT_DIRECTORY = '.output/native';
+
+/** Resolves to the standard output. A failure rejects with both output streams. */
+export async function runCommand(
+  file: string,
+  args: string[],
+): Promise<string> {
+  const { stdout } = await promisify(execFile)(file, args, {
+    maxBuffer: Infinity,
+  });
+  return stdout;
+}
+
+export function runReactNative(args: string[]): Promise<string> {
+  return runCommand(process.execPath, [
+    'node_modules/react-native/cli.js',
+    ...args,
+  ]);
+}
+
+export function assertEmpty(values: string[], description: string): void {
+  if (values.length > 0) {
+    throw new Error(`${description}: ${values.join(', ')}`);
+  }
+}
