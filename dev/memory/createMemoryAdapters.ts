@@ -2,6 +2,7 @@ import type { PlatformAdapters } from '../../src/platform/PlatformAdapters';
 import { createSimulatedAdapters } from '../device/createSimulatedAdapters';
 import type { SimulatedDevice } from '../device/createSimulatedDevice';
 import { createMemoryStorage } from './createMemoryStorage';
+import { MemoryPager } from './MemoryPager';
 
 export type MemoryAdapters = ReturnType<typeof createMemoryAdapters>;
 
@@ -14,6 +15,7 @@ export function createMemoryAdapters(device: SimulatedDevice) {
       errors,
       report: (error: unknown) => void errors.push(error),
     },
+    Pager: MemoryPager,
     secureStorage: createMemoryStorage(),
     storage: createMemoryStorage(),
   };

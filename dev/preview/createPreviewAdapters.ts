@@ -2,6 +2,7 @@ import type { PlatformAdapters } from '../../src/platform/PlatformAdapters';
 import { createSimulatedAdapters } from '../device/createSimulatedAdapters';
 import type { SimulatedDevice } from '../device/createSimulatedDevice';
 import { createBrowserStorage } from './createBrowserStorage';
+import { BrowserPager } from './BrowserPager';
 
 export function createPreviewAdapters(
   device: SimulatedDevice,
@@ -9,6 +10,7 @@ export function createPreviewAdapters(
   return {
     ...createSimulatedAdapters(device),
     errorReporter: { report: (error) => console.error(error) },
+    Pager: BrowserPager,
     secureStorage: createBrowserStorage('keychain'),
     storage: createBrowserStorage('storage'),
   };

@@ -8,6 +8,7 @@ import type { Links } from './links';
 import type { Notifications } from './notifications';
 import type { SecureStorage } from './secureStorage';
 import type { Sharing } from './sharing';
+import type { Pager } from './pager';
 
 /** The device capabilities that an entry point hands to `createServices`. */
 export interface PlatformAdapters {
@@ -18,6 +19,7 @@ export interface PlatformAdapters {
   geolocation: Geolocation;
   links: Links;
   notifications: Notifications;
+  Pager: Pager;
   secureStorage: SecureStorage;
   sharing: Sharing;
   storage: KeyValueStorage;

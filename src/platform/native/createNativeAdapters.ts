@@ -9,6 +9,7 @@ import { createNativeLinks } from './links';
 import { createNativeNotifications } from './notifications';
 import { createNativeSecureStorage } from './secureStorage';
 import { createNativeSharing } from './sharing';
+import { NativePager } from './NativePager';
 
 /**
  * Call once, while the bundle loads: this registers the handlers that Android
@@ -28,6 +29,7 @@ export function createNativeAdapters(options: {
     geolocation: createNativeGeolocation(),
     links: createNativeLinks(errorReporter),
     notifications: createNativeNotifications(storage, errorReporter),
+    Pager: NativePager,
     secureStorage: createNativeSecureStorage(),
     sharing: createNativeSharing(),
     storage,
