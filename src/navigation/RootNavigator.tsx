@@ -11,6 +11,7 @@ import {
   type FunctionComponent,
   type ReactElement,
 } from 'react';
+import { SessionExpiredSheet } from '../components/account/SessionExpiredSheet';
 import { useReducedMotion } from '../components/ui';
 import { useServices } from '../hooks/useServices';
 import { navigationTheme } from '../theme/libraryThemes';
@@ -116,6 +117,7 @@ export function RootNavigator({
           ...fullScreenRoutes,
         ]}
       />
+      <SessionExpiredSheet />
     </NavigationContainer>
   );
 }

@@ -43,7 +43,11 @@ export type ScreenParams = {
   Questions: undefined;
 
   // Account
-  SignIn: undefined;
+  SignIn: { step?: 'signIn' | 'signUp' } | undefined;
+  Account: undefined;
+  ChangeName: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
 
   // Death procedures and travel
   DeathProcedures: undefined;

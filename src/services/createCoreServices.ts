@@ -12,7 +12,7 @@ import {
   showToast,
   type ToastStore,
 } from '../store/toastStore';
-import { isRetryableError } from './api/ApiError';
+import { hasStatus, isRetryableError } from './api/ApiError';
 import { createApiClient, type ApiClient } from './api/createApiClient';
 import { createLifecycle, type Lifecycle } from './createLifecycle';
 import { createQueryClient } from './queries/createQueryClient';
@@ -34,7 +34,7 @@ export interface CoreServices {
   toastStore: ToastStore;
   /** Resolves once every persisted store has loaded. */
   waitUntilLoaded: () => Promise<unknown>;
-  /** Reports an error of background work, unless it only means that the server is unavailable. */
+  /** Reports an error of background work, unless it only means that the server is unavailable or the session has expired. */
   reportError: (error: unknown) => void;
 }
 
@@ -51,7 +51,8 @@ export function createCoreServices(
   }
 
   function reportError(error: unknown): void {
-    if (!isRetryableError(error)) adapters.errorReporter.report(error);
+    if (isRetryableError(error) || hasStatus(error, 401)) return;
+    adapters.errorReporter.report(error);
   }
 
   return {

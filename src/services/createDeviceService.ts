@@ -1,6 +1,6 @@
 import uuid from 'react-native-uuid';
 import { createDeviceStore, type DeviceStore } from '../store/deviceStore';
-import { hasStatus } from './api/ApiError';
+import { hasStatus, type ApiErrorBody } from './api/ApiError';
 import type { CoreServices } from './createCoreServices';
 
 export interface DeviceService {
@@ -53,6 +53,11 @@ export function createDeviceService(
   api.http.interceptors.request.use((request) => {
     if (deviceToken) request.headers.set('X-Device-Token', deviceToken);
     return request;
+  });
+  api.http.interceptors.response.use((response) => {
+    const body = response.data as Partial<ApiErrorBody> | null;
+    if (body?.code === 'unknown_device') registration = undefined;
+    return response;
   });
 
   return {

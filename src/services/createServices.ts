@@ -1,6 +1,8 @@
 import type { PlatformAdapters } from '../platform/PlatformAdapters';
 import { isTopicEnabled } from '../store/memberRecords/accessors';
 import { createMemberRecords } from '../store/memberRecords/createMemberRecords';
+import { createRecordSync } from '../sync/createRecordSync';
+import { createOutbox } from '../sync/outbox/createOutbox';
 import {
   createCoreServices,
   type CoreConfig,
@@ -11,6 +13,8 @@ import { createSocketPushGateway } from './push/createSocketPushGateway';
 import type { PushGateway } from './push/PushGateway';
 import { setUpPush } from './push/setUpPush';
 import { setUpContentRefresh } from './queries/setUpContentRefresh';
+import { createSessionService } from './session/createSessionService';
+import { setUpDeviceLink } from './session/setUpDeviceLink';
 
 export interface ServicesConfig extends CoreConfig {
   createPushGateway?: (
@@ -32,13 +36,25 @@ export function createServices(
   const device = createDeviceService(core, () => pushGateway.register());
   const pushGateway: PushGateway = createPushGateway(core, device);
 
+  const session = createSessionService(core);
+  setUpDeviceLink(core, session, device);
+  const outbox = createOutbox(core, session);
   const memberRecords = createMemberRecords(core.storeContext);
-  setUpPush(core, pushGateway, (topic) => isTopicEnabled(memberRecords, topic));
+  const recordSync = createRecordSync(core, session, memberRecords);
+  setUpPush(core, pushGateway, (topic) => {
+    // After an offline sign-out, the server sends private messages until the device is unlinked.
+    if (topic === 'questions' && session.getStatus() === 'visitor')
+      return false;
+    return isTopicEnabled(memberRecords, topic);
+  });
 
   return {
     ...core,
     device,
     memberRecords,
+    outbox,
+    recordSync,
+    session,
     pushGateway,
   };
 }

@@ -1,1 +1,8 @@
-export const outbox = {} as const;
+export const outbox = {
+  status: {
+    queued: 'En attente d’envoi',
+    sending: 'Envoi en cours',
+    failed: 'En attente d’envoi',
+    rejected: 'Non envoyée',
+  },
+} as const;

@@ -19,7 +19,7 @@ export class ApiError extends Error {
   }
 }
 
-/** The server was not reached: no network, a timeout, or a captive portal's page. */
+/** The server was not reached: no network, a timeout, an aborted request, or a captive portal's page. */
 export class OfflineError extends Error {
   override name = 'OfflineError';
 }

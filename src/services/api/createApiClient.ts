@@ -27,7 +27,7 @@ type RequestFunction<M extends Method> = <P extends PathWith<M>>(
 ) => Promise<ResponseBody<M, P>>;
 
 export type ApiClient = { [M in Method]: RequestFunction<M> } & {
-  /** For interceptors that add credentials. */
+  /** For interceptors that handle credentials. They see every response, whatever its status. */
   http: AxiosInstance;
   /** Turns a path from the server, such as a media URL, into an absolute URL. */
   resolveUrl(path: string): string;
@@ -51,7 +51,7 @@ function checkResponse(response: AxiosResponse<unknown>): AxiosResponse {
 }
 
 function convertTransportError(error: unknown): never {
-  if (axios.isAxiosError(error) && !axios.isCancel(error)) {
+  if (axios.isAxiosError(error)) {
     throw new OfflineError(`Request failed with code ${error.code}`);
   }
   throw error;
@@ -68,7 +68,6 @@ export function createApiClient(
     timeout: REQUEST_TIMEOUT_MS,
     validateStatus: null,
   });
-  http.interceptors.response.use(checkResponse, convertTransportError);
 
   function createRequestFunction<M extends Method>(
     method: M,
@@ -80,14 +79,16 @@ export function createApiClient(
       const url = pathTemplate.replace(/{(\w+)}/g, (_, name: string) =>
         encodeURIComponent(String(path[name])),
       );
-      const response = await http.request<unknown>({
-        ...transport,
-        method,
-        url,
-        params: query,
-        data: body,
-      });
-      return response.data;
+      const response = await http
+        .request<unknown>({
+          ...transport,
+          method,
+          url,
+          params: query,
+          data: body,
+        })
+        .catch(convertTransportError);
+      return checkResponse(response).data;
     }
     return sendRequest as RequestFunction<M>;
   }

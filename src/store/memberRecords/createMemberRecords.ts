@@ -41,6 +41,7 @@ export interface MemberRecords {
     key: string,
     value: RecordValues[Kind] | null,
   ): void;
+  onWrite(listener: (kind: RecordKind) => void): void;
   /** Selects whose records are read and written. A member takes over the visitor's records. */
   setOwner(ownerId: string): void;
   removeOwner(ownerId: string): Promise<void>;
@@ -58,6 +59,7 @@ export interface MemberRecords {
 export function createMemberRecords(context: StoreContext): MemberRecords {
   let isLoaded = false;
   let hasUnreadableShard = false;
+  const writeListeners: ((kind: RecordKind) => void)[] = [];
   const store = createStore<MemberRecordsState>(() => ({
     ownerId: VISITOR_ID,
     collections: {},
@@ -128,6 +130,7 @@ export function createMemberRecords(context: StoreContext): MemberRecords {
     const previous = findRecord(ownerId, { kind, key });
     const changedAt = getNextChangeTime(previous, Date.now());
     updateRecords([{ ownerId, kind, key, value, changedAt, isSynced: false }]);
+    writeListeners.forEach((listener) => listener(kind));
   };
 
   return {
@@ -135,6 +138,7 @@ export function createMemberRecords(context: StoreContext): MemberRecords {
     loaded,
     flush: shards.flush,
     writeRecord,
+    onWrite: (listener) => void writeListeners.push(listener),
     getCursor,
     getCollection(kind) {
       const { collections, ownerId } = store.getState();

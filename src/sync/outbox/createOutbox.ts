@@ -1,0 +1,127 @@
+import { VISITOR_ID } from '../../domain/records/memberRecord';
+import type { CoreServices } from '../../services/createCoreServices';
+import type { SessionService } from '../../services/session/createSessionService';
+import {
+  createAttemptStore,
+  createOutboxStore,
+  updateItems,
+  type AttemptStore,
+  type OutboxItem,
+  type OutboxStore,
+} from '../../store/outboxStore';
+import { createRetryingTask } from '../createRetryingTask';
+import { createDelivery, type Delivery } from './createDelivery';
+import type { OutboxHandler, OutboxQueue } from './outboxTypes';
+
+export interface Outbox {
+  store: OutboxStore;
+  attemptStore: AttemptStore;
+  /** Call it once per kind. Kinds are sent independently, so a slow upload delays no question. */
+  createQueue<Payload>(handler: OutboxHandler<Payload>): OutboxQueue<Payload>;
+}
+
+function isUnsent(item: OutboxItem, ownerId: string): boolean {
+  return item.ownerId === ownerId && item.state !== 'finished';
+}
+
+export function createOutbox(
+  core: CoreServices,
+  session: SessionService,
+): Outbox {
+  const store = createOutboxStore(core.storeContext);
+  const attemptStore = createAttemptStore();
+  const deliveries: Delivery[] = [];
+
+  function adoptVisitorItems(): void {
+    const ownerId = session.getOwnerId();
+    if (ownerId === VISITOR_ID) return;
+    updateItems(store, (item) => isUnsent(item, VISITOR_ID), { ownerId });
+  }
+
+  async function storeItem(
+    values: Pick<OutboxItem, 'id' | 'kind' | 'payload'>,
+  ): Promise<void> {
+    await core.waitUntilLoaded();
+    const { items } = store.getState();
+    const previous = items.find(({ id }) => id === values.id);
+    if (previous && previous.state !== 'rejected') return store.flush();
+
+    const item: OutboxItem = {
+      ...values,
+      ownerId: session.getOwnerId(),
+      createdAt: new Date().toISOString(),
+      state: 'queued',
+    };
+    store.setState({
+      items: [...items.filter((other) => other !== previous), item],
+    });
+    try {
+      await store.flush();
+    } catch (error) {
+      // The form keeps the text, so the item must not be sent behind the user's back.
+      const others = store.getState().items.filter(({ id }) => id !== item.id);
+      store.setState({ items: previous ? [...others, previous] : others });
+      throw error;
+    }
+  }
+
+  async function discardItems(
+    predicate: (item: OutboxItem) => boolean,
+  ): Promise<void> {
+    updateItems(store, predicate, { state: 'finished' });
+    for (const delivery of deliveries) delivery.abortObsoleteRequest();
+    for (const delivery of deliveries) await delivery.cleanUpFinishedItems();
+    await store.flush();
+  }
+
+  function createQueue<Payload>(
+    handler: OutboxHandler<Payload>,
+  ): OutboxQueue<Payload> {
+    const { kind } = handler;
+    const dependencies = { core, session, store, attemptStore };
+    const delivery = createDelivery(dependencies, handler);
+    const task = createRetryingTask(core, delivery.sendQueuedItems);
+    deliveries.push(delivery);
+    session.onChange(() => {
+      delivery.abortObsoleteRequest();
+      void task.run();
+    });
+
+    return {
+      kind,
+      async enqueue(id, payload) {
+        await storeItem({ id, kind, payload });
+        void task.run();
+      },
+      listItems: () =>
+        store
+          .getState()
+          .items.filter(
+            (item): item is OutboxItem<Payload> =>
+              item.kind === kind && isUnsent(item, session.getOwnerId()),
+          ),
+      retry(id) {
+        updateItems(
+          store,
+          (item) => item.id === id && item.state === 'rejected',
+          { state: 'queued', rejection: undefined },
+        );
+        return task.run();
+      },
+      discard: (id) => discardItems((item) => item.id === id),
+    };
+  }
+
+  // Also at launch, in case the process died during a sign-in.
+  core.storeContext.trackLoading(
+    Promise.all([store.loaded, session.store.loaded]).then(adoptVisitorItems),
+  );
+  session.onChange(adoptVisitorItems);
+  session.addMemberData({
+    hasUnsentData: (userId) =>
+      store.getState().items.some((item) => isUnsent(item, userId)),
+    removeData: (userId) => discardItems((item) => item.ownerId === userId),
+  });
+
+  return { store, attemptStore, createQueue };
+}
