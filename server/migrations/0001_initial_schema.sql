@@ -1,6 +1,9 @@
 CREATE TYPE "public"."code_purpose" AS ENUM('sign_up', 'password_reset');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('member', 'editor', 'scholar');--> statement-breakpoint
 CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
+CREATE TYPE "public"."guide_status" AS ENUM('draft', 'published');--> statement-breakpoint
+CREATE TYPE "public"."guide_topic" AS ENUM('belief', 'purification', 'prayer', 'remembrance', 'fasting', 'charity', 'pilgrimage', 'character', 'family', 'hardship');--> statement-breakpoint
+CREATE TYPE "public"."guide_type" AS ENUM('reminder', 'audio', 'video', 'illustrated');--> statement-breakpoint
 CREATE TYPE "public"."occasion_group" AS ENUM('daily', 'worship', 'life', 'hardship');--> statement-breakpoint
 CREATE TYPE "public"."cover_tint" AS ENUM('green', 'gold', 'blue', 'clay', 'plum');--> statement-breakpoint
 CREATE TYPE "public"."lesson_status" AS ENUM('draft', 'published');--> statement-breakpoint
@@ -130,6 +133,25 @@ CREATE TABLE "glossary_terms" (
 	"meaning_fr" text NOT NULL,
 	"alternate_spellings" text DEFAULT '' NOT NULL,
 	"definition" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "guide_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"position" integer NOT NULL,
+	"type" "guide_type" NOT NULL,
+	"topic" "guide_topic" NOT NULL,
+	"status" "guide_status" DEFAULT 'draft' NOT NULL,
+	"title" text NOT NULL,
+	"body" text DEFAULT '' NOT NULL,
+	"verse_reference" text,
+	"text_ar" text,
+	"text_fr" text,
+	"source" text,
+	"media_id" uuid,
+	"steps" jsonb DEFAULT '[]'::jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "invocations" (
@@ -281,6 +303,7 @@ ALTER TABLE "staff_invitations" ADD CONSTRAINT "staff_invitations_user_id_users_
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "divine_names" ADD CONSTRAINT "divine_names_audio_id_media_id_fk" FOREIGN KEY ("audio_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "guide_items" ADD CONSTRAINT "guide_items_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invocations" ADD CONSTRAINT "invocations_occasion_id_occasions_id_fk" FOREIGN KEY ("occasion_id") REFERENCES "public"."occasions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invocations" ADD CONSTRAINT "invocations_audio_id_media_id_fk" FOREIGN KEY ("audio_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lesson_series" ADD CONSTRAINT "lesson_series_cover_id_media_id_fk" FOREIGN KEY ("cover_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

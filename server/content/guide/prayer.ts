@@ -1,8 +1,5 @@
-import { getPassage } from '../../src/features/quran/quranText.js';
 import type { IllustratedGuideContent } from './types.js';
 import { takbir, prostrationPraise } from './words.js';
-
-const fatiha = getPassage('1:1-7');
 
 export const prayer: IllustratedGuideContent = {
   key: 'prayer',
@@ -29,10 +26,9 @@ export const prayer: IllustratedGuideContent = {
       caption:
         'Debout, récitez la Fatiha. Dans les deux premières unités, ajoutez une courte sourate ou quelques versets. La place des mains varie selon les écoles.',
       words: {
-        textAr: fatiha.textAr,
+        verseReference: '1:1-7',
         transliteration:
           'Bismi Llāhi r-raḥmāni r-raḥīm. Al-ḥamdu li-Llāhi rabbi l-ʿālamīn. Ar-raḥmāni r-raḥīm. Māliki yawmi d-dīn. Iyyāka naʿbudu wa iyyāka nastaʿīn. Ihdinā ṣ-ṣirāṭa l-mustaqīm. Ṣirāṭa lladhīna anʿamta ʿalayhim, ghayri l-maghḍūbi ʿalayhim wa lā ḍ-ḍāllīn',
-        textFr: fatiha.textFr,
       },
     },
     {

@@ -29,7 +29,8 @@ export interface StepContent {
   drawing: string;
   title: string;
   caption: string;
-  words?: Words;
+  /** What to say: written out, or taken from the Quran by reference. */
+  words?: Words | { verseReference: string; transliteration: string };
 }
 
 export interface IllustratedGuideContent extends ItemContent {

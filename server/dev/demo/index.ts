@@ -4,6 +4,7 @@ import {
   runLoaders,
   type ContentLoader,
 } from '../../src/features/content/loadContent.js';
+import { loadDemoGuideItems } from './guide.js';
 import { loadDemoLessons } from './lessons.js';
 import { loadDemoNews } from './news/index.js';
 import { loadDemoUsers } from './users.js';
@@ -13,6 +14,7 @@ const demoLoaders: { key: string; load: ContentLoader }[] = [
   { key: 'users', load: loadDemoUsers },
   { key: 'news', load: loadDemoNews },
   { key: 'lessons', load: loadDemoLessons },
+  { key: 'guide', load: loadDemoGuideItems },
 ];
 
 async function loadNewDemoData(context: Context): Promise<void> {

@@ -7,6 +7,7 @@ import { devicesFeature } from './devices/feature.js';
 import { divineNamesFeature } from './divineNames/feature.js';
 import type { Feature } from './feature.js';
 import { glossaryFeature } from './glossary/feature.js';
+import { guideFeature } from './guide/feature.js';
 import { healthFeature } from './health/feature.js';
 import { invocationsFeature } from './invocations/feature.js';
 import { lessonsFeature } from './lessons/feature.js';
@@ -29,6 +30,7 @@ export const features: Feature[] = [
   quizFeature,
   mediaFeature,
   lessonsFeature,
+  guideFeature,
   healthFeature,
   devicesFeature,
   pushFeature,

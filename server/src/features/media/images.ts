@@ -12,11 +12,13 @@ const THUMBNAIL_VARIANT = { fileName: 'thumbnail.webp', maxSide: 480 };
 // libvips would keep deleted uploads open, and no image is decoded twice.
 sharp.cache(false);
 
-export interface ImageUrls {
-  imageUrl: string | null;
-  thumbnailUrl: string | null;
+export interface ImageUrls<Url = string | null> {
+  imageUrl: Url;
+  thumbnailUrl: Url;
 }
 
+export function getImageUrls(id: string): ImageUrls<string>;
+export function getImageUrls(id: string | null): ImageUrls;
 export function getImageUrls(id: string | null): ImageUrls {
   return {
     imageUrl: id && getMediaUrl({ id, ...LARGE_VARIANT }),
@@ -38,11 +40,15 @@ function throwUnreadableImage(): never {
   });
 }
 
-/** Stores an image, given as a file path or as bytes, in its large and thumbnail sizes. */
-export async function storeImage(
-  context: MediaContext,
+export interface EncodedImage {
+  large: Buffer;
+  thumbnail: Buffer;
+}
+
+/** Uses no database connection, so several calls can run in parallel inside one transaction. */
+export async function encodeImage(
   input: string | Buffer,
-): Promise<Media> {
+): Promise<EncodedImage> {
   // The header gives the dimensions without decoding any pixel.
   const { width, height } = await sharp(input, { limitInputPixels: false })
     .metadata()
@@ -56,7 +62,13 @@ export async function storeImage(
     throwUnreadableImage,
   );
   const thumbnail = await resizeImage(large, THUMBNAIL_VARIANT.maxSide);
+  return { large, thumbnail };
+}
 
+export function storeEncodedImage(
+  context: MediaContext,
+  { large, thumbnail }: EncodedImage,
+): Promise<Media> {
   return createMedia(context, async (directory) => {
     await writeFile(path.join(directory, LARGE_VARIANT.fileName), large);
     await writeFile(
@@ -70,4 +82,12 @@ export async function storeImage(
       sizeBytes: large.length,
     };
   });
+}
+
+/** Stores an image, given as a file path or as bytes, in its large and thumbnail sizes. */
+export async function storeImage(
+  context: MediaContext,
+  input: string | Buffer,
+): Promise<Media> {
+  return storeEncodedImage(context, await encodeImage(input));
 }

@@ -1,0 +1,77 @@
+import { eq, min } from 'drizzle-orm';
+import { getOnlyRow, type Database } from '../../db/database.js';
+import { getImageUrls } from '../media/images.js';
+import { toRecording } from '../media/recordings.js';
+import { media, type Media } from '../media/tables.js';
+import { getPassage } from '../quran/quranText.js';
+import type { GuideItem, GuideQuotation, GuideStep } from './schemas.js';
+import type { GuideItemInput } from './staffSchemas.js';
+import {
+  guideItems,
+  type GuideItemRow,
+  type StoredQuotation,
+  type StoredStep,
+} from './tables.js';
+import { validateGuideItem } from './validation.js';
+
+function toQuotation({
+  verseReference,
+  textAr,
+  textFr,
+}: StoredQuotation): GuideQuotation | null {
+  if (verseReference) return { ...getPassage(verseReference), isQuran: true };
+  return textAr && textFr ? { textAr, textFr, isQuran: false } : null;
+}
+
+function toStep(step: StoredStep): GuideStep {
+  return {
+    ...step,
+    ...getImageUrls(step.imageId),
+    quotation: toQuotation(step),
+  };
+}
+
+function toGuideItem(row: GuideItemRow, recording: Media | null): GuideItem {
+  const { type, verseReference } = row;
+  if (type === 'illustrated') {
+    return { ...row, type, steps: row.steps.map(toStep) };
+  }
+  if (type === 'reminder') {
+    const quotation = toQuotation(row);
+    const source = verseReference
+      ? getPassage(verseReference).source
+      : row.source;
+    if (quotation && source) return { ...row, type, quotation, source };
+  } else if (recording) {
+    return { ...row, type, ...toRecording(recording) };
+  }
+  throw new Error(`guide item ${row.id} lacks the fields of type ${type}`);
+}
+
+export async function listPublishedGuideItems(
+  db: Database,
+): Promise<GuideItem[]> {
+  const rows = await db
+    .select({ item: guideItems, recording: media })
+    .from(guideItems)
+    .leftJoin(media, eq(media.id, guideItems.mediaId))
+    .where(eq(guideItems.status, 'published'))
+    .orderBy(guideItems.position, guideItems.id);
+  return rows.map(({ item, recording }) => toGuideItem(item, recording));
+}
+
+/** The column values of a new item, which is listed before the existing ones. */
+export async function createItemValues(
+  db: Database,
+  input: GuideItemInput,
+): Promise<GuideItemInput & { position: number }> {
+  const { firstPosition } = getOnlyRow(
+    await db
+      .select({ firstPosition: min(guideItems.position) })
+      .from(guideItems),
+  );
+  return {
+    ...(await validateGuideItem(db, input)),
+    position: (firstPosition ?? 1) - 1,
+  };
+}

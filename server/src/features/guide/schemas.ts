@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { recordingSchema } from '../media/recordings.js';
+import { GUIDE_TOPICS } from './constants.js';
+
+export const guideTopicSchema = z.enum(GUIDE_TOPICS).meta({ id: 'GuideTopic' });
+
+const quotationSchema = z
+  .object({
+    textAr: z.string(),
+    textFr: z.string(),
+    /** True for Uthmani text, which needs the Quran font. */
+    isQuran: z.boolean(),
+  })
+  .meta({ id: 'GuideQuotation' });
+
+const stepSchema = z
+  .object({
+    title: z.string(),
+    caption: z.string(),
+    imageUrl: z.string(),
+    thumbnailUrl: z.string(),
+    quotation: quotationSchema.nullable(),
+    transliteration: z.string().nullable(),
+  })
+  .meta({ id: 'GuideStep' });
+
+const commonSchema = z.object({
+  id: z.uuid(),
+  topic: guideTopicSchema,
+  title: z.string(),
+  /** Markdown. */
+  body: z.string(),
+});
+
+export const guideItemSchema = z
+  .union([
+    commonSchema
+      .extend({
+        type: z.literal('reminder'),
+        quotation: quotationSchema,
+        source: z.string(),
+      })
+      .meta({ id: 'GuideReminder' }),
+    commonSchema
+      .extend({
+        type: recordingSchema.shape.mediaType,
+        ...recordingSchema.omit({ mediaType: true }).shape,
+      })
+      .meta({ id: 'GuideRecording' }),
+    commonSchema
+      .extend({ type: z.literal('illustrated'), steps: z.array(stepSchema) })
+      .meta({ id: 'IllustratedGuide' }),
+  ])
+  .meta({ id: 'GuideItem' });
+
+export type GuideQuotation = z.infer<typeof quotationSchema>;
+export type GuideStep = z.infer<typeof stepSchema>;
+export type GuideItem = z.infer<typeof guideItemSchema>;
