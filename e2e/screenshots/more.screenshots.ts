@@ -13,3 +13,21 @@ test('Religion and More', async ({ phone, page }) => {
   await phone.pressButton('Notifications');
   await captureScreen(page, 'more/notifications', { isMain: true });
 });
+
+test('Notifications refused', async ({ phone, page }) => {
+  await phone.launch({ notificationPermission: 'denied' });
+  await phone.openLink('notifications');
+  await captureScreen(page, 'more/notifications-denied');
+});
+
+test('About', async ({ phone, page }) => {
+  await phone.launch();
+  await phone.openLink('about');
+  await captureScreen(page, 'more/about', { isMain: true });
+  await page.getByText('Logiciels libres').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'more/about-sources');
+  await phone.pressButton('Logiciels libres');
+  await captureScreen(page, 'more/licenses');
+  await phone.pressButton('notifee');
+  await captureScreen(page, 'more/license-text');
+});

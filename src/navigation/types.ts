@@ -63,6 +63,7 @@ export type ScreenParams = {
   NotificationPreferences: undefined;
   Downloads: undefined;
   About: undefined;
+  Licenses: undefined;
 };
 
 export type TabName =

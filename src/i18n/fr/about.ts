@@ -1,1 +1,44 @@
-export const about = {} as const;
+export const about = {
+  title: 'À propos',
+  nameAr: 'أُلْفَة',
+  tagline: 'Oulfa, « la concorde » : votre compagnon de chaque jour.',
+  version: 'Version {{version}} ({{buildNumber}})',
+  privacy: {
+    title: 'Votre vie privée',
+    location: 'Votre position ne quitte jamais ce téléphone.',
+    will: 'Votre testament est chiffré : nous ne pouvons pas le lire.',
+    tracking: 'Aucune publicité, aucun suivi de votre activité.',
+    policy: 'Politique de confidentialité',
+  },
+  sourcesTitle: 'Sources et licences',
+  reviewNotice:
+    'Les rappels, guides, définitions, quiz et traductions des invocations ont été rédigés par un modèle d’intelligence artificielle et attendent la relecture d’un savant.',
+  sources: {
+    quran: {
+      title: 'Texte du Coran',
+      credit: 'Tanzil (tanzil.net), CC BY 3.0, par QUL de Tarteel',
+    },
+    translation: {
+      title: 'Traduction du Coran',
+      credit:
+        'Muhammad Hamidullah, par Tanzil (usage non commercial) et quran-json, CC BY-SA 4.0',
+    },
+    prayerTimes: { title: 'Calcul des horaires', credit: 'Adhan, licence MIT' },
+    cities: { title: 'Villes', credit: 'GeoNames, CC BY 4.0' },
+    postalCodes: {
+      title: 'Codes postaux',
+      credit:
+        'GeoLite2 de MaxMind, CC BY-SA 4.0 ; Etalab, Licence Ouverte ; switzerland-postal-codes, licence MIT',
+    },
+    timeZones: {
+      title: 'Fuseaux horaires',
+      credit: 'tz-lookup, CC0, d’après les contributeurs d’OpenStreetMap, ODbL',
+    },
+    fonts: {
+      title: 'Polices',
+      credit: 'Readex Pro, Amiri et Amiri Quran, SIL Open Font License 1.1',
+    },
+    icons: { title: 'Icônes', credit: 'Material Design Icons, Apache 2.0' },
+  },
+  software: 'Logiciels libres',
+} as const;

@@ -1,3 +1,5 @@
+import { AboutScreen } from '../../screens/more/AboutScreen';
+import { LicensesScreen } from '../../screens/more/LicensesScreen';
 import { NotificationPreferencesScreen } from '../../screens/more/NotificationPreferencesScreen';
 import type { RouteDefinition } from '../types';
 
@@ -7,4 +9,10 @@ export const moreRoutes: RouteDefinition[] = [
     getComponent: () => NotificationPreferencesScreen,
     link: { path: 'notifications', tab: 'MoreTab' },
   },
+  {
+    name: 'About',
+    getComponent: () => AboutScreen,
+    link: { path: 'about', tab: 'MoreTab' },
+  },
+  { name: 'Licenses', getComponent: () => LicensesScreen },
 ];

@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppLogo,
+  AppText,
+  ArabicText,
+  Icon,
+  ListGroup,
+  ListRow,
+  Notice,
+  PatternBackground,
+  Screen,
+  ScreenBody,
+  ScreenHeader,
+  SectionHeader,
+} from '../../components/ui';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/types';
+import { colors, heroGradients, radii, spacing } from '../../theme';
+
+export function AboutScreen({
+  navigation,
+}: ScreenProps<'About'>): ReactElement {
+  const { t } = useTranslation();
+  const { adapters, api } = useServices();
+  const openUrl = useOpenUrl();
+  const { appVersion, buildNumber } = adapters.deviceInfo;
+  const sources = Object.values(t('about.sources', { returnObjects: true }));
+  return (
+    <Screen>
+      <ScreenHeader title={t('about.title')} />
+      <ScreenBody>
+        <View style={styles.hero}>
+          <PatternBackground gradient={heroGradients.day} />
+          <AppLogo size={72} />
+          <ArabicText size={32} color="goldOnDark" align="center">
+            {t('about.nameAr')}
+          </ArabicText>
+          <AppText color="onDark" align="center">
+            {t('about.tagline')}
+          </AppText>
+          <AppText variant="caption" color="onDarkSecondary">
+            {t('about.version', { version: appVersion, buildNumber })}
+          </AppText>
+        </View>
+
+        <SectionHeader title={t('about.privacy.title')} />
+        <ListGroup>
+          <ListRow
+            icon="map-marker-outline"
+            title={t('about.privacy.location')}
+          />
+          <ListRow icon="lock-outline" title={t('about.privacy.will')} />
+          <ListRow icon="eye-off-outline" title={t('about.privacy.tracking')} />
+          <ListRow
+            icon="shield-check-outline"
+            title={t('about.privacy.policy')}
+            accessory={
+              <Icon name="open-in-new" size={18} color={colors.textSecondary} />
+            }
+            onPress={() => openUrl(api.resolveUrl('/privacy'))}
+          />
+        </ListGroup>
+
+        <SectionHeader title={t('about.sourcesTitle')} />
+        <Notice message={t('about.reviewNotice')} />
+        <ListGroup>
+          {sources.map(({ title, credit }) => (
+            <ListRow key={title} title={title} subtitle={credit} />
+          ))}
+          <ListRow
+            title={t('about.software')}
+            onPress={() => navigation.navigate('Licenses')}
+          />
+        </ListGroup>
+      </ScreenBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.xl,
+    borderRadius: radii.hero,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,52 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import licenses from '../../../assets/licenses.json';
+import {
+  AppText,
+  ListGroupItem,
+  ListRow,
+  Screen,
+  ScreenHeader,
+  screenStyles,
+  Sheet,
+} from '../../components/ui';
+
+export function LicensesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [selectedPackage, setSelectedPackage] = useState(licenses[0]);
+  const [isTextVisible, setIsTextVisible] = useState(false);
+  return (
+    <Screen>
+      <ScreenHeader title={t('about.software')} />
+      <FlashList
+        data={licenses}
+        renderItem={({ item, index }) => (
+          <ListGroupItem
+            isFirst={index === 0}
+            isLast={index === licenses.length - 1}
+          >
+            <ListRow
+              title={item.name}
+              value={item.license}
+              onPress={() => {
+                setSelectedPackage(item);
+                setIsTextVisible(true);
+              }}
+            />
+          </ListGroupItem>
+        )}
+        contentContainerStyle={screenStyles.listContent}
+      />
+      <Sheet
+        title={selectedPackage?.name ?? ''}
+        isVisible={isTextVisible}
+        onClose={() => setIsTextVisible(false)}
+      >
+        <AppText variant="secondary" accessibilityLanguage="en">
+          {selectedPackage?.text}
+        </AppText>
+      </Sheet>
+    </Screen>
+  );
+}
