@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { registerCrudRoutes } from '../../http/crud.js';
 import { omitCreateAndDelete } from '../../http/fixedSet.js';
+import { registerOrderedCrudRoutes } from '../../http/orderedCrud.js';
 import type { AddRoute } from '../../http/route.js';
 import { validateAudioId } from '../media/attachedAudio.js';
 import { getArabicContent } from './queries.js';
@@ -43,7 +44,7 @@ export function registerArabicRoutes(addRoute: AddRoute): void {
     beforeSave: validateAudioId,
   });
 
-  registerCrudRoutes(addRoute, {
+  registerOrderedCrudRoutes(addRoute, {
     path: '/staff/vocabulary-lists',
     table: vocabularyLists,
     inputSchema: listInputSchema,
@@ -52,7 +53,7 @@ export function registerArabicRoutes(addRoute: AddRoute): void {
     cacheTopics,
   });
 
-  registerCrudRoutes(addRoute, {
+  registerOrderedCrudRoutes(addRoute, {
     path: '/staff/vocabulary-words',
     table: vocabularyWords,
     inputSchema: wordInputSchema,
@@ -62,6 +63,7 @@ export function registerArabicRoutes(addRoute: AddRoute): void {
       vocabularyWords.transliteration,
       vocabularyWords.meaningFr,
     ],
+    parentColumn: vocabularyWords.listId,
     filters: { listId: z.uuid() },
     cacheTopics,
     beforeSave: validateAudioId,

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { editableRecordSchema } from '../../http/crud.js';
-import { positionSchema } from '../../http/positionSchema.js';
 import { createTextSchema } from '../../http/schemas.js';
 import { audioIdSchema } from '../media/attachedAudio.js';
 
@@ -56,24 +55,22 @@ export const letterInputSchema = z.object({
   audioId: audioIdSchema,
 });
 
-export const letterContentSchema = letterInputSchema.extend(fixedLetterFields);
-
-export const listInputSchema = z.object({
-  ...listFields,
-  position: positionSchema,
+export const letterContentSchema = letterInputSchema.extend({
+  textAr: z.string().length(1),
 });
+
+export const listInputSchema = z.object(listFields);
 
 export const wordInputSchema = z.object({
   ...wordFields,
   listId: z.uuid(),
-  position: positionSchema,
   audioId: audioIdSchema,
 });
 
 const staffAudioFields = { audioId: z.uuid().nullable() };
 
 export const staffLetterSchema = editableRecordSchema
-  .extend({ ...letterContentSchema.shape, ...staffAudioFields })
+  .extend({ ...fixedLetterFields, ...letterFields, ...staffAudioFields })
   .meta({ id: 'StaffArabicLetter' });
 
 export const staffListSchema = editableRecordSchema

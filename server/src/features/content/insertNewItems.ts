@@ -9,15 +9,14 @@ interface ContentTarget<Table extends ContentTable> {
   table: Table;
   namespace: string;
   /** Validates an item and gives its column values. */
-  schema: z.ZodType<Table['$inferInsert']>;
+  schema: z.ZodType<Omit<Table['$inferInsert'], 'position'>>;
 }
 
 interface ContentItem {
   key: string;
+  /** Stored when the table has this column. */
+  position?: number;
 }
-
-/** Leaves room between loaded items for those that editors insert later. */
-const POSITION_STEP = 10;
 
 /** Gives each item the `position` of its order in the content file. */
 function assignPositions<Item>(
@@ -25,7 +24,7 @@ function assignPositions<Item>(
 ): (Item & { position: number })[] {
   return items.map((item, index) => ({
     ...item,
-    position: (index + 1) * POSITION_STEP,
+    position: index + 1,
   }));
 }
 
@@ -38,8 +37,14 @@ export async function insertNewItems<Table extends ContentTable>(
   const newItems = await claimNewItems(transaction, namespace, items);
   if (newItems.length === 0) return;
   await transaction
-    .insert(table)
-    .values(newItems.map((item) => ({ ...schema.parse(item), id: item.id })));
+    .insert<ContentTable>(table)
+    .values(
+      newItems.map(({ id, position, ...item }) => ({
+        ...schema.parse(item),
+        id,
+        position,
+      })),
+    );
 }
 
 /** Loads `parents`, then the children of each one that an editor has not deleted. */

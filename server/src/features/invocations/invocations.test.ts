@@ -99,11 +99,29 @@ it('rejects an image as audio', async () => {
 
 it('hides an occasion that has no invocation', async () => {
   const editor = await createEditorClient(server);
-  const occasion = { title: 'Vide', group: 'life', icon: 'alarm', position: 0 };
+  const occasion = { title: 'Vide', group: 'life', icon: 'alarm' };
 
   await editor.create('/staff/occasions', occasion).expect(201);
 
-  expect((await listOccasions())[0]?.title).toBe('Le matin');
+  expect((await listOccasions()).map(({ title }) => title)).not.toContain(
+    'Vide',
+  );
+});
+
+it('moves an invocation within its occasion', async () => {
+  const editor = await createEditorClient(server);
+
+  await editor.create(`${typedPath}/move`, { targetIndex: 0 }).expect(204);
+
+  expect((await listInvocations())[0]?.id).toBe(typedId);
+});
+
+it('keeps the position of an edited invocation', async () => {
+  const editor = await createEditorClient(server);
+
+  await editor.update(`/staff/invocations/${quranicId}`, { title: 'Revu' });
+
+  expect((await listInvocations())[0]?.title).toBe('Revu');
 });
 
 it('refuses to delete an occasion that has invocations', async () => {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { registerCrudRoutes } from '../../http/crud.js';
+import { registerOrderedCrudRoutes } from '../../http/orderedCrud.js';
 import type { AddRoute } from '../../http/route.js';
 import { validateAudioId } from '../media/attachedAudio.js';
 import { listOccasions } from './queries.js';
@@ -25,7 +25,7 @@ export function registerInvocationRoutes(addRoute: AddRoute): void {
     handle: async ({ db }) => ({ items: await listOccasions(db) }),
   });
 
-  registerCrudRoutes(addRoute, {
+  registerOrderedCrudRoutes(addRoute, {
     path: '/staff/occasions',
     table: occasions,
     inputSchema: occasionInputSchema,
@@ -34,7 +34,7 @@ export function registerInvocationRoutes(addRoute: AddRoute): void {
     cacheTopics,
   });
 
-  registerCrudRoutes(addRoute, {
+  registerOrderedCrudRoutes(addRoute, {
     path: '/staff/invocations',
     table: invocations,
     inputSchema: invocationInputSchema,
@@ -44,6 +44,7 @@ export function registerInvocationRoutes(addRoute: AddRoute): void {
       invocations.transliteration,
       invocations.textFr,
     ],
+    parentColumn: invocations.occasionId,
     filters: { occasionId: z.uuid() },
     cacheTopics,
     beforeSave: validateAudioId,

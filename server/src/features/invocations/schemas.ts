@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { editableRecordSchema } from '../../http/crud.js';
-import { positionSchema } from '../../http/positionSchema.js';
 import {
   createOptionalTextSchema,
   createTextSchema,
@@ -38,11 +37,9 @@ export const occasionInputSchema = z.object({
   title: createTextSchema(80),
   group: z.enum(occasionGroup.enumValues).meta({ id: 'OccasionGroup' }),
   icon: topicIconSchema,
-  position: positionSchema,
 });
 
 export const occasionSchema = occasionInputSchema
-  .omit({ position: true })
   .extend({ id: z.uuid(), invocations: z.array(invocationSchema) })
   .meta({ id: 'Occasion' });
 
@@ -55,7 +52,6 @@ export const staffOccasionSchema = editableRecordSchema
 const staffInvocationFields = {
   ...invocationFields,
   occasionId: z.uuid(),
-  position: positionSchema,
   source: createTextSchema(200),
 };
 

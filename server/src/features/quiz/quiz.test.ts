@@ -38,7 +38,6 @@ it.each([
     title: 'Les compagnons',
     description: 'Leur vie',
     icon: 'account-group-outline',
-    position: 70,
   });
 
   for (let index = 0; index < questionCount; index += 1) {

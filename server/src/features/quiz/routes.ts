@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { registerCrudRoutes } from '../../http/crud.js';
+import { registerOrderedCrudRoutes } from '../../http/orderedCrud.js';
 import type { AddRoute } from '../../http/route.js';
 import { listPlayableThemes } from './queries.js';
 import {
@@ -25,7 +26,7 @@ export function registerQuizRoutes(addRoute: AddRoute): void {
     handle: async ({ db }) => ({ items: await listPlayableThemes(db) }),
   });
 
-  registerCrudRoutes(addRoute, {
+  registerOrderedCrudRoutes(addRoute, {
     path: '/staff/quiz-themes',
     table: quizThemes,
     inputSchema: themeInputSchema,

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { editableRecordSchema } from '../../http/crud.js';
-import { positionSchema } from '../../http/positionSchema.js';
 import { createTextSchema } from '../../http/schemas.js';
 import { topicIconSchema } from '../content/topicIcons.js';
 
@@ -48,10 +47,7 @@ export const themeSchema = z
 
 export type QuizTheme = z.infer<typeof themeSchema>;
 
-export const themeInputSchema = z.object({
-  ...themeFields,
-  position: positionSchema,
-});
+export const themeInputSchema = z.object(themeFields);
 
 export const questionInputSchema = z.object({
   ...questionFields,

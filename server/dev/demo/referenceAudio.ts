@@ -1,0 +1,22 @@
+import type { Context } from '../../src/context.js';
+import {
+  arabicLetters,
+  vocabularyWords,
+} from '../../src/features/arabic/tables.js';
+import { divineNames } from '../../src/features/divineNames/tables.js';
+import { invocations } from '../../src/features/invocations/tables.js';
+import { storeRecording } from '../../src/features/media/recordings.js';
+import { getDemoMediaPath } from './media.js';
+
+/** Attaches one neutral chime to every invocation, name, letter and word. */
+export async function loadDemoReferenceAudio(context: Context): Promise<void> {
+  const chime = await storeRecording(context, getDemoMediaPath('chime.mp3'));
+  for (const table of [
+    invocations,
+    divineNames,
+    arabicLetters,
+    vocabularyWords,
+  ]) {
+    await context.db.update(table).set({ audioId: chime.id });
+  }
+}
