@@ -7,6 +7,7 @@ import {
 import { loadDemoGuideItems } from './guide.js';
 import { loadDemoLessons } from './lessons.js';
 import { loadDemoNews } from './news/index.js';
+import { loadDemoReferenceAudio } from './referenceAudio.js';
 import { loadDemoUsers } from './users.js';
 
 /** Each loader runs once per database, in this order, after the production content. */
@@ -15,6 +16,7 @@ const demoLoaders: { key: string; load: ContentLoader }[] = [
   { key: 'news', load: loadDemoNews },
   { key: 'lessons', load: loadDemoLessons },
   { key: 'guide', load: loadDemoGuideItems },
+  { key: 'referenceAudio', load: loadDemoReferenceAudio },
 ];
 
 async function loadNewDemoData(context: Context): Promise<void> {

@@ -36,15 +36,13 @@ export async function insertNewItems<Table extends ContentTable>(
 ): Promise<void> {
   const newItems = await claimNewItems(transaction, namespace, items);
   if (newItems.length === 0) return;
-  await transaction
-    .insert<ContentTable>(table)
-    .values(
-      newItems.map(({ id, position, ...item }) => ({
-        ...schema.parse(item),
-        id,
-        position,
-      })),
-    );
+  await transaction.insert<ContentTable>(table).values(
+    newItems.map(({ id, position, ...item }) => ({
+      ...schema.parse(item),
+      id,
+      position,
+    })),
+  );
 }
 
 /** Loads `parents`, then the children of each one that an editor has not deleted. */
