@@ -20,7 +20,10 @@ function readLicense(name: string): PackageLicense {
     ? readFileSync(join(directory, fileName), 'utf8')
     : license;
   // The files wrap at 80 columns, which a phone would wrap a second time.
-  const paragraphs = text.trim().split(/\n\s*\n/);
+  const paragraphs = text
+    .replace(/^[-=]{3,}$/gm, '')
+    .trim()
+    .split(/\n\s*\n/);
   return {
     name,
     license,

@@ -26,7 +26,9 @@ export function createSimulatedAdapters(
 
   return {
     backgroundTasks: {
-      register: async (task) => void device.backgroundTasks.push(task),
+      async register(task) {
+        device.backgroundTask = task;
+      },
     },
     connectivity: {
       subscribe(listener) {
@@ -63,7 +65,15 @@ export function createSimulatedAdapters(
           openedUrls: [...state.openedUrls, url],
         }));
       },
-      onOpen: device.incomingLinks.subscribe,
+      onOpen(listener) {
+        function deliverLink({ incomingLink }: DeviceState): void {
+          if (!incomingLink) return;
+          device.setState({ incomingLink: null });
+          listener(incomingLink);
+        }
+        deliverLink(device.getState());
+        return device.subscribe(deliverLink);
+      },
     },
     notifications: createSimulatedNotifications(device),
     sharing: { shareText: recordShare, shareFile: recordShare },

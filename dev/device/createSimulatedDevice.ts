@@ -21,6 +21,8 @@ export interface DeviceState {
   scheduledNotifications: (LocalNotification & { timestamp: number })[];
   /** The link of the notification that launches the app. */
   launchLink: string | null;
+  /** An `oulfa://` URL that the system holds until the app listens. */
+  incomingLink: string | null;
   sharedItems: {
     title: string;
     message?: string;
@@ -45,14 +47,14 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   shownNotifications: [],
   scheduledNotifications: [],
   launchLink: null,
+  incomingLink: null,
   sharedItems: [],
   openedUrls: [],
 };
 
 export interface SimulatedDevice extends StoreApi<DeviceState> {
   notificationPresses: Emitter<string>;
-  incomingLinks: Emitter<string>;
-  backgroundTasks: (() => Promise<void>)[];
+  backgroundTask?: () => Promise<void>;
   pressNotification(id: string): void;
   runBackgroundFetch(): Promise<void>;
 }
@@ -66,12 +68,9 @@ export function createSimulatedDevice(
     ...initialState,
   }));
   const notificationPresses = createEmitter<string>();
-  const backgroundTasks: SimulatedDevice['backgroundTasks'] = [];
-  return {
+  const device: SimulatedDevice = {
     ...store,
     notificationPresses,
-    incomingLinks: createEmitter<string>(),
-    backgroundTasks,
     pressNotification(id) {
       const { shownNotifications } = store.getState();
       const notification = shownNotifications.find((item) => item.id === id);
@@ -82,7 +81,8 @@ export function createSimulatedDevice(
       notificationPresses.emit(notification.link);
     },
     async runBackgroundFetch() {
-      await Promise.all(backgroundTasks.map((task) => task()));
+      await device.backgroundTask?.();
     },
   };
+  return device;
 }

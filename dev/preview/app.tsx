@@ -22,6 +22,11 @@ const services = createServices(createPreviewAdapters(device), {
 window.preview = {
   device,
   pressBack: simulateBackButton(),
+  async readStorage() {
+    const { storage } = services.adapters;
+    const keys = await storage.getAllKeys();
+    return (await Promise.all(keys.map((key) => storage.getItem(key)))).join();
+  },
   async emitFakePush() {
     const [item] = (await services.api.get('/news')).items;
     if (item)

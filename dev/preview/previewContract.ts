@@ -15,6 +15,8 @@ declare global {
       device: SimulatedDevice;
       emitFakePush(): Promise<void>;
       pressBack(): void;
+      /** Every value of the key-value storage, as one text. */
+      readStorage(): Promise<string>;
     };
   }
 }

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { DeviceState } from '../../dev/device/createSimulatedDevice';
 import { DEVICE_STATE_KEY } from '../../dev/preview/previewContract';
 
@@ -13,6 +13,10 @@ export interface Phone {
   openLink(path: string): Promise<void>;
   openTab(name: string): Promise<void>;
   pressButton(name: string | RegExp): Promise<void>;
+  /** Scrolls down until a virtualized list has rendered `target`. */
+  scrollTo(target: Locator): Promise<void>;
+  /** Waits until a stored entry holds `text`, so that a restart finds it. */
+  waitUntilStored(text: string | RegExp): Promise<void>;
   getState(): Promise<DeviceState>;
   setState(state: Partial<DeviceState>): Promise<void>;
 }
@@ -41,11 +45,22 @@ export function createPhone(page: Page, previewUrl: string): Phone {
     },
     openLink: (path) =>
       page.evaluate(
-        (link) => window.preview.device.incomingLinks.emit(link),
+        (incomingLink) => window.preview.device.setState({ incomingLink }),
         `oulfa://${path}`,
       ),
     openTab: (name) => page.getByRole('tab', { name, exact: true }).click(),
     pressButton: (name) => page.getByRole('button', { name }).click(),
+    async scrollTo(target) {
+      await page.mouse.move(195, 500);
+      await expect(async () => {
+        if (!(await target.isVisible())) await page.mouse.wheel(0, 500);
+        expect(await target.isVisible()).toBe(true);
+      }).toPass({ intervals: [100], timeout: 30_000 });
+    },
+    waitUntilStored: (text) =>
+      expect
+        .poll(() => page.evaluate(() => window.preview.readStorage()))
+        .toMatch(text),
     getState: () => page.evaluate(() => window.preview.device.getState()),
     setState: (state) =>
       page.evaluate((update) => window.preview.device.setState(update), state),
