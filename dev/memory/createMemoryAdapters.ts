@@ -1,6 +1,7 @@
 import type { PlatformAdapters } from '../../src/platform/PlatformAdapters';
 import { createSimulatedAdapters } from '../device/createSimulatedAdapters';
 import type { SimulatedDevice } from '../device/createSimulatedDevice';
+import { createMemoryFileSystem } from './createMemoryFileSystem';
 import { createMemoryStorage } from './createMemoryStorage';
 import { MemoryPager } from './MemoryPager';
 
@@ -16,6 +17,7 @@ export function createMemoryAdapters(device: SimulatedDevice) {
       report: (error: unknown) => void errors.push(error),
     },
     Pager: MemoryPager,
+    fileSystem: createMemoryFileSystem(),
     secureStorage: createMemoryStorage(),
     storage: createMemoryStorage(),
   };

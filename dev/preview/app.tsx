@@ -13,7 +13,7 @@ import { API_PREFIX } from './previewContract';
 import { simulateBackButton } from './simulateBackButton';
 
 const device = createPreviewDevice();
-const services = createServices(createPreviewAdapters(device), {
+const services = createServices(await createPreviewAdapters(device), {
   apiUrl: `${location.origin}${API_PREFIX}`,
   createPushGateway: (core, deviceService) =>
     createFakePushGateway(core, createSocketPushGateway(core, deviceService)),

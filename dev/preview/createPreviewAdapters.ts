@@ -1,16 +1,18 @@
 import type { PlatformAdapters } from '../../src/platform/PlatformAdapters';
 import { createSimulatedAdapters } from '../device/createSimulatedAdapters';
 import type { SimulatedDevice } from '../device/createSimulatedDevice';
+import { createBrowserFileSystem } from './createBrowserFileSystem';
 import { createBrowserStorage } from './createBrowserStorage';
 import { BrowserPager } from './BrowserPager';
 
-export function createPreviewAdapters(
+export async function createPreviewAdapters(
   device: SimulatedDevice,
-): PlatformAdapters {
+): Promise<PlatformAdapters> {
   return {
     ...createSimulatedAdapters(device),
     errorReporter: { report: (error) => console.error(error) },
     Pager: BrowserPager,
+    fileSystem: await createBrowserFileSystem(),
     secureStorage: createBrowserStorage('keychain'),
     storage: createBrowserStorage('storage'),
   };

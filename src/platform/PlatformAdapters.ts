@@ -2,6 +2,7 @@ import type { BackgroundTasks } from './backgroundTasks';
 import type { Connectivity } from './connectivity';
 import type { DeviceInfo } from './deviceInfo';
 import type { ErrorReporter } from './errorReporter';
+import type { FileSystem } from './fileSystem';
 import type { Geolocation } from './geolocation';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { Links } from './links';
@@ -16,6 +17,7 @@ export interface PlatformAdapters {
   connectivity: Connectivity;
   deviceInfo: DeviceInfo;
   errorReporter: ErrorReporter;
+  fileSystem: FileSystem;
   geolocation: Geolocation;
   links: Links;
   notifications: Notifications;

@@ -3,6 +3,7 @@ import { createNativeBackgroundTasks } from './backgroundTasks';
 import { createNativeConnectivity } from './connectivity';
 import { createNativeDeviceInfo } from './deviceInfo';
 import { createNativeErrorReporter } from './errorReporter';
+import { createNativeFileSystem } from './fileSystem';
 import { createNativeGeolocation } from './geolocation';
 import { createNativeKeyValueStorage } from './keyValueStorage';
 import { createNativeLinks } from './links';
@@ -26,6 +27,7 @@ export function createNativeAdapters(options: {
     connectivity: createNativeConnectivity(),
     deviceInfo: createNativeDeviceInfo(),
     errorReporter,
+    fileSystem: createNativeFileSystem(),
     geolocation: createNativeGeolocation(),
     links: createNativeLinks(errorReporter),
     notifications: createNativeNotifications(storage, errorReporter),

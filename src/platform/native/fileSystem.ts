@@ -1,0 +1,116 @@
+import { Platform } from 'react-native';
+import RNFS from 'react-native-fs';
+import {
+  TRANSFER_IDLE_TIMEOUT_MS,
+  type FileSystem,
+  type TransferOptions,
+  type TransferResult,
+} from '../fileSystem';
+
+const PROGRESS_INTERVAL_MS = 250;
+// iOS applies `backgroundTimeout` to the whole transfer, and its default is one hour.
+const TRANSFER_TOTAL_TIMEOUT_MS = 24 * 60 * 60 * 1000;
+
+function resolvePath(path: string): string {
+  return `${RNFS.DocumentDirectoryPath}/${path}`;
+}
+
+async function remove(path: string): Promise<void> {
+  if (await RNFS.exists(resolvePath(path))) {
+    await RNFS.unlink(resolvePath(path));
+  }
+}
+
+/** Returns the absolute path. On iOS, a copy or move fails if its target exists. */
+async function prepareTarget(path: string): Promise<string> {
+  const absolutePath = resolvePath(path);
+  await RNFS.mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')), {
+    NSURLIsExcludedFromBackupKey: true,
+  });
+  await remove(path);
+  return absolutePath;
+}
+
+function findContentType(headers: Record<string, string>): string | null {
+  const header = Object.entries(headers).find(
+    ([name]) => name.toLowerCase() === 'content-type',
+  );
+  return header?.[1] ?? null;
+}
+
+async function download({
+  url,
+  path,
+  signal,
+  onProgress,
+}: TransferOptions): Promise<TransferResult> {
+  const toFile = await prepareTarget(path);
+  if (signal?.aborted) throw new Error(`Download of ${url} was aborted`);
+
+  return new Promise((resolve, reject) => {
+    let contentType: string | null = null;
+    const job = RNFS.downloadFile({
+      fromUrl: url,
+      toFile,
+      connectionTimeout: TRANSFER_IDLE_TIMEOUT_MS,
+      readTimeout: TRANSFER_IDLE_TIMEOUT_MS,
+      backgroundTimeout: TRANSFER_TOTAL_TIMEOUT_MS,
+      progressInterval: PROGRESS_INTERVAL_MS,
+      begin: ({ headers }) => {
+        contentType = findContentType(headers ?? {});
+      },
+      progress: ({ bytesWritten }) => onProgress?.(bytesWritten),
+      // On iOS, an interruption that has resume data calls this and never settles `job.promise`.
+      resumable: () => reject(new Error(`Download of ${url} was interrupted`)),
+    });
+    // Android notices `stopDownload` only when the next bytes arrive, so do not wait for it.
+    const abortJob = () => {
+      RNFS.stopDownload(job.jobId);
+      reject(new Error(`Download of ${url} was aborted`));
+    };
+    signal?.addEventListener('abort', abortJob);
+    job.promise
+      .finally(() => signal?.removeEventListener('abort', abortJob))
+      .then(
+        ({ statusCode, bytesWritten }) =>
+          resolve({ statusCode, contentType, sizeBytes: bytesWritten }),
+        reject,
+      );
+  });
+}
+
+export function createNativeFileSystem(): FileSystem {
+  return {
+    getUri: (path) => `file://${encodeURI(resolvePath(path))}`,
+
+    async listFiles(directory) {
+      if (!(await RNFS.exists(resolvePath(directory)))) return [];
+      const entries = await RNFS.readDir(resolvePath(directory));
+      return entries
+        .filter((entry) => entry.isFile())
+        .map((entry) => ({ name: entry.name, sizeBytes: entry.size }));
+    },
+
+    readText: (path) => RNFS.readFile(resolvePath(path), 'utf8'),
+
+    async writeText(path, text) {
+      await RNFS.writeFile(await prepareTarget(path), text, 'utf8');
+    },
+
+    async copyFromUri(sourceUri, path) {
+      // Android parses the source as a URI; iOS takes it as a plain path.
+      const source =
+        Platform.OS === 'ios' ? decodeURIComponent(sourceUri) : sourceUri;
+      await RNFS.copyFile(source, await prepareTarget(path));
+    },
+
+    async move(sourcePath, targetPath) {
+      const absoluteTargetPath = await prepareTarget(targetPath);
+      await RNFS.moveFile(resolvePath(sourcePath), absoluteTargetPath);
+    },
+
+    remove,
+    getFreeBytes: async () => (await RNFS.getFSInfo()).freeSpace,
+    download,
+  };
+}
