@@ -9,6 +9,7 @@ import {
   type CoreServices,
 } from './createCoreServices';
 import { createDeviceService, type DeviceService } from './createDeviceService';
+import { createDownloadManager } from './downloads/createDownloadManager';
 import { createSocketPushGateway } from './push/createSocketPushGateway';
 import type { PushGateway } from './push/PushGateway';
 import { setUpPush } from './push/setUpPush';
@@ -48,8 +49,11 @@ export function createServices(
     return isTopicEnabled(memberRecords, topic);
   });
 
+  const downloads = createDownloadManager(core);
+
   return {
     ...core,
+    downloads,
     device,
     memberRecords,
     outbox,

@@ -1,9 +1,15 @@
 import { AboutScreen } from '../../screens/more/AboutScreen';
 import { LicensesScreen } from '../../screens/more/LicensesScreen';
+import { DownloadsScreen } from '../../screens/downloads/DownloadsScreen';
 import { NotificationPreferencesScreen } from '../../screens/more/NotificationPreferencesScreen';
 import type { RouteDefinition } from '../types';
 
 export const moreRoutes: RouteDefinition[] = [
+  {
+    name: 'Downloads',
+    getComponent: () => DownloadsScreen,
+    link: { path: 'downloads', tab: 'MoreTab' },
+  },
   {
     name: 'NotificationPreferences',
     getComponent: () => NotificationPreferencesScreen,

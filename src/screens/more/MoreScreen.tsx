@@ -8,10 +8,13 @@ import {
   Screen,
   ScreenBody,
 } from '../../components/ui';
+import { useDownloadedBytes } from '../../hooks/useDownloads';
+import { formatFileSize } from '../../i18n/formatQuantity';
 import type { ScreenProps } from '../../navigation/types';
 
 export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
   const { t } = useTranslation();
+  const downloadedBytes = useDownloadedBytes();
   return (
     <Screen>
       <ScreenBody>
@@ -30,6 +33,9 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
           <ListRow
             icon="tray-arrow-down"
             title={t('more.downloads')}
+            value={
+              downloadedBytes > 0 ? formatFileSize(downloadedBytes) : undefined
+            }
             onPress={() => navigation.navigate('Downloads')}
           />
         </ListGroup>

@@ -1,0 +1,109 @@
+import {
+  sumFileSizes,
+  type DownloadFailure,
+  type DownloadRecord,
+  type DownloadRecords,
+  type DownloadRequest,
+} from './download';
+
+export type QueueBlocker = 'waitingForNetwork' | 'waitingForWifi';
+
+const IN_PROGRESS_STATUSES = [
+  'active',
+  'waitingForNetwork',
+  'waitingForWifi',
+  'queued',
+] as const;
+
+/** A set of downloads takes the first of these statuses that one of them has. */
+const STATUS_PRECEDENCE = [
+  ...IN_PROGRESS_STATUSES,
+  'failed',
+  'none',
+  'outdated',
+  'downloaded',
+] as const;
+
+export type DownloadStatus = (typeof STATUS_PRECEDENCE)[number];
+
+export interface DownloadState {
+  status: DownloadStatus;
+  /** The cause of the first failure. */
+  failure: DownloadFailure | null;
+  failedCount: number;
+}
+
+export interface DownloadProgress {
+  id: string;
+  receivedBytes: number;
+}
+
+export function getQueueBlocker(conditions: {
+  isOnline: boolean;
+  isUnmetered: boolean;
+  isWifiOnly: boolean;
+}): QueueBlocker | null {
+  const { isOnline, isUnmetered, isWifiOnly } = conditions;
+  if (!isOnline) return 'waitingForNetwork';
+  return isWifiOnly && !isUnmetered ? 'waitingForWifi' : null;
+}
+
+export function isInProgress(
+  status: DownloadStatus,
+): status is (typeof IN_PROGRESS_STATUSES)[number] {
+  return IN_PROGRESS_STATUSES.some((candidate) => candidate === status);
+}
+
+function getStatus(
+  request: DownloadRequest,
+  { completed, pending }: DownloadRecord,
+  blocker: QueueBlocker | null,
+): DownloadStatus {
+  if (pending?.status === 'queued') return blocker ?? 'queued';
+  if (pending) return pending.status;
+  if (!completed) return 'none';
+  return completed.request.version === request.version
+    ? 'downloaded'
+    : 'outdated';
+}
+
+/** The combined state of `requests`: one episode, a whole series or a pack. */
+export function getDownloadState(
+  requests: DownloadRequest[],
+  records: DownloadRecords,
+  blocker: QueueBlocker | null,
+): DownloadState {
+  const statuses = new Set(
+    requests.map((request) =>
+      getStatus(request, records[request.id] ?? {}, blocker),
+    ),
+  );
+  const failures = requests.flatMap(
+    ({ id }) => records[id]?.pending?.failure ?? [],
+  );
+  return {
+    status: STATUS_PRECEDENCE.find((status) => statuses.has(status)) ?? 'none',
+    failure: failures[0] ?? null,
+    failedCount: failures.length,
+  };
+}
+
+/** A whole percentage of the bytes of the requests that are pending or completed. */
+export function getDownloadPercent(
+  requests: DownloadRequest[],
+  records: DownloadRecords,
+  progress: DownloadProgress | null,
+): number {
+  let receivedBytes = 0;
+  let totalBytes = 0;
+  for (const { id, files } of requests) {
+    const record = records[id];
+    if (!record) continue;
+    const sizeBytes = sumFileSizes(files);
+    totalBytes += sizeBytes;
+    if (!record.pending) receivedBytes += sizeBytes;
+    else if (progress?.id === id) receivedBytes += progress.receivedBytes;
+  }
+  if (totalBytes === 0) return 0;
+  return Math.min(100, Math.floor((receivedBytes / totalBytes) * 100));
+}

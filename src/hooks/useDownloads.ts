@@ -1,0 +1,90 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { DownloadRequest } from '../domain/downloads/download';
+import {
+  getDownloadPercent,
+  getDownloadState,
+  type DownloadState,
+} from '../domain/downloads/downloadState';
+import type { DownloadsState } from '../store/downloadsStore';
+import { useServices } from './useServices';
+
+export function useDownloadsStore<Selection>(
+  selector: (state: DownloadsState) => Selection,
+): Selection {
+  return useStore(useServices().downloads.store, selector);
+}
+
+/** Does not render on a progress tick. */
+export function useDownloadState(requests: DownloadRequest[]): DownloadState {
+  return useDownloadsStore(
+    useShallow((state) =>
+      getDownloadState(requests, state.records, state.blocker),
+    ),
+  );
+}
+
+/** A whole percentage. Call it in the smallest component that shows it. */
+export function useDownloadProgress(requests: DownloadRequest[]): number {
+  return useDownloadsStore(({ records, progress }) =>
+    getDownloadPercent(requests, records, progress),
+  );
+}
+
+/** Null when there is nothing to report: `requests` are not requested, or up to date. */
+export function useDownloadCaption(requests: DownloadRequest[]): string | null {
+  const { t } = useTranslation();
+  const { status, failure, failedCount } = useDownloadState(requests);
+  const percent = useDownloadProgress(requests);
+  if (status === 'none' || status === 'downloaded') return null;
+  if (status !== 'failed') return t(`downloads.status.${status}`, { percent });
+  const cause = t(`downloads.failures.${failure ?? 'interrupted'}`);
+  return requests.length === 1
+    ? cause
+    : t('downloads.status.failedCount', { count: failedCount, cause });
+}
+
+export function useLocalUri(url: string | null | undefined): string | null {
+  const { downloads } = useServices();
+  return useDownloadsStore(() => (url ? downloads.getLocalUri(url) : null));
+}
+
+/** The version on disk, with the files and metadata that it was requested with. */
+export function useCompletedDownload(id: string): DownloadRequest | undefined {
+  return useDownloadsStore(({ records }) => records[id]?.completed?.request);
+}
+
+export function useCompletedDownloads(): DownloadRequest[] {
+  return useDownloadsStore(
+    useShallow(({ records }) =>
+      Object.values(records).flatMap(
+        ({ completed }) => completed?.request ?? [],
+      ),
+    ),
+  );
+}
+
+export function useDownloadedBytes(): number {
+  const storedFiles = useDownloadsStore((state) => state.storedFiles);
+  return useMemo(
+    () =>
+      [...storedFiles.values()].reduce((sum, file) => sum + file.sizeBytes, 0),
+    [storedFiles],
+  );
+}
+
+/** Measured again whenever the downloads' size changes. */
+export function useFreeBytes(): number | undefined {
+  const { fileSystem } = useServices().adapters;
+  const downloadedBytes = useDownloadedBytes();
+  return useQuery({
+    queryKey: ['freeBytes', downloadedBytes],
+    queryFn: () => fileSystem.getFreeBytes(),
+    networkMode: 'always',
+    placeholderData: keepPreviousData,
+    staleTime: 0,
+  }).data;
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Cover,
+  IconButton,
+  ListGroupItem,
+  ListRow,
+  type IconName,
+} from '../../components/ui';
+import { sumFileSizes } from '../../domain/downloads/download';
+import type { DownloadSection } from '../../domain/downloads/groupDownloads';
+import { formatFileSize } from '../../i18n/formatQuantity';
+import { spacing } from '../../theme';
+
+interface DownloadGroupRowProps {
+  section: DownloadSection;
+  onRemove: () => void;
+}
+
+export function DownloadGroupRow({
+  section: { group, requests },
+  onRemove,
+}: DownloadGroupRowProps): ReactElement {
+  const { t } = useTranslation();
+  const sizeBytes = sumFileSizes(requests.flatMap(({ files }) => files));
+  return (
+    <View style={styles.group}>
+      <ListGroupItem isFirst isLast={false}>
+        <ListRow
+          leading={
+            <Cover
+              height={52}
+              tint={group.tint}
+              icon={group.icon as IconName | undefined}
+              arabicWord={group.arabicWord ?? undefined}
+            />
+          }
+          title={group.title}
+          subtitle={t('downloads.groupSummary', {
+            count: requests.length,
+            size: formatFileSize(sizeBytes),
+          })}
+          action={
+            requests.length > 1 && (
+              <IconButton
+                icon="delete-sweep-outline"
+                variant="plain"
+                label={t('downloads.actions.remove', { title: group.title })}
+                onPress={onRemove}
+              />
+            )
+          }
+        />
+      </ListGroupItem>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ group: { paddingTop: spacing.md } });

@@ -1,0 +1,114 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RemoveDownloadSheet } from '../../components/RemoveDownloadSheet';
+import {
+  EmptyState,
+  ListGroupItem,
+  ListSkeleton,
+  Screen,
+  ScreenHeader,
+  screenStyles,
+} from '../../components/ui';
+import type { DownloadRequest } from '../../domain/downloads/download';
+import {
+  groupDownloads,
+  type DownloadSection,
+} from '../../domain/downloads/groupDownloads';
+import { useDownloadsStore } from '../../hooks/useDownloads';
+import type { ScreenProps } from '../../navigation/types';
+import { DownloadGroupRow } from './DownloadGroupRow';
+import { DownloadRow } from './DownloadRow';
+import { RemoveAllButton } from './RemoveAllButton';
+import { StorageSummary } from './StorageSummary';
+
+type Row =
+  | { type: 'group'; id: string; section: DownloadSection }
+  | { type: 'download'; id: string; request: DownloadRequest; isLast: boolean };
+
+function listRows(section: DownloadSection): Row[] {
+  return [
+    { type: 'group', id: section.group.id, section },
+    ...section.requests.map((request, index) => ({
+      type: 'download' as const,
+      id: request.id,
+      request,
+      isLast: index === section.requests.length - 1,
+    })),
+  ];
+}
+
+export function DownloadsScreen({
+  navigation,
+}: ScreenProps<'Downloads'>): ReactElement {
+  const { t } = useTranslation();
+  const isLoaded = useDownloadsStore((state) => state.isLoaded);
+  const records = useDownloadsStore((state) => state.records);
+  const rows = useMemo(
+    () => groupDownloads(records).flatMap(listRows),
+    [records],
+  );
+  // The sheet belongs to the screen, because it outlives the row that it removes.
+  const [removal, setRemoval] = useState({
+    isVisible: false,
+    title: '',
+    ids: [] as string[],
+  });
+
+  function confirmRemoval(title: string, requests: DownloadRequest[]): void {
+    setRemoval({ isVisible: true, title, ids: requests.map(({ id }) => id) });
+  }
+
+  function renderRow({ item: row }: { item: Row }): ReactElement {
+    if (row.type === 'group') {
+      const { group, requests } = row.section;
+      return (
+        <DownloadGroupRow
+          section={row.section}
+          onRemove={() => confirmRemoval(group.title, requests)}
+        />
+      );
+    }
+    return (
+      <ListGroupItem isFirst={false} isLast={row.isLast}>
+        <DownloadRow
+          request={row.request}
+          onRemove={() => confirmRemoval(row.request.title, [row.request])}
+        />
+      </ListGroupItem>
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('downloads.title')} action={<RemoveAllButton />} />
+      <FlashList
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => `${row.type}:${row.id}`}
+        getItemType={(row) => row.type}
+        contentContainerStyle={screenStyles.listContent}
+        ListHeaderComponent={StorageSummary}
+        ListEmptyComponent={
+          isLoaded ? (
+            <EmptyState
+              icon="tray-arrow-down"
+              title={t('downloads.empty.title')}
+              message={t('downloads.empty.message')}
+              action={{
+                label: t('downloads.empty.action'),
+                onPress: () => navigation.navigate('Lessons'),
+              }}
+            />
+          ) : (
+            <ListSkeleton rowCount={3} coverSize={48} />
+          )
+        }
+      />
+      <RemoveDownloadSheet
+        {...removal}
+        onClose={() => setRemoval({ ...removal, isVisible: false })}
+      />
+    </Screen>
+  );
+}

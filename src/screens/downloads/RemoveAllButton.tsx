@@ -1,0 +1,32 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet, IconButton } from '../../components/ui';
+import { useDownloadsStore } from '../../hooks/useDownloads';
+import { useServices } from '../../hooks/useServices';
+
+export function RemoveAllButton(): ReactElement {
+  const { t } = useTranslation();
+  const { downloads } = useServices();
+  const ids = Object.keys(useDownloadsStore((state) => state.records));
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  return (
+    <>
+      {ids.length > 0 && (
+        <IconButton
+          icon="delete-sweep-outline"
+          label={t('downloads.actions.removeAll')}
+          onPress={() => setIsSheetVisible(true)}
+        />
+      )}
+      <ConfirmSheet
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        title={t('downloads.removal.allTitle')}
+        message={t('downloads.removal.allMessage')}
+        confirmLabel={t('common.delete')}
+        isDestructive
+        onConfirm={() => downloads.remove(ids)}
+      />
+    </>
+  );
+}

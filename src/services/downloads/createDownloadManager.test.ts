@@ -1,0 +1,290 @@
+import { createTestServices } from '../../../dev/testing/createTestServices';
+import {
+  createDownloadRequest,
+  serveRequests,
+  waitUntilIdle,
+} from '../../../dev/testing/downloads';
+import {
+  getDownloadPercent,
+  getDownloadState,
+} from '../../domain/downloads/downloadState';
+
+const [first, second, third] = ['1', '2', '3'].map((id) =>
+  createDownloadRequest(id),
+);
+const firstUrl = first.files[0].url;
+const PARTIAL_RESPONSE = { contentType: 'audio/mpeg', sizeBytes: 400_000 };
+const STALLED_RESPONSE = { ...PARTIAL_RESPONSE, outcome: 'stall' };
+
+let downloads;
+let device;
+let fileSystem;
+let storage;
+
+async function launch(options = {}) {
+  const testServices = createTestServices(options);
+  ({ device } = testServices);
+  ({ downloads } = testServices.services);
+  ({ fileSystem, storage } = testServices.adapters);
+  await waitUntilIdle(downloads);
+}
+
+function restart() {
+  return launch({ adapters: { fileSystem, storage } });
+}
+
+async function run(command, argument) {
+  downloads[command](argument);
+  await waitUntilIdle(downloads);
+}
+
+async function setDeviceState(state) {
+  device.setState(state);
+  await waitUntilIdle(downloads);
+}
+
+function getState(...requests) {
+  const { records, blocker } = downloads.store.getState();
+  return getDownloadState(requests, records, blocker);
+}
+
+beforeEach(async () => {
+  await launch();
+  serveRequests(fileSystem, [first, second, third]);
+});
+
+describe('queue', () => {
+  it('stores a file under the extension of its type', async () => {
+    await run('enqueue', [first]);
+
+    expect(downloads.getLocalUri(firstUrl)).toMatch(
+      /^file:\/\/\/documents\/downloads\/files\/[\w-]+\.mp3$/,
+    );
+  });
+
+  it('runs one download at a time', async () => {
+    fileSystem.serve(firstUrl, STALLED_RESPONSE);
+
+    await run('enqueue', [first, second]);
+
+    expect(getState(first).status).toBe('active');
+    expect(getState(second).status).toBe('queued');
+  });
+
+  it('reports the progress of a series', async () => {
+    fileSystem.serve(second.files[0].url, STALLED_RESPONSE);
+
+    await run('enqueue', [first, second]);
+
+    const { records, progress } = downloads.store.getState();
+    expect(getDownloadPercent([first, second], records, progress)).toBe(70);
+  });
+
+  it('gives no local file while it is being written', async () => {
+    fileSystem.serve(firstUrl, STALLED_RESPONSE);
+
+    await run('enqueue', [first]);
+
+    expect(downloads.getLocalUri(firstUrl)).toBeNull();
+  });
+
+  it('fetches a file once when it is requested twice', async () => {
+    downloads.enqueue([first]);
+    await run('enqueue', [first]);
+
+    expect(fileSystem.requestedUrls).toHaveLength(1);
+  });
+
+  it('keeps no file of a cancelled download', async () => {
+    fileSystem.serve(firstUrl, STALLED_RESPONSE);
+    await run('enqueue', [first]);
+
+    await run('cancel', [first.id]);
+
+    expect(getState(first).status).toBe('none');
+    expect(fileSystem.files.size).toBe(0);
+  });
+
+  it('starts the next download after a cancellation', async () => {
+    fileSystem.serve(firstUrl, STALLED_RESPONSE);
+    await run('enqueue', [first, second]);
+
+    await run('cancel', [first.id]);
+
+    expect(getState(second).status).toBe('downloaded');
+  });
+
+  it('deletes the file of a removed download', async () => {
+    await run('enqueue', [first]);
+
+    await run('remove', [first.id]);
+
+    expect(fileSystem.files.size).toBe(0);
+  });
+
+  it('keeps a file that another download uses', async () => {
+    await run('enqueue', [first, { ...second, files: first.files }]);
+
+    await run('remove', [first.id]);
+
+    expect(downloads.getLocalUri(firstUrl)).not.toBeNull();
+  });
+});
+
+describe('failures', () => {
+  describe.each([
+    ['wrongType', { contentType: 'text/html', sizeBytes: 1_000_000 }],
+    ['wrongSize', PARTIAL_RESPONSE],
+    ['network', { ...PARTIAL_RESPONSE, outcome: 'disconnect' }],
+    ['notFound', { statusCode: 404 }],
+    ['server', { statusCode: 503 }],
+  ])('%s', (failure, response) => {
+    beforeEach(async () => {
+      fileSystem.serve(firstUrl, response);
+      await run('enqueue', [first]);
+    });
+
+    it('fails and keeps no file', () => {
+      expect(getState(first)).toMatchObject({ status: 'failed', failure });
+      expect(fileSystem.files.size).toBe(0);
+    });
+
+    it('can be retried', async () => {
+      serveRequests(fileSystem, [first]);
+
+      await run('enqueue', [first]);
+
+      expect(getState(first).status).toBe('downloaded');
+    });
+  });
+
+  it('does not start a transfer that exceeds the free space', async () => {
+    fileSystem.capacityBytes = 999_999;
+
+    await run('enqueue', [first]);
+
+    expect(getState(first).failure).toBe('diskFull');
+    expect(fileSystem.requestedUrls).toEqual([]);
+  });
+
+  it('reports a disk that fills up during the transfer', async () => {
+    const { download } = fileSystem;
+    fileSystem.download = (options) => {
+      fileSystem.capacityBytes = 400_000;
+      return download(options);
+    };
+
+    await run('enqueue', [first]);
+
+    expect(getState(first).failure).toBe('diskFull');
+  });
+
+  it('stores the other episodes of a series when one answers 404', async () => {
+    fileSystem.serve(second.files[0].url, { statusCode: 404 });
+
+    await run('enqueue', [first, second, third]);
+
+    expect(getState(first, third).status).toBe('downloaded');
+    expect(getState(first, second, third)).toEqual({
+      status: 'failed',
+      failure: 'notFound',
+      failedCount: 1,
+    });
+  });
+});
+
+describe('connection', () => {
+  it('waits offline, then starts', async () => {
+    await setDeviceState({ isOnline: false });
+    await run('enqueue', [first]);
+    expect(getState(first).status).toBe('waitingForNetwork');
+
+    await setDeviceState({ isOnline: true });
+
+    expect(getState(first).status).toBe('downloaded');
+  });
+
+  it('suspends a transfer when Wi-Fi is required and lost', async () => {
+    downloads.settingsStore.setState({ isWifiOnly: true });
+    fileSystem.serve(firstUrl, STALLED_RESPONSE);
+    await run('enqueue', [first]);
+
+    await setDeviceState({ isUnmetered: false });
+
+    expect(getState(first).status).toBe('waitingForWifi');
+    expect(fileSystem.files.size).toBe(0);
+  });
+
+  it('retries a network failure on reconnection', async () => {
+    fileSystem.serve(firstUrl, { outcome: 'disconnect' });
+    await run('enqueue', [first]);
+    await setDeviceState({ isOnline: false });
+    serveRequests(fileSystem, [first]);
+
+    await setDeviceState({ isOnline: true });
+
+    expect(getState(first).status).toBe('downloaded');
+  });
+});
+
+describe('restart', () => {
+  it('fails the transfer that the process was running, and deletes its partial file', async () => {
+    fileSystem.serve(firstUrl, STALLED_RESPONSE);
+    await run('enqueue', [first]);
+
+    await restart();
+
+    expect(getState(first).failure).toBe('interrupted');
+    expect(fileSystem.files.size).toBe(0);
+  });
+
+  it('continues with the downloads that were queued', async () => {
+    fileSystem.serve(firstUrl, STALLED_RESPONSE);
+    await run('enqueue', [first, second]);
+
+    await restart();
+
+    expect(getState(second).status).toBe('downloaded');
+  });
+
+  it('finds a file after the documents directory has moved', async () => {
+    await run('enqueue', [first]);
+    fileSystem.documentsDirectory = '/moved';
+
+    await restart();
+
+    expect(downloads.getLocalUri(firstUrl)).toMatch(/^file:\/\/\/moved\//);
+  });
+
+  it('keeps a download with its episode after a reordering', async () => {
+    await run('enqueue', [{ ...first, order: 1 }]);
+
+    await restart();
+
+    expect(getState({ ...first, order: 2 }).status).toBe('downloaded');
+    expect(getState({ ...second, order: 1 }).status).toBe('none');
+  });
+
+  it('reports a download whose file has disappeared', async () => {
+    await run('enqueue', [first]);
+    fileSystem.files.clear();
+
+    await restart();
+
+    expect(getState(first).failure).toBe('missingFiles');
+  });
+
+  it.each(['{"version":1', '{"version":2,"record":{}}'])(
+    'moves the unreadable record %s to a backup key',
+    async (text) => {
+      await storage.setItem('download:1', text);
+
+      await restart();
+
+      const keys = await storage.getAllKeys();
+      const backupKey = keys.find((key) => key.startsWith('backup:download:1'));
+      expect(await storage.getItem(backupKey)).toBe(text);
+      expect(keys).not.toContain('download:1');
+    },
+  );
+});
