@@ -1,5 +1,10 @@
+import { lessonSeriesResource, lessonsResource } from './lessons';
 import { newsResource } from './news';
 import type { AdminResource } from './resource';
 
 /** In menu order. A user lands on the first resource that their role may open. */
-export const resources: AdminResource[] = [newsResource];
+export const resources: AdminResource[] = [
+  newsResource,
+  lessonSeriesResource,
+  lessonsResource,
+];
