@@ -66,9 +66,6 @@ export const account = {
     action: 'Se reconnecter',
     later: 'Plus tard',
   },
-  signedOut: {
-    title: 'Votre compte Oulfa',
-  },
   memberSince: 'Membre depuis {{date}}',
   roles: { editor: 'Rédaction', scholar: 'Savant' },
   sync: {
@@ -78,8 +75,7 @@ export const account = {
     pendingHint: 'Vos derniers changements partiront dès que possible.',
   },
   name: {
-    title: 'Nom',
-    screenTitle: 'Modifier mon nom',
+    title: 'Modifier mon nom',
     hint: 'Il n’apparaît jamais avec vos questions.',
     done: 'Votre nom est modifié.',
   },
@@ -101,8 +97,7 @@ export const account = {
   },
   deletion: {
     action: 'Supprimer mon compte',
-    title: 'Cette action est définitive',
-    message: 'Nous effacerons tout ceci, sans retour possible.',
+    message: 'Cette action est définitive. Votre compte sera effacé, avec tout ce qui suit.',
     will: 'Votre testament',
     questions: 'Vos questions, même publiées',
     records: 'Vos favoris, cours suivis et quiz',

@@ -11,6 +11,7 @@ import {
 import { useDownloadedBytes } from '../../hooks/useDownloads';
 import { formatFileSize } from '../../i18n/formatQuantity';
 import type { ScreenProps } from '../../navigation/types';
+import { AccountCard } from './AccountCard';
 
 export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
   const { t } = useTranslation();
@@ -19,6 +20,7 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
     <Screen>
       <ScreenBody>
         <LargeTitle title={t('more.title')} subtitle={t('more.subtitle')} />
+        <AccountCard />
         <ListGroup>
           <ListRow
             icon="bookmark-outline"

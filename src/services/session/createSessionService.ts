@@ -34,6 +34,7 @@ export interface SessionService {
   startSession(session: Schemas['Session']): Promise<void>;
   /** Also works offline: the server then revokes the session when the device is unlinked. */
   signOut(): Promise<void>;
+  changeName(displayName: string): Promise<void>;
   deleteAccount(password: string): Promise<void>;
 }
 
@@ -125,6 +126,10 @@ export function createSessionService(core: CoreServices): SessionService {
       }
       await ended;
     },
+    async changeName(displayName) {
+ const user = await api.patch('/account', { body: { displayName } });
+ store.setState({ user });
+ },
     async deleteAccount(password) {
       await api.delete('/account', { body: { password } });
       await endSession('accountDeletion');

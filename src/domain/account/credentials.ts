@@ -1,0 +1,24 @@
+import { convertToAsciiDigits } from '../text/convertToAsciiDigits';
+
+export const CODE_LENGTH = 6;
+export const MIN_PASSWORD_LENGTH = 8;
+
+const WHOLE_CODE = /(?:^|\D)(\d{3})[\s-]?(\d{3})(?!\d)/;
+
+/** Catches slips early. The server has the last word. */
+export function isEmailPlausible(email: string): boolean {
+  return /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(email.trim());
+}
+
+/**
+ * The code field's value after its text changed from `previousCode` to `text`.
+ * A pasted code replaces the typed digits, even when it comes inside a sentence.
+ */
+export function extractCode(text: string, previousCode: string): string {
+  const asciiText = convertToAsciiDigits(text);
+  const addedText = asciiText.startsWith(previousCode)
+    ? asciiText.slice(previousCode.length)
+    : asciiText;
+  const pastedCode = WHOLE_CODE.exec(addedText)?.slice(1).join('');
+  return pastedCode ?? asciiText.replace(/\D/g, '').slice(0, CODE_LENGTH);
+}

@@ -1,0 +1,58 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Button } from '../../components/ui';
+import { useToast } from '../../hooks/useToast';
+import { getErrorMessage } from '../../services/api/ApiError';
+
+const RESEND_DELAY_MS = 30_000;
+
+export function ResendCodeButton({
+  sendCode,
+}: {
+  sendCode: () => Promise<unknown>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  // Clock times, not a counter: timers stop while the user is in the mail app.
+  const [sentAt, setSentAt] = useState(Date.now);
+  const [now, setNow] = useState(sentAt);
+  const elapsedMs = Math.max(0, now - sentAt);
+  const seconds = Math.ceil((RESEND_DELAY_MS - elapsedMs) / 1000);
+  const isWaiting = seconds > 0;
+
+  useEffect(() => {
+    if (!isWaiting) return;
+    const interval = setInterval(() => setNow(Date.now()), 1000);
+    return () => clearInterval(interval);
+  }, [isWaiting]);
+
+  const resend = useMutation({
+    mutationFn: sendCode,
+    onSuccess() {
+      setSentAt(Date.now());
+      showToast(t('account.code.resent'));
+    },
+    onError: (error) => showToast(getErrorMessage(error)),
+  });
+
+  return (
+    <View>
+      <Button
+        variant="text"
+        label={
+          isWaiting
+            ? t('account.code.resendIn', { seconds })
+            : t('account.code.resend')
+        }
+        isDisabled={isWaiting}
+        isBusy={resend.isPending}
+        onPress={() => resend.mutate()}
+      />
+      <AppText variant="secondary" color="textSecondary" align="center">
+        {t('account.code.notReceived')}
+      </AppText>
+    </View>
+  );
+}
