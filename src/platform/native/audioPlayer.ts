@@ -1,0 +1,155 @@
+import TrackPlayer, {
+  AndroidAudioContentType,
+  AppKilledPlaybackBehavior,
+  Capability,
+  Event,
+  IOSCategoryMode,
+  PitchAlgorithm,
+  State,
+  type ResourceObject,
+} from 'react-native-track-player';
+import {
+  SKIP_BACKWARD_SEC,
+  SKIP_FORWARD_SEC,
+  type AudioPlayer,
+  type MediaEvent,
+} from '../audioPlayer';
+
+const PROGRESS_INTERVAL_SEC = 0.5;
+// Android may refuse to restart a foreground service from the background, so it has to outlast
+// the silence between two tracks and a short network outage.
+const FOREGROUND_GRACE_PERIOD_SEC = 120;
+// The library passes this to `resolveAssetSource`, which accepts a drawable's name; its type omits that.
+const NOTIFICATION_ICON = {
+  uri: 'ic_notification',
+} as unknown as ResourceObject;
+
+const EVENTS_BY_STATE: Partial<Record<State, MediaEvent>> = {
+  [State.Buffering]: { type: 'buffering' },
+  [State.Playing]: { type: 'playing' },
+  [State.Paused]: { type: 'paused' },
+  [State.Ended]: { type: 'ended' },
+};
+
+let isSetUp = false;
+
+/** Runs at the first `load`, not at launch: `setupPlayer` rejects in a background Android app. */
+async function setUpPlayer(): Promise<void> {
+  await TrackPlayer.setupPlayer({
+    autoHandleInterruptions: true,
+    androidAudioContentType: AndroidAudioContentType.Speech,
+    iosCategoryMode: IOSCategoryMode.SpokenAudio,
+  });
+  isSetUp = true;
+  await TrackPlayer.updateOptions({
+    android: {
+      alwaysPauseOnInterruption: true,
+      appKilledPlaybackBehavior: AppKilledPlaybackBehavior.PausePlayback,
+      stopForegroundGracePeriod: FOREGROUND_GRACE_PERIOD_SEC,
+    },
+    capabilities: [
+      Capability.SkipToPrevious,
+      Capability.JumpBackward,
+      Capability.Play,
+      Capability.Pause,
+      Capability.JumpForward,
+      Capability.SkipToNext,
+      Capability.SeekTo,
+    ],
+    compactCapabilities: [
+      Capability.JumpBackward,
+      Capability.Play,
+      Capability.Pause,
+      Capability.JumpForward,
+    ],
+    backwardJumpInterval: SKIP_BACKWARD_SEC,
+    forwardJumpInterval: SKIP_FORWARD_SEC,
+    progressUpdateEventInterval: PROGRESS_INTERVAL_SEC,
+    icon: NOTIFICATION_ICON,
+  });
+}
+
+function removeAll(subscriptions: { remove(): void }[]): () => void {
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+/**
+ * Android keeps JavaScript and its timers running for as long as this headless task is pending.
+ * The listeners themselves are added by `createServices`, which `index.js` always runs.
+ */
+export function registerPlaybackService(): void {
+  TrackPlayer.registerPlaybackService(() => () => new Promise(() => {}));
+}
+
+export const audioPlayer: AudioPlayer = {
+  async load({ uri, title, artist, positionSec, rate }) {
+    if (!isSetUp) await setUpPlayer();
+    await TrackPlayer.load({
+      url: uri,
+      title,
+      artist,
+      pitchAlgorithm: PitchAlgorithm.Voice,
+    });
+    // Also for 0: iOS would otherwise apply a seek that the previous source left pending.
+    await TrackPlayer.seekTo(positionSec);
+    await TrackPlayer.setRate(rate);
+    await TrackPlayer.play();
+  },
+
+  play: () => TrackPlayer.play(),
+  pause: () => TrackPlayer.pause(),
+  seekTo: (positionSec) => TrackPlayer.seekTo(positionSec),
+  setRate: (rate) => TrackPlayer.setRate(rate),
+
+  async unload() {
+    if (isSetUp) await TrackPlayer.reset();
+  },
+
+  subscribe: (listener) =>
+    removeAll([
+      TrackPlayer.addEventListener(Event.PlaybackState, ({ state }) => {
+        const event = EVENTS_BY_STATE[state];
+        if (event) listener(event);
+      }),
+      TrackPlayer.addEventListener(Event.PlaybackError, () =>
+        listener({ type: 'failed' }),
+      ),
+      TrackPlayer.addEventListener(
+        Event.PlaybackProgressUpdated,
+        ({ position, duration }) =>
+          listener({
+            type: 'progress',
+            positionSec: position,
+            durationSec: duration,
+          }),
+      ),
+    ]),
+
+  subscribeToRemoteCommands: (listener) =>
+    removeAll([
+      TrackPlayer.addEventListener(Event.RemotePlay, () =>
+        listener({ type: 'play' }),
+      ),
+      TrackPlayer.addEventListener(Event.RemotePause, () =>
+        listener({ type: 'pause' }),
+      ),
+      TrackPlayer.addEventListener(Event.RemoteStop, () =>
+        listener({ type: 'pause' }),
+      ),
+      TrackPlayer.addEventListener(Event.RemoteNext, () =>
+        listener({ type: 'next' }),
+      ),
+      TrackPlayer.addEventListener(Event.RemotePrevious, () =>
+        listener({ type: 'previous' }),
+      ),
+      TrackPlayer.addEventListener(Event.RemoteSeek, ({ position }) =>
+        listener({ type: 'seekTo', positionSec: position }),
+      ),
+      TrackPlayer.addEventListener(Event.RemoteJumpBackward, ({ interval }) =>
+        listener({ type: 'seekBy', offsetSec: -interval }),
+      ),
+      TrackPlayer.addEventListener(Event.RemoteJumpForward, ({ interval }) =>
+        listener({ type: 'seekBy', offsetSec: interval }),
+      ),
+    ]),
+};
