@@ -32,7 +32,7 @@ export function createInMemoryAudioPlayer(): InMemoryAudioPlayer {
     canPlay: true,
 
     emit(event) {
-      if (event.type === 'progress') {
+      if ('positionSec' in event) {
         updateSource({ positionSec: event.positionSec });
       } else {
         player.isPlaying = event.type === 'playing';

@@ -12,7 +12,9 @@ export interface MediaSource {
 export type MediaEvent =
   /** `paused` and `playing` also report the system's own changes: a call, an unplugged headset. */
   | { type: 'buffering' | 'playing' | 'paused' | 'ended' | 'failed' }
-  | { type: 'progress'; positionSec: number; durationSec: number };
+  | { type: 'progress'; positionSec: number; durationSec: number }
+  /** Only from a player that has controls of its own. */
+  | { type: 'seeked'; positionSec: number };
 
 /** Plays one source at a time. Queues, resume positions and retries are the caller's. */
 export interface MediaPlayer {

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isSameTrack, type Track } from '../../domain/player/track';
+import { useIsPlayable, useTrackStatus } from '../../hooks/usePlayer';
+import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import { Button, IconButton } from '../ui';
+
+interface PlayButtonProps {
+  track: Track;
+  /** The queue that holds `track`. A function, so that a long list does not build one per row. */
+  getQueue?: () => Track[];
+  repeatCount?: number;
+  variant?: 'primary' | 'plain' | 'onDark' | 'gold';
+  size?: number;
+  /** Makes it a full-width button with this text. */
+  label?: string;
+}
+
+/** Plays or pauses `track`, or says that it needs a connection. */
+export function PlayButton({
+  track,
+  getQueue = () => [track],
+  repeatCount,
+  variant = 'primary',
+  size,
+  label,
+}: PlayButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { player } = useServices();
+  const showToast = useToast();
+  const { isPlaying } = useTrackStatus(track);
+  const isPlayable = useIsPlayable(track.mediaUrl);
+
+  function play(): void {
+    const tracks = getQueue();
+    const startIndex = tracks.findIndex((item) => isSameTrack(item, track));
+    player.playQueue(tracks, { startIndex, repeatCount });
+  }
+
+  const actions = {
+    play: { icon: 'play', text: label ?? t('player.play'), onPress: play },
+    pause: { icon: 'pause', text: t('player.pause'), onPress: player.pause },
+    explain: {
+      icon: 'cloud-off-outline',
+      text: t('common.availableOnline'),
+      onPress: () => showToast(t('player.problems.unavailable')),
+    },
+  } as const;
+  const isOnlineOnly = !isPlaying && !isPlayable;
+  const { icon, text, onPress } =
+    actions[isOnlineOnly ? 'explain' : isPlaying ? 'pause' : 'play'];
+  const isTonal = variant === 'plain' || (isOnlineOnly && variant !== 'onDark');
+
+  return label ? (
+    <Button
+      icon={icon}
+      label={text}
+      variant={isTonal ? 'tonal' : variant}
+      onPress={onPress}
+    />
+  ) : (
+    <IconButton
+      icon={icon}
+      label={t('player.actionWithTitle', { action: text, title: track.title })}
+      variant={isOnlineOnly && variant === 'primary' ? 'plain' : variant}
+      color={variant === 'plain' && !isOnlineOnly ? 'primary' : undefined}
+      size={size}
+      onPress={onPress}
+    />
+  );
+}

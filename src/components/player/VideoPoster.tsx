@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Track } from '../../domain/player/track';
+import { useIsPlayable } from '../../hooks/usePlayer';
+import { useTrackProgress } from '../../hooks/useTrackProgress';
+import type { PlaybackStatus } from '../../store/playerStores';
+import { colors, radii, spacing } from '../../theme';
+import { AppText, Cover, ProgressBar, Touchable } from '../ui';
+
+export const VIDEO_ASPECT_RATIO = 16 / 9;
+
+const PROBLEM_ICONS = {
+  waiting: 'wifi-sync',
+  unavailable: 'cloud-off-outline',
+  failed: 'refresh',
+} as const;
+
+interface VideoPosterProps {
+  track: Track;
+  /** Null while `track` is not the current video. */
+  status: PlaybackStatus | null;
+  onPress: () => void;
+}
+
+export function VideoPoster({
+  track,
+  status,
+  onPress,
+}: VideoPosterProps): ReactElement {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const { state, ratio } = useTrackProgress(track);
+  const availability = useIsPlayable(track.mediaUrl) ? null : 'unavailable';
+  const problem =
+    status === 'waiting' || status === 'failed' ? status : availability;
+  const action = t(problem ? `player.status.${problem}` : 'player.watch');
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Touchable
+        aria-label={t('player.actionWithTitle', { action, title: track.title })}
+        disabled={problem === 'waiting' || problem === 'unavailable'}
+        onPress={onPress}
+        style={styles.button}
+      >
+        <Cover
+          tint={track.artwork.tint}
+          icon={problem ? PROBLEM_ICONS[problem] : 'play'}
+          width="100%"
+          height={width / VIDEO_ASPECT_RATIO}
+          radius={0}
+        />
+        {problem && (
+          <View style={styles.problem}>
+            <AppText variant="secondary" weight="medium" color="onDark">
+              {action}
+            </AppText>
+          </View>
+        )}
+      </Touchable>
+      {state === 'inProgress' && (
+        <View style={styles.progress}>
+          <ProgressBar
+            label={t('player.progress')}
+            ratio={ratio}
+            color="gold"
+            trackColor="onDarkOverlay"
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1, justifyContent: 'center' },
+  problem: {
+    position: 'absolute',
+    bottom: spacing.md,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.darkSurface,
+  },
+  progress: { position: 'absolute', right: 0, bottom: 0, left: 0 },
+});
