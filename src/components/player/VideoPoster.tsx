@@ -7,14 +7,9 @@ import { useTrackProgress } from '../../hooks/useTrackProgress';
 import type { PlaybackStatus } from '../../store/playerStores';
 import { colors, radii, spacing } from '../../theme';
 import { AppText, Cover, ProgressBar, Touchable } from '../ui';
+import { PROBLEM_ICONS } from './problemIcons';
 
 export const VIDEO_ASPECT_RATIO = 16 / 9;
-
-const PROBLEM_ICONS = {
-  waiting: 'wifi-sync',
-  unavailable: 'cloud-off-outline',
-  failed: 'refresh',
-} as const;
 
 interface VideoPosterProps {
   track: Track;

@@ -1,8 +1,9 @@
 import type { DownloadGroup, DownloadRequest } from '../downloads/download';
-import type { ProgressTargetType } from '../records/memberRecord';
+import type { BookmarkTargetType, ProgressTargetType } from '../records/memberRecord';
 
-export type TrackKind =
-  ProgressTargetType | 'verse' | 'invocation' | 'name' | 'letter' | 'word';
+export type TrackKind = BookmarkTargetType | 'name' | 'letter' | 'word';
+
+const CLIP_KINDS: TrackKind[] = ['name', 'letter', 'word'];
 
 export interface TrackIdentity {
   kind: TrackKind;
@@ -52,10 +53,16 @@ export function isSameTrack(
 export function isSingleClip(queue: readonly Track[]): boolean {
   return (
     queue.length === 1 &&
-    queue.every(({ kind }) => ['name', 'letter', 'word'].includes(kind))
+    queue.every(({ kind }) => CLIP_KINDS.includes(kind))
   );
 }
 
 export function getNumberedTitle({ title, ordinal }: Track): string {
   return ordinal ? `${ordinal.number}. ${title}` : title;
+}
+
+export function isBookmarkable(
+  track: Track,
+): track is Track & { kind: BookmarkTargetType } {
+  return !CLIP_KINDS.includes(track.kind);
 }

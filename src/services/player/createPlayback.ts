@@ -60,7 +60,7 @@ export function createPlayback(
   );
   let savedAt = 0;
   let hasUnsavedPosition = false;
-  /** Empty until sound has played, so that a stream that never starts fails at once. */
+  /** Refilled only when the position advances, so that a source that cannot play ends in `failed`. */
   let remainingRetryDelaysMs: number[] = [];
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -108,11 +108,11 @@ export function createPlayback(
   }
 
   function handleProgress(positionSec: number, reportedSec: number): void {
-    const { status, durationSec } = store.getState();
+    const { status, durationSec, positionSec: previousSec } = store.getState();
     // While a source loads, players report 0 before they reach the requested position.
     if (status !== 'playing') return;
     hasUnsavedPosition = true;
-    remainingRetryDelaysMs = [...RETRY_DELAYS_MS];
+    if (positionSec > previousSec) remainingRetryDelaysMs = [...RETRY_DELAYS_MS];
     store.setState({
       positionSec,
       durationSec: reportedSec > 0 ? reportedSec : durationSec,
@@ -184,8 +184,8 @@ export function createPlayback(
   }
 
   function play(): void {
-    const { track, positionSec: pausedSec } = store.getState();
-    if (!track) return;
+    const { track, status, positionSec: pausedSec } = store.getState();
+    if (!track || (status === 'playing' && controller.getLoadedUri())) return;
     if (!isOnline() && !isDownloaded(track)) {
       controller.unload();
       return setStatus('unavailable');

@@ -12,6 +12,7 @@ import {
   createQueueStore,
   createRateStore,
   isActiveStatus,
+  isProblemStatus,
   type PlaybackStore,
   type PlayerOptions,
   type QueueState,
@@ -103,9 +104,9 @@ export function createPlayer(
   }
 
   function dismiss(): void {
-    audio.clear();
     queueStore.setState({ tracks: [], currentIndex: 0 });
     optionsStore.setState(optionsStore.getInitialState());
+    audio.clear();
   }
 
   function handleTrackEnd(): void {
@@ -169,9 +170,7 @@ export function createPlayer(
       audio.pause();
     }
     // A clip has no mini-player to show its failure or to stop it.
-    const isStuck = ['failed', 'unavailable', 'waiting'].includes(status);
-    if (isStuck && isSingleClip(queueStore.getState().tracks)) {
-      queueStore.setState({ tracks: [] });
+    if (isProblemStatus(status) && isSingleClip(queueStore.getState().tracks)) {
       dismiss();
       showToast(core.toastStore, t('player.problems.failed'));
     }

@@ -71,8 +71,15 @@ export function createVideoPlayer(
 
     handlePageMessage(data) {
       const message = JSON.parse(data) as VideoPageMessage;
-      if (message.type !== 'ready') events.emit(message);
-      else if (currentSource) void mediaPlayer.load(currentSource);
+      const isPaused = playback.store.getState().status === 'paused';
+      if (message.type === 'ready') {
+        if (currentSource) void mediaPlayer.load(currentSource);
+      } else if (message.type === 'failed' && isPaused) {
+        // The page's own play button no longer works, so the poster takes over.
+        playback.clear();
+      } else {
+        events.emit(message);
+      }
     },
 
     handlePageError: playback.fail,

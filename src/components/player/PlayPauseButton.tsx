@@ -1,0 +1,28 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePlayback } from '../../hooks/usePlayer';
+import { useServices } from '../../hooks/useServices';
+import { isActiveStatus } from '../../store/playerStores';
+import { IconButton } from '../ui';
+
+type PlayPauseButtonProps = Omit<
+  ComponentProps<typeof IconButton>,
+  'icon' | 'label' | 'onPress'
+>;
+
+/** Acts on the current track, whichever it is. */
+export function PlayPauseButton(props: PlayPauseButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { player } = useServices();
+  const action = usePlayback(({ status }) =>
+    isActiveStatus(status) ? 'pause' : 'play',
+  );
+  return (
+    <IconButton
+      {...props}
+      icon={action}
+      label={t(`player.${action}`)}
+      onPress={player.togglePlayback}
+    />
+  );
+}
