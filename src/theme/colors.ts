@@ -50,3 +50,12 @@ export const heroGradients = {
   dusk: ['#8A4A32', '#3A2030'],
   night: ['#27405C', '#111C2E'],
 } as const;
+
+/** A cover's tint, darkened to carry white text: the full player and the top of a series. */
+export const playerGradients = {
+  green: ['#28624E', '#0F211C'],
+  gold: ['#664F24', '#241B10'],
+  blue: ['#2F5872', '#101D29'],
+  clay: ['#84442B', '#2B160E'],
+  plum: ['#5B4872', '#1D1728'],
+} as const;

@@ -15,6 +15,8 @@ interface PlayButtonProps {
   size?: number;
   /** Makes it a full-width button with this text. */
   label?: string;
+  /** Replaces the default, which plays the queue from `track`. */
+  onPlay?: () => void;
 }
 
 /** Plays or pauses `track`, or says that it needs a connection. */
@@ -25,6 +27,7 @@ export function PlayButton({
   variant = 'primary',
   size,
   label,
+  onPlay,
 }: PlayButtonProps): ReactElement {
   const { t } = useTranslation();
   const { player } = useServices();
@@ -39,7 +42,7 @@ export function PlayButton({
   }
 
   const actions = {
-    play: { icon: 'play', text: label ?? t('player.play'), onPress: play },
+    play: { icon: 'play', text: label ?? t('player.play'), onPress: onPlay ?? play },
     pause: { icon: 'pause', text: t('player.pause'), onPress: player.pause },
     explain: {
       icon: 'cloud-off-outline',

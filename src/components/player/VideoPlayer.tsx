@@ -1,5 +1,5 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { isSameTrack, type Track } from '../../domain/player/track';
@@ -8,8 +8,14 @@ import { VIDEO_PAGE_HTML } from '../../services/player/videoPage';
 import { colors } from '../../theme';
 import { VideoPoster, VIDEO_ASPECT_RATIO } from './VideoPoster';
 
+interface VideoPlayerProps {
+  track: Track;
+  /** Starts without a press, when the screen opens. */
+  shouldAutoplay?: boolean;
+}
+
 /** A poster until it is pressed, then the video. It stops when its screen is left. */
-export function VideoPlayer({ track }: { track: Track }): ReactElement {
+export function VideoPlayer({ track, shouldAutoplay = false }: VideoPlayerProps): ReactElement {
   const { adapters, player } = useServices();
   const { video } = player;
   const { kind, id } = track;
@@ -19,6 +25,12 @@ export function VideoPlayer({ track }: { track: Track }): ReactElement {
   );
   const hasPage =
     status !== null && status !== 'failed' && status !== 'unavailable';
+
+  const autoplay = useEffectEvent(() => video.play(track));
+
+  useEffect(() => {
+    if (shouldAutoplay) autoplay();
+  }, [shouldAutoplay]);
 
   useFocusEffect(
     useCallback(

@@ -1,1 +1,50 @@
-export const lessons = {} as const;
+export const lessons = {
+  title: 'Cours',
+  search: 'Rechercher une série, un épisode',
+  closeSearch: 'Fermer la recherche',
+  filter: 'Filtrer les séries',
+  filters: {
+    all: 'Toutes',
+    imam: 'Imams',
+    student: 'Étudiants',
+    downloaded: 'Téléchargées',
+  },
+  roles: { imam: 'Imam', student: 'Étudiant' },
+  episodes: 'Épisodes',
+  episodeCount_one: '{{count}} épisode',
+  episodeCount_other: '{{count}} épisodes',
+  finishedCount_one: '{{count}} sur {{total}} terminé',
+  finishedCount_other: '{{count}} sur {{total}} terminés',
+  resume: 'Reprendre',
+  upNext: 'À suivre',
+  lastEpisode: 'Dernier épisode',
+  wholeSeries: 'Toute la série',
+  notes: 'Notes',
+  seriesAction: {
+    start: 'Commencer la série',
+    resume: 'Reprendre l’épisode {{number}}',
+    continue: 'Continuer avec l’épisode {{number}}',
+    restart: 'Recommencer la série',
+  },
+  menu: {
+    open: 'Options : {{title}}',
+    details: 'Notes et détails',
+    markFinished: 'Marquer comme terminé',
+    markNew: 'Marquer comme non commencé',
+  },
+  empty: {
+    title: 'Aucun cours pour le moment',
+    message: 'Les séries des imams et des étudiants paraîtront ici.',
+  },
+  noDownloads: {
+    title: 'Aucun cours téléchargé',
+    message:
+      'Ouvrez une série et touchez la flèche de téléchargement pour l’écouter sans connexion.',
+    showAll: 'Voir toutes les séries',
+  },
+  noEpisodes: 'Les épisodes de cette série arrivent bientôt.',
+  missingEpisode: {
+    title: 'Épisode introuvable',
+    message: 'Il a été retiré de cette série.',
+  },
+} as const;

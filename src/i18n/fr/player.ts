@@ -1,1 +1,67 @@
-export const player = {} as const;
+export const player = {
+  play: 'Écouter',
+  watch: 'Regarder',
+  pause: 'Pause',
+  previous: 'Précédent',
+  next: 'Suivant',
+  skipBackward: 'Reculer de {{seconds}} secondes',
+  skipForward: 'Avancer de {{seconds}} secondes',
+  actionWithTitle: '{{action}} : {{title}}',
+  miniPlayer: 'Lecture en cours',
+  open: 'Ouvre le lecteur',
+  dismiss: 'Arrêter la lecture',
+  details: 'Voir les détails',
+  ordinal: 'Épisode {{number}} sur {{count}}',
+  position: 'Position de lecture',
+  progress: 'Progression',
+  remaining: 'Reste {{duration}}',
+  withRemaining: '{{label}} · reste {{duration}}',
+  finished: 'Terminé',
+  speed: 'Vitesse de lecture',
+  mediaTypes: { audio: 'Audio', video: 'Vidéo' },
+  states: {
+    new: 'non commencé',
+    inProgress: 'en cours',
+    playing: 'en lecture',
+    finished: 'terminé',
+  },
+  status: {
+    waiting: 'En attente de connexion…',
+    unavailable: 'Disponible en ligne',
+    failed: 'Lecture impossible · réessayez',
+  },
+  problems: {
+    waiting:
+      'La connexion est interrompue. La lecture reprendra d’elle-même, au même endroit.',
+    unavailable:
+      'Disponible en ligne. Cet enregistrement n’est pas téléchargé : reconnectez-vous pour le lancer.',
+    failed:
+      'Cet enregistrement n’a pas pu être lu. Vérifiez votre connexion, puis réessayez.',
+  },
+  download: {
+    none: 'Télécharger',
+    inProgress: '{{percent}} %',
+    waiting: 'En attente',
+    failed: 'Réessayer',
+    outdated: 'Mettre à jour',
+    downloaded: 'Téléchargé',
+  },
+  queue: {
+    lesson: 'Épisodes',
+    guide: 'À suivre',
+    verse: 'Versets',
+    invocation: 'Invocations',
+    name: 'Noms',
+    letter: 'Lettres',
+    word: 'Mots',
+  },
+  sleepTimer: {
+    title: 'Minuterie',
+    question: 'Arrêter la lecture',
+    off: 'Pas de minuterie',
+    after: 'Dans {{duration}}',
+    endOfEpisode: 'À la fin de l’épisode',
+    endOfTrack: 'À la fin de cet enregistrement',
+    atEnd: 'À la fin',
+  },
+} as const;

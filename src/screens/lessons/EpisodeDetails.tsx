@@ -1,0 +1,129 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MarkdownText } from '../../components/markdown/MarkdownText';
+import { ArtworkCover } from '../../components/player/ArtworkCover';
+import { DownloadAction } from '../../components/player/DownloadAction';
+import { FinishedChip } from '../../components/player/FinishedChip';
+import { SpeedChip } from '../../components/player/SpeedChip';
+import {
+  AppText,
+  Card,
+  Chip,
+  ListGroup,
+  ProgressBar,
+  ScreenBody,
+  SectionHeader,
+} from '../../components/ui';
+import type { SeriesEpisode } from '../../hooks/useLessons';
+import { useTrackProgress } from '../../hooks/useTrackProgress';
+import { formatDuration } from '../../i18n/formatQuantity';
+import { createLessonTrack } from '../../services/lessons/lessonTracks';
+import { radii, spacing } from '../../theme';
+import { DownloadFailureNotice } from './DownloadFailureNotice';
+import { EpisodePlayButton } from './EpisodePlayButton';
+import { EpisodeRow } from './EpisodeRow';
+
+const UP_NEXT_COUNT = 4;
+
+export function EpisodeDetails({
+  series,
+  episode,
+  onOpenSeries,
+}: SeriesEpisode & { onOpenSeries: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const track = createLessonTrack(series, episode);
+  const nextIndex = series.episodes.indexOf(episode) + 1;
+  const upNext = series.episodes.slice(nextIndex, nextIndex + UP_NEXT_COUNT);
+
+  return (
+    <ScreenBody>
+      <EpisodeSummary series={series} episode={episode} />
+      <View style={styles.chips}>
+        <SpeedChip />
+        <DownloadAction request={track.download}>
+          {({ caption, ...action }) => <Chip label={caption} {...action} />}
+        </DownloadAction>
+        <FinishedChip track={track} />
+      </View>
+      <DownloadFailureNotice requests={[track.download]} />
+      {episode.notes ? (
+        <>
+          <SectionHeader title={t('lessons.notes')} />
+          <Card>
+            <MarkdownText text={episode.notes} />
+          </Card>
+        </>
+      ) : null}
+      <SectionHeader
+        title={upNext.length > 0 ? t('lessons.upNext') : t('lessons.lastEpisode')}
+        action={{ label: t('lessons.wholeSeries'), onPress: onOpenSeries }}
+      />
+      {upNext.length > 0 && (
+        <ListGroup>
+          {upNext.map((next) => (
+            <EpisodeRow key={next.id} series={series} episode={next} />
+          ))}
+        </ListGroup>
+      )}
+    </ScreenBody>
+  );
+}
+
+function EpisodeSummary({ series, episode }: SeriesEpisode): ReactElement {
+  const { t } = useTranslation();
+  const track = createLessonTrack(series, episode);
+  const { state, ratio, remainingSec } = useTrackProgress(track);
+  const isAudio = episode.mediaType === 'audio';
+  const isStarted = state === 'inProgress';
+  const label = t(`player.mediaTypes.${episode.mediaType}`);
+  const duration = formatDuration(remainingSec);
+
+  return (
+    <>
+      <View style={styles.summary}>
+        {isAudio && (
+          <ArtworkCover
+            artwork={track.artwork}
+            height={96}
+            radius={radii.button}
+          />
+        )}
+        <View style={styles.texts}>
+          <AppText role="heading" variant="heading">
+            {episode.title}
+          </AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {track.author}
+          </AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {isStarted
+              ? t('player.withRemaining', { label, duration })
+              : `${label} · ${duration}`}
+          </AppText>
+          {isAudio && isStarted && (
+            <ProgressBar label={t('player.progress')} ratio={ratio} />
+          )}
+        </View>
+      </View>
+      {isAudio && (
+        <EpisodePlayButton
+          series={series}
+          episode={episode}
+          label={t(isStarted ? 'lessons.resume' : 'player.play')}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingTop: spacing.md,
+  },
+  texts: { flex: 1, gap: 2 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ArtworkCover } from '../../components/player/ArtworkCover';
+import { AppText, Skeleton, Touchable } from '../../components/ui';
+import { getSeriesArtwork } from '../../services/lessons/lessonTracks';
+import type { LessonSeries } from '../../services/queries/lessonsQueries';
+import { radii, spacing } from '../../theme';
+
+const COVER_ASPECT_RATIO = 1.24;
+
+function useCoverHeight(): number {
+  const { width } = useWindowDimensions();
+  const columnWidth = (width - 2 * spacing.lg - spacing.md) / 2;
+  return Math.round(columnWidth / COVER_ASPECT_RATIO);
+}
+
+export function SeriesGridRow({
+  seriesPair,
+}: {
+  seriesPair: LessonSeries[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const coverHeight = useCoverHeight();
+  return (
+    <View style={styles.row}>
+      {seriesPair.map((series) => (
+        <Touchable
+          key={series.id}
+          onPress={() => navigation.navigate('LessonSeries', { id: series.id })}
+          style={styles.column}
+        >
+          <ArtworkCover
+            artwork={getSeriesArtwork(series)}
+            width="100%"
+            height={coverHeight}
+            radius={radii.button}
+          />
+          <View>
+            <AppText weight="semiBold" numberOfLines={3}>
+              {series.title}
+            </AppText>
+            <AppText variant="secondary" color="textSecondary">
+              {t(`lessons.roles.${series.teacherRole}`)}
+              {' · '}
+              {t('lessons.episodeCount', { count: series.episodeCount })}
+            </AppText>
+          </View>
+        </Touchable>
+      ))}
+      {seriesPair.length === 1 && <View style={styles.column} />}
+    </View>
+  );
+}
+
+export function SeriesGridSkeleton(): ReactElement {
+  const { t } = useTranslation();
+  const coverHeight = useCoverHeight();
+  const column = (
+    <View style={styles.column}>
+      <Skeleton height={coverHeight} />
+      <Skeleton width="85%" />
+      <Skeleton width="55%" />
+    </View>
+  );
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
+      {[0, 1].map((rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {column}
+          {column}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.lg },
+  column: { flex: 1, gap: spacing.sm },
+});

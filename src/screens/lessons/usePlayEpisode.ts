@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { SeriesEpisode } from '../../hooks/useLessons';
+import { useIsPlayable, useTrackStatus } from '../../hooks/usePlayer';
+import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import { createSeriesQueue } from '../../services/lessons/lessonTracks';
+
+/** Plays audio in place, or opens the full player if it already plays. A video opens its screen. */
+export function usePlayEpisode({ series, episode }: SeriesEpisode): () => void {
+  const { t } = useTranslation();
+  const { player } = useServices();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { id, mediaType, mediaUrl } = episode;
+  const isPlayable = useIsPlayable(mediaUrl);
+  const { isPlaying } = useTrackStatus({ kind: 'lesson', id });
+
+  return () => {
+    if (isPlaying) {
+      navigation.navigate('Player');
+    } else if (!isPlayable) {
+      showToast(t('player.problems.unavailable'));
+    } else if (mediaType === 'video') {
+      navigation.navigate('LessonEpisode', {
+        seriesId: series.id,
+        id,
+        shouldAutoplay: true,
+      });
+    } else {
+      const tracks = createSeriesQueue(series);
+      const startIndex = tracks.findIndex((track) => track.id === id);
+      player.playQueue(tracks, { startIndex });
+    }
+  };
+}
