@@ -31,8 +31,6 @@ const EVENTS_BY_STATE: Partial<Record<State, MediaEvent>> = {
   [State.Ended]: { type: 'ended' },
 };
 
-let isSetUp = false;
-
 /** Runs at the first `load`, not at launch: `setupPlayer` rejects in a background Android app. */
 async function setUpPlayer(): Promise<void> {
   await TrackPlayer.setupPlayer({
@@ -40,7 +38,6 @@ async function setUpPlayer(): Promise<void> {
     androidAudioContentType: AndroidAudioContentType.Speech,
     iosCategoryMode: IOSCategoryMode.SpokenAudio,
   });
-  isSetUp = true;
   await TrackPlayer.updateOptions({
     android: {
       alwaysPauseOnInterruption: true,
@@ -73,17 +70,17 @@ function removeAll(subscriptions: { remove(): void }[]): () => void {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
-/**
- * Android keeps JavaScript and its timers running for as long as this headless task is pending.
- * The listeners themselves are added by `createServices`, which `index.js` always runs.
- */
-export function registerPlaybackService(): void {
-  TrackPlayer.registerPlaybackService(() => () => new Promise(() => {}));
-}
+export function createNativeAudioPlayer(): AudioPlayer {
+  let isSetUp = false;
 
-export const audioPlayer: AudioPlayer = {
+  // The playback service. Android runs JavaScript timers in the background only while a headless
+  // task is pending, so it never resolves. Its listeners are those of the two `subscribe` methods.
+  TrackPlayer.registerPlaybackService(() => () => new Promise(() => {}));
+
+  return {
   async load({ uri, title, artist, positionSec, rate }) {
     if (!isSetUp) await setUpPlayer();
+ isSetUp = true;
     await TrackPlayer.load({
       url: uri,
       title,
@@ -153,3 +150,4 @@ export const audioPlayer: AudioPlayer = {
       ),
     ]),
 };
+}

@@ -1,7 +1,7 @@
 import type { AudioPlayer, MediaEvent } from '../../src/platform/audioPlayer';
 
 /** An `<audio>` element in the document, with the browser's media keys as remote commands. */
-export function createPreviewAudioPlayer(): AudioPlayer {
+export function createBrowserAudioPlayer(): AudioPlayer {
   const audio = document.body.appendChild(new Audio());
 
   async function play(): Promise<void> {

@@ -14,7 +14,7 @@ import { fileSystem } from './fileSystem';
 const PAGE_PATH = 'web-view/page.html';
 
 /** Loads the page from a file: WKWebView lets an HTML string read no downloaded video. */
-export function MediaWebView({
+export function NativeWebView({
   ref,
   html,
   label,

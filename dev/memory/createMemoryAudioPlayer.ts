@@ -5,7 +5,7 @@ import type {
   RemoteCommand,
 } from '../../src/platform/audioPlayer';
 
-export interface InMemoryAudioPlayer extends AudioPlayer {
+export interface MemoryAudioPlayer extends AudioPlayer {
   /** The loaded source, with its current position and rate. */
   source: MediaSource | null;
   isPlaying: boolean;
@@ -17,7 +17,7 @@ export interface InMemoryAudioPlayer extends AudioPlayer {
   emitRemoteCommand(command: RemoteCommand): void;
 }
 
-export function createInMemoryAudioPlayer(): InMemoryAudioPlayer {
+export function createMemoryAudioPlayer(): MemoryAudioPlayer {
   const eventListeners = new Set<(event: MediaEvent) => void>();
   const commandListeners = new Set<(command: RemoteCommand) => void>();
 
@@ -25,7 +25,7 @@ export function createInMemoryAudioPlayer(): InMemoryAudioPlayer {
     player.source &&= { ...player.source, ...change };
   }
 
-  const player: InMemoryAudioPlayer = {
+  const player: MemoryAudioPlayer = {
     source: null,
     isPlaying: false,
     loadedSources: [],

@@ -11,7 +11,7 @@ const BRIDGE_SCRIPT = `<script>
 </script>`;
 
 /** Runs the same page in an iframe, with the bridge that react-native-webview injects. */
-export function PreviewWebView({
+export function BrowserWebView({
   ref,
   html,
   label,

@@ -1,0 +1,68 @@
+import type { Track } from '../../src/domain/player/track';
+import type {
+  Lesson,
+  LessonSeriesDetail,
+} from '../../src/services/queries/lessonsQueries';
+import type { FakeServer } from '../memory/createFakeServer';
+
+export function createTrack(id: string, fields: Partial<Track> = {}): Track {
+  return {
+    kind: 'lesson',
+    id,
+    title: `Titre ${id}`,
+    collectionTitle: 'Apprendre la prière',
+    mediaUrl: `/media/${id}.mp3`,
+    artwork: { tint: 'green' },
+    durationSec: 1800,
+    ...fields,
+  };
+}
+
+/** Episode `n` of the series `prayer` has the id `prayer-n` and the title "Leçon n". */
+export function createSeries(
+  fields: Partial<Omit<LessonSeriesDetail, 'episodes'>> = {},
+  episodeFields: Partial<Lesson>[] = [{}, {}, {}],
+): LessonSeriesDetail {
+  const seriesId = fields.id ?? 'prayer';
+  const episodes = episodeFields.map((overrides, index): Lesson => {
+    const id = `${seriesId}-${index + 1}`;
+    return {
+      id,
+      seriesId,
+      order: index + 1,
+      title: `Leçon ${index + 1}`,
+      notes: '',
+      mediaType: 'audio',
+      mediaUrl: `/media/${id}.mp3`,
+      mimeType: 'audio/mpeg',
+      sizeBytes: 1000,
+      durationSec: 1800,
+      ...overrides,
+    };
+  });
+  return {
+    id: seriesId,
+    title: 'Apprendre la prière',
+    description: 'Pas à pas.',
+    teacherRole: 'imam',
+    teacherTitle: 'Diplômé en jurisprudence',
+    tint: 'green',
+    coverWord: null,
+    coverUrl: null,
+    episodeCount: episodes.length,
+    totalDurationSec: episodes.length * 1800,
+    episodes,
+    ...fields,
+  };
+}
+
+export function createLessonHandlers(
+  ...allSeries: LessonSeriesDetail[]
+): FakeServer['handlers'] {
+  return {
+    'GET /lessons': { items: allSeries },
+    ...Object.fromEntries(
+      allSeries.map((series) => [`GET /lessons/${series.id}`, series]),
+    ),
+  };
+}
