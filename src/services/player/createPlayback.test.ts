@@ -1,5 +1,5 @@
 import { createTestPlayer, flushPromises } from '../../../dev/testing/createTestPlayer';
-import { createTrack } from '../../../dev/testing/lessons';
+import { createTrack } from '../../../dev/testing/factories/lessons';
 import { TEST_API_URL } from '../../../dev/testing/createTestServices';
 import { HOUR_MS } from '../../domain/time/isoDate';
 import { savePlaybackProgress } from '../../store/memberRecords/accessors';

@@ -1,5 +1,5 @@
 import { createTestPlayer, flushPromises } from '../../../dev/testing/createTestPlayer';
-import { createTrack } from '../../../dev/testing/lessons';
+import { createTrack } from '../../../dev/testing/factories/lessons';
 import { MINUTE_MS } from '../../domain/time/isoDate';
 
 const first = createTrack('first');

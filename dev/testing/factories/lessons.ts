@@ -1,9 +1,9 @@
-import type { Track } from '../../src/domain/player/track';
+import type { Track } from '../../../src/domain/player/track';
 import type {
   Lesson,
   LessonSeriesDetail,
-} from '../../src/services/queries/lessonsQueries';
-import type { FakeServer } from '../memory/createFakeServer';
+} from '../../../src/services/queries/lessonsQueries';
+import type { FakeServer } from '../../memory/createFakeServer';
 
 export function createTrack(id: string, fields: Partial<Track> = {}): Track {
   return {

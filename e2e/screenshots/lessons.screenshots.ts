@@ -1,0 +1,99 @@
+import type { Page } from '@playwright/test';
+import { captureScreen } from '../support/captureScreen';
+import type { Phone } from '../support/createPhone';
+import { expect, test } from '../support/fixtures';
+
+async function openSeries(phone: Phone, title: string): Promise<void> {
+  await phone.openLink('lessons');
+  await phone.pressButton(new RegExp(`^${title}.*épisodes`));
+}
+
+function closeSheet(page: Page): Promise<void> {
+  return page.getByRole('button', { name: 'Fermer' }).click({ position: { x: 20, y: 20 } });
+}
+
+test('Lessons list', async ({ phone, page }) => {
+  await phone.launch();
+  await phone.openLink('lessons');
+  await expect(page.getByText('Les bases de la foi')).toBeVisible();
+  await captureScreen(page, 'lessons/list-new');
+  await page.getByRole('radio', { name: 'Téléchargées' }).click();
+  await captureScreen(page, 'lessons/list-no-downloads');
+  await phone.pressButton('Voir toutes les séries');
+  await phone.pressButton('Rechercher');
+  await page.getByRole('searchbox').fill('priere');
+  await captureScreen(page, 'lessons/search');
+  await page.getByRole('searchbox').fill('astronomie');
+  await captureScreen(page, 'lessons/search-empty');
+});
+
+test('Lessons list without data', async ({ phone, page }) => {
+  await page.route('**/lessons', () => {});
+  await phone.launch();
+  await phone.openLink('lessons');
+  await captureScreen(page, 'lessons/list-loading');
+  await page.route('**/lessons', (route) => route.abort());
+  await phone.restart();
+  await phone.openLink('lessons');
+  await captureScreen(page, 'lessons/list-unreachable');
+  await page.route('**/lessons', (route) => route.fulfill({ json: { items: [] } }));
+  await phone.pressButton('Réessayer');
+  await captureScreen(page, 'lessons/list-empty');
+});
+
+test('Series and audio player', async ({ phone, page }) => {
+  await phone.launch();
+  await openSeries(phone, 'Apprendre la prière');
+  await captureScreen(page, 'lessons/series-new');
+  await phone.pressButton(/^Options.*Les conditions/);
+  await captureScreen(page, 'lessons/episode-menu');
+  await phone.pressButton('Marquer comme terminé');
+  await phone.pressButton(/^Télécharger.*Les conditions/);
+  await phone.pressButton(/^Télécharger.*Les heures/);
+  await phone.pressButton('Continuer avec l’épisode 2');
+  await phone.pressButton(/^2\. Les heures.*en lecture/);
+  await page.getByRole('button', { name: 'Pause', exact: true }).click();
+  await page.getByRole('slider').click();
+  await captureScreen(page, 'player/paused', { isMain: true });
+  await phone.pressButton(/^Vitesse/);
+  await captureScreen(page, 'player/speed');
+  await page.getByRole('radio', { name: '1,25×' }).click();
+  await phone.pressButton('Minuterie');
+  await captureScreen(page, 'player/sleep-timer');
+  await page.getByRole('radio', { name: /^Dans 15/ }).click();
+  await phone.pressButton(/^Épisodes$/);
+  await captureScreen(page, 'player/queue');
+  await closeSheet(page);
+  await phone.pressButton('Retour');
+  await captureScreen(page, 'lessons/series', { isMain: true });
+  await phone.pressButton('Retour');
+  await captureScreen(page, 'lessons/list', { isMain: true });
+  await phone.pressButton(/^Reprendre/);
+  await captureScreen(page, 'lessons/episode-audio', { isMain: true });
+
+  await phone.setState({ isOnline: false });
+  await page.getByRole('region', { name: 'Lecture en cours' }).click();
+  await phone.pressButton(/^Suivant$/);
+  await captureScreen(page, 'player/offline', { isMain: true });
+  await phone.pressButton('Retour');
+  await phone.pressButton('Toute la série');
+  await page.getByRole('button', { name: /^7\. / }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'lessons/series-offline');
+});
+
+test('Video episode', async ({ phone, page }) => {
+  await phone.launch();
+  await openSeries(phone, 'Préparer le Ramadan');
+  await phone.pressButton('Commencer la série');
+  const video = page.frameLocator('iframe').locator('video');
+  await expect(video).toHaveJSProperty('readyState', 4);
+  await video.evaluate((element: HTMLVideoElement) => {
+    element.currentTime = 12;
+  });
+  await captureScreen(page, 'lessons/video-playing');
+  await phone.openTab('Plus');
+  await phone.openTab('Religion');
+  await captureScreen(page, 'lessons/video-poster', { isMain: true });
+  await phone.setState({ isOnline: false });
+  await captureScreen(page, 'lessons/video-offline');
+});
