@@ -2,7 +2,9 @@ import type { PlatformAdapters } from '../../src/platform/PlatformAdapters';
 import { createSimulatedAdapters } from '../device/createSimulatedAdapters';
 import type { SimulatedDevice } from '../device/createSimulatedDevice';
 import { createMemoryFileSystem } from './createMemoryFileSystem';
+import { createMemoryAudioPlayer } from './createMemoryAudioPlayer';
 import { createMemoryStorage } from './createMemoryStorage';
+import { createMemoryWebView } from './createMemoryWebView';
 import { MemoryPager } from './MemoryPager';
 
 export type MemoryAdapters = ReturnType<typeof createMemoryAdapters>;
@@ -12,6 +14,7 @@ export function createMemoryAdapters(device: SimulatedDevice) {
   const errors: unknown[] = [];
   const adapters = {
     ...createSimulatedAdapters(device),
+    audioPlayer: createMemoryAudioPlayer(),
     errorReporter: {
       errors,
       report: (error: unknown) => void errors.push(error),
@@ -20,6 +23,7 @@ export function createMemoryAdapters(device: SimulatedDevice) {
     fileSystem: createMemoryFileSystem(),
     secureStorage: createMemoryStorage(),
     storage: createMemoryStorage(),
+    WebView: createMemoryWebView(),
   };
   return adapters satisfies PlatformAdapters;
 }

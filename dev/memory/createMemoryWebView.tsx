@@ -1,6 +1,9 @@
 import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
-import type { WebViewComponent, WebViewProps } from '../../src/platform/webView';
+import type {
+  WebViewComponent,
+  WebViewProps,
+} from '../../src/platform/webView';
 
 export type MemoryWebView = WebViewComponent & {
   /** What the app posted to the page, parsed. */

@@ -2,6 +2,8 @@ import type { PlatformAdapters } from '../../src/platform/PlatformAdapters';
 import { createSimulatedAdapters } from '../device/createSimulatedAdapters';
 import type { SimulatedDevice } from '../device/createSimulatedDevice';
 import { createBrowserFileSystem } from './createBrowserFileSystem';
+import { BrowserWebView } from './BrowserWebView';
+import { createBrowserAudioPlayer } from './createBrowserAudioPlayer';
 import { createBrowserStorage } from './createBrowserStorage';
 import { BrowserPager } from './BrowserPager';
 
@@ -10,10 +12,12 @@ export async function createPreviewAdapters(
 ): Promise<PlatformAdapters> {
   return {
     ...createSimulatedAdapters(device),
+    audioPlayer: createBrowserAudioPlayer(),
     errorReporter: { report: (error) => console.error(error) },
     Pager: BrowserPager,
     fileSystem: await createBrowserFileSystem(),
     secureStorage: createBrowserStorage('keychain'),
     storage: createBrowserStorage('storage'),
+    WebView: BrowserWebView,
   };
 }

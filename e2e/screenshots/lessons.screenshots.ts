@@ -9,7 +9,9 @@ async function openSeries(phone: Phone, title: string): Promise<void> {
 }
 
 function closeSheet(page: Page): Promise<void> {
-  return page.getByRole('button', { name: 'Fermer' }).click({ position: { x: 20, y: 20 } });
+  return page
+    .getByRole('button', { name: 'Fermer' })
+    .click({ position: { x: 20, y: 20 } });
 }
 
 test('Lessons list', async ({ phone, page }) => {
@@ -36,7 +38,9 @@ test('Lessons list without data', async ({ phone, page }) => {
   await phone.restart();
   await phone.openLink('lessons');
   await captureScreen(page, 'lessons/list-unreachable');
-  await page.route('**/lessons', (route) => route.fulfill({ json: { items: [] } }));
+  await page.route('**/lessons', (route) =>
+    route.fulfill({ json: { items: [] } }),
+  );
   await phone.pressButton('Réessayer');
   await captureScreen(page, 'lessons/list-empty');
 });

@@ -39,7 +39,10 @@ export function useTrackStatus(track: TrackIdentity): {
   return usePlayback(
     useShallow((state) => {
       const isCurrent = isSameTrack(state.track, track);
-      return { isCurrent, isPlaying: isCurrent && isActiveStatus(state.status) };
+      return {
+        isCurrent,
+        isPlaying: isCurrent && isActiveStatus(state.status),
+      };
     }),
   );
 }

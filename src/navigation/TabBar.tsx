@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { MiniPlayer } from '../components/player/MiniPlayer';
 import { AppText, Icon, Touchable } from '../components/ui';
 import { colors, radii, shadows, spacing } from '../theme';
 import { TABS } from './tabs';
@@ -16,6 +17,7 @@ export function TabBar({
   const { t } = useTranslation();
   return (
     <View style={styles.dock}>
+      <MiniPlayer onOpen={() => navigation.navigate('Player')} />
       <View
         role="tablist"
         style={[

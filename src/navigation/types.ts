@@ -27,6 +27,8 @@ export type ScreenParams = {
   // Lessons and player
   Lessons: undefined;
   LessonSeries: { id: string };
+  LessonEpisode: { seriesId: string; id: string; shouldAutoplay?: boolean };
+  Player: undefined;
 
   // Quran
   Quran: undefined;

@@ -1,3 +1,4 @@
+import type { AudioPlayer } from './audioPlayer';
 import type { BackgroundTasks } from './backgroundTasks';
 import type { Connectivity } from './connectivity';
 import type { DeviceInfo } from './deviceInfo';
@@ -10,9 +11,11 @@ import type { Notifications } from './notifications';
 import type { SecureStorage } from './secureStorage';
 import type { Sharing } from './sharing';
 import type { Pager } from './pager';
+import type { WebViewComponent } from './webView';
 
 /** The device capabilities that an entry point hands to `createServices`. */
 export interface PlatformAdapters {
+  audioPlayer: AudioPlayer;
   backgroundTasks: BackgroundTasks;
   connectivity: Connectivity;
   deviceInfo: DeviceInfo;
@@ -25,4 +28,5 @@ export interface PlatformAdapters {
   secureStorage: SecureStorage;
   sharing: Sharing;
   storage: KeyValueStorage;
+  WebView: WebViewComponent;
 }

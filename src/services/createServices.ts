@@ -10,6 +10,7 @@ import {
 } from './createCoreServices';
 import { createDeviceService, type DeviceService } from './createDeviceService';
 import { createDownloadManager } from './downloads/createDownloadManager';
+import { createPlayer } from './player/createPlayer';
 import { createSocketPushGateway } from './push/createSocketPushGateway';
 import type { PushGateway } from './push/PushGateway';
 import { setUpPush } from './push/setUpPush';
@@ -51,6 +52,8 @@ export function createServices(
 
   const downloads = createDownloadManager(core);
 
+  const player = createPlayer({ core, downloads, memberRecords });
+
   return {
     ...core,
     downloads,
@@ -59,6 +62,7 @@ export function createServices(
     outbox,
     recordSync,
     session,
+    player,
     pushGateway,
   };
 }

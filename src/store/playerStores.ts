@@ -26,7 +26,9 @@ export function isActiveStatus(status: PlaybackStatus): boolean {
 export function isProblemStatus(
   status: PlaybackStatus,
 ): status is 'waiting' | 'unavailable' | 'failed' {
-  return status === 'waiting' || status === 'unavailable' || status === 'failed';
+  return (
+    status === 'waiting' || status === 'unavailable' || status === 'failed'
+  );
 }
 
 export interface PlaybackState {

@@ -42,7 +42,11 @@ export function PlayButton({
   }
 
   const actions = {
-    play: { icon: 'play', text: label ?? t('player.play'), onPress: onPlay ?? play },
+    play: {
+      icon: 'play',
+      text: label ?? t('player.play'),
+      onPress: onPlay ?? play,
+    },
     pause: { icon: 'pause', text: t('player.pause'), onPress: player.pause },
     explain: {
       icon: 'cloud-off-outline',

@@ -1,5 +1,10 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { isSameTrack, type Track } from '../../domain/player/track';
@@ -15,7 +20,10 @@ interface VideoPlayerProps {
 }
 
 /** A poster until it is pressed, then the video. It stops when its screen is left. */
-export function VideoPlayer({ track, shouldAutoplay = false }: VideoPlayerProps): ReactElement {
+export function VideoPlayer({
+  track,
+  shouldAutoplay = false,
+}: VideoPlayerProps): ReactElement {
   const { adapters, player } = useServices();
   const { video } = player;
   const { kind, id } = track;

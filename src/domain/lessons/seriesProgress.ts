@@ -1,7 +1,4 @@
-import {
-  getListeningState,
-  type SavedPosition,
-} from '../player/playbackRules';
+import { getListeningState, type SavedPosition } from '../player/playbackRules';
 
 export interface SeriesProgress<Episode> {
   finishedCount: number;

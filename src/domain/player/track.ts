@@ -1,5 +1,8 @@
 import type { DownloadGroup, DownloadRequest } from '../downloads/download';
-import type { BookmarkTargetType, ProgressTargetType } from '../records/memberRecord';
+import type {
+  BookmarkTargetType,
+  ProgressTargetType,
+} from '../records/memberRecord';
 
 export type TrackKind = BookmarkTargetType | 'name' | 'letter' | 'word';
 
@@ -52,8 +55,7 @@ export function isSameTrack(
 /** One name, letter or word is over in a second or two: a mini-player would only flash. */
 export function isSingleClip(queue: readonly Track[]): boolean {
   return (
-    queue.length === 1 &&
-    queue.every(({ kind }) => CLIP_KINDS.includes(kind))
+    queue.length === 1 && queue.every(({ kind }) => CLIP_KINDS.includes(kind))
   );
 }
 

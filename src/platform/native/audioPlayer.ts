@@ -78,76 +78,76 @@ export function createNativeAudioPlayer(): AudioPlayer {
   TrackPlayer.registerPlaybackService(() => () => new Promise(() => {}));
 
   return {
-  async load({ uri, title, artist, positionSec, rate }) {
-    if (!isSetUp) await setUpPlayer();
- isSetUp = true;
-    await TrackPlayer.load({
-      url: uri,
-      title,
-      artist,
-      pitchAlgorithm: PitchAlgorithm.Voice,
-    });
-    // Also for 0: iOS would otherwise apply a seek that the previous source left pending.
-    await TrackPlayer.seekTo(positionSec);
-    await TrackPlayer.setRate(rate);
-    await TrackPlayer.play();
-  },
+    async load({ uri, title, artist, positionSec, rate }) {
+      if (!isSetUp) await setUpPlayer();
+      isSetUp = true;
+      await TrackPlayer.load({
+        url: uri,
+        title,
+        artist,
+        pitchAlgorithm: PitchAlgorithm.Voice,
+      });
+      // Also for 0: iOS would otherwise apply a seek that the previous source left pending.
+      await TrackPlayer.seekTo(positionSec);
+      await TrackPlayer.setRate(rate);
+      await TrackPlayer.play();
+    },
 
-  play: () => TrackPlayer.play(),
-  pause: () => TrackPlayer.pause(),
-  seekTo: (positionSec) => TrackPlayer.seekTo(positionSec),
-  setRate: (rate) => TrackPlayer.setRate(rate),
+    play: () => TrackPlayer.play(),
+    pause: () => TrackPlayer.pause(),
+    seekTo: (positionSec) => TrackPlayer.seekTo(positionSec),
+    setRate: (rate) => TrackPlayer.setRate(rate),
 
-  async unload() {
-    if (isSetUp) await TrackPlayer.reset();
-  },
+    async unload() {
+      if (isSetUp) await TrackPlayer.reset();
+    },
 
-  subscribe: (listener) =>
-    removeAll([
-      TrackPlayer.addEventListener(Event.PlaybackState, ({ state }) => {
-        const event = EVENTS_BY_STATE[state];
-        if (event) listener(event);
-      }),
-      TrackPlayer.addEventListener(Event.PlaybackError, () =>
-        listener({ type: 'failed' }),
-      ),
-      TrackPlayer.addEventListener(
-        Event.PlaybackProgressUpdated,
-        ({ position, duration }) =>
-          listener({
-            type: 'progress',
-            positionSec: position,
-            durationSec: duration,
-          }),
-      ),
-    ]),
+    subscribe: (listener) =>
+      removeAll([
+        TrackPlayer.addEventListener(Event.PlaybackState, ({ state }) => {
+          const event = EVENTS_BY_STATE[state];
+          if (event) listener(event);
+        }),
+        TrackPlayer.addEventListener(Event.PlaybackError, () =>
+          listener({ type: 'failed' }),
+        ),
+        TrackPlayer.addEventListener(
+          Event.PlaybackProgressUpdated,
+          ({ position, duration }) =>
+            listener({
+              type: 'progress',
+              positionSec: position,
+              durationSec: duration,
+            }),
+        ),
+      ]),
 
-  subscribeToRemoteCommands: (listener) =>
-    removeAll([
-      TrackPlayer.addEventListener(Event.RemotePlay, () =>
-        listener({ type: 'play' }),
-      ),
-      TrackPlayer.addEventListener(Event.RemotePause, () =>
-        listener({ type: 'pause' }),
-      ),
-      TrackPlayer.addEventListener(Event.RemoteStop, () =>
-        listener({ type: 'pause' }),
-      ),
-      TrackPlayer.addEventListener(Event.RemoteNext, () =>
-        listener({ type: 'next' }),
-      ),
-      TrackPlayer.addEventListener(Event.RemotePrevious, () =>
-        listener({ type: 'previous' }),
-      ),
-      TrackPlayer.addEventListener(Event.RemoteSeek, ({ position }) =>
-        listener({ type: 'seekTo', positionSec: position }),
-      ),
-      TrackPlayer.addEventListener(Event.RemoteJumpBackward, ({ interval }) =>
-        listener({ type: 'seekBy', offsetSec: -interval }),
-      ),
-      TrackPlayer.addEventListener(Event.RemoteJumpForward, ({ interval }) =>
-        listener({ type: 'seekBy', offsetSec: interval }),
-      ),
-    ]),
-};
+    subscribeToRemoteCommands: (listener) =>
+      removeAll([
+        TrackPlayer.addEventListener(Event.RemotePlay, () =>
+          listener({ type: 'play' }),
+        ),
+        TrackPlayer.addEventListener(Event.RemotePause, () =>
+          listener({ type: 'pause' }),
+        ),
+        TrackPlayer.addEventListener(Event.RemoteStop, () =>
+          listener({ type: 'pause' }),
+        ),
+        TrackPlayer.addEventListener(Event.RemoteNext, () =>
+          listener({ type: 'next' }),
+        ),
+        TrackPlayer.addEventListener(Event.RemotePrevious, () =>
+          listener({ type: 'previous' }),
+        ),
+        TrackPlayer.addEventListener(Event.RemoteSeek, ({ position }) =>
+          listener({ type: 'seekTo', positionSec: position }),
+        ),
+        TrackPlayer.addEventListener(Event.RemoteJumpBackward, ({ interval }) =>
+          listener({ type: 'seekBy', offsetSec: -interval }),
+        ),
+        TrackPlayer.addEventListener(Event.RemoteJumpForward, ({ interval }) =>
+          listener({ type: 'seekBy', offsetSec: interval }),
+        ),
+      ]),
+  };
 }

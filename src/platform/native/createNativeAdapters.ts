@@ -1,4 +1,5 @@
 import type { PlatformAdapters } from '../PlatformAdapters';
+import { createNativeAudioPlayer } from './audioPlayer';
 import { createNativeBackgroundTasks } from './backgroundTasks';
 import { createNativeConnectivity } from './connectivity';
 import { createNativeDeviceInfo } from './deviceInfo';
@@ -7,6 +8,7 @@ import { createNativeFileSystem } from './fileSystem';
 import { createNativeGeolocation } from './geolocation';
 import { createNativeKeyValueStorage } from './keyValueStorage';
 import { createNativeLinks } from './links';
+import { NativeWebView } from './NativeWebView';
 import { createNativeNotifications } from './notifications';
 import { createNativeSecureStorage } from './secureStorage';
 import { createNativeSharing } from './sharing';
@@ -23,6 +25,7 @@ export function createNativeAdapters(options: {
   const storage = createNativeKeyValueStorage();
 
   return {
+    audioPlayer: createNativeAudioPlayer(),
     backgroundTasks: createNativeBackgroundTasks(errorReporter),
     connectivity: createNativeConnectivity(),
     deviceInfo: createNativeDeviceInfo(),
@@ -35,5 +38,6 @@ export function createNativeAdapters(options: {
     secureStorage: createNativeSecureStorage(),
     sharing: createNativeSharing(),
     storage,
+    WebView: NativeWebView,
   };
 }

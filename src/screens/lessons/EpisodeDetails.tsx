@@ -56,7 +56,9 @@ export function EpisodeDetails({
         </>
       ) : null}
       <SectionHeader
-        title={upNext.length > 0 ? t('lessons.upNext') : t('lessons.lastEpisode')}
+        title={
+          upNext.length > 0 ? t('lessons.upNext') : t('lessons.lastEpisode')
+        }
         action={{ label: t('lessons.wholeSeries'), onPress: onOpenSeries }}
       />
       {upNext.length > 0 && (

@@ -55,5 +55,7 @@ export function EpisodeMenu({
     });
   }
 
-  return <ActionSheet {...sheetProps} title={episode.title} actions={actions} />;
+  return (
+    <ActionSheet {...sheetProps} title={episode.title} actions={actions} />
+  );
 }

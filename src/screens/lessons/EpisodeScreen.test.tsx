@@ -1,21 +1,46 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { createLessonHandlers, createSeries, createTrack } from '../../../dev/testing/factories/lessons';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+import {
+  createLessonHandlers,
+  createSeries,
+  createTrack,
+} from '../../../dev/testing/factories/lessons';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { getPlaybackProgress, savePlaybackProgress } from '../../store/memberRecords/accessors';
+import {
+  getPlaybackProgress,
+  savePlaybackProgress,
+} from '../../store/memberRecords/accessors';
 
 const series = createSeries({}, [{ mediaType: 'video' }, {}]);
 
 function renderEpisode(options = {}) {
-  return renderApp({ screen: 'LessonEpisode', params: { seriesId: 'prayer', id: 'prayer-1' }, handlers: createLessonHandlers(series), ...options });
+  return renderApp({
+    screen: 'LessonEpisode',
+    params: { seriesId: 'prayer', id: 'prayer-1' },
+    handlers: createLessonHandlers(series),
+    ...options,
+  });
 }
 
 async function sendFromPage(message) {
-  await act(async () => fireEvent(screen.getByTestId('web-view'), 'message', JSON.stringify(message)));
+  await act(async () =>
+    fireEvent(
+      screen.getByTestId('web-view'),
+      'message',
+      JSON.stringify(message),
+    ),
+  );
 }
 
 async function startVideo(options) {
   const testServices = await renderEpisode(options);
-  await userEvent.press(await screen.findByRole('button', { name: /^Regarder/ }));
+  await userEvent.press(
+    await screen.findByRole('button', { name: /^Regarder/ }),
+  );
   await sendFromPage({ type: 'ready' });
   await sendFromPage({ type: 'playing' });
   return testServices;
@@ -28,11 +53,20 @@ it('loads a video at its saved position and the remembered speed', async () => {
   const { adapters } = await startVideo({
     arrange({ services }) {
       services.player.rateStore.setState({ speech: 1.5 });
-      savePlaybackProgress(services.memberRecords, { targetType: 'lesson', targetId: 'prayer-1', positionSec: 754, durationSec: 1800, isFinished: false });
+      savePlaybackProgress(services.memberRecords, {
+        targetType: 'lesson',
+        targetId: 'prayer-1',
+        positionSec: 754,
+        durationSec: 1800,
+        isFinished: false,
+      });
     },
   });
 
-  expect(adapters.WebView.messages.at(-1)).toMatchObject({ type: 'load', source: { positionSec: 754, rate: 1.5 } });
+  expect(adapters.WebView.messages.at(-1)).toMatchObject({
+    type: 'load',
+    source: { positionSec: 754, rate: 1.5 },
+  });
 });
 
 it('marks a video as finished at its end', async () => {
@@ -49,13 +83,19 @@ it('saves the position and stops the video when its screen is left', async () =>
 
   await userEvent.press(screen.getByRole('tab', { name: 'Plus' }));
 
-  expect(getPlaybackProgress(services.memberRecords, 'lesson', 'prayer-1').positionSec).toBe(42);
-  expect(screen.queryByTestId('web-view', { includeHiddenElements: true })).toBeNull();
+  expect(
+    getPlaybackProgress(services.memberRecords, 'lesson', 'prayer-1')
+      .positionSec,
+  ).toBe(42);
+  expect(
+    screen.queryByTestId('web-view', { includeHiddenElements: true }),
+  ).toBeNull();
 });
 
 it('stops the audio when a video starts', async () => {
   const { adapters, services } = await startVideo({
-    arrange: ({ services }) => services.player.playQueue([createTrack('audio')]),
+    arrange: ({ services }) =>
+      services.player.playQueue([createTrack('audio')]),
   });
 
   expect(adapters.audioPlayer.isPlaying).toBe(false);
@@ -75,7 +115,9 @@ it('offers a retry when the system ends the web view', async () => {
 
   await act(async () => fireEvent(screen.getByTestId('web-view'), 'error'));
 
-  expect(screen.getByRole('button', { name: /^Lecture impossible/ })).toBeEnabled();
+  expect(
+    screen.getByRole('button', { name: /^Lecture impossible/ }),
+  ).toBeEnabled();
 });
 
 it('says that an episode was removed from its series', async () => {

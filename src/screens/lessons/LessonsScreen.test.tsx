@@ -1,13 +1,24 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { createLessonHandlers, createSeries } from '../../../dev/testing/factories/lessons';
+import {
+  createLessonHandlers,
+  createSeries,
+} from '../../../dev/testing/factories/lessons';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { savePlaybackProgress } from '../../store/memberRecords/accessors';
 
 const prayer = createSeries({}, [{}, { title: 'L’appel à la prière' }]);
-const faith = createSeries({ id: 'faith', title: 'Les bases de la foi', teacherRole: 'student' });
+const faith = createSeries({
+  id: 'faith',
+  title: 'Les bases de la foi',
+  teacherRole: 'student',
+});
 
 function renderLessons(options = {}) {
-  return renderApp({ screen: 'Lessons', handlers: createLessonHandlers(prayer, faith), ...options });
+  return renderApp({
+    screen: 'Lessons',
+    handlers: createLessonHandlers(prayer, faith),
+    ...options,
+  });
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -45,10 +56,21 @@ it('finds an episode from words typed without accents, in any order', async () =
 it('resumes a paused episode from the shelf', async () => {
   const { adapters } = await renderLessons({
     arrange: ({ services }) =>
-      savePlaybackProgress(services.memberRecords, { targetType: 'lesson', targetId: 'faith-2', positionSec: 754, durationSec: 1800, isFinished: false }),
+      savePlaybackProgress(services.memberRecords, {
+        targetType: 'lesson',
+        targetId: 'faith-2',
+        positionSec: 754,
+        durationSec: 1800,
+        isFinished: false,
+      }),
   });
 
-  await userEvent.press(await screen.findByRole('button', { name: /^Écouter\s: Leçon 2/ }));
+  await userEvent.press(
+    await screen.findByRole('button', { name: /^Écouter\s: Leçon 2/ }),
+  );
 
-  expect(adapters.audioPlayer.source).toMatchObject({ title: 'Leçon 2', positionSec: 754 });
+  expect(adapters.audioPlayer.source).toMatchObject({
+    title: 'Leçon 2',
+    positionSec: 754,
+  });
 });

@@ -108,7 +108,11 @@ function ResumeSummary({
 const styles = StyleSheet.create({
   shelf: { marginHorizontal: -spacing.lg },
   cards: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.md,
+  },
   summary: {
     flex: 1,
     flexDirection: 'row',

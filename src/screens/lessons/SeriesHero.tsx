@@ -3,11 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
-import {
-  AppText,
-  PatternBackground,
-  ProgressBar,
-} from '../../components/ui';
+import { AppText, PatternBackground, ProgressBar } from '../../components/ui';
 import { getSeriesProgress } from '../../domain/lessons/seriesProgress';
 import { useLessonPositions } from '../../hooks/useLessons';
 import { formatDuration } from '../../i18n/formatQuantity';

@@ -1,9 +1,16 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { createLessonHandlers, createSeries } from '../../../dev/testing/factories/lessons';
+import {
+  createLessonHandlers,
+  createSeries,
+} from '../../../dev/testing/factories/lessons';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 async function renderSeries(series = createSeries()) {
-  const testServices = await renderApp({ screen: 'LessonSeries', params: { id: series.id }, handlers: createLessonHandlers(series) });
+  const testServices = await renderApp({
+    screen: 'LessonSeries',
+    params: { id: series.id },
+    handlers: createLessonHandlers(series),
+  });
   await screen.findByText('Leçon 1');
   return testServices;
 }
@@ -32,7 +39,9 @@ it('offers the next episode once one is marked as finished', async () => {
 
   await markFirstEpisodeFinished();
 
-  expect(screen.getByRole('button', { name: 'Continuer avec l’épisode 2' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Continuer avec l’épisode 2' }),
+  ).toBeOnTheScreen();
 });
 
 it('keeps progress with its episode after a reordering', async () => {
@@ -41,16 +50,22 @@ it('keeps progress with its episode after a reordering', async () => {
   await markFirstEpisodeFinished();
   server.handlers['GET /lessons/prayer'] = {
     ...series,
-    episodes: [...series.episodes].reverse().map((episode, index) => ({ ...episode, order: index + 1 })),
+    episodes: [...series.episodes]
+      .reverse()
+      .map((episode, index) => ({ ...episode, order: index + 1 })),
   };
 
   await act(() => services.queryClient.invalidateQueries());
 
-  expect(await screen.findByRole('button', { name: /^3\. Leçon 1,.* terminé$/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /^3\. Leçon 1,.* terminé$/ }),
+  ).toBeOnTheScreen();
 });
 
 it('queues the audio episodes and passes over a video', async () => {
-  const { adapters } = await renderSeries(createSeries({}, [{}, { mediaType: 'video' }, {}]));
+  const { adapters } = await renderSeries(
+    createSeries({}, [{}, { mediaType: 'video' }, {}]),
+  );
   await pressButton('Commencer la série');
 
   await act(async () => adapters.audioPlayer.emit({ type: 'ended' }));

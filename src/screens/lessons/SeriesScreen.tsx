@@ -36,7 +36,10 @@ export function SeriesScreen({
     [],
   );
   const series = query.data;
-  const requests = useMemo(() => (series ? createSeriesDownloads(series) : []), [series]);
+  const requests = useMemo(
+    () => (series ? createSeriesDownloads(series) : []),
+    [series],
+  );
 
   if (!series) {
     return (
@@ -61,14 +64,18 @@ export function SeriesScreen({
               isFirst={index === 0}
               isLast={index === series.episodes.length - 1}
             >
-              <EpisodeRow series={series} episode={item} onOpenMenu={openMenu} />
+              <EpisodeRow
+                series={series}
+                episode={item}
+                onOpenMenu={openMenu}
+              />
             </ListGroupItem>
           </View>
         )}
         ListHeaderComponent={
           <SeriesHero series={series}>
             <OfflineBanner query={query} />
-<DownloadFailureNotice requests={requests} />
+            <DownloadFailureNotice requests={requests} />
             {series.episodes.length === 0 && (
               <Notice message={t('lessons.noEpisodes')} />
             )}

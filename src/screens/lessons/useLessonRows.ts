@@ -69,15 +69,13 @@ export function useLessonRows(
 
     return [
       ...createSeriesRows(matchingSeries),
-      ...matchingEpisodes.map(
-        (match, index): LessonRow => ({
-          ...match,
-          type: 'episode',
-          key: match.episode.id,
-          isFirst: index === 0,
-          isLast: index === matchingEpisodes.length - 1,
-        }),
-      ),
+      ...matchingEpisodes.map((match, index): LessonRow => ({
+        ...match,
+        type: 'episode',
+        key: match.episode.id,
+        isFirst: index === 0,
+        isLast: index === matchingEpisodes.length - 1,
+      })),
     ];
   }, [downloads, filter, searchText, seriesDetails, seriesList]);
 }

@@ -1,12 +1,27 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { createLessonHandlers, createSeries, createTrack } from '../../../dev/testing/factories/lessons';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+import {
+  createLessonHandlers,
+  createSeries,
+  createTrack,
+} from '../../../dev/testing/factories/lessons';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 const tracks = [createTrack('first'), createTrack('second')];
 
 function renderPlaying(screenName, queue = tracks) {
-  return renderApp({ screen: screenName, arrange: ({ services }) => services.player.playQueue(queue) });
+  return renderApp({
+    screen: screenName,
+    arrange: ({ services }) => services.player.playQueue(queue),
+  });
 }
 
 async function pressButton(name) {
@@ -15,7 +30,10 @@ async function pressButton(name) {
 
 async function swipeMiniPlayer(translation) {
   await act(async () => {
-    fireGestureHandler(getByGestureTestId('mini-player-swipe'), [{}, translation]);
+    fireGestureHandler(getByGestureTestId('mini-player-swipe'), [
+      {},
+      translation,
+    ]);
     await jest.advanceTimersByTimeAsync(500);
   });
 }
@@ -29,7 +47,9 @@ describe('mini-player', () => {
 
     await swipeMiniPlayer({ translationY: -80 });
 
-    expect(screen.getByRole('heading', { name: 'Titre first' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('heading', { name: 'Titre first' }),
+    ).toBeOnTheScreen();
   });
 
   it('stops and closes on a sideways swipe', async () => {
@@ -42,7 +62,9 @@ describe('mini-player', () => {
   });
 
   it('is not shown for a single letter', async () => {
-    const { adapters } = await renderPlaying('More', [createTrack('alif', { kind: 'letter' })]);
+    const { adapters } = await renderPlaying('More', [
+      createTrack('alif', { kind: 'letter' }),
+    ]);
 
     expect(adapters.audioPlayer.isPlaying).toBe(true);
     expect(screen.queryByLabelText('Lecture en cours')).toBeNull();
@@ -53,7 +75,13 @@ describe('full player', () => {
   it('seeks where the slider is released', async () => {
     const { adapters } = await renderPlaying('Player');
 
-    await act(async () => fireEvent(screen.getByLabelText('Position de lecture'), 'slidingComplete', 900));
+    await act(async () =>
+      fireEvent(
+        screen.getByLabelText('Position de lecture'),
+        'slidingComplete',
+        900,
+      ),
+    );
 
     expect(adapters.audioPlayer.source.positionSec).toBe(900);
   });
@@ -80,7 +108,11 @@ describe('full player', () => {
     const { adapters, device } = await renderPlaying('Player');
 
     await act(async () => {
-      adapters.audioPlayer.emit({ type: 'progress', positionSec: 1800, durationSec: 1800 });
+      adapters.audioPlayer.emit({
+        type: 'progress',
+        positionSec: 1800,
+        durationSec: 1800,
+      });
       device.setState({ isOnline: false });
       adapters.audioPlayer.emit({ type: 'ended' });
     });
@@ -100,21 +132,40 @@ describe('full player', () => {
 /** A host element gets a new props object whenever its parent component renders. */
 function getHostProps() {
   return new Map(
-    screen.UNSAFE_root.findAll((node) => typeof node.type === 'string').map((node) => [node, node.props]),
+    screen.UNSAFE_root.findAll((node) => typeof node.type === 'string').map(
+      (node) => [node, node.props],
+    ),
   );
 }
 
 it('renders only the progress controls on a position tick', async () => {
-  const { adapters } = await renderApp({ screen: 'LessonSeries', params: { id: 'prayer' }, handlers: createLessonHandlers(createSeries()) });
+  const { adapters } = await renderApp({
+    screen: 'LessonSeries',
+    params: { id: 'prayer' },
+    handlers: createLessonHandlers(createSeries()),
+  });
   await pressButton('Commencer la série');
   await pressButton(/^1\. Leçon 1.*en lecture$/);
   const propsBefore = getHostProps();
 
-  act(() => adapters.audioPlayer.emit({ type: 'progress', positionSec: 2, durationSec: 1800 }));
+  act(() =>
+    adapters.audioPlayer.emit({
+      type: 'progress',
+      positionSec: 2,
+      durationSec: 1800,
+    }),
+  );
 
   const renderedLabels = [...getHostProps()]
     .filter(([node, props]) => propsBefore.get(node) !== props)
-    .map(([node, props]) => (node.type === 'Text' ? props.children : props['aria-label']))
+    .map(([node, props]) =>
+      node.type === 'Text' ? props.children : props['aria-label'],
+    )
     .filter(Boolean);
-  expect(renderedLabels).toEqual(['Progression', 'Position de lecture', '0:02', '−29:58']);
+  expect(renderedLabels).toEqual([
+    'Progression',
+    'Position de lecture',
+    '0:02',
+    '−29:58',
+  ]);
 });

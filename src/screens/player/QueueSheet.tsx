@@ -23,7 +23,11 @@ export function QueueSheet(
   const maxHeight = useWindowDimensions().height * 0.6;
   return (
     <Sheet {...sheetProps} isScrollable={false}>
-      <View style={{ height: Math.min(maxHeight, (tracks.length + 0.5) * ROW_HEIGHT) }}>
+      <View
+        style={{
+          height: Math.min(maxHeight, (tracks.length + 0.5) * ROW_HEIGHT),
+        }}
+      >
         <FlashList
           data={tracks}
           keyExtractor={(track) => track.id}

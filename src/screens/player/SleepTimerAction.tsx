@@ -56,7 +56,9 @@ export function SleepTimerAction({ track }: { track: Track }): ReactElement {
             ),
           },
         ]}
-        value={timer && (timer.type === 'duration' ? timer.minuteCount : timer.type)}
+        value={
+          timer && (timer.type === 'duration' ? timer.minuteCount : timer.type)
+        }
         onChange={player.setSleepTimer}
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}

@@ -1,4 +1,7 @@
-import { createTestPlayer, flushPromises } from '../../../dev/testing/createTestPlayer';
+import {
+  createTestPlayer,
+  flushPromises,
+} from '../../../dev/testing/createTestPlayer';
 import { createTrack } from '../../../dev/testing/factories/lessons';
 import { TEST_API_URL } from '../../../dev/testing/createTestServices';
 import { HOUR_MS } from '../../domain/time/isoDate';
@@ -36,9 +39,16 @@ describe('saved position', () => {
     player.pause();
     await flushPromises();
 
-    const restarted = await createTestPlayer({ adapters: { storage: adapters.storage } });
+    const restarted = await createTestPlayer({
+      adapters: { storage: adapters.storage },
+    });
 
-    expect(restarted.getState()).toEqual({ track: first, status: 'paused', positionSec: 754, durationSec: 1800 });
+    expect(restarted.getState()).toEqual({
+      track: first,
+      status: 'paused',
+      positionSec: 754,
+      durationSec: 1800,
+    });
     expect(restarted.audio.source).toBeNull();
   });
 
@@ -65,7 +75,13 @@ describe('saved position', () => {
   it('gives way to a position that another device synced', async () => {
     const { player, audio, services } = await playUntil(754);
     player.pause();
-    savePlaybackProgress(services.memberRecords, { targetType: 'lesson', targetId: 'first', positionSec: 1200, durationSec: 1800, isFinished: false });
+    savePlaybackProgress(services.memberRecords, {
+      targetType: 'lesson',
+      targetId: 'first',
+      positionSec: 1200,
+      durationSec: 1800,
+      isFinished: false,
+    });
 
     player.togglePlayback();
     await flushPromises();
@@ -84,7 +100,8 @@ describe('saved position', () => {
   });
 
   it('is not kept for a verse', async () => {
-    const { player, playQueue, emitProgress, services } = await createTestPlayer();
+    const { player, playQueue, emitProgress, services } =
+      await createTestPlayer();
     await playQueue([createTrack('2:255', { kind: 'verse' })]);
 
     emitProgress(12);
@@ -95,16 +112,22 @@ describe('saved position', () => {
 });
 
 describe('network', () => {
-  it.each(['buffering', 'failed', 'ended'])('waits without finishing or advancing when a dropped stream reports %s', async (type) => {
-    const { audio, device, getState, getSaved } = await playUntil(754);
-    device.setState({ isOnline: false });
+  it.each(['buffering', 'failed', 'ended'])(
+    'waits without finishing or advancing when a dropped stream reports %s',
+    async (type) => {
+      const { audio, device, getState, getSaved } = await playUntil(754);
+      device.setState({ isOnline: false });
 
-    audio.emit({ type });
-    await jest.advanceTimersByTimeAsync(HOUR_MS);
+      audio.emit({ type });
+      await jest.advanceTimersByTimeAsync(HOUR_MS);
 
-    expect(getState()).toMatchObject({ track: first, status: 'waiting' });
-    expect(getSaved('first')).toMatchObject({ positionSec: 754, isFinished: false });
-  });
+      expect(getState()).toMatchObject({ track: first, status: 'waiting' });
+      expect(getSaved('first')).toMatchObject({
+        positionSec: 754,
+        isFinished: false,
+      });
+    },
+  );
 
   it('resumes at the same position when the connection returns', async () => {
     const { audio, device, getState } = await playUntil(754);
@@ -115,7 +138,9 @@ describe('network', () => {
     await flushPromises();
 
     expect(getState().status).toBe('playing');
-    expect(audio.loadedSources.map((source) => source.positionSec)).toEqual([0, 754]);
+    expect(audio.loadedSources.map((source) => source.positionSec)).toEqual([
+      0, 754,
+    ]);
   });
 
   it('stays silent on reconnection if the user paused while waiting', async () => {
@@ -182,15 +207,21 @@ describe('source', () => {
     expect(audio.source.uri).toMatch(/^file:/);
   });
 
-  it.each(['buffering', 'failed'])('becomes the file downloaded meanwhile when the stream reports %s offline', async (type) => {
-    const { audio, device, download, getState } = await playUntil(754);
-    await download(first);
-    device.setState({ isOnline: false });
+  it.each(['buffering', 'failed'])(
+    'becomes the file downloaded meanwhile when the stream reports %s offline',
+    async (type) => {
+      const { audio, device, download, getState } = await playUntil(754);
+      await download(first);
+      device.setState({ isOnline: false });
 
-    audio.emit({ type });
-    await flushPromises();
+      audio.emit({ type });
+      await flushPromises();
 
-    expect(audio.source).toMatchObject({ uri: expect.stringMatching(/^file:/), positionSec: 754 });
-    expect(getState().status).toBe('playing');
-  });
+      expect(audio.source).toMatchObject({
+        uri: expect.stringMatching(/^file:/),
+        positionSec: 754,
+      });
+      expect(getState().status).toBe('playing');
+    },
+  );
 });

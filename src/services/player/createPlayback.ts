@@ -112,7 +112,8 @@ export function createPlayback(
     // While a source loads, players report 0 before they reach the requested position.
     if (status !== 'playing') return;
     hasUnsavedPosition = true;
-    if (positionSec > previousSec) remainingRetryDelaysMs = [...RETRY_DELAYS_MS];
+    if (positionSec > previousSec)
+      remainingRetryDelaysMs = [...RETRY_DELAYS_MS];
     store.setState({
       positionSec,
       durationSec: reportedSec > 0 ? reportedSec : durationSec,

@@ -1,4 +1,7 @@
-import { createTestPlayer, flushPromises } from '../../../dev/testing/createTestPlayer';
+import {
+  createTestPlayer,
+  flushPromises,
+} from '../../../dev/testing/createTestPlayer';
 import { createTrack } from '../../../dev/testing/factories/lessons';
 import { MINUTE_MS } from '../../domain/time/isoDate';
 
@@ -15,10 +18,13 @@ async function startQueue(tracks = [first, second], options = {}) {
 }
 
 function createVerses(count) {
-  return Array.from({ length: count }, (_, index) => createTrack(`2:${index + 1}`, { kind: 'verse' }));
+  return Array.from({ length: count }, (_, index) =>
+    createTrack(`2:${index + 1}`, { kind: 'verse' }),
+  );
 }
 
-const getLoadedTitles = (audio) => audio.loadedSources.map(({ title }) => title);
+const getLoadedTitles = (audio) =>
+  audio.loadedSources.map(({ title }) => title);
 
 describe('queue', () => {
   it('marks a track finished and plays the next one', async () => {
@@ -46,11 +52,18 @@ describe('queue', () => {
   });
 
   it('plays each track repeatCount times', async () => {
-    const { audio, finishTrack } = await startQueue(createVerses(2), { repeatCount: 2 });
+    const { audio, finishTrack } = await startQueue(createVerses(2), {
+      repeatCount: 2,
+    });
 
     for (let count = 0; count < 4; count += 1) await finishTrack();
 
-    expect(getLoadedTitles(audio)).toEqual(['Titre 2:1', 'Titre 2:1', 'Titre 2:2', 'Titre 2:2']);
+    expect(getLoadedTitles(audio)).toEqual([
+      'Titre 2:1',
+      'Titre 2:1',
+      'Titre 2:2',
+      'Titre 2:2',
+    ]);
   });
 
   it('plays only the second of two quickly tapped episodes', async () => {
@@ -82,7 +95,8 @@ describe('queue', () => {
   });
 
   it('stops offline at an episode that is not downloaded', async () => {
-    const { audio, device, download, playQueue, finishTrack, getState } = await createTestPlayer();
+    const { audio, device, download, playQueue, finishTrack, getState } =
+      await createTestPlayer();
     await download(first);
     device.setState({ isOnline: false });
     await playQueue([first, second]);
@@ -96,14 +110,23 @@ describe('queue', () => {
   it.each([
     [3, first],
     [60, second],
-  ])('at %i s, previous goes to the start of a track', async (positionSec, expectedTrack) => {
-    const { player, emitProgress, getState } = await startQueue([first, second], { startIndex: 1 });
-    emitProgress(positionSec);
+  ])(
+    'at %i s, previous goes to the start of a track',
+    async (positionSec, expectedTrack) => {
+      const { player, emitProgress, getState } = await startQueue(
+        [first, second],
+        { startIndex: 1 },
+      );
+      emitProgress(positionSec);
 
-    player.previous();
+      player.previous();
 
-    expect(getState()).toMatchObject({ track: expectedTrack, positionSec: 0 });
-  });
+      expect(getState()).toMatchObject({
+        track: expectedTrack,
+        positionSec: 0,
+      });
+    },
+  );
 
   it('keeps a playing episode finished once it is marked', async () => {
     const { player, emitProgress, getSaved } = await startQueue();
@@ -122,14 +145,18 @@ describe('queue', () => {
 
     await playQueue([createTrack('word', { kind: 'word' })]);
 
-    expect(services.toastStore.getState().message).toMatch(/n’a pas pu être lu/);
+    expect(services.toastStore.getState().message).toMatch(
+      /n’a pas pu être lu/,
+    );
     expect(getState().track).toBeNull();
   });
 
   it('rejects a startIndex outside the queue', async () => {
     const { player } = await createTestPlayer();
 
-    expect(() => player.playQueue([first], { startIndex: -1 })).toThrow(RangeError);
+    expect(() => player.playQueue([first], { startIndex: -1 })).toThrow(
+      RangeError,
+    );
   });
 });
 
@@ -158,7 +185,9 @@ describe('speed', () => {
     const { player, adapters } = await createTestPlayer();
     player.rateStore.setState({ speech: 1.5 });
     await flushPromises();
-    const restarted = await createTestPlayer({ adapters: { storage: adapters.storage } });
+    const restarted = await createTestPlayer({
+      adapters: { storage: adapters.storage },
+    });
 
     await restarted.playQueue([first]);
 
@@ -179,16 +208,19 @@ describe('sleep timer', () => {
   it.each([
     [15 * MINUTE_MS - 1, true],
     [15 * MINUTE_MS, false],
-  ])('of 15 minutes, after %i ms, leaves isPlaying %s', async (elapsedMs, isPlaying) => {
-    const { audio, player, emitProgress } = await startQueue();
-    player.setSleepTimer(15);
+  ])(
+    'of 15 minutes, after %i ms, leaves isPlaying %s',
+    async (elapsedMs, isPlaying) => {
+      const { audio, player, emitProgress } = await startQueue();
+      player.setSleepTimer(15);
 
-    jest.advanceTimersByTime(elapsedMs);
-    emitProgress(900);
-    await flushPromises();
+      jest.advanceTimersByTime(elapsedMs);
+      emitProgress(900);
+      await flushPromises();
 
-    expect(audio.isPlaying).toBe(isPlaying);
-  });
+      expect(audio.isPlaying).toBe(isPlaying);
+    },
+  );
 
   it('does not stop a playback that starts after it expired', async () => {
     const { audio, player, emitProgress } = await startQueue();

@@ -154,7 +154,9 @@ export function createPlayer(
 
   function isSleepTimerExpired(): boolean {
     const { sleepTimer } = optionsStore.getState();
-    return sleepTimer?.type === 'duration' && Date.now() >= sleepTimer.expiresAt;
+    return (
+      sleepTimer?.type === 'duration' && Date.now() >= sleepTimer.expiresAt
+    );
   }
 
   function handleRemoteCommand(command: RemoteCommand): void {
@@ -219,7 +221,8 @@ export function createPlayer(
 
     setFinished(track, isFinished) {
       if (isSameTrack(audio.store.getState().track, track)) dismiss();
-      if (isSameTrack(video.playbackStore.getState().track, track)) video.stop();
+      if (isSameTrack(video.playbackStore.getState().track, track))
+        video.stop();
       writeTrackProgress(memberRecords, track, {
         positionSec: 0,
         durationSec: track.durationSec ?? 0,

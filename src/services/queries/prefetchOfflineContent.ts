@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '../api/createApiClient';
+import { prefetchLessons } from './lessonsQueries';
 import { createLatestNewsQuery } from './newsQueries';
 
 /**
@@ -11,4 +12,5 @@ export async function prefetchOfflineContent(
   api: ApiClient,
 ): Promise<void> {
   await queryClient.prefetchQuery(createLatestNewsQuery(api));
+  await prefetchLessons(queryClient, api);
 }
