@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import type { Track } from '../../src/domain/player/track';
 import { getPlaybackProgress } from '../../src/store/memberRecords/accessors';
 import {

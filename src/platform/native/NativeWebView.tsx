@@ -9,7 +9,9 @@ import {
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { WebViewProps } from '../webView';
-import { fileSystem } from './fileSystem';
+import { createNativeFileSystem } from './fileSystem';
+
+const fileSystem = createNativeFileSystem();
 
 const PAGE_PATH = 'web-view/page.html';
 

@@ -45,7 +45,7 @@ describe('mini-player', () => {
   it('opens the full player on a swipe up', async () => {
     await renderPlaying('More');
 
-    await swipeMiniPlayer({ translationY: -80 });
+    await swipeMiniPlayer({ translationX: 0, translationY: -80 });
 
     expect(
       screen.getByRole('heading', { name: 'Titre first' }),
