@@ -97,7 +97,8 @@ export const account = {
   },
   deletion: {
     action: 'Supprimer mon compte',
-    message: 'Cette action est définitive. Votre compte sera effacé, avec tout ce qui suit.',
+    message:
+      'Cette action est définitive. Votre compte sera effacé, avec tout ce qui suit.',
     will: 'Votre testament',
     questions: 'Vos questions, même publiées',
     records: 'Vos favoris, cours suivis et quiz',

@@ -25,7 +25,10 @@ export function AccountScreen({
   const { session, recordSync } = useServices();
   const { status, user } = useSession();
   const showToast = useToast();
-  const [sheet, setSheet] = useState({ isVisible: false, hasUnsentData: false });
+  const [sheet, setSheet] = useState({
+    isVisible: false,
+    hasUnsentData: false,
+  });
   const isSignedIn = status === 'signedIn';
 
   // Sends recent changes now, so that signing out has no needless warning.

@@ -23,7 +23,12 @@ export function FormIntroduction({
   return (
     <View style={styles.introduction}>
       {icon ? <Medallion icon={icon} size={84} /> : <AppLogo size={72} />}
-      <AppText role="heading" variant="title" align="center" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="title"
+        align="center"
+        style={styles.title}
+      >
         {title}
       </AppText>
       <AppText color="textSecondary" align="center" style={styles.message}>

@@ -2,11 +2,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import type { Schemas } from '../../services/api/apiTypes';
 
 export type SignInStep =
-  | 'signIn'
-  | 'signUp'
-  | 'verifyEmail'
-  | 'requestReset'
-  | 'confirmReset';
+  'signIn' | 'signUp' | 'verifyEmail' | 'requestReset' | 'confirmReset';
 
 /** One form spans the steps, so that typed text survives them and no password enters the navigation state. */
 export interface SignInValues {

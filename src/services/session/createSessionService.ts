@@ -127,9 +127,9 @@ export function createSessionService(core: CoreServices): SessionService {
       await ended;
     },
     async changeName(displayName) {
- const user = await api.patch('/account', { body: { displayName } });
- store.setState({ user });
- },
+      const user = await api.patch('/account', { body: { displayName } });
+      store.setState({ user });
+    },
     async deleteAccount(password) {
       await api.delete('/account', { body: { password } });
       await endSession('accountDeletion');
