@@ -44,7 +44,7 @@ export async function startHttpServer(context: Context): Promise<HttpServer> {
     port: (server.address() as AddressInfo).port,
     cache,
     async stop() {
-      pushGateway.stop();
+      await pushGateway.stop();
       // A keep-alive connection stays open after its last response.
       const idleTimer = setInterval(() => server.closeIdleConnections(), 50);
       const deadlineTimer = setTimeout(

@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination, pino, type DestinationStream, type Logger } from 'pino';
 import { unwrapQueryError } from './db/errors.js';
 
 /** Keeps only the error fields that cannot hold user data. */
@@ -16,7 +16,8 @@ function serializeError(error: unknown): object {
 /** Errors are logged under the `err` key, which is redacted. */
 export function createLogger(
   level: string,
-  destination?: DestinationStream,
+  // Asynchronous writes are batched under load, and pino flushes them at exit.
+  stream: DestinationStream = destination({ sync: false }),
 ): Logger {
-  return pino({ level, serializers: { err: serializeError } }, destination);
+  return pino({ level, serializers: { err: serializeError } }, stream);
 }

@@ -38,6 +38,8 @@ interface CrudResource<Table extends EditableTable, Input extends z.ZodObject> {
   filters?: Record<string, z.ZodType>;
   /** The topics that every write invalidates. */
   cacheTopics: string[];
+  /** Skips the invalidation when the row is public neither before nor after a write. */
+  isPublic?(row: Row<Table>): boolean;
   /** Adds computed or joined fields to rows. Defaults to the rows themselves. */
   toRecords?(db: Database, rows: Row<Table>[]): Promise<object[]>;
   /** Returns the column values to store, or throws to refuse. Defaults to `input`. */
@@ -88,6 +90,12 @@ export function registerCrudRoutes<
     return db.select().from(table).where(eq(table.id, id));
   }
 
+  async function invalidateForRows(transaction: Database, rows: Row<Table>[]) {
+    if (rows.some((row) => resource.isPublic?.(row) ?? true)) {
+      await invalidateCache(transaction, resource.cacheTopics);
+    }
+  }
+
   async function saveRow(
     transaction: Database,
     input: z.output<Input>,
@@ -109,7 +117,7 @@ export function registerCrudRoutes<
     const row = getOnlyRow(await statement);
     await resource.afterSave?.(transaction, row, input);
     await trackMediaChange(transaction, [previous, row, input]);
-    await invalidateCache(transaction, resource.cacheTopics);
+    await invalidateForRows(transaction, previous ? [previous, row] : [row]);
     // Read again, because afterSave may have changed the row.
     const savedRows = await selectRow(transaction, String(row.id));
     return toRecord(transaction, getOnlyRow(savedRows));
@@ -179,7 +187,7 @@ export function registerCrudRoutes<
         await resource.beforeDelete?.(transaction, row);
         await transaction.delete(table).where(eq(table.id, params.id));
         await trackMediaChange(transaction, row);
-        await invalidateCache(transaction, resource.cacheTopics);
+        await invalidateForRows(transaction, [row]);
       }),
   });
 }

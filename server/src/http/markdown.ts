@@ -1,11 +1,18 @@
-import MarkdownIt from 'markdown-it';
+import MarkdownIt, { type Token } from 'markdown-it';
 
 const markdown = new MarkdownIt();
 
+/** Returns the opening paragraphs, or everything when the text opens with another block. */
+function getLeadTokens(tokens: Token[]): Token[] {
+  const endIndex = tokens.findIndex(
+    ({ level, tag }) => level === 0 && tag !== 'p',
+  );
+  return endIndex > 0 ? tokens.slice(0, endIndex) : tokens;
+}
+
 /** Returns the start of `source` as plain text, cut between words, in `maxLength` characters at most. */
 export function createExcerpt(source: string, maxLength: number): string {
-  const text = markdown
-    .parse(source, {})
+  const text = getLeadTokens(markdown.parse(source, {}))
     .flatMap(({ children }) => (children ? [...children, null] : []))
     .map((token) => {
       if (!token || token.type.endsWith('break')) return ' ';

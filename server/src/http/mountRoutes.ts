@@ -23,6 +23,13 @@ export interface HttpDependencies {
   cache: ResponseCache;
 }
 
+/** A parameter without a value, as in `?category=`, counts as absent. */
+function readQuery(request: Request): object {
+  return Object.fromEntries(
+    Object.entries(request.query).filter(([, value]) => value !== ''),
+  );
+}
+
 /** Returns a function that authorizes, parses, runs the handler and filters its result. */
 function createRouteRunner(
   route: Route,
@@ -39,7 +46,9 @@ function createRouteRunner(
     const caller = await authorizeCaller(context.db, request, route.role);
     const params = route.params?.safeParse(request.params);
     if (params?.error) throw createNotFoundError();
-    const query = route.query ? parseInput(route.query, request.query) : {};
+    const query = route.query
+      ? parseInput(route.query, readQuery(request))
+      : {};
     if (route.body ?? route.upload) await parseBody(request, response);
 
     try {

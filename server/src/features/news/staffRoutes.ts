@@ -26,6 +26,8 @@ export function registerStaffNewsRoutes(addRoute: AddRoute): void {
     searchColumns: [newsItems.title, newsItems.body],
     filters: { category: newsCategorySchema, status: newsStatusSchema },
     cacheTopics: [NEWS_CACHE_TOPIC],
+    // An invalidation makes every connected device reload its feed.
+    isPublic: ({ status }) => status === 'published',
     async beforeSave(transaction, input, previous) {
       if (input.imageId) {
         await requireMedia(transaction, 'imageId', input.imageId, 'image');

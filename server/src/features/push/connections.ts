@@ -1,4 +1,5 @@
-import type { Server } from 'node:http';
+import type { IncomingMessage, Server } from 'node:http';
+import type { Duplex } from 'node:stream';
 import { WebSocket, WebSocketServer, type RawData } from 'ws';
 import type { Context } from '../../context.js';
 import { findDeviceId } from '../devices/queries.js';
@@ -11,12 +12,18 @@ const CLOSE_INTERNAL_ERROR = 1011;
 
 interface Connection {
   deviceId: string;
+  transport: Duplex;
   isAwaitingPong: boolean;
 }
 
+export interface Delivery {
+  frame: ServerFrame;
+  /** The only recipients. Defaults to every authenticated device. */
+  deviceIds?: Set<string>;
+}
+
 export interface PushConnections {
-  /** Sends `frame` to every authenticated device, or only to `deviceIds`. */
-  send(frame: ServerFrame, deviceIds?: Set<string>): void;
+  send(deliveries: Delivery[]): void;
   /** Drops the sockets that did not answer the previous heartbeat, and sends the next. */
   sendHeartbeat(): void;
   close(): void;
@@ -42,19 +49,23 @@ export function acceptPushConnections(
     maxPayload: MAX_CLIENT_FRAME_BYTES,
   });
 
-  async function authenticate(socket: WebSocket, data: RawData): Promise<void> {
+  async function authenticate(
+    socket: WebSocket,
+    transport: Duplex,
+    data: RawData,
+  ): Promise<void> {
     const deviceToken = parseDeviceToken(data);
     const deviceId = deviceToken && (await findDeviceId(db, deviceToken));
     if (!deviceId) return socket.close(CLOSE_UNAUTHORIZED);
     if (socket.readyState !== WebSocket.OPEN) return;
 
-    const connection = { deviceId, isAwaitingPong: false };
+    const connection = { deviceId, transport, isAwaitingPong: false };
     connections.set(socket, connection);
     socket.on('pong', () => (connection.isAwaitingPong = false));
     socket.send(JSON.stringify({ type: 'ready' } satisfies ServerFrame));
   }
 
-  function handleConnection(socket: WebSocket): void {
+  function handleConnection(socket: WebSocket, request: IncomingMessage): void {
     // Not 4401, which would make a slow client discard its valid token.
     const timer = setTimeout(
       () => socket.terminate(),
@@ -67,19 +78,27 @@ export function acceptPushConnections(
     });
     socket.once('message', (data) => {
       clearTimeout(timer);
-      authenticate(socket, data).catch((error: unknown) => {
+      authenticate(socket, request.socket, data).catch((error: unknown) => {
         logger.error({ err: error }, 'socket authentication failed');
         socket.close(CLOSE_INTERNAL_ERROR);
       });
     });
   }
 
-  function send(frame: ServerFrame, deviceIds?: Set<string>): void {
-    const bytes = Buffer.from(JSON.stringify(frame));
-    for (const [socket, { deviceId }] of connections) {
-      if (!deviceIds || deviceIds.has(deviceId)) {
-        socket.send(bytes, { binary: false });
+  function send(deliveries: Delivery[]): void {
+    if (deliveries.length === 0) return;
+    const encodedDeliveries = deliveries.map(({ frame, deviceIds }) => ({
+      bytes: Buffer.from(JSON.stringify(frame)),
+      deviceIds,
+    }));
+    for (const [socket, { deviceId, transport }] of connections) {
+      // System calls dominate a fan-out, and corking makes one per device.
+      transport.cork();
+      for (const { bytes, deviceIds } of encodedDeliveries) {
+        if (deviceIds?.has(deviceId) ?? true)
+          socket.send(bytes, { binary: false });
       }
+      transport.uncork();
     }
   }
 
@@ -96,7 +115,7 @@ export function acceptPushConnections(
         connection.isAwaitingPong = true;
       }
       // A client cannot observe pings, so it gets a frame too.
-      send({ type: 'heartbeat' });
+      send([{ frame: { type: 'heartbeat' } }]);
     },
     close() {
       webSocketServer.close();

@@ -5,7 +5,7 @@ import type { Database } from '../../db/database.js';
 import type { NotificationListener } from '../../db/notifications.js';
 import { devices } from '../devices/tables.js';
 import { NEWS_CACHE_TOPIC } from '../news/tables.js';
-import { acceptPushConnections } from './connections.js';
+import { acceptPushConnections, type Delivery } from './connections.js';
 import { getLatestMessageId, listDeliverableMessages } from './messages.js';
 import { pushMessageSchema } from './schemas.js';
 
@@ -27,48 +27,60 @@ export async function startPushGateway(
   server: Server,
   context: Context,
   listener: NotificationListener,
-): Promise<{ stop(): void }> {
+): Promise<{ stop(): Promise<void> }> {
   const { db, logger } = context;
   const connections = acceptPushConnections(server, context);
   let lastDeliveredId = await getLatestMessageId(db);
   let lastDelivery = Promise.resolve();
+  let hasNewsChanged = false;
+  let isStopped = false;
 
-  async function deliverNewMessages(): Promise<void> {
-    for (const row of await listDeliverableMessages(db, lastDeliveredId)) {
-      connections.send(
-        { type: 'message', message: pushMessageSchema.parse(row) },
-        row.userId ? await findDeviceIds(db, row.userId) : undefined,
-      );
-      lastDeliveredId = row.id;
+  async function deliverPendingFrames(): Promise<void> {
+    if (isStopped) return;
+    const rows = await listDeliverableMessages(db, lastDeliveredId);
+    const deliveries: Delivery[] = [];
+    for (const row of rows) {
+      deliveries.push({
+        frame: { type: 'message', message: pushMessageSchema.parse(row) },
+        deviceIds: row.userId ? await findDeviceIds(db, row.userId) : undefined,
+      });
     }
+    if (hasNewsChanged) deliveries.push({ frame: { type: 'newsChanged' } });
+    connections.send(deliveries);
+    lastDeliveredId = rows.at(-1)?.id ?? lastDeliveredId;
+    hasNewsChanged = false;
   }
 
   // Deliveries are chained to keep messages in order. The next heartbeat retries a failed one.
   function queueDelivery(): void {
     lastDelivery = lastDelivery
-      .then(deliverNewMessages)
+      .then(deliverPendingFrames)
       .catch((error: unknown) =>
         logger.error({ err: error }, 'push delivery failed'),
       );
   }
 
+  function queueNewsChange(): void {
+    hasNewsChanged = true;
+    queueDelivery();
+  }
+
   listener.events.on('push_message_added', queueDelivery);
   listener.events.on('content_changed', (topic) => {
-    if (topic === NEWS_CACHE_TOPIC) connections.send({ type: 'newsChanged' });
+    if (topic === NEWS_CACHE_TOPIC) queueNewsChange();
   });
-  listener.events.on('reconnected', () => {
-    connections.send({ type: 'newsChanged' });
-    queueDelivery();
-  });
+  listener.events.on('reconnected', queueNewsChange);
   const heartbeatTimer = setInterval(() => {
     connections.sendHeartbeat();
     queueDelivery();
   }, HEARTBEAT_INTERVAL_MS);
 
   return {
-    stop() {
+    async stop() {
+      isStopped = true;
       clearInterval(heartbeatTimer);
       connections.close();
+      await lastDelivery;
     },
   };
 }
