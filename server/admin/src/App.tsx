@@ -1,3 +1,4 @@
+import { QueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Admin, Resource } from 'react-admin';
 import { authProvider } from './authProvider';
@@ -8,6 +9,14 @@ import { LoginPage } from './layout/LoginPage';
 import { resources } from './resources';
 import { theme } from './theme';
 
+// By default, a request made offline waits with no message.
+const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: 1 },
+    mutations: { networkMode: 'always' },
+  },
+});
+
 export function App(): ReactElement {
   return (
     <Admin
@@ -15,6 +24,7 @@ export function App(): ReactElement {
       authProvider={authProvider}
       dataProvider={dataProvider}
       i18nProvider={i18nProvider}
+      queryClient={queryClient}
       layout={AdminLayout}
       loginPage={LoginPage}
       theme={theme}
