@@ -1,4 +1,5 @@
 import type { Coordinates } from '../../platform/geolocation';
+import { isSupportedTimeZone } from '../time/timeZone';
 import type { Region } from './tableFormat';
 
 export interface Place extends Coordinates {
@@ -12,3 +13,17 @@ export interface Place extends Coordinates {
 
 /** A place from a location table, with the French names of its country and zone. */
 export type TablePlace = Place & Region;
+
+export function areValidCoordinates({ latitude, longitude }: Coordinates): boolean {
+  return Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180;
+}
+
+/** Checks a place that was read from storage. */
+export function isValidPlace(place: Place): boolean {
+  return (
+    typeof place.placeName === 'string' &&
+    typeof place.timeZone === 'string' &&
+    areValidCoordinates(place) &&
+    isSupportedTimeZone(place.timeZone)
+  );
+}

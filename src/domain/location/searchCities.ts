@@ -1,4 +1,5 @@
 import { normalizeSearchText } from '../text/normalizeSearchText';
+import { isSupportedTimeZone } from '../time/timeZone';
 import { calculateDistanceKm } from './distance';
 import { loadTable, type TableName } from './locationTables';
 import type { TablePlace } from './place';
@@ -109,7 +110,8 @@ export async function searchCities(
     if (results.length === MAX_RESULT_COUNT) {
       break;
     }
-    if (!results.some((result) => isSameTown(result, place))) {
+    const isDuplicate = results.some((result) => isSameTown(result, place));
+    if (!isDuplicate && isSupportedTimeZone(place.timeZone)) {
       results.push(place);
     }
   }

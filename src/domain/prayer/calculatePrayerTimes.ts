@@ -1,4 +1,5 @@
 import { RAMADAN_MONTH, toHijriDate } from '../hijri/hijriDate';
+import { areValidCoordinates } from '../location/place';
 import {
   addDays,
   countDaysBetween,
@@ -37,7 +38,7 @@ interface RawTime {
 const NIGHT_FRACTION = 1 / 7;
 
 function validateCoordinates({ latitude, longitude }: SolarInput): void {
-  if (!(Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180)) {
+  if (!areValidCoordinates({ latitude, longitude })) {
     throw new RangeError(
       `latitude must be within ±90 and longitude within ±180, received ${latitude}, ${longitude}`,
     );

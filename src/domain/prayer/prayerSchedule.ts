@@ -22,6 +22,9 @@ export interface PrayerOccurrence extends PrayerTime {
   date: IsoDate;
 }
 
+/** Yesterday's Isha can fall after midnight, and the next prayer can be tomorrow's. */
+export type SurroundingDays = [yesterday: PrayerDay, today: PrayerDay, ...nextDays: PrayerDay[]];
+
 export type DayPeriod = 'dawn' | 'day' | 'dusk' | 'night';
 
 /** What the screens show between two consecutive times. */
@@ -33,8 +36,7 @@ export interface PrayerStatus {
   /** The day that `nextPrayer` belongs to: yesterday, today or tomorrow. */
   nextPrayerDay: PrayerDay;
   period: DayPeriod;
-  /** The next of the six times. The status holds until then, or until midnight at the place. */
-  validUntil: Date;
+  lastPassedTime: Date;
 }
 
 export const TIMETABLE_DAY_COUNT = 30;
@@ -75,31 +77,40 @@ export function listOccurrences(days: PrayerDay[]): PrayerOccurrence[] {
   );
 }
 
-export function getPrayerStatus(
-  parameters: PrayerParameters,
-  now: Date,
-): PrayerStatus {
-  const date = getDateInTimeZone(now, parameters.timeZone);
-  const today = calculatePrayerDay(parameters, date);
-  const days = [
-    calculatePrayerDay(parameters, addDays(date, -1)),
-    today,
-    ...listPrayerDays(parameters, addDays(date, 1), 2),
+export function listSurroundingDays(parameters: PrayerParameters, today: IsoDate): SurroundingDays {
+  return [
+    calculatePrayerDay(parameters, addDays(today, -1)),
+    calculatePrayerDay(parameters, today),
+    ...listPrayerDays(parameters, addDays(today, 1), 2),
   ];
+}
+
+/** Returns the latest of the six times that is not after `now`, or the epoch if there is none. */
+export function getLastPassedTime(days: SurroundingDays, now: Date): Date {
+  const passed = listOccurrences(days).filter(({ time }) => time <= now);
+  return passed.at(-1)?.time ?? new Date(0);
+}
+
+export function getPrayerStatus(days: SurroundingDays, now: Date): PrayerStatus {
+  const [, today] = days;
   const occurrences = listOccurrences(days);
-  const upcoming = occurrences.filter(({ time }) => time > now);
-  const previous = occurrences[occurrences.length - upcoming.length - 1];
-  const nextPrayer = upcoming.find(({ prayer }) => prayer !== 'sunrise');
+  const lastPassedTime = getLastPassedTime(days, now);
+  const lastPassed = occurrences.find(({ time }) => time.getTime() === lastPassedTime.getTime());
+  const nextPrayer = occurrences.find(({ prayer, time }) => prayer !== 'sunrise' && time > now);
   if (!nextPrayer) {
-    throw new Error(`Expected Dhuhr within two days of ${now.toISOString()}`);
+    throw new Error(`days must extend past now, received ${today.date} and ${now.toISOString()}`);
   }
   return {
     today,
     nextPrayer,
     nextPrayerDay: days.find((day) => day.date === nextPrayer.date) ?? today,
-    period: previous ? PERIOD_AFTER[previous.prayer] : 'night',
-    validUntil: (upcoming[0] ?? nextPrayer).time,
+    period: lastPassed ? PERIOD_AFTER[lastPassed.prayer] : 'night',
+    lastPassedTime,
   };
+}
+
+export function isAfterMidnight({ time, date }: Pick<PrayerOccurrence, 'time' | 'date'>, timeZone: string): boolean {
+  return getDateInTimeZone(time, timeZone) > date;
 }
 
 /** Rounds up, so that the countdown agrees with the difference between two clock readings. */

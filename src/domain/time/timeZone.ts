@@ -45,3 +45,19 @@ export function formatTimeInTimeZone(instant: Date, timeZone: string): string {
 export function getDeviceTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
+
+/** Tells whether the clocks of `timeZone` currently show the same time as the device. */
+export function isOnDeviceTime(timeZone: string): boolean {
+  const now = new Date();
+  return formatTimeInTimeZone(now, timeZone) === formatTimeInTimeZone(now, getDeviceTimeZone());
+}
+
+/** An old system can lack a recently created or renamed zone. */
+export function isSupportedTimeZone(timeZone: string): boolean {
+  try {
+    getFormatter(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
