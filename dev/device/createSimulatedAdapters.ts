@@ -24,6 +24,10 @@ export function createSimulatedAdapters(
     device.setState((state) => ({ sharedItems: [...state.sharedItems, item] }));
   }
 
+  async function recordOpenedUrl(url: string): Promise<void> {
+    device.setState((state) => ({ openedUrls: [...state.openedUrls, url] }));
+  }
+
   return {
     backgroundTasks: {
       async register(task) {
@@ -54,17 +58,14 @@ export function createSimulatedAdapters(
         }));
         return device.getState().isLocationGranted;
       },
+      openSettings: () => recordOpenedUrl('settings:location'),
       async getCurrentPosition() {
         const { isLocationGranted, position } = device.getState();
         return isLocationGranted ? (position ?? 'unavailable') : 'denied';
       },
     },
     links: {
-      async open(url) {
-        device.setState((state) => ({
-          openedUrls: [...state.openedUrls, url],
-        }));
-      },
+      open: recordOpenedUrl,
       onOpen(listener) {
         function deliverLink({ incomingLink }: DeviceState): void {
           if (!incomingLink) return;

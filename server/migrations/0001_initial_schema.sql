@@ -93,6 +93,19 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "calendar_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"hijri_month" integer NOT NULL,
+	"hijri_day" integer NOT NULL,
+	"day_count" integer DEFAULT 1 NOT NULL,
+	"day_order" integer GENERATED ALWAYS AS (hijri_month * 100 + hijri_day) STORED,
+	"title" text NOT NULL,
+	"description" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "content_keys" (
 	"key" text PRIMARY KEY NOT NULL,
 	"loaded_at" timestamp (3) with time zone DEFAULT now() NOT NULL

@@ -18,7 +18,9 @@ export type ScreenParams = {
   // Prayer times and calendar
   PrayerTimes: undefined;
   PrayerSettings: undefined;
+  PrayerLocation: undefined;
   Calendar: undefined;
+  CalendarEvent: { id: string; hijriYear: number };
 
   // Guide
   Guide: undefined;

@@ -6,9 +6,11 @@ export interface Coordinates {
 export interface Geolocation {
   /** Shows the system prompt if the system still allows one. Resolves to whether access is granted. */
   requestPermission(): Promise<boolean>;
+  /** Opens the app's page in the system settings, where a refusal can be reversed. */
+  openSettings(): Promise<void>;
   /**
-   * Call only after `requestPermission` has resolved to true once. Never shows a prompt.
-   * Resolves to `denied` if the permission was revoked, and to `unavailable` if there is no fix.
+   * Call only after `requestPermission` has resolved once. Never shows a prompt.
+   * Resolves to `denied` if the permission is not granted, and to `unavailable` if there is no fix.
    */
   getCurrentPosition(): Promise<Coordinates | 'denied' | 'unavailable'>;
 }

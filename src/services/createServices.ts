@@ -3,6 +3,7 @@ import { isTopicEnabled } from '../store/memberRecords/accessors';
 import { createMemberRecords } from '../store/memberRecords/createMemberRecords';
 import { createRecordSync } from '../sync/createRecordSync';
 import { createOutbox } from '../sync/outbox/createOutbox';
+import { createPrayerSettingsStore } from '../store/prayerSettingsStore';
 import {
   createCoreServices,
   type CoreConfig,
@@ -11,12 +12,14 @@ import {
 import { createDeviceService, type DeviceService } from './createDeviceService';
 import { createDownloadManager } from './downloads/createDownloadManager';
 import { createPlayer } from './player/createPlayer';
+import { createLocationService } from './createLocationService';
 import { createSocketPushGateway } from './push/createSocketPushGateway';
 import type { PushGateway } from './push/PushGateway';
 import { setUpPush } from './push/setUpPush';
 import { setUpContentRefresh } from './queries/setUpContentRefresh';
 import { createSessionService } from './session/createSessionService';
 import { setUpDeviceLink } from './session/setUpDeviceLink';
+import { createReminderService } from './reminders/createReminderService';
 
 export interface ServicesConfig extends CoreConfig {
   createPushGateway?: (
@@ -51,12 +54,16 @@ export function createServices(
   });
 
   const downloads = createDownloadManager(core);
+  const prayerSettingsStore = createPrayerSettingsStore(core.storeContext);
 
   const player = createPlayer({ core, downloads, memberRecords });
 
   return {
     ...core,
     downloads,
+    prayerSettingsStore,
+    location: createLocationService(core, prayerSettingsStore),
+    reminders: createReminderService(core, prayerSettingsStore),
     device,
     memberRecords,
     outbox,

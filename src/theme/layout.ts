@@ -24,6 +24,9 @@ export const shadows = {
   floating: '0 10px 24px rgba(0, 0, 0, 0.28)',
 } as const;
 
+/** Below this window width, a few headings take a smaller size. */
+export const NARROW_SCREEN_WIDTH = 360;
+
 export const MIN_TOUCH_SIZE = 44;
 
 export const ANIMATION_DURATION_MS = 200;

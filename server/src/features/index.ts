@@ -3,6 +3,7 @@ import type { Job } from '../jobs/job.js';
 import { arabicFeature } from './arabic/feature.js';
 import { createAccountFeature } from './account/feature.js';
 import { authFeature } from './auth/feature.js';
+import { calendarFeature } from './calendar/feature.js';
 import { devicesFeature } from './devices/feature.js';
 import { divineNamesFeature } from './divineNames/feature.js';
 import type { Feature } from './feature.js';
@@ -31,6 +32,7 @@ export const features: Feature[] = [
   mediaFeature,
   lessonsFeature,
   guideFeature,
+  calendarFeature,
   healthFeature,
   devicesFeature,
   pushFeature,

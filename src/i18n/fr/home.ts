@@ -1,1 +1,9 @@
-export const home = {} as const;
+export const home = {
+  openCalendar: 'Ouvre le calendrier',
+  invitation: {
+    greeting: 'السَّلَامُ عَلَيْكُمْ',
+    title: 'Vos horaires de prière, même hors ligne',
+    message: 'Votre position ne quitte jamais ce téléphone.',
+    action: 'Choisir ma ville',
+  },
+} as const;

@@ -1,4 +1,4 @@
-import { PermissionsAndroid, Platform } from 'react-native';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import GeolocationService, {
   PositionError,
 } from 'react-native-geolocation-service';
@@ -18,6 +18,8 @@ export function createNativeGeolocation(): Geolocation {
             );
       return result === 'granted';
     },
+
+    openSettings: () => Linking.openSettings(),
 
     getCurrentPosition: () =>
       new Promise((resolve) => {

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '../api/createApiClient';
 import { prefetchLessons } from './lessonsQueries';
+import { createCalendarEventsQuery } from './calendarQueries';
 import { createLatestNewsQuery } from './newsQueries';
 
 /**
@@ -13,4 +14,5 @@ export async function prefetchOfflineContent(
 ): Promise<void> {
   await queryClient.prefetchQuery(createLatestNewsQuery(api));
   await prefetchLessons(queryClient, api);
+  await queryClient.prefetchQuery(createCalendarEventsQuery(api));
 }

@@ -1,3 +1,4 @@
+import { calendarResource } from './calendar';
 import { lessonSeriesResource, lessonsResource } from './lessons';
 import { newsResource } from './news';
 import type { AdminResource } from './resource';
@@ -7,4 +8,5 @@ export const resources: AdminResource[] = [
   newsResource,
   lessonSeriesResource,
   lessonsResource,
+  calendarResource,
 ];

@@ -1,0 +1,21 @@
+import type { Page } from '@playwright/test';
+
+/** Fills the location picker, which must be on screen. */
+export async function searchPlace(
+  page: Page,
+  country: string,
+  input: string,
+): Promise<void> {
+  await page.getByLabel('Pays', { exact: true }).click();
+  await page.getByText(country, { exact: true }).last().click();
+  await page.getByRole('textbox', { name: /ville/i }).fill(input);
+}
+
+/** Returns the labels of today's six rows, such as "Fajr, 06:43". */
+export async function readPrayerTimes(page: Page): Promise<string[]> {
+  const rows = page.getByRole('group', { name: /^[^,]+, \d\d:\d\d/ });
+  await rows.first().waitFor();
+  return rows.evaluateAll((elements) =>
+    elements.map((element) => element.ariaLabel ?? ''),
+  );
+}

@@ -1,0 +1,20 @@
+import events from '../../../content/calendar-events.json' with { type: 'json' };
+import { insertNewItems } from '../content/insertNewItems.js';
+import type { Feature } from '../feature.js';
+import { registerCalendarRoutes } from './routes.js';
+import { calendarEventInputSchema } from './schemas.js';
+import { calendarEvents } from './tables.js';
+
+export const calendarFeature: Feature = {
+  registerRoutes: registerCalendarRoutes,
+  loadContent: ({ db }) =>
+    insertNewItems(
+      db,
+      {
+        table: calendarEvents,
+        namespace: 'calendarEvent',
+        schema: calendarEventInputSchema,
+      },
+      events,
+    ),
+};

@@ -1,0 +1,32 @@
+import type { HijriDate } from '../domain/hijri/hijriDate';
+import { toLocalNoon, type IsoDate } from '../domain/time/isoDate';
+import { formatDate } from './formatDate';
+import { t } from './index';
+
+export function formatHijriMonth(
+  month: number,
+  width: 'long' | 'short' = 'long',
+): string {
+  return (
+    t(`calendar.hijriMonths.${width}`, { returnObjects: true })[month - 1] ?? ''
+  );
+}
+
+/** "1 Chaabane 1448". */
+export function formatHijriDate({ year, month, day }: HijriDate): string {
+  return `${day} ${formatHijriMonth(month)} ${year}`;
+}
+
+/** Formats a calendar day with a date-fns `pattern`, whatever the device's zone. */
+export function formatDay(date: IsoDate, pattern: string): string {
+  return formatDate(toLocalNoon(date), pattern);
+}
+
+/** "Dimanche 10 janvier 2027": `formatDay` for the start of a line. */
+export function formatDayHeading(
+  date: IsoDate,
+  pattern = 'EEEE d MMMM yyyy',
+): string {
+  const text = formatDay(date, pattern);
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

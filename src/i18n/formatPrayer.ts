@@ -1,0 +1,99 @@
+import type { Place } from '../domain/location/place';
+import type { Region } from '../domain/location/tableFormat';
+import {
+  METHOD_PARAMETERS,
+  type CalculationMethod,
+} from '../domain/prayer/calculationMethod';
+import type { PrayerParameters } from '../domain/prayer/calculatePrayerTimes';
+import type { PrayerName, PrayerTime } from '../domain/prayer/prayer';
+import { formatTimeInTimeZone } from '../domain/time/timeZone';
+import { formatDecimal } from './formatQuantity';
+import { t } from './index';
+
+function startsWithVowel(name: string): boolean {
+  return /^[AEIOU]/.test(name.normalize('NFD'));
+}
+
+/** "Bruxelles", "près de Gand" or "près d’Arlon". */
+export function formatPlaceName({ placeName, isApproximate }: Place): string {
+  if (!isApproximate) return placeName;
+  return t(
+    startsWithVowel(placeName)
+      ? 'prayer.place.nearElided'
+      : 'prayer.place.near',
+    { placeName },
+  );
+}
+
+/** "1000 Bruxelles", or the name alone for a place without a postal code. */
+export function formatPlaceLabel(place: Place): string {
+  const name = formatPlaceName(place);
+  return place.postalCode ? `${place.postalCode} ${name}` : name;
+}
+
+/** "06:43", "04:25*" when estimated, or a dash when unavailable. */
+export function formatPrayerTime(
+  prayerTime: PrayerTime | null,
+  timeZone: string,
+): string {
+  if (!prayerTime) return '–';
+  return `${formatTimeInTimeZone(prayerTime.time, timeZone)}${prayerTime.isEstimated ? '*' : ''}`;
+}
+
+/** The same time for screen readers, with words for the marks. */
+export function describePrayerTime(
+  prayerTime: PrayerTime | null,
+  timeZone: string,
+): string {
+  if (!prayerTime) return t('prayer.unavailable');
+  const time = formatTimeInTimeZone(prayerTime.time, timeZone);
+  return prayerTime.isEstimated ? `${time}, ${t('prayer.estimated')}` : time;
+}
+
+/** "18° / 17°", or "18,5° / 90 min" for a method with an Isha interval. */
+export function formatMethodAngles(method: CalculationMethod): string {
+  const { fajrAngle, isha } = METHOD_PARAMETERS[method];
+  const ishaText =
+    'angle' in isha
+      ? `${formatDecimal(isha.angle)}°`
+      : t('common.time.minutes', { minutes: isha.intervalMinutes });
+  return `${formatDecimal(fajrAngle)}°\u00a0/\u00a0${ishaText}`;
+}
+
+/** "Ligue islamique mondiale (18° / 17°) · Asr standard". */
+export function formatCalculationSummary({
+  method,
+  asrSchool,
+  corrections = {},
+}: PrayerParameters): string {
+  const isCorrected = Object.values(corrections).some(
+    (minutes) => minutes !== 0,
+  );
+  return [
+    `${t(`prayer.methods.${method}.name`)} (${formatMethodAngles(method)})`,
+    t(`prayer.asrSchools.${asrSchool}.summary`),
+    ...(isCorrected ? [t('prayer.corrected')] : []),
+  ].join(' · ');
+}
+
+/** "+5", "0" or "−2", with a true minus sign. */
+export function formatSignedNumber(value: number): string {
+  return value > 0 ? `+${value}` : String(value).replace('-', '−');
+}
+
+/** The name as the heading of a narrow column. */
+export function formatShortPrayerName(prayer: PrayerName): string {
+  return prayer === 'sunrise'
+    ? t('prayer.shortSunrise')
+    : t(`prayer.names.${prayer}`);
+}
+
+/** "Belgique · heure de Bruxelles". */
+export function formatRegion({ countryName, timeZoneCity }: Region): string {
+  return t(
+    startsWithVowel(timeZoneCity)
+      ? 'prayer.location.regionElided'
+      : 'prayer.location.region',
+    { countryName, timeZoneCity },
+  );
+}

@@ -1,0 +1,123 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { HijriOffsetSetting } from '../../components/prayer/HijriOffsetSetting';
+import { QueryView } from '../../components/QueryView';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  ListGroup,
+  ListSkeleton,
+  Notice,
+  Screen,
+  ScreenBody,
+  ScreenHeader,
+  SectionHeader,
+  Sheet,
+} from '../../components/ui';
+import { listUpcomingOccurrences } from '../../domain/calendar/eventOccurrences';
+import { getMonthStart } from '../../domain/calendar/monthGrid';
+import type { IsoDate } from '../../domain/time/isoDate';
+import { useCalendarEvents } from '../../hooks/useCalendarEvents';
+import { usePrayerSettings, useToday } from '../../hooks/usePrayerTimes';
+import { MonthCard } from './MonthCard';
+import { OccurrenceRow } from './OccurrenceRow';
+import { SelectedDay } from './SelectedDay';
+
+export function CalendarScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useCalendarEvents();
+  const today = useToday();
+  const offsetDays = usePrayerSettings((settings) => settings.hijriOffsetDays);
+  const [monthStart, setMonthStart] = useState(getMonthStart(today));
+  const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
+  const [isOffsetVisible, setIsOffsetVisible] = useState(false);
+
+  function showMonth(date: IsoDate): void {
+    setMonthStart(getMonthStart(date));
+    setSelectedDate(null);
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('calendar.title')}
+        action={
+          <IconButton
+            icon="tune-variant"
+            label={t('calendar.offset.open')}
+            onPress={() => setIsOffsetVisible(true)}
+          />
+        }
+      />
+      <ScreenBody>
+        <MonthCard
+          monthStart={monthStart}
+          today={today}
+          selectedDate={selectedDate ?? today}
+          events={query.data ?? []}
+          offsetDays={offsetDays}
+          onMonthChange={showMonth}
+          onSelectDate={setSelectedDate}
+        />
+        {monthStart !== getMonthStart(today) && (
+          <Button
+            variant="text"
+            icon="calendar-today"
+            label={t('calendar.backToToday')}
+            onPress={() => showMonth(today)}
+          />
+        )}
+        {selectedDate && (
+          <SelectedDay
+            date={selectedDate}
+            today={today}
+            events={query.data}
+            offsetDays={offsetDays}
+          />
+        )}
+        <SectionHeader title={t('calendar.upcoming')} />
+        <Notice icon="weather-night" message={t('calendar.forecast')} />
+        <QueryView
+          query={query}
+          isCompact
+          skeleton={<ListSkeleton rowCount={3} coverSize={48} />}
+        >
+          {(events) =>
+            events.length === 0 ? (
+              <EmptyState
+                isCompact
+                icon="calendar-blank-outline"
+                title={t('calendar.empty.title')}
+                message={t('calendar.empty.message')}
+              />
+            ) : (
+              <ListGroup>
+                {listUpcomingOccurrences(events, today, offsetDays).map(
+                  (occurrence) => (
+                    <OccurrenceRow
+                      key={occurrence.event.id}
+                      occurrence={occurrence}
+                      today={today}
+                    />
+                  ),
+                )}
+              </ListGroup>
+            )
+          }
+        </QueryView>
+      </ScreenBody>
+      <Sheet
+        title={t('calendar.offset.title')}
+        isVisible={isOffsetVisible}
+        onClose={() => setIsOffsetVisible(false)}
+      >
+        <HijriOffsetSetting />
+        <Button
+          label={t('calendar.offset.done')}
+          onPress={() => setIsOffsetVisible(false)}
+        />
+      </Sheet>
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Touchable } from '../../components/ui';
+import type { EventOccurrence } from '../../domain/calendar/eventOccurrences';
+import type { HijriDate } from '../../domain/hijri/hijriDate';
+import type { IsoDate } from '../../domain/time/isoDate';
+import {
+  formatDay,
+  formatDayHeading,
+  formatHijriDate,
+} from '../../i18n/formatDay';
+import { colors, radii } from '../../theme';
+
+interface DayCellProps {
+  date: IsoDate;
+  hijriDate: HijriDate;
+  /** The events that cover this day. */
+  occurrences: EventOccurrence[];
+  isToday: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** A tint marks each day of an event, and a dot its first day. */
+export function DayCell({
+  date,
+  hijriDate,
+  occurrences,
+  isToday,
+  isSelected,
+  onPress,
+}: DayCellProps): ReactElement {
+  const { t } = useTranslation();
+  const hasEventStart = occurrences.some(({ startDate }) => startDate === date);
+  const label = [
+    formatDayHeading(date),
+    formatHijriDate(hijriDate),
+    ...(isToday ? [t('calendar.timing.today')] : []),
+    ...occurrences.map(({ event }) => event.title),
+  ].join(', ');
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View
+        style={[
+          styles.cell,
+          occurrences.length > 0 && styles.eventDay,
+          isToday && styles.today,
+          isSelected && styles.selected,
+        ]}
+      >
+        <AppText
+          weight="semiBold"
+          color={isSelected ? 'onDark' : 'text'}
+          maxFontSizeMultiplier={1.4}
+        >
+          {formatDay(date, 'd')}
+        </AppText>
+        <AppText
+          variant="caption"
+          color={isSelected ? 'goldOnDark' : 'goldText'}
+          maxFontSizeMultiplier={1.4}
+          style={styles.hijriDay}
+        >
+          {hijriDate.day}
+        </AppText>
+        <View
+          style={[
+            styles.dot,
+            hasEventStart && {
+              backgroundColor: isSelected ? colors.goldOnDark : colors.primary,
+            },
+          ]}
+        />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { padding: 1.5 },
+  cell: {
+    alignItems: 'center',
+    paddingTop: 2,
+    paddingBottom: 3,
+    borderRadius: radii.field,
+    borderWidth: 1.5,
+    borderColor: colors.transparent,
+  },
+  eventDay: { backgroundColor: colors.primaryTint },
+  today: { borderColor: colors.primary },
+  selected: { backgroundColor: colors.primary },
+  hijriDay: { marginTop: -2, fontSize: 11 },
+  dot: { width: 5, height: 5, borderRadius: radii.pill, overflow: 'hidden' },
+});

@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MarkdownText } from '../../components/markdown/MarkdownText';
+import {
+  AppText,
+  Badge,
+  Icon,
+  ListGroup,
+  ListRow,
+  Notice,
+  PatternBackground,
+  SectionHeader,
+  Star,
+} from '../../components/ui';
+import {
+  getOccurrence,
+  type CalendarEvent,
+} from '../../domain/calendar/eventOccurrences';
+import { usePrayerSettings, useToday } from '../../hooks/usePrayerTimes';
+import { formatDayHeading } from '../../i18n/formatDay';
+import { colors, heroGradients, radii, spacing } from '../../theme';
+import {
+  formatExpectedDates,
+  formatHijriDates,
+  formatTiming,
+} from './formatOccurrence';
+
+const NEXT_YEAR_OFFSETS = [1, 2, 3];
+
+interface EventDetailProps {
+  event: CalendarEvent;
+  hijriYear: number;
+}
+
+export function EventDetail({
+  event,
+  hijriYear,
+}: EventDetailProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const offsetDays = usePrayerSettings((settings) => settings.hijriOffsetDays);
+  const occurrence = getOccurrence(event, hijriYear, offsetDays);
+  return (
+    <>
+      <View style={styles.hero}>
+        <PatternBackground gradient={heroGradients.night} />
+        <Star size={72} fill={heroGradients.night[1]} stroke={colors.gold}>
+          <Icon
+            name="moon-waning-crescent"
+            size={28}
+            color={colors.goldOnDark}
+          />
+        </Star>
+        <AppText role="heading" variant="title" color="onDark" align="center">
+          {event.title}
+        </AppText>
+        <AppText variant="label" color="goldOnDark" align="center">
+          {formatHijriDates(occurrence, offsetDays)}
+        </AppText>
+        <AppText
+          variant="secondary"
+          color="onDarkSecondary"
+          align="center"
+          style={styles.dates}
+        >
+          {formatExpectedDates(occurrence)}
+        </AppText>
+        <Badge tone="gold" label={formatTiming(occurrence, today)} />
+      </View>
+      <Notice
+        icon="weather-night"
+        message={`${t('calendar.forecast')} ${t('calendar.event.eveNote')}`}
+      />
+      <MarkdownText text={event.description} />
+      <SectionHeader title={t('calendar.event.nextYears')} />
+      <ListGroup>
+        {NEXT_YEAR_OFFSETS.map((yearOffset) => {
+          const year = hijriYear + yearOffset;
+          return (
+            <ListRow
+              key={year}
+              title={formatDayHeading(
+                getOccurrence(event, year, offsetDays).startDate,
+              )}
+              value={String(year)}
+            />
+          );
+        })}
+      </ListGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.lg,
+    borderRadius: radii.hero,
+    overflow: 'hidden',
+  },
+  dates: { marginBottom: spacing.xs },
+});

@@ -1,0 +1,124 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, IconButton } from '../../components/ui';
+import {
+  filterOccurrencesOn,
+  listUpcomingOccurrences,
+  type CalendarEvent,
+} from '../../domain/calendar/eventOccurrences';
+import {
+  addMonths,
+  getMonthEnd,
+  listMonthWeeks,
+} from '../../domain/calendar/monthGrid';
+import { toHijriDate } from '../../domain/hijri/hijriDate';
+import type { IsoDate } from '../../domain/time/isoDate';
+import { formatDayHeading, formatHijriMonth } from '../../i18n/formatDay';
+import { spacing } from '../../theme';
+import { DayCell } from './DayCell';
+
+interface MonthCardProps {
+  monthStart: IsoDate;
+  today: IsoDate;
+  selectedDate: IsoDate | null;
+  events: CalendarEvent[];
+  offsetDays: number;
+  onMonthChange: (monthStart: IsoDate) => void;
+  onSelectDate: (date: IsoDate) => void;
+}
+
+/** "Chaabane – Ramadan 1448": the Hijri months at both ends of a Gregorian month. */
+function formatHijriSpan(monthStart: IsoDate, offsetDays: number): string {
+  const start = toHijriDate(monthStart, offsetDays);
+  const end = toHijriDate(getMonthEnd(monthStart), offsetDays);
+  const endText = `${formatHijriMonth(end.month)} ${end.year}`;
+  if (start.month === end.month) return endText;
+  const startYear = start.year === end.year ? '' : ` ${start.year}`;
+  return `${formatHijriMonth(start.month)}${startYear} – ${endText}`;
+}
+
+export function MonthCard({
+  monthStart,
+  today,
+  selectedDate,
+  events,
+  offsetDays,
+  onMonthChange,
+  onSelectDate,
+}: MonthCardProps): ReactElement {
+  const { t } = useTranslation();
+  const occurrences = listUpcomingOccurrences(events, monthStart, offsetDays);
+  const title = formatDayHeading(monthStart, 'LLLL yyyy');
+  return (
+    <Card isPadded={false} style={styles.card}>
+      <View style={styles.header}>
+        <IconButton
+          icon="chevron-left"
+          variant="plain"
+          color="text"
+          label={t('calendar.previousMonth')}
+          onPress={() => onMonthChange(addMonths(monthStart, -1))}
+        />
+        <View aria-live="polite" style={styles.cell}>
+          <AppText role="heading" variant="heading" align="center">
+            {title}
+          </AppText>
+          <AppText variant="caption" color="goldText" align="center">
+            {formatHijriSpan(monthStart, offsetDays)}
+          </AppText>
+        </View>
+        <IconButton
+          icon="chevron-right"
+          variant="plain"
+          color="text"
+          label={t('calendar.nextMonth')}
+          onPress={() => onMonthChange(addMonths(monthStart, 1))}
+        />
+      </View>
+      <View aria-hidden style={[styles.week, styles.weekdays]}>
+        {t('calendar.weekdayInitials', { returnObjects: true }).map(
+          (initial, index) => (
+            <AppText
+              key={index}
+              variant="caption"
+              color="textSecondary"
+              align="center"
+              style={styles.cell}
+            >
+              {initial}
+            </AppText>
+          ),
+        )}
+      </View>
+      <View role="radiogroup" aria-label={title}>
+        {listMonthWeeks(monthStart).map((week, weekIndex) => (
+          <View key={weekIndex} style={styles.week}>
+            {week.map((date, dayIndex) => (
+              <View key={date ?? dayIndex} style={styles.cell}>
+                {date && (
+                  <DayCell
+                    date={date}
+                    hijriDate={toHijriDate(date, offsetDays)}
+                    occurrences={filterOccurrencesOn(occurrences, date)}
+                    isToday={date === today}
+                    isSelected={date === selectedDate}
+                    onPress={() => onSelectDate(date)}
+                  />
+                )}
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  week: { flexDirection: 'row' },
+  weekdays: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  cell: { flex: 1 },
+});

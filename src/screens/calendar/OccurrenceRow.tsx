@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, ListRow } from '../../components/ui';
+import type { EventOccurrence } from '../../domain/calendar/eventOccurrences';
+import type { IsoDate } from '../../domain/time/isoDate';
+import { formatDay, formatHijriMonth } from '../../i18n/formatDay';
+import { colors, radii, spacing } from '../../theme';
+import { formatTiming } from './formatOccurrence';
+
+interface OccurrenceRowProps {
+  occurrence: EventOccurrence;
+  today: IsoDate;
+}
+
+export function OccurrenceRow({
+  occurrence,
+  today,
+}: OccurrenceRowProps): ReactElement {
+  const navigation = useNavigation();
+  const { event, hijriYear, startDate } = occurrence;
+  return (
+    <ListRow
+      leading={
+        <View style={styles.date}>
+          <AppText
+            variant="reading"
+            weight="semiBold"
+            color="goldText"
+            maxFontSizeMultiplier={1.4}
+            style={styles.day}
+          >
+            {formatDay(startDate, 'd')}
+          </AppText>
+          <AppText
+            variant="caption"
+            color="goldText"
+            maxFontSizeMultiplier={1.4}
+          >
+            {formatDay(startDate, 'MMM')}
+          </AppText>
+        </View>
+      }
+      title={event.title}
+      subtitle={`${event.hijriDay} ${formatHijriMonth(event.hijriMonth)} · ${formatTiming(occurrence, today)}`}
+      onPress={() =>
+        navigation.navigate('CalendarEvent', { id: event.id, hijriYear })
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  date: {
+    minWidth: 48,
+    alignItems: 'center',
+    padding: spacing.xs,
+    borderRadius: radii.field,
+    backgroundColor: colors.goldTint,
+  },
+  day: { marginBottom: -2 },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListGroup, ListRow, SectionHeader } from '../../components/ui';
+import {
+  filterOccurrencesOn,
+  listUpcomingOccurrences,
+  type CalendarEvent,
+} from '../../domain/calendar/eventOccurrences';
+import { toHijriDate } from '../../domain/hijri/hijriDate';
+import type { IsoDate } from '../../domain/time/isoDate';
+import { formatDayHeading, formatHijriDate } from '../../i18n/formatDay';
+import { OccurrenceRow } from './OccurrenceRow';
+
+interface SelectedDayProps {
+  date: IsoDate;
+  today: IsoDate;
+  /** Undefined while the events are unknown. */
+  events: CalendarEvent[] | undefined;
+  offsetDays: number;
+}
+
+export function SelectedDay({
+  date,
+  today,
+  events,
+  offsetDays,
+}: SelectedDayProps): ReactElement {
+  const { t } = useTranslation();
+  const occurrences = filterOccurrencesOn(
+    listUpcomingOccurrences(events ?? [], date, offsetDays),
+    date,
+  );
+  return (
+    <>
+      <SectionHeader title={formatDayHeading(date, 'EEEE d MMMM')} />
+      <ListGroup>
+        <ListRow
+          icon="moon-waning-crescent"
+          title={formatHijriDate(toHijriDate(date, offsetDays))}
+          subtitle={
+            events && occurrences.length === 0
+              ? t('calendar.noEventOnDay')
+              : undefined
+          }
+        />
+        {occurrences.map((occurrence) => (
+          <OccurrenceRow
+            key={occurrence.event.id}
+            occurrence={occurrence}
+            today={today}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, ChoiceRow, ListGroup } from '../../components/ui';
+import type { TablePlace } from '../../domain/location/place';
+import { formatPlaceLabel, formatRegion } from '../../i18n/formatPrayer';
+
+interface PlaceResultsProps {
+  places: TablePlace[];
+  /** Shown alone, in place of the list. */
+  selectedPlace: TablePlace | undefined;
+  onSelect: (place: TablePlace | undefined) => void;
+}
+
+export function PlaceResults({
+  places,
+  selectedPlace,
+  onSelect,
+}: PlaceResultsProps): ReactElement {
+  const { t } = useTranslation();
+
+  function renderChoice(place: TablePlace): ReactElement {
+    const isSelected = place === selectedPlace;
+    return (
+      <ChoiceRow
+        key={`${place.placeName} ${place.latitude} ${place.longitude}`}
+        role="radio"
+        title={formatPlaceLabel(place)}
+        subtitle={formatRegion(place)}
+        isChecked={isSelected}
+        onPress={() => onSelect(isSelected ? undefined : place)}
+      />
+    );
+  }
+
+  return (
+    <View role="radiogroup" aria-label={t('prayer.location.results')}>
+      {selectedPlace ? (
+        <Card tone="primary" isPadded={false}>
+          {renderChoice(selectedPlace)}
+        </Card>
+      ) : (
+        <ListGroup>{places.map(renderChoice)}</ListGroup>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen, ScreenHeader } from '../../components/ui';
+import type { ScreenProps } from '../../navigation/types';
+import { LocationPicker } from './LocationPicker';
+
+export function PrayerLocationScreen({
+  navigation,
+}: ScreenProps<'PrayerLocation'>): ReactElement {
+  const { t } = useTranslation();
+
+  function closeScreen(): void {
+    // A GPS fix can arrive after the user has left.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('prayer.location.title')} />
+      <LocationPicker onDone={closeScreen} />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, Notice } from '../../components/ui';
+import type { PrayerParameters } from '../../domain/prayer/calculatePrayerTimes';
+import type { PrayerDay } from '../../domain/prayer/prayerSchedule';
+import { isOnDeviceTime } from '../../domain/time/timeZone';
+import { formatCalculationSummary } from '../../i18n/formatPrayer';
+import { listPrayerNotes } from './listPrayerNotes';
+
+interface PrayerNotesProps {
+  parameters: PrayerParameters;
+  days: PrayerDay[];
+}
+
+/** The method in use, and the explanation of the marks in `days`. */
+export function PrayerNotes({
+  parameters,
+  days,
+}: PrayerNotesProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <AppText variant="caption" color="textSecondary" align="center">
+        {formatCalculationSummary(parameters)}
+      </AppText>
+      {listPrayerNotes(days, parameters.timeZone).map((note) => (
+        <Notice
+          key={note}
+          tone="warning"
+          icon="information-outline"
+          message={note}
+        />
+      ))}
+      {!isOnDeviceTime(parameters.timeZone) && (
+        <Notice icon="earth" message={t('prayer.notes.timeZone')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { HijriOffsetSetting } from '../../components/prayer/HijriOffsetSetting';
+import {
+  ChoiceRow,
+  ListGroup,
+  ListRow,
+  Screen,
+  ScreenBody,
+  ScreenHeader,
+  SectionHeader,
+} from '../../components/ui';
+import { getMethod } from '../../domain/prayer/prayerSettings';
+import { usePrayerSettings } from '../../hooks/usePrayerTimes';
+import { useServices } from '../../hooks/useServices';
+import { formatPlaceLabel } from '../../i18n/formatPrayer';
+import type { ScreenProps } from '../../navigation/types';
+import { CorrectionSettings } from './CorrectionSettings';
+import { MethodRow } from './MethodRow';
+import { ReminderSettings } from './ReminderSettings';
+
+const ASR_SCHOOLS = ['standard', 'hanafi'] as const;
+
+export function PrayerSettingsScreen({
+  navigation,
+}: ScreenProps<'PrayerSettings'>): ReactElement {
+  const { t } = useTranslation();
+  const { prayerSettingsStore } = useServices();
+  const settings = usePrayerSettings((state) => state);
+  const { place, locationSource, locationPermission } = settings;
+  const isGpsRevoked =
+    locationSource === 'gps' && locationPermission === 'denied';
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('prayer.settings.title')}
+        subtitle={t('prayer.title')}
+      />
+      <ScreenBody>
+        <ListGroup>
+          <ListRow
+            icon={
+              locationSource === 'gps' ? 'crosshairs-gps' : 'map-marker-outline'
+            }
+            title={
+              place ? formatPlaceLabel(place) : t('prayer.settings.noPlace')
+            }
+            subtitle={t(
+              `prayer.settings.sources.${isGpsRevoked ? 'gpsDenied' : locationSource}`,
+            )}
+            onPress={() => navigation.navigate('PrayerLocation')}
+          />
+          <MethodRow
+            method={getMethod(settings)}
+            onChange={(chosenMethod) =>
+              prayerSettingsStore.setState({ chosenMethod })
+            }
+          />
+        </ListGroup>
+        <SectionHeader title={t('prayer.settings.asr')} />
+        <View role="radiogroup" aria-label={t('prayer.settings.asr')}>
+          <ListGroup>
+            {ASR_SCHOOLS.map((asrSchool) => (
+              <ChoiceRow
+                key={asrSchool}
+                role="radio"
+                title={t(`prayer.asrSchools.${asrSchool}.name`)}
+                subtitle={t(`prayer.asrSchools.${asrSchool}.description`)}
+                isChecked={asrSchool === settings.asrSchool}
+                onPress={() => prayerSettingsStore.setState({ asrSchool })}
+              />
+            ))}
+          </ListGroup>
+        </View>
+        <ReminderSettings />
+        <CorrectionSettings />
+        <SectionHeader title={t('calendar.offset.title')} />
+        <HijriOffsetSetting />
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,124 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, ArabicText, Icon, Touchable } from '../../components/ui';
+import type { PrayerName } from '../../domain/prayer/prayer';
+import {
+  isAfterMidnight,
+  type PrayerDay,
+} from '../../domain/prayer/prayerSchedule';
+import { describePrayerTime, formatPrayerTime } from '../../i18n/formatPrayer';
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
+import { PRAYER_ICONS } from './prayerIcons';
+import { useReminderToggle } from './useReminderToggle';
+
+const POSITION_COLORS = {
+  past: 'textSecondary',
+  next: 'primary',
+  later: 'text',
+} as const;
+
+export type RowPosition = keyof typeof POSITION_COLORS;
+
+interface PrayerTimeRowProps {
+  prayer: PrayerName;
+  day: PrayerDay;
+  timeZone: string;
+  position: RowPosition;
+}
+
+export function PrayerTimeRow({
+  prayer,
+  day,
+  timeZone,
+  position,
+}: PrayerTimeRowProps): ReactElement {
+  const { t } = useTranslation();
+  const reminder = useReminderToggle(prayer);
+  const name = t(`prayer.names.${prayer}`);
+  const prayerTime = day.times[prayer];
+  const color = POSITION_COLORS[position];
+
+  function getRemark(): string | null {
+    if (!prayerTime) return t('prayer.unavailable');
+    if (prayerTime.isEstimated) return t('prayer.estimated');
+    return isAfterMidnight({ ...prayerTime, date: day.date }, timeZone)
+      ? t('prayer.afterMidnight')
+      : null;
+  }
+
+  const remark = getRemark();
+  return (
+    <View style={[styles.row, position === 'next' && styles.nextRow]}>
+      <View
+        accessible
+        role="group"
+        aria-label={`${name}, ${describePrayerTime(prayerTime, timeZone)}`}
+        style={styles.content}
+      >
+        <Icon name={PRAYER_ICONS[prayer]} color={colors[color]} />
+        <View style={styles.names}>
+          <AppText variant="label" color={color}>
+            {name}
+          </AppText>
+          {remark && (
+            <AppText variant="caption" color="goldText">
+              {remark}
+            </AppText>
+          )}
+        </View>
+        <ArabicText size={18} color={color} allowFontScaling={false}>
+          {t(`prayer.arabicNames.${prayer}`)}
+        </ArabicText>
+        <AppText
+          variant="reading"
+          weight="semiBold"
+          color={color}
+          align="right"
+          maxFontSizeMultiplier={1.5}
+          style={styles.time}
+        >
+          {formatPrayerTime(prayerTime, timeZone)}
+        </AppText>
+      </View>
+      <Touchable
+        role="switch"
+        aria-label={t('prayer.settings.reminderSwitch', { name })}
+        aria-checked={reminder.isOn}
+        onPress={() => reminder.onChange(!reminder.isOn)}
+        style={styles.bell}
+      >
+        <Icon
+          name={reminder.isOn ? 'bell-ring' : 'bell-off-outline'}
+          color={reminder.isOn ? colors.primary : colors.borderStrong}
+        />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.cover,
+    overflow: 'hidden',
+  },
+  nextRow: { backgroundColor: colors.primaryTint },
+  content: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: 10,
+  },
+  names: { flex: 1, paddingLeft: spacing.xs, paddingVertical: spacing.xs },
+  time: { minWidth: 54 },
+  bell: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

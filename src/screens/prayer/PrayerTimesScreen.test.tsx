@@ -1,0 +1,215 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BRUSSELS, PARIS, TROMSO } from '../../../dev/testing/places';
+import { renderPrayerApp } from '../../../dev/testing/renderPrayerApp';
+
+const GRANTED = { notificationPermission: 'granted' };
+const DENIED_LOCATION = { isLocationGranted: false };
+
+function renderScreen({
+  name = 'PrayerTimes',
+  now = '2027-01-10T10:00+01:00',
+  settings = { place: PARIS },
+  deviceState = GRANTED,
+} = {}) {
+  jest.useFakeTimers({ now: new Date(now) });
+  return renderPrayerApp(settings, { screen: name, deviceState });
+}
+
+async function press(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+function typePlace(text) {
+  fireEvent.changeText(screen.getByLabelText('Code postal ou ville'), text);
+}
+
+function listScheduledIds(device) {
+  return device.getState().scheduledNotifications.map(({ id }) => id);
+}
+
+afterEach(() => jest.useRealTimers());
+
+describe('choosing a place', () => {
+  it('shows the times of the GPS position on the first visit', async () => {
+    await renderScreen({ settings: {} });
+
+    expect(await screen.findByText('Bruxelles')).toBeOnTheScreen();
+  });
+
+  it('says so when there is no fix', async () => {
+    await renderScreen({ settings: {}, deviceState: { position: null } });
+
+    expect(
+      await screen.findByText(/Votre position est introuvable/),
+    ).toBeOnTheScreen();
+  });
+
+  it('leads to the system settings after a refusal, without a second prompt', async () => {
+    const { device } = await renderScreen({
+      settings: {},
+      deviceState: DENIED_LOCATION,
+    });
+
+    await press('button', 'Utiliser ma position');
+    await press('button', 'Ouvrir les réglages');
+
+    expect(device.getState()).toMatchObject({
+      locationPromptCount: 1,
+      openedUrls: ['settings:location'],
+    });
+  });
+
+  it('offers the city search for an unknown postal code', async () => {
+    await renderScreen({ settings: {}, deviceState: DENIED_LOCATION });
+
+    typePlace('00000');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      /Ce code postal est introuvable/,
+    );
+    expect(
+      screen.getByRole('button', { name: 'Chercher par nom de ville' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('preselects the method of a city’s country', async () => {
+    await renderScreen({ settings: {}, deviceState: DENIED_LOCATION });
+
+    typePlace('medine');
+    await press('radio', /^Médine/);
+    await press('button', 'Voir les horaires');
+
+    expect(
+      await screen.findByText(/^Umm al-Qura .* Asr standard$/),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('today', () => {
+  it('marks and explains an estimated time', async () => {
+    await renderScreen({
+      now: '2027-06-21T12:00+02:00',
+      settings: { place: BRUSSELS },
+    });
+
+    expect(
+      await screen.findByLabelText('Fajr, 04:25, Heure estimée'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText(/un septième de la nuit/)).toBeOnTheScreen();
+  });
+
+  it('shows a time that does not exist as unavailable', async () => {
+    await renderScreen({
+      now: '2027-06-21T12:00+02:00',
+      settings: { place: TROMSO },
+    });
+
+    expect(
+      await screen.findByLabelText('Maghrib, Indisponible'),
+    ).toBeOnTheScreen();
+  });
+
+  it('says that Isha falls after midnight', async () => {
+    await renderScreen({
+      now: '2027-06-21T12:00+02:00',
+      settings: { place: PARIS, chosenMethod: 'isna' },
+    });
+
+    expect(await screen.findByText('Après minuit')).toBeOnTheScreen();
+  });
+});
+
+describe('reminders', () => {
+  it('cancels a prayer’s reminders from its bell', async () => {
+    const { device } = await renderScreen();
+    await waitFor(() =>
+      expect(listScheduledIds(device)).toContain('prayer-2027-01-11-fajr'),
+    );
+
+    await press('switch', /Fajr/);
+
+    await waitFor(() =>
+      expect(listScheduledIds(device)).not.toContain('prayer-2027-01-11-fajr'),
+    );
+  });
+
+  it('schedules them as soon as notifications are allowed', async () => {
+    const { device } = await renderScreen({ deviceState: {} });
+
+    await press('button', 'Autoriser les notifications');
+
+    await waitFor(() =>
+      expect(listScheduledIds(device)).toContain('prayer-2027-01-11-fajr'),
+    );
+  });
+
+  it.each([
+    [
+      { notificationPermission: 'denied' },
+      'Ouvrir les réglages',
+      'settings:notifications',
+    ],
+    [
+      { ...GRANTED, canScheduleExactly: false },
+      'Autoriser les alarmes',
+      'settings:exact-alarms',
+    ],
+  ])(
+    'leads to the system setting for %j',
+    async (deviceState, buttonName, expectedUrl) => {
+      const { device } = await renderScreen({ deviceState });
+
+      await press('button', buttonName);
+
+      expect(device.getState().openedUrls).toEqual([expectedUrl]);
+    },
+  );
+});
+
+describe('30 days', () => {
+  it('lists 30 days from today', async () => {
+    await renderScreen({ now: '2027-03-27T23:00+01:00' });
+
+    await press('tab', '30 jours');
+
+    expect(screen.getAllByLabelText(/ 2027, .* Isha /)).toHaveLength(30);
+    expect(
+      screen.getByLabelText(/^Dimanche 28 mars 2027, .* Fajr 06:28/),
+    ).toBeOnTheScreen();
+  });
+
+  it('shares them with the place and the method', async () => {
+    const { device } = await renderScreen();
+
+    await press('tab', '30 jours');
+    await press('button', 'Partager les horaires');
+
+    const [{ message }] = device.getState().sharedItems;
+    expect(message).toMatch(/^Horaires de prière · Paris\nMusulmans de France/);
+    expect(message).toContain('lun. 11/01  07:25');
+    expect(message.match(/\d\d\/\d\d/g)).toHaveLength(30);
+  });
+});
+
+describe('settings', () => {
+  it.each([
+    ['Augmenter\u00a0: Maghrib', { corrections: { maghrib: 1, isha: 0 } }],
+    ['Augmenter\u00a0: Me prévenir avant', { reminderLeadMinutes: 5 }],
+    ['Diminuer\u00a0: Décalage', { hijriOffsetDays: -1 }],
+  ])('stores the change of "%s"', async (buttonName, expected) => {
+    const { services } = await renderScreen({ name: 'PrayerSettings' });
+
+    await press('button', buttonName);
+
+    expect(services.prayerSettingsStore.getState()).toMatchObject(expected);
+  });
+
+  it('stores a chosen method', async () => {
+    const { services } = await renderScreen({ name: 'PrayerSettings' });
+
+    await press('button', /Méthode de calcul/);
+    await press('radio', /Autorité égyptienne/);
+
+    expect(services.prayerSettingsStore.getState().chosenMethod).toBe('egypt');
+  });
+});

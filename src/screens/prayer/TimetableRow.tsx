@@ -1,0 +1,149 @@
+import { isFriday } from 'date-fns/isFriday';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../components/ui';
+import { toHijriDate } from '../../domain/hijri/hijriDate';
+import type { PrayerParameters } from '../../domain/prayer/calculatePrayerTimes';
+import { PRAYER_NAMES } from '../../domain/prayer/prayer';
+import type { PrayerDay } from '../../domain/prayer/prayerSchedule';
+import { toLocalNoon } from '../../domain/time/isoDate';
+import {
+  formatDay,
+  formatDayHeading,
+  formatHijriDate,
+  formatHijriMonth,
+} from '../../i18n/formatDay';
+import {
+  describePrayerTime,
+  formatPrayerTime,
+  formatShortPrayerName,
+} from '../../i18n/formatPrayer';
+import { colors, radii, spacing } from '../../theme';
+
+/** Seven columns must fit the width, so the text follows the window and not the system's text size. */
+function useCellFontSize(): number {
+  return Math.min(15, Math.floor(useWindowDimensions().width / 29));
+}
+
+export function TimetableHeader(): ReactElement {
+  const fontSize = useCellFontSize() - 2;
+  return (
+    <View aria-hidden style={[styles.row, styles.header]}>
+      <View style={styles.dateCell} />
+      {PRAYER_NAMES.map((prayer) => (
+        <AppText
+          key={prayer}
+          variant="caption"
+          color="textSecondary"
+          allowFontScaling={false}
+          style={[styles.timeCell, { fontSize }]}
+        >
+          {formatShortPrayerName(prayer)}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+interface TimetableRowProps {
+  day: PrayerDay;
+  parameters: PrayerParameters;
+  isToday: boolean;
+}
+
+export function TimetableRow({
+  day: { date, times },
+  parameters: { timeZone, hijriOffsetDays = 0 },
+  isToday,
+}: TimetableRowProps): ReactElement {
+  const { t } = useTranslation();
+  const fontSize = useCellFontSize();
+  const hijriDate = toHijriDate(date, hijriOffsetDays);
+  const localNoon = toLocalNoon(date);
+  const color = isToday ? 'onDark' : 'text';
+  const label = [
+    formatDayHeading(date),
+    formatHijriDate(hijriDate),
+    ...PRAYER_NAMES.map(
+      (prayer) =>
+        `${t(`prayer.names.${prayer}`)} ${describePrayerTime(times[prayer], timeZone)}`,
+    ),
+  ].join(', ');
+  return (
+    <>
+      {localNoon.getDate() === 1 && !isToday && (
+        <AppText
+          variant="secondary"
+          weight="semiBold"
+          color="goldText"
+          align="center"
+          style={styles.month}
+        >
+          {formatDayHeading(date, 'LLLL yyyy')}
+        </AppText>
+      )}
+      <View
+        accessible
+        role="group"
+        aria-label={label}
+        style={[
+          styles.row,
+          isFriday(localNoon) && styles.friday,
+          isToday && styles.today,
+        ]}
+      >
+        <View style={styles.dateCell}>
+          <AppText
+            variant="caption"
+            weight="semiBold"
+            color={color}
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={{ fontSize: fontSize - 1 }}
+          >
+            {formatDay(date, 'EEE d')}
+          </AppText>
+          <AppText
+            variant="caption"
+            color={isToday ? 'onDark' : 'textSecondary'}
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={{ fontSize: Math.max(9, fontSize - 3) }}
+          >
+            {hijriDate.day} {formatHijriMonth(hijriDate.month, 'short')}
+          </AppText>
+        </View>
+        {PRAYER_NAMES.map((prayer) => (
+          <AppText
+            key={prayer}
+            weight="medium"
+            color={color}
+            allowFontScaling={false}
+            style={[styles.timeCell, { fontSize }]}
+          >
+            {formatPrayerTime(times[prayer], timeZone)}
+          </AppText>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 6,
+    paddingLeft: 6,
+    paddingRight: spacing.xs,
+    borderRadius: radii.field,
+  },
+  header: { marginHorizontal: spacing.xs, paddingVertical: 10 },
+  friday: { backgroundColor: colors.goldTint },
+  today: { backgroundColor: colors.primary },
+  month: { paddingVertical: spacing.sm },
+  dateCell: { flex: 1.1 },
+  // The negative margin lets an estimated time or "Maghrib" exceed its column without wrapping.
+  timeCell: { flex: 1, marginHorizontal: -spacing.xs, textAlign: 'center' },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { PrayerCard } from '../../components/prayer/PrayerCard';
+import { Card, ScreenBody } from '../../components/ui';
+import type { PrayerParameters } from '../../domain/prayer/calculatePrayerTimes';
+import { PRAYER_NAMES, type PrayerName } from '../../domain/prayer/prayer';
+import type { PrayerStatus } from '../../domain/prayer/prayerSchedule';
+import { usePrayerStatus } from '../../hooks/usePrayerTimes';
+import { PrayerNotes } from './PrayerNotes';
+import { PrayerTimeRow, type RowPosition } from './PrayerTimeRow';
+import { ReminderNotices } from './ReminderNotices';
+
+function getRowPosition(
+  prayer: PrayerName,
+  { today, nextPrayer, lastPassedTime }: PrayerStatus,
+): RowPosition {
+  if (nextPrayer.prayer === prayer && nextPrayer.date === today.date)
+    return 'next';
+  const time = today.times[prayer]?.time;
+  return time && time > lastPassedTime ? 'later' : 'past';
+}
+
+export function TodayView({
+  parameters,
+}: {
+  parameters: PrayerParameters;
+}): ReactElement {
+  const status = usePrayerStatus(parameters);
+  return (
+    <ScreenBody>
+      <PrayerCard parameters={parameters} status={status} />
+      <ReminderNotices />
+      <Card isPadded={false} style={styles.list}>
+        {PRAYER_NAMES.map((prayer) => (
+          <PrayerTimeRow
+            key={prayer}
+            prayer={prayer}
+            day={status.today}
+            timeZone={parameters.timeZone}
+            position={getRowPosition(prayer, status)}
+          />
+        ))}
+      </Card>
+      <PrayerNotes
+        parameters={parameters}
+        days={[status.today, status.nextPrayerDay]}
+      />
+    </ScreenBody>
+  );
+}
+
+const styles = StyleSheet.create({ list: { padding: 6 } });
