@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
 import { Image, type ImageProps } from 'react-native';
-import { useServices } from '../hooks/useServices';
+import { useCachedImage } from '../hooks/useCachedImage';
 
-interface RemoteImageProps extends Omit<ImageProps, 'source'> {
+interface RemoteImageProps extends Omit<ImageProps, 'source' | 'onError'> {
   /** A media path from the API. */
   path: string;
 }
 
-/** Every image of the server is shown through this component. */
+/** Every image of the server is shown through this component, and is then available offline. */
 export function RemoteImage({
   path,
   ...props
 }: RemoteImageProps): ReactElement {
-  const { api } = useServices();
-  return <Image {...props} source={{ uri: api.resolveUrl(path) }} />;
+  const { uri, discard } = useCachedImage(path);
+  return (
+    <Image {...props} source={uri ? { uri } : undefined} onError={discard} />
+  );
 }

@@ -25,6 +25,8 @@ export type ScreenParams = {
   // Guide
   Guide: undefined;
   GuideItem: { id: string };
+  GuideSteps: { id: string; stepIndex: number };
+  GuideZoom: { imageUrl: string; title: string };
 
   // Lessons and player
   Lessons: undefined;

@@ -13,6 +13,7 @@ import { createDeviceService, type DeviceService } from './createDeviceService';
 import { createDownloadManager } from './downloads/createDownloadManager';
 import { createPlayer } from './player/createPlayer';
 import { createLocationService } from './createLocationService';
+import { createImageCache } from './images/createImageCache';
 import { createSocketPushGateway } from './push/createSocketPushGateway';
 import type { PushGateway } from './push/PushGateway';
 import { setUpPush } from './push/setUpPush';
@@ -65,6 +66,7 @@ export function createServices(
     location: createLocationService(core, prayerSettingsStore),
     reminders: createReminderService(core, prayerSettingsStore),
     device,
+    imageCache: createImageCache(core),
     memberRecords,
     outbox,
     recordSync,

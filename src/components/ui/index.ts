@@ -29,6 +29,7 @@ export * from './Screen';
 export * from './ScreenBody';
 export * from './ScreenHeader';
 export * from './SearchField';
+export * from './SearchHeader';
 export * from './SectionHeader';
 export * from './SegmentedControl';
 export * from './SelectField';

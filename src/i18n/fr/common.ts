@@ -9,6 +9,7 @@ export const common = {
   share: 'Partager',
   search: 'Rechercher',
   clearSearch: 'Effacer la recherche',
+  closeSearch: 'Fermer la recherche',
   seeAll: 'Tout voir',
   all: 'Tout',
   loading: 'Chargement',

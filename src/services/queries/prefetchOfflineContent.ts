@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '../api/createApiClient';
 import { prefetchLessons } from './lessonsQueries';
 import { createCalendarEventsQuery } from './calendarQueries';
+import { createGuideQuery } from './guideQueries';
 import { createLatestNewsQuery } from './newsQueries';
 
 /**
@@ -15,4 +16,5 @@ export async function prefetchOfflineContent(
   await queryClient.prefetchQuery(createLatestNewsQuery(api));
   await prefetchLessons(queryClient, api);
   await queryClient.prefetchQuery(createCalendarEventsQuery(api));
+  await queryClient.prefetchQuery(createGuideQuery(api));
 }

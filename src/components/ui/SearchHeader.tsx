@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from './IconButton';
+import { screenStyles } from './ScreenBody';
+import { ScreenHeader } from './ScreenHeader';
+import { SearchField } from './SearchField';
+
+interface SearchHeaderProps {
+  title: string;
+  searchLabel: string;
+  searchText: string;
+  onSearchTextChange: (searchText: string) => void;
+}
+
+/** A `ScreenHeader` whose button reveals a search field. Closing the field clears it. */
+export function SearchHeader({
+  title,
+  searchLabel,
+  searchText,
+  onSearchTextChange,
+}: SearchHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function toggleSearch(): void {
+    setIsOpen(!isOpen);
+    onSearchTextChange('');
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        title={title}
+        action={
+          <IconButton
+            icon={isOpen ? 'close' : 'magnify'}
+            label={t(isOpen ? 'common.closeSearch' : 'common.search')}
+            onPress={toggleSearch}
+          />
+        }
+      />
+      {isOpen && (
+        <View style={screenStyles.toolbar}>
+          <SearchField
+            autoFocus
+            label={searchLabel}
+            value={searchText}
+            onChangeText={onSearchTextChange}
+          />
+        </View>
+      )}
+    </>
+  );
+}
