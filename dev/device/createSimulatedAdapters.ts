@@ -65,7 +65,10 @@ export function createSimulatedAdapters(
       },
     },
     links: {
-      open: recordOpenedUrl,
+      async open(url) {
+        if (url.startsWith('oulfa://')) device.incomingLinks.emit(url);
+        else await recordOpenedUrl(url);
+      },
       onOpen(listener) {
         function deliverLink({ incomingLink }: DeviceState): void {
           if (!incomingLink) return;
