@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
 
-/** Opens an https, mailto or tel URL, and tells the user when no app handles it. */
+/** Opens an https, mailto, tel or `oulfa://` URL, and tells the user when no app handles it. */
 export function useOpenUrl(): (url: string) => void {
   const { t } = useTranslation();
   const { adapters } = useServices();

@@ -88,6 +88,7 @@ export function DownloadsScreen({
         keyExtractor={(row) => `${row.type}:${row.id}`}
         getItemType={(row) => row.type}
         contentContainerStyle={screenStyles.listContent}
+        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={StorageSummary}
         ListEmptyComponent={
           isLoaded ? (
