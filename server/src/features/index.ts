@@ -15,8 +15,10 @@ import { lessonsFeature } from './lessons/feature.js';
 import { createMediaCleanupJob } from './media/cleanup.js';
 import { mediaFeature } from './media/feature.js';
 import { newsFeature } from './news/feature.js';
+import { packsFeature } from './packs/feature.js';
 import { pushFeature } from './push/feature.js';
 import { quizFeature } from './quiz/feature.js';
+import { quranFeature } from './quran/feature.js';
 import { rateLimitsFeature } from './rateLimits/feature.js';
 import { staffFeature } from './staff/feature.js';
 import { syncFeature } from './sync/feature.js';
@@ -29,6 +31,8 @@ export const features: Feature[] = [
   glossaryFeature,
   arabicFeature,
   quizFeature,
+  quranFeature,
+  packsFeature,
   mediaFeature,
   lessonsFeature,
   guideFeature,

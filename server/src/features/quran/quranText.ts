@@ -24,6 +24,9 @@ export interface QuranPassage {
   source: string;
 }
 
+/** French texts by verse id, such as `2:255`. */
+export type Translation = ReadonlyMap<string, string>;
+
 interface ArabicVerseRecord {
   surah: number;
   ayah: number;
@@ -46,6 +49,7 @@ interface QuranData {
 
 const require = createRequire(import.meta.url);
 const REFERENCE_PATTERN = /^(\d{1,3}):(\d{1,3})(?:-(\d{1,3}))?$/;
+const FINAL_PUNCTUATION = /[.,;:!?…]$/;
 
 let cachedData: QuranData | undefined;
 
@@ -53,7 +57,7 @@ function readJsonFile<Content>(path: string): Content {
   return JSON.parse(readFileSync(path, 'utf8')) as Content;
 }
 
-function applyFrenchTypography(text: string): string {
+export function applyFrenchTypography(text: string): string {
   return text
     .replaceAll("'", '’')
     .replace(/\s*([:;?!»])/g, '\u00a0$1')
@@ -126,32 +130,53 @@ function findVerseRange(reference: string): Verse[] | undefined {
 }
 
 /** quran-json drops the final punctuation of each verse, closing guillemets included. */
-function joinTranslations(verses: Verse[]): string {
-  const text = verses
-    .map(({ textFr }, index) => {
-      if (index === 0) return textFr;
-      return (/^\p{Ll}/u.test(textFr) ? ', ' : '. ') + textFr;
-    })
-    .join('');
+function joinTranslations(texts: string[]): string {
+  const text = texts.reduce((joined, next) => {
+    if (FINAL_PUNCTUATION.test(joined)) return `${joined} ${next}`;
+    return joined + (/^\p{Ll}/u.test(next) ? ', ' : '. ') + next;
+  });
+  if (FINAL_PUNCTUATION.test(text)) return text;
   const hasOpenQuotation = text.lastIndexOf('«') > text.lastIndexOf('»');
   return hasOpenQuotation ? `${text}\u00a0».` : `${text}.`;
 }
 
+export function getVerseId({
+  surah,
+  number,
+}: Pick<Verse, 'surah' | 'number'>): string {
+  return `${surah}:${number}`;
+}
+
+/** The 6,236 verses, in order. */
+export function listAllVerses(): Verse[] {
+  return [...getQuranData().versesBySurah.values()].flat();
+}
+
 /** Looks up `surah:verse` or `surah:first-last`; returns undefined when no such verses exist. */
-export function findPassage(reference: string): QuranPassage | undefined {
+export function findPassage(
+  reference: string,
+  translation?: Translation,
+): QuranPassage | undefined {
   const verses = findVerseRange(reference);
   return (
     verses && {
       textAr: verses.map(({ textAr }) => textAr).join(' ۝ '),
-      textFr: joinTranslations(verses),
+      textFr: joinTranslations(
+        verses.map(
+          (verse) => translation?.get(getVerseId(verse)) ?? verse.textFr,
+        ),
+      ),
       source: `Coran ${reference}`,
     }
   );
 }
 
 /** Like `findPassage`, for references that are fixed in the code. */
-export function getPassage(reference: string): QuranPassage {
-  const passage = findPassage(reference);
+export function getPassage(
+  reference: string,
+  translation?: Translation,
+): QuranPassage {
+  const passage = findPassage(reference, translation);
   if (!passage) {
     throw new RangeError(
       `reference must name existing verses as surah:verse or surah:first-last, received "${reference}"`,

@@ -1,0 +1,74 @@
+import { and, eq } from 'drizzle-orm';
+import type { Database } from '../../db/database.js';
+import { attachAudio, type AttachedAudio } from '../media/attachedAudio.js';
+import { media } from '../media/tables.js';
+import { describeJsonFile, type PackFile } from '../packs/packFiles.js';
+import { getPassage, getVerseId, type QuranPassage } from './quranText.js';
+import { surahSchema, type Surah, type SurahSummary } from './schemas.js';
+import { surahs, verses } from './tables.js';
+
+const SURAHS_WITHOUT_BASMALA_HEADER = [1, 9];
+
+export type SurahWithAudio = Omit<Surah, 'verses'> & {
+  verses: (Surah['verses'][number] & AttachedAudio)[];
+};
+
+/** Reads the surah `number`, or every surah without it. */
+export async function readSurahs(
+  db: Database,
+  number?: number,
+): Promise<SurahWithAudio[]> {
+  const isFiltered = number !== undefined;
+  const surahRows = await db
+    .select()
+    .from(surahs)
+    .where(isFiltered ? eq(surahs.number, number) : undefined)
+    .orderBy(surahs.number);
+  const verseRows = await db
+    .select({ row: verses, audio: media })
+    .from(verses)
+    .leftJoin(media, eq(media.id, verses.audioId))
+    .where(isFiltered ? eq(verses.surah, number) : undefined)
+    .orderBy(verses.surah, verses.number);
+  const [firstVerse] = await db
+    .select({ textAr: verses.textAr })
+    .from(verses)
+    .where(and(eq(verses.surah, 1), eq(verses.number, 1)));
+
+  return surahRows.map((surah) => ({
+    ...surah,
+    basmala: SURAHS_WITHOUT_BASMALA_HEADER.includes(surah.number)
+      ? null
+      : (firstVerse?.textAr ?? null),
+    verses: verseRows
+      .filter(({ row }) => row.surah === surah.number)
+      .map(attachAudio),
+  }));
+}
+
+export function describeSurahFile(surah: Surah): PackFile {
+  return describeJsonFile(
+    `/quran/surahs/${surah.number}`,
+    surahSchema.parse(surah),
+  );
+}
+
+export async function listSurahSummaries(
+  db: Database,
+): Promise<SurahSummary[]> {
+  return (await readSurahs(db)).map((surah) => ({
+    ...surah,
+    hasAudio: surah.verses.some(({ audio }) => audio !== null),
+    textUrl: describeSurahFile(surah).url,
+  }));
+}
+
+/** Returns a `getPassage` that quotes the stored French, which `translation:import` replaces. */
+export async function createPassageReader(
+  db: Database,
+): Promise<(reference: string) => QuranPassage> {
+  const { surah, number, textFr } = verses;
+  const rows = await db.select({ surah, number, textFr }).from(verses);
+  const translation = new Map(rows.map((row) => [getVerseId(row), row.textFr]));
+  return (reference) => getPassage(reference, translation);
+}
