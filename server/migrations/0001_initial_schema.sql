@@ -287,6 +287,25 @@ CREATE TABLE "quiz_themes" (
 	"icon" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "surahs" (
+	"number" integer PRIMARY KEY NOT NULL,
+	"name_ar" text NOT NULL,
+	"name_fr" text NOT NULL,
+	"transliteration" text NOT NULL,
+	"revelation_type" text NOT NULL,
+	"verse_count" integer NOT NULL,
+	"translator" text
+);
+--> statement-breakpoint
+CREATE TABLE "verses" (
+	"surah" integer NOT NULL,
+	"number" integer NOT NULL,
+	"text_ar" text NOT NULL,
+	"text_fr" text NOT NULL,
+	"audio_id" uuid,
+	CONSTRAINT "verses_surah_number_pk" PRIMARY KEY("surah","number")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -326,6 +345,8 @@ ALTER TABLE "news_items" ADD CONSTRAINT "news_items_image_id_media_id_fk" FOREIG
 ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_news_item_id_news_items_id_fk" FOREIGN KEY ("news_item_id") REFERENCES "public"."news_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quiz_questions" ADD CONSTRAINT "quiz_questions_theme_id_quiz_themes_id_fk" FOREIGN KEY ("theme_id") REFERENCES "public"."quiz_themes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verses" ADD CONSTRAINT "verses_surah_surahs_number_fk" FOREIGN KEY ("surah") REFERENCES "public"."surahs"("number") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verses" ADD CONSTRAINT "verses_audio_id_media_id_fk" FOREIGN KEY ("audio_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_records" ADD CONSTRAINT "member_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_counters" ADD CONSTRAINT "sync_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -334,4 +355,5 @@ CREATE INDEX "devices_session_index" ON "devices" USING btree ("session_id");-->
 CREATE INDEX "lessons_series_index" ON "lessons" USING btree ("series_id","position");--> statement-breakpoint
 CREATE INDEX "news_items_feed_index" ON "news_items" USING btree ("status","published_at","id");--> statement-breakpoint
 CREATE INDEX "news_items_category_feed_index" ON "news_items" USING btree ("status","category","published_at","id");--> statement-breakpoint
+CREATE INDEX "verses_audio_id_index" ON "verses" USING btree ("audio_id");--> statement-breakpoint
 CREATE INDEX "member_records_sequence_index" ON "member_records" USING btree ("user_id","sequence_number");

@@ -3,7 +3,7 @@ import { getOnlyRow, type Database } from '../../db/database.js';
 import { getImageUrls } from '../media/images.js';
 import { toRecording } from '../media/recordings.js';
 import { media, type Media } from '../media/tables.js';
-import { getPassage } from '../quran/quranText.js';
+import { createPassageReader, type PassageReader } from '../quran/queries.js';
 import type { GuideItem, GuideQuotation, GuideStep } from './schemas.js';
 import type { GuideItemInput } from './staffSchemas.js';
 import {
@@ -14,30 +14,37 @@ import {
 } from './tables.js';
 import { validateGuideItem } from './validation.js';
 
-function toQuotation({
-  verseReference,
-  textAr,
-  textFr,
-}: StoredQuotation): GuideQuotation | null {
+function toQuotation(
+  { verseReference, textAr, textFr }: StoredQuotation,
+  getPassage: PassageReader,
+): GuideQuotation | null {
   if (verseReference) return { ...getPassage(verseReference), isQuran: true };
   return textAr && textFr ? { textAr, textFr, isQuran: false } : null;
 }
 
-function toStep(step: StoredStep): GuideStep {
+function toStep(step: StoredStep, getPassage: PassageReader): GuideStep {
   return {
     ...step,
     ...getImageUrls(step.imageId),
-    quotation: toQuotation(step),
+    quotation: toQuotation(step, getPassage),
   };
 }
 
-function toGuideItem(row: GuideItemRow, recording: Media | null): GuideItem {
+function toGuideItem(
+  row: GuideItemRow,
+  recording: Media | null,
+  getPassage: PassageReader,
+): GuideItem {
   const { type, verseReference } = row;
   if (type === 'illustrated') {
-    return { ...row, type, steps: row.steps.map(toStep) };
+    return {
+      ...row,
+      type,
+      steps: row.steps.map((step) => toStep(step, getPassage)),
+    };
   }
   if (type === 'reminder') {
-    const quotation = toQuotation(row);
+    const quotation = toQuotation(row, getPassage);
     const source = verseReference
       ? getPassage(verseReference).source
       : row.source;
@@ -57,7 +64,10 @@ export async function listPublishedGuideItems(
     .leftJoin(media, eq(media.id, guideItems.mediaId))
     .where(eq(guideItems.status, 'published'))
     .orderBy(guideItems.position, guideItems.id);
-  return rows.map(({ item, recording }) => toGuideItem(item, recording));
+  const getPassage = await createPassageReader(db);
+  return rows.map(({ item, recording }) =>
+    toGuideItem(item, recording, getPassage),
+  );
 }
 
 /** The column values of a new item, which is listed before the existing ones. */

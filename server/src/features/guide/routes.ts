@@ -3,7 +3,8 @@ import { registerCrudRoutes } from '../../http/crud.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { registerMoveRoute } from '../../http/ordering.js';
 import type { AddRoute } from '../../http/route.js';
-import { getPassage } from '../quran/quranText.js';
+import { createPassageReader } from '../quran/queries.js';
+import { QURAN_CACHE_TOPIC } from '../quran/tables.js';
 import { createItemValues, listPublishedGuideItems } from './queries.js';
 import { guideItemSchema, guideTopicSchema } from './schemas.js';
 import {
@@ -25,7 +26,7 @@ export function registerGuideRoutes(addRoute: AddRoute): void {
     summary: 'List the published guide items, in order and in full',
     role: 'visitor',
     response: z.object({ items: z.array(guideItemSchema) }),
-    cacheTopics,
+    cacheTopics: [...cacheTopics, QURAN_CACHE_TOPIC],
     handle: async ({ db }) => ({ items: await listPublishedGuideItems(db) }),
   });
 
@@ -62,8 +63,9 @@ export function registerGuideRoutes(addRoute: AddRoute): void {
       textFr: z.string(),
       source: z.string(),
     }),
-    async handle({ query: { reference } }) {
+    async handle({ db, query: { reference } }) {
       if (!reference) throw createNotFoundError();
+      const getPassage = await createPassageReader(db);
       return getPassage(reference);
     },
   });

@@ -63,10 +63,12 @@ export async function listSurahSummaries(
   }));
 }
 
+export type PassageReader = (reference: string) => QuranPassage;
+
 /** Returns a `getPassage` that quotes the stored French, which `translation:import` replaces. */
 export async function createPassageReader(
   db: Database,
-): Promise<(reference: string) => QuranPassage> {
+): Promise<PassageReader> {
   const { surah, number, textFr } = verses;
   const rows = await db.select({ surah, number, textFr }).from(verses);
   const translation = new Map(rows.map((row) => [getVerseId(row), row.textFr]));
