@@ -66,7 +66,7 @@ export function createSimulatedAdapters(
     },
     links: {
       async open(url) {
-        if (url.startsWith('oulfa://')) device.incomingLinks.emit(url);
+        if (url.startsWith('oulfa://')) device.setState({ incomingLink: url });
         else await recordOpenedUrl(url);
       },
       onOpen(listener) {
