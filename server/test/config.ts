@@ -1,13 +1,20 @@
 import { parseConfig, type Config } from '../src/config.js';
 
-export function createTestConfig(environment: NodeJS.ProcessEnv): Config {
-  return parseConfig({
+export function createTestEnvironment(
+  overrides: NodeJS.ProcessEnv,
+): NodeJS.ProcessEnv {
+  return {
+    HOST: '127.0.0.1',
     PORT: '0',
     PUBLIC_URL: 'https://api.oulfa.test',
     SMTP_URL: 'smtp://smtp.oulfa.test',
     MAIL_FROM: 'Oulfa <contact@oulfa.test>',
     MEDIA_DIRECTORY: '.data/test-media',
     LOG_LEVEL: 'error',
-    ...environment,
-  });
+    ...overrides,
+  };
+}
+
+export function createTestConfig(overrides: NodeJS.ProcessEnv): Config {
+  return parseConfig(createTestEnvironment(overrides));
 }

@@ -20,7 +20,8 @@ export const colors = {
   errorTint: '#FBEAE7',
 };
 
-export const FONT_FAMILY = '"Readex Pro", sans-serif';
+/** Only the Latin subsets of Readex Pro are loaded: its Arabic lacks the Quranic marks. */
+export const FONT_FAMILY = '"Readex Pro", Amiri, sans-serif';
 export const ARABIC_FONT_FAMILY = 'Amiri, "Readex Pro", serif';
 
 export const theme = createTheme(
@@ -31,7 +32,11 @@ export const theme = createTheme(
       error: { main: colors.error },
       success: { main: colors.primary },
       info: { main: colors.primary },
-      warning: { main: colors.goldText },
+      warning: {
+        main: colors.goldText,
+        light: colors.gold,
+        dark: colors.goldText,
+      },
       background: { default: colors.background, paper: colors.surface },
       text: { primary: colors.text, secondary: colors.secondaryText },
       divider: colors.border,
@@ -86,7 +91,10 @@ export const theme = createTheme(
         styleOverrides: {
           root: {
             minWidth: 0,
-            '& .RaLayout-content': { minWidth: 0, padding: '8px 24px 32px' },
+            '& .RaLayout-content': {
+              minWidth: 0,
+              padding: '8px min(24px, 2vw) 32px',
+            },
           },
         },
       },
@@ -116,7 +124,10 @@ export const theme = createTheme(
       },
       RaToolbar: {
         styleOverrides: {
-          root: { background: 'none', borderTop: `1px solid ${colors.border}` },
+          root: {
+            background: colors.surface,
+            borderTop: `1px solid ${colors.border}`,
+          },
         },
       },
     },

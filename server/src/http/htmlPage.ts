@@ -15,8 +15,11 @@ a{color:#2E6F59}
 .caption{margin:0;color:#7A5F2A;font-size:14px}
 .button{display:block;margin-top:20px;padding:13px;border-radius:16px;background:#2E6F59;color:#FFFDF8;font-weight:600;text-align:center;text-decoration:none}`;
 
-const STAR =
-  '<svg width="30" height="30" viewBox="-12 -12 24 24" fill="#D8BA61" aria-hidden="true"><path d="M-8-8H8V8H-8z"/><path d="M-8-8H8V8H-8z" transform="rotate(45)"/><circle r="4" fill="#F7F3E9"/></svg>';
+const LOGO = `<svg width="36" height="36" viewBox="0 0 100 100" aria-hidden="true">
+<rect width="100" height="100" rx="24" fill="#21463C"/>
+<path d="M25.5 25.5h49v49h-49ZM50 15.4 84.6 50 50 84.6 15.4 50Z" fill="none" stroke="#D8BA61" stroke-width="3"/>
+<path d="M52.5 35.2A15 15 0 1 0 64.3 54.5 11.4 11.4 0 1 1 52.5 35.2Z" fill="#F5E6B0"/>
+</svg>`;
 
 interface HtmlPage {
   title: string;
@@ -46,6 +49,6 @@ export function renderHtmlPage({
 ${metaTags.join('\n')}
 <style>${STYLES}</style>
 </head>
-<body><header>${STAR}Oulfa</header><main><article>${bodyHtml}</article></main></body>
+<body><header>${LOGO}Oulfa</header><main><article>${bodyHtml}</article></main></body>
 </html>`;
 }

@@ -37,6 +37,10 @@ const editorStyle = {
     borderRadius: '8px',
   },
   '& .w-md-editor-text': { height: '100%', lineHeight: '22px !important' },
+  // A phone has no room for the preview beside the text.
+  '& .w-md-editor-input': { width: { xs: '100%', sm: '50%' } },
+  '& .w-md-editor-preview': { display: { xs: 'none', sm: 'block' } },
+  '& .wmde-markdown p:dir(rtl)': { fontSize: 20, lineHeight: 2 },
   '& .wmde-markdown h2': { fontSize: 18, border: 0 },
   '& .wmde-markdown blockquote': { borderColor: colors.gold },
   '& .wmde-markdown img': { borderRadius: '14px' },
@@ -53,7 +57,7 @@ export function MarkdownInput({
   label,
   height = 320,
   allowsImages = false,
-  helperText = 'Écrivez à gauche\u00a0: l’aperçu s’affiche à droite.',
+  helperText,
   ...props
 }: MarkdownInputProps): ReactElement {
   const { id, field, fieldState, isRequired } = useInput(props);

@@ -4,6 +4,7 @@ import {
   Button,
   CreateButton,
   List,
+  Pagination,
   TopToolbar,
   useListContext,
   type ListProps,
@@ -28,6 +29,10 @@ function ListError(): ReactElement {
   );
 }
 
+function ListPagination(): ReactElement | null {
+  return useListContext().error ? null : <Pagination />;
+}
+
 /** A list page with its empty and error states. Its filters must be `alwaysOn`. */
 export function ResourceList({
   createLabel,
@@ -42,6 +47,7 @@ export function ResourceList({
       perPage={25}
       actions={<TopToolbar sx={{ pb: 1 }}>{createButton}</TopToolbar>}
       error={<ListError />}
+      pagination={<ListPagination />}
       empty={
         <Card sx={{ mt: 2, p: 8, width: '100%' }}>
           <Stack spacing={2} sx={{ alignItems: 'center' }}>

@@ -1,5 +1,11 @@
 import { Alert, AlertTitle, Button, Stack } from '@mui/material';
-import { createContext, use, useRef, type ReactElement } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useRef,
+  type ReactElement,
+} from 'react';
 import {
   useDataProvider,
   useNotify,
@@ -24,6 +30,9 @@ export function VersionConflictAlert(): ReactElement | null {
   const refresh = useRefresh();
   const notify = useNotify();
   const buttonRef = useRef<HTMLButtonElement>(null);
+  useEffect(() => {
+    buttonRef.current?.scrollIntoView({ block: 'center' });
+  }, [hasConflict]);
   if (!hasConflict || !resource || !record) return null;
 
   const saveOverLatestVersion = async (): Promise<void> => {

@@ -1,19 +1,17 @@
-import { Alert, Box, Divider } from '@mui/material';
+import { Box, Divider } from '@mui/material';
 import type { ReactElement } from 'react';
 import {
-  BooleanInput,
   DateTimeInput,
   RadioButtonGroupInput,
   required,
   SelectInput,
   TextInput,
-  useRecordContext,
 } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 import { createChoices } from '../../components/choices';
-import { formatDateTime } from '../../components/formatDateTime';
 import { ImageUploadInput } from '../../components/ImageUploadInput';
 import { MarkdownInput } from '../../components/MarkdownInput';
+import { NotificationInput } from '../../components/NotificationInput';
 import { ResourceForm } from '../../components/ResourceForm';
 import { CATEGORY_LABELS, STATUS_LABELS, type NewsRecord } from './labels';
 
@@ -30,7 +28,6 @@ function convertToIsoDateTime(localDateTime: string): string | null {
 
 function PublicationInputs(): ReactElement {
   const status = useWatch<NewsRecord, 'status'>({ name: 'status' }) ?? 'draft';
-  const notifiedAt = useRecordContext<NewsRecord>()?.notifiedAt;
   return (
     <>
       <RadioButtonGroupInput
@@ -48,18 +45,7 @@ function PublicationInputs(): ReactElement {
           sx={{ maxWidth: 320, mt: 2 }}
         />
       )}
-      {notifiedAt ? (
-        <Alert severity="success" role="status" sx={{ my: 1 }}>
-          Notification envoyée le {formatDateTime(notifiedAt)}.
-        </Alert>
-      ) : (
-        <BooleanInput
-          source="shouldNotify"
-          label="Envoyer une notification à la publication"
-          helperText={false}
-          sx={{ my: 1 }}
-        />
-      )}
+      <NotificationInput />
     </>
   );
 }
