@@ -1,11 +1,14 @@
 import { QueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Admin, Resource } from 'react-admin';
+import { Admin, CustomRoutes, Resource } from 'react-admin';
+import { Route } from 'react-router';
+import { InvitationPage } from './auth/InvitationPage';
+import { LoginPage } from './auth/LoginPage';
+import { PasswordResetPage } from './auth/PasswordResetPage';
 import { authProvider } from './authProvider';
 import { dataProvider } from './api/dataProvider';
 import { i18nProvider } from './i18nProvider';
 import { AdminLayout } from './layout/AdminLayout';
-import { LoginPage } from './layout/LoginPage';
 import { resources } from './resources';
 import { theme } from './theme';
 
@@ -35,6 +38,10 @@ export function App(): ReactElement {
       {resources.map(({ label, section, roles, ...props }) => (
         <Resource key={props.name} options={{ label }} {...props} />
       ))}
+      <CustomRoutes noLayout>
+        <Route path="/invitation" element={<InvitationPage />} />
+        <Route path="/password-reset" element={<PasswordResetPage />} />
+      </CustomRoutes>
     </Admin>
   );
 }

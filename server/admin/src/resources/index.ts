@@ -2,6 +2,7 @@ import { calendarResource } from './calendar';
 import { lessonSeriesResource, lessonsResource } from './lessons';
 import { newsResource } from './news';
 import type { AdminResource } from './resource';
+import { usersResource } from './users';
 
 /** In menu order. A user lands on the first resource that their role may open. */
 export const resources: AdminResource[] = [
@@ -9,4 +10,5 @@ export const resources: AdminResource[] = [
   lessonSeriesResource,
   lessonsResource,
   calendarResource,
+  usersResource,
 ];

@@ -6,6 +6,7 @@ import {
   signIn,
 } from '../../../test/accounts.js';
 import { createSignedInUser } from '../../../test/factories.js';
+import { advanceFailedJobs } from '../../../test/jobs.js';
 import { setUpMailInbox } from '../../../test/mailInbox.js';
 import { setUpTestServer } from '../../../test/testServer.js';
 import { emailCodes, users } from './tables.js';
@@ -176,9 +177,7 @@ describe('code mail', () => {
   it('is sent again after an SMTP outage', async () => {
     await signUp();
     await inbox.runDuringOutage(() => server.runJobs());
-    await server.pool.query(
-      'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())',
-    );
+    await advanceFailedJobs(server);
 
     await verify(await receiveCode(server, inbox)).expect(201);
   });

@@ -7,8 +7,7 @@ import {
 import { ApiError } from '../../http/errors.js';
 import type { AddRoute } from '../../http/route.js';
 import { createTextSchema, idParamsSchema } from '../../http/schemas.js';
-import { newPasswordSchema, sessionSchema } from '../auth/schemas.js';
-import { startSession } from '../auth/sessions.js';
+import { newPasswordSchema, userSchema } from '../auth/schemas.js';
 import { users } from '../auth/tables.js';
 import { acceptInvitation, queueInvitation } from './invitations.js';
 import {
@@ -100,14 +99,13 @@ export function registerStaffUserRoutes(addRoute: AddRoute): void {
   addRoute({
     method: 'post',
     path: '/staff/auth/invitation',
-    summary: 'Accept an invitation by choosing a password, and sign in',
+    summary: 'Accept an invitation by choosing a password',
     role: 'visitor',
     body: z.object({
       token: createTextSchema(200),
       password: newPasswordSchema,
     }),
-    response: sessionSchema,
-    handle: async ({ db, body }) =>
-      startSession(db, await acceptInvitation(db, body.token, body.password)),
+    response: userSchema,
+    handle: ({ db, body }) => acceptInvitation(db, body.token, body.password),
   });
 }

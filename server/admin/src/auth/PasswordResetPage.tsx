@@ -1,0 +1,70 @@
+import { Button } from '@mui/material';
+import { useState, type ReactElement } from 'react';
+import { required, TextInput, useLogin } from 'react-admin';
+import { callApi } from '../api/client';
+import { AuthForm } from './AuthForm';
+import { AuthPage } from './AuthPage';
+import { EmailInput, NewPasswordInput } from './inputs';
+
+interface ConfirmStepProps {
+  email: string;
+  onRestart: () => void;
+}
+
+function ConfirmStep({ email, onRestart }: ConfirmStepProps): ReactElement {
+  const login = useLogin();
+
+  async function confirmReset(values: { code: string; password: string }) {
+    await callApi('post', '/auth/password-reset/confirm', {
+      body: { ...values, email },
+    });
+    await login({ email, password: values.password });
+  }
+
+  return (
+    <AuthPage
+      title="Nouveau mot de passe"
+      description={`Si un compte existe pour ${email}, un code valable 10\u00a0minutes vient d’y être envoyé.`}
+    >
+      <AuthForm submitLabel="Changer le mot de passe" onSubmit={confirmReset}>
+        <TextInput
+          source="code"
+          label="Code à 6 chiffres"
+          autoComplete="one-time-code"
+          autoFocus
+          validate={required()}
+        />
+        <NewPasswordInput />
+      </AuthForm>
+      <Button fullWidth sx={{ mt: 1.5 }} onClick={onRestart}>
+        Demander un nouveau code
+      </Button>
+    </AuthPage>
+  );
+}
+
+export function PasswordResetPage(): ReactElement {
+  const [email, setEmail] = useState<string | null>(null);
+
+  async function requestCode(body: { email: string }) {
+    await callApi('post', '/auth/password-reset', { body });
+    setEmail(body.email);
+  }
+
+  if (email) {
+    return <ConfirmStep email={email} onRestart={() => setEmail(null)} />;
+  }
+  return (
+    <AuthPage
+      title="Mot de passe oublié"
+      description="Vous recevrez un code pour en choisir un nouveau."
+    >
+      <AuthForm submitLabel="Recevoir un code" onSubmit={requestCode}>
+        <EmailInput />
+      </AuthForm>
+      <Button href="#/login" fullWidth sx={{ mt: 1.5 }}>
+        Retour à la connexion
+      </Button>
+    </AuthPage>
+  );
+}

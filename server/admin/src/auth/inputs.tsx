@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { minLength, PasswordInput, required, TextInput } from 'react-admin';
+
+export function EmailInput(): ReactElement {
+  return (
+    <TextInput
+      source="email"
+      label="Adresse e-mail"
+      type="email"
+      autoComplete="username"
+      autoFocus
+      validate={required()}
+    />
+  );
+}
+
+export function NewPasswordInput(): ReactElement {
+  return (
+    <PasswordInput
+      source="password"
+      label="Nouveau mot de passe"
+      helperText="8 caractères au moins."
+      autoComplete="new-password"
+      validate={[required(), minLength(8)]}
+      sx={{ mb: 2 }}
+    />
+  );
+}

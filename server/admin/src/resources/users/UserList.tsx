@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { DataTable, SearchInput, SelectInput } from 'react-admin';
+import { createChoices } from '../../components/choices';
+import { ResourceList } from '../../components/ResourceList';
+import { StatusChip } from '../../components/StatusChip';
+import { getStatus, ROLE_LABELS, type StaffUser } from './labels';
+
+const Column = DataTable.Col<StaffUser>;
+
+const filters = [
+  <SearchInput source="q" alwaysOn />,
+  <SelectInput
+    source="role"
+    label="Rôle"
+    choices={createChoices(ROLE_LABELS)}
+    emptyText="Tous"
+    alwaysOn
+  />,
+];
+
+export function UserList(): ReactElement {
+  return (
+    <ResourceList
+      createLabel="Inviter"
+      emptyMessage="Personne pour le moment."
+      filters={filters}
+      sort={{ field: 'displayName', order: 'ASC' }}
+    >
+      <DataTable bulkActionButtons={false}>
+        <Column source="displayName" label="Nom" />
+        <Column source="email" label="Adresse e-mail" />
+        <Column
+          source="role"
+          label="Rôle"
+          render={({ role }) => ROLE_LABELS[role]}
+        />
+        <Column source="scholarTitle" label="Titre" />
+        <Column
+          source="isActive"
+          label="État"
+          render={(user) => <StatusChip {...getStatus(user)} />}
+        />
+      </DataTable>
+    </ResourceList>
+  );
+}
