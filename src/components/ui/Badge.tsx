@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 
 const TONES = {
   ...tints,
+  onGold: { light: colors.goldBorder, dark: tints.gold.dark },
   neutral: { light: colors.border, dark: colors.textSecondary },
   error: { light: colors.errorTint, dark: colors.error },
 };

@@ -38,7 +38,6 @@ export const guide = {
   dailyReminder: 'Rappel du jour',
   reflection: 'À méditer',
   related: 'Sur le même thème',
-  listen: 'Écouter',
   stepCount_one: '{{count}} étape',
   stepCount_other: '{{count}} étapes',
   showAll: 'Voir tout le guide',

@@ -1,4 +1,5 @@
 import { calendarResource } from './calendar';
+import { guideResource } from './guide';
 import { lessonSeriesResource, lessonsResource } from './lessons';
 import { newsResource } from './news';
 import type { AdminResource } from './resource';
@@ -7,6 +8,7 @@ import { usersResource } from './users';
 /** In menu order. A user lands on the first resource that their role may open. */
 export const resources: AdminResource[] = [
   newsResource,
+  guideResource,
   lessonSeriesResource,
   lessonsResource,
   calendarResource,

@@ -1,0 +1,95 @@
+import { expect, test } from '../support/backOffice';
+import { captureScreen } from '../support/captureScreen';
+
+const GUIDE_LIST = '**/api/guide';
+
+test('Guide list', async ({ phone, page }) => {
+  await phone.launch();
+  await phone.openLink('guide');
+  await expect(page.getByText('Rappel du jour')).toBeVisible();
+  await captureScreen(page, 'guide/list', { isMain: true });
+  await page.getByRole('radio', { name: 'Illustrés' }).click();
+  await captureScreen(page, 'guide/list-illustrated');
+  await page.getByRole('radio', { name: 'Tout' }).click();
+  await phone.pressButton('Tous les thèmes');
+  await captureScreen(page, 'guide/topics');
+  await page.getByRole('radio', { name: 'Prière' }).click();
+  await phone.setState({ isOnline: false });
+  await captureScreen(page, 'guide/list-topic-offline');
+  await phone.setState({ isOnline: true });
+  await page.getByRole('checkbox', { name: 'Favoris' }).click();
+  await captureScreen(page, 'guide/no-bookmarks');
+  await phone.pressButton('Voir tout le guide');
+  await phone.pressButton('Rechercher');
+  await page.getByRole('searchbox').fill('pardon');
+  await captureScreen(page, 'guide/search');
+  await phone.pressButton(/Ne jamais désespérer du pardon,/);
+  await captureScreen(page, 'guide/reminder', { isMain: true });
+});
+
+test('Guide recordings', async ({ phone, page }) => {
+  await phone.launch();
+  await phone.openLink('guide');
+  await phone.pressButton(/^Le déroulement de la prière/);
+  await captureScreen(page, 'guide/video', { isMain: true });
+  await phone.pressButton('Retour');
+  await page.getByRole('radio', { name: 'Audio' }).click();
+  await phone.pressButton(/^La patience au quotidien/);
+  await phone.pressButton(/^Écouter$/);
+  await captureScreen(page, 'guide/audio', { isMain: true });
+  await phone.openLink('guide/deleted');
+  await expect(page.getByText('Contenu indisponible')).toBeVisible();
+  await captureScreen(page, 'guide/unavailable');
+});
+
+test('Illustrated guides', async ({ phone, page }) => {
+  await phone.launch();
+  await phone.openLink('guide');
+  await page.getByRole('radio', { name: 'Illustrés' }).click();
+  await phone.pressButton(/^La prière/);
+  await captureScreen(page, 'guide/illustrated', { isMain: true });
+  await page.getByRole('button', { name: '8. ' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'guide/illustrated-steps');
+  await phone.pressButton('3. La récitation');
+  await captureScreen(page, 'guide/step-long-text');
+  await phone.pressButton('Suivant');
+  await captureScreen(page, 'guide/step', { isMain: true });
+  await phone.pressButton('Agrandir l’image');
+  await page.getByRole('button', { name: 'Agrandir', exact: true }).click();
+  await captureScreen(page, 'guide/zoom');
+});
+
+test('Guide without data', async ({ phone, page }) => {
+  await page.route(GUIDE_LIST, () => undefined);
+  await phone.launch();
+  await phone.openLink('guide');
+  await captureScreen(page, 'guide/loading');
+  await phone.setState({ isOnline: false });
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await phone.restart();
+  await phone.openLink('guide');
+  await captureScreen(page, 'guide/never-loaded');
+  await page.route(GUIDE_LIST, (route) =>
+    route.fulfill({ json: { items: [] } }),
+  );
+  await phone.setState({ isOnline: true });
+  await expect(page.getByText('Le guide arrive')).toBeVisible();
+  await captureScreen(page, 'guide/empty');
+});
+
+test('back office: guide', async ({ openBackOffice }) => {
+  const page = await openBackOffice();
+  await page.getByRole('menuitem', { name: 'Guide' }).click();
+  await expect(page.getByText('Se souvenir d’Allah')).toBeVisible();
+  await captureScreen(page, 'admin/guide-list');
+  await page.getByText('Se souvenir d’Allah').click();
+  await expect(page.getByText('Souvenez-vous de Moi')).toBeVisible();
+  await captureScreen(page, 'admin/guide-reminder');
+  await page.goBack();
+  await page.getByRole('tab', { name: 'Guides illustrés' }).click();
+  await expect(page.getByText('La omra')).toBeVisible();
+  await captureScreen(page, 'admin/guide-list-illustrated');
+  await page.getByText('Les ablutions sèches').click();
+  await page.getByRole('group', { name: 'Étape 2' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'admin/guide-steps');
+});

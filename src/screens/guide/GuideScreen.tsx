@@ -1,0 +1,169 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryView } from '../../components/QueryView';
+import {
+  Chip,
+  EmptyState,
+  FilterChips,
+  ListSkeleton,
+  Screen,
+  screenStyles,
+  SearchHeader,
+  Skeleton,
+} from '../../components/ui';
+import { useBookmarks } from '../../hooks/useBookmarks';
+import { useGuide } from '../../hooks/useGuide';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { spacing } from '../../theme';
+import { GuideListItem } from './GuideListItem';
+import {
+  filterGuideItems,
+  getDailyReminder,
+  GUIDE_TYPES,
+  orderGuideItems,
+  type GuideFilter,
+} from './guideList';
+import { TopicChip } from './TopicChip';
+
+interface Selection extends Pick<GuideFilter, 'type' | 'topic'> {
+  isBookmarkedOnly?: boolean;
+}
+
+export function GuideScreen(): ReactElement {
+  const { t } = useTranslation();
+  const guide = useGuide();
+  const bookmarks = useBookmarks('guide');
+  const pullToRefresh = usePullToRefresh(guide.refetch);
+  const [selection, setSelection] = useState<Selection>({});
+  const [searchText, setSearchText] = useState('');
+  const [openedAt] = useState(() => new Date());
+  const { type, topic, isBookmarkedOnly = false } = selection;
+
+  const allItems = guide.data ?? [];
+  const dailyReminder = getDailyReminder(allItems, openedAt);
+  const matches = filterGuideItems(allItems, {
+    type,
+    topic,
+    searchText,
+    ids: isBookmarkedOnly
+      ? new Set(bookmarks.map(({ targetId }) => targetId))
+      : undefined,
+  });
+  const items = searchText ? matches : orderGuideItems(matches, dailyReminder);
+
+  function select(changes: Selection): void {
+    setSelection({ ...selection, ...changes });
+  }
+
+  function renderEmptyState(): ReactElement {
+    if (allItems.length === 0) {
+      return (
+        <EmptyState
+          icon="compass-outline"
+          title={t('guide.empty.title')}
+          message={t('guide.empty.message')}
+        />
+      );
+    }
+    const hasNoBookmark = isBookmarkedOnly && !searchText;
+    const textKey = hasNoBookmark ? 'guide.noBookmarks' : 'common.noResults';
+    return (
+      <EmptyState
+        icon={hasNoBookmark ? 'bookmark-outline' : 'magnify'}
+        title={t(`${textKey}.title`)}
+        message={t(`${textKey}.message`)}
+        action={{
+          label: t('guide.showAll'),
+          onPress() {
+            setSelection({});
+            setSearchText('');
+          },
+        }}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <SearchHeader
+        title={t('guide.title')}
+        searchLabel={t('guide.search')}
+        searchText={searchText}
+        onSearchTextChange={setSearchText}
+      />
+      <View style={[screenStyles.toolbar, styles.toolbar]}>
+        <OfflineBanner query={guide} />
+        <FilterChips
+          label={t('guide.filter')}
+          value={type}
+          onChange={(value) => select({ type: value })}
+          options={[
+            { value: undefined, label: t('common.all') },
+            ...GUIDE_TYPES.map((value) => ({
+              value,
+              label: t(`guide.filters.${value}`),
+            })),
+          ]}
+        />
+        <View style={styles.refinements}>
+          <TopicChip
+            items={allItems}
+            value={topic}
+            onChange={(value) => select({ topic: value })}
+          />
+          <Chip
+            icon="bookmark-outline"
+            label={t('guide.bookmarked')}
+            isSelected={isBookmarkedOnly}
+            onPress={() => select({ isBookmarkedOnly: !isBookmarkedOnly })}
+          />
+        </View>
+      </View>
+      <FlashList
+        key={JSON.stringify([selection, searchText])}
+        data={items}
+        keyExtractor={(item) => item.id}
+        getItemType={(item) => item.type}
+        renderItem={({ item, index }) => (
+          <GuideListItem
+            item={item}
+            previousItem={items[index - 1]}
+            nextItem={items[index + 1]}
+            isDailyReminder={item === dailyReminder}
+          />
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListEmptyComponent={
+          <QueryView
+            query={guide}
+            skeleton={
+              <View style={screenStyles.stack}>
+                <Skeleton height={170} />
+                <ListSkeleton rowCount={4} coverSize={60} />
+              </View>
+            }
+          >
+            {renderEmptyState}
+          </QueryView>
+        }
+        contentContainerStyle={screenStyles.listContent}
+        {...pullToRefresh}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { gap: spacing.xs },
+  refinements: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginTop: -spacing.xs,
+  },
+});

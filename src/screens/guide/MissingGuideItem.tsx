@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryPlaceholder } from '../../components/QueryView';
+import {
+  EmptyState,
+  Screen,
+  ScreenBody,
+  ScreenHeader,
+} from '../../components/ui';
+import type { useGuideItem } from '../../hooks/useGuide';
+
+/** The screen of an item that is loading, cannot be loaded, or was withdrawn. */
+export function MissingGuideItem({
+  query,
+}: {
+  query: ReturnType<typeof useGuideItem>;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('guide.title')} />
+      <ScreenBody>
+        {query.isUnavailable || query.data ? (
+          <EmptyState
+            icon="archive-outline"
+            title={t('guide.unavailable.title')}
+            message={t('guide.unavailable.message')}
+          />
+        ) : (
+          <QueryPlaceholder query={query} />
+        )}
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MarkdownText } from '../../components/markdown/MarkdownText';
+import { ArtworkCover } from '../../components/player/ArtworkCover';
+import { DownloadAction } from '../../components/player/DownloadAction';
+import { FinishedChip } from '../../components/player/FinishedChip';
+import { PlayButton } from '../../components/player/PlayButton';
+import { SpeedChip } from '../../components/player/SpeedChip';
+import { TrackProgress } from '../../components/player/TrackProgress';
+import { VideoPlayer } from '../../components/player/VideoPlayer';
+import { Chip, ScreenBody } from '../../components/ui';
+import type { GuideRecording } from '../../services/queries/guideQueries';
+import { radii, spacing } from '../../theme';
+import { createGuideTrack } from './createGuideTrack';
+import { DetailTitle } from './DetailTitle';
+import { RelatedItems } from './RelatedItems';
+
+export function RecordingDetail({
+  recording,
+}: {
+  recording: GuideRecording;
+}): ReactElement {
+  const { t } = useTranslation();
+  const track = createGuideTrack(recording);
+  const isAudio = recording.type === 'audio';
+  return (
+    <>
+      {!isAudio && <VideoPlayer track={track} />}
+      <ScreenBody contentContainerStyle={!isAudio && styles.underVideo}>
+        {isAudio && (
+          <ArtworkCover
+            artwork={track.artwork}
+            width="100%"
+            height={180}
+            radius={radii.hero}
+          />
+        )}
+        <DetailTitle item={recording} />
+        {isAudio && (
+          <>
+            <TrackProgress track={track} />
+            <PlayButton track={track} label={t('player.play')} />
+          </>
+        )}
+        <View style={styles.chips}>
+          <SpeedChip />
+          <DownloadAction request={track.download}>
+            {({ icon, caption, onPress }) => (
+              <Chip icon={icon} label={caption} onPress={onPress} />
+            )}
+          </DownloadAction>
+          <FinishedChip track={track} />
+        </View>
+        <MarkdownText text={recording.body} />
+        <RelatedItems item={recording} />
+      </ScreenBody>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  underVideo: { paddingTop: spacing.lg },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,0 +1,36 @@
+import { getGuideArtwork } from '../../components/guide/guidePresentation';
+import type { DownloadRequest } from '../../domain/downloads/download';
+import type { Track } from '../../domain/player/track';
+import { t } from '../../i18n';
+import type { GuideRecording } from '../../services/queries/guideQueries';
+
+export function createGuideTrack(
+  item: GuideRecording,
+): Track & { download: DownloadRequest } {
+  const { id, title, mediaUrl, mimeType, sizeBytes, durationSec } = item;
+  const collectionTitle = t('guide.title');
+  const link = `oulfa://guide/${id}`;
+  return {
+    kind: 'guide',
+    id,
+    title,
+    collectionTitle,
+    mediaUrl,
+    durationSec,
+    link,
+    artwork: getGuideArtwork(item),
+    download: {
+      id: `guide:${id}`,
+      version: mediaUrl,
+      title,
+      link,
+      group: {
+        id: 'guide',
+        title: collectionTitle,
+        tint: 'clay',
+        icon: 'compass-outline',
+      },
+      files: [{ url: mediaUrl, mimeType, sizeBytes }],
+    },
+  };
+}
