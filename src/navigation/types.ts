@@ -40,10 +40,17 @@ export type ScreenParams = {
 
   // Invocations, names, glossary, Arabic and quiz
   Invocations: undefined;
+  Occasion: { id: string; invocationId?: string };
   DivineNames: undefined;
+  DivineName: { number: string };
   Glossary: undefined;
   Arabic: undefined;
+  ArabicLetter: { position: string };
+  VocabularyList: { id: string };
+  CardReview: { listId: string };
   Quiz: undefined;
+  QuizRound: { themeId: string };
+  QuizHistory: undefined;
 
   // Questions
   Questions: undefined;

@@ -69,3 +69,23 @@ export function searchGlossary(
   );
   return [...new Set(matches)];
 }
+
+/** A term, or the initial that heads the terms after it. */
+export type GlossaryRow = GlossaryTerm | string;
+
+/** Every term under its initial for a blank `query`, otherwise the ranked matches. */
+export function listGlossaryRows(
+  entries: readonly GlossaryEntry[],
+  query: string,
+): GlossaryRow[] {
+  if (normalizeSearchText(query) !== '') {
+    return searchGlossary(entries, query).map(({ term }) => term);
+  }
+  const initials = new Set(entries.map(({ initial }) => initial));
+  return [...initials].flatMap((initial) => [
+    initial,
+    ...entries
+      .filter((entry) => entry.initial === initial)
+      .map(({ term }) => term),
+  ]);
+}

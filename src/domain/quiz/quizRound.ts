@@ -90,3 +90,13 @@ export function getScoreLevel(
   if (score >= 7) return 'high';
   return score >= 5 ? 'medium' : 'low';
 }
+
+export function getBestScore(
+  attempts: readonly { theme: string; score: number }[],
+  themeId: string,
+): number | undefined {
+  const scores = attempts
+    .filter(({ theme }) => theme === themeId)
+    .map(({ score }) => score);
+  return scores.length > 0 ? Math.max(...scores) : undefined;
+}

@@ -1,1 +1,42 @@
-export const arabic = {} as const;
+export const arabic = {
+  title: 'Arabe',
+  sections: {
+    label: 'Rubrique',
+    alphabet: 'Alphabet',
+    vocabulary: 'Vocabulaire',
+  },
+  alphabetHint: 'L’arabe se lit de droite à gauche. Touchez une lettre.',
+  letter: {
+    label: 'Lettre {{name}}',
+    position: 'Lettre {{position}} sur {{total}}',
+    pronunciation: 'Son « {{transliteration}} »',
+    forms: 'Ses quatre formes',
+    positions: {
+      isolated: 'Isolée',
+      initial: 'Au début',
+      medial: 'Au milieu',
+      final: 'À la fin',
+    },
+    nonJoining:
+      'C’est l’une des six lettres qui ne s’attachent jamais à la suivante.',
+    example: 'Dans un mot',
+  },
+  wordCount_one: '{{count}} mot',
+  wordCount_other: '{{count}} mots',
+  review: {
+    start: 'Réviser avec les cartes',
+    title: 'Révision',
+    progress: 'Mots connus : {{count}} sur {{total}}',
+    position: 'Carte {{number}} sur {{total}}',
+    retryPosition: 'À revoir · carte {{number}} sur {{total}}',
+    flipHint: 'Touchez pour retourner la carte',
+    showMeaning: '{{word}} : voir la traduction',
+    showWord: '{{meaning}} : voir le mot arabe',
+    grades: { missed: 'À revoir', known: 'Je savais' },
+    doneTitle: 'Liste révisée',
+    donePerfect: 'Vous connaissiez tous les mots du premier coup.',
+    doneWithMisses_one: 'Un mot vous a demandé un autre essai.',
+    doneWithMisses_other: '{{count}} mots vous ont demandé un autre essai.',
+    restart: 'Recommencer',
+  },
+} as const;

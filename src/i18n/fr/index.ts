@@ -24,6 +24,7 @@ import { prayer } from './prayer';
 import { questions } from './questions';
 import { quiz } from './quiz';
 import { quran } from './quran';
+import { reference } from './reference';
 import { religion } from './religion';
 import { tabs } from './tabs';
 import { will } from './will';
@@ -55,6 +56,7 @@ export const fr = {
   questions,
   quiz,
   quran,
+  reference,
   religion,
   tabs,
   will,

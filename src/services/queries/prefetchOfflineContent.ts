@@ -4,6 +4,13 @@ import { prefetchLessons } from './lessonsQueries';
 import { createCalendarEventsQuery } from './calendarQueries';
 import { createGuideQuery } from './guideQueries';
 import { createLatestNewsQuery } from './newsQueries';
+import {
+  createArabicQuery,
+  createDivineNamesQuery,
+  createGlossaryQuery,
+  createOccasionsQuery,
+  createQuizThemesQuery,
+} from './referenceQueries';
 
 /**
  * Fetches or revalidates the text that must be readable offline before its screen was ever opened.
@@ -17,4 +24,9 @@ export async function prefetchOfflineContent(
   await prefetchLessons(queryClient, api);
   await queryClient.prefetchQuery(createCalendarEventsQuery(api));
   await queryClient.prefetchQuery(createGuideQuery(api));
+  await queryClient.prefetchQuery(createOccasionsQuery(api));
+  await queryClient.prefetchQuery(createDivineNamesQuery(api));
+  await queryClient.prefetchQuery(createGlossaryQuery(api));
+  await queryClient.prefetchQuery(createArabicQuery(api));
+  await queryClient.prefetchQuery(createQuizThemesQuery(api));
 }

@@ -1,0 +1,34 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { ConfirmSheet } from './ui';
+
+interface LeaveConfirmationProps {
+  isEnabled: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}
+
+/** Asks before the header's button, Android's Back or a swipe closes the screen. */
+export function LeaveConfirmation({
+  isEnabled,
+  ...texts
+}: LeaveConfirmationProps): ReactElement {
+  const navigation = useNavigation();
+  const [pendingAction, setPendingAction] = useState<NavigationAction>();
+  usePreventRemove(isEnabled, ({ data }) => setPendingAction(data.action));
+  return (
+    <ConfirmSheet
+      {...texts}
+      isDestructive
+      isVisible={pendingAction !== undefined}
+      onClose={() => setPendingAction(undefined)}
+      onConfirm={() => pendingAction && navigation.dispatch(pendingAction)}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { QueryState } from '../../hooks/QueryState';
+import { QueryView } from '../QueryView';
+import {
+  EmptyState,
+  ListSkeleton,
+  Screen,
+  ScreenBody,
+  ScreenHeader,
+} from '../ui';
+
+interface ContentPlaceholderProps {
+  title: string;
+  query: QueryState<unknown>;
+  /** Why there is nothing to show once `query` has loaded. */
+  reason: 'empty' | 'removed';
+}
+
+/** The whole screen while its content is loading, has failed, is empty or no longer exists. */
+export function ContentPlaceholder({
+  title,
+  query,
+  reason,
+}: ContentPlaceholderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader title={title} />
+      <ScreenBody>
+        <QueryView
+          query={query}
+          skeleton={<ListSkeleton rowCount={7} coverSize={48} />}
+        >
+          {() => (
+            <EmptyState
+              icon="book-open-blank-variant-outline"
+              title={t(`reference.${reason}.title`)}
+              message={t(`reference.${reason}.message`)}
+            />
+          )}
+        </QueryView>
+      </ScreenBody>
+    </Screen>
+  );
+}

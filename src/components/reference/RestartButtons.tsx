@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, screenStyles } from '../ui';
+
+interface RestartButtonsProps {
+  restartLabel: string;
+  onRestart: () => void;
+}
+
+/** For the footer of a finished exercise: starts it again, or closes the screen. */
+export function RestartButtons({
+  restartLabel,
+  onRestart,
+}: RestartButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <Button
+        variant="outline"
+        label={restartLabel}
+        onPress={onRestart}
+        style={screenStyles.fill}
+      />
+      <Button
+        label={t('reference.finish')}
+        onPress={() => navigation.goBack()}
+        style={screenStyles.fill}
+      />
+    </>
+  );
+}

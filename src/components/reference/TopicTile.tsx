@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing, tints, type TintName } from '../../theme';
+import {
+  AppText,
+  Badge,
+  Icon,
+  PatternBackground,
+  Touchable,
+  type IconName,
+} from '../ui';
+
+/** Lays `TopicTile` elements out in two columns. */
+export function TileGrid({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.grid}>{children}</View>;
+}
+
+interface TopicTileProps {
+  title: string;
+  subtitle: string;
+  icon: IconName;
+  tint: TintName;
+  badge?: string;
+  onPress: () => void;
+}
+
+export function TopicTile({
+  title,
+  subtitle,
+  icon,
+  tint,
+  badge,
+  onPress,
+}: TopicTileProps): ReactElement {
+  return (
+    <Touchable onPress={onPress} style={styles.tile}>
+      <PatternBackground gradient={tints[tint].gradient} tileSize={36} />
+      <View style={styles.top}>
+        <Icon name={icon} size={28} color={colors.goldOnDark} />
+        {badge ? <Badge label={badge} tone={tint} /> : null}
+      </View>
+      <AppText variant="heading" color="onDark" maxFontSizeMultiplier={1.3}>
+        {title}
+      </AppText>
+      <AppText variant="caption" color="onDark">
+        {subtitle}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    gap: 2,
+    padding: 14,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
+  top: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    marginBottom: spacing.lg,
+  },
+});

@@ -1,0 +1,10 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  createOccasionsQuery,
+  type Occasion,
+} from '../services/queries/referenceQueries';
+import { useServices } from './useServices';
+
+export function useOccasions(): UseQueryResult<Occasion[]> {
+  return useQuery(createOccasionsQuery(useServices().api));
+}

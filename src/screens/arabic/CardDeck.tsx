@@ -1,0 +1,113 @@
+import type { Dispatch, ReactElement, SetStateAction } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PlayButton } from '../../components/player/PlayButton';
+import {
+  AppText,
+  Button,
+  ProgressBar,
+  Screen,
+  ScreenHeader,
+  screenStyles,
+  useReducedMotion,
+} from '../../components/ui';
+import {
+  countKnownWords,
+  gradeCard,
+  type CardReview,
+} from '../../domain/arabic/cardReview';
+import { useServices } from '../../hooks/useServices';
+import type {
+  VocabularyList,
+  VocabularyWord,
+} from '../../services/queries/referenceQueries';
+import { spacing } from '../../theme';
+import { createWordTrack } from './arabicTracks';
+import { FlipCard } from './FlipCard';
+
+const GRADE_BUTTONS = [
+  { grade: 'missed', icon: 'refresh', variant: 'outline' },
+  { grade: 'known', icon: 'check', variant: 'primary' },
+] as const;
+
+interface CardDeckProps {
+  list: VocabularyList;
+  review: CardReview<VocabularyWord>;
+  onChange: Dispatch<SetStateAction<CardReview<VocabularyWord>>>;
+}
+
+export function CardDeck({
+  list,
+  review,
+  onChange,
+}: CardDeckProps): ReactElement {
+  const { t } = useTranslation();
+  const { Pager } = useServices().adapters;
+  const isMotionReduced = useReducedMotion();
+  const { cards, cardIndex, roundNumber, wordCount } = review;
+  const currentWord = cards[cardIndex]?.word;
+  const track = currentWord && createWordTrack(list, currentWord);
+  const knownCount = countKnownWords(review);
+  const progressLabel = t('arabic.review.progress', {
+    count: knownCount,
+    total: wordCount,
+  });
+
+  return (
+    <Screen
+      footer={GRADE_BUTTONS.map(({ grade, ...appearance }) => (
+        <Button
+          key={grade}
+          label={t(`arabic.review.grades.${grade}`)}
+          onPress={() => onChange((current) => gradeCard(current, grade))}
+          style={screenStyles.fill}
+          {...appearance}
+        />
+      ))}
+    >
+      <ScreenHeader
+        title={list.title}
+        subtitle={t(
+          roundNumber === 1
+            ? 'arabic.review.position'
+            : 'arabic.review.retryPosition',
+          { number: cardIndex + 1, total: cards.length },
+        )}
+        action={track && <PlayButton track={track} />}
+      />
+      <View style={screenStyles.toolbar}>
+        <ProgressBar label={progressLabel} ratio={knownCount / wordCount} />
+        <AppText variant="caption" color="textSecondary" align="center">
+          {progressLabel}
+        </AppText>
+      </View>
+      <Pager
+        key={roundNumber}
+        pageIndex={cardIndex}
+        isAnimated={!isMotionReduced}
+        onPageChange={(pageIndex) =>
+          onChange((current) => ({ ...current, cardIndex: pageIndex }))
+        }
+      >
+        {cards.map((card, index) => (
+          <View
+            key={card.word.id}
+            aria-hidden={index !== cardIndex}
+            style={styles.page}
+          >
+            <FlipCard card={card} isActive={index === cardIndex} />
+          </View>
+        ))}
+      </Pager>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+  },
+});

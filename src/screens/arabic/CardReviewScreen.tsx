@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
+import { createCardReview } from '../../domain/arabic/cardReview';
+import { useArabicContent } from '../../hooks/useArabic';
+import type { ScreenProps } from '../../navigation/types';
+import type { VocabularyList } from '../../services/queries/referenceQueries';
+import { CardDeck } from './CardDeck';
+import { ReviewSummary } from './ReviewSummary';
+
+function ListReview({ list }: { list: VocabularyList }): ReactElement {
+  const [review, setReview] = useState(() => createCardReview(list.words));
+  return review.cards.length > 0 ? (
+    <CardDeck list={list} review={review} onChange={setReview} />
+  ) : (
+    <ReviewSummary
+      list={list}
+      missedWords={review.missedWords}
+      onRestart={() => setReview(createCardReview(list.words))}
+    />
+  );
+}
+
+export function CardReviewScreen({
+  route,
+}: ScreenProps<'CardReview'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useArabicContent();
+  const list = query.data?.lists.find(({ id }) => id === route.params.listId);
+  return list ? (
+    <ListReview list={list} />
+  ) : (
+    <ContentPlaceholder
+      title={t('arabic.review.title')}
+      query={query}
+      reason="removed"
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RestartButtons } from '../../components/reference/RestartButtons';
+import {
+  EmptyState,
+  ListGroup,
+  Screen,
+  ScreenBody,
+  ScreenHeader,
+} from '../../components/ui';
+import type {
+  VocabularyList,
+  VocabularyWord,
+} from '../../services/queries/referenceQueries';
+import { WordRow } from './WordRow';
+
+interface ReviewSummaryProps {
+  list: VocabularyList;
+  missedWords: VocabularyWord[];
+  onRestart: () => void;
+}
+
+export function ReviewSummary({
+  list,
+  missedWords,
+  onRestart,
+}: ReviewSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const count = missedWords.length;
+  return (
+    <Screen
+      footer={
+        <RestartButtons
+          restartLabel={t('arabic.review.restart')}
+          onRestart={onRestart}
+        />
+      }
+    >
+      <ScreenHeader title={list.title} subtitle={t('arabic.review.title')} />
+      <ScreenBody>
+        <EmptyState
+          icon="check-decagram-outline"
+          title={t('arabic.review.doneTitle')}
+          message={
+            count === 0
+              ? t('arabic.review.donePerfect')
+              : t('arabic.review.doneWithMisses', { count })
+          }
+        />
+        {count > 0 && (
+          <ListGroup>
+            {missedWords.map((word) => (
+              <WordRow key={word.id} list={list} word={word} />
+            ))}
+          </ListGroup>
+        )}
+      </ScreenBody>
+    </Screen>
+  );
+}

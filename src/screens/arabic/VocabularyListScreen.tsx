@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
+import {
+  Button,
+  ListGroupItem,
+  Screen,
+  ScreenHeader,
+  screenStyles,
+} from '../../components/ui';
+import { useArabicContent } from '../../hooks/useArabic';
+import type { ScreenProps } from '../../navigation/types';
+import { WordRow } from './WordRow';
+
+export function VocabularyListScreen({
+  route,
+  navigation,
+}: ScreenProps<'VocabularyList'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useArabicContent();
+  const list = query.data?.lists.find(({ id }) => id === route.params.id);
+  if (!list) {
+    return (
+      <ContentPlaceholder
+        title={t('arabic.title')}
+        query={query}
+        reason="removed"
+      />
+    );
+  }
+
+  const count = list.words.length;
+  return (
+    <Screen
+      footer={
+        <Button
+          icon="cards-outline"
+          label={t('arabic.review.start')}
+          onPress={() => navigation.navigate('CardReview', { listId: list.id })}
+          style={screenStyles.fill}
+        />
+      }
+    >
+      <ScreenHeader
+        title={list.title}
+        subtitle={t('arabic.wordCount', { count })}
+      />
+      <FlashList
+        data={list.words}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <ListGroupItem isFirst={index === 0} isLast={index === count - 1}>
+            <WordRow list={list} word={item} />
+          </ListGroupItem>
+        )}
+        contentContainerStyle={screenStyles.listContent}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import {
+  createArabicLetter,
+  createVocabularyList,
+} from '../../../dev/testing/factories/reference';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+const handlers = {
+  'GET /arabic': {
+    letters: [
+      createArabicLetter(),
+      createArabicLetter({ id: 'dal', position: 8, textAr: 'د', name: 'Dāl' }),
+    ],
+    lists: [createVocabularyList()],
+  },
+};
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+function renderReview() {
+  return renderApp({
+    screen: 'CardReview',
+    params: { listId: 'list-1' },
+    handlers,
+  });
+}
+
+it('shows the joined forms of a letter', async () => {
+  await renderApp({ screen: 'Arabic', handlers });
+
+  await pressButton('Lettre Bāʾ');
+
+  expect(screen.getByText('ـبـ')).toBeOnTheScreen();
+});
+
+it('explains a letter that does not join the next one', async () => {
+  await renderApp({ screen: 'Arabic', handlers });
+
+  await pressButton('Lettre Dāl');
+
+  expect(screen.getByText(/ne s’attachent jamais/)).toBeOnTheScreen();
+  expect(screen.queryByText('ـدـ')).toBeNull();
+});
+
+it('hides the meaning until the card is flipped', async () => {
+  await renderReview();
+  await screen.findByText('Carte 1 sur 2');
+  expect(screen.queryByText(/^(Père|Mère)$/)).toBeNull();
+
+  await pressButton(/voir la traduction/);
+
+  expect(screen.getByText(/^(Père|Mère)$/)).toBeOnTheScreen();
+});
+
+it('brings a missed card back', async () => {
+  await renderReview();
+
+  await pressButton('À revoir');
+  await pressButton('Je savais');
+
+  expect(screen.getByText('À revoir · carte 1 sur 1')).toBeOnTheScreen();
+});
+
+it('ends when every card is known', async () => {
+  await renderReview();
+
+  await pressButton('Je savais');
+  await pressButton('Je savais');
+
+  expect(screen.getByText('Liste révisée')).toBeOnTheScreen();
+});

@@ -1,0 +1,45 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createGlossaryTerm } from '../../../dev/testing/factories/reference';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+async function searchFor(query: string) {
+  const items = ['Wuḍūʾ', 'ʿUmra'].map(createGlossaryTerm);
+  await renderApp({
+    screen: 'Glossary',
+    handlers: { 'GET /glossary': { items } },
+  });
+  fireEvent.changeText(
+    await screen.findByLabelText('Rechercher un terme'),
+    query,
+  );
+}
+
+it('keeps only the matching terms', async () => {
+  await searchFor('wudu');
+
+  expect(await screen.findByText('Wuḍūʾ')).toBeOnTheScreen();
+  expect(screen.queryByText('ʿUmra')).toBeNull();
+});
+
+it('indexes the initials while the query is blank', async () => {
+  await searchFor(' ');
+
+  expect(
+    await screen.findAllByLabelText(/^Aller à la lettre [UW]$/),
+  ).toHaveLength(2);
+});
+
+it('says when nothing matches', async () => {
+  await searchFor('xyz');
+
+  expect(await screen.findByText('Aucun résultat')).toBeOnTheScreen();
+});
+
+it('explains that the text needs a first connection', async () => {
+  await renderApp({ screen: 'Glossary', deviceState: { isOnline: false } });
+
+  expect(await screen.findByText('Hors ligne')).toBeOnTheScreen();
+});

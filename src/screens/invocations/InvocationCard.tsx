@@ -1,0 +1,119 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BookmarkButton } from '../../components/BookmarkButton';
+import { OnlineOnlyNotice } from '../../components/player/OnlineOnlyNotice';
+import { PlayButton } from '../../components/player/PlayButton';
+import {
+  AppText,
+  ArabicText,
+  Card,
+  IconButton,
+  Notice,
+} from '../../components/ui';
+import { useShareText } from '../../hooks/useShareText';
+import type {
+  Invocation,
+  Occasion,
+} from '../../services/queries/referenceQueries';
+import { spacing } from '../../theme';
+import { getOccasionTint } from './getOccasionTint';
+import { RepeatCounter } from './RepeatCounter';
+
+interface InvocationCardProps {
+  occasion: Occasion;
+  invocation: Invocation;
+  count: number;
+  onCountChange: (count: number) => void;
+}
+
+export function InvocationCard({
+  occasion,
+  invocation,
+  ...counterProps
+}: InvocationCardProps): ReactElement {
+  const { t } = useTranslation();
+  const shareText = useShareText();
+  const { id, title, textAr, transliteration, textFr, source, note, audioUrl } =
+    invocation;
+
+  function shareInvocation(): void {
+    const parts = [title, textAr, transliteration, textFr, source];
+    shareText({ title, message: parts.join('\n\n') });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <AppText
+          role="heading"
+          variant="reading"
+          weight="semiBold"
+          style={styles.label}
+        >
+          {title}
+        </AppText>
+        {audioUrl && (
+          <PlayButton
+            variant="plain"
+            track={{
+              kind: 'invocation',
+              id,
+              title,
+              collectionTitle: occasion.title,
+              mediaUrl: audioUrl,
+              artwork: { tint: getOccasionTint(occasion), icon: occasion.icon },
+              link: `oulfa://invocations/${occasion.id}/${id}`,
+            }}
+          />
+        )}
+        <BookmarkButton
+          targetType="invocation"
+          targetId={id}
+          title={title}
+          variant="plain"
+        />
+      </View>
+      <ArabicText
+        size={invocation.isQuranic ? 24 : 26}
+        script={invocation.isQuranic ? 'quran' : 'arabic'}
+      >
+        {textAr}
+      </ArabicText>
+      <AppText color="goldText">{transliteration}</AppText>
+      <AppText variant="reading">{textFr}</AppText>
+      {note && <Notice message={note} />}
+      {audioUrl && <OnlineOnlyNotice mediaUrl={audioUrl} />}
+      {invocation.repeatCount > 1 && (
+        <RepeatCounter
+          title={title}
+          total={invocation.repeatCount}
+          {...counterProps}
+        />
+      )}
+      <View style={styles.row}>
+        <AppText variant="secondary" color="textSecondary" style={styles.label}>
+          {source}
+        </AppText>
+        <IconButton
+          icon="share-variant-outline"
+          variant="plain"
+          iconSize={20}
+          label={t('invocations.shareTitle', { title })}
+          onPress={shareInvocation}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, marginBottom: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginVertical: -spacing.sm,
+    marginRight: -spacing.sm,
+  },
+  label: { flex: 1, paddingVertical: spacing.sm },
+});

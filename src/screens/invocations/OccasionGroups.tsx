@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TileGrid, TopicTile } from '../../components/reference/TopicTile';
+import {
+  Icon,
+  ListGroup,
+  ListRow,
+  ScreenBody,
+  SectionHeader,
+  Star,
+} from '../../components/ui';
+import type { Occasion } from '../../services/queries/referenceQueries';
+import { tints } from '../../theme';
+import { getOccasionTint } from './getOccasionTint';
+
+const GROUPS = ['daily', 'worship', 'life', 'hardship'] as const;
+
+export function OccasionGroups({
+  occasions,
+}: {
+  occasions: Occasion[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function getEntryProps({ id, title, invocations }: Occasion) {
+    return {
+      title,
+      subtitle: t('invocations.count', { count: invocations.length }),
+      onPress: () => navigation.navigate('Occasion', { id }),
+    };
+  }
+
+  function renderTile(occasion: Occasion): ReactElement {
+    return (
+      <TopicTile
+        key={occasion.id}
+        icon={occasion.icon}
+        tint={getOccasionTint(occasion)}
+        {...getEntryProps(occasion)}
+      />
+    );
+  }
+
+  function renderRow(occasion: Occasion): ReactElement {
+    const { light, dark } = tints[getOccasionTint(occasion)];
+    return (
+      <ListRow
+        key={occasion.id}
+        leading={
+          <Star size={44} fill={light}>
+            <Icon name={occasion.icon} size={20} color={dark} />
+          </Star>
+        }
+        {...getEntryProps(occasion)}
+      />
+    );
+  }
+
+  return (
+    <ScreenBody>
+      {GROUPS.map((group) => {
+        const members = occasions.filter(
+          (occasion) => occasion.group === group,
+        );
+        if (members.length === 0) return null;
+        return (
+          <Fragment key={group}>
+            <SectionHeader title={t(`invocations.groups.${group}`)} />
+            {group === 'daily' ? (
+              <TileGrid>{members.map(renderTile)}</TileGrid>
+            ) : (
+              <ListGroup>{members.map(renderRow)}</ListGroup>
+            )}
+          </Fragment>
+        );
+      })}
+    </ScreenBody>
+  );
+}

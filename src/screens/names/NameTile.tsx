@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText, ArabicText, Card, Star } from '../../components/ui';
+import type { DivineName } from '../../services/queries/referenceQueries';
+import { colors, spacing } from '../../theme';
+
+export const TILE_MARGIN = spacing.md / 2;
+
+interface NameTileProps {
+  name: DivineName;
+  /** The name that the player holds. */
+  isCurrent: boolean;
+}
+
+export const NameTile = memo(function NameTile({
+  name: { number, textAr, transliteration, meaningFr },
+  isCurrent,
+}: NameTileProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card
+      tone={isCurrent ? 'primary' : 'surface'}
+      isPadded={false}
+      label={t('names.tileLabel', { number, transliteration, meaningFr })}
+      onPress={() =>
+        navigation.navigate('DivineName', { number: String(number) })
+      }
+      style={[styles.tile, isCurrent && styles.currentTile]}
+    >
+      <Star size={32} stroke={colors.gold}>
+        <AppText
+          variant="caption"
+          weight="medium"
+          color="goldText"
+          allowFontScaling={false}
+        >
+          {number}
+        </AppText>
+      </Star>
+      <ArabicText size={30} color="primary" align="center">
+        {textAr}
+      </ArabicText>
+      <AppText variant="label" align="center">
+        {transliteration}
+      </AppText>
+      <AppText variant="secondary" color="textSecondary" align="center">
+        {meaningFr}
+      </AppText>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    margin: TILE_MARGIN,
+    padding: spacing.md,
+  },
+  currentTile: { borderColor: colors.primary },
+});

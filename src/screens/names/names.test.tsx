@@ -1,0 +1,59 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createDivineName } from '../../../dev/testing/factories/reference';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+function renderNames(items = [createDivineName(1), createDivineName(2)]) {
+  return renderApp({
+    screen: 'DivineNames',
+    handlers: { 'GET /divine-names': { items } },
+  });
+}
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+it('plays every name that has audio, in order', async () => {
+  const { adapters } = await renderNames([
+    createDivineName(1),
+    createDivineName(2, { audioUrl: null }),
+    createDivineName(3),
+  ]);
+  await pressButton('Tout écouter');
+
+  await act(async () => adapters.audioPlayer.emit({ type: 'ended' }));
+
+  await waitFor(() =>
+    expect(adapters.audioPlayer.source?.url).toContain('name-3.mp3'),
+  );
+});
+
+it('plays one name from its detail', async () => {
+  const { adapters } = await renderNames();
+  await pressButton(/^2\. /);
+
+  await pressButton('Écouter');
+
+  await waitFor(() =>
+    expect(adapters.audioPlayer.source?.url).toContain('name-2.mp3'),
+  );
+});
+
+it('shows no play control when no name has audio', async () => {
+  await renderNames([createDivineName(1, { audioUrl: null })]);
+  await screen.findByText('Nom 1');
+
+  expect(screen.queryByText('Tout écouter')).toBeNull();
+});
+
+it('moves from a detail to the next name', async () => {
+  await renderNames();
+  await pressButton(/^1\. /);
+
+  await pressButton(/^Suivant/);
+
+  expect(screen.getByText('Explication 2')).toBeOnTheScreen();
+});

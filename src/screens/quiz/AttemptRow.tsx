@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, ListRow } from '../../components/ui';
+import {
+  getScoreLevel,
+  QUESTIONS_PER_ROUND,
+} from '../../domain/quiz/quizRound';
+import type { QuizAttempt } from '../../hooks/useQuizAttempts';
+import { useQuizThemes } from '../../hooks/useQuizThemes';
+import { formatRelativeDate } from '../../i18n/formatDate';
+
+const LEVEL_TONES = {
+  perfect: 'green',
+  high: 'green',
+  medium: 'gold',
+  low: 'clay',
+} as const;
+
+export function AttemptRow({
+  attempt: { theme: themeId, score, takenAt },
+}: {
+  attempt: QuizAttempt;
+}): ReactElement {
+  const { t } = useTranslation();
+  const themes = useQuizThemes().data;
+  const theme = themes?.find(({ id }) => id === themeId);
+  const fallbackTitle = t(themes ? 'quiz.history.removedTheme' : 'quiz.title');
+  return (
+    <ListRow
+      icon={theme?.icon ?? 'lightbulb-on-outline'}
+      title={theme?.title ?? fallbackTitle}
+      subtitle={formatRelativeDate(new Date(takenAt))}
+      accessory={
+        <View>
+          <Badge
+            label={t('quiz.score', { score, total: QUESTIONS_PER_ROUND })}
+            tone={LEVEL_TONES[getScoreLevel(score)]}
+          />
+        </View>
+      }
+    />
+  );
+}
