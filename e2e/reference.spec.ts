@@ -62,9 +62,7 @@ test('the five sections open offline after one connection', async ({
   page,
 }) => {
   await phone.launch();
-  await page.waitForFunction(() =>
-    Object.keys(localStorage).some((key) => key.includes('"offline","quiz"')),
-  );
+  await phone.waitUntilStored('Horaires, gestes et purification');
   await phone.setState({ isOnline: false });
   await phone.restart();
 

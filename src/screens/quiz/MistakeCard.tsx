@@ -16,7 +16,9 @@ export function MistakeCard({
       <Notice
         tone="error"
         icon="close-circle"
-        message={t('quiz.result.yourAnswer', { answer: options[answerIndex] ?? '' })}
+        message={t('quiz.result.yourAnswer', {
+          answer: options[answerIndex] ?? '',
+        })}
       />
       <Notice
         icon="check-circle"

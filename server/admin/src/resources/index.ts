@@ -2,6 +2,7 @@ import { calendarResource } from './calendar';
 import { guideResource } from './guide';
 import { lessonSeriesResource, lessonsResource } from './lessons';
 import { newsResource } from './news';
+import { referenceResources } from './reference';
 import type { AdminResource } from './resource';
 import { usersResource } from './users';
 
@@ -13,4 +14,5 @@ export const resources: AdminResource[] = [
   lessonsResource,
   calendarResource,
   usersResource,
+  ...referenceResources,
 ];

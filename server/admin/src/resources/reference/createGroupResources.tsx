@@ -1,0 +1,189 @@
+import { Card, Stack, Typography } from '@mui/material';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  CreateButton,
+  DataTable,
+  EditButton,
+  Pagination,
+  ReferenceInput,
+  ReferenceManyField,
+  required,
+  SelectInput,
+  Show,
+  useRecordContext,
+  type Identifier,
+  type RedirectionSideEffect,
+} from 'react-admin';
+import { PositionField } from '../../components/PositionField';
+import { ResourceCreate } from '../../components/ResourceCreate';
+import { ResourceEdit } from '../../components/ResourceEdit';
+import { ResourceForm } from '../../components/ResourceForm';
+import { ResourceList } from '../../components/ResourceList';
+import type { AdminResource } from '../resource';
+
+const POSITION_SORT = { field: 'position', order: 'ASC' } as const;
+
+interface Level extends Pick<AdminResource, 'name' | 'label'> {
+  createTitle: string;
+  editTitle: string;
+  emptyMessage: string;
+  columns?: ReactNode;
+  inputs: ReactNode;
+}
+
+interface GroupDefinition {
+  icon: AdminResource['icon'];
+  group: Level;
+  item: Level & {
+    /** The field that holds the id of the item's group, and its label. */
+    groupSource: string;
+    groupLabel: string;
+    sortField: string;
+    defaultValues?: object;
+  };
+}
+
+function getGroupPath({ group }: GroupDefinition, id: Identifier): string {
+  return `/${group.name}/${id}/show`;
+}
+
+function GroupList({ group, item }: GroupDefinition): ReactElement {
+  return (
+    <ResourceList
+      createLabel={group.createTitle}
+      emptyMessage={group.emptyMessage}
+      sort={POSITION_SORT}
+    >
+      <DataTable bulkActionButtons={false} rowClick="show">
+        <DataTable.Col label="Ordre" sx={{ width: 140 }}>
+          <PositionField />
+        </DataTable.Col>
+        <DataTable.Col source="title" label={item.groupLabel} disableSort />
+        {group.columns}
+      </DataTable>
+    </ResourceList>
+  );
+}
+
+function GroupDetails({ group, item }: GroupDefinition): ReactElement | null {
+  const record = useRecordContext();
+  if (!record) return null;
+  return (
+    <>
+      <Stack
+        direction="row"
+        sx={{ gap: 2, mb: 2, alignItems: 'center', flexWrap: 'wrap' }}
+      >
+        <Typography variant="h5" component="h2" sx={{ flex: 1 }}>
+          {record.title}
+        </Typography>
+        <EditButton label={group.editTitle} variant="outlined" size="medium" />
+        <CreateButton
+          resource={item.name}
+          label={item.createTitle}
+          variant="contained"
+          size="medium"
+          state={{ record: { [item.groupSource]: record.id } }}
+        />
+      </Stack>
+      <Card sx={{ overflowX: 'auto' }}>
+        <ReferenceManyField
+          reference={item.name}
+          target={item.groupSource}
+          sort={{ field: item.sortField, order: 'ASC' }}
+          perPage={50}
+          pagination={<Pagination />}
+          empty={
+            <Typography color="textSecondary" align="center" sx={{ p: 6 }}>
+              {item.emptyMessage}
+            </Typography>
+          }
+        >
+          <DataTable bulkActionButtons={false} rowClick="edit">
+            {item.columns}
+          </DataTable>
+        </ReferenceManyField>
+      </Card>
+    </>
+  );
+}
+
+function ItemForm(definition: GroupDefinition): ReactElement {
+  const { group, item } = definition;
+  const groupId = useRecordContext()?.[item.groupSource];
+  return (
+    <ResourceForm
+      defaultValues={item.defaultValues}
+      deleteButton={{ redirect: getGroupPath(definition, groupId) }}
+    >
+      <ReferenceInput
+        source={item.groupSource}
+        reference={group.name}
+        sort={POSITION_SORT}
+        perPage={1000}
+      >
+        <SelectInput
+          label={item.groupLabel}
+          optionText="title"
+          validate={required()}
+        />
+      </ReferenceInput>
+      {item.inputs}
+    </ResourceForm>
+  );
+}
+
+function createFormPages(
+  { name, label, createTitle, editTitle }: Level,
+  form: ReactElement,
+  redirect: RedirectionSideEffect,
+): AdminResource {
+  return {
+    name,
+    label,
+    roles: ['editor'],
+    create: (
+      <ResourceCreate title={createTitle} redirect={redirect}>
+        {form}
+      </ResourceCreate>
+    ),
+    edit: (
+      <ResourceEdit title={editTitle} redirect={redirect}>
+        {form}
+      </ResourceEdit>
+    ),
+  };
+}
+
+/** An ordered list of groups in the menu. The page of a group lists its items. */
+export function createGroupResources(
+  definition: GroupDefinition,
+): AdminResource[] {
+  const { icon, group, item } = definition;
+  const groupForm = (
+    <ResourceForm
+      deleteButton={{
+        confirmContent:
+          'Déplacez ou supprimez d’abord son contenu. Cette action est définitive.',
+      }}
+    >
+      {group.inputs}
+    </ResourceForm>
+  );
+  return [
+    {
+      ...createFormPages(group, groupForm, 'show'),
+      section: 'religion',
+      icon,
+      list: <GroupList {...definition} />,
+      show: (
+        <Show title={group.label} actions={false} component="div">
+          <GroupDetails {...definition} />
+        </Show>
+      ),
+    },
+    createFormPages(item, <ItemForm {...definition} />, (_name, _id, record) =>
+      getGroupPath(definition, record?.[item.groupSource]),
+    ),
+  ];
+}
