@@ -27,7 +27,7 @@ it('plays every name that has audio, in order', async () => {
   await act(async () => adapters.audioPlayer.emit({ type: 'ended' }));
 
   await waitFor(() =>
-    expect(adapters.audioPlayer.source?.url).toContain('name-3.mp3'),
+    expect(adapters.audioPlayer.source?.uri).toContain('name-3.mp3'),
   );
 });
 
@@ -38,7 +38,7 @@ it('plays one name from its detail', async () => {
   await pressButton('Écouter');
 
   await waitFor(() =>
-    expect(adapters.audioPlayer.source?.url).toContain('name-2.mp3'),
+    expect(adapters.audioPlayer.source?.uri).toContain('name-2.mp3'),
   );
 });
 
