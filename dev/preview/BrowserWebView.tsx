@@ -10,7 +10,7 @@ const BRIDGE_SCRIPT = `<script>
   window.ReactNativeWebView = { postMessage: (data) => parent.postMessage(data, parent.origin) };
 </script>`;
 
-/** Runs the same page in an iframe, with the bridge that react-native-webview injects. */
+/** Runs the same page in an iframe, with the bridge that react-native-webview has on Android. */
 export function BrowserWebView({
   ref,
   html,
@@ -21,7 +21,9 @@ export function BrowserWebView({
 
   useImperativeHandle(ref, () => ({
     postMessage: (data) =>
-      frameRef.current?.contentWindow?.postMessage(data, window.origin),
+      frameRef.current?.contentDocument?.dispatchEvent(
+        new MessageEvent('message', { data }),
+      ),
   }));
 
   useEffect(() => {

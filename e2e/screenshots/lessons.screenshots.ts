@@ -69,6 +69,10 @@ test('Series and audio player', async ({ phone, page }) => {
   await captureScreen(page, 'player/queue');
   await closeSheet(page);
   await phone.pressButton('Retour');
+  await page
+    .getByRole('heading', { name: 'Apprendre la prière' })
+    .last()
+    .evaluate((heading) => heading.scrollIntoView({ block: 'end' }));
   await captureScreen(page, 'lessons/series', { isMain: true });
   await phone.pressButton('Retour');
   await captureScreen(page, 'lessons/list', { isMain: true });

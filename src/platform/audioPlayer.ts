@@ -5,6 +5,8 @@ export interface MediaSource {
   uri: string;
   title: string;
   artist: string;
+  /** Shown on the lock screen. */
+  artworkUri?: string;
   positionSec: number;
   rate: number;
 }

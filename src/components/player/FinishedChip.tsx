@@ -12,7 +12,7 @@ export function FinishedChip({ track }: { track: Track }): ReactElement {
   const isFinished = useTrackProgress(track).state === 'finished';
   return (
     <Chip
-      icon="check"
+      icon={isFinished ? 'check-circle' : 'circle-outline'}
       label={t('player.finished')}
       isSelected={isFinished}
       onPress={() => player.setFinished(track, !isFinished)}

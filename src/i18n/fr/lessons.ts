@@ -19,6 +19,7 @@ export const lessons = {
   upNext: 'À suivre',
   lastEpisode: 'Dernier épisode',
   wholeSeries: 'Toute la série',
+  readMore: 'Lire la suite',
   notes: 'Notes',
   seriesAction: {
     start: 'Commencer la série',

@@ -34,7 +34,7 @@ export const player = {
     waiting:
       'La connexion est interrompue. La lecture reprendra d’elle-même, au même endroit.',
     unavailable:
-      'Disponible en ligne. Cet enregistrement n’est pas téléchargé : reconnectez-vous pour le lancer.',
+      'Disponible en ligne : cet enregistrement n’est pas téléchargé.',
     failed:
       'Cet enregistrement n’a pas pu être lu. Vérifiez votre connexion, puis réessayez.',
   },

@@ -78,13 +78,14 @@ export function createNativeAudioPlayer(): AudioPlayer {
   TrackPlayer.registerPlaybackService(() => () => new Promise(() => {}));
 
   return {
-    async load({ uri, title, artist, positionSec, rate }) {
+    async load({ uri, title, artist, artworkUri, positionSec, rate }) {
       if (!isSetUp) await setUpPlayer();
       isSetUp = true;
       await TrackPlayer.load({
         url: uri,
         title,
         artist,
+        artwork: artworkUri,
         pitchAlgorithm: PitchAlgorithm.Voice,
       });
       // Also for 0: iOS would otherwise apply a seek that the previous source left pending.

@@ -35,6 +35,14 @@ export function EpisodeDetails({
   const track = createLessonTrack(series, episode);
   const nextIndex = series.episodes.indexOf(episode) + 1;
   const upNext = series.episodes.slice(nextIndex, nextIndex + UP_NEXT_COUNT);
+  const notes = episode.notes !== '' && (
+    <>
+      <SectionHeader title={t('lessons.notes')} />
+      <Card>
+        <MarkdownText text={episode.notes} />
+      </Card>
+    </>
+  );
 
   return (
     <ScreenBody>
@@ -47,14 +55,8 @@ export function EpisodeDetails({
         <FinishedChip track={track} />
       </View>
       <DownloadFailureNotice requests={[track.download]} />
-      {episode.notes ? (
-        <>
-          <SectionHeader title={t('lessons.notes')} />
-          <Card>
-            <MarkdownText text={episode.notes} />
-          </Card>
-        </>
-      ) : null}
+      {/* An audio episode is opened for its notes; after a video, the next episode matters more. */}
+      {episode.mediaType === 'audio' && notes}
       <SectionHeader
         title={
           upNext.length > 0 ? t('lessons.upNext') : t('lessons.lastEpisode')
@@ -68,6 +70,7 @@ export function EpisodeDetails({
           ))}
         </ListGroup>
       )}
+      {episode.mediaType === 'video' && notes}
     </ScreenBody>
   );
 }

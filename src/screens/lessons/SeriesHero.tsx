@@ -14,6 +14,7 @@ import {
 import type { LessonSeriesDetail } from '../../services/queries/lessonsQueries';
 import { MIN_TOUCH_SIZE, playerGradients, radii, spacing } from '../../theme';
 import { EpisodePlayButton } from './EpisodePlayButton';
+import { SeriesDescription } from './SeriesDescription';
 
 const TOP_BAR_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.sm;
 const COVER_WIDTH_RATIO = 0.28;
@@ -83,7 +84,7 @@ export function SeriesHero({
             })}
           />
         )}
-        <AppText color="textSecondary">{series.description}</AppText>
+        <SeriesDescription text={series.description} />
         {children}
       </View>
     </View>

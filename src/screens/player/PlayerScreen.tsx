@@ -1,52 +1,24 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { BookmarkButton } from '../../components/BookmarkButton';
-import { ArtworkCover } from '../../components/player/ArtworkCover';
-import {
-  AppText,
-  PatternBackground,
-  Screen,
-  ScreenHeader,
-} from '../../components/ui';
+import { PatternBackground, Screen, ScreenHeader } from '../../components/ui';
 import { isBookmarkable } from '../../domain/player/track';
 import { usePlayback } from '../../hooks/usePlayer';
 import type { ScreenProps } from '../../navigation/types';
-import { playerGradients, radii, shadows, spacing } from '../../theme';
+import { playerGradients, spacing } from '../../theme';
 import { PlayerActions } from './PlayerActions';
+import { PlayerCover } from './PlayerCover';
 import { PlayerStatus } from './PlayerStatus';
+import { PlayerTitle } from './PlayerTitle';
 import { SeekBar } from './SeekBar';
 import { TransportControls } from './TransportControls';
-
-/** The height that the header, the titles and the controls need around the cover. */
-const CONTROLS_HEIGHT = 470;
-const MIN_COVER_SIZE = 120;
-const CLOSE_DISTANCE = 60;
 
 export function PlayerScreen({
   navigation,
 }: ScreenProps<'Player'>): ReactElement {
   const { t } = useTranslation();
   const track = usePlayback((state) => state.track);
-  const { width, height } = useWindowDimensions();
-  const coverSize = Math.max(
-    MIN_COVER_SIZE,
-    Math.min(width - 2 * spacing.xxl, height - CONTROLS_HEIGHT),
-  );
-  const swipeDown = usePanGesture({
-    runOnJS: true,
-    activeOffsetY: spacing.md,
-    failOffsetY: -spacing.sm,
-    onDeactivate({ translationY }) {
-      if (translationY > CLOSE_DISTANCE) navigation.goBack();
-    },
-  });
 
   useEffect(() => {
     if (!track && navigation.canGoBack()) navigation.goBack();
@@ -78,24 +50,9 @@ export function PlayerScreen({
         }
       />
       <ScrollView contentContainerStyle={styles.content}>
-        <GestureDetector gesture={swipeDown}>
-          <View style={styles.cover}>
-            <ArtworkCover
-              artwork={track.artwork}
-              height={coverSize}
-              radius={radii.sheet}
-            />
-          </View>
-        </GestureDetector>
+        <PlayerCover artwork={track.artwork} onSwipeDown={navigation.goBack} />
         <View style={styles.details}>
-          <View>
-            <AppText role="heading" variant="title" color="onDark">
-              {track.title}
-            </AppText>
-            {track.author ? (
-              <AppText color="onDarkSecondary">{track.author}</AppText>
-            ) : null}
-          </View>
+          <PlayerTitle track={track} />
           <PlayerStatus />
           <SeekBar />
         </View>
@@ -109,15 +66,9 @@ export function PlayerScreen({
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    justifyContent: 'space-evenly',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
-  },
-  cover: {
-    alignSelf: 'center',
-    borderRadius: radii.sheet,
-    boxShadow: shadows.floating,
   },
   details: { gap: spacing.xs, paddingHorizontal: spacing.lg },
 });

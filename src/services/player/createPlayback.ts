@@ -97,11 +97,13 @@ export function createPlayback(
   }
 
   function load(track: Track): void {
+    const { imageUrl } = track.artwork;
     setStatus('buffering');
     controller.load({
       uri: getUri(track),
       title: track.title,
       artist: track.collectionTitle,
+      artworkUri: imageUrl ? core.api.resolveUrl(imageUrl) : undefined,
       positionSec: store.getState().positionSec,
       rate: getRate(track),
     });

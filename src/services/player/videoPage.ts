@@ -61,9 +61,12 @@ export const VIDEO_PAGE_HTML = `<!doctype html>
   video.onerror = () => send({ type: 'failed' });
   video.ontimeupdate = sendProgress;
   video.onseeked = () => send({ type: 'seeked', positionSec: video.currentTime });
+  document.onvisibilitychange = () => document.hidden && video.pause();
 
   // Android dispatches the event on the document without bubbling; capturing receives it too.
   window.addEventListener('message', (event) => {
+    // The app's messages have no source window.
+    if (event.source) return;
     const command = JSON.parse(event.data);
     commands[command.type](command);
   }, true);
