@@ -1,7 +1,6 @@
 export const lessons = {
   title: 'Cours',
   search: 'Rechercher une série, un épisode',
-  closeSearch: 'Fermer la recherche',
   filter: 'Filtrer les séries',
   filters: {
     all: 'Toutes',

@@ -8,12 +8,10 @@ import { QueryView } from '../../components/QueryView';
 import {
   EmptyState,
   FilterChips,
-  IconButton,
   ListGroupItem,
   Screen,
-  ScreenHeader,
   screenStyles,
-  SearchField,
+  SearchHeader,
   SectionHeader,
 } from '../../components/ui';
 import { useSeriesList } from '../../hooks/useLessons';
@@ -34,10 +32,8 @@ export function LessonsScreen(): ReactElement {
   const seriesList = useSeriesList();
   const pullToRefresh = usePullToRefresh(seriesList.refetch);
   const [filter, setFilter] = useState<SeriesFilter>('all');
-  /** Null while the search field is hidden. */
-  const [searchText, setSearchText] = useState<string | null>(null);
-  const isSearching = searchText !== null;
-  const rows = useLessonRows(filter, searchText ?? '');
+  const [searchText, setSearchText] = useState('');
+  const rows = useLessonRows(filter, searchText);
 
   function renderRow(row: LessonRow): ReactElement {
     if (row.type === 'series') return <SeriesGridRow seriesPair={row.pair} />;
@@ -81,26 +77,12 @@ export function LessonsScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader
+      <SearchHeader
         title={t('lessons.title')}
-        action={
-          <IconButton
-            icon={isSearching ? 'close' : 'magnify'}
-            label={t(isSearching ? 'lessons.closeSearch' : 'common.search')}
-            onPress={() => setSearchText(isSearching ? null : '')}
-          />
-        }
+        searchLabel={t('lessons.search')}
+        searchText={searchText}
+        onSearchTextChange={setSearchText}
       />
-      {isSearching && (
-        <View style={screenStyles.toolbar}>
-          <SearchField
-            autoFocus
-            label={t('lessons.search')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-        </View>
-      )}
       <FlashList
         data={rows}
         keyExtractor={(row) => row.key}
@@ -112,7 +94,7 @@ export function LessonsScreen(): ReactElement {
         ListHeaderComponent={
           <View style={styles.header}>
             <OfflineBanner query={seriesList} />
-            {!isSearching && <ResumeShelf />}
+            {searchText === '' && <ResumeShelf />}
             <FilterChips
               label={t('lessons.filter')}
               value={filter}
