@@ -23,5 +23,10 @@ export default defineConfig({
       testMatch: '*.screenshots.ts',
       use: { deviceScaleFactor: 1.5 },
     },
+    {
+      name: 'benchmarks',
+      testDir: 'e2e/benchmarks',
+      testMatch: '*.benchmark.ts',
+    },
   ],
 });
