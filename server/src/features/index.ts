@@ -16,12 +16,14 @@ import { createMediaCleanupJob } from './media/cleanup.js';
 import { mediaFeature } from './media/feature.js';
 import { newsFeature } from './news/feature.js';
 import { packsFeature } from './packs/feature.js';
+import { proceduresFeature } from './procedures/feature.js';
 import { pushFeature } from './push/feature.js';
 import { quizFeature } from './quiz/feature.js';
 import { quranFeature } from './quran/feature.js';
 import { rateLimitsFeature } from './rateLimits/feature.js';
 import { staffFeature } from './staff/feature.js';
 import { syncFeature } from './sync/feature.js';
+import { travelFeature } from './travel/feature.js';
 
 /** Routes are matched, and content is loaded, in this order. */
 export const features: Feature[] = [
@@ -37,6 +39,8 @@ export const features: Feature[] = [
   lessonsFeature,
   guideFeature,
   calendarFeature,
+  proceduresFeature,
+  travelFeature,
   healthFeature,
   devicesFeature,
   pushFeature,

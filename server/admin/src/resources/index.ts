@@ -3,8 +3,10 @@ import { guideResource } from './guide';
 import { lessonSeriesResource, lessonsResource } from './lessons';
 import { newsResource } from './news';
 import { referenceResources } from './reference';
+import { procedureStepsResource } from './procedures';
 import type { AdminResource } from './resource';
 import { usersResource } from './users';
+import { travelCountriesResource } from './travel';
 
 /** In menu order. A user lands on the first resource that their role may open. */
 export const resources: AdminResource[] = [
@@ -15,4 +17,6 @@ export const resources: AdminResource[] = [
   calendarResource,
   usersResource,
   ...referenceResources,
+  procedureStepsResource,
+  travelCountriesResource,
 ];

@@ -1,0 +1,20 @@
+import steps from '../../../content/procedures.json' with { type: 'json' };
+import { insertNewItems } from '../content/insertNewItems.js';
+import type { Feature } from '../feature.js';
+import { registerProcedureRoutes } from './routes.js';
+import { procedureStepInputSchema } from './schemas.js';
+import { procedureSteps } from './tables.js';
+
+export const proceduresFeature: Feature = {
+  registerRoutes: registerProcedureRoutes,
+  loadContent: ({ db }) =>
+    insertNewItems(
+      db,
+      {
+        table: procedureSteps,
+        namespace: 'procedureStep',
+        schema: procedureStepInputSchema,
+      },
+      steps,
+    ),
+};

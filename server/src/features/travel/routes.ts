@@ -1,0 +1,54 @@
+import { eq, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { registerCrudRoutes } from '../../http/crud.js';
+import { createValidationError } from '../../http/errors.js';
+import type { AddRoute } from '../../http/route.js';
+import {
+  staffTravelCountrySchema,
+  travelCountryInputSchema,
+  travelCountrySchema,
+} from './schemas.js';
+import { TRAVEL_CACHE_TOPIC, travelCountries } from './tables.js';
+
+const cacheTopics = [TRAVEL_CACHE_TOPIC];
+
+export function registerTravelRoutes(addRoute: AddRoute): void {
+  addRoute({
+    method: 'get',
+    path: '/travel',
+    summary: 'List the travel formalities of each country',
+    role: 'visitor',
+    response: z.object({ items: z.array(travelCountrySchema) }),
+    cacheTopics,
+    async handle({ db }) {
+      const rows = await db
+        .select()
+        .from(travelCountries)
+        .orderBy(sql`unaccent(${travelCountries.name})`);
+      return {
+        items: rows.map((row) => ({ ...row, updatedAt: row.revisedAt })),
+      };
+    },
+  });
+
+  registerCrudRoutes(addRoute, {
+    path: '/staff/travel-countries',
+    table: travelCountries,
+    inputSchema: travelCountryInputSchema,
+    recordSchema: staffTravelCountrySchema,
+    searchColumns: [travelCountries.name],
+    cacheTopics,
+    async beforeSave(transaction, input, previous) {
+      const isCodeTaken =
+        input.code !== previous?.code &&
+        (await transaction.$count(
+          travelCountries,
+          eq(travelCountries.code, input.code),
+        )) > 0;
+      if (isCodeTaken) {
+        throw createValidationError({ code: 'Ce pays a déjà sa fiche.' });
+      }
+      return { ...input, revisedAt: new Date() };
+    },
+  });
+}
