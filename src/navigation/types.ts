@@ -64,6 +64,8 @@ export type ScreenParams = {
 
   // Death procedures and travel
   DeathProcedures: undefined;
+  Travel: undefined;
+  TravelCountry: { code: string };
 
   // Will
   Will: undefined;

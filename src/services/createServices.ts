@@ -1,4 +1,5 @@
 import type { PlatformAdapters } from '../platform/PlatformAdapters';
+import { createChecklistStore } from '../store/checklistStore';
 import { isTopicEnabled } from '../store/memberRecords/accessors';
 import { createMemberRecords } from '../store/memberRecords/createMemberRecords';
 import { createRecordSync } from '../sync/createRecordSync';
@@ -61,6 +62,7 @@ export function createServices(
 
   return {
     ...core,
+    checklistStore: createChecklistStore(core.storeContext),
     downloads,
     prayerSettingsStore,
     location: createLocationService(core, prayerSettingsStore),

@@ -7,7 +7,7 @@ import Markdown, {
 import { isAllowedLink, isOwnMediaPath } from '../../domain/links/markdownUrls';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { MarkdownImage } from './MarkdownImage';
-import { markdownStyles } from './markdownStyles';
+import { compactMarkdownStyles, markdownStyles } from './markdownStyles';
 
 const parser = MarkdownIt({ html: false, linkify: true });
 
@@ -42,15 +42,18 @@ function createRules(openUrl: (url: string) => void): RenderRules {
 /** Markdown with no raw HTML, only https, mailto and tel links, and only our own images. */
 export const MarkdownText = memo(function MarkdownText({
   text,
+  isCompact = false,
 }: {
   text: string;
+  /** For a few lines inside a card, rather than an article. */
+  isCompact?: boolean;
 }): ReactElement {
   const openUrl = useOpenUrl();
   return (
     <Markdown
       markdownit={parser}
       rules={createRules(openUrl)}
-      style={markdownStyles}
+      style={isCompact ? compactMarkdownStyles : markdownStyles}
     >
       {text}
     </Markdown>

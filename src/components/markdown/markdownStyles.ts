@@ -44,3 +44,14 @@ export const markdownStyles = StyleSheet.create({
   table: { marginBottom: spacing.md, borderColor: colors.border },
   tr: { borderColor: colors.border },
 });
+
+export const compactMarkdownStyles = StyleSheet.create({
+  ...markdownStyles,
+  // The negative margin cancels that of the last block.
+  body: {
+    ...textVariants.body,
+    color: colors.textSecondary,
+    marginBottom: -spacing.md,
+  },
+  heading3: { ...textVariants.label, color: colors.text },
+});

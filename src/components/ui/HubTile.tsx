@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, spacing, tints, type TintName } from '../../theme';
 import { AppText } from './AppText';
+import { Badge } from './Badge';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Star } from './Star';
@@ -13,6 +14,7 @@ interface HubTileProps {
   icon: IconName;
   /** Omit for a greyed-out tile. */
   tint?: TintName;
+  badge?: string;
   onPress: () => void;
 }
 
@@ -21,6 +23,7 @@ export function HubTile({
   label,
   icon,
   tint,
+  badge,
   onPress,
 }: HubTileProps): ReactElement {
   const { light, dark } = tint ? tints[tint] : MUTED_TINT;
@@ -43,6 +46,7 @@ export function HubTile({
       >
         {label}
       </AppText>
+      {badge ? <Badge label={badge} /> : null}
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '../api/createApiClient';
+import { createProceduresQuery, createTravelQuery } from './informationQueries';
 import { prefetchLessons } from './lessonsQueries';
 import { createCalendarEventsQuery } from './calendarQueries';
 import { createGuideQuery } from './guideQueries';
@@ -21,6 +22,8 @@ export async function prefetchOfflineContent(
   api: ApiClient,
 ): Promise<void> {
   await queryClient.prefetchQuery(createLatestNewsQuery(api));
+  await queryClient.prefetchQuery(createProceduresQuery(api));
+  await queryClient.prefetchQuery(createTravelQuery(api));
   await prefetchLessons(queryClient, api);
   await queryClient.prefetchQuery(createCalendarEventsQuery(api));
   await queryClient.prefetchQuery(createGuideQuery(api));

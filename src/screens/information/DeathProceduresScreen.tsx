@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryView } from '../../components/QueryView';
+import {
+  EmptyState,
+  ListSkeleton,
+  Screen,
+  ScreenBody,
+  ScreenHeader,
+  SegmentedControl,
+} from '../../components/ui';
+import { useChecklist } from '../../hooks/useChecklist';
+import { useProcedureSteps } from '../../hooks/useInformation';
+import { useServices } from '../../hooks/useServices';
+import { CallButton } from './CallButton';
+import { ProcedureStepCard } from './ProcedureStepCard';
+import { ResetChecklistButton } from './ResetChecklistButton';
+
+const COUNTRY_CODES = ['FR', 'BE', 'CH'] as const;
+
+export function DeathProceduresScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { place } = useServices().prayerSettingsStore.getState();
+  const [countryCode, setCountryCode] = useState(
+    COUNTRY_CODES.find((code) => code === place?.countryCode) ?? 'FR',
+  );
+  // Undefined follows the first step that is not done; null is all collapsed.
+  const [selectedId, setSelectedId] = useState<string | null>();
+  const query = useProcedureSteps();
+  const steps = (query.data ?? []).filter(
+    (step) => step.countryCode === countryCode,
+  );
+  const checklist = useChecklist(
+    `death:${countryCode}`,
+    steps.map(({ id }) => id),
+  );
+  const expandedId =
+    selectedId === undefined
+      ? steps.find(({ id }) => !checklist.isChecked(id))?.id
+      : selectedId;
+
+  const stepCards = steps.map((step, index) => (
+    <ProcedureStepCard
+      key={step.id}
+      step={step}
+      stepNumber={index + 1}
+      isLast={index === steps.length - 1}
+      isChecked={checklist.isChecked(step.id)}
+      isExpanded={step.id === expandedId}
+      onToggleChecked={() => {
+        checklist.toggleItem(step.id);
+        setSelectedId(undefined);
+      }}
+      onToggleExpanded={() =>
+        setSelectedId(step.id === expandedId ? null : step.id)
+      }
+    />
+  ));
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('information.death.title')}
+        subtitle={
+          checklist.checkedCount > 0
+            ? t('information.death.progress', {
+                count: checklist.checkedCount,
+                total: steps.length,
+              })
+            : undefined
+        }
+        action={<ResetChecklistButton checklist={checklist} />}
+      />
+      <ScreenBody>
+        <SegmentedControl
+          label={t('information.death.country')}
+          options={COUNTRY_CODES.map((value) => ({
+            value,
+            label: t(`information.death.countries.${value}`),
+          }))}
+          value={countryCode}
+          onChange={(code) => {
+            setCountryCode(code);
+            setSelectedId(undefined);
+          }}
+        />
+        {steps.length === 0 && (
+          <CallButton number={t('information.death.emergencyNumber')} />
+        )}
+        <QueryView query={query} skeleton={<ListSkeleton coverSize={32} />}>
+          {() =>
+            steps.length > 0 ? (
+              stepCards
+            ) : (
+              <EmptyState icon="leaf" title={t('information.death.empty')} />
+            )
+          }
+        </QueryView>
+      </ScreenBody>
+    </Screen>
+  );
+}

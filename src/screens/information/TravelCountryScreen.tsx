@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryView } from '../../components/QueryView';
+import {
+  EmptyState,
+  Screen,
+  ScreenBody,
+  ScreenHeader,
+} from '../../components/ui';
+import { useChecklist } from '../../hooks/useChecklist';
+import { useTravelCountries } from '../../hooks/useInformation';
+import { formatDate } from '../../i18n/formatDate';
+import type { ScreenProps } from '../../navigation/types';
+import { ResetChecklistButton } from './ResetChecklistButton';
+import { TravelFormalities } from './TravelFormalities';
+
+export function TravelCountryScreen({
+  route: { params },
+}: ScreenProps<'TravelCountry'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useTravelCountries();
+  const country = query.data?.find(({ code }) => code === params.code);
+  const checklist = useChecklist(
+    `travel:${params.code}`,
+    country?.documents.map(({ title }) => title) ?? [],
+  );
+  return (
+    <Screen>
+      <ScreenHeader
+        title={country?.name ?? t('information.travel.title')}
+        subtitle={
+          country &&
+          t('information.travel.updatedOn', {
+            date: formatDate(new Date(country.updatedAt)),
+          })
+        }
+        action={<ResetChecklistButton checklist={checklist} />}
+      />
+      <ScreenBody>
+        <QueryView query={query}>
+          {() =>
+            country ? (
+              <TravelFormalities country={country} checklist={checklist} />
+            ) : (
+              <EmptyState
+                icon="passport"
+                title={t('information.travel.unavailable')}
+              />
+            )
+          }
+        </QueryView>
+      </ScreenBody>
+    </Screen>
+  );
+}

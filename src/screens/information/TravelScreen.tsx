@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { NoResults } from '../../components/NoResults';
+import { QueryView } from '../../components/QueryView';
+import {
+  EmptyState,
+  ListGroupItem,
+  ListRow,
+  Screen,
+  ScreenHeader,
+  screenStyles,
+  SearchField,
+} from '../../components/ui';
+import { normalizeSearchText } from '../../domain/text/normalizeSearchText';
+import { useTravelCountries } from '../../hooks/useInformation';
+import type { ScreenProps } from '../../navigation/types';
+import { CountryCover } from './CountryCover';
+
+export function TravelScreen({
+  navigation,
+}: ScreenProps<'Travel'>): ReactElement {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const query = useTravelCountries();
+  const searchTerm = normalizeSearchText(searchText);
+  const countries = (query.data ?? []).filter(({ name, nameAr }) =>
+    normalizeSearchText(`${name} ${nameAr ?? ''}`).includes(searchTerm),
+  );
+  return (
+    <Screen>
+      <ScreenHeader title={t('information.travel.title')} />
+      <View style={screenStyles.toolbar}>
+        <SearchField
+          label={t('information.travel.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+      <FlashList
+        data={countries}
+        keyExtractor={({ code }) => code}
+        renderItem={({ item, index }) => (
+          <ListGroupItem
+            isFirst={index === 0}
+            isLast={index === countries.length - 1}
+          >
+            <ListRow
+              title={item.name}
+              subtitle={item.summary}
+              leading={<CountryCover country={item} size={64} />}
+              onPress={() =>
+                navigation.navigate('TravelCountry', { code: item.code })
+              }
+            />
+          </ListGroupItem>
+        )}
+        ListEmptyComponent={
+          <QueryView query={query}>
+            {(allCountries) =>
+              allCountries.length > 0 ? (
+                <NoResults />
+              ) : (
+                <EmptyState
+                  icon="passport"
+                  title={t('information.travel.empty')}
+                />
+              )
+            }
+          </QueryView>
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={screenStyles.listContent}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,131 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+function createStep(countryCode, title, overrides = {}) {
+  const id = `${countryCode} ${title}`;
+  const body = `Texte ${id}`;
+  return {
+    id,
+    countryCode,
+    title,
+    body,
+    phone: null,
+    otherPhones: [],
+    ...overrides,
+  };
+}
+
+function createCountry(code, name) {
+  return {
+    code,
+    name,
+    nameAr: null,
+    summary: 'Sans visa',
+    passports: 'Passeport français',
+    notes: null,
+    documents: [{ title: 'Passeport', note: null }],
+    links: [],
+    updatedAt: '2027-01-10T12:00:00Z',
+  };
+}
+
+const BRUSSELS = {
+  placeName: 'Bruxelles',
+  countryCode: 'BE',
+  timeZone: 'Europe/Brussels',
+  latitude: 50.85,
+  longitude: 4.35,
+  isApproximate: false,
+};
+
+const handlers = {
+  'GET /procedures': {
+    items: [
+      createStep('FR', 'Secours', {
+        otherPhones: [{ label: 'Sourds', number: '114', isSmsOnly: true }],
+      }),
+      createStep('FR', 'Certificat'),
+      createStep('BE', 'Secours'),
+    ],
+  },
+  'GET /travel': {
+    items: [createCountry('EG', 'Égypte'), createCountry('MA', 'Maroc')],
+  },
+};
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('death procedures', () => {
+  it('preselects the country of the prayer location', async () => {
+    await renderApp({
+      screen: 'DeathProcedures',
+      handlers,
+      arrange: ({ services }) =>
+        services.prayerSettingsStore.setState({ place: BRUSSELS }),
+    });
+
+    expect(await screen.findByText('Texte BE Secours')).toBeOnTheScreen();
+  });
+
+  it('opens the next step when one is done', async () => {
+    await renderApp({ screen: 'DeathProcedures', handlers });
+
+    await userEvent.press(await screen.findByText('C’est fait'));
+
+    expect(screen.getByText('Texte FR Certificat')).toBeOnTheScreen();
+  });
+
+  it('opens a text message for an SMS number', async () => {
+    const { device } = await renderApp({ screen: 'DeathProcedures', handlers });
+
+    await userEvent.press(await screen.findByText('Écrire au 114 par SMS'));
+
+    expect(device.getState().openedUrls).toEqual(['sms:114']);
+  });
+
+  it('offers 112 even if the steps were never loaded', async () => {
+    const { device } = await renderApp({ screen: 'DeathProcedures' });
+
+    await userEvent.press(await screen.findByText('Appeler le 112'));
+
+    expect(device.getState().openedUrls).toEqual(['tel:112']);
+  });
+
+  it('unchecks every step after a confirmed reset', async () => {
+    await renderApp({ screen: 'DeathProcedures', handlers });
+    await userEvent.press(await screen.findByText('C’est fait'));
+
+    await userEvent.press(screen.getByLabelText('Tout décocher'));
+    await userEvent.press(await screen.findByText('Décocher'));
+
+    expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
+  });
+});
+
+describe('travel', () => {
+  it('finds a country without its accent', async () => {
+    await renderApp({ screen: 'Travel', handlers });
+    await screen.findByText('Maroc');
+
+    await userEvent.paste(screen.getByRole('searchbox'), 'egy');
+
+    expect(screen.getByText('Égypte')).toBeOnTheScreen();
+    expect(screen.queryByText('Maroc')).toBeNull();
+  });
+
+  it('keeps a checked document after a restart', async () => {
+    const options = {
+      screen: 'TravelCountry',
+      params: { code: 'MA' },
+      handlers,
+    };
+    const { adapters } = await renderApp(options);
+    await userEvent.press(await screen.findByRole('checkbox'));
+    screen.unmount();
+
+    await renderApp({ ...options, adapters: { storage: adapters.storage } });
+
+    expect(await screen.findByRole('checkbox')).toBeChecked();
+  });
+});
