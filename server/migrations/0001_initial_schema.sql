@@ -11,6 +11,7 @@ CREATE TYPE "public"."teacher_role" AS ENUM('student', 'imam');--> statement-bre
 CREATE TYPE "public"."media_kind" AS ENUM('image', 'audio', 'video');--> statement-breakpoint
 CREATE TYPE "public"."news_category" AS ENUM('reminder', 'prayer', 'alms', 'pilgrimage', 'general');--> statement-breakpoint
 CREATE TYPE "public"."news_status" AS ENUM('draft', 'scheduled', 'published', 'archived');--> statement-breakpoint
+CREATE TYPE "public"."procedure_country" AS ENUM('FR', 'BE', 'CH');--> statement-breakpoint
 CREATE TYPE "public"."push_topic" AS ENUM('reminder', 'prayer', 'alms', 'pilgrimage', 'general', 'lessons', 'questions');--> statement-breakpoint
 CREATE TYPE "public"."record_kind" AS ENUM('bookmark', 'progress', 'attempt', 'preference');--> statement-breakpoint
 CREATE TABLE "arabic_letters" (
@@ -253,6 +254,19 @@ CREATE TABLE "news_items" (
 	"notified_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "procedure_steps" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"country_code" "procedure_country" NOT NULL,
+	"position" integer NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"phone" text,
+	"other_phones" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "push_messages" (
 	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "push_messages_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"topic" "push_topic" NOT NULL,
@@ -325,6 +339,23 @@ CREATE TABLE "member_records" (
 CREATE TABLE "sync_counters" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"last_sequence_number" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "travel_countries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"code" text NOT NULL,
+	"name" text NOT NULL,
+	"name_ar" text,
+	"summary" text NOT NULL,
+	"passports" text NOT NULL,
+	"notes" text,
+	"documents" jsonb NOT NULL,
+	"links" jsonb NOT NULL,
+	"revised_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "travel_countries_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
 ALTER TABLE "arabic_letters" ADD CONSTRAINT "arabic_letters_audio_id_media_id_fk" FOREIGN KEY ("audio_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
