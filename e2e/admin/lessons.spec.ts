@@ -1,0 +1,104 @@
+import { expect, selectOption, test } from '../support/backOffice';
+import { fetchSeries } from '../support/downloads';
+
+const AUDIO_PATH = 'server/test/fixtures/audio.mp3';
+const VIDEO_PATH = 'server/test/fixtures/video.mp4';
+const UPLOAD_ROUTE = '**/staff/media/recordings';
+
+function getFileInput(page) {
+  return page.locator('input[type=file][accept*=mp3]');
+}
+
+function saveForm(page) {
+  return page.getByRole('button', { name: 'Enregistrer' }).click();
+}
+
+async function addEpisode(page, title, filePath, description) {
+  await page.getByRole('link', { name: 'Nouvel épisode' }).click();
+  await page.getByRole('textbox', { name: 'Titre' }).fill(title);
+  await getFileInput(page).setInputFiles(filePath);
+  await expect(page.getByText(description)).toBeVisible();
+  await page.getByRole('radio', { name: 'Publié' }).check();
+  await saveForm(page);
+  await expect(page.getByRole('row', { name: title })).toBeVisible();
+}
+
+async function openNewEpisodeForm(page) {
+  await page.getByRole('menuitem', { name: 'Cours' }).click();
+  await page.getByText('Les bases de la foi').click();
+  await page.getByRole('link', { name: 'Nouvel épisode' }).click();
+}
+
+test('an editor uploads, publishes and reorders a series', async ({
+  openBackOffice,
+  backend,
+}) => {
+  const page = await openBackOffice();
+  await page.getByRole('menuitem', { name: 'Cours' }).click();
+  await page.getByRole('link', { name: 'Nouvelle série' }).click();
+  await page.getByRole('textbox', { name: 'Titre' }).fill('Le pèlerinage');
+  await page.getByRole('textbox', { name: 'Description' }).fill('Les rites.');
+  await selectOption(page, 'Rôle de l’enseignant', 'Étudiant');
+  await page.getByRole('textbox', { name: 'Qualité' }).fill('En master');
+  await page.getByRole('radio', { name: 'Publiée' }).check();
+  await saveForm(page);
+  await addEpisode(page, 'Le retour', AUDIO_PATH, 'Audio · 2 s');
+  await addEpisode(page, 'Le départ', VIDEO_PATH, 'Vidéo · 3 s');
+
+  await page.getByRole('button', { name: 'Monter : Le départ' }).click();
+
+  await expect(page.getByRole('row').nth(1)).toContainText('Le départ');
+  expect(await fetchSeries(backend.apiUrl, 'Le pèlerinage')).toMatchObject({
+    teacherRole: 'student',
+    episodes: [
+      { title: 'Le départ', mediaType: 'video' },
+      { title: 'Le retour', mediaType: 'audio' },
+    ],
+  });
+});
+
+test('a file that is not a recording is refused beside its field', async ({
+  openBackOffice,
+}) => {
+  const page = await openBackOffice();
+  await openNewEpisodeForm(page);
+
+  await getFileInput(page).setInputFiles({
+    name: 'cours.mp3',
+    mimeType: 'audio/mpeg',
+    buffer: Buffer.from('<html></html>'),
+  });
+
+  await expect(page.getByRole('alert')).toHaveText(
+    'Choisissez un fichier MP3, M4A ou MP4.',
+  );
+});
+
+test('an episode is not saved while its file is being sent', async ({
+  openBackOffice,
+}) => {
+  const page = await openBackOffice();
+  await openNewEpisodeForm(page);
+  await page.route(UPLOAD_ROUTE, () => undefined);
+  await page.getByRole('textbox', { name: 'Titre' }).fill('Les anges');
+  await getFileInput(page).setInputFiles(AUDIO_PATH);
+
+  await saveForm(page);
+
+  await expect(page.getByText('Attendez la fin de l’envoi.')).toBeVisible();
+});
+
+test('an upload fails after 15 s without progress', async ({
+  openBackOffice,
+}) => {
+  const page = await openBackOffice();
+  await page.clock.install();
+  await openNewEpisodeForm(page);
+  await page.route(UPLOAD_ROUTE, () => undefined);
+  await getFileInput(page).setInputFiles(AUDIO_PATH);
+  await expect(page.getByText('Envoi · 0 %')).toBeVisible();
+
+  await page.clock.fastForward(15_000);
+
+  await expect(page.getByRole('alert')).toContainText('ne répond pas');
+});
