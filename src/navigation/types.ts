@@ -37,6 +37,7 @@ export type ScreenParams = {
   // Quran
   Quran: undefined;
   Surah: { surah: string; verse?: string };
+  RecitationDownloads: undefined;
 
   // Invocations, names, glossary, Arabic and quiz
   Invocations: undefined;

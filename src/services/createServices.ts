@@ -2,6 +2,7 @@ import type { PlatformAdapters } from '../platform/PlatformAdapters';
 import { createChecklistStore } from '../store/checklistStore';
 import { isTopicEnabled } from '../store/memberRecords/accessors';
 import { createMemberRecords } from '../store/memberRecords/createMemberRecords';
+import { createQuranReaderStore } from '../store/quranReaderStore';
 import { createRecordSync } from '../sync/createRecordSync';
 import { createOutbox } from '../sync/outbox/createOutbox';
 import { createPrayerSettingsStore } from '../store/prayerSettingsStore';
@@ -71,6 +72,7 @@ export function createServices(
     imageCache: createImageCache(core),
     memberRecords,
     outbox,
+    quranReaderStore: createQuranReaderStore(core.storeContext),
     recordSync,
     session,
     player,

@@ -7,7 +7,7 @@ export const downloads = {
   groupSummary_one: '{{count}} élément · {{size}}',
   groupSummary_other: '{{count}} éléments · {{size}}',
   empty: {
-    title: 'Aucun téléchargement',
+    title: 'Aucun épisode téléchargé',
     message:
       'Touchez la flèche à côté d’un épisode ou d’une série pour en profiter sans connexion.',
     action: 'Parcourir les cours',

@@ -18,6 +18,7 @@ import { news } from './news';
 import { notificationChannels } from './notificationChannels';
 import { notifications } from './notifications';
 import { outbox } from './outbox';
+import { packs } from './packs';
 import { partners } from './partners';
 import { player } from './player';
 import { prayer } from './prayer';
@@ -50,6 +51,7 @@ export const fr = {
   notificationChannels,
   notifications,
   outbox,
+  packs,
   partners,
   player,
   prayer,

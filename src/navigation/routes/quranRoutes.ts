@@ -1,3 +1,21 @@
+import { QuranScreen } from '../../screens/quran/QuranScreen';
+import { RecitationDownloadsScreen } from '../../screens/quran/RecitationDownloadsScreen';
+import { SurahScreen } from '../../screens/quran/SurahScreen';
 import type { RouteDefinition } from '../types';
 
-export const quranRoutes: RouteDefinition[] = [];
+export const quranRoutes: RouteDefinition[] = [
+  {
+    name: 'Quran',
+    getComponent: () => QuranScreen,
+    link: { path: 'quran', tab: 'ReligionTab' },
+  },
+  {
+    name: 'Surah',
+    getComponent: () => SurahScreen,
+    link: { path: 'quran/:surah/:verse?', tab: 'ReligionTab' },
+  },
+  {
+    name: 'RecitationDownloads',
+    getComponent: () => RecitationDownloadsScreen,
+  },
+];

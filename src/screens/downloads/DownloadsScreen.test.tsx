@@ -33,7 +33,7 @@ afterEach(() => jest.useRealTimers());
 it('explains how to download when there is nothing', async () => {
   await renderDownloads([]);
 
-  expect(await screen.findByText('Aucun téléchargement')).toBeOnTheScreen();
+  expect(await screen.findByText('Aucun épisode téléchargé')).toBeOnTheScreen();
 });
 
 it('shows the storage used', async () => {
@@ -71,7 +71,7 @@ it('cancels a download', async () => {
 
   await pressButton('Annuler le téléchargement : Épisode 1');
 
-  expect(await screen.findByText('Aucun téléchargement')).toBeOnTheScreen();
+  expect(await screen.findByText('Aucun épisode téléchargé')).toBeOnTheScreen();
 });
 
 it.each([

@@ -15,10 +15,12 @@ import {
   groupDownloads,
   type DownloadSection,
 } from '../../domain/downloads/groupDownloads';
+import { PACK_GROUP_ID } from '../../domain/packs/packId';
 import { useDownloadsStore } from '../../hooks/useDownloads';
 import type { ScreenProps } from '../../navigation/types';
 import { DownloadGroupRow } from './DownloadGroupRow';
 import { DownloadRow } from './DownloadRow';
+import { PackSection } from './PackSection';
 import { RemoveAllButton } from './RemoveAllButton';
 import { StorageSummary } from './StorageSummary';
 
@@ -45,7 +47,10 @@ export function DownloadsScreen({
   const isLoaded = useDownloadsStore((state) => state.isLoaded);
   const records = useDownloadsStore((state) => state.records);
   const rows = useMemo(
-    () => groupDownloads(records).flatMap(listRows),
+    () =>
+      groupDownloads(records)
+        .filter(({ group }) => group.id !== PACK_GROUP_ID)
+        .flatMap(listRows),
     [records],
   );
   // The sheet belongs to the screen, because it outlives the row that it removes.
@@ -89,10 +94,16 @@ export function DownloadsScreen({
         getItemType={(row) => row.type}
         contentContainerStyle={screenStyles.listContent}
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={StorageSummary}
+        ListHeaderComponent={
+          <>
+            <StorageSummary />
+            <PackSection />
+          </>
+        }
         ListEmptyComponent={
           isLoaded ? (
             <EmptyState
+              isCompact
               icon="tray-arrow-down"
               title={t('downloads.empty.title')}
               message={t('downloads.empty.message')}

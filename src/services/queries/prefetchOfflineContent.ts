@@ -5,6 +5,7 @@ import { prefetchLessons } from './lessonsQueries';
 import { createCalendarEventsQuery } from './calendarQueries';
 import { createGuideQuery } from './guideQueries';
 import { createLatestNewsQuery } from './newsQueries';
+import { createSurahListQuery } from './quranQueries';
 import {
   createArabicQuery,
   createDivineNamesQuery,
@@ -27,6 +28,7 @@ export async function prefetchOfflineContent(
   await prefetchLessons(queryClient, api);
   await queryClient.prefetchQuery(createCalendarEventsQuery(api));
   await queryClient.prefetchQuery(createGuideQuery(api));
+  await queryClient.prefetchQuery(createSurahListQuery(api));
   await queryClient.prefetchQuery(createOccasionsQuery(api));
   await queryClient.prefetchQuery(createDivineNamesQuery(api));
   await queryClient.prefetchQuery(createGlossaryQuery(api));

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { attachAudio, type AttachedAudio } from '../media/attachedAudio.js';
 import { media } from '../media/tables.js';
-import { getPassage } from '../quran/quranText.js';
+import { createPassageReader, type PassageReader } from '../quran/queries.js';
 import type { Invocation, Occasion } from './schemas.js';
 import { invocations, occasions, type InvocationRow } from './tables.js';
 
@@ -12,6 +12,7 @@ type OccasionWithAudio = Omit<Occasion, 'invocations'> & {
 
 function resolveText(
   row: InvocationRow,
+  getPassage: PassageReader,
 ): Pick<Invocation, 'textAr' | 'textFr' | 'source' | 'isQuranic'> {
   if (row.verseReference === null) {
     const { textAr, textFr, source } = row;
@@ -40,13 +41,14 @@ export async function listOccasions(
     .from(invocations)
     .leftJoin(media, eq(media.id, invocations.audioId))
     .orderBy(invocations.position, invocations.id);
+  const getPassage = await createPassageReader(db);
   return occasionRows
     .map((occasion) => ({
       ...occasion,
       invocations: invocationRows
         .filter(({ row }) => row.occasionId === occasion.id)
         .map(attachAudio)
-        .map((row) => ({ ...row, ...resolveText(row) })),
+        .map((row) => ({ ...row, ...resolveText(row, getPassage) })),
     }))
     .filter((occasion) => occasion.invocations.length > 0);
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { registerOrderedCrudRoutes } from '../../http/orderedCrud.js';
 import type { AddRoute } from '../../http/route.js';
 import { validateAudioId } from '../media/attachedAudio.js';
+import { QURAN_CACHE_TOPIC } from '../quran/tables.js';
 import { listOccasions } from './queries.js';
 import {
   invocationInputSchema,
@@ -21,7 +22,7 @@ export function registerInvocationRoutes(addRoute: AddRoute): void {
     summary: 'List the occasions with their invocations',
     role: 'visitor',
     response: z.object({ items: z.array(occasionSchema) }),
-    cacheTopics,
+    cacheTopics: [...cacheTopics, QURAN_CACHE_TOPIC],
     handle: async ({ db }) => ({ items: await listOccasions(db) }),
   });
 

@@ -1,6 +1,7 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createTranslationLines } from '../../../test/quran.js';
 import { setUpTestServer } from '../../../test/testServer.js';
+import { invocationsFeature } from '../invocations/feature.js';
 import { loadQuran } from './feature.js';
 import { parseTranslation } from './parseTranslation.js';
 import { createPassageReader } from './queries.js';
@@ -84,6 +85,14 @@ describe('an imported translation', () => {
     expect(getPassage('112:1-2').textFr).toBe(
       'Verset 1 traduit. Verset 2 traduit.',
     );
+  });
+
+  it('replaces the French of a Quranic invocation', async () => {
+    await invocationsFeature.loadContent(server);
+
+    const { text } = await server.request.get('/invocations');
+
+    expect(text).toContain('Verset 255 traduit.');
   });
 
   it('survives another content load', async () => {

@@ -1,0 +1,122 @@
+import { expect, test } from '../support/fixtures';
+import { downloadPack, expectVerseAtTop, goToVerse } from '../support/quran';
+
+test('acceptance 9: surah 2 reads offline from the text pack, and its audio is available online', async ({
+  phone,
+  page,
+}) => {
+  await phone.launch();
+  await phone.openTab('Plus');
+  await phone.pressButton('Téléchargements');
+  await downloadPack(phone, 'Texte du Coran');
+  await phone.waitUntilStored(/completed.{0,40}quran_text/);
+  await phone.setState({ isOnline: false });
+  await phone.restart();
+
+  await phone.openTab('Religion');
+  await phone.pressButton('Coran');
+  await phone.pressButton('Al-Baqarah');
+
+  await expect(
+    page.getByText('Récitation · Disponible en ligne'),
+  ).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Disponible en ligne\s: Verset 1$/ }),
+  ).toBeVisible();
+  // The list is virtualized: a tall window renders the verses in a few pages.
+  await page.setViewportSize({ width: 1200, height: 6000 });
+  const renderedIds = new Set();
+  await expect(async () => {
+    const ids = await page.getByTestId(/^verse-/).evaluateAll((rows) => {
+      const lastRow = rows.reduce((lowest, row) =>
+        row.getBoundingClientRect().y > lowest.getBoundingClientRect().y
+          ? row
+          : lowest,
+      );
+      lastRow.scrollIntoView();
+      return rows
+        .filter((row) => /[ء-ي].*[a-z]/s.test(row.textContent))
+        .map((row) => row.dataset.testid);
+    });
+    for (const id of ids) renderedIds.add(id);
+    expect(renderedIds.size).toBe(286);
+  }).toPass({ intervals: [100] });
+});
+
+test('going to verse 255 lands on it, and reading resumes there after a restart', async ({
+  phone,
+  page,
+}) => {
+  await phone.launch();
+  await phone.openLink('quran/2');
+
+  await goToVerse(phone, 255);
+  await expectVerseAtTop(page, 255);
+  await phone.waitUntilStored(/verse\W+255/);
+  await phone.restart();
+  await phone.openLink('quran');
+  await phone.pressButton('Reprendre la lecture');
+
+  await expectVerseAtTop(page, 255);
+});
+
+test('a larger text keeps the verse in view', async ({ phone, page }) => {
+  await phone.launch();
+  await phone.openLink('quran/2/255');
+  await expectVerseAtTop(page, 255);
+
+  await phone.pressButton('Affichage');
+  await phone.pressButton('Augmenter');
+  await phone.pressButton('Augmenter');
+
+  await expectVerseAtTop(page, 255);
+});
+
+test('a downloaded recitation plays offline, and the list follows it', async ({
+  phone,
+  page,
+}) => {
+  await phone.launch();
+  await phone.openLink('quran/2/255');
+  await phone.pressButton('Garder hors ligne');
+  await downloadPack(phone, 'Récitation · Al-Baqarah');
+  await page.keyboard.press('Escape');
+  await phone.setState({ isOnline: false });
+
+  await phone.pressButton(/^Écouter\s: Verset 255$/);
+
+  await expect(page.getByTestId('verse-256')).toHaveAttribute(
+    'aria-current',
+    'true',
+  );
+  await expectVerseAtTop(page, 256);
+});
+
+test('the names, invocations and glossary open offline once their packs are there', async ({
+  phone,
+  page,
+}) => {
+  await phone.launch();
+  await phone.openLink('downloads');
+  await downloadPack(phone, 'Noms d’Allah');
+  await downloadPack(phone, 'Invocations');
+  await expect(page.getByText('Déjà sur ce téléphone')).toBeVisible();
+  await phone.waitUntilStored(/completed.{0,40}invocations/);
+  await phone.setState({ isOnline: false });
+  await phone.restart();
+
+  await phone.openLink('glossary');
+  await page.getByRole('searchbox').fill('wudu');
+  await expect(page.getByText(/wuḍū/i).first()).toBeVisible();
+  await phone.openLink('invocations');
+  await phone.pressButton(/matin/i);
+  await expect(
+    page.getByRole('button', { name: /^Écouter/ }).first(),
+  ).toBeVisible();
+  await phone.openLink('names/1');
+  await page
+    .getByRole('button', { name: /^Écouter/ })
+    .first()
+    .click();
+  await expect(page.locator('audio')).toHaveJSProperty('paused', false);
+});

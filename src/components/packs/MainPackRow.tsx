@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MainPackId } from '../../domain/packs/packId';
+import { PackRow } from './PackRow';
+
+const ICONS = {
+  quran_text: 'book-open-page-variant-outline',
+  invocations: 'heart-outline',
+  names: 'star-four-points-outline',
+  glossary: 'book-alphabet',
+} as const;
+
+export function MainPackRow({ id }: { id: MainPackId }): ReactElement {
+  const { t } = useTranslation();
+  return <PackRow id={id} title={t(`packs.names.${id}`)} icon={ICONS[id]} />;
+}

@@ -1,0 +1,54 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PackRow } from '../../components/packs/PackRow';
+import { QueryView } from '../../components/QueryView';
+import {
+  EmptyState,
+  ListGroupItem,
+  Screen,
+  ScreenHeader,
+  screenStyles,
+} from '../../components/ui';
+import { getRecitationPackId } from '../../domain/packs/packId';
+import { useSurahs } from '../../hooks/useQuran';
+import { NumberStar } from './NumberStar';
+
+export function RecitationDownloadsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useSurahs();
+  const surahs = query.data?.filter(({ hasAudio }) => hasAudio) ?? [];
+  return (
+    <Screen>
+      <ScreenHeader title={t('packs.recitation.title')} />
+      <FlashList
+        data={surahs}
+        keyExtractor={({ number }) => String(number)}
+        renderItem={({ item: { number, transliteration }, index }) => (
+          <ListGroupItem
+            isFirst={index === 0}
+            isLast={index === surahs.length - 1}
+          >
+            <PackRow
+              id={getRecitationPackId(number)}
+              title={transliteration}
+              leading={<NumberStar number={number} />}
+            />
+          </ListGroupItem>
+        )}
+        ListEmptyComponent={
+          <QueryView query={query}>
+            {() => (
+              <EmptyState
+                icon="headphones"
+                title={t('packs.recitation.empty.title')}
+                message={t('packs.recitation.empty.message')}
+              />
+            )}
+          </QueryView>
+        }
+        contentContainerStyle={screenStyles.listContent}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ArabicText, ListRow } from '../../components/ui';
+import type { SurahMatch } from '../../domain/quran/searchSurahs';
+import type { SurahSummary } from '../../services/queries/quranQueries';
+import { NumberStar } from './NumberStar';
+
+export const SurahRow = memo(function SurahRow({
+  surah,
+  verse,
+}: SurahMatch<SurahSummary>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { number, nameFr, verseCount } = surah;
+  return (
+    <ListRow
+      leading={<NumberStar number={number} />}
+      title={surah.transliteration}
+      subtitle={
+        verse
+          ? t('quran.verseOfCount', { number: verse, verseCount })
+          : t('quran.surahSummary', { name: nameFr, count: verseCount })
+      }
+      accessory={
+        <ArabicText size={21} color="primary">
+          {surah.nameAr}
+        </ArabicText>
+      }
+      onPress={() =>
+        navigation.navigate('Surah', {
+          surah: String(number),
+          verse: verse?.toString(),
+        })
+      }
+    />
+  );
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, ArabicText } from '../../components/ui';
+import { useQuranReader } from '../../hooks/useQuran';
+import { textVariants } from '../../theme';
+
+const ARABIC_FONT_SIZE = 26;
+
+/** Stacked marks reach outside the first and last lines, and a phone clips text at its padding box. */
+const MARK_PADDING_RATIO = 0.3;
+
+interface VerseTextProps {
+  textAr: string;
+  textFr?: string;
+  align?: 'center' | 'right';
+}
+
+/** Quranic text and its translation, at the reader's size. */
+export function VerseText({
+  textAr,
+  textFr,
+  align,
+}: VerseTextProps): ReactElement {
+  const scale = useQuranReader((state) => state.textScalePercent) / 100;
+  const hasTranslation = useQuranReader((state) => state.isTranslationVisible);
+  const arabicSize = Math.round(ARABIC_FONT_SIZE * scale);
+  const markPadding = Math.round(arabicSize * MARK_PADDING_RATIO);
+  // The French grows half as fast, so that its lines keep several words.
+  const frenchScale = (1 + scale) / 2;
+  const { fontSize, lineHeight } = textVariants.reading;
+  return (
+    <View>
+      <ArabicText
+        script="quran"
+        size={arabicSize}
+        align={align}
+        style={{ padding: markPadding, marginHorizontal: -markPadding }}
+      >
+        {textAr}
+      </ArabicText>
+      {hasTranslation && textFr ? (
+        <AppText
+          color="textSecondary"
+          style={{
+            fontSize: Math.round(fontSize * frenchScale),
+            lineHeight: Math.round(lineHeight * frenchScale),
+          }}
+        >
+          {textFr}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}

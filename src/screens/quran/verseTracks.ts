@@ -1,0 +1,22 @@
+import type { Track } from '../../domain/player/track';
+import { formatVerseId } from '../../domain/quran/verseId';
+import { t } from '../../i18n';
+import type { Surah, Verse } from '../../services/queries/quranQueries';
+
+/** Null for a verse that has no recording. */
+export function createVerseTrack(surah: Surah, verse: Verse): Track | null {
+  if (!verse.audioUrl) return null;
+  return {
+    kind: 'verse',
+    id: formatVerseId({ surah: surah.number, verse: verse.number }),
+    title: t('quran.verse', { number: verse.number }),
+    collectionTitle: surah.transliteration,
+    mediaUrl: verse.audioUrl,
+    artwork: { tint: 'green', arabicWord: surah.nameAr },
+    link: `oulfa://quran/${surah.number}/${verse.number}`,
+  };
+}
+
+export function createSurahTracks(surah: Surah): Track[] {
+  return surah.verses.flatMap((verse) => createVerseTrack(surah, verse) ?? []);
+}
