@@ -6,6 +6,7 @@ import { createApp } from './app.js';
 import type { Context } from './context.js';
 import { startNotificationListener } from './db/notifications.js';
 import { startPushGateway } from './features/push/gateway.js';
+import { createMessageClasses } from './http/messageClasses.js';
 import {
   createResponseCache,
   type ResponseCache,
@@ -28,12 +29,14 @@ export interface HttpServer {
 export async function startHttpServer(context: Context): Promise<HttpServer> {
   const listener = await startNotificationListener(context);
   const cache = createResponseCache(listener);
+  const app = createApp({ context, listener, cache });
   const server = createServer(
     {
+      ...createMessageClasses(app),
       requestTimeout: REQUEST_TIMEOUT_MS,
       keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
     },
-    createApp({ context, listener, cache }),
+    app,
   );
   server.setTimeout(IDLE_TIMEOUT_MS);
   const pushGateway = await startPushGateway(server, context, listener);
