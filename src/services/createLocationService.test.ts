@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { createTestServices } from '../../dev/testing/createTestServices';
 import { BRUSSELS, MAKKAH, PARIS } from '../../dev/testing/places';
 import { getMethod } from '../domain/prayer/prayerSettings';
@@ -86,6 +87,32 @@ it('locates without a prompt once the system settings reverse a refusal', async 
   device.setState({ isLocationGranted: true });
 
   expect(await location.locate()).toBe('located');
+  expect(device.getState().locationPromptCount).toBe(1);
+});
+
+it('does not prompt at launch when a one-time permission has ended', async () => {
+  const { device, services, store } = await setUp({ isLocationGranted: false });
+  store.setState({
+    place: PARIS,
+    locationSource: 'gps',
+    locationPermission: 'granted',
+  });
+
+  const stopServices = services.lifecycle.start();
+  await waitFor(() =>
+    expect(store.getState().locationPermission).toBe('revoked'),
+  );
+  stopServices();
+
+  expect(device.getState().locationPromptCount).toBe(0);
+});
+
+it('prompts on request when a one-time permission has ended', async () => {
+  const { device, location, store } = await setUp();
+  store.setState({ locationPermission: 'revoked' });
+
+  await location.locate();
+
   expect(device.getState().locationPromptCount).toBe(1);
 });
 

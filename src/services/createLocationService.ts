@@ -1,5 +1,6 @@
 import { createGpsPlace, hasMovedAway } from '../domain/location/gpsPlace';
 import type { Place } from '../domain/location/place';
+import type { LocationPermission } from '../domain/prayer/prayerSettings';
 import { getDeviceTimeZone } from '../domain/time/timeZone';
 import type { Coordinates } from '../platform/geolocation';
 import type { PrayerSettingsStore } from '../store/prayerSettingsStore';
@@ -8,7 +9,7 @@ import type { CoreServices } from './createCoreServices';
 export type LocateResult = 'located' | 'denied' | 'unavailable';
 
 export interface LocationService {
-  /** Switches to the GPS position. Shows the system prompt only if it was never answered. */
+  /** Switches to the GPS position. Shows the system prompt unless it was refused before. */
   locate(): Promise<LocateResult>;
   selectPlace(place: Place): void;
 }
@@ -19,23 +20,10 @@ export function createLocationService(
 ): LocationService {
   let selectionCount = 0;
 
-  async function readPosition(): Promise<
-    Coordinates | 'denied' | 'unavailable'
-  > {
-    if (
-      store.getState().locationPermission === 'undetermined' &&
-      !(await geolocation.requestPermission())
-    ) {
-      store.setState({ locationPermission: 'denied' });
-      return 'denied';
-    }
-    // After a refusal this call shows no prompt, and succeeds if the system settings now allow it.
-    const position = await geolocation.getCurrentPosition();
-    const locationPermission = position === 'denied' ? 'denied' : 'granted';
+  function setPermission(locationPermission: LocationPermission): void {
     if (locationPermission !== store.getState().locationPermission) {
       store.setState({ locationPermission });
     }
-    return position;
   }
 
   function isCurrentPlace(position: Coordinates, timeZone: string): boolean {
@@ -47,10 +35,19 @@ export function createLocationService(
     );
   }
 
-  async function locate(): Promise<LocateResult> {
-    const initialSelectionCount = selectionCount;
-    const position = await readPosition();
+  /** Never prompts. `initialSelectionCount` is `selectionCount` at the time of the request. */
+  async function updatePlace(
+    initialSelectionCount: number,
+  ): Promise<LocateResult> {
+    const position = await geolocation.getCurrentPosition();
+    if (
+      position === 'denied' &&
+      store.getState().locationPermission !== 'denied'
+    ) {
+      setPermission('revoked');
+    }
     if (typeof position === 'string') return position;
+    setPermission('granted');
     const timeZone = getDeviceTimeZone();
     if (isCurrentPlace(position, timeZone)) return 'located';
     const place = await createGpsPlace(position, timeZone);
@@ -64,11 +61,22 @@ export function createLocationService(
   lifecycle.addRefreshTask(async (trigger) => {
     const isForeground = trigger === 'launch' || trigger === 'resume';
     if (isForeground && store.getState().locationSource === 'gps')
-      await locate();
+      await updatePlace(selectionCount);
   });
 
   return {
-    locate,
+    async locate() {
+      const initialSelectionCount = selectionCount;
+      // After a refusal, the position is still read, in case the system settings now allow it.
+      if (
+        store.getState().locationPermission !== 'denied' &&
+        !(await geolocation.requestPermission())
+      ) {
+        setPermission('denied');
+        return 'denied';
+      }
+      return updatePlace(initialSelectionCount);
+    },
     selectPlace(place) {
       selectionCount += 1;
       store.setState({ place, locationSource: 'postal' });

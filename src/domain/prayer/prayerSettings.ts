@@ -4,12 +4,18 @@ import { getDefaultMethod, type CalculationMethod } from './calculationMethod';
 import type { ReminderPreferences } from './planReminders';
 import type { AsrSchool, PrayerName } from './prayer';
 
+/**
+ * `denied` is a refusal at the prompt, which the app never shows again.
+ * `revoked` is a permission that ended, such as one that was granted for one time only.
+ */
+export type LocationPermission =
+  'undetermined' | 'granted' | 'denied' | 'revoked';
+
 export interface PrayerSettings extends ReminderPreferences {
   place: Place | null;
   /** `postal` also stands for a city chosen by name. */
   locationSource: 'gps' | 'postal';
-  /** The last known answer. The app prompts only while it is `undetermined`. */
-  locationPermission: 'undetermined' | 'granted' | 'denied';
+  locationPermission: LocationPermission;
   /** Null until the user chooses a method; the method then stops following the country. */
   chosenMethod: CalculationMethod | null;
   asrSchool: AsrSchool;

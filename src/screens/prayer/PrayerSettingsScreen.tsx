@@ -30,7 +30,7 @@ export function PrayerSettingsScreen({
   const settings = usePrayerSettings((state) => state);
   const { place, locationSource, locationPermission } = settings;
   const isGpsRevoked =
-    locationSource === 'gps' && locationPermission === 'denied';
+    locationSource === 'gps' && locationPermission !== 'granted';
   return (
     <Screen>
       <ScreenHeader
