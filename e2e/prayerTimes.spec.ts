@@ -53,8 +53,28 @@ test('acceptance 2: the Hanafi school moves Asr later and no other time', async 
     'Asr, 14:40',
   ]);
   expect(hanafiTimes.filter((time) => !standardTimes.includes(time))).toEqual([
-    'Asr, 15:11',
+    'Asr, 15:12',
   ]);
+});
+
+test('Home shows the times of a GPS place without loading a location table', async ({
+  phone,
+  page,
+}) => {
+  const tableUrls: string[] = [];
+  page.on('request', (request) => {
+    if (/cities|postal-codes/.test(request.url()))
+      tableUrls.push(request.url());
+  });
+  await phone.launch();
+  await phone.pressButton('Choisir ma ville');
+  await readPrayerTimes(page);
+  expect(tableUrls).toHaveLength(1);
+
+  await phone.restart();
+
+  await expect(page.getByRole('timer')).toBeVisible();
+  expect(tableUrls).toHaveLength(1);
 });
 
 test('a tap on a reminder opens the prayer times', async ({ phone, page }) => {

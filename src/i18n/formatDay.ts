@@ -25,7 +25,7 @@ export function formatDay(date: IsoDate, pattern: string): string {
 /** "Dimanche 10 janvier 2027": `formatDay` for the start of a line. */
 export function formatDayHeading(
   date: IsoDate,
-  pattern = 'EEEE d MMMM yyyy',
+  pattern = 'EEEE do MMMM yyyy',
 ): string {
   const text = formatDay(date, pattern);
   return text.charAt(0).toUpperCase() + text.slice(1);

@@ -56,6 +56,14 @@ it('marks each day of an event', async () => {
   ).toHaveLength(21);
 });
 
+it('writes the first of the month as an ordinal', async () => {
+  await renderCalendar();
+
+  expect(
+    await screen.findByLabelText(/^Vendredi 1er janvier 2027/),
+  ).toBeOnTheScreen();
+});
+
 it('says when a selected day has no event', async () => {
   await renderCalendar();
 

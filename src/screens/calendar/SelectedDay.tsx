@@ -32,7 +32,7 @@ export function SelectedDay({
   );
   return (
     <>
-      <SectionHeader title={formatDayHeading(date, 'EEEE d MMMM')} />
+      <SectionHeader title={formatDayHeading(date, 'EEEE do MMMM')} />
       <ListGroup>
         <ListRow
           icon="moon-waning-crescent"

@@ -31,11 +31,11 @@ export function formatExpectedDates({
   startDate,
   endDate,
 }: EventOccurrence): string {
-  const end = formatDay(endDate, 'EEEE d MMMM yyyy');
+  const end = formatDay(endDate, 'EEEE do MMMM yyyy');
   return startDate === endDate
     ? t('calendar.event.expectedOn', { date: end })
     : t('calendar.event.expectedBetween', {
-        start: formatDay(startDate, 'EEEE d MMMM'),
+        start: formatDay(startDate, 'EEEE do MMMM'),
         end,
       });
 }
