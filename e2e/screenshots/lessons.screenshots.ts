@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { Schemas } from '../../src/services/api/apiTypes';
 import { captureScreen } from '../support/captureScreen';
 import type { Phone } from '../support/createPhone';
 import { expect, test } from '../support/fixtures';
@@ -104,4 +105,38 @@ test('Video episode', async ({ phone, page }) => {
   await captureScreen(page, 'lessons/video-poster', { isMain: true });
   await phone.setState({ isOnline: false });
   await captureScreen(page, 'lessons/video-offline');
+});
+
+test('Long text and playback problems', async ({ phone, page }) => {
+  const title =
+    'Commentaire détaillé des règles de la purification et de la prière du voyageur';
+  await page.route('**/lessons/*', async (route) => {
+    const series = (await (
+      await route.fetch()
+    ).json()) as Schemas['LessonSeriesDetail'];
+    const episodes = series.episodes.map((episode) => ({
+      ...episode,
+      title,
+      durationSec: 4980,
+    }));
+    const description = `${series.description} `.repeat(6);
+    await route.fulfill({
+      json: { ...series, title, description, tint: 'gold', episodes },
+    });
+  });
+  await page.route('**/media/**', (route) => route.fulfill({ status: 404 }));
+  await phone.launch();
+  await openSeries(phone, 'Les bases de la foi');
+  await phone.pressButton('Commencer la série');
+  await captureScreen(page, 'lessons/series-long-text', { isMain: true });
+  await page.getByRole('region', { name: 'Lecture en cours' }).click();
+  await captureScreen(page, 'player/failed', { isMain: true });
+  await page.route('**/media/**', () => {});
+  await page.getByRole('button', { name: 'Écouter', exact: true }).click();
+  await captureScreen(page, 'player/buffering');
+  await phone.setState({ isOnline: false });
+  await captureScreen(page, 'player/waiting');
+  await phone.pressButton('Voir les détails');
+  await captureScreen(page, 'lessons/episode-waiting');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

@@ -109,6 +109,17 @@ export function createNativeAudioPlayer(): AudioPlayer {
           const event = EVENTS_BY_STATE[state];
           if (event) listener(event);
         }),
+        // When iOS pauses for a call or an unplugged headset, the state can remain `Playing`
+        // through the pause and the resumption: only `playWhenReady` changes.
+        TrackPlayer.addEventListener(
+          Event.PlaybackPlayWhenReadyChanged,
+          ({ playWhenReady }) => {
+            if (!playWhenReady) return listener({ type: 'paused' });
+            void TrackPlayer.getPlaybackState().then(({ state }) => {
+              if (state === State.Playing) listener({ type: 'playing' });
+            });
+          },
+        ),
         TrackPlayer.addEventListener(Event.PlaybackError, () =>
           listener({ type: 'failed' }),
         ),

@@ -143,6 +143,16 @@ describe('network', () => {
     ]);
   });
 
+  it('keeps waiting when the system pauses the stalled stream', async () => {
+    const { audio, device, getState } = await playUntil(754);
+    device.setState({ isOnline: false });
+    audio.emit({ type: 'buffering' });
+
+    audio.emit({ type: 'paused' });
+
+    expect(getState().status).toBe('waiting');
+  });
+
   it('stays silent on reconnection if the user paused while waiting', async () => {
     const { audio, device, player } = await playUntil(754);
     device.setState({ isOnline: false });

@@ -162,8 +162,11 @@ export function createPlayback(
       handleProgress(event.positionSec, event.durationSec);
     } else if (event.type === 'seeked') {
       setPosition(event.positionSec);
-    } else if (event.type === 'playing' || event.type === 'paused') {
-      setStatus(event.type);
+    } else if (event.type === 'playing') {
+      setStatus('playing');
+    } else if (event.type === 'paused') {
+      // iOS pauses a stream that it gives up on, which must not cancel the wait.
+      if (status !== 'waiting') setStatus('paused');
     } else if (event.type === 'ended') {
       handleEnd(track);
     } else if (isActiveStatus(status)) {
