@@ -1,19 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DownloadRequest } from '../domain/downloads/download';
 import { isInProgress } from '../domain/downloads/downloadState';
-import { useDownloadState } from '../hooks/useDownloads';
-import { useServices } from '../hooks/useServices';
 import { DownloadProgressButton } from './DownloadProgressButton';
-import { RemoveDownloadSheet } from './RemoveDownloadSheet';
 import { IconButton } from './ui';
-
-const APPEARANCES = {
-  none: { action: 'download', icon: 'tray-arrow-down', color: undefined },
-  failed: { action: 'retry', icon: 'reload-alert', color: 'error' },
-  outdated: { action: 'update', icon: 'update', color: 'goldText' },
-  downloaded: { action: 'remove', icon: 'arrow-down-circle', color: 'primary' },
-} as const;
+import { DOWNLOAD_APPEARANCES, useDownloadControl } from './useDownloadControl';
 
 interface DownloadButtonProps {
   /** One episode or pack, or all the episodes of a series. */
@@ -30,10 +21,7 @@ export function DownloadButton({
   variant = 'plain',
 }: DownloadButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { downloads } = useServices();
-  const { status } = useDownloadState(requests);
-  const [isRemovalVisible, setIsRemovalVisible] = useState(false);
-  const ids = requests.map(({ id }) => id);
+  const { status, onPress, removalSheet } = useDownloadControl(requests, title);
   const isOnDark = variant === 'onDark' || variant === 'onImage';
 
   if (isInProgress(status)) {
@@ -42,12 +30,12 @@ export function DownloadButton({
         requests={requests}
         label={t('downloads.actions.cancel', { title })}
         isOnDark={isOnDark}
-        onPress={() => downloads.cancel(ids)}
+        onPress={onPress}
       />
     );
   }
 
-  const { action, icon, color } = APPEARANCES[status];
+  const { action, icon, color } = DOWNLOAD_APPEARANCES[status];
   return (
     <>
       <IconButton
@@ -56,18 +44,9 @@ export function DownloadButton({
         variant={variant}
         color={isOnDark && color ? 'gold' : color}
         isDisabled={requests.length === 0}
-        onPress={() =>
-          action === 'remove'
-            ? setIsRemovalVisible(true)
-            : downloads.enqueue(requests)
-        }
+        onPress={onPress}
       />
-      <RemoveDownloadSheet
-        ids={ids}
-        title={title}
-        isVisible={isRemovalVisible}
-        onClose={() => setIsRemovalVisible(false)}
-      />
+      {removalSheet}
     </>
   );
 }

@@ -15,7 +15,11 @@ import {
   savePlaybackProgress,
 } from '../../store/memberRecords/accessors';
 
-const series = createSeries({}, [{ mediaType: 'video' }, {}]);
+const series = createSeries({}, [
+  { mediaType: 'video' },
+  {},
+  { mediaType: 'video' },
+]);
 
 function renderEpisode(options = {}) {
   return renderApp({
@@ -108,6 +112,18 @@ it('stops the video when audio starts', async () => {
   await userEvent.press(screen.getByRole('button', { name: /^2\. Leçon 2/ }));
 
   expect(screen.queryByTestId('web-view')).toBeNull();
+});
+
+it('plays the video that is chosen among the next episodes', async () => {
+  const { adapters } = await startVideo();
+
+  await userEvent.press(screen.getByRole('button', { name: /^3\. Leçon 3/ }));
+  await sendFromPage({ type: 'ready' });
+
+  expect(adapters.WebView.messages.at(-1)).toMatchObject({
+    type: 'load',
+    source: { title: 'Leçon 3' },
+  });
 });
 
 it('offers a retry when the system ends the web view', async () => {

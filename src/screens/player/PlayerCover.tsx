@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
 import type { Artwork } from '../../domain/player/track';
@@ -19,6 +19,7 @@ export function PlayerCover({
   onSwipeDown,
 }: PlayerCoverProps): ReactElement {
   const [size, setSize] = useState(0);
+  const maxHeight = useWindowDimensions().width - spacing.xxl;
   const swipeDown = usePanGesture({
     runOnJS: true,
     activeOffsetY: spacing.md,
@@ -33,7 +34,7 @@ export function PlayerCover({
         onLayout={({ nativeEvent: { layout } }) =>
           setSize(Math.floor(Math.min(layout.width, layout.height)))
         }
-        style={styles.area}
+        style={[styles.area, { maxHeight }]}
       >
         {size > 0 && (
           <View style={styles.cover}>

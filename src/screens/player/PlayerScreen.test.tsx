@@ -77,13 +77,25 @@ describe('full player', () => {
 
     await act(async () =>
       fireEvent(
-        screen.getByLabelText('Position de lecture'),
+        screen.getByTestId('seek-slider', { includeHiddenElements: true }),
         'slidingComplete',
         900,
       ),
     );
 
     expect(adapters.audioPlayer.source.positionSec).toBe(900);
+  });
+
+  it('seeks when a screen reader adjusts the slider', async () => {
+    const { adapters } = await renderPlaying('Player');
+
+    await act(async () =>
+      fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+        nativeEvent: { actionName: 'increment' },
+      }),
+    );
+
+    expect(adapters.audioPlayer.source.positionSec).toBe(30);
   });
 
   it('changes the speed of the playing track', async () => {

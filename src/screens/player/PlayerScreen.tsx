@@ -66,6 +66,7 @@ export function PlayerScreen({
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
+    justifyContent: 'space-between',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,

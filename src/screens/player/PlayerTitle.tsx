@@ -13,10 +13,19 @@ export function PlayerTitle({ track }: { track: Track }): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        <AppText role="heading" variant="title" color="onDark">
+        <AppText
+          role="heading"
+          variant="title"
+          color="onDark"
+          numberOfLines={2}
+        >
           {title}
         </AppText>
-        {author ? <AppText color="onDarkSecondary">{author}</AppText> : null}
+        {author ? (
+          <AppText color="onDarkSecondary" numberOfLines={1}>
+            {author}
+          </AppText>
+        ) : null}
       </View>
       {link ? (
         <IconButton

@@ -6,6 +6,10 @@ import { AppText } from '../../components/ui';
 import { usePlayback } from '../../hooks/usePlayer';
 import { useServices } from '../../hooks/useServices';
 import { formatTimecode } from '../../i18n/formatQuantity';
+import {
+  SKIP_BACKWARD_SEC,
+  SKIP_FORWARD_SEC,
+} from '../../platform/audioPlayer';
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../theme';
 
 export function SeekBar(): ReactElement {
@@ -22,26 +26,40 @@ export function SeekBar(): ReactElement {
 
   return (
     <View>
-      <Slider
+      {/* A screen reader's adjustment never completes a slide, so this wrapper handles it. */}
+      <View
+        accessible
+        role="slider"
         aria-label={t('player.position')}
         aria-valuemin={0}
         aria-valuemax={durationSec}
         aria-valuenow={shownSec}
         aria-valuetext={formatTimecode(shownSec)}
-        value={drag?.startSec ?? positionSec}
-        maximumValue={Math.max(1, durationSec)}
-        tapToSeek
-        minimumTrackTintColor={colors.gold}
-        maximumTrackTintColor={colors.onDarkOverlay}
-        thumbTintColor={colors.goldOnDark}
-        onSlidingStart={(sec) => setDrag({ startSec: positionSec, sec })}
-        onValueChange={(sec) => setDrag((held) => held && { ...held, sec })}
-        onSlidingComplete={(sec) => {
-          player.seekTo(sec);
-          setDrag(null);
-        }}
-        style={styles.slider}
-      />
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+          player.seekBy(
+            actionName === 'increment' ? SKIP_FORWARD_SEC : -SKIP_BACKWARD_SEC,
+          )
+        }
+      >
+        <Slider
+          aria-hidden
+          testID="seek-slider"
+          value={drag?.startSec ?? positionSec}
+          maximumValue={Math.max(1, durationSec)}
+          tapToSeek
+          minimumTrackTintColor={colors.gold}
+          maximumTrackTintColor={colors.onDarkOverlay}
+          thumbTintColor={colors.goldOnDark}
+          onSlidingStart={(sec) => setDrag({ startSec: positionSec, sec })}
+          onValueChange={(sec) => setDrag((held) => held && { ...held, sec })}
+          onSlidingComplete={(sec) => {
+            player.seekTo(sec);
+            setDrag(null);
+          }}
+          style={styles.slider}
+        />
+      </View>
       <View style={styles.times}>
         <AppText variant="caption" color="onDarkSecondary">
           {formatTimecode(shownSec)}
