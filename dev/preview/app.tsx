@@ -9,7 +9,7 @@ import {
 import './app.css';
 import { createPreviewAdapters } from './createPreviewAdapters';
 import { createPreviewDevice } from './createPreviewDevice';
-import { API_PREFIX } from './previewContract';
+import { API_PREFIX, READY_EVENT } from './previewContract';
 import { simulateBackButton } from './simulateBackButton';
 
 const device = createPreviewDevice();
@@ -33,6 +33,7 @@ window.preview = {
       await (services.pushGateway as FakePushGateway).emitNewsPush(item);
   },
 };
+parent.dispatchEvent(new CustomEvent(READY_EVENT, { detail: window }));
 
 createRoot(document.getElementById('root')!).render(
   <App services={services} />,

@@ -8,7 +8,8 @@
     <title>Oulfa preview</title>
   </head>
   <body>
-    <div id="root"></div>
+    <iframe title="Oulfa" allow="autoplay; fullscreen"></iframe>
+    <div id="controls"></div>
     <script type="module" src="./shell.tsx"></script>
   </body>
 </html>

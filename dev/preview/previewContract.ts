@@ -6,6 +6,9 @@ export const DEVICE_STATE_KEY = 'device';
 /** While a request carries this cookie, the preview's proxy drops it. */
 export const OFFLINE_COOKIE = 'offline';
 
+/** The app's page sends this to the page around it once `window.preview` is set. */
+export const READY_EVENT = 'previewready';
+
 export const API_PREFIX = '/api';
 
 declare global {

@@ -1,23 +1,14 @@
-import { useState, type ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { DeviceControls } from './DeviceControls';
+import { READY_EVENT } from './previewContract';
 
-function Shell(): ReactElement {
-  // An iframe keeps its window object across reloads, so a wrapper makes each load a new state.
-  const [loaded, setLoaded] = useState<{ appWindow: Window }>();
-  return (
-    <>
-      <iframe
-        title="Oulfa"
-        src="./app.html"
-        allow="autoplay; fullscreen"
-        onLoad={(event) =>
-          setLoaded({ appWindow: event.currentTarget.contentWindow! })
-        }
-      />
-      {loaded && <DeviceControls appWindow={loaded.appWindow} />}
-    </>
-  );
-}
+const root = createRoot(document.getElementById('controls')!);
 
-createRoot(document.getElementById('root')!).render(<Shell />);
+window.addEventListener(READY_EVENT, (event) =>
+  root.render(
+    <DeviceControls appWindow={(event as CustomEvent<Window>).detail} />,
+  ),
+);
+
+// The app loads only now, so that its event cannot precede the listener.
+document.querySelector('iframe')!.src = './app.html';

@@ -11,6 +11,7 @@ import { useShareText } from '../../hooks/useShareText';
 import { formatDate } from '../../i18n/formatDate';
 import type { NewsItem } from '../../services/queries/newsQueries';
 import { colors, radii, spacing } from '../../theme';
+import { StatusBarScrim } from './StatusBarScrim';
 
 const COVER_HEIGHT = 240;
 
@@ -32,6 +33,7 @@ export function NewsArticle({ item }: { item: NewsItem }): ReactElement {
     <Screen isEdgeToEdge hasDarkTop>
       <View style={styles.cover}>
         <NewsCover item={item} height={COVER_HEIGHT + insets.top} isBanner />
+        <StatusBarScrim height={insets.top * 2} />
       </View>
       <View style={{ marginTop: insets.top }}>
         <ScreenHeader
