@@ -5,6 +5,7 @@ import {
   eq,
   getTableColumns,
   inArray,
+  sql,
   type SQL,
 } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
@@ -75,13 +76,18 @@ export async function listStaffRows<Table extends PgTable & { id: PgColumn }>(
       return column && value !== undefined ? eq(column, value) : undefined;
     }),
   );
+  // The database's collation may order by code point, which puts "É" after "Z".
+  const sortKey =
+    sortColumn.columnType === 'PgText'
+      ? sql`lower(unaccent(${sortColumn}))`
+      : sortColumn;
   const applyOrder = order === 'asc' ? asc : desc;
   const [items, total] = await Promise.all([
     db
       .select()
       .from<PgTable>(table)
       .where(condition)
-      .orderBy(applyOrder(sortColumn), applyOrder(table.id))
+      .orderBy(applyOrder(sortKey), applyOrder(table.id))
       .limit(perPage)
       .offset((page - 1) * perPage),
     db.$count(table, condition),

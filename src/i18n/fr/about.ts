@@ -24,15 +24,14 @@ export const about = {
         'Muhammad Hamidullah, par Tanzil (usage non commercial) et quran-json, CC BY-SA 4.0',
     },
     prayerTimes: { title: 'Calcul des horaires', credit: 'Adhan, licence MIT' },
-    cities: { title: 'Villes', credit: 'GeoNames, CC BY 4.0' },
+    cities: {
+      title: 'Villes et fuseaux horaires',
+      credit: 'GeoNames, CC BY 4.0',
+    },
     postalCodes: {
       title: 'Codes postaux',
       credit:
         'GeoLite2 de MaxMind, CC BY-SA 4.0 ; Etalab, Licence Ouverte ; switzerland-postal-codes, licence MIT',
-    },
-    timeZones: {
-      title: 'Fuseaux horaires',
-      credit: 'tz-lookup, CC0, d’après les contributeurs d’OpenStreetMap, ODbL',
     },
     fonts: {
       title: 'Polices',

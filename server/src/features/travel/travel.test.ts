@@ -1,5 +1,6 @@
 import { beforeEach, expect, it } from 'vitest';
 import { createEditorClient } from '../../../test/editorClient.js';
+import { createSignedInUser } from '../../../test/factories.js';
 import { setUpTestServer } from '../../../test/testServer.js';
 import { getContentId } from '../content/ledger.js';
 import { travelFeature } from './feature.js';
@@ -49,4 +50,14 @@ it('refuses a link that is not https', async () => {
   });
 
   expect(response.body.fields).toHaveProperty(['links.0.url']);
+});
+
+it('sorts the staff list without regard to accents', async () => {
+  const { headers } = await createSignedInUser(server, 'editor');
+
+  const { body } = await server.request
+    .get('/staff/travel-countries?sort=name')
+    .set(headers);
+
+  expect(body.items[2].name).toBe('Égypte');
 });
