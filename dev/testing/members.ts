@@ -1,5 +1,5 @@
+import type { SessionService } from '../../src/services/session/createSessionService';
 import type { SessionUser } from '../../src/store/sessionStore';
-import type { TestServices } from './createTestServices';
 
 function createMember(id: string, name: string): SessionUser {
   return {
@@ -16,7 +16,7 @@ export const OTHER_MEMBER = createMember('member-2', 'Bilal');
 
 /** Starts a session whose bearer token is `token-` followed by the user's id. */
 export function signInMember(
-  { services }: Pick<TestServices, 'services'>,
+  { services }: { services: { session: SessionService } },
   user = MEMBER,
 ): Promise<void> {
   return services.session.startSession({ token: `token-${user.id}`, user });

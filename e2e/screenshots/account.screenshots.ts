@@ -3,7 +3,7 @@ import { expect, test } from '../support/fixtures';
 import { waitForCode, waitForMail } from '../support/mailInbox';
 import { createMember, generateEmail, signIn } from '../support/members';
 
-test('sign-in and password reset', async ({ phone, backend }) => {
+test('sign-in and password reset', async ({ phone, addPhone, backend }) => {
   const { page } = phone;
   const { email } = await createMember(backend);
   await phone.launch();
@@ -25,9 +25,9 @@ test('sign-in and password reset', async ({ phone, backend }) => {
   await page.getByLabel('Code à 6 chiffres').fill('4821');
   await captureScreen(page, 'account/reset-confirm', { isMain: true });
 
-  await page.goto('about:blank');
-  await page.setContent(mail.html);
-  await captureScreen(page, 'account/mail');
+  const { page: mailPage } = await addPhone();
+  await mailPage.setContent(mail.html);
+  await captureScreen(mailPage, 'account/mail');
 });
 
 test('sign-up', async ({ phone, backend }) => {

@@ -27,7 +27,7 @@ export const account = {
   signIn: {
     action: 'Se connecter',
     title: 'Heureux de vous revoir',
-    message: 'Retrouvez vos favoris, vos cours et vos questions.',
+    message: 'Retrouvez vos favoris et vos questions.',
     forgotPassword: 'Mot de passe oublié ?',
     noAccount: 'Pas encore de compte ?',
     done: 'Bienvenue, {{name}}.',
@@ -42,7 +42,7 @@ export const account = {
   },
   code: {
     title: 'Vérifiez vos e-mails',
-    message: 'Saisissez le code envoyé à {{email}}. Il est valable 10 minutes.',
+    message: 'Saisissez le code, valable 10 minutes, que nous avons envoyé à',
     submit: 'Confirmer mon adresse',
     notReceived: 'Rien reçu ? Regardez dans les courriers indésirables.',
     resend: 'Renvoyer le code',
@@ -56,7 +56,7 @@ export const account = {
     submit: 'Recevoir un code',
     confirmTitle: 'Nouveau mot de passe',
     confirmMessage:
-      'Si un compte existe pour {{email}}, un code valable 10 minutes vient d’y être envoyé.',
+      'Si cette adresse a un compte, nous lui avons envoyé un code valable 10 minutes.',
     confirmSubmit: 'Changer le mot de passe',
   },
   expired: {

@@ -13,12 +13,15 @@ interface FormIntroductionProps {
   icon?: IconName;
   title: string;
   message: string;
+  /** On a line of its own, where a typing mistake is easy to see. */
+  email?: string;
 }
 
 export function FormIntroduction({
   icon,
   title,
   message,
+  email,
 }: FormIntroductionProps): ReactElement {
   return (
     <View style={styles.introduction}>
@@ -34,6 +37,11 @@ export function FormIntroduction({
       <AppText color="textSecondary" align="center" style={styles.message}>
         {message}
       </AppText>
+      {email ? (
+        <AppText weight="semiBold" align="center" style={styles.message}>
+          {email}
+        </AppText>
+      ) : null}
     </View>
   );
 }

@@ -61,7 +61,8 @@ export function ConfirmResetForm({
       <FormIntroduction
         icon="lock-reset"
         title={t('account.reset.confirmTitle')}
-        message={t('account.reset.confirmMessage', { email })}
+        message={t('account.reset.confirmMessage')}
+        email={email}
       />
       <CodeField
         control={control}

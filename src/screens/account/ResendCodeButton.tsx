@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Button } from '../../components/ui';
 import { useToast } from '../../hooks/useToast';
 import { getErrorMessage } from '../../services/api/ApiError';
+import { MIN_TOUCH_SIZE } from '../../theme';
 
 const RESEND_DELAY_MS = 30_000;
 
@@ -39,20 +40,27 @@ export function ResendCodeButton({
 
   return (
     <View>
-      <Button
-        variant="text"
-        label={
-          isWaiting
-            ? t('account.code.resendIn', { seconds })
-            : t('account.code.resend')
-        }
-        isDisabled={isWaiting}
-        isBusy={resend.isPending}
-        onPress={() => resend.mutate()}
-      />
+      {isWaiting ? (
+        <View style={styles.countdown}>
+          <AppText weight="medium" color="textSecondary" align="center">
+            {t('account.code.resendIn', { seconds })}
+          </AppText>
+        </View>
+      ) : (
+        <Button
+          variant="text"
+          label={t('account.code.resend')}
+          isBusy={resend.isPending}
+          onPress={() => resend.mutate()}
+        />
+      )}
       <AppText variant="secondary" color="textSecondary" align="center">
         {t('account.code.notReceived')}
       </AppText>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+});

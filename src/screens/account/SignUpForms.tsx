@@ -75,7 +75,8 @@ export function VerifyEmailForm({
       <FormIntroduction
         icon="email-outline"
         title={t('account.code.title')}
-        message={t('account.code.message', { email: body.email.trim() })}
+        message={t('account.code.message')}
+        email={body.email.trim()}
       />
       <CodeField control={form.control} onComplete={submit} />
       <SubmitButton

@@ -112,9 +112,23 @@ export function createSessionService(core: CoreServices): SessionService {
       await Promise.all([core.waitUntilLoaded(), removal]);
       await token.save(session.token);
       clearPendingRemoval(session.user.id);
+      const { user: previous, pendingRemovals } = store.getState();
+      // An address has a new id only after its account was deleted, here from another device.
+      if (
+        previous?.email === session.user.email &&
+        previous.id !== session.user.id
+      ) {
+        store.setState({
+          pendingRemovals: {
+            ...pendingRemovals,
+            [previous.id]: 'accountDeletion',
+          },
+        });
+      }
       store.setState({ user: session.user, isExpired: false });
       announceChange();
       await store.flush();
+      await queueRemoval();
     },
     async signOut() {
       await token.load();

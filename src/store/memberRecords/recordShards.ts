@@ -23,11 +23,12 @@ function getRecordId({ ownerId, kind, key }: MemberRecord): string {
 
 /** The owner is not hashed, so moving a visitor's record to a member is one atomic write. */
 function getShardIndex({ key }: MemberRecord): number {
-  let hash = 0;
+  // FNV-1a.
+  let hash = 0x811c9dc5;
   for (let index = 0; index < key.length; index += 1) {
-    hash = (hash * 31 + key.charCodeAt(index)) % 1_000_003;
+    hash = Math.imul(hash ^ key.charCodeAt(index), 0x01000193);
   }
-  return hash % SHARD_COUNT;
+  return (hash >>> 0) % SHARD_COUNT;
 }
 
 /** Spreads records over several storage entries, so that a change rewrites one small entry. */
