@@ -44,7 +44,7 @@ test('two phones end with the same bookmarks and lesson progress', async ({
       await audio.play();
       audio.currentTime = 12;
     });
-    await phone.pressButton(/^Pause$/);
+    await getButton(phone, 'Pause').first().click();
     await phone.waitUntilStored(/"positionSec":1\d/);
     await signIn(phone, member);
     await syncNow(phone);

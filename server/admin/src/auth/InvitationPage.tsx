@@ -1,20 +1,20 @@
 import { Button } from '@mui/material';
 import type { ReactElement } from 'react';
-import { useLocation, useLogin } from 'react-admin';
+import { useLocation } from 'react-admin';
 import { callApi } from '../api/client';
 import { AuthForm } from './AuthForm';
 import { AuthPage } from './AuthPage';
 import { NewPasswordInput } from './inputs';
+import { signInAndReload } from './signInAndReload';
 
 export function InvitationPage(): ReactElement {
-  const login = useLogin();
   const token = new URLSearchParams(useLocation().search).get('token') ?? '';
 
   async function acceptInvitation({ password }: { password: string }) {
     const { email } = await callApi('post', '/staff/auth/invitation', {
       body: { token, password },
     });
-    await login({ email, password });
+    await signInAndReload(email, password);
   }
 
   return (

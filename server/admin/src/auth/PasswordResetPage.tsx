@@ -1,10 +1,11 @@
 import { Button } from '@mui/material';
 import { useState, type ReactElement } from 'react';
-import { required, TextInput, useLogin } from 'react-admin';
+import { required, TextInput } from 'react-admin';
 import { callApi } from '../api/client';
 import { AuthForm } from './AuthForm';
 import { AuthPage } from './AuthPage';
 import { EmailInput, NewPasswordInput } from './inputs';
+import { signInAndReload } from './signInAndReload';
 
 interface ConfirmStepProps {
   email: string;
@@ -12,13 +13,11 @@ interface ConfirmStepProps {
 }
 
 function ConfirmStep({ email, onRestart }: ConfirmStepProps): ReactElement {
-  const login = useLogin();
-
   async function confirmReset(values: { code: string; password: string }) {
     await callApi('post', '/auth/password-reset/confirm', {
       body: { ...values, email },
     });
-    await login({ email, password: values.password });
+    await signInAndReload(email, values.password);
   }
 
   return (

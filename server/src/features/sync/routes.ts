@@ -1,11 +1,7 @@
 import { z } from 'zod';
 import type { AddRoute } from '../../http/route.js';
 import { listChanges, saveChanges } from './queries.js';
-import {
-  changePageSchema,
-  createChangeSchema,
-  MAX_BATCH_SIZE,
-} from './schemas.js';
+import { changePageSchema, CHANGE_SCHEMAS, MAX_BATCH_SIZE } from './schemas.js';
 import { recordKind, type RecordKind } from './tables.js';
 
 const PATHS: Record<RecordKind, string> = {
@@ -23,7 +19,7 @@ export function registerSyncRoutes(addRoute: AddRoute): void {
       summary: `Merge changed ${kind} records. The latest change to each one wins`,
       role: 'member',
       body: z.object({
-        items: z.array(createChangeSchema(kind)).max(MAX_BATCH_SIZE),
+        items: z.array(CHANGE_SCHEMAS[kind]).max(MAX_BATCH_SIZE),
       }),
       handle: ({ db, caller, body }) =>
         db.transaction((transaction) =>
