@@ -1,27 +1,15 @@
-import { expect, selectOption, test } from '../support/backOffice';
+import { expect, test } from '../support/backOffice';
 import { fetchSeries } from '../support/downloads';
+import {
+  getRecordingInput,
+  publishEpisode,
+  publishSeries,
+  saveForm,
+} from '../support/lessonForms';
 
 const AUDIO_PATH = 'server/test/fixtures/audio.mp3';
 const VIDEO_PATH = 'server/test/fixtures/video.mp4';
 const UPLOAD_ROUTE = '**/staff/media/recordings';
-
-function getFileInput(page) {
-  return page.locator('input[type=file][accept*=mp3]');
-}
-
-function saveForm(page) {
-  return page.getByRole('button', { name: 'Enregistrer' }).click();
-}
-
-async function addEpisode(page, title, filePath, description) {
-  await page.getByRole('link', { name: 'Nouvel épisode' }).click();
-  await page.getByRole('textbox', { name: 'Titre' }).fill(title);
-  await getFileInput(page).setInputFiles(filePath);
-  await expect(page.getByText(description)).toBeVisible();
-  await page.getByRole('radio', { name: 'Publié' }).check();
-  await saveForm(page);
-  await expect(page.getByRole('row', { name: title })).toBeVisible();
-}
 
 async function openNewEpisodeForm(page) {
   await page.getByRole('menuitem', { name: 'Cours' }).click();
@@ -34,16 +22,9 @@ test('an editor uploads, publishes and reorders a series', async ({
   backend,
 }) => {
   const page = await openBackOffice();
-  await page.getByRole('menuitem', { name: 'Cours' }).click();
-  await page.getByRole('link', { name: 'Nouvelle série' }).click();
-  await page.getByRole('textbox', { name: 'Titre' }).fill('Le pèlerinage');
-  await page.getByRole('textbox', { name: 'Description' }).fill('Les rites.');
-  await selectOption(page, 'Rôle de l’enseignant', 'Étudiant');
-  await page.getByRole('textbox', { name: 'Qualité' }).fill('En master');
-  await page.getByRole('radio', { name: 'Publiée' }).check();
-  await saveForm(page);
-  await addEpisode(page, 'Le retour', AUDIO_PATH, 'Audio · 2 s');
-  await addEpisode(page, 'Le départ', VIDEO_PATH, 'Vidéo · 3 s');
+  await publishSeries(page, 'Le pèlerinage');
+  await publishEpisode(page, 'Le retour', AUDIO_PATH, 'Audio · 2 s');
+  await publishEpisode(page, 'Le départ', VIDEO_PATH, 'Vidéo · 3 s');
 
   await page.getByRole('button', { name: 'Monter : Le départ' }).click();
 
@@ -63,7 +44,7 @@ test('a file that is not a recording is refused beside its field', async ({
   const page = await openBackOffice();
   await openNewEpisodeForm(page);
 
-  await getFileInput(page).setInputFiles({
+  await getRecordingInput(page).setInputFiles({
     name: 'cours.mp3',
     mimeType: 'audio/mpeg',
     buffer: Buffer.from('<html></html>'),
@@ -81,7 +62,7 @@ test('an episode is not saved while its file is being sent', async ({
   await openNewEpisodeForm(page);
   await page.route(UPLOAD_ROUTE, () => undefined);
   await page.getByRole('textbox', { name: 'Titre' }).fill('Les anges');
-  await getFileInput(page).setInputFiles(AUDIO_PATH);
+  await getRecordingInput(page).setInputFiles(AUDIO_PATH);
 
   await saveForm(page);
 
@@ -95,7 +76,7 @@ test('an upload fails after 15 s without progress', async ({
   await page.clock.install();
   await openNewEpisodeForm(page);
   await page.route(UPLOAD_ROUTE, () => undefined);
-  await getFileInput(page).setInputFiles(AUDIO_PATH);
+  await getRecordingInput(page).setInputFiles(AUDIO_PATH);
   await expect(page.getByText('Envoi · 0 %')).toBeVisible();
 
   await page.clock.fastForward(15_000);
