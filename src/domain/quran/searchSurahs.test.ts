@@ -1,0 +1,71 @@
+import { createSurahSearch } from './searchSurahs';
+
+const surahs = [
+  [1, 'Al-Fatihah', 'L’ouverture', 'الفاتحة', 7],
+  [2, 'Al-Baqarah', 'La vache', 'البقرة', 286],
+  [3, "Ali 'Imran", 'La famille de ’imran', 'آل عمران', 200],
+  [12, 'Yusuf', 'Joseph', 'يوسف', 111],
+  [21, 'Al-Anbya', 'Les prophètes', 'الأنبياء', 112],
+  [24, 'An-Nur', 'La lumière', 'النور', 64],
+  [36, 'Ya-Sin', 'Ya-Sin', 'يس', 83],
+  [91, 'Ash-Shams', 'Le soleil', 'الشمس', 15],
+  [110, 'An-Nasr', 'Le secours', 'النصر', 3],
+  [114, 'An-Nas', 'Les humains', 'الناس', 6],
+].map(([number, transliteration, nameFr, nameAr, verseCount]) => ({
+  number,
+  transliteration,
+  nameFr,
+  nameAr,
+  verseCount,
+}));
+const searchSurahs = createSurahSearch(surahs);
+
+it.each([
+  ['2', 2],
+  [' 002 ', 2],
+  ['٣٦', 36],
+  ['sourate 12', 12],
+  ['VACHE', 2],
+  ['lumiere', 24],
+  ["l'ouverture", 1],
+  ['baqara', 2],
+  ['albaqarah', 2],
+  ['bakara', 2],
+  ['el fatiha', 1],
+  ['Sourate Al-Fâtiha', 1],
+  ['al imran', 3],
+  ['Youssouf', 12],
+  ['anbiya', 21],
+  ['nour', 24],
+  ['yassine', 36],
+  ['ach-chams', 91],
+  ['البقره', 2],
+  ['سورة ٱلْفَاتِحَة', 1],
+  ['الانبياء', 21],
+])('finds "%s" as surah %i', (query, expectedNumber) => {
+  expect(searchSurahs(query)[0].surah.number).toBe(expectedNumber);
+});
+
+it('puts the same name before a longer one', () => {
+  expect(searchSurahs('nas').map(({ surah }) => surah.number)).toEqual([
+    114, 110,
+  ]);
+});
+
+it.each(['2:255', '2 255', '2.255', '2, verset 255'])(
+  'reads "%s" as a verse',
+  (query) => {
+    expect(searchSurahs(query)).toEqual([{ surah: surahs[1], verse: 255 }]);
+  },
+);
+
+it.each(['0', '115', '2:287', '2:0', 'xyz'])(
+  'finds nothing for "%s"',
+  (query) => {
+    expect(searchSurahs(query)).toEqual([]);
+  },
+);
+
+it('lists every surah for a blank query', () => {
+  expect(searchSurahs('  ')).toHaveLength(surahs.length);
+});
