@@ -25,22 +25,22 @@ test('acceptance 9: surah 2 reads offline from the text pack, and its audio is a
   ).toBeVisible();
   // The list is virtualized: a tall window renders the verses in a few pages.
   await page.setViewportSize({ width: 1200, height: 6000 });
-  const renderedIds = new Set();
-  await expect(async () => {
-    const ids = await page.getByTestId(/^verse-/).evaluateAll((rows) => {
-      const lastRow = rows.reduce((lowest, row) =>
-        row.getBoundingClientRect().y > lowest.getBoundingClientRect().y
-          ? row
-          : lowest,
-      );
-      lastRow.scrollIntoView();
-      return rows
-        .filter((row) => /[ء-ي].*[a-z]/s.test(row.textContent))
-        .map((row) => row.dataset.testid);
-    });
-    for (const id of ids) renderedIds.add(id);
-    expect(renderedIds.size).toBe(286);
-  }).toPass({ intervals: [100] });
+  let nextNumber = 1;
+  while (nextNumber <= 286) {
+    await expect(page.getByTestId(`verse-${nextNumber}`)).toBeVisible();
+    nextNumber = await page.evaluate((firstNumber) => {
+      const findRow = (number) =>
+        document.querySelector(`[data-testid="verse-${number}"]`);
+      const arabicThenFrench = /[ء-ي].*[a-z]/s;
+      let number = firstNumber;
+      while (arabicThenFrench.test(findRow(number)?.textContent ?? '')) {
+        number += 1;
+      }
+      findRow(number - 1).scrollIntoView({ block: 'center' });
+      return number;
+    }, nextNumber);
+  }
+  expect(nextNumber).toBe(287);
 });
 
 test('going to verse 255 lands on it, and reading resumes there after a restart', async ({
@@ -58,6 +58,20 @@ test('going to verse 255 lands on it, and reading resumes there after a restart'
   await phone.pressButton('Reprendre la lecture');
 
   await expectVerseAtTop(page, 255);
+});
+
+test('a link to a verse lands on it', async ({ phone, page }) => {
+  await phone.launch();
+
+  for (const [surah, verse] of [
+    [18, 10],
+    [2, 283],
+    [26, 200],
+    [4, 12],
+  ]) {
+    await phone.openLink(`quran/${surah}/${verse}`);
+    await expectVerseAtTop(page, verse);
+  }
 });
 
 test('a larger text keeps the verse in view', async ({ phone, page }) => {

@@ -1,5 +1,6 @@
 export const downloads = {
   title: 'Téléchargements',
+  episodes: 'Cours et guide',
   storageUsed: 'Espace utilisé',
   storageFree: '{{size}} libres sur ce téléphone',
   wifiOnly: 'Wi-Fi uniquement',

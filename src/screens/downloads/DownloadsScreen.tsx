@@ -9,6 +9,7 @@ import {
   Screen,
   ScreenHeader,
   screenStyles,
+  SectionHeader,
 } from '../../components/ui';
 import type { DownloadRequest } from '../../domain/downloads/download';
 import {
@@ -98,6 +99,7 @@ export function DownloadsScreen({
           <>
             <StorageSummary />
             <PackSection />
+            <SectionHeader title={t('downloads.episodes')} />
           </>
         }
         ListEmptyComponent={

@@ -44,5 +44,5 @@ export function PackSection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.md, paddingTop: spacing.md },
+  section: { gap: spacing.md, paddingVertical: spacing.md },
 });

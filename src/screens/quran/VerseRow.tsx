@@ -74,8 +74,9 @@ export const VerseRow = memo(function VerseRow({
 const styles = StyleSheet.create({
   verse: {
     paddingHorizontal: 14,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
+    marginVertical: spacing.xs,
+    paddingTop: 6,
+    paddingBottom: spacing.md,
     borderRadius: radii.card,
   },
   current: { backgroundColor: colors.primaryTintStrong },

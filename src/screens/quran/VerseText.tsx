@@ -9,6 +9,9 @@ const ARABIC_FONT_SIZE = 26;
 /** Stacked marks reach outside the first and last lines, and a phone clips text at its padding box. */
 const MARK_PADDING_RATIO = 0.3;
 
+/** A pause mark follows a space, where a line must not break. */
+const SPACE_BEFORE_PAUSE_MARK = / (?=[\u06d6-\u06dc\u06e9])/g;
+
 interface VerseTextProps {
   textAr: string;
   textFr?: string;
@@ -36,7 +39,7 @@ export function VerseText({
         align={align}
         style={{ padding: markPadding, marginHorizontal: -markPadding }}
       >
-        {textAr}
+        {textAr.replace(SPACE_BEFORE_PAUSE_MARK, '\u00a0')}
       </ArabicText>
       {hasTranslation && textFr ? (
         <AppText

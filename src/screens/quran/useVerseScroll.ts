@@ -47,6 +47,7 @@ export function useVerseScroll({
   const { quranReaderStore } = useServices();
   const isAnimated = !useReducedMotion();
   const listRef = useRef<FlashListRef<Verse>>(null);
+  const targetIndex = useRef<number | null>(null);
   const [visible, setVisible] = useState({
     first: initialVerse,
     last: initialVerse,
@@ -63,7 +64,17 @@ export function useVerseScroll({
   }
 
   function scrollToVerse(verse: number, animated = false): void {
-    void listRef.current?.scrollToIndex({ index: verse - 1, animated });
+    const list = listRef.current;
+    if (!list) return;
+    const index = verse - 1;
+    targetIndex.current = index;
+    void list.scrollToIndex({ index, animated }).then(() => {
+      // scrollToIndex ignores the footer's height, and rows may be measured after it has moved.
+      const layout = list.getLayout(index);
+      if (!layout || targetIndex.current !== index) return;
+      const offset = layout.y + list.getFirstItemOffset();
+      list.scrollToOffset({ offset, animated });
+    });
   }
 
   const previousRecitedVerse = useRef(recitedVerse);
@@ -113,11 +124,16 @@ export function useVerseScroll({
     },
     listProps: {
       ref: listRef,
-      // The first verse is read under the surah's heading.
-      initialScrollIndex: initialVerse > 1 ? initialVerse - 1 : undefined,
+      // `initialScrollIndex` scrolls to an estimated offset, which can be several verses away.
+      onLoad() {
+        if (initialVerse > 1) scrollToVerse(initialVerse);
+      },
       viewabilityConfig: VIEWABILITY_CONFIG,
       onViewableItemsChanged: updateVisibleVerses,
-      onScrollBeginDrag: () => setIsFollowing(false),
+      onScrollBeginDrag() {
+        targetIndex.current = null;
+        setIsFollowing(false);
+      },
     },
   };
 }

@@ -94,8 +94,11 @@ function readQuranData(): QuranData {
   const surahs = frenchSurahs.map((record) => ({
     number: record.id,
     nameAr: record.name,
-    nameFr: applyFrenchTypography(record.translation),
-    transliteration: record.transliteration,
+    // quran-json omits the capital of this one proper name.
+    nameFr: applyFrenchTypography(
+      record.translation.replace("'imran", "'Imran"),
+    ),
+    transliteration: applyFrenchTypography(record.transliteration),
     revelationType: record.type,
     verseCount: record.verses.length,
   }));
