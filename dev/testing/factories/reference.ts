@@ -96,7 +96,7 @@ export function createQuizTheme(): QuizTheme {
     id: 'theme-1',
     title: 'La prière',
     description: 'Horaires et gestes',
-    icon: 'hands-pray',
+    icon: 'mosque',
     questions: Array.from({ length: 12 }, (_, index) => ({
       id: `question-${index}`,
       prompt: `Énoncé ${index}`,

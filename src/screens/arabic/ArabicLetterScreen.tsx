@@ -36,7 +36,7 @@ function LetterHero({ letter }: { letter: ArabicLetter }): ReactElement {
       <View style={styles.heroRow}>
         <Star size={124} fill={heroGradients.dusk[1]} stroke={colors.gold}>
           <ArabicText
-            size={52}
+            size={60}
             color="goldOnDark"
             align="center"
             allowFontScaling={false}

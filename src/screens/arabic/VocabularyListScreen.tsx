@@ -1,6 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { OnlineOnlyNotice } from '../../components/player/OnlineOnlyNotice';
 import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
 import {
   Button,
@@ -31,6 +33,7 @@ export function VocabularyListScreen({
   }
 
   const count = list.words.length;
+  const audioUrl = list.words.find((word) => word.audioUrl)?.audioUrl;
   return (
     <Screen
       footer={
@@ -46,6 +49,11 @@ export function VocabularyListScreen({
         title={list.title}
         subtitle={t('arabic.wordCount', { count })}
       />
+      {audioUrl && (
+        <View style={screenStyles.toolbar}>
+          <OnlineOnlyNotice mediaUrl={audioUrl} />
+        </View>
+      )}
       <FlashList
         data={list.words}
         keyExtractor={({ id }) => id}

@@ -57,15 +57,14 @@ export function DivineNameScreen({
       />
       <ScreenBody key={name.id}>
         <HeroCard>
-          <ArabicText size={60} color="goldOnDark" align="center">
-            {name.textAr}
-          </ArabicText>
-          <AppText
-            role="heading"
-            variant="largeTitle"
-            color="onDark"
+          <ArabicText
+            size={name.textAr.includes(' ') ? 38 : 60}
+            color="goldOnDark"
             align="center"
           >
+            {name.textAr}
+          </ArabicText>
+          <AppText role="heading" variant="title" color="onDark" align="center">
             {name.transliteration}
           </AppText>
           <AppText

@@ -15,7 +15,7 @@ import {
 } from '../../components/ui';
 import { createTextFilter } from '../../domain/text/createTextFilter';
 import { useDivineNames } from '../../hooks/useDivineNames';
-import { useCurrentTrackId } from '../../hooks/usePlayer';
+import { useCurrentTrackId, useTrackStatus } from '../../hooks/usePlayer';
 import type { DivineName } from '../../services/queries/referenceQueries';
 import { spacing } from '../../theme';
 import { createNameTracks } from './createNameTracks';
@@ -42,17 +42,20 @@ function NameGrid({ names }: { names: DivineName[] }): ReactElement {
     [names],
   );
   const matches = useMemo(() => filter(searchText), [filter, searchText]);
-  const currentIndex = matches.findIndex(({ id }) => id === currentId);
-  const queueTrack = tracks.find(({ id }) => id === currentId) ?? tracks[0];
+  const { isPlaying } = useTrackStatus({ kind: 'name', id: currentId ?? '' });
+  const playingId = isPlaying ? currentId : null;
+  const playingIndex = matches.findIndex(({ id }) => id === playingId);
+  // The button pauses the name being played, and otherwise starts from the first.
+  const queueTrack = tracks.find(({ id }) => id === playingId) ?? tracks[0];
 
   useEffect(() => {
-    if (currentIndex === -1) return;
+    if (playingIndex === -1) return;
     void listRef.current?.scrollToIndex({
-      index: currentIndex,
+      index: playingIndex,
       viewPosition: 0.5,
       animated: !isMotionReduced,
     });
-  }, [currentIndex, isMotionReduced]);
+  }, [playingIndex, isMotionReduced]);
 
   function changeSearchText(text: string): void {
     setSearchText(text);

@@ -57,3 +57,17 @@ it('moves from a detail to the next name', async () => {
 
   expect(screen.getByText('Explication 2')).toBeOnTheScreen();
 });
+
+it('plays all from the first name after another one was paused', async () => {
+  const { adapters } = await renderNames();
+  await pressButton(/^2\. /);
+  await pressButton('Écouter');
+  await pressButton(/^Pause$/);
+  await pressButton('Retour');
+
+  await pressButton('Tout écouter');
+
+  await waitFor(() =>
+    expect(adapters.audioPlayer.source?.uri).toContain('name-1.mp3'),
+  );
+});

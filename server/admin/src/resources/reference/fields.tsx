@@ -35,13 +35,13 @@ const ICON_LABELS: Record<Schemas['TopicIcon'], string> = {
   'weather-sunset-up': 'Lever du soleil',
   'book-open-page-variant-outline': 'Livre',
   'hand-heart-outline': 'Main et cœur',
-  'hands-pray': 'Mains jointes',
   'home-outline': 'Maison',
   mosque: 'Mosquée',
   'weather-night': 'Nuit',
   'sign-direction': 'Panneau',
   'weather-pouring': 'Pluie',
   alarm: 'Réveil',
+  rug: 'Tapis',
   'medical-bag': 'Trousse de soins',
 };
 
@@ -93,7 +93,7 @@ export function InputRow({ children }: { children: ReactNode }): ReactElement {
 
 export function ArabicField({ source }: { source: string }): ReactElement {
   return (
-    <span dir="rtl" lang="ar" style={ARABIC_STYLE}>
+    <span dir="rtl" lang="ar" style={{ ...ARABIC_STYLE, whiteSpace: 'nowrap' }}>
       {useFieldValue({ source })}
     </span>
   );

@@ -37,7 +37,7 @@ function InvocationInputs(): ReactElement {
         helperText={
           'Pour une invocation coranique, par exemple 2:255 ou 112:1-4. Laissez alors le texte arabe et la traduction vides.'
         }
-        sx={{ mb: 1 }}
+        sx={{ mb: 2 }}
       />
       <ArabicInput
         source="textAr"
