@@ -16,6 +16,19 @@ function getButton({ page }, name) {
   return page.getByRole('button', { name, exact: true });
 }
 
+async function playPastPosition({ page }, positionSec) {
+  const audio = page.locator('audio');
+  const getPosition = () => audio.evaluate((element) => element.currentTime);
+  await expect.poll(getPosition, { intervals: [100] }).toBeGreaterThan(0);
+  await audio.evaluate(
+    (element, sec) => (element.currentTime = sec),
+    positionSec,
+  );
+  await expect
+    .poll(getPosition, { intervals: [100] })
+    .toBeGreaterThan(positionSec + 0.5);
+}
+
 async function syncNow(phone) {
   await phone.openLink('account');
   await expect(
@@ -40,10 +53,7 @@ test('two phones end with the same bookmarks and lesson progress', async ({
     await phone.openLink(firstEpisode);
     await getButton(phone, ADD).click();
     await phone.pressButton(/^Écouter/);
-    await phone.page.locator('audio').evaluate(async (audio) => {
-      await audio.play();
-      audio.currentTime = 12;
-    });
+    await playPastPosition(phone, 12);
     await getButton(phone, 'Pause').first().click();
     await phone.waitUntilStored(/"positionSec":1\d/);
     await signIn(phone, member);

@@ -96,6 +96,17 @@ describe('token', () => {
       AUTHORIZATION,
     ]);
   });
+
+  it('is required for a member’s write', async () => {
+    const app = await launchServices(getRestartOptions(await launchSignedIn()));
+    jest
+      .spyOn(app.adapters.secureStorage, 'getItem')
+      .mockRejectedValue(new Error('keychain is locked'));
+
+    const request = app.services.api.put('/devices/session');
+
+    await expect(request).rejects.toThrow(OfflineError);
+  });
 });
 
 describe('replies', () => {

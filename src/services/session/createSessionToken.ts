@@ -1,4 +1,4 @@
-import type { SessionStore } from '../../store/sessionStore';
+import { getSessionStatus, type SessionStore } from '../../store/sessionStore';
 import { OfflineError, type ApiErrorBody } from '../api/ApiError';
 import type { CoreServices } from '../createCoreServices';
 
@@ -41,10 +41,14 @@ export function createSessionToken(
   }
 
   api.http.interceptors.request.use(async (request) => {
+    await store.loaded;
+    const isSignedIn = getSessionStatus(store.getState()) === 'signedIn';
     await load();
-    const { user, isExpired } = store.getState();
-    if (token && user && !isExpired && !request.headers.has('Authorization')) {
-      request.headers.set('Authorization', getAuthorization());
+    if (!isSignedIn || request.headers.has('Authorization')) return request;
+    if (token) request.headers.set('Authorization', getAuthorization());
+    // Public content can still be read, but a member's write must not be taken for a visitor's.
+    else if (request.method !== 'get') {
+      throw new OfflineError('The session token is unavailable');
     }
     return request;
   });

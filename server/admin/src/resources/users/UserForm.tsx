@@ -1,4 +1,4 @@
-import { Alert } from '@mui/material';
+import { Alert, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import {
   BooleanInput,
@@ -14,27 +14,34 @@ import { ROLE_LABELS, type StaffUser } from './labels';
 import { ResendInvitationButton } from './ResendInvitationButton';
 
 export function UserForm(): ReactElement {
-  const isSaved = useRecordContext()?.id !== undefined;
+  const user = useRecordContext<StaffUser>();
+  const isSaved = user?.id !== undefined;
   return (
     <ResourceForm
       defaultValues={{ role: 'scholar' }}
       deleteButton={false}
       actions={<ResendInvitationButton />}
     >
-      <RadioButtonGroupInput
-        source="role"
-        label="Rôle"
-        choices={createChoices(ROLE_LABELS)}
-        readOnly={isSaved}
-      />
+      {isSaved ? (
+        <Typography sx={{ mb: 2, fontWeight: 500 }}>
+          {ROLE_LABELS[user.role]} · {user.email}
+        </Typography>
+      ) : (
+        <>
+          <RadioButtonGroupInput
+            source="role"
+            label="Rôle"
+            choices={createChoices(ROLE_LABELS)}
+          />
+          <TextInput
+            source="email"
+            label="Adresse e-mail"
+            type="email"
+            validate={required()}
+          />
+        </>
+      )}
       <TextInput source="displayName" label="Nom" validate={required()} />
-      <TextInput
-        source="email"
-        label="Adresse e-mail"
-        type="email"
-        readOnly={isSaved}
-        validate={required()}
-      />
       <FormDataConsumer<StaffUser>>
         {({ formData }) =>
           formData.role === 'scholar' && (
