@@ -1,10 +1,16 @@
 import { AboutScreen } from '../../screens/more/AboutScreen';
 import { LicensesScreen } from '../../screens/more/LicensesScreen';
+import { BookmarksScreen } from '../../screens/bookmarks/BookmarksScreen';
 import { DownloadsScreen } from '../../screens/downloads/DownloadsScreen';
 import { NotificationPreferencesScreen } from '../../screens/more/NotificationPreferencesScreen';
 import type { RouteDefinition } from '../types';
 
 export const moreRoutes: RouteDefinition[] = [
+  {
+    name: 'Bookmarks',
+    getComponent: () => BookmarksScreen,
+    link: { path: 'bookmarks', tab: 'MoreTab' },
+  },
   {
     name: 'Downloads',
     getComponent: () => DownloadsScreen,

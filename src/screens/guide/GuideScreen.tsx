@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -20,6 +20,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { spacing } from '../../theme';
 import { GuideListItem } from './GuideListItem';
 import {
+  createGuideSearch,
   filterGuideItems,
   getDailyReminder,
   GUIDE_TYPES,
@@ -42,12 +43,12 @@ export function GuideScreen(): ReactElement {
   const [openedAt] = useState(() => new Date());
   const { type, topic, isBookmarkedOnly = false } = selection;
 
-  const allItems = guide.data ?? [];
+  const allItems = useMemo(() => guide.data ?? [], [guide.data]);
+  const searchItems = useMemo(() => createGuideSearch(allItems), [allItems]);
   const dailyReminder = getDailyReminder(allItems, openedAt);
-  const matches = filterGuideItems(allItems, {
+  const matches = filterGuideItems(searchItems(searchText), {
     type,
     topic,
-    searchText,
     ids: isBookmarkedOnly
       ? new Set(bookmarks.map(({ targetId }) => targetId))
       : undefined,

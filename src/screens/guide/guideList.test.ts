@@ -3,6 +3,7 @@ import {
   createReminder,
 } from '../../../dev/testing/factories/guide';
 import {
+  createGuideSearch,
   filterGuideItems,
   getDailyReminder,
   orderGuideItems,
@@ -33,11 +34,11 @@ it.each([
   ['comportement', ['audio']],
   ['zakat', []],
 ])('searches for "%s"', (searchText, expectedIds) => {
-  expect(getIds(filterGuideItems(items, { searchText }))).toEqual(expectedIds);
+  expect(getIds(createGuideSearch(items)(searchText))).toEqual(expectedIds);
 });
 
 it('lists a match in a title before a match in a text', () => {
-  const matches = filterGuideItems(items, { searchText: 'priere' });
+  const matches = createGuideSearch(items)('priere');
 
   expect(getIds(matches)).toEqual(['video', 'illustrated']);
 });

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../domain/text/normalizeSearchText';
+import { createTextFilter } from '../../domain/text/createTextFilter';
 import { DAY_MS } from '../../domain/time/isoDate';
 import { t } from '../../i18n';
 import type {
@@ -17,7 +17,6 @@ export const GUIDE_TYPES = [
 export interface GuideFilter {
   type?: GuideItem['type'];
   topic?: GuideTopic;
-  searchText?: string;
   /** Keeps only these items. */
   ids?: ReadonlySet<string>;
 }
@@ -39,45 +38,32 @@ function listTypeTexts(item: GuideItem): string[] {
   ]);
 }
 
-// Normalizing every text again at each keystroke would be slow on a phone.
-const searchTextsByItem = new WeakMap<GuideItem, string>();
-
-function getSearchText(item: GuideItem): string {
-  const { title, topic, body } = item;
-  const searchText =
-    searchTextsByItem.get(item) ??
-    normalizeSearchText(
-      [title, t(`guide.topics.${topic}`), body, ...listTypeTexts(item)].join(
-        ' ',
-      ),
-    );
-  searchTextsByItem.set(item, searchText);
-  return searchText;
+/** The search lists the items whose title holds every word before the other matches. */
+export function createGuideSearch(
+  items: GuideItem[],
+): (searchText: string) => GuideItem[] {
+  const searchTitles = createTextFilter(items, ({ title }) => [title]);
+  const searchTexts = createTextFilter(items, (item) => [
+    item.title,
+    t(`guide.topics.${item.topic}`),
+    item.body,
+    ...listTypeTexts(item),
+  ]);
+  return (searchText) => [
+    ...new Set([...searchTitles(searchText), ...searchTexts(searchText)]),
+  ];
 }
 
-/** With `searchText`, the items whose title holds every word come first. */
 export function filterGuideItems(
   items: GuideItem[],
-  { type, topic, searchText = '', ids }: GuideFilter,
+  { type, topic, ids }: GuideFilter,
 ): GuideItem[] {
-  const filteredItems = items.filter(
+  return items.filter(
     (item) =>
       (!type || item.type === type) &&
       (!topic || item.topic === topic) &&
       (!ids || ids.has(item.id)),
   );
-  const words = normalizeSearchText(searchText).split(' ').filter(Boolean);
-  if (words.length === 0) return filteredItems;
-
-  const hasEveryWord = (text: string) =>
-    words.every((word) => text.includes(word));
-  const matches = filteredItems.filter((item) =>
-    hasEveryWord(getSearchText(item)),
-  );
-  const titleMatches = matches.filter(({ title }) =>
-    hasEveryWord(normalizeSearchText(title)),
-  );
-  return [...new Set([...titleMatches, ...matches])];
 }
 
 /** Each reminder in turn, by the device's calendar day. */

@@ -8,6 +8,7 @@ import {
   Screen,
   ScreenBody,
 } from '../../components/ui';
+import { useBookmarks } from '../../hooks/useBookmarks';
 import { useDownloadedBytes } from '../../hooks/useDownloads';
 import { formatFileSize } from '../../i18n/formatQuantity';
 import type { ScreenProps } from '../../navigation/types';
@@ -15,6 +16,7 @@ import { AccountCard } from './AccountCard';
 
 export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
   const { t } = useTranslation();
+  const bookmarkCount = useBookmarks().length;
   const downloadedBytes = useDownloadedBytes();
   return (
     <Screen>
@@ -25,6 +27,7 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
           <ListRow
             icon="bookmark-outline"
             title={t('more.bookmarks')}
+            value={bookmarkCount > 0 ? String(bookmarkCount) : undefined}
             onPress={() => navigation.navigate('Bookmarks')}
           />
           <ListRow

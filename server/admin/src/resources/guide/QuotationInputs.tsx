@@ -4,13 +4,8 @@ import type { ReactElement } from 'react';
 import { TextInput, useWrappedSource } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 import { callApi } from '../../api/client';
-import { ARABIC_FONT_FAMILY, colors } from '../../theme';
-
-const ARABIC_STYLE = {
-  fontFamily: ARABIC_FONT_FAMILY,
-  fontSize: 22,
-  lineHeight: 2,
-};
+import { colors } from '../../theme';
+import { ARABIC_STYLE, ArabicInput } from '../reference/fields';
 
 /** Reads a field of the item, or of the step when it is used inside the steps' iterator. */
 function useFieldText(source: string): string {
@@ -78,13 +73,11 @@ export function QuotationInputs({
       {reference && <PassagePreview reference={reference} />}
       {(!reference || hasOwnText) && (
         <>
-          <TextInput
+          <ArabicInput
             source="textAr"
             label="Texte arabe"
             multiline
-            slotProps={{
-              htmlInput: { dir: 'rtl', lang: 'ar', style: ARABIC_STYLE },
-            }}
+            validate={undefined}
           />
           <TextInput source="textFr" label="Traduction" multiline />
           {hasSource && (

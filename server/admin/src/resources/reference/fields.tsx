@@ -13,7 +13,7 @@ import { RecordingInput } from '../../components/RecordingInput';
 import { StatusChip } from '../../components/StatusChip';
 import { ARABIC_FONT_FAMILY } from '../../theme';
 
-const ARABIC_STYLE = {
+export const ARABIC_STYLE = {
   fontFamily: ARABIC_FONT_FAMILY,
   fontSize: 24,
   lineHeight: 1.9,
