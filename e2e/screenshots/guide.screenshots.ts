@@ -1,4 +1,4 @@
-import { expect, test } from '../support/backOffice';
+import { expect, selectOption, test } from '../support/backOffice';
 import { captureScreen } from '../support/captureScreen';
 
 const GUIDE_LIST = '**/api/guide';
@@ -92,4 +92,31 @@ test('back office: guide', async ({ openBackOffice }) => {
   await page.getByText('Les ablutions sèches').click();
   await page.getByRole('group', { name: 'Étape 2' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'admin/guide-steps');
+});
+
+test('back office: guide errors', async ({ openBackOffice, backend }) => {
+  const page = await openBackOffice();
+  const saveButton = page.getByRole('button', { name: 'Enregistrer' });
+  await page.goto(
+    `${backend.apiUrl}/admin/#/guide-items/create?source={"type":"illustrated"}`,
+  );
+  await page.getByRole('textbox', { name: 'Titre' }).fill('Le jeûne');
+  await selectOption(page, 'Thème', 'Jeûne');
+  await page.getByRole('radio', { name: 'Publié' }).check();
+  await saveButton.click();
+  await expect(page.getByText('au moins une étape').first()).toBeVisible();
+  await captureScreen(page, 'admin/guide-no-step');
+
+  await page.getByRole('button', { name: 'Ajouter une étape' }).click();
+  await page
+    .locator('input[type=file]')
+    .setInputFiles('android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.png');
+  await expect(page.getByText('Remplacer l’image')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Titre de l’étape' }).fill('Rompre');
+  await page.getByRole('textbox', { name: 'Légende' }).fill('Au coucher.');
+  await page.getByRole('button', { name: 'Ajouter des paroles' }).click();
+  await page.getByRole('textbox', { name: 'Texte arabe' }).fill('بسم الله');
+  await saveButton.click();
+  await expect(page.getByText('Ajoutez la traduction.').first()).toBeVisible();
+  await captureScreen(page, 'admin/guide-step-error');
 });

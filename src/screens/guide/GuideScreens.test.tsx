@@ -137,7 +137,7 @@ describe('an item', () => {
     const { server, device } = await renderList();
     server.handlers['GET /guide'] = { items: [createReminder({ id: 'new' })] };
 
-    act(() => device.incomingLinks.emit('oulfa://guide/new'));
+    act(() => device.setState({ incomingLink: 'oulfa://guide/new' }));
 
     expect(await screen.findByText('Une réflexion.')).toBeOnTheScreen();
   });

@@ -8,6 +8,7 @@ import {
   ScreenHeader,
 } from '../../components/ui';
 import type { useGuideItem } from '../../hooks/useGuide';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 
 /** The screen of an item that is loading, cannot be loaded, or was withdrawn. */
 export function MissingGuideItem({
@@ -16,6 +17,7 @@ export function MissingGuideItem({
   query: ReturnType<typeof useGuideItem>;
 }): ReactElement {
   const { t } = useTranslation();
+  const openUrl = useOpenUrl();
   return (
     <Screen>
       <ScreenHeader title={t('guide.title')} />
@@ -25,6 +27,10 @@ export function MissingGuideItem({
             icon="archive-outline"
             title={t('guide.unavailable.title')}
             message={t('guide.unavailable.message')}
+            action={{
+              label: t('guide.showAll'),
+              onPress: () => openUrl('oulfa://guide'),
+            }}
           />
         ) : (
           <QueryPlaceholder query={query} />

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MarkdownText } from '../../components/markdown/MarkdownText';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
-import { DownloadAction } from '../../components/player/DownloadAction';
-import { FinishedChip } from '../../components/player/FinishedChip';
 import { PlayButton } from '../../components/player/PlayButton';
-import { SpeedChip } from '../../components/player/SpeedChip';
+import { TrackChips } from '../../components/player/TrackChips';
 import { TrackProgress } from '../../components/player/TrackProgress';
 import { VideoPlayer } from '../../components/player/VideoPlayer';
-import { Chip, ScreenBody } from '../../components/ui';
+import { ScreenBody } from '../../components/ui';
 import type { GuideRecording } from '../../services/queries/guideQueries';
 import { radii, spacing } from '../../theme';
 import { createGuideTrack } from './createGuideTrack';
@@ -43,15 +41,7 @@ export function RecordingDetail({
             <PlayButton track={track} label={t('player.play')} />
           </>
         )}
-        <View style={styles.chips}>
-          <SpeedChip />
-          <DownloadAction request={track.download}>
-            {({ icon, caption, onPress }) => (
-              <Chip icon={icon} label={caption} onPress={onPress} />
-            )}
-          </DownloadAction>
-          <FinishedChip track={track} />
-        </View>
+        <TrackChips track={track} />
         <MarkdownText text={recording.body} />
         <RelatedItems item={recording} />
       </ScreenBody>
@@ -61,5 +51,4 @@ export function RecordingDetail({
 
 const styles = StyleSheet.create({
   underVideo: { paddingTop: spacing.lg },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

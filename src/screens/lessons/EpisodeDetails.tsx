@@ -3,13 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MarkdownText } from '../../components/markdown/MarkdownText';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
-import { DownloadAction } from '../../components/player/DownloadAction';
-import { FinishedChip } from '../../components/player/FinishedChip';
-import { SpeedChip } from '../../components/player/SpeedChip';
+import { TrackChips } from '../../components/player/TrackChips';
 import {
   AppText,
   Card,
-  Chip,
   ListGroup,
   ProgressBar,
   ScreenBody,
@@ -20,7 +17,6 @@ import { useTrackProgress } from '../../hooks/useTrackProgress';
 import { formatDuration } from '../../i18n/formatQuantity';
 import { createLessonTrack } from '../../services/lessons/lessonTracks';
 import { radii, spacing } from '../../theme';
-import { DownloadFailureNotice } from './DownloadFailureNotice';
 import { EpisodePlayButton } from './EpisodePlayButton';
 import { EpisodeRow } from './EpisodeRow';
 
@@ -47,14 +43,7 @@ export function EpisodeDetails({
   return (
     <ScreenBody>
       <EpisodeSummary series={series} episode={episode} />
-      <View style={styles.chips}>
-        <SpeedChip />
-        <DownloadAction request={track.download}>
-          {({ caption, ...action }) => <Chip label={caption} {...action} />}
-        </DownloadAction>
-        <FinishedChip track={track} />
-      </View>
-      <DownloadFailureNotice requests={[track.download]} />
+      <TrackChips track={track} />
       {/* An audio episode is opened for its notes; after a video, the next episode matters more. */}
       {episode.mediaType === 'audio' && notes}
       <SectionHeader
@@ -130,5 +119,4 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
   },
   texts: { flex: 1, gap: 2 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -17,7 +17,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { createSeriesDownloads } from '../../services/lessons/lessonTracks';
 import type { Lesson } from '../../services/queries/lessonsQueries';
 import { spacing } from '../../theme';
-import { DownloadFailureNotice } from './DownloadFailureNotice';
+import { DownloadFailureNotice } from '../../components/player/DownloadFailureNotice';
 import { EpisodeMenu } from './EpisodeMenu';
 import { EpisodeRow } from './EpisodeRow';
 import { SeriesHero } from './SeriesHero';

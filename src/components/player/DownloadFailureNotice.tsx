@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Notice } from '../../components/ui';
+import { Notice } from '../ui';
 import type { DownloadRequest } from '../../domain/downloads/download';
 import { useDownloadCaption, useDownloadState } from '../../hooks/useDownloads';
 
