@@ -113,3 +113,22 @@ test('an editor publishes an illustrated guide with reordered steps', async ({
     '2. Saluer',
   ]);
 });
+
+test('an editor writes a reminder from a verse reference', async ({
+  openBackOffice,
+  backend,
+}) => {
+  const page = await openBackOffice();
+  const saveButton = page.getByRole('button', { name: 'Enregistrer' });
+  await page.goto(`${backend.apiUrl}/admin/#/guide-items/create`);
+  await page.getByRole('textbox', { name: 'Titre' }).fill('Les véridiques');
+  await selectOption(page, 'Thème', 'Comportement');
+  await saveButton.click();
+  await expect(page.getByText('Ajoutez le texte arabe')).toBeVisible();
+
+  await page.getByRole('textbox', { name: 'Versets' }).fill('9 : 119');
+  await expect(page.getByText('soyez avec les véridiques')).toBeVisible();
+  await saveButton.click();
+
+  await expect(page.getByRole('row', { name: 'Coran 9:119' })).toBeVisible();
+});
