@@ -13,6 +13,8 @@ CREATE TYPE "public"."news_category" AS ENUM('reminder', 'prayer', 'alms', 'pilg
 CREATE TYPE "public"."news_status" AS ENUM('draft', 'scheduled', 'published', 'archived');--> statement-breakpoint
 CREATE TYPE "public"."procedure_country" AS ENUM('FR', 'BE', 'CH');--> statement-breakpoint
 CREATE TYPE "public"."push_topic" AS ENUM('reminder', 'prayer', 'alms', 'pilgrimage', 'general', 'lessons', 'questions');--> statement-breakpoint
+CREATE TYPE "public"."question_status" AS ENUM('pending', 'assigned', 'answered', 'rejected', 'withdrawn');--> statement-breakpoint
+CREATE TYPE "public"."question_topic" AS ENUM('belief', 'prayer', 'fasting', 'family', 'finance', 'other');--> statement-breakpoint
 CREATE TYPE "public"."record_kind" AS ENUM('bookmark', 'progress', 'attempt', 'preference');--> statement-breakpoint
 CREATE TABLE "arabic_letters" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
@@ -278,6 +280,34 @@ CREATE TABLE "push_messages" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "published_answers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"topic" "question_topic" NOT NULL,
+	"answered_at" timestamp (3) with time zone NOT NULL,
+	"question_lexemes" "tsvector" NOT NULL,
+	"all_lexemes" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "questions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"topic" "question_topic" NOT NULL,
+	"status" "question_status" DEFAULT 'pending' NOT NULL,
+	"is_public" boolean NOT NULL,
+	"text" text NOT NULL,
+	"published_text" text NOT NULL,
+	"scholar_id" uuid,
+	"draft" text,
+	"answer" text,
+	"published_answer" text,
+	"scholar_title" text,
+	"rejection_reason" text,
+	"answered_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "quiz_questions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
@@ -375,6 +405,9 @@ ALTER TABLE "lessons" ADD CONSTRAINT "lessons_media_id_media_id_fk" FOREIGN KEY 
 ALTER TABLE "news_items" ADD CONSTRAINT "news_items_image_id_media_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_news_item_id_news_items_id_fk" FOREIGN KEY ("news_item_id") REFERENCES "public"."news_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "published_answers" ADD CONSTRAINT "published_answers_id_questions_id_fk" FOREIGN KEY ("id") REFERENCES "public"."questions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_scholar_id_users_id_fk" FOREIGN KEY ("scholar_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quiz_questions" ADD CONSTRAINT "quiz_questions_theme_id_quiz_themes_id_fk" FOREIGN KEY ("theme_id") REFERENCES "public"."quiz_themes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verses" ADD CONSTRAINT "verses_surah_surahs_number_fk" FOREIGN KEY ("surah") REFERENCES "public"."surahs"("number") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verses" ADD CONSTRAINT "verses_audio_id_media_id_fk" FOREIGN KEY ("audio_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -386,5 +419,12 @@ CREATE INDEX "devices_session_index" ON "devices" USING btree ("session_id");-->
 CREATE INDEX "lessons_series_index" ON "lessons" USING btree ("series_id","position");--> statement-breakpoint
 CREATE INDEX "news_items_feed_index" ON "news_items" USING btree ("status","published_at","id");--> statement-breakpoint
 CREATE INDEX "news_items_category_feed_index" ON "news_items" USING btree ("status","category","published_at","id");--> statement-breakpoint
+CREATE INDEX "published_answers_date_index" ON "published_answers" USING btree ("answered_at","id");--> statement-breakpoint
+CREATE INDEX "published_answers_topic_index" ON "published_answers" USING btree ("topic","answered_at","id");--> statement-breakpoint
+CREATE INDEX "published_answers_question_index" ON "published_answers" USING gin ("question_lexemes") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "published_answers_search_index" ON "published_answers" USING gin ("all_lexemes") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "questions_user_index" ON "questions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "questions_status_index" ON "questions" USING btree ("status","created_at");--> statement-breakpoint
+CREATE INDEX "questions_scholar_index" ON "questions" USING btree ("scholar_id","status");--> statement-breakpoint
 CREATE INDEX "verses_audio_id_index" ON "verses" USING btree ("audio_id");--> statement-breakpoint
 CREATE INDEX "member_records_sequence_index" ON "member_records" USING btree ("user_id","sequence_number");

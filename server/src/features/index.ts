@@ -18,6 +18,7 @@ import { newsFeature } from './news/feature.js';
 import { packsFeature } from './packs/feature.js';
 import { proceduresFeature } from './procedures/feature.js';
 import { pushFeature } from './push/feature.js';
+import { questionsFeature } from './questions/feature.js';
 import { quizFeature } from './quiz/feature.js';
 import { quranFeature } from './quran/feature.js';
 import { rateLimitsFeature } from './rateLimits/feature.js';
@@ -41,6 +42,7 @@ export const features: Feature[] = [
   calendarFeature,
   proceduresFeature,
   travelFeature,
+  questionsFeature,
   healthFeature,
   devicesFeature,
   pushFeature,

@@ -1,0 +1,70 @@
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { Database } from '../../db/database.js';
+import { createExcerpt } from '../../http/markdown.js';
+import { createPage, PAGE_SIZE, type Page } from '../../http/paging.js';
+import { createLexemes } from './lexemes.js';
+import type { PublicAnswer } from './schemas.js';
+import { findPublishedIds, type AnswerFilter } from './search.js';
+import { publishedAnswers, questions, type QuestionRow } from './tables.js';
+
+const EXCERPT_LENGTH = 160;
+
+/** Makes `publishedAnswers` agree with `rows`. Call it in the transaction that wrote them. */
+export async function updatePublication(
+  transaction: Database,
+  rows: QuestionRow[],
+): Promise<void> {
+  const ids = rows.map(({ id }) => id);
+  await transaction
+    .delete(publishedAnswers)
+    .where(inArray(publishedAnswers.id, ids));
+  const values = rows.flatMap(({ id, topic, answeredAt, ...row }) =>
+    row.isPublic && row.publishedAnswer && answeredAt
+      ? {
+          id,
+          topic,
+          answeredAt,
+          ...createLexemes(row.publishedText, row.publishedAnswer),
+        }
+      : [],
+  );
+  if (values.length > 0) {
+    await transaction.insert(publishedAnswers).values(values);
+  }
+}
+
+/** Returns the public ones among `ids`, in that order. Every public reply is read here. */
+export async function readPublicAnswers(
+  db: Database,
+  ids: string[],
+): Promise<PublicAnswer[]> {
+  const rows = await db
+    .select({
+      id: questions.id,
+      topic: questions.topic,
+      text: questions.publishedText,
+      answer: sql<string>`${questions.publishedAnswer}`,
+      scholarTitle: sql<string>`${questions.scholarTitle}`,
+      answeredAt: publishedAnswers.answeredAt,
+    })
+    .from(publishedAnswers)
+    .innerJoin(questions, eq(questions.id, publishedAnswers.id))
+    .where(
+      and(inArray(publishedAnswers.id, ids), eq(questions.isPublic, true)),
+    );
+  return rows
+    .toSorted((left, right) => ids.indexOf(left.id) - ids.indexOf(right.id))
+    .map((row) => ({
+      ...row,
+      excerpt: createExcerpt(row.answer, EXCERPT_LENGTH),
+    }));
+}
+
+export async function listPublicAnswers(
+  db: Database,
+  { page, ...filter }: AnswerFilter & { page: number },
+): Promise<Page<PublicAnswer>> {
+  const ids = await findPublishedIds(db, filter, page * PAGE_SIZE + 1);
+  const idPage = createPage(ids.slice((page - 1) * PAGE_SIZE), page);
+  return { ...idPage, items: await readPublicAnswers(db, idPage.items) };
+}

@@ -1,0 +1,102 @@
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../../db/database.js';
+import { createSearchQueries } from './lexemes.js';
+import { publishedAnswers, type QuestionRow } from './tables.js';
+
+/** A condition that matches fewer than one recent row in this many is left to the GIN index. */
+const SCANNED_ROWS_PER_RESULT = 50;
+
+const { id, answeredAt, questionLexemes, allLexemes } = publishedAnswers;
+const newestFirst = [desc(answeredAt), desc(id)];
+
+interface SearchScope {
+  topicCondition: SQL | undefined;
+  limit: number;
+}
+
+async function selectIds(db: Database, query: SQL): Promise<string[]> {
+  const { rows } = await db.execute<{ id: string }>(query);
+  return rows.map((row) => row.id);
+}
+
+/**
+ * Common words fill `limit` within the newest rows, and rare words have few rows to sort.
+ * Left to choose, the planner scans the whole table for common words that never occur together.
+ */
+async function findNewestMatches(
+  db: Database,
+  condition: SQL,
+  { topicCondition, limit }: SearchScope,
+): Promise<string[]> {
+  const order = sql`order by answered_at desc, id desc limit ${limit}`;
+  const recentRows = db
+    .select({ id, answeredAt, isMatch: condition.as('is_match') })
+    .from(publishedAnswers)
+    .where(topicCondition)
+    .orderBy(...newestFirst)
+    .limit(limit * SCANNED_ROWS_PER_RESULT);
+  const recentIds = await selectIds(
+    db,
+    sql`select id from ${recentRows} as recent where is_match ${order}`,
+  );
+  if (recentIds.length === limit) return recentIds;
+
+  const matchingRows = db
+    .select({ id, answeredAt })
+    .from(publishedAnswers)
+    .where(and(condition, topicCondition));
+  return selectIds(
+    db,
+    sql`with matches as materialized ${matchingRows} select id from matches ${order}`,
+  );
+}
+
+/** Matches in the question come before those that need the answer. */
+async function findRankedMatches(
+  db: Database,
+  query: SQL,
+  scope: SearchScope,
+): Promise<string[]> {
+  const inQuestion = sql`${questionLexemes} @@ ${query}`;
+  const questionIds = await findNewestMatches(db, inQuestion, scope);
+  if (questionIds.length === scope.limit) return questionIds;
+  const anywhere = sql`${allLexemes} @@ ${query}`;
+  const otherIds = await findNewestMatches(db, anywhere, scope);
+  return [...new Set([...questionIds, ...otherIds])].slice(0, scope.limit);
+}
+
+async function isEmptyQuery(db: Database, query: SQL): Promise<boolean> {
+  const { rows } = await db.execute<{ count: number }>(
+    sql`select numnode(${query}) as count`,
+  );
+  return rows[0]?.count === 0;
+}
+
+export interface AnswerFilter {
+  topic?: QuestionRow['topic'];
+  q?: string;
+}
+
+/** Returns the ids of the first `limit` results. A search with only stop words filters nothing. */
+export async function findPublishedIds(
+  db: Database,
+  { topic, q }: AnswerFilter,
+  limit: number,
+): Promise<string[]> {
+  const topicCondition = topic && eq(publishedAnswers.topic, topic);
+  const { exactQuery, prefixQuery } = createSearchQueries(q ?? '');
+  if (!q || (await isEmptyQuery(db, exactQuery))) {
+    const rows = await db
+      .select({ id })
+      .from(publishedAnswers)
+      .where(topicCondition)
+      .orderBy(...newestFirst)
+      .limit(limit);
+    return rows.map((row) => row.id);
+  }
+  const scope = { topicCondition, limit };
+  const exactIds = await findRankedMatches(db, exactQuery, scope);
+  return exactIds.length > 0
+    ? exactIds
+    : findRankedMatches(db, prefixQuery, scope);
+}
