@@ -7,6 +7,7 @@ import {
 import { loadDemoGuideItems } from './guide.js';
 import { loadDemoLessons } from './lessons.js';
 import { loadDemoNews } from './news/index.js';
+import { loadDemoPartners } from './partners.js';
 import { loadDemoRecitation } from './recitation.js';
 import { loadDemoReferenceAudio } from './referenceAudio.js';
 import { loadDemoUsers } from './users.js';
@@ -17,6 +18,7 @@ const demoLoaders: { key: string; load: ContentLoader }[] = [
   { key: 'news', load: loadDemoNews },
   { key: 'lessons', load: loadDemoLessons },
   { key: 'guide', load: loadDemoGuideItems },
+  { key: 'partners', load: loadDemoPartners },
   { key: 'referenceAudio', load: loadDemoReferenceAudio },
   { key: 'recitation', load: loadDemoRecitation },
 ];

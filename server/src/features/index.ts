@@ -16,6 +16,8 @@ import { createMediaCleanupJob } from './media/cleanup.js';
 import { mediaFeature } from './media/feature.js';
 import { newsFeature } from './news/feature.js';
 import { packsFeature } from './packs/feature.js';
+import { partnerRequestsFeature } from './partnerRequests/feature.js';
+import { partnersFeature } from './partners/feature.js';
 import { proceduresFeature } from './procedures/feature.js';
 import { pushFeature } from './push/feature.js';
 import { questionsFeature } from './questions/feature.js';
@@ -43,6 +45,8 @@ export const features: Feature[] = [
   proceduresFeature,
   travelFeature,
   questionsFeature,
+  partnersFeature,
+  partnerRequestsFeature,
   healthFeature,
   devicesFeature,
   pushFeature,

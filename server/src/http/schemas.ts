@@ -34,6 +34,13 @@ export const emailSchema = z
   .max(254)
   .check(z.email('Cette adresse e-mail est incorrecte.'));
 
+export const httpsUrlSchema = createTextSchema(500).check(
+  z.url({
+    protocol: /^https$/,
+    error: 'L’adresse doit commencer par https://',
+  }),
+);
+
 /** An ISO 8601 instant in a request. A response declares `z.date()`. */
 export const dateTimeInputSchema = z.iso
   .datetime({ offset: true })

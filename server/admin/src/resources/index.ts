@@ -2,6 +2,7 @@ import { calendarResource } from './calendar';
 import { guideResource } from './guide';
 import { lessonSeriesResource, lessonsResource } from './lessons';
 import { newsResource } from './news';
+import { partnerRequestsResource, partnersResource } from './partners';
 import { referenceResources } from './reference';
 import { procedureStepsResource } from './procedures';
 import type { AdminResource } from './resource';
@@ -19,4 +20,6 @@ export const resources: AdminResource[] = [
   ...referenceResources,
   procedureStepsResource,
   travelCountriesResource,
+  partnersResource,
+  partnerRequestsResource,
 ];

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { revokeSession, type SessionUser } from '../auth/sessions.js';
+import { adoptVisitorRequests } from '../partnerRequests/queries.js';
 import { devices } from './tables.js';
 
 /** Revokes the device's previous session, which completes a sign-out made offline. */
@@ -18,4 +19,5 @@ export async function linkDevice(
     .update(devices)
     .set({ userId: user?.id ?? null, sessionId: user?.sessionId ?? null })
     .where(isDevice);
+  if (user) await adoptVisitorRequests(db, deviceId, user.id);
 }

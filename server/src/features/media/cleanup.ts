@@ -43,7 +43,7 @@ function deletePath(entryPath: string): Promise<void> {
 }
 
 /** Deletes the entries of `directory` that are older than `cutoff` and not in `keptNames`. */
-async function deleteStaleEntries(
+export async function deleteStaleEntries(
   directory: string,
   cutoff: Date,
   keptNames = new Set<string>(),
@@ -55,7 +55,7 @@ async function deleteStaleEntries(
   }
 }
 
-function getCutoff(): Date {
+export function getCutoff(): Date {
   return new Date(Date.now() - GRACE_PERIOD_MS);
 }
 

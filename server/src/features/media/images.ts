@@ -34,7 +34,7 @@ function resizeImage(input: string | Buffer, maxSide: number): Promise<Buffer> {
     .toBuffer();
 }
 
-function throwUnreadableImage(): never {
+export function throwUnreadableImage(): never {
   throw createValidationError({
     file: 'Cette image est illisible ou endommagée.',
   });
@@ -45,10 +45,9 @@ export interface EncodedImage {
   thumbnail: Buffer;
 }
 
-/** Uses no database connection, so several calls can run in parallel inside one transaction. */
-export async function encodeImage(
+export async function validateImageDimensions(
   input: string | Buffer,
-): Promise<EncodedImage> {
+): Promise<void> {
   // The header gives the dimensions without decoding any pixel.
   const { width, height } = await sharp(input, { limitInputPixels: false })
     .metadata()
@@ -58,6 +57,13 @@ export async function encodeImage(
       file: `Cette image dépasse ${MAX_MEGAPIXELS} millions de pixels.`,
     });
   }
+}
+
+/** Uses no database connection, so several calls can run in parallel inside one transaction. */
+export async function encodeImage(
+  input: string | Buffer,
+): Promise<EncodedImage> {
+  await validateImageDimensions(input);
   const large = await resizeImage(input, LARGE_VARIANT.maxSide).catch(
     throwUnreadableImage,
   );

@@ -3,6 +3,7 @@ import { editableRecordSchema } from '../../http/crud.js';
 import {
   createOptionalTextSchema,
   createTextSchema,
+  httpsUrlSchema,
 } from '../../http/schemas.js';
 
 const countryFields = {
@@ -29,12 +30,7 @@ const documentSchema = z.object({
 
 const linkSchema = z.object({
   label: createTextSchema(80),
-  url: createTextSchema(500).check(
-    z.url({
-      protocol: /^https$/,
-      error: 'L’adresse doit commencer par https://',
-    }),
-  ),
+  url: httpsUrlSchema,
 });
 
 export const travelCountryInputSchema = z.object({

@@ -1,0 +1,132 @@
+import CloseIcon from '@mui/icons-material/TaskAlt';
+import { Box, Button, Divider, Stack, Typography } from '@mui/material';
+import {
+  useCallback,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Confirm, Show, useNotify, useRefresh } from 'react-admin';
+import { callApi } from '../../api/client';
+import { formatDateTime } from '../../components/formatDateTime';
+import { FORM_PAGE_STYLE } from '../../components/ResourceForm';
+import { StatusChip } from '../../components/StatusChip';
+import { AttachmentButton } from './AttachmentButton';
+import {
+  DIRECTION_LABELS,
+  STATUS_LABELS,
+  STATUS_TONES,
+  type RequestRecord,
+} from './labels';
+
+function Detail(props: { label: string; children: ReactNode }): ReactElement {
+  return (
+    <Box>
+      <Typography variant="body2" color="textSecondary" gutterBottom>
+        {props.label}
+      </Typography>
+      <Typography sx={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>
+        {props.children}
+      </Typography>
+    </Box>
+  );
+}
+
+function RequestDetails({ request }: { request: RequestRecord }): ReactElement {
+  const { id, status, attachment, translationDirection, mailedAt, closedAt } =
+    request;
+  const notify = useNotify();
+  const refresh = useRefresh();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const saveStatus = useCallback(
+    (newStatus: 'seen' | 'closed') => {
+      callApi('put', '/staff/partner-requests/{id}/status', {
+        params: { id },
+        body: { status: newStatus },
+      }).then(refresh, (error: Error) =>
+        notify(error.message, { type: 'error' }),
+      );
+    },
+    [id, notify, refresh],
+  );
+
+  useEffect(() => {
+    if (status === 'sent') saveStatus('seen');
+  }, [status, saveStatus]);
+
+  return (
+    <Stack sx={{ p: 3, gap: 2.5 }}>
+      <Stack direction="row" sx={{ gap: 1.5, alignItems: 'center' }}>
+        <Typography
+          variant="h6"
+          component="h2"
+          sx={{ overflowWrap: 'anywhere' }}
+        >
+          {request.contactName}
+        </Typography>
+        <StatusChip label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
+      </Stack>
+      <Stack direction="row" sx={{ columnGap: 6, rowGap: 2, flexWrap: 'wrap' }}>
+        <Detail label="Contact">{request.contact}</Detail>
+        <Detail label="Partenaire">{request.partner.name}</Detail>
+        <Detail label="Réception">{formatDateTime(request.createdAt)}</Detail>
+        <Detail label="E-mail au partenaire">
+          {mailedAt ? formatDateTime(mailedAt) : 'En attente d’envoi'}
+        </Detail>
+      </Stack>
+      <Divider />
+      {translationDirection && (
+        <Detail label="Traduction">
+          {DIRECTION_LABELS[translationDirection]}
+        </Detail>
+      )}
+      <Detail label="Message">{request.message}</Detail>
+      {attachment && (
+        <Detail label="Pièce jointe">
+          <AttachmentButton requestId={id} {...attachment} />
+        </Detail>
+      )}
+      <Divider />
+      {closedAt ? (
+        <Typography variant="body2" color="textSecondary">
+          Clôture&nbsp;: {formatDateTime(closedAt)}. La demande est supprimée 90
+          jours après.
+        </Typography>
+      ) : (
+        <Button
+          variant="contained"
+          startIcon={<CloseIcon />}
+          sx={{ alignSelf: 'flex-start' }}
+          onClick={() => setIsConfirming(true)}
+        >
+          Clôturer la demande
+        </Button>
+      )}
+      <Confirm
+        isOpen={isConfirming}
+        title={'Clôturer la demande\u00a0?'}
+        content="Elle sera supprimée dans 90 jours, avec sa pièce jointe."
+        confirm="Clôturer"
+        onConfirm={() => {
+          setIsConfirming(false);
+          saveStatus('closed');
+        }}
+        onClose={() => setIsConfirming(false)}
+      />
+    </Stack>
+  );
+}
+
+/** Opening a new request marks it as seen. */
+export function RequestPage(): ReactElement {
+  return (
+    <Show<RequestRecord>
+      title="Demande"
+      actions={false}
+      sx={FORM_PAGE_STYLE}
+      render={({ record }) => record && <RequestDetails request={record} />}
+    />
+  );
+}

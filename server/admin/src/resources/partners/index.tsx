@@ -1,0 +1,38 @@
+import HandshakeIcon from '@mui/icons-material/HandshakeOutlined';
+import InboxIcon from '@mui/icons-material/InboxOutlined';
+import { ResourceCreate } from '../../components/ResourceCreate';
+import { ResourceEdit } from '../../components/ResourceEdit';
+import type { AdminResource } from '../resource';
+import { PartnerForm } from './PartnerForm';
+import { PartnerList } from './PartnerList';
+import { RequestList } from './RequestList';
+import { RequestPage } from './RequestPage';
+
+export const partnersResource: AdminResource = {
+  name: 'partners',
+  label: 'Partenaires',
+  section: 'community',
+  roles: ['editor'],
+  icon: HandshakeIcon,
+  list: PartnerList,
+  create: (
+    <ResourceCreate title="Nouveau partenaire">
+      <PartnerForm />
+    </ResourceCreate>
+  ),
+  edit: (
+    <ResourceEdit title="Modifier le partenaire">
+      <PartnerForm />
+    </ResourceEdit>
+  ),
+};
+
+export const partnerRequestsResource: AdminResource = {
+  name: 'partner-requests',
+  label: 'Demandes',
+  section: 'community',
+  roles: ['editor'],
+  icon: InboxIcon,
+  list: RequestList,
+  show: RequestPage,
+};

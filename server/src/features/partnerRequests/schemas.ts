@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { createPhoneSchema } from '../../http/phoneSchema.js';
+import {
+  createOptionalTextSchema,
+  createTextSchema,
+  emailSchema,
+} from '../../http/schemas.js';
+import { partnerKindSchema } from '../partners/schemas.js';
+import { partnerRequestStatus, translationDirection } from './tables.js';
+
+export const requestStatusSchema = z.enum(partnerRequestStatus.enumValues);
+
+const directionSchema = z.enum(translationDirection.enumValues);
+const phoneSchema = createPhoneSchema(8);
+
+export function isEmailAddress(contact: string): boolean {
+  return emailSchema.safeParse(contact).success;
+}
+
+export const requestInputSchema = z.object({
+  id: z.uuid(),
+  partnerId: z.uuid(),
+  contactName: createTextSchema(80),
+  contact: createTextSchema(254).refine(
+    (contact) =>
+      isEmailAddress(contact) || phoneSchema.safeParse(contact).success,
+    'Indiquez un numéro de téléphone ou une adresse e-mail valide.',
+  ),
+  // Multipart encoders may write a line break as CRLF, which would count twice.
+  message: z
+    .string()
+    .transform((message) => message.replaceAll('\r\n', '\n'))
+    .pipe(createTextSchema(2000)),
+  translationDirection: directionSchema.optional(),
+  // React Native percent-encodes the name of the file part, so the app sends it separately.
+  fileName: createOptionalTextSchema(1000),
+});
+
+export type RequestInput = z.output<typeof requestInputSchema>;
+
+export const partnerRequestSchema = z
+  .object({
+    id: z.uuid(),
+    partner: z.object({
+      id: z.uuid(),
+      name: z.string(),
+      kind: partnerKindSchema,
+    }),
+    contactName: z.string(),
+    contact: z.string(),
+    message: z.string(),
+    translationDirection: directionSchema.nullable(),
+    attachment: z
+      .object({ fileName: z.string(), sizeBytes: z.int() })
+      .nullable(),
+    status: requestStatusSchema,
+    createdAt: z.date(),
+  })
+  .meta({ id: 'PartnerRequest' });
+
+export const staffPartnerRequestSchema = z
+  .object({
+    ...partnerRequestSchema.shape,
+    mailedAt: z.date().nullable(),
+    closedAt: z.date().nullable(),
+  })
+  .meta({ id: 'StaffPartnerRequest' });

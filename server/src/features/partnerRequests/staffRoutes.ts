@@ -1,0 +1,89 @@
+import { and, eq, ne } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Database } from '../../db/database.js';
+import {
+  createStaffListSchema,
+  listStaffRows,
+  staffListQuerySchema,
+} from '../../http/crudList.js';
+import { createNotFoundError, requireRow } from '../../http/errors.js';
+import type { AddRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../http/schemas.js';
+import { sendAttachment } from './attachments.js';
+import {
+  attachPartners,
+  listRequests,
+  type RequestWithPartner,
+} from './queries.js';
+import { requestStatusSchema, staffPartnerRequestSchema } from './schemas.js';
+import { partnerRequests } from './tables.js';
+
+const itemRoute = { role: 'editor', params: idParamsSchema } as const;
+
+async function getRequest(
+  db: Database,
+  id: string,
+): Promise<RequestWithPartner> {
+  return requireRow(await listRequests(db, eq(partnerRequests.id, id)));
+}
+
+export function registerStaffRequestRoutes(addRoute: AddRoute): void {
+  addRoute({
+    method: 'get',
+    path: '/staff/partner-requests',
+    summary: 'List the requests to partners',
+    role: 'editor',
+    query: staffListQuerySchema.extend({
+      status: requestStatusSchema.optional(),
+      partnerId: z.uuid().optional(),
+    }),
+    response: createStaffListSchema(staffPartnerRequestSchema),
+    async handle({ db, query }) {
+      const { contactName, contact, message } = partnerRequests;
+      const list = await listStaffRows(db, partnerRequests, query, {
+        searchColumns: [contactName, contact, message],
+      });
+      return { ...list, items: await attachPartners(db, list.items) };
+    },
+  });
+
+  addRoute({
+    ...itemRoute,
+    method: 'get',
+    path: '/staff/partner-requests/{id}',
+    summary: 'Read a request',
+    response: staffPartnerRequestSchema,
+    handle: ({ db, params }) => getRequest(db, params.id),
+  });
+
+  addRoute({
+    ...itemRoute,
+    method: 'put',
+    path: '/staff/partner-requests/{id}/status',
+    summary: 'Mark a request as seen or closed. A closed request stays closed',
+    body: z.object({ status: requestStatusSchema.exclude(['sent']) }),
+    response: staffPartnerRequestSchema,
+    async handle({ db, params: { id }, body: { status } }) {
+      await db
+        .update(partnerRequests)
+        .set({ status, closedAt: status === 'closed' ? new Date() : null })
+        .where(
+          and(eq(partnerRequests.id, id), ne(partnerRequests.status, 'closed')),
+        );
+      return getRequest(db, id);
+    },
+  });
+
+  addRoute({
+    ...itemRoute,
+    method: 'get',
+    path: '/staff/partner-requests/{id}/attachment',
+    summary: 'Download the attachment of a request',
+    produces: 'application/octet-stream',
+    async handle({ db, config, params, response }) {
+      const { attachment } = await getRequest(db, params.id);
+      if (!attachment) throw createNotFoundError();
+      sendAttachment(config, response, attachment);
+    },
+  });
+}

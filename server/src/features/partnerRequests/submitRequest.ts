@@ -1,0 +1,126 @@
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import type { Database } from '../../db/database.js';
+import type { Callers } from '../../http/caller.js';
+import { ApiError, createValidationError } from '../../http/errors.js';
+import type { UploadedFile } from '../../http/uploads.js';
+import { addJob } from '../../jobs/job.js';
+import { partners, type PartnerRow } from '../partners/tables.js';
+import { consumeRateLimit, type RateLimit } from '../rateLimits/rateLimit.js';
+import { deleteAttachment, storeAttachment } from './attachments.js';
+import { sendPartnerMailJob } from './partnerMail.js';
+import {
+  adoptVisitorRequests,
+  listRequests,
+  matchSender,
+  type RequestWithPartner,
+} from './queries.js';
+import type { RequestInput } from './schemas.js';
+import { partnerRequests } from './tables.js';
+
+export const DEVICE_LIMIT: RateLimit = {
+  name: 'partnerRequestByDevice',
+  maxAttempts: 10,
+  windowSec: 60 * 60,
+};
+
+/** Higher, because a congregation can share one address. */
+export const IP_ADDRESS_LIMIT: RateLimit = {
+  name: 'partnerRequestByIpAddress',
+  maxAttempts: 60,
+  windowSec: 60 * 60,
+};
+
+interface Submission {
+  caller: Callers['device'];
+  input: RequestInput;
+  file: UploadedFile | undefined;
+  ipAddress: string | undefined;
+}
+
+async function requirePublishedPartner(
+  db: Database,
+  id: string,
+): Promise<PartnerRow> {
+  const [partner] = await db.select().from(partners).where(eq(partners.id, id));
+  if (!partner?.isPublished) {
+    throw new ApiError(
+      410,
+      'partner_unavailable',
+      'Ce partenaire ne reçoit plus de demandes.',
+    );
+  }
+  return partner;
+}
+
+/** Returns false when a concurrent attempt has inserted the same id. */
+function insertRequest(
+  db: Database,
+  values: typeof partnerRequests.$inferInsert,
+): Promise<boolean> {
+  return db.transaction(async (transaction) => {
+    const [row] = await transaction
+      .insert(partnerRequests)
+      .values(values)
+      .onConflictDoNothing()
+      .returning();
+    if (!row) return false;
+    await addJob(transaction, sendPartnerMailJob, { requestId: row.id });
+    return true;
+  });
+}
+
+async function createRequest(
+  { db, pool, config }: Context,
+  { caller, input, file, ipAddress }: Submission,
+): Promise<void> {
+  const { fileName, translationDirection, ...fields } = input;
+  const partner = await requirePublishedPartner(db, input.partnerId);
+  const isTranslation = partner.kind === 'translation';
+  if (isTranslation && !translationDirection) {
+    throw createValidationError({
+      translationDirection: 'Choisissez le sens de la traduction.',
+    });
+  }
+  await consumeRateLimit(pool, DEVICE_LIMIT, caller.deviceId);
+  await consumeRateLimit(pool, IP_ADDRESS_LIMIT, ipAddress);
+
+  const attachment =
+    file &&
+    (await storeAttachment(config, file.path, fileName ?? file.originalname));
+  let isInserted = false;
+  try {
+    isInserted = await insertRequest(db, {
+      ...fields,
+      translationDirection: isTranslation ? translationDirection : null,
+      attachment,
+      deviceId: caller.deviceId,
+      userId: caller.user?.id,
+    });
+  } finally {
+    if (attachment && !isInserted) {
+      await deleteAttachment(config, attachment.storageKey);
+    }
+  }
+}
+
+/** A repeat of `input.id` by the same sender returns the first result, and is not rate-limited. */
+export async function submitRequest(
+  context: Context,
+  submission: Submission,
+): Promise<RequestWithPartner> {
+  const { db } = context;
+  const { caller, input } = submission;
+  const hasId = eq(partnerRequests.id, input.id);
+  if ((await db.$count(partnerRequests, hasId)) === 0) {
+    await createRequest(context, submission);
+  } else if (caller.user) {
+    // The first attempt may have been made as a visitor, and have arrived after the sign-in.
+    await adoptVisitorRequests(db, caller.deviceId, caller.user.id);
+  }
+  const [request] = await listRequests(db, and(hasId, matchSender(caller)));
+  if (!request) {
+    throw new ApiError(409, 'duplicate', 'Cette demande a déjà été envoyée.');
+  }
+  return request;
+}
