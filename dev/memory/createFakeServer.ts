@@ -1,4 +1,4 @@
-import { AxiosError, type AxiosAdapter } from 'axios';
+import { AxiosError, type AxiosAdapter, type AxiosRequestConfig } from 'axios';
 import type { SimulatedDevice } from '../device/createSimulatedDevice';
 
 export interface FakeRequest {
@@ -7,6 +7,10 @@ export interface FakeRequest {
   query: Record<string, unknown>;
   body: unknown;
   headers: Record<string, unknown>;
+  transport: Pick<
+    AxiosRequestConfig,
+    'signal' | 'timeout' | 'onUploadProgress'
+  >;
 }
 
 export class FakeReply {
@@ -57,6 +61,7 @@ export function createFakeServer(
       query: (config.params ?? {}) as FakeRequest['query'],
       body: typeof data === 'string' ? JSON.parse(data) : data,
       headers: config.headers.toJSON(),
+      transport: config,
     };
     requests.push(request);
     const result: unknown =

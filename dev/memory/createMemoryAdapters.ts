@@ -1,6 +1,7 @@
 import type { PlatformAdapters } from '../../src/platform/PlatformAdapters';
 import { createSimulatedAdapters } from '../device/createSimulatedAdapters';
 import type { SimulatedDevice } from '../device/createSimulatedDevice';
+import { createMemoryFilePicker } from './createMemoryFilePicker';
 import { createMemoryFileSystem } from './createMemoryFileSystem';
 import { createMemoryAudioPlayer } from './createMemoryAudioPlayer';
 import { createMemoryStorage } from './createMemoryStorage';
@@ -20,6 +21,7 @@ export function createMemoryAdapters(device: SimulatedDevice) {
       report: (error: unknown) => void errors.push(error),
     },
     Pager: MemoryPager,
+    filePicker: createMemoryFilePicker(),
     fileSystem: createMemoryFileSystem(),
     secureStorage: createMemoryStorage(),
     storage: createMemoryStorage(),

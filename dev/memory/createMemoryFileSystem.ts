@@ -105,6 +105,8 @@ export function createMemoryFileSystem(): MemoryFileSystem {
     // The copy holds its source's URI, so that a test can tell which file was copied.
     copyFromUri: async (sourceUri, path) =>
       writeFile(path, createFile(sourceUri)),
+    appendToFormData: (formData, fieldName, path) =>
+      formData.append(fieldName, getFile(path).text),
     async move(sourcePath, targetPath) {
       files.set(targetPath, getFile(sourcePath));
       files.delete(sourcePath);

@@ -89,6 +89,9 @@ export async function createBrowserFileSystem(): Promise<FileSystem> {
       await writeBlob(path, await (await fetch(sourceUri)).blob());
     },
 
+    appendToFormData: (formData, fieldName, path) =>
+      formData.append(fieldName, getBlob(path)),
+
     async move(sourcePath, targetPath) {
       await writeBlob(targetPath, getBlob(sourcePath));
       await remove(sourcePath);

@@ -1,6 +1,7 @@
 import type { PlatformAdapters } from '../../src/platform/PlatformAdapters';
 import { createSimulatedAdapters } from '../device/createSimulatedAdapters';
 import type { SimulatedDevice } from '../device/createSimulatedDevice';
+import { createBrowserFilePicker } from './createBrowserFilePicker';
 import { createBrowserFileSystem } from './createBrowserFileSystem';
 import { BrowserWebView } from './BrowserWebView';
 import { createBrowserAudioPlayer } from './createBrowserAudioPlayer';
@@ -15,6 +16,7 @@ export async function createPreviewAdapters(
     audioPlayer: createBrowserAudioPlayer(),
     errorReporter: { report: (error) => console.error(error) },
     Pager: BrowserPager,
+    filePicker: createBrowserFilePicker(),
     fileSystem: await createBrowserFileSystem(),
     secureStorage: createBrowserStorage('keychain'),
     storage: createBrowserStorage('storage'),

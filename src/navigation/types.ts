@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { FunctionComponent } from 'react';
+import type { Schemas } from '../services/api/apiTypes';
 
 /** A parameter that a link carries arrives as a string. */
 export type ScreenParams = {
@@ -73,6 +74,13 @@ export type ScreenParams = {
 
   // Partners
   Partner: { id: string };
+  PartnerRequestForm: {
+    partner: Schemas['PartnerRequest']['partner'];
+    /** The outbox item to edit. */
+    rejectedId?: string;
+  };
+  PartnerRequests: undefined;
+  PartnerRequest: { id: string };
 
   // More
   Bookmarks: undefined;

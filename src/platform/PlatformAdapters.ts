@@ -3,6 +3,7 @@ import type { BackgroundTasks } from './backgroundTasks';
 import type { Connectivity } from './connectivity';
 import type { DeviceInfo } from './deviceInfo';
 import type { ErrorReporter } from './errorReporter';
+import type { FilePicker } from './filePicker';
 import type { FileSystem } from './fileSystem';
 import type { Geolocation } from './geolocation';
 import type { KeyValueStorage } from './keyValueStorage';
@@ -20,6 +21,7 @@ export interface PlatformAdapters {
   connectivity: Connectivity;
   deviceInfo: DeviceInfo;
   errorReporter: ErrorReporter;
+  filePicker: FilePicker;
   fileSystem: FileSystem;
   geolocation: Geolocation;
   links: Links;

@@ -34,6 +34,8 @@ export interface FileSystem {
   writeText(path: string, text: string): Promise<void>;
   /** Copies a file that a picker returned. */
   copyFromUri(sourceUri: string, path: string): Promise<void>;
+  /** Adds the file to a multipart body, without reading it into JavaScript memory. */
+  appendToFormData(formData: FormData, fieldName: string, path: string): void;
   move(sourcePath: string, targetPath: string): Promise<void>;
   /** Removes a file, or a directory with its contents. Resolves if `path` does not exist. */
   remove(path: string): Promise<void>;

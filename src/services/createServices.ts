@@ -13,6 +13,7 @@ import {
 } from './createCoreServices';
 import { createDeviceService, type DeviceService } from './createDeviceService';
 import { createDownloadManager } from './downloads/createDownloadManager';
+import { createPartnerRequestService } from './partners/createPartnerRequestService';
 import { createPlayer } from './player/createPlayer';
 import { createLocationService } from './createLocationService';
 import { createImageCache } from './images/createImageCache';
@@ -72,6 +73,12 @@ export function createServices(
     imageCache: createImageCache(core),
     memberRecords,
     outbox,
+    partnerRequests: createPartnerRequestService({
+      core,
+      device,
+      session,
+      outbox,
+    }),
     quranReaderStore: createQuranReaderStore(core.storeContext),
     recordSync,
     session,

@@ -4,6 +4,7 @@ import { createNativeBackgroundTasks } from './backgroundTasks';
 import { createNativeConnectivity } from './connectivity';
 import { createNativeDeviceInfo } from './deviceInfo';
 import { createNativeErrorReporter } from './errorReporter';
+import { createNativeFilePicker } from './filePicker';
 import { createNativeFileSystem } from './fileSystem';
 import { createNativeGeolocation } from './geolocation';
 import { createNativeKeyValueStorage } from './keyValueStorage';
@@ -30,6 +31,7 @@ export function createNativeAdapters(options: {
     connectivity: createNativeConnectivity(),
     deviceInfo: createNativeDeviceInfo(),
     errorReporter,
+    filePicker: createNativeFilePicker(),
     fileSystem: createNativeFileSystem(),
     geolocation: createNativeGeolocation(),
     links: createNativeLinks(errorReporter),

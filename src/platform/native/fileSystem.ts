@@ -15,6 +15,10 @@ function resolvePath(path: string): string {
   return `${RNFS.DocumentDirectoryPath}/${path}`;
 }
 
+function getUri(path: string): string {
+  return `file://${encodeURI(resolvePath(path))}`;
+}
+
 async function remove(path: string): Promise<void> {
   if (await RNFS.exists(resolvePath(path))) {
     await RNFS.unlink(resolvePath(path));
@@ -81,7 +85,7 @@ async function download({
 
 export function createNativeFileSystem(): FileSystem {
   return {
-    getUri: (path) => `file://${encodeURI(resolvePath(path))}`,
+    getUri,
 
     async listFiles(directory) {
       if (!(await RNFS.exists(resolvePath(directory)))) return [];
@@ -102,6 +106,15 @@ export function createNativeFileSystem(): FileSystem {
       const source =
         Platform.OS === 'ios' ? decodeURIComponent(sourceUri) : sourceUri;
       await RNFS.copyFile(source, await prepareTarget(path));
+    },
+
+    appendToFormData(formData, fieldName, path) {
+      // Android refuses a file part without a type, and a server reads one without a name as text.
+      formData.append(fieldName, {
+        uri: getUri(path),
+        name: fieldName,
+        type: 'application/octet-stream',
+      });
     },
 
     async move(sourcePath, targetPath) {

@@ -13,6 +13,7 @@ import { useChecklist } from '../../hooks/useChecklist';
 import { useProcedureSteps } from '../../hooks/useInformation';
 import { useServices } from '../../hooks/useServices';
 import { CallButton } from './CallButton';
+import { FuneralPartnerButton } from './FuneralPartnerButton';
 import { ProcedureStepCard } from './ProcedureStepCard';
 import { ResetChecklistButton } from './ResetChecklistButton';
 
@@ -96,6 +97,7 @@ export function DeathProceduresScreen(): ReactElement {
             )
           }
         </QueryView>
+        <FuneralPartnerButton />
       </ScreenBody>
     </Screen>
   );

@@ -5,6 +5,7 @@ import { prefetchLessons } from './lessonsQueries';
 import { createCalendarEventsQuery } from './calendarQueries';
 import { createGuideQuery } from './guideQueries';
 import { createLatestNewsQuery } from './newsQueries';
+import { createPartnersQuery } from './partnerQueries';
 import { createSurahListQuery } from './quranQueries';
 import {
   createArabicQuery,
@@ -24,6 +25,7 @@ export async function prefetchOfflineContent(
 ): Promise<void> {
   await queryClient.prefetchQuery(createLatestNewsQuery(api));
   await queryClient.prefetchQuery(createProceduresQuery(api));
+  await queryClient.prefetchQuery(createPartnersQuery(api));
   await queryClient.prefetchQuery(createTravelQuery(api));
   await prefetchLessons(queryClient, api);
   await queryClient.prefetchQuery(createCalendarEventsQuery(api));

@@ -1,0 +1,25 @@
+export const MAX_NAME_LENGTH = 80;
+export const MAX_MESSAGE_LENGTH = 2000;
+export const MAX_ATTACHMENT_BYTES = 10 * 1024 * 1024;
+
+/** The iOS photo picker reports `image/jpg`, and some Android providers report no specific type. */
+const ACCEPTED_TYPES = [
+  'application/pdf',
+  'image/jpeg',
+  'image/jpg',
+  'image/png',
+  'application/octet-stream',
+];
+
+export type AttachmentProblem = 'tooLarge' | 'unsupportedType';
+
+/** Judges what the picker declares. The server judges the content. */
+export function findAttachmentProblem(file: {
+  mimeType: string | null;
+  sizeBytes: number | null;
+}): AttachmentProblem | null {
+  if (file.mimeType && !ACCEPTED_TYPES.includes(file.mimeType)) {
+    return 'unsupportedType';
+  }
+  return (file.sizeBytes ?? 0) > MAX_ATTACHMENT_BYTES ? 'tooLarge' : null;
+}

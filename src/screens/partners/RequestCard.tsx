@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { OutboxBadge } from '../../components/OutboxBadge';
+import { AppText, Badge, Card, Icon } from '../../components/ui';
+import type { ListedRequest } from '../../hooks/usePartners';
+import { formatRelativeDate } from '../../i18n/formatDate';
+import { colors, spacing } from '../../theme';
+import { PartnerCover } from './PartnerCover';
+import { UploadProgress } from './UploadProgress';
+
+const STATUS_TONES = {
+  sent: 'green',
+  seen: 'blue',
+  closed: 'neutral',
+} as const;
+
+export function RequestCard({
+  request,
+}: {
+  request: ListedRequest;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card
+      style={styles.card}
+      onPress={() => navigation.navigate('PartnerRequest', { id: request.id })}
+    >
+      <View style={styles.row}>
+        <PartnerCover partner={request.partner} size={48} />
+        <View style={styles.texts}>
+          <AppText weight="semiBold">{request.partner.name}</AppText>
+          <View style={styles.status}>
+            {request.isSent ? (
+              <Badge
+                label={t(`partners.request.status.${request.status}`)}
+                tone={STATUS_TONES[request.status]}
+              />
+            ) : (
+              <OutboxBadge status={request.status} />
+            )}
+            <AppText variant="caption" color="textSecondary">
+              {formatRelativeDate(new Date(request.createdAt))}
+            </AppText>
+          </View>
+        </View>
+        <Icon name="chevron-right" color={colors.textSecondary} />
+      </View>
+      <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+        {request.message}
+      </AppText>
+      {!request.isSent && request.rejection && (
+        <AppText variant="secondary" color="error">
+          {request.rejection.message}
+        </AppText>
+      )}
+      <UploadProgress request={request} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, marginBottom: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, gap: spacing.xs },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+});

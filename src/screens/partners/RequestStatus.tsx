@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SessionExpiredNotice } from '../../components/account/SessionExpiredNotice';
+import { EmptyState, Notice, type IconName } from '../../components/ui';
+import type { ListedRequest } from '../../hooks/usePartners';
+import { UploadProgress } from './UploadProgress';
+
+const STATUS_ICONS: Record<ListedRequest['status'], IconName> = {
+  queued: 'clock-outline',
+  sending: 'cloud-upload-outline',
+  failed: 'clock-alert-outline',
+  rejected: 'alert-circle-outline',
+  sent: 'check',
+  seen: 'eye-outline',
+  closed: 'archive-outline',
+};
+
+export function RequestStatus({
+  request,
+}: {
+  request: ListedRequest;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View aria-live="polite">
+        <EmptyState
+          isCompact
+          icon={STATUS_ICONS[request.status]}
+          title={
+            request.isSent
+              ? t(`partners.request.status.${request.status}`)
+              : t(`outbox.status.${request.status}`)
+          }
+          message={t(`partners.request.explanations.${request.status}`)}
+        />
+      </View>
+      <UploadProgress request={request} />
+      {!request.isSent && request.rejection && (
+        <Notice tone="error" message={request.rejection.message} />
+      )}
+      <SessionExpiredNotice />
+    </>
+  );
+}

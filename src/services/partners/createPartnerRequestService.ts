@@ -1,0 +1,96 @@
+import { queryOptions } from '@tanstack/react-query';
+import { VISITOR_ID } from '../../domain/records/memberRecord';
+import type { OutboxItem } from '../../store/outboxStore';
+import type { Outbox } from '../../sync/outbox/createOutbox';
+import { OfflineError } from '../api/ApiError';
+import type { CoreServices } from '../createCoreServices';
+import type { DeviceService } from '../createDeviceService';
+import { OFFLINE_KEY } from '../queries/createQueryClient';
+import type { SessionService } from '../session/createSessionService';
+import { removeUserQueries } from '../session/removeUserQueries';
+import { removeUnusedCopies } from './attachmentFiles';
+import { uploadRequest, type RequestDraft } from './uploadRequest';
+
+interface Dependencies {
+  core: CoreServices;
+  device: DeviceService;
+  session: SessionService;
+  outbox: Outbox;
+}
+
+export function createPartnerRequestService({
+  core,
+  device,
+  session,
+  outbox,
+}: Dependencies) {
+  const { api, adapters, lifecycle, queryClient, reportError } = core;
+
+  /** The requests that the server holds for `ownerId`, a user id or `VISITOR_ID`. */
+  function createSentQuery(ownerId: string) {
+    return queryOptions({
+      queryKey: [OFFLINE_KEY, 'partnerRequests', ownerId],
+      async queryFn() {
+        await device.register();
+        const { items } = await api.get('/partner-requests');
+        // Without a bearer token the server lists the visitor's requests.
+        if (
+          session.getOwnerId() !== ownerId ||
+          session.getStatus() === 'expired'
+        ) {
+          throw new OfflineError('The listed requests belong to another owner');
+        }
+        return items;
+      },
+    });
+  }
+
+  const queue = outbox.createQueue<RequestDraft>({
+    kind: 'partnerRequest',
+    async send(item, options) {
+      const query = createSentQuery(item.ownerId);
+      await device.register();
+      // Loads the earlier requests, so that the reply is added to them.
+      await queryClient.prefetchQuery(query);
+      const request = await uploadRequest(core, item, options);
+      await queryClient.cancelQueries(query);
+      queryClient.setQueryData(query.queryKey, (requests = []) => [
+        request,
+        ...requests.filter(({ id }) => id !== request.id),
+      ]);
+      // Only a fetch writes a query to storage.
+      void queryClient.prefetchQuery({ ...query, staleTime: 0 });
+    },
+    async cleanUp({ payload: { attachment } }) {
+      if (attachment) await adapters.fileSystem.remove(attachment.path);
+    },
+  });
+
+  /** Reads every owner's items: those of an expired session wait hidden, with their files. */
+  function isAttachmentUsed(path: string): boolean {
+    return outbox.store
+      .getState()
+      .items.filter(
+        (item): item is OutboxItem<RequestDraft> => item.kind === queue.kind,
+      )
+      .some(({ payload }) => payload.attachment?.path === path);
+  }
+
+  /** Not while a request form is open: its attachment is not yet in the outbox. */
+  function removeUnusedAttachments(): Promise<void> {
+    return removeUnusedCopies(adapters.fileSystem, isAttachmentUsed).catch(
+      reportError,
+    );
+  }
+
+  lifecycle.addRefreshTask(async (trigger) => {
+    if (trigger === 'launch') await removeUnusedAttachments();
+  });
+  session.onChange(() => {
+    // At sign-in, the server moves the visitor's requests to the account.
+    if (session.getOwnerId() === VISITOR_ID) return;
+    removeUserQueries(core, VISITOR_ID).catch(reportError);
+  });
+
+  return { queue, createSentQuery, removeUnusedAttachments };
+}

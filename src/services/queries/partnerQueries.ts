@@ -1,0 +1,13 @@
+import { queryOptions } from '@tanstack/react-query';
+import type { Schemas } from '../api/apiTypes';
+import type { ApiClient } from '../api/createApiClient';
+import { OFFLINE_KEY } from './createQueryClient';
+
+export type Partner = Schemas['Partner'];
+
+export function createPartnersQuery(api: ApiClient) {
+  return queryOptions({
+    queryKey: [OFFLINE_KEY, 'partners'],
+    queryFn: async () => (await api.get('/partners')).items,
+  });
+}
