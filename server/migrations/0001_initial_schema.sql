@@ -11,6 +11,9 @@ CREATE TYPE "public"."teacher_role" AS ENUM('student', 'imam');--> statement-bre
 CREATE TYPE "public"."media_kind" AS ENUM('image', 'audio', 'video');--> statement-breakpoint
 CREATE TYPE "public"."news_category" AS ENUM('reminder', 'prayer', 'alms', 'pilgrimage', 'general');--> statement-breakpoint
 CREATE TYPE "public"."news_status" AS ENUM('draft', 'scheduled', 'published', 'archived');--> statement-breakpoint
+CREATE TYPE "public"."partner_request_status" AS ENUM('sent', 'seen', 'closed');--> statement-breakpoint
+CREATE TYPE "public"."translation_direction" AS ENUM('fr_ar', 'ar_fr');--> statement-breakpoint
+CREATE TYPE "public"."partner_kind" AS ENUM('food_aid', 'funeral', 'proxy_pilgrimage', 'design', 'translation');--> statement-breakpoint
 CREATE TYPE "public"."procedure_country" AS ENUM('FR', 'BE', 'CH');--> statement-breakpoint
 CREATE TYPE "public"."push_topic" AS ENUM('reminder', 'prayer', 'alms', 'pilgrimage', 'general', 'lessons', 'questions');--> statement-breakpoint
 CREATE TYPE "public"."question_status" AS ENUM('pending', 'assigned', 'answered', 'rejected', 'withdrawn');--> statement-breakpoint
@@ -256,6 +259,43 @@ CREATE TABLE "news_items" (
 	"notified_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "partner_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"partner_id" uuid NOT NULL,
+	"user_id" uuid,
+	"device_id" uuid,
+	"contact_name" text NOT NULL,
+	"contact" text NOT NULL,
+	"message" text NOT NULL,
+	"translation_direction" "translation_direction",
+	"attachment" jsonb,
+	"link_token_hash" text,
+	"link_expires_at" timestamp (3) with time zone,
+	"status" "partner_request_status" DEFAULT 'sent' NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"mailed_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "partner_requests_link_token_hash_unique" UNIQUE("link_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "partners" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"position" integer NOT NULL,
+	"kind" "partner_kind" NOT NULL,
+	"name" text NOT NULL,
+	"summary" text NOT NULL,
+	"description" text NOT NULL,
+	"services" jsonb NOT NULL,
+	"email" text NOT NULL,
+	"phone" text,
+	"website_url" text,
+	"logo_id" uuid,
+	"is_published" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "procedure_steps" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
@@ -403,6 +443,10 @@ ALTER TABLE "lesson_series" ADD CONSTRAINT "lesson_series_cover_id_media_id_fk" 
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_series_id_lesson_series_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."lesson_series"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "news_items" ADD CONSTRAINT "news_items_image_id_media_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "partner_requests" ADD CONSTRAINT "partner_requests_partner_id_partners_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."partners"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "partner_requests" ADD CONSTRAINT "partner_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "partner_requests" ADD CONSTRAINT "partner_requests_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "partners" ADD CONSTRAINT "partners_logo_id_media_id_fk" FOREIGN KEY ("logo_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_news_item_id_news_items_id_fk" FOREIGN KEY ("news_item_id") REFERENCES "public"."news_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "published_answers" ADD CONSTRAINT "published_answers_id_questions_id_fk" FOREIGN KEY ("id") REFERENCES "public"."questions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -419,6 +463,9 @@ CREATE INDEX "devices_session_index" ON "devices" USING btree ("session_id");-->
 CREATE INDEX "lessons_series_index" ON "lessons" USING btree ("series_id","position");--> statement-breakpoint
 CREATE INDEX "news_items_feed_index" ON "news_items" USING btree ("status","published_at","id");--> statement-breakpoint
 CREATE INDEX "news_items_category_feed_index" ON "news_items" USING btree ("status","category","published_at","id");--> statement-breakpoint
+CREATE INDEX "partner_requests_partner_index" ON "partner_requests" USING btree ("partner_id");--> statement-breakpoint
+CREATE INDEX "partner_requests_user_index" ON "partner_requests" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "partner_requests_device_index" ON "partner_requests" USING btree ("device_id");--> statement-breakpoint
 CREATE INDEX "published_answers_date_index" ON "published_answers" USING btree ("answered_at","id");--> statement-breakpoint
 CREATE INDEX "published_answers_topic_index" ON "published_answers" USING btree ("topic","answered_at","id");--> statement-breakpoint
 CREATE INDEX "published_answers_question_index" ON "published_answers" USING gin ("question_lexemes") WITH (fastupdate=off);--> statement-breakpoint
