@@ -9,18 +9,13 @@ export async function serveUntilSignal(
   onListening: (port: number) => void,
 ): Promise<void> {
   const server = await startHttpServer(context);
-  const worker = await startWorker(context, collectJobs());
+  const worker = startWorker(context, collectJobs());
   const signalReceived = new Promise((resolve) => {
     process.on('SIGINT', resolve).on('SIGTERM', resolve);
   });
   onListening(server.port);
 
-  try {
-    // A worker that fails ends the process, so that its supervisor restarts it.
-    const signal = await Promise.race([signalReceived, worker.promise]);
-    context.logger.info({ signal }, 'shutting down');
-  } finally {
-    await server.stop();
-  }
+  context.logger.info({ signal: await signalReceived }, 'shutting down');
+  await server.stop();
   await worker.stop();
 }
