@@ -41,6 +41,8 @@ async function runDevelopmentServer(): Promise<void> {
     PUBLIC_URL: `http://${LOOPBACK}:${environment.PORT ?? 3000}`,
     MEDIA_DIRECTORY: path.join(serverDirectory, '.data/media'),
     MAIL_FROM: 'Oulfa <contact@oulfa.test>',
+    OPERATOR_NAME: 'Association de démonstration',
+    OPERATOR_EMAIL: 'contact@oulfa.test',
     LOG_LEVEL: 'warn',
     ...environment,
     HOST: LOOPBACK,

@@ -13,6 +13,8 @@ it.each([
   'SMTP_URL',
   'MAIL_FROM',
   'MEDIA_DIRECTORY',
+  'OPERATOR_NAME',
+  'OPERATOR_EMAIL',
 ])('has no default for %s', (name) => {
   expect(() => parseConfig({})).toThrow(name);
 });
@@ -21,6 +23,12 @@ it.each([
   ['PUBLIC_URL', 'http://api.oulfa.test'],
   ['PUBLIC_URL', 'http://localhost.oulfa.test'],
   ['DATABASE_URL', 'mysql://127.0.0.1/oulfa'],
+  ['PUBLIC_URL', 'https://oulfa.test/api'],
+  ['PUBLIC_URL', 'api.oulfa.test'],
+  ['SMTP_URL', 'smtp://smtp.oulfa.test?ignoreTLS=true'],
+  ['SMTP_URL', 'smtps://smtp.oulfa.test?tls.rejectUnauthorized=false'],
+  ['TRUSTED_PROXY_COUNT', '0'],
+  ['OPERATOR_NAME', ' '],
   ['PORT', '70000'],
 ])('refuses %s=%s', (name, value) => {
   expect(() => createTestConfig({ DATABASE_URL, [name]: value })).toThrow(name);

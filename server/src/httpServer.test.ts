@@ -106,6 +106,18 @@ describe('logs', () => {
     expect(JSON.parse(lines[0]).err.code).toBe('42P01');
     expect(lines[0]).not.toContain('secret');
   });
+
+  it('records a value that PostgreSQL refuses without the value', async () => {
+    const { lines, logger } = createCapturingLogger();
+    const error = await server.db
+      .execute(sql`select ${'secret'}::uuid`)
+      .catch((error) => error);
+
+    logger.error({ err: error }, 'request failed');
+
+    expect(lines[0]).toContain('22P02');
+    expect(lines[0]).not.toContain('secret');
+  });
 });
 
 describe('two instances', () => {

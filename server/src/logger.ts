@@ -1,9 +1,9 @@
 import { destination, pino, type DestinationStream, type Logger } from 'pino';
-import { unwrapQueryError } from './db/errors.js';
+import { redactQueryError } from './db/errors.js';
 
 /** Keeps only the error fields that cannot hold user data. */
 function serializeError(error: unknown): object {
-  const cause = unwrapQueryError(error);
+  const cause = redactQueryError(error);
   if (!(cause instanceof Error)) return { message: String(cause) };
   return {
     type: cause.name,

@@ -10,6 +10,9 @@ export function createTestEnvironment(
     SMTP_URL: 'smtp://smtp.oulfa.test',
     MAIL_FROM: 'Oulfa <contact@oulfa.test>',
     MEDIA_DIRECTORY: '.data/test-media',
+    OPERATOR_NAME: 'Association de test',
+    OPERATOR_EMAIL: 'contact@oulfa.test',
+    TRUSTED_PROXY_COUNT: '1',
     LOG_LEVEL: 'error',
     ...overrides,
   };

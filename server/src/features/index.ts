@@ -11,6 +11,7 @@ import { glossaryFeature } from './glossary/feature.js';
 import { guideFeature } from './guide/feature.js';
 import { healthFeature } from './health/feature.js';
 import { invocationsFeature } from './invocations/feature.js';
+import { jobQueueFeature } from './jobQueue/feature.js';
 import { lessonsFeature } from './lessons/feature.js';
 import { createMediaCleanupJob } from './media/cleanup.js';
 import { mediaFeature } from './media/feature.js';
@@ -18,6 +19,7 @@ import { newsFeature } from './news/feature.js';
 import { packsFeature } from './packs/feature.js';
 import { partnerRequestsFeature } from './partnerRequests/feature.js';
 import { partnersFeature } from './partners/feature.js';
+import { privacyFeature } from './privacy/feature.js';
 import { proceduresFeature } from './procedures/feature.js';
 import { pushFeature } from './push/feature.js';
 import { questionsFeature } from './questions/feature.js';
@@ -55,6 +57,8 @@ export const features: Feature[] = [
   staffFeature,
   syncFeature,
   rateLimitsFeature,
+  jobQueueFeature,
+  privacyFeature,
 ];
 
 export function collectRoutes(): Route[] {

@@ -95,10 +95,13 @@ it('reserves every back-office route to staff, except the two that sign in', () 
   ]);
 });
 
-it('lets an anonymous caller write only to sign in or register a device', () => {
+it('lets an anonymous caller write only to sign in, register a device or delete an account', () => {
   const anonymousWrites = operations
     .filter(({ role, method }) => role === 'visitor' && method !== 'get')
     .filter(({ routePath }) => !routePath.includes('/auth/'));
 
-  expect(anonymousWrites.map(({ name }) => name)).toEqual(['POST /devices']);
+  expect(anonymousWrites.map(({ name }) => name).sort()).toEqual([
+    'POST /account-deletion',
+    'POST /devices',
+  ]);
 });

@@ -13,7 +13,23 @@ h2{margin:24px 0 4px;font-size:18px}
 a{color:#2E6F59}
 .cover{display:block;width:calc(100% + 48px);margin:-24px -24px 20px;aspect-ratio:16/9;object-fit:cover}
 .caption{margin:0;color:#7A5F2A;font-size:14px}
-.button{display:block;margin-top:20px;padding:13px;border-radius:16px;background:#2E6F59;color:#FFFDF8;font-weight:600;text-align:center;text-decoration:none}`;
+.button{display:block;margin-top:20px;padding:13px;border-radius:16px;background:#2E6F59;color:#FFFDF8;font-weight:600;text-align:center;text-decoration:none}
+button.button{width:100%;border:0;font-family:inherit;font-size:inherit;line-height:inherit;cursor:pointer}
+.button:active{opacity:.85}
+.button.danger{background:#B3392F}
+.button.secondary{margin-top:12px;background:#E9F3EE;color:#21463C}
+h3{margin:20px 0 0;font-size:16px}
+p,ul{margin:8px 0}
+ul{padding-left:20px}
+li{margin:4px 0}
+label{display:block;margin:20px 0 6px;font-weight:600}
+input{width:100%;padding:12px 14px;border:1px solid #7C8781;border-radius:12px;background:#FFF;color:inherit;font:inherit}
+input[aria-invalid]{border-color:#B3392F}
+:focus-visible{outline:2px solid #2E6F59;outline-offset:2px}
+.error{color:#B3392F;font-size:14px}
+.note{color:#55635C;font-size:14px}
+.note.last{margin:24px 0 0;padding-top:16px;border-top:1px solid #E6E2D4}
+.panel{margin:16px 0;padding:8px 16px;border-radius:14px;background:#E9F3EE}`;
 
 const LOGO = `<svg width="36" height="36" viewBox="0 0 100 100" aria-hidden="true">
 <rect width="100" height="100" rx="24" fill="#21463C"/>

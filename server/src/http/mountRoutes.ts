@@ -35,10 +35,11 @@ function createRouteRunner(
   route: Route,
   context: Context,
 ): (request: Request, response: Response) => Promise<unknown> {
+  const createParser = route.isFormBody ? express.urlencoded : express.json;
   const parseBody = route.upload
     ? createUploadParser(context.config, route.upload.maxBytes)
     : promisify(
-        express.json({ limit: route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES }),
+        createParser({ limit: route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES }),
       );
 
   return async (request, response) => {

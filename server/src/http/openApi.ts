@@ -12,18 +12,16 @@ type RequestBody = NonNullable<RouteConfig['request']>['body'];
 
 const fileSchema = z.string().meta({ format: 'binary' });
 
-function describeBody({ body, upload }: Route): RequestBody {
+function describeBody({ body, upload, isFormBody }: Route): RequestBody {
   if (upload) {
     const fields = body instanceof z.ZodObject ? body.shape : {};
     const schema = z.object({ ...fields, file: fileSchema.optional() });
     return { required: true, content: { 'multipart/form-data': { schema } } };
   }
-  return (
-    body && {
-      required: true,
-      content: { 'application/json': { schema: body } },
-    }
-  );
+  const mediaType = isFormBody
+    ? 'application/x-www-form-urlencoded'
+    : 'application/json';
+  return body && { required: true, content: { [mediaType]: { schema: body } } };
 }
 
 function describeSuccess(route: Route): RouteConfig['responses'] {

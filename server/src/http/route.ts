@@ -33,6 +33,8 @@ export interface Route<
   query?: Query;
   /** The JSON body, or the text parts of an upload. */
   body?: Body;
+  /** Reads `body` from an HTML form, not from JSON. */
+  isFormBody?: boolean;
   /** Overrides the 256 KiB limit of a JSON body. */
   maxBodyBytes?: number;
   /** Makes the body multipart, with one `file` part streamed to disk. */

@@ -39,6 +39,13 @@ const CODE_MAILS = {
     heading: 'Mot de passe oublié',
     paragraphs: ['Saisissez ce code pour choisir un nouveau mot de passe.'],
   },
+  account_deletion: {
+    subject: 'Votre code pour supprimer votre compte Oulfa',
+    heading: 'Suppression de votre compte',
+    paragraphs: [
+      'Saisissez ce code sur la page de suppression. Votre compte et ses données seront effacés définitivement.',
+    ],
+  },
 };
 
 const EXISTING_ACCOUNT_MAIL: MailContent = {
@@ -60,6 +67,7 @@ export const sendCodeMailJob: Job<CodeRecipient> = {
   async run({ db, config }, { email, purpose }) {
     const user = await findUserByEmail(db, email);
     if (purpose === 'password_reset' && !user?.isActive) return;
+    if (purpose === 'account_deletion' && user?.role !== 'member') return;
     if (purpose === 'sign_up' && user) {
       return sendMail(config, { to: email, ...EXISTING_ACCOUNT_MAIL });
     }

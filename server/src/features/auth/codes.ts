@@ -2,11 +2,19 @@ import { randomInt } from 'node:crypto';
 import { and, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { ApiError } from '../../http/errors.js';
+import type { RateLimit } from '../rateLimits/rateLimit.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import { emailCodes, type CodePurpose } from './tables.js';
 
 export const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
+
+/** Each code has its own limit of attempts. This one bounds the hashing that one address can cause. */
+export const CODE_ATTEMPT_LIMIT: RateLimit = {
+  name: 'codeAttemptByIpAddress',
+  maxAttempts: 300,
+  windowSec: 15 * 60,
+};
 
 export interface CodeRecipient {
   email: string;

@@ -1,9 +1,13 @@
 import { z } from 'zod';
 import type { AddRoute } from '../../http/route.js';
 import { emailSchema } from '../../http/schemas.js';
-import { consumeRateLimit, type RateLimit } from '../rateLimits/rateLimit.js';
+import { consumeRateLimit } from '../rateLimits/rateLimit.js';
 import { requestCodeMail } from './codeMail.js';
-import { createInvalidCodeError, redeemCode } from './codes.js';
+import {
+  CODE_ATTEMPT_LIMIT,
+  createInvalidCodeError,
+  redeemCode,
+} from './codes.js';
 import { resetSignInLimit, verifyCredentials } from './credentials.js';
 import {
   codeSchema,
@@ -15,13 +19,6 @@ import {
 import { revokeSession, startSession } from './sessions.js';
 import { userRole } from './tables.js';
 import { createUser, findUserByEmail, setPassword } from './users.js';
-
-/** Each code has its own limit of attempts. This one bounds the hashing that one address can cause. */
-const CODE_ATTEMPT_LIMIT: RateLimit = {
-  name: 'codeAttemptByIpAddress',
-  maxAttempts: 300,
-  windowSec: 15 * 60,
-};
 
 const signUpSchema = z.object({
   displayName: displayNameSchema,

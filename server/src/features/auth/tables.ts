@@ -41,6 +41,7 @@ export const sessions = pgTable(
 export const codePurpose = pgEnum('code_purpose', [
   'sign_up',
   'password_reset',
+  'account_deletion',
 ]);
 
 /** The latest code sent to an address for a purpose. */

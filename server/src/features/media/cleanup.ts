@@ -81,6 +81,19 @@ export const deleteOrphanFilesJob: Job = {
     const rows = await db.select({ id: media.id }).from(media);
     const ids = new Set(rows.map(({ id }) => id));
     await deleteStaleEntries(publicDirectory, getCutoff(), ids);
-    await deleteStaleEntries(getUploadDirectory(config), getCutoff());
   },
+};
+
+/** Above the idle timeout of a request, so a running upload is never this old. */
+const STALE_UPLOAD_MS = 10 * 60_000;
+
+/** Deletes the partial uploads of a killed process. */
+export const deleteStaleUploadsJob: Job = {
+  name: 'deleteStaleUploads',
+  schedule: '*/10 * * * *',
+  run: ({ config }) =>
+    deleteStaleEntries(
+      getUploadDirectory(config),
+      new Date(Date.now() - STALE_UPLOAD_MS),
+    ),
 };

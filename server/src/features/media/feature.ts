@@ -1,5 +1,5 @@
 import type { Feature } from '../feature.js';
-import { deleteOrphanFilesJob } from './cleanup.js';
+import { deleteOrphanFilesJob, deleteStaleUploadsJob } from './cleanup.js';
 import { registerRecordingRoutes } from './recordingRoutes.js';
 import { registerMediaRoutes } from './routes.js';
 
@@ -8,5 +8,5 @@ export const mediaFeature: Feature = {
     registerMediaRoutes(addRoute);
     registerRecordingRoutes(addRoute);
   },
-  jobs: [deleteOrphanFilesJob],
+  jobs: [deleteOrphanFilesJob, deleteStaleUploadsJob],
 };

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rm } from 'node:fs/promises';
+import { access, constants, mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { Config } from '../../config.js';
 import type { Context } from '../../context.js';
@@ -13,6 +13,21 @@ type MediaDescription = Omit<typeof media.$inferInsert, 'id'>;
 /** Holds one directory per media id. Everything in it is public. */
 export function getPublicMediaDirectory(config: Config): string {
   return path.join(config.mediaDirectory, 'public');
+}
+
+export async function requireWritableMediaDirectory(
+  config: Config,
+): Promise<void> {
+  const directory = getPublicMediaDirectory(config);
+  try {
+    await mkdir(directory, { recursive: true });
+    await access(directory, constants.W_OK);
+  } catch (error) {
+    throw new Error(
+      `MEDIA_DIRECTORY (${config.mediaDirectory}) must be a directory that this user can write to.`,
+      { cause: error },
+    );
+  }
 }
 
 export function getMediaUrl({
