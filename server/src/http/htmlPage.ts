@@ -24,8 +24,8 @@ ul{padding-left:20px}
 li{margin:4px 0}
 label{display:block;margin:20px 0 6px;font-weight:600}
 input{width:100%;padding:12px 14px;border:1px solid #7C8781;border-radius:12px;background:#FFF;color:inherit;font:inherit}
-input[aria-invalid]{border-color:#B3392F}
-:focus-visible{outline:2px solid #2E6F59;outline-offset:2px}
+input:focus{outline:2px solid #2E6F59;outline-offset:-1px}
+input[aria-invalid]{border-color:#B3392F;outline-color:#B3392F}
 .error{color:#B3392F;font-size:14px}
 .note{color:#55635C;font-size:14px}
 .note.last{margin:24px 0 0;padding-top:16px;border-top:1px solid #E6E2D4}

@@ -38,7 +38,7 @@ export const STORED_DATA: StoredData[] = [
     retention: 'jusqu’à sa suppression, ou celle du compte.',
   },
   {
-    tableNames: ['questions'],
+    tableNames: ['questions', 'published_answers'],
     title: 'Vos questions',
     description:
       'Le thème, le texte, les dates, et la réponse ou le motif du refus. Une question n’est publiée qu’avec votre accord, sans votre nom, et vous pouvez revenir sur cet accord.',
