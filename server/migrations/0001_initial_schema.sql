@@ -1,4 +1,4 @@
-CREATE TYPE "public"."code_purpose" AS ENUM('sign_up', 'password_reset');--> statement-breakpoint
+CREATE TYPE "public"."code_purpose" AS ENUM('sign_up', 'password_reset', 'account_deletion');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('member', 'editor', 'scholar');--> statement-breakpoint
 CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."guide_status" AS ENUM('draft', 'published');--> statement-breakpoint
@@ -200,6 +200,11 @@ CREATE TABLE "occasions" (
 	"group" "occasion_group" NOT NULL,
 	"icon" text NOT NULL,
 	"position" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "worker_heartbeats" (
+	"worker_id" text PRIMARY KEY NOT NULL,
+	"last_seen_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "lesson_series" (
