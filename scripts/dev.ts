@@ -11,7 +11,7 @@ const { result } = concurrently(
     {
       name: 'server',
       cwd: 'server',
-      command: 'npm run -s build -w admin -- --logLevel warn && npm run -s dev',
+      command: 'npm run --silent dev',
     },
     {
       name: 'metro',
