@@ -7,9 +7,14 @@ import {
 
 const MAX_TEXT_LENGTH = 5000;
 const MAX_LISTED_PROBLEM_COUNT = 10;
-const VERSE_LINE = /^"?(\d+)"?\s*\|\s*"?(\d+)"?\s*\|(.*)$/s;
-const HEADER_LINE = /^"?(surah?|sourate)"?\s*\|/i;
-const BLANK_OR_COMMENT_LINE = /^(#|[\s|]*$)/;
+/** A spreadsheet saves the same columns with a semicolon, a comma or a tab, and may quote them. */
+const VERSE_LINE =
+  /^[|;,]*"?(\d+)(?:\.0)?"? *([|;,\t]) *"?(\d+)(?:\.0)?"? *\2(.*)$/s;
+const QUOTED_LAST_FIELD = /^"((?:[^"]|"")*)"[\s|;,]*$/;
+const HEADER_LINE = /^(sep=.$|[|;,]*"?(surah?|sourate)"? *[|;,\t])/i;
+const BLANK_OR_COMMENT_LINE = /^([|;,]*"?#|[\s|;,"]*$)/;
+/** The app would show these as they are. */
+const MARKUP_OR_CONTROL = /<\/?[a-z][^>]*>|&#?\w+;|\p{Cc}/iu;
 /** A decoder puts U+FFFD for invalid UTF-8, and UTF-16 text is full of U+0000. */
 const UNDECODABLE_CHARACTERS = ['\ufffd', '\0'];
 
@@ -18,10 +23,12 @@ interface VerseLine {
   text: string;
 }
 
-/** Undoes a spreadsheet's quoting, in which each inner quote is doubled. */
-function unquoteField(field: string): string {
-  const content = /^"((?:[^"]|"")*)"$/.exec(field)?.[1];
-  return content?.replaceAll('""', '"').trim() ?? field;
+/** Returns undefined when a fourth field follows the text. Inside quotes, a quote is doubled. */
+function parseTextField(rest: string, separator: string): string | undefined {
+  const quotedText = QUOTED_LAST_FIELD.exec(rest.trim())?.[1];
+  if (quotedText !== undefined) return quotedText.replaceAll('""', '"');
+  const [text, ...extraFields] = rest.split(separator);
+  return extraFields.every((field) => field.trim() === '') ? text : undefined;
 }
 
 /** Returns the verse of `line`, or the description of its fault. */
@@ -32,18 +39,21 @@ function parseLine(line: string): VerseLine | string {
   if (line.length > MAX_TEXT_LENGTH) {
     return `longer than ${MAX_TEXT_LENGTH} characters`;
   }
-  const [, surah, number, rest] = VERSE_LINE.exec(line) ?? [];
+  const [, surah, separator = '|', number, rest] = VERSE_LINE.exec(line) ?? [];
   if (rest === undefined) {
     return `expected surah|verse|text, received "${line.slice(0, 60)}" (start a comment with #)`;
   }
   const verseId = getVerseId({ surah: Number(surah), number: Number(number) });
-  const [field = '', ...extraFields] = rest.split('|');
-  if (extraFields.some((extraField) => extraField.trim() !== '')) {
-    return `verse ${verseId} has more than 3 fields (remove the | from its text)`;
+  const text = parseTextField(rest, separator)?.replace(/\s+/g, ' ').trim();
+  if (text === undefined) {
+    return `verse ${verseId} has more than 3 fields (quote a text that contains "${separator}")`;
   }
-  const text = unquoteField(field.trim()).replace(/\s+/g, ' ').normalize();
-  if (text === '') return `verse ${verseId} has no text`;
-  return { verseId, text: applyFrenchTypography(text) };
+  if (!/\p{L}/u.test(text)) return `verse ${verseId} has no text`;
+  const markup = MARKUP_OR_CONTROL.exec(text)?.[0];
+  if (markup) {
+    return `verse ${verseId} must be plain text, found ${JSON.stringify(markup)}`;
+  }
+  return { verseId, text: applyFrenchTypography(text.normalize()) };
 }
 
 function listFirst(items: string[], separator: string): string {
