@@ -1,6 +1,6 @@
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/database.js';
 import { getUploadDirectory } from '../../http/uploads.js';
@@ -12,6 +12,12 @@ import { MEDIA_CLEANUP_JOB_NAME, UUID_PATTERN } from './usage.js';
 /** How long an upload waits for its form to be saved. */
 const GRACE_PERIOD_MS = 24 * 60 * 60_000;
 
+function selectMentionedIds(column: PgColumn): SQL {
+  return column.getSQLType() === 'uuid'
+    ? sql`select ${column} as id from ${column.table}`
+    : sql`select (regexp_matches(${column}::text, ${UUID_PATTERN}, 'g'))[1]::uuid as id from ${column.table}`;
+}
+
 /** Deletes the rows that no column of `mediaColumns` mentions, and returns their ids. */
 async function deleteUnusedRows(
   db: Database,
@@ -19,21 +25,22 @@ async function deleteUnusedRows(
   cutoff: Date,
 ): Promise<string[]> {
   const mentionedIds = sql.join(
-    mediaColumns.map(
-      (column) =>
-        sql`select (regexp_matches(${column}::text, ${UUID_PATTERN}, 'g'))[1]::uuid as id from ${column.table}`,
-    ),
-    sql` union `,
+    mediaColumns.map(selectMentionedIds),
+    sql` union all `,
   );
+  // Set operations stay linear when the statistics predate a bulk import; an anti-join does not.
   const { rows } = await db.execute<{ id: string }>(sql`
     with mentioned as (${mentionedIds}),
     marked as (
       update ${media} set was_referenced = true
-      where not was_referenced and id in (select id from mentioned)
+      where id = any(array(
+        select id from ${media} where not was_referenced
+        intersect select id from mentioned))
     )
     delete from ${media}
-    where (was_referenced or created_at < ${cutoff})
-      and not exists (select from mentioned where mentioned.id = ${media.id})
+    where id = any(array(
+      select id from ${media} where was_referenced or created_at < ${cutoff}
+      except select id from mentioned))
     returning id`);
   return rows.map(({ id }) => id);
 }
