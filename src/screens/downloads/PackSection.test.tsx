@@ -1,8 +1,9 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   createRemoteFile,
   serveRequests,
 } from '../../../dev/testing/downloads';
+import { pressButton } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 const audioFile = createRemoteFile('name');
@@ -25,10 +26,6 @@ function renderPacks(handlers = {}) {
     arrange: ({ adapters }) =>
       serveRequests(adapters.fileSystem, [{ files: [audioFile] }]),
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(() => jest.useFakeTimers());

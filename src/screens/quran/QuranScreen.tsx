@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { NoResults } from '../../components/NoResults';
 import { QueryView } from '../../components/QueryView';
 import {
@@ -27,7 +26,7 @@ export function QuranScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useSurahs();
   const { data: surahs } = query;
-  const listRef = useRef<FlashListRef<SurahMatch<SurahSummary>>>(null);
+  const listRef = useRef<FlatList<SurahMatch<SurahSummary>>>(null);
   const [searchText, setSearchText] = useState('');
   const searchSurahs = useMemo(() => createSurahSearch(surahs ?? []), [surahs]);
   const matches = useMemo(
@@ -37,7 +36,7 @@ export function QuranScreen(): ReactElement {
 
   function changeSearchText(text: string): void {
     setSearchText(text);
-    listRef.current?.scrollToTop({ animated: false });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   return (
@@ -51,10 +50,12 @@ export function QuranScreen(): ReactElement {
           onChangeText={changeSearchText}
         />
       </View>
-      <FlashList
+      <FlatList
         ref={listRef}
         data={matches}
-        keyExtractor={({ surah }) => String(surah.number)}
+        // A keystroke then updates the rows in view instead of mounting new ones.
+        keyExtractor={(_, index) => String(index)}
+        windowSize={3}
         renderItem={({ item, index }) => (
           <ListGroupItem
             isFirst={index === 0}
@@ -79,7 +80,6 @@ export function QuranScreen(): ReactElement {
             {() => <NoResults />}
           </QueryView>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={screenStyles.listContent}
       />

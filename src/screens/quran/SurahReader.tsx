@@ -88,7 +88,8 @@ export function SurahReader({
 
 const styles = StyleSheet.create({
   notice: { paddingTop: spacing.sm },
-  list: { paddingTop: spacing.md },
+  // The last lines can scroll clear of the follow button.
+  list: { paddingTop: spacing.md, paddingBottom: 72 },
   followButton: {
     position: 'absolute',
     bottom: spacing.md,

@@ -3,6 +3,7 @@ import {
   createQuranHandlers,
   createSurah,
 } from '../../../dev/testing/factories/quran';
+import { pressButton } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 function renderSurah(overrides = {}, options = {}) {
@@ -12,10 +13,6 @@ function renderSurah(overrides = {}, options = {}) {
     handlers: createQuranHandlers([createSurah(1, overrides), createSurah(2)]),
     ...options,
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function endTrack({ audioPlayer }) {

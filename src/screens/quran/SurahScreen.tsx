@@ -76,7 +76,7 @@ function ExistingSurah({
         <ScreenBody>
           <QueryPlaceholder
             query={query}
-            skeleton={<ListSkeleton rowCount={7} coverSize={0} />}
+            skeleton={<ListSkeleton rowCount={5} coverSize={0} />}
           />
         </ScreenBody>
       )}

@@ -1,9 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   createQuranHandlers,
   createSurah,
   serveSurahFiles,
 } from '../../../dev/testing/factories/quran';
+import { pressButton } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 const surahs = [createSurah(1), createSurah(2)];
@@ -11,10 +12,6 @@ const revisedSurahs = surahs.map((surah) => ({
   ...surah,
   verses: [{ ...surah.verses[0], textFr: 'Texte révisé' }],
 }));
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function renderList() {
   return renderApp({

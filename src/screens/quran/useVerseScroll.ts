@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type {
   FlashListProps,
   FlashListRef,
@@ -46,6 +47,7 @@ export function useVerseScroll({
 }: VerseScrollOptions): VerseScroll {
   const { quranReaderStore } = useServices();
   const isAnimated = !useReducedMotion();
+  const isFocused = useIsFocused();
   const listRef = useRef<FlashListRef<Verse>>(null);
   const targetIndex = useRef<number | null>(null);
   const [visible, setVisible] = useState({
@@ -99,10 +101,12 @@ export function useVerseScroll({
   useEffect(() => handleLayoutChange(), [layoutKey]);
 
   useEffect(() => {
+    // A reader that another screen covers may still be following the recitation.
+    if (!isFocused) return;
     quranReaderStore.setState({
       lastPosition: { surah: surahNumber, verse: visible.first },
     });
-  }, [quranReaderStore, surahNumber, visible.first]);
+  }, [quranReaderStore, isFocused, surahNumber, visible.first]);
 
   function updateVisibleVerses(info: { viewableItems: ViewToken<Verse>[] }) {
     const numbers = info.viewableItems.map(({ item }) => item.number);
