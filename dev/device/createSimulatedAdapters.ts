@@ -11,10 +11,11 @@ type SimulatedAdapters = Pick<
   | 'geolocation'
   | 'links'
   | 'notifications'
+  | 'secureRandom'
   | 'sharing'
 >;
 
-/** The stand-ins that only read and write the simulated device's state. */
+/** The stand-ins that the preview and Jest share. */
 export function createSimulatedAdapters(
   device: SimulatedDevice,
 ): SimulatedAdapters {
@@ -80,6 +81,10 @@ export function createSimulatedAdapters(
       },
     },
     notifications: createSimulatedNotifications(device),
+    secureRandom: {
+      generateBytes: (byteCount) =>
+        crypto.getRandomValues(new Uint8Array(byteCount)),
+    },
     sharing: { shareText: recordShare, shareFile: recordShare },
   };
 }

@@ -4,6 +4,7 @@ import type { SimulatedDevice } from '../device/createSimulatedDevice';
 import { createMemoryFilePicker } from './createMemoryFilePicker';
 import { createMemoryFileSystem } from './createMemoryFileSystem';
 import { createMemoryAudioPlayer } from './createMemoryAudioPlayer';
+import { createMemoryPdfPrinter } from './createMemoryPdfPrinter';
 import { createMemoryStorage } from './createMemoryStorage';
 import { createMemoryWebView } from './createMemoryWebView';
 import { MemoryPager } from './MemoryPager';
@@ -23,6 +24,7 @@ export function createMemoryAdapters(device: SimulatedDevice) {
     Pager: MemoryPager,
     filePicker: createMemoryFilePicker(),
     fileSystem: createMemoryFileSystem(),
+    pdfPrinter: createMemoryPdfPrinter(),
     secureStorage: createMemoryStorage(),
     storage: createMemoryStorage(),
     WebView: createMemoryWebView(),

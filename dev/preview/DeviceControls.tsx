@@ -36,6 +36,8 @@ export function DeviceControls({
     appWindow.location.reload();
   }
 
+  const sharedPath = state.sharedItems.at(-1)?.path;
+
   return (
     <aside>
       <h2>Device</h2>
@@ -99,6 +101,13 @@ export function DeviceControls({
       <h2>Last shared and opened</h2>
       <ul>
         <li>{Object.values(state.sharedItems.at(-1) ?? {}).join('\n')}</li>
+        <li>
+          {sharedPath?.startsWith('blob:') && (
+            <a href={sharedPath} target="_blank" rel="noreferrer">
+              Open the PDF (removed after a minute)
+            </a>
+          )}
+        </li>
         <li>{state.openedUrls.at(-1)}</li>
       </ul>
     </aside>

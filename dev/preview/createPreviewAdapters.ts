@@ -5,6 +5,7 @@ import { createBrowserFilePicker } from './createBrowserFilePicker';
 import { createBrowserFileSystem } from './createBrowserFileSystem';
 import { BrowserWebView } from './BrowserWebView';
 import { createBrowserAudioPlayer } from './createBrowserAudioPlayer';
+import { createBrowserPdfPrinter } from './createBrowserPdfPrinter';
 import { createBrowserStorage } from './createBrowserStorage';
 import { BrowserPager } from './BrowserPager';
 
@@ -18,6 +19,7 @@ export async function createPreviewAdapters(
     Pager: BrowserPager,
     filePicker: createBrowserFilePicker(),
     fileSystem: await createBrowserFileSystem(),
+    pdfPrinter: createBrowserPdfPrinter(),
     secureStorage: createBrowserStorage('keychain'),
     storage: createBrowserStorage('storage'),
     WebView: BrowserWebView,

@@ -11,6 +11,9 @@ export const READY_EVENT = 'previewready';
 
 export const API_PREFIX = '/api';
 
+/** The preview's server answers a PUT of HTML to this path with a PDF. */
+export const PRINT_PATH = '/print';
+
 declare global {
   interface Window {
     /** Set by the app's page, for the controls around it and for end-to-end tests. */

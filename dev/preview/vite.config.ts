@@ -2,6 +2,7 @@ import react from '@vitejs/plugin-react';
 import { resolve } from 'node:path';
 import { defineConfig } from 'vite';
 import { createApiProxy } from './createApiProxy.ts';
+import { createPrintPlugin } from './createPrintPlugin.ts';
 
 // React Native libraries publish JSX in .js files, import names that only the phone has, and keep web code in .web.* files.
 const extensions = [
@@ -21,7 +22,7 @@ const libraryOptions = {
 
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
-  plugins: [react()],
+  plugins: [react(), createPrintPlugin()],
   define: { __DEV__: String(mode === 'development'), global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: {

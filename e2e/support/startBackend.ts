@@ -7,6 +7,7 @@ import { join } from 'node:path';
 import { preview } from 'vite';
 import { expect } from '@playwright/test';
 import { createApiProxy } from '../../dev/preview/createApiProxy';
+import { createPrintPlugin } from '../../dev/preview/createPrintPlugin';
 import { dropDatabase, generateDatabaseUrl } from '../../server/dev/databases';
 
 const START_TIMEOUT_MS = 150_000;
@@ -62,6 +63,7 @@ export async function startBackend(): Promise<Backend> {
   const previewServer = await preview({
     configFile: false,
     logLevel: 'silent',
+    plugins: [createPrintPlugin()],
     build: { outDir: '.output/preview' },
     preview: {
       host: '127.0.0.1',

@@ -12,11 +12,14 @@ interface LeaveConfirmationProps {
   message: string;
   confirmLabel: string;
   cancelLabel: string;
+  /** Called when the user confirms, before the screen closes. */
+  onLeave?: () => void;
 }
 
 /** Asks before the header's button, Android's Back or a swipe closes the screen. */
 export function LeaveConfirmation({
   isEnabled,
+  onLeave,
   ...texts
 }: LeaveConfirmationProps): ReactElement {
   const navigation = useNavigation();
@@ -28,7 +31,10 @@ export function LeaveConfirmation({
       isDestructive
       isVisible={pendingAction !== undefined}
       onClose={() => setPendingAction(undefined)}
-      onConfirm={() => pendingAction && navigation.dispatch(pendingAction)}
+      onConfirm={() => {
+        onLeave?.();
+        if (pendingAction) navigation.dispatch(pendingAction);
+      }}
     />
   );
 }

@@ -9,6 +9,8 @@ import type { Geolocation } from './geolocation';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { Links } from './links';
 import type { Notifications } from './notifications';
+import type { PdfPrinter } from './pdfPrinter';
+import type { SecureRandom } from './secureRandom';
 import type { SecureStorage } from './secureStorage';
 import type { Sharing } from './sharing';
 import type { Pager } from './pager';
@@ -27,6 +29,8 @@ export interface PlatformAdapters {
   links: Links;
   notifications: Notifications;
   Pager: Pager;
+  pdfPrinter: PdfPrinter;
+  secureRandom: SecureRandom;
   secureStorage: SecureStorage;
   sharing: Sharing;
   storage: KeyValueStorage;

@@ -24,6 +24,7 @@ import { setUpContentRefresh } from './queries/setUpContentRefresh';
 import { createSessionService } from './session/createSessionService';
 import { setUpDeviceLink } from './session/setUpDeviceLink';
 import { createReminderService } from './reminders/createReminderService';
+import { createWillService } from './will/createWillService';
 
 export interface ServicesConfig extends CoreConfig {
   createPushGateway?: (
@@ -84,5 +85,6 @@ export function createServices(
     session,
     player,
     pushGateway,
+    will: createWillService(core, session),
   };
 }

@@ -29,6 +29,7 @@ import { rateLimitsFeature } from './rateLimits/feature.js';
 import { staffFeature } from './staff/feature.js';
 import { syncFeature } from './sync/feature.js';
 import { travelFeature } from './travel/feature.js';
+import { willFeature } from './will/feature.js';
 
 /** Routes are matched, and content is loaded, in this order. */
 export const features: Feature[] = [
@@ -56,6 +57,7 @@ export const features: Feature[] = [
   createAccountFeature(() => features),
   staffFeature,
   syncFeature,
+  willFeature,
   rateLimitsFeature,
   jobQueueFeature,
   privacyFeature,

@@ -11,6 +11,8 @@ import { createNativeKeyValueStorage } from './keyValueStorage';
 import { createNativeLinks } from './links';
 import { NativeWebView } from './NativeWebView';
 import { createNativeNotifications } from './notifications';
+import { createNativePdfPrinter } from './pdfPrinter';
+import { createNativeSecureRandom } from './secureRandom';
 import { createNativeSecureStorage } from './secureStorage';
 import { createNativeSharing } from './sharing';
 import { NativePager } from './NativePager';
@@ -37,6 +39,8 @@ export function createNativeAdapters(options: {
     links: createNativeLinks(errorReporter),
     notifications: createNativeNotifications(storage, errorReporter),
     Pager: NativePager,
+    pdfPrinter: createNativePdfPrinter(),
+    secureRandom: createNativeSecureRandom(),
     secureStorage: createNativeSecureStorage(),
     sharing: createNativeSharing(),
     storage,

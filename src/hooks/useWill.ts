@@ -1,0 +1,89 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import {
+  decryptValue,
+  type Decrypted,
+  type Envelope,
+} from '../domain/will/envelope';
+import type { Will } from '../domain/will/will';
+import { EMPTY_RECORD, type WillRecord } from '../domain/will/willRecord';
+import { useServices } from './useServices';
+import { useToast } from './useToast';
+
+/** Null when that version has no will. */
+export type DecryptedWill = Decrypted<Will> | null;
+
+export interface WillState {
+  record: WillRecord;
+  /** False until the device has saved a will or heard from the server. */
+  isKnown: boolean;
+  local: DecryptedWill;
+  server: DecryptedWill;
+}
+
+/** Reads the keychain and asks the server. `codes` stays undefined until there is something to show. */
+export function useWillLoading(userId: string): {
+  codes: string[] | undefined;
+  hasFailed: boolean;
+  retry: () => void;
+} {
+  const { will, reportError } = useServices();
+  const codes = useStore(will.keyring.store, (state) => state[userId]);
+  const isKnown = useStore(will.store, ({ byUserId }) => userId in byUserId);
+  const [hasFailed, setHasFailed] = useState(false);
+  const [hasTriedServer, setHasTriedServer] = useState(false);
+
+  const load = useCallback(() => {
+    will.keyring.loadCodes(userId).catch((error: unknown) => {
+      reportError(error);
+      setHasFailed(true);
+    });
+    void will.synchronize().then(() => setHasTriedServer(true));
+  }, [will, userId, reportError]);
+  useEffect(load, [load]);
+
+  return {
+    codes: isKnown || hasTriedServer ? codes : undefined,
+    hasFailed,
+    retry() {
+      setHasFailed(false);
+      load();
+    },
+  };
+}
+
+function useDecryptedWill(
+  envelope: Envelope | null | undefined,
+  codes: string[],
+): DecryptedWill {
+  return useMemo(
+    () => (envelope ? decryptValue<Will>(envelope, codes) : null),
+    [envelope, codes],
+  );
+}
+
+export function useWill(userId: string, codes: string[]): WillState {
+  const { store } = useServices().will;
+  const record = useStore(store, ({ byUserId }) => byUserId[userId]);
+  return {
+    record: record ?? EMPTY_RECORD,
+    isKnown: record !== undefined,
+    local: useDecryptedWill(record?.local.envelope, codes),
+    server: useDecryptedWill(record?.conflict?.envelope, codes),
+  };
+}
+
+/** Returns the handler of an action that the device's storage or keychain refused. */
+export function useSaveErrorHandler(): (error: unknown) => void {
+  const { t } = useTranslation();
+  const { reportError } = useServices();
+  const showToast = useToast();
+  return useCallback(
+    (error) => {
+      reportError(error);
+      showToast(t('common.errors.saveFailed'));
+    },
+    [reportError, showToast, t],
+  );
+}

@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Button,
+  Card,
+  ConfirmSheet,
+  EmptyState,
+  SegmentedControl,
+} from '../../components/ui';
+import type { Will } from '../../domain/will/will';
+import { formatDate } from '../../i18n/formatDate';
+import { spacing } from '../../theme';
+import { WillDocument } from './WillDocument';
+import { WillLayout } from './WillLayout';
+
+const SIDES = ['local', 'server'] as const;
+
+type Side = (typeof SIDES)[number];
+
+interface ConflictViewProps {
+  /** Undefined for a side that deleted the will. */
+  wills: Record<Side, Will | undefined>;
+  onChoose: (side: Side) => void;
+  onPostpone: () => void;
+}
+
+export function ConflictView({
+  wills,
+  onChoose,
+  onPostpone,
+}: ConflictViewProps): ReactElement {
+  const { t } = useTranslation();
+  const [side, setSide] = useState<Side>('local');
+  const [isConfirming, setIsConfirming] = useState(false);
+  const will = wills[side];
+  return (
+    <WillLayout
+      footer={
+        <View style={styles.actions}>
+          <Button
+            label={t(`will.conflict.${will ? 'keep' : 'keepDeletion'}`)}
+            onPress={() => setIsConfirming(true)}
+          />
+          <Button
+            label={t('will.conflict.postpone')}
+            variant="text"
+            onPress={onPostpone}
+          />
+        </View>
+      }
+    >
+      <Card tone="gold">
+        <AppText role="heading" variant="heading">
+          {t('will.conflict.title')}
+        </AppText>
+        <AppText variant="secondary">{t('will.conflict.message')}</AppText>
+      </Card>
+      <SegmentedControl
+        label={t('will.conflict.label')}
+        options={SIDES.map((value) => ({
+          value,
+          label: t(`will.conflict.${value}`),
+        }))}
+        value={side}
+        onChange={setSide}
+      />
+      {will ? (
+        <>
+          <AppText variant="secondary" color="textSecondary" align="center">
+            {t(`will.conflict.savedAt.${will.status}`, {
+              date: formatDate(new Date(will.updatedAt)),
+              time: formatDate(new Date(will.updatedAt), 'HH:mm'),
+            })}
+          </AppText>
+          <WillDocument
+            will={will}
+            comparedWill={wills[side === 'local' ? 'server' : 'local']}
+          />
+        </>
+      ) : (
+        <EmptyState
+          icon="trash-can-outline"
+          title={t('will.remove.done')}
+          message={t(`will.conflict.deleted.${side}`)}
+        />
+      )}
+      <ConfirmSheet
+        isDestructive
+        title={t('will.conflict.confirmTitle')}
+        message={t(`will.conflict.confirmMessage.${will ? side : 'deletion'}`)}
+        confirmLabel={t('will.conflict.confirm')}
+        isVisible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        onConfirm={() => onChoose(side)}
+      />
+    </WillLayout>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { flex: 1, gap: spacing.xs } });

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, Icon } from '../../components/ui';
+import { colors, spacing } from '../../theme';
+
+export function LegalNotice(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card tone="gold" style={styles.card}>
+      <Icon name="scale-balance" color={colors.goldText} />
+      <View style={styles.texts}>
+        <AppText variant="label">{t('will.legal.title')}</AppText>
+        <AppText variant="secondary">{t('will.legal.form')}</AppText>
+        <AppText variant="secondary" color="goldText">
+          {t('will.legal.reservedShare')}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: spacing.md },
+  texts: { flex: 1, gap: spacing.xs },
+});

@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  ConfirmSheet,
+  Notice,
+  screenStyles,
+} from '../../components/ui';
+import type { Will } from '../../domain/will/will';
+import { useSaveErrorHandler } from '../../hooks/useWill';
+import { LegalNotice } from './LegalNotice';
+import { SaveStatus } from './SaveStatus';
+import { useSharePdf } from './useSharePdf';
+import { WillDocument } from './WillDocument';
+import { WillLayout } from './WillLayout';
+import type { WillViewProps } from './WillViewProps';
+
+export function LockedView({
+  will,
+  editing,
+  isUnsent,
+  notices,
+  renderMenu,
+}: WillViewProps & { will: Will }): ReactElement {
+  const { t } = useTranslation();
+  const handleSaveError = useSaveErrorHandler();
+  const { isSharing, sharePdf } = useSharePdf();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const exportWill = () => sharePdf(will);
+  return (
+    <WillLayout
+      status="locked"
+      action={renderMenu(exportWill)}
+      footer={
+        <>
+          <Button
+            label={t('will.unlock.action')}
+            variant="outline"
+            onPress={() => setIsConfirming(true)}
+            style={screenStyles.fill}
+          />
+          <Button
+            label={t('will.export')}
+            isBusy={isSharing}
+            onPress={exportWill}
+            style={screenStyles.fill}
+          />
+        </>
+      }
+    >
+      {notices}
+      <Notice icon="lock-check-outline" message={t('will.lock.notice')} />
+      <WillDocument will={will} />
+      <LegalNotice />
+      <SaveStatus updatedAt={will.updatedAt} isUnsent={isUnsent} />
+      <ConfirmSheet
+        title={t('will.unlock.title')}
+        message={t('will.unlock.message')}
+        confirmLabel={t('will.unlock.action')}
+        isVisible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        onConfirm={() => void editing.save('draft').catch(handleSaveError)}
+      />
+    </WillLayout>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/ui';
+import { formatUpdateTime } from '../../i18n/formatDate';
+
+interface SaveStatusProps {
+  updatedAt: string;
+  isUnsent: boolean;
+}
+
+export function SaveStatus({
+  updatedAt,
+  isUnsent,
+}: SaveStatusProps): ReactElement {
+  const { t } = useTranslation();
+  const time = formatUpdateTime(new Date(updatedAt));
+  return (
+    <AppText variant="caption" color="textSecondary" align="center">
+      {t(isUnsent ? 'will.savedUnsent' : 'will.savedAndSent', { time })}
+    </AppText>
+  );
+}

@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Card,
+  Icon,
+  screenStyles,
+  Touchable,
+} from '../../components/ui';
+import { listInvalidSections } from '../../domain/will/validateWillForm';
+import type { WillSection } from '../../domain/will/will';
+import { colors, spacing } from '../../theme';
+import { BequestFields, BequestTotal } from './BequestFields';
+import { getSectionProgress } from './getSectionProgress';
+import type { SectionProps } from './SectionProps';
+import { LongTextField, TestatorFields, WitnessFields } from './sectionFields';
+
+const MARKS = {
+  invalid: { name: 'alert-circle', color: colors.error },
+  complete: { name: 'check-circle', color: colors.primary },
+  incomplete: { name: 'circle-outline', color: colors.borderStrong },
+} as const;
+
+function SectionFields({
+  section,
+  ...props
+}: SectionProps & { section: WillSection }): ReactElement {
+  if (section === 'testator') return <TestatorFields {...props} />;
+  if (section === 'bequests') return <BequestFields {...props} />;
+  if (section === 'witnesses') return <WitnessFields {...props} />;
+  return <LongTextField {...props} section={section} />;
+}
+
+interface SectionCardProps extends SectionProps {
+  section: WillSection;
+  isOpen: boolean;
+  onToggle: () => void;
+}
+
+export function SectionCard({
+  isOpen,
+  onToggle,
+  ...props
+}: SectionCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { section, form, errors } = props;
+  const title = t(`will.sections.${section}`);
+  const progress = getSectionProgress(form, section);
+  const isInvalid = listInvalidSections(errors).includes(section);
+  const summary = isInvalid ? t('will.progress.invalid') : progress.label;
+  const completion = progress.isComplete ? 'complete' : 'incomplete';
+  return (
+    <Card isPadded={false}>
+      <Touchable
+        aria-label={`${title}, ${summary}`}
+        aria-expanded={isOpen}
+        onPress={onToggle}
+        style={styles.header}
+      >
+        {!isOpen && <Icon {...MARKS[isInvalid ? 'invalid' : completion]} />}
+        <AppText
+          variant={isOpen ? 'heading' : 'label'}
+          style={screenStyles.fill}
+        >
+          {title}
+        </AppText>
+        {!isOpen && (
+          <AppText
+            variant="caption"
+            color={isInvalid ? 'error' : 'textSecondary'}
+          >
+            {summary}
+          </AppText>
+        )}
+        {isOpen && section === 'bequests' ? (
+          <BequestTotal bequests={form.bequests} />
+        ) : (
+          <Icon
+            name={isOpen ? 'chevron-up' : 'chevron-down'}
+            color={colors.textSecondary}
+          />
+        )}
+      </Touchable>
+      {isOpen && (
+        <View style={styles.fields}>
+          <SectionFields {...props} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  fields: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SessionExpiredNotice } from '../../components/account/SessionExpiredNotice';
+import { Screen, ScreenBody, ScreenHeader } from '../../components/ui';
+import type { WillStatus } from '../../domain/will/will';
+
+interface WillLayoutProps {
+  status?: WillStatus;
+  action?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function WillLayout({
+  status,
+  action,
+  footer,
+  children,
+}: WillLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen footer={footer}>
+      <ScreenHeader
+        title={t('will.title')}
+        subtitle={t(`will.subtitle.${status ?? 'none'}`)}
+        action={action}
+      />
+      <ScreenBody>
+        <SessionExpiredNotice />
+        {children}
+      </ScreenBody>
+    </Screen>
+  );
+}

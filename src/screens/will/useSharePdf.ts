@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { WillWithStatus } from '../../domain/will/will';
+import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+
+export function useSharePdf(): {
+  isSharing: boolean;
+  sharePdf: (content: WillWithStatus) => void;
+} {
+  const { t } = useTranslation();
+  const { will, reportError } = useServices();
+  const showToast = useToast();
+  const [isSharing, setIsSharing] = useState(false);
+
+  function sharePdf(content: WillWithStatus): void {
+    if (isSharing) return;
+    setIsSharing(true);
+    will
+      .sharePdf(content)
+      .catch((error: unknown) => {
+        reportError(error);
+        showToast(t('will.errors.exportFailed'));
+      })
+      .finally(() => setIsSharing(false));
+  }
+
+  return { isSharing, sharePdf };
+}

@@ -1,0 +1,74 @@
+import { useEffect, useState } from 'react';
+import { decryptValue } from '../../domain/will/envelope';
+import type { WillStatus } from '../../domain/will/will';
+import { convertToContent, type WillForm } from '../../domain/will/willForm';
+import { useServices } from '../../hooks/useServices';
+import { useSaveErrorHandler } from '../../hooks/useWill';
+import type { WillEdit } from '../../services/will/createWillService';
+
+const AUTOSAVE_DELAY_MS = 500;
+
+export interface WillEditing {
+  form: WillForm;
+  isDirty: boolean;
+  /** The form holds the unsaved edit of a process that ended, and has not changed since. */
+  isRestored: boolean;
+  updateForm: (changes: Partial<WillForm>) => void;
+  /** The form must be valid for `status`. */
+  save: (status: WillStatus) => Promise<void>;
+  discard: () => void;
+}
+
+interface WillEditOptions {
+  userId: string;
+  codes: string[];
+  savedForm: WillForm;
+  receivedChangeId: string | null;
+}
+
+/** The form follows the saved will until the first keystroke. From then on, a sync cannot change it. */
+export function useWillEdit({
+  userId,
+  codes,
+  savedForm,
+  receivedChangeId,
+}: WillEditOptions): WillEditing {
+  const { will } = useServices();
+  const handleSaveError = useSaveErrorHandler();
+  const [restoredEdit] = useState(() => {
+    const envelope = will.autosaveStore.getState().byUserId[userId];
+    const stored = envelope && decryptValue<WillEdit>(envelope, codes);
+    return stored?.status === 'readable' ? stored.value : null;
+  });
+  const [edit, setEdit] = useState(restoredEdit);
+  const form = edit?.form ?? savedForm;
+  const baseChangeId = edit ? edit.baseChangeId : receivedChangeId;
+
+  useEffect(() => {
+    const storeEdit = () => void will.autosave(edit).catch(handleSaveError);
+    if (!edit) return storeEdit();
+    const timer = setTimeout(storeEdit, AUTOSAVE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [edit, will, handleSaveError]);
+
+  return {
+    form,
+    isDirty: edit !== null,
+    isRestored: edit !== null && edit === restoredEdit,
+    updateForm(changes) {
+      const nextForm = { ...form, ...changes };
+      const isSaved = JSON.stringify(nextForm) === JSON.stringify(savedForm);
+      setEdit(isSaved ? null : { form: nextForm, baseChangeId });
+    },
+    async save(status) {
+      await will.save({ ...convertToContent(form), status }, baseChangeId);
+      // Text typed while the write was in progress remains an unsaved edit.
+      setEdit((latestEdit) => (latestEdit === edit ? null : latestEdit));
+    },
+    discard() {
+      setEdit(null);
+      // The screen may unmount before the effect runs.
+      will.autosave(null).catch(handleSaveError);
+    },
+  };
+}
