@@ -36,56 +36,58 @@ export function ConflictView({
   const [isConfirming, setIsConfirming] = useState(false);
   const will = wills[side];
   return (
-    <WillLayout
-      footer={
-        <View style={styles.actions}>
-          <Button
-            label={t(`will.conflict.${will ? 'keep' : 'keepDeletion'}`)}
-            onPress={() => setIsConfirming(true)}
-          />
-          <Button
-            label={t('will.conflict.postpone')}
-            variant="text"
-            onPress={onPostpone}
-          />
-        </View>
-      }
-    >
-      <Card tone="gold">
-        <AppText role="heading" variant="heading">
-          {t('will.conflict.title')}
-        </AppText>
-        <AppText variant="secondary">{t('will.conflict.message')}</AppText>
-      </Card>
-      <SegmentedControl
-        label={t('will.conflict.label')}
-        options={SIDES.map((value) => ({
-          value,
-          label: t(`will.conflict.${value}`),
-        }))}
-        value={side}
-        onChange={setSide}
-      />
-      {will ? (
-        <>
-          <AppText variant="secondary" color="textSecondary" align="center">
-            {t(`will.conflict.savedAt.${will.status}`, {
-              date: formatDate(new Date(will.updatedAt)),
-              time: formatDate(new Date(will.updatedAt), 'HH:mm'),
-            })}
+    <>
+      <WillLayout
+        footer={
+          <View style={styles.actions}>
+            <Button
+              label={t(`will.conflict.${will ? 'keep' : 'keepDeletion'}`)}
+              onPress={() => setIsConfirming(true)}
+            />
+            <Button
+              label={t('will.conflict.postpone')}
+              variant="text"
+              onPress={onPostpone}
+            />
+          </View>
+        }
+      >
+        <Card tone="gold">
+          <AppText role="heading" variant="heading">
+            {t('will.conflict.title')}
           </AppText>
-          <WillDocument
-            will={will}
-            comparedWill={wills[side === 'local' ? 'server' : 'local']}
-          />
-        </>
-      ) : (
-        <EmptyState
-          icon="trash-can-outline"
-          title={t('will.remove.done')}
-          message={t(`will.conflict.deleted.${side}`)}
+          <AppText variant="secondary">{t('will.conflict.message')}</AppText>
+        </Card>
+        <SegmentedControl
+          label={t('will.conflict.label')}
+          options={SIDES.map((value) => ({
+            value,
+            label: t(`will.conflict.${value}`),
+          }))}
+          value={side}
+          onChange={setSide}
         />
-      )}
+        {will ? (
+          <>
+            <AppText variant="secondary" color="textSecondary" align="center">
+              {t(`will.conflict.savedAt.${will.status}`, {
+                date: formatDate(new Date(will.updatedAt)),
+                time: formatDate(new Date(will.updatedAt), 'HH:mm'),
+              })}
+            </AppText>
+            <WillDocument
+              will={will}
+              comparedWill={wills[side === 'local' ? 'server' : 'local']}
+            />
+          </>
+        ) : (
+          <EmptyState
+            icon="trash-can-outline"
+            title={t('will.remove.done')}
+            message={t(`will.conflict.deleted.${side}`)}
+          />
+        )}
+      </WillLayout>
       <ConfirmSheet
         isDestructive
         title={t('will.conflict.confirmTitle')}
@@ -95,7 +97,7 @@ export function ConflictView({
         onClose={() => setIsConfirming(false)}
         onConfirm={() => onChoose(side)}
       />
-    </WillLayout>
+    </>
   );
 }
 

@@ -28,31 +28,33 @@ export function LockedView({
   const [isConfirming, setIsConfirming] = useState(false);
   const exportWill = () => sharePdf(will);
   return (
-    <WillLayout
-      status="locked"
-      action={renderMenu(exportWill)}
-      footer={
-        <>
-          <Button
-            label={t('will.unlock.action')}
-            variant="outline"
-            onPress={() => setIsConfirming(true)}
-            style={screenStyles.fill}
-          />
-          <Button
-            label={t('will.export')}
-            isBusy={isSharing}
-            onPress={exportWill}
-            style={screenStyles.fill}
-          />
-        </>
-      }
-    >
-      {notices}
-      <Notice icon="lock-check-outline" message={t('will.lock.notice')} />
-      <WillDocument will={will} />
-      <LegalNotice />
-      <SaveStatus updatedAt={will.updatedAt} isUnsent={isUnsent} />
+    <>
+      <WillLayout
+        status="locked"
+        action={renderMenu(exportWill)}
+        footer={
+          <>
+            <Button
+              label={t('will.unlock.action')}
+              variant="outline"
+              onPress={() => setIsConfirming(true)}
+              style={screenStyles.fill}
+            />
+            <Button
+              label={t('will.export')}
+              isBusy={isSharing}
+              onPress={exportWill}
+              style={screenStyles.fill}
+            />
+          </>
+        }
+      >
+        {notices}
+        <Notice icon="lock-check-outline" message={t('will.lock.notice')} />
+        <WillDocument will={will} />
+        <LegalNotice />
+        <SaveStatus updatedAt={will.updatedAt} isUnsent={isUnsent} />
+      </WillLayout>
       <ConfirmSheet
         title={t('will.unlock.title')}
         message={t('will.unlock.message')}
@@ -61,6 +63,6 @@ export function LockedView({
         onClose={() => setIsConfirming(false)}
         onConfirm={() => void editing.save('draft').catch(handleSaveError)}
       />
-    </WillLayout>
+    </>
   );
 }

@@ -23,28 +23,32 @@ export function UnreadableView({
   const problem = needsCode ? 'codeEntry' : 'damaged';
   const outcome = onPostpone ? 'replace' : 'restart';
   return (
-    <WillLayout>
-      <EmptyState
-        isCompact
-        icon={needsCode ? 'shield-key-outline' : 'file-alert-outline'}
-        title={t(`will.${problem}.title`)}
-        message={t(
-          `will.${problem}.${onPostpone ? 'otherVersionMessage' : 'message'}`,
-        )}
-      />
-      {needsCode && <CodeForm />}
-      {onPostpone && (
-        <Button
-          label={t('will.conflict.postpone')}
-          variant="tonal"
-          onPress={onPostpone}
+    <>
+      <WillLayout>
+        <EmptyState
+          isCompact
+          icon={needsCode ? 'shield-key-outline' : 'file-alert-outline'}
+          title={t(`will.${problem}.title`)}
+          message={t(
+            `will.${problem}.${onPostpone ? 'otherVersionMessage' : 'message'}`,
+          )}
         />
-      )}
-      <Button
-        label={t(needsCode ? 'will.codeEntry.lost' : `will.${outcome}.action`)}
-        variant={needsCode ? 'text' : 'dangerTonal'}
-        onPress={() => setIsConfirming(true)}
-      />
+        {needsCode && <CodeForm />}
+        {onPostpone && (
+          <Button
+            label={t('will.conflict.postpone')}
+            variant="tonal"
+            onPress={onPostpone}
+          />
+        )}
+        <Button
+          label={t(
+            needsCode ? 'will.codeEntry.lost' : `will.${outcome}.action`,
+          )}
+          variant={needsCode ? 'text' : 'dangerTonal'}
+          onPress={() => setIsConfirming(true)}
+        />
+      </WillLayout>
       <ConfirmSheet
         isDestructive
         title={t(`will.${outcome}.title`)}
@@ -54,6 +58,6 @@ export function UnreadableView({
         onClose={() => setIsConfirming(false)}
         onConfirm={onGiveUp}
       />
-    </WillLayout>
+    </>
   );
 }

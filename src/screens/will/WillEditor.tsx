@@ -70,45 +70,47 @@ export function WillEditor({
   }
 
   return (
-    <WillLayout
-      status="draft"
-      action={renderMenu(exportForm)}
-      footer={
-        <>
-          <Button
-            label={t('will.lock.action')}
-            icon="lock-outline"
-            variant="outline"
-            onPress={() => setIsConfirmingLock(checkForm('locked'))}
-            style={screenStyles.fill}
+    <>
+      <WillLayout
+        status="draft"
+        action={renderMenu(exportForm)}
+        footer={
+          <>
+            <Button
+              label={t('will.lock.action')}
+              icon="lock-outline"
+              variant="outline"
+              onPress={() => setIsConfirmingLock(checkForm('locked'))}
+              style={screenStyles.fill}
+            />
+            <Button
+              label={t('common.save')}
+              isBusy={isSharing}
+              onPress={() => checkForm('draft') && saveForm('draft')}
+              style={screenStyles.fill}
+            />
+          </>
+        }
+      >
+        {notices}
+        {WILL_SECTIONS.map((section) => (
+          <SectionCard
+            key={section}
+            section={section}
+            isOpen={section === openSection}
+            onToggle={() =>
+              setOpenSection(section === openSection ? undefined : section)
+            }
+            form={form}
+            errors={errors}
+            onChange={editing.updateForm}
           />
-          <Button
-            label={t('common.save')}
-            isBusy={isSharing}
-            onPress={() => checkForm('draft') && saveForm('draft')}
-            style={screenStyles.fill}
-          />
-        </>
-      }
-    >
-      {notices}
-      {WILL_SECTIONS.map((section) => (
-        <SectionCard
-          key={section}
-          section={section}
-          isOpen={section === openSection}
-          onToggle={() =>
-            setOpenSection(section === openSection ? undefined : section)
-          }
-          form={form}
-          errors={errors}
-          onChange={editing.updateForm}
-        />
-      ))}
-      <LegalNotice />
-      {will && !editing.isDirty && (
-        <SaveStatus updatedAt={will.updatedAt} isUnsent={isUnsent} />
-      )}
+        ))}
+        <LegalNotice />
+        {will && !editing.isDirty && (
+          <SaveStatus updatedAt={will.updatedAt} isUnsent={isUnsent} />
+        )}
+      </WillLayout>
       <ConfirmSheet
         title={t('will.lock.title')}
         message={t('will.lock.message')}
@@ -117,6 +119,6 @@ export function WillEditor({
         onClose={() => setIsConfirmingLock(false)}
         onConfirm={() => checkForm('locked') && saveForm('locked')}
       />
-    </WillLayout>
+    </>
   );
 }

@@ -1,0 +1,77 @@
+import { createWill } from '../../../dev/testing/wills';
+import { MAX_TEXT_LENGTH, validateWillForm } from './validateWillForm';
+import { convertToContent, convertToForm } from './willForm';
+
+const form = convertToForm(createWill());
+
+function validateShares(shares) {
+  const bequests = shares.map((share) => ({ beneficiary: 'Un puits', share }));
+  return validateWillForm({ ...form, bequests }, 'draft');
+}
+
+function replaceSecondWitness(witness) {
+  return { ...form, witnesses: [form.witnesses[0], witness] };
+}
+
+it.each([[['33,33']], [['33.33']], [['20 %']], [['15', '17,2', '1,13']]])(
+  'accepts the shares %j',
+  (shares) => {
+    expect(validateShares(shares)).toEqual({});
+  },
+);
+
+it.each([
+  [['20', '15'], { bequests: 'totalAboveThird' }],
+  [['33,34'], { bequests: 'totalAboveThird' }],
+  [['30', '-5'], { 'bequests.1.share': 'shareNotPositive' }],
+  [['1e1'], { 'bequests.0.share': 'shareNotNumeric' }],
+])('refuses the shares %j', (shares, expected) => {
+  expect(validateShares(shares)).toEqual(expected);
+});
+
+it('refuses a share without a beneficiary', () => {
+  const bequests = [{ beneficiary: ' ', share: '5' }];
+
+  expect(validateWillForm({ ...form, bequests }, 'draft')).toEqual({
+    'bequests.0.beneficiary': 'beneficiaryMissing',
+  });
+});
+
+it('drops a blank bequest row', () => {
+  const bequests = [{ beneficiary: '', share: ' ' }];
+
+  expect(convertToContent({ ...form, bequests }).bequests).toEqual([]);
+});
+
+it('refuses a text above the maximum length', () => {
+  const debts = 'a'.repeat(MAX_TEXT_LENGTH + 1);
+
+  expect(validateWillForm({ ...form, debts }, 'draft')).toEqual({
+    debts: 'textTooLong',
+  });
+});
+
+it('accepts a draft with a missing witness', () => {
+  const draft = replaceSecondWitness({ name: '', date: '' });
+
+  expect(validateWillForm(draft, 'draft')).toEqual({});
+});
+
+it('accepts a lock with two distinct, named and dated witnesses', () => {
+  expect(validateWillForm(form, 'locked')).toEqual({});
+});
+
+it.each([
+  [' ', '14/03/2026', { 'witnesses.1.name': 'witnessNameMissing' }],
+  ['Youssef', '', { 'witnesses.1.date': 'witnessDateMissing' }],
+  ['Youssef', '31/02/2026', { 'witnesses.1.date': 'dateInvalid' }],
+  [' KARÎM  haddad', '14/03/2026', { 'witnesses.1.name': 'witnessRepeated' }],
+  ['Haddad Karim', '14/03/2026', { 'witnesses.1.name': 'witnessRepeated' }],
+])('refuses a lock with the witness %j dated %j', (name, date, expected) => {
+  const errors = validateWillForm(
+    replaceSecondWitness({ name, date }),
+    'locked',
+  );
+
+  expect(errors).toEqual(expected);
+});
