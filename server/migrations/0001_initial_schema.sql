@@ -433,6 +433,14 @@ CREATE TABLE "travel_countries" (
 	CONSTRAINT "travel_countries_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
+CREATE TABLE "wills" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"revision" integer NOT NULL,
+	"change_id" uuid NOT NULL,
+	"envelope" jsonb,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "arabic_letters" ADD CONSTRAINT "arabic_letters_audio_id_media_id_fk" FOREIGN KEY ("audio_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vocabulary_words" ADD CONSTRAINT "vocabulary_words_list_id_vocabulary_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."vocabulary_lists"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vocabulary_words" ADD CONSTRAINT "vocabulary_words_audio_id_media_id_fk" FOREIGN KEY ("audio_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -462,6 +470,7 @@ ALTER TABLE "verses" ADD CONSTRAINT "verses_surah_surahs_number_fk" FOREIGN KEY 
 ALTER TABLE "verses" ADD CONSTRAINT "verses_audio_id_media_id_fk" FOREIGN KEY ("audio_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_records" ADD CONSTRAINT "member_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_counters" ADD CONSTRAINT "sync_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wills" ADD CONSTRAINT "wills_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "devices_user_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "devices_session_index" ON "devices" USING btree ("session_id");--> statement-breakpoint
