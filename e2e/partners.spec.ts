@@ -125,6 +125,10 @@ test('an editor adds a partner', async ({ phone, page, openBackOffice }) => {
   })) {
     await backOffice.getByRole('textbox', { name }).fill(text);
   }
+  await backOffice
+    .locator('input[type=file]')
+    .setInputFiles('ios/Oulfa/Images.xcassets/AppIcon.appiconset/AppIcon.png');
+  await expect(backOffice.getByText('Remplacer l’image')).toBeVisible();
   await backOffice.getByRole('button', { name: 'Enregistrer' }).click();
   await expect(
     backOffice.getByRole('cell', { name: 'contact@epicerie.test' }),
@@ -135,4 +139,8 @@ test('an editor adds a partner', async ({ phone, page, openBackOffice }) => {
   await phone.pressButton('Épicerie solidaire');
 
   await expect(page.getByText('Produits secs', { exact: true })).toBeVisible();
+  await expect(page.locator('img').last()).not.toHaveJSProperty(
+    'naturalWidth',
+    0,
+  );
 });

@@ -25,8 +25,7 @@ export const partners = {
       'Ne dépassez pas {{maxLength}} caractères. Vous en avez saisi {{characterCount}}.',
     contact: 'Téléphone ou e-mail',
     contactHint: 'Le partenaire vous répondra par ce moyen.',
-    contactInvalid:
-      'Indiquez un numéro de téléphone ou une adresse e-mail valide.',
+    contactInvalid: 'Indiquez un numéro ou un e-mail valide.',
     message: 'Message',
     messageRequired: 'Décrivez votre besoin en quelques mots.',
     placeholders: {
@@ -36,7 +35,7 @@ export const partners = {
       design: 'Votre projet, et la date souhaitée',
       translation: 'La nature du document, et la date souhaitée',
     },
-    privacy: 'Seuls ce partenaire et l’équipe Oulfa lisent votre demande.',
+    privacy: 'Lue seulement par ce partenaire et l’équipe Oulfa.',
     offline:
       'Hors ligne : votre demande partira dès le retour de la connexion.',
     submit: 'Envoyer la demande',
@@ -97,7 +96,7 @@ export const partners = {
       sending: 'Gardez l’application ouverte jusqu’à la fin de l’envoi.',
       failed:
         'L’envoi n’a pas abouti. Votre demande est conservée, et sera renvoyée automatiquement.',
-      rejected: 'Modifiez votre demande pour l’envoyer de nouveau.',
+      rejected: 'Votre texte est conservé.',
       sent: 'Le partenaire vous répondra directement, par le moyen que vous avez indiqué.',
       seen: 'L’équipe Oulfa a lu votre demande. Le partenaire vous répond directement.',
       closed:

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { RemoteImage } from '../../components/RemoteImage';
 import { Cover, type IconName } from '../../components/ui';
@@ -26,6 +26,8 @@ export function PartnerCover({
   partner: { kind, logoUrl },
   size,
 }: PartnerCoverProps): ReactElement {
+  // The artwork shows until the logo has loaded, which may never happen offline.
+  const [loadedUrl, setLoadedUrl] = useState<string>();
   return (
     <Cover {...KIND_ARTWORK[kind]} height={size}>
       {logoUrl && (
@@ -34,7 +36,11 @@ export function PartnerCover({
           path={logoUrl}
           aria-hidden
           resizeMode="contain"
-          style={[StyleSheet.absoluteFill, styles.logo]}
+          onLoad={() => setLoadedUrl(logoUrl)}
+          style={[
+            StyleSheet.absoluteFill,
+            loadedUrl === logoUrl && styles.logo,
+          ]}
         />
       )}
     </Cover>

@@ -158,6 +158,15 @@ describe('the request form', () => {
     expect(screen.getByText(message)).toBeVisible();
   });
 
+  it('stops offering to delete a request once it is sent', async () => {
+    await renderForm();
+
+    await sendForm();
+
+    await screen.findByText('Envoyée');
+    expect(screen.queryByLabelText('Supprimer la demande')).toBeNull();
+  });
+
   it('deletes an unsent request after a confirmation', async () => {
     const { services } = await renderForm({ [POST]: createErrorReply(410) });
     await sendForm();

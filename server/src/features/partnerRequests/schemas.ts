@@ -24,7 +24,7 @@ export const requestInputSchema = z.object({
   contact: createTextSchema(254).refine(
     (contact) =>
       isEmailAddress(contact) || phoneSchema.safeParse(contact).success,
-    'Indiquez un numéro de téléphone ou une adresse e-mail valide.',
+    'Indiquez un numéro ou un e-mail valide.',
   ),
   // Multipart encoders may write a line break as CRLF, which would count twice.
   message: z
