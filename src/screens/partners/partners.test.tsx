@@ -1,9 +1,4 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createErrorReply,
   FakeReply,
@@ -15,16 +10,13 @@ import {
   createPickedFile,
   readFormFields,
 } from '../../../dev/testing/factories/partners';
+import { fillFields, pressButton } from '../../../dev/testing/formActions';
 import { signInMember } from '../../../dev/testing/members';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 const POST = 'POST /partner-requests';
 
 beforeEach(() => jest.useFakeTimers());
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function renderForm(handlers = {}, options = {}) {
   return renderApp({
@@ -35,14 +27,12 @@ function renderForm(handlers = {}, options = {}) {
   });
 }
 
-function fillField(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 async function sendForm() {
-  fillField('Votre nom', 'Amina');
-  fillField('Téléphone ou e-mail', '+32 470/12.34.56');
-  fillField('Message', 'Un acte à traduire.');
+  await fillFields({
+    'Votre nom': 'Amina',
+    'Téléphone ou e-mail': '+32 470/12.34.56',
+    Message: 'Un acte à traduire.',
+  });
   await pressButton('Envoyer la demande');
 }
 

@@ -88,19 +88,16 @@ async function createRequest(
   const attachment =
     file &&
     (await storeAttachment(config, file.path, fileName ?? file.originalname));
-  let isInserted = false;
-  try {
-    isInserted = await insertRequest(db, {
-      ...fields,
-      translationDirection: isTranslation ? translationDirection : null,
-      attachment,
-      deviceId: caller.deviceId,
-      userId: caller.user?.id,
-    });
-  } finally {
-    if (attachment && !isInserted) {
-      await deleteAttachment(config, attachment.storageKey);
-    }
+  // The file is kept on an error, which may be a lost COMMIT reply. A daily job deletes orphans.
+  const isInserted = await insertRequest(db, {
+    ...fields,
+    translationDirection: isTranslation ? translationDirection : null,
+    attachment,
+    deviceId: caller.deviceId,
+    userId: caller.user?.id,
+  });
+  if (attachment && !isInserted) {
+    await deleteAttachment(config, attachment.storageKey);
   }
 }
 
