@@ -19,7 +19,8 @@ const stepSchema = z
     caption: z.string(),
     imageUrl: z.string(),
     thumbnailUrl: z.string(),
-    quotation: quotationSchema.nullable(),
+    // `.nullable()` on a named schema generates an intersection type that excludes null.
+    quotation: z.union([quotationSchema, z.null()]),
     transliteration: z.string().nullable(),
   })
   .meta({ id: 'GuideStep' });
