@@ -14,8 +14,9 @@ const services = createServices(adapters, {
   apiUrl: resolveApiUrl(process.env.OULFA_API_URL, { isDebug: __DEV__ }),
 });
 
-function Root() {
-  return <App services={services} />;
+// SceneDelegate.swift passes `launchUrl`.
+function Root({ launchUrl }) {
+  return <App services={services} launchUrl={launchUrl} />;
 }
 
 AppRegistry.registerComponent(appName, () => Root);

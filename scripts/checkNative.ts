@@ -4,7 +4,12 @@ import { checkAutolinking, loadNativeConfig } from './native/autolinking';
 import { checkBundleContents } from './native/bundleContents';
 import { checkCodegen } from './native/codegen';
 import { OUTPUT_DIRECTORY, PLATFORMS } from './native/commands';
-import { checkAndroidPermissions, checkIosFonts } from './native/projects';
+import {
+  checkAndroidPermissions,
+  checkIosFonts,
+  checkIosPurposeStrings,
+  checkIosScene,
+} from './native/projects';
 import { buildBundle, checkBytecode } from './native/releaseBundle';
 
 async function main(): Promise<void> {
@@ -14,6 +19,8 @@ async function main(): Promise<void> {
   const [config] = await Promise.all([loadNativeConfig(), checkCodegen()]);
   checkAndroidPermissions(config);
   checkIosFonts();
+  checkIosPurposeStrings(config);
+  checkIosScene();
 
   await Promise.all(
     PLATFORMS.map(async (platform) => {

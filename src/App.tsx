@@ -22,12 +22,15 @@ import { paperTheme } from './theme/libraryThemes';
 
 interface AppProps {
   services: Services;
+  /** The link that opened the app on iOS, where `Linking.getInitialURL` does not see a scene's URL. */
+  launchUrl?: string;
   initialNavigationState?: InitialState;
   initialMetrics?: Metrics | null;
 }
 
 export function App({
   services,
+  launchUrl,
   initialNavigationState,
   initialMetrics = initialWindowMetrics,
 }: AppProps): ReactElement {
@@ -53,7 +56,10 @@ export function App({
                   onError={services.reportError}
                 >
                   {isLoaded && (
-                    <RootNavigator initialState={initialNavigationState} />
+                    <RootNavigator
+                      initialState={initialNavigationState}
+                      launchUrl={launchUrl}
+                    />
                   )}
                   <Toast />
                 </ErrorBoundary>

@@ -18,6 +18,7 @@ const PHONE_METRICS = {
 interface RenderOptions extends TestOptions {
   screen?: keyof ScreenParams;
   params?: object;
+  launchUrl?: string;
   /** Runs once the stores have loaded and before the first render. */
   arrange?: (testServices: TestServices) => unknown;
 }
@@ -41,6 +42,7 @@ function createNavigationState(name: string, params?: object): InitialState {
 export async function renderApp({
   screen = 'Home',
   params,
+  launchUrl,
   arrange,
   ...options
 }: RenderOptions = {}): Promise<TestServices> {
@@ -50,6 +52,7 @@ export async function renderApp({
   render(
     <App
       services={testServices.services}
+      launchUrl={launchUrl}
       initialMetrics={PHONE_METRICS}
       initialNavigationState={createNavigationState(screen, params)}
     />,

@@ -47,7 +47,11 @@ function ScreenStack({ stackRoutes }: ScreenStackProps): ReactElement {
             key={name}
             name={name}
             getComponent={getComponent as () => FunctionComponent}
-            options={{ animation: isMotionReduced ? 'none' : animation }}
+            options={{
+              animation: isMotionReduced ? 'none' : animation,
+              // From iOS 26 a swipe anywhere goes back, and competes with the seek bar, the pagers and the zoom.
+              ...(presentation && { fullScreenGestureEnabled: false }),
+            }}
           />
         );
       })}
@@ -81,11 +85,15 @@ function TabNavigator(): ReactElement {
   );
 }
 
+interface RootNavigatorProps {
+  initialState?: InitialState;
+  launchUrl?: string;
+}
+
 export function RootNavigator({
   initialState,
-}: {
-  initialState?: InitialState;
-}): ReactElement {
+  launchUrl,
+}: RootNavigatorProps): ReactElement {
   const { adapters, pushGateway } = useServices();
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
@@ -96,13 +104,14 @@ export function RootNavigator({
       const action = createLinkAction(url, routes);
       if (action) navigationRef.dispatch(action);
     }
+    if (launchUrl) openLink(launchUrl);
     const unsubscribeFromLinks = adapters.links.onOpen(openLink);
     const unsubscribeFromPush = pushGateway.onOpen(openLink);
     return () => {
       unsubscribeFromLinks();
       unsubscribeFromPush();
     };
-  }, [adapters, isReady, navigationRef, pushGateway]);
+  }, [adapters, isReady, launchUrl, navigationRef, pushGateway]);
 
   return (
     <NavigationContainer
