@@ -21,6 +21,8 @@ export const markdownStyles = StyleSheet.create({
   heading6: { ...textVariants.label, ...heading },
   // Each weight is a font family of its own; `bold` would make Android fall back to the system font.
   strong: { fontFamily: fonts.semiBold, fontWeight: 'normal' },
+  // The typeface has no italic: iOS would show no emphasis, and Android the system font.
+  em: { fontFamily: fonts.medium, fontStyle: 'normal' },
   link: { color: colors.primary },
   blocklink: { borderBottomWidth: 0 },
   bullet_list: { marginBottom: spacing.md },

@@ -4,6 +4,7 @@ import { colors, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
   info: { fill: 'primaryTint', text: 'primary', icon: 'information-outline' },
@@ -25,6 +26,7 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { fill, text } = TONES[tone];
+  useAnnouncement(tone === 'error' ? message : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colors[fill] }]}>
       <Icon name={icon} size={20} color={colors[text]} />

@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { spacing } from '../../theme';
+import { useFocusedFieldScroll } from './useFocusedFieldScroll';
 
 export const screenStyles = StyleSheet.create({
   /** For the `contentContainerStyle` of a virtualized list. */
@@ -24,6 +25,7 @@ export const screenStyles = StyleSheet.create({
 export function ScreenBody(props: ScrollViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
+  useFocusedFieldScroll(scrollViewRef);
   return (
     <ScrollView
       ref={scrollViewRef}

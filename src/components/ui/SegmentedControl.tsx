@@ -23,7 +23,10 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View
+              collapsable={false}
+              style={[styles.segment, isSelected && styles.selected]}
+            >
               <AppText
                 weight="medium"
                 color={isSelected ? 'primary' : 'textSecondary'}

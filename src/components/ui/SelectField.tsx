@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StatusBar,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import {
   colors,
@@ -14,6 +20,9 @@ import { FieldFrame, LABEL_OVERLAP } from './FieldFrame';
 import { Icon } from './Icon';
 import type { Option, SelectionProps } from './Option';
 import { FieldMessage } from './TextField';
+
+/** The library adds the status bar to the field's position, which edge-to-edge Android already includes. */
+const MENU_OFFSET = StatusBar.currentHeight ?? 0;
 
 interface SelectFieldProps<Value> extends Omit<SelectionProps<Value>, 'value'> {
   value: Value | undefined;
@@ -78,6 +87,8 @@ const styles = StyleSheet.create({
     color: colors.textSecondary,
   },
   menu: {
+    marginTop: -MENU_OFFSET,
+    marginBottom: MENU_OFFSET,
     borderRadius: radii.field,
     borderColor: colors.border,
     backgroundColor: colors.surface,

@@ -1,10 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useId, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ANIMATION_DURATION_MS, colors, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
+import { PresentedSheet, useCanPresent } from './sheetPresentation';
 import { useReducedMotion } from './useReducedMotion';
 
 export interface SheetVisibilityProps {
@@ -18,11 +25,12 @@ interface SheetProps extends SheetVisibilityProps {
   isTitleHidden?: boolean;
   /** False for content that is a virtualized list, which needs a height of its own. */
   isScrollable?: boolean;
-  /** iOS presents one modal at a time: open the next sheet, picker or share sheet from here. */
+  /** iOS presents one modal at a time: open a system picker or the share sheet from here. */
   onHidden?: () => void;
   children: ReactNode;
 }
 
+/** It waits for any other sheet to close, unless it is rendered inside that sheet. */
 export function Sheet({
   isVisible,
   onClose,
@@ -33,13 +41,14 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
+  const id = useId();
+  const canPresent = useCanPresent(id);
   const insets = useSafeAreaInsets();
   const durationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
   return (
     <Modal
-      isVisible={isVisible}
+      isVisible={isVisible && canPresent}
       aria-label={title}
-      avoidKeyboard
       statusBarTranslucent
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
@@ -55,41 +64,49 @@ export function Sheet({
         />
       }
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
       style={styles.modal}
     >
-      <View
-        onAccessibilityEscape={onClose}
-        style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}
-      >
-        <View style={styles.handle} />
-        {!isTitleHidden && (
-          <AppText
-            role="heading"
-            variant="heading"
-            align="center"
-            style={styles.title}
+      <PresentedSheet id={id} onDismissed={onHidden}>
+        {/* The library's `avoidKeyboard` does nothing on Android, whose edge-to-edge dialog does not resize. */}
+        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+          <View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.sheet,
+              { paddingBottom: insets.bottom + spacing.lg },
+            ]}
           >
-            {title}
-          </AppText>
-        )}
-        {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
-      </View>
+            <View style={styles.handle} />
+            {!isTitleHidden && (
+              <AppText
+                role="heading"
+                variant="heading"
+                align="center"
+                style={styles.title}
+              >
+                {title}
+              </AppText>
+            )}
+            {isScrollable ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+          </View>
+        </KeyboardAvoidingView>
+      </PresentedSheet>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  modal: { margin: 0, justifyContent: 'flex-end' },
+  modal: { margin: 0 },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   backdrop: { flex: 1, backgroundColor: colors.scrim },
   sheet: {
     maxHeight: '88%',

@@ -10,6 +10,7 @@ import {
 import { colors, MIN_TOUCH_SIZE, spacing, textVariants } from '../../theme';
 import { AppText } from './AppText';
 import { FieldFrame, LABEL_OVERLAP } from './FieldFrame';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -70,6 +71,7 @@ export function FieldMessage({
   error,
   hint,
 }: Pick<TextFieldProps, 'error' | 'hint'>): ReactElement | null {
+  useAnnouncement(error);
   if (!error && !hint) return null;
   return (
     <AppText

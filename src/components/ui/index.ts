@@ -40,4 +40,5 @@ export * from './Stepper';
 export * from './SwitchRow';
 export * from './TextField';
 export * from './Touchable';
+export * from './useAnnouncement';
 export * from './useReducedMotion';

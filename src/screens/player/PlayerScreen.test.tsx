@@ -90,7 +90,7 @@ describe('full player', () => {
     const { adapters } = await renderPlaying('Player');
 
     await act(async () =>
-      fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+      fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
         nativeEvent: { actionName: 'increment' },
       }),
     );

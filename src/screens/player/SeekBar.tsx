@@ -29,7 +29,8 @@ export function SeekBar(): ReactElement {
       {/* A screen reader's adjustment never completes a slide, so this wrapper handles it. */}
       <View
         accessible
-        role="slider"
+        // With `role="slider"`, VoiceOver offers no adjustment.
+        accessibilityRole="adjustable"
         aria-label={t('player.position')}
         aria-valuemin={0}
         aria-valuemax={durationSec}

@@ -42,7 +42,10 @@ export const VerseRow = memo(function VerseRow({
 
   return (
     <View testID={`verse-${number}`} aria-current={isCurrent}>
-      <View style={[styles.verse, isCurrent && styles.current]}>
+      <View
+        collapsable={false}
+        style={[styles.verse, isCurrent && styles.current]}
+      >
         <View style={styles.actions}>
           <View accessible role="heading" aria-label={title}>
             <NumberStar number={number} />
