@@ -6,6 +6,10 @@ module.exports = {
       { include: ['OULFA_API_URL', 'OULFA_SENTRY_DSN'] },
     ],
   ],
-  // Jest runs CommonJS and has no import(), which loads the location tables.
-  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+  env: {
+    // Metro has no tree shaking: this bundles only the Paper components that are imported.
+    production: { plugins: ['react-native-paper/babel'] },
+    // Jest runs CommonJS and has no import(), which loads the location tables.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

@@ -1,5 +1,6 @@
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { withSentryConfig } = require('@sentry/react-native/metro');
 
 const EXCLUDED_DIRECTORIES = [
   '.output',
@@ -16,8 +17,11 @@ function createDirectoryPattern(directory) {
   return new RegExp(`^${prefix.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}`);
 }
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), {
+const config = mergeConfig(getDefaultConfig(__dirname), {
   // Babel inlines these variables, and Metro's cache key does not include the environment.
   cacheVersion: `${process.env.OULFA_API_URL}|${process.env.OULFA_SENTRY_DSN}`,
   resolver: { blockList: EXCLUDED_DIRECTORIES.map(createDirectoryPattern) },
 });
+
+// Adds the debug id that matches a report to its source map, and omits Sentry's browser-only packages.
+module.exports = withSentryConfig(config);

@@ -20,6 +20,8 @@ export async function runCommand(
 
 export function runReactNative(args: string[]): Promise<string> {
   return runCommand(process.execPath, [
+    // With Node's default young generation, Babel spends a sixth of its time collecting garbage.
+    '--max-semi-space-size=128',
     'node_modules/react-native/cli.js',
     ...args,
   ]);
