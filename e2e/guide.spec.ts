@@ -53,7 +53,7 @@ test('a visitor swipes to the next step and zooms in on its image', async ({
   page,
 }) => {
   await phone.launch();
-  await openGuide(phone, 'Illustrés', /^La omra/);
+  await openGuide(phone, 'Illustrés', /^L’omra/);
   await phone.pressButton('Commencer');
 
   await page.getByRole('button', { name: 'Agrandir l’image' }).hover();

@@ -87,7 +87,7 @@ test('back office: guide', async ({ openBackOffice }) => {
   await captureScreen(page, 'admin/guide-reminder');
   await page.goBack();
   await page.getByRole('tab', { name: 'Guides illustrés' }).click();
-  await expect(page.getByText('La omra')).toBeVisible();
+  await expect(page.getByText('L’omra')).toBeVisible();
   await captureScreen(page, 'admin/guide-list-illustrated');
   await page.getByText('Les ablutions sèches').click();
   await page.getByRole('group', { name: 'Étape 2' }).scrollIntoViewIfNeeded();

@@ -71,7 +71,7 @@ export const ablutions: IllustratedGuideContent = {
         textAr:
           'أَشْهَدُ أَنْ لَا إِلَهَ إِلَّا اللَّهُ وَحْدَهُ لَا شَرِيكَ لَهُ، وَأَشْهَدُ أَنَّ مُحَمَّدًا عَبْدُهُ وَرَسُولُهُ',
         transliteration:
-          'Ashhadu an lā ilāha illā Llāhu waḥdahu lā sharīka lah, wa ashhadu anna Muḥammadan ʿabduhu wa rasūluh',
+          'Ashhadu an lā ilāha illā llāhu waḥdahu lā sharīka lah, wa ashhadu anna Muḥammadan ʿabduhu wa rasūluh.',
         textFr:
           'J’atteste qu’il n’y a de divinité qu’Allah, seul et sans associé, et j’atteste que Muhammad est Son serviteur et Son messager.',
       },

@@ -35,7 +35,7 @@ export const dryAblution: IllustratedGuideContent = {
       drawing: 'right-hand',
       title: 'La main droite',
       caption:
-        'Essuyez la main droite avec la paume gauche. Plusieurs écoles demandent de toucher de nouveau la terre et d’aller jusqu’au coude : le faire les satisfait toutes.',
+        'Essuyez la main droite avec la paume gauche. Plusieurs écoles demandent de toucher de nouveau la terre et d’aller jusqu’au coude : cette façon de faire est valable pour toutes.',
     },
     {
       drawing: 'left-hand',

@@ -8,7 +8,7 @@ export const hadithReminders: HadithReminderContent[] = [
     textAr: 'إِنَّمَا الْأَعْمَالُ بِالنِّيَّاتِ، وَإِنَّمَا لِكُلِّ امْرِئٍ مَا نَوَى',
     textFr:
       'Les actes ne valent que par les intentions, et chacun n’aura que ce qu’il a eu l’intention de faire.',
-    source: 'Rapporté par al-Bukhari et Muslim',
+    source: 'Rapporté par al-Bukhārī et Muslim',
     body: 'Un même geste peut être une habitude ou une adoration. Avant d’agir, prenez un instant pour vous demander pour qui vous le faites.',
   },
   {
@@ -18,7 +18,7 @@ export const hadithReminders: HadithReminderContent[] = [
     textAr: 'لَا يُؤْمِنُ أَحَدُكُمْ حَتَّى يُحِبَّ لِأَخِيهِ مَا يُحِبُّ لِنَفْسِهِ',
     textFr:
       'Aucun de vous n’est vraiment croyant tant qu’il n’aime pas pour son frère ce qu’il aime pour lui-même.',
-    source: 'Rapporté par al-Bukhari et Muslim',
+    source: 'Rapporté par al-Bukhārī et Muslim',
     body: 'La foi se mesure aussi à ce que l’on ressent devant la réussite d’un autre. Invoquer en sa faveur est le meilleur remède à l’envie.',
   },
   {
@@ -37,7 +37,7 @@ export const hadithReminders: HadithReminderContent[] = [
     textAr: 'مَنْ كَانَ يُؤْمِنُ بِاللَّهِ وَالْيَوْمِ الْآخِرِ فَلْيَقُلْ خَيْرًا أَوْ لِيَصْمُتْ',
     textFr:
       'Que celui qui croit en Allah et au Jour dernier dise du bien ou se taise.',
-    source: 'Rapporté par al-Bukhari et Muslim',
+    source: 'Rapporté par al-Bukhārī et Muslim',
     body: 'La règle vaut pour ce que l’on dit, ce que l’on écrit et ce que l’on transfère. Est-ce vrai, est-ce utile, est-ce le moment ?',
   },
   {
@@ -47,7 +47,7 @@ export const hadithReminders: HadithReminderContent[] = [
     textAr: 'خَيْرُكُمْ خَيْرُكُمْ لِأَهْلِهِ، وَأَنَا خَيْرُكُمْ لِأَهْلِي',
     textFr:
       'Le meilleur d’entre vous est le meilleur envers sa famille, et je suis le meilleur d’entre vous envers la mienne.',
-    source: 'Rapporté par at-Tirmidhi',
+    source: 'Rapporté par at-Tirmidhī',
     body: 'Le caractère se révèle à la maison, là où personne ne regarde. Nos proches ont droit à la douceur que nous réservons parfois aux inconnus.',
   },
   {
@@ -57,7 +57,7 @@ export const hadithReminders: HadithReminderContent[] = [
     textAr: 'أَحَبُّ الْأَعْمَالِ إِلَى اللَّهِ أَدْوَمُهَا وَإِنْ قَلَّ',
     textFr:
       'Les actes qu’Allah aime le plus sont les plus constants, même s’ils sont modestes.',
-    source: 'Rapporté par al-Bukhari et Muslim',
+    source: 'Rapporté par al-Bukhārī et Muslim',
     body: 'Une page de Coran par jour mène plus loin qu’un grand élan sans lendemain. Choisissez une habitude assez petite pour la tenir les jours de fatigue.',
   },
   {
@@ -68,7 +68,7 @@ export const hadithReminders: HadithReminderContent[] = [
       'الْعُمْرَةُ إِلَى الْعُمْرَةِ كَفَّارَةٌ لِمَا بَيْنَهُمَا، وَالْحَجُّ الْمَبْرُورُ لَيْسَ لَهُ جَزَاءٌ إِلَّا الْجَنَّةُ',
     textFr:
       'Une omra efface les fautes commises depuis la précédente, et le pèlerinage accompli avec piété n’a d’autre récompense que le Paradis.',
-    source: 'Rapporté par al-Bukhari et Muslim',
+    source: 'Rapporté par al-Bukhārī et Muslim',
     body: 'Le voyage se prépare avant la valise : régler ses dettes, se réconcilier, apprendre les rites. Son fruit se voit au retour, dans la conduite.',
   },
   {
@@ -97,7 +97,7 @@ export const hadithReminders: HadithReminderContent[] = [
     textAr: 'لَيْسَ الشَّدِيدُ بِالصُّرَعَةِ، إِنَّمَا الشَّدِيدُ الَّذِي يَمْلِكُ نَفْسَهُ عِنْدَ الْغَضَبِ',
     textFr:
       'Le fort n’est pas celui qui terrasse les autres. Le fort est celui qui se maîtrise dans la colère.',
-    source: 'Rapporté par al-Bukhari et Muslim',
+    source: 'Rapporté par al-Bukhārī et Muslim',
     body: 'Quand la colère monte, taisez-vous, asseyez-vous, et remettez la réponse à plus tard. On regrette rarement d’avoir attendu.',
   },
   {
@@ -107,7 +107,7 @@ export const hadithReminders: HadithReminderContent[] = [
     textAr: 'مَنْ أَحَبَّ أَنْ يُبْسَطَ لَهُ فِي رِزْقِهِ، وَيُنْسَأَ لَهُ فِي أَثَرِهِ، فَلْيَصِلْ رَحِمَهُ',
     textFr:
       'Que celui qui souhaite voir sa subsistance élargie et sa vie prolongée entretienne ses liens de parenté.',
-    source: 'Rapporté par al-Bukhari et Muslim',
+    source: 'Rapporté par al-Bukhārī et Muslim',
     body: 'Un appel, une visite ou un service suffit à renouer. Pensez au parent dont vous n’avez pas pris de nouvelles depuis le plus longtemps.',
   },
   {
@@ -118,7 +118,7 @@ export const hadithReminders: HadithReminderContent[] = [
       'كَلِمَتَانِ خَفِيفَتَانِ عَلَى اللِّسَانِ، ثَقِيلَتَانِ فِي الْمِيزَانِ، حَبِيبَتَانِ إِلَى الرَّحْمَنِ: سُبْحَانَ اللَّهِ وَبِحَمْدِهِ، سُبْحَانَ اللَّهِ الْعَظِيمِ',
     textFr:
       'Deux paroles sont légères sur la langue, lourdes dans la balance et aimées du Tout Miséricordieux : gloire et louange à Allah, gloire à Allah l’Immense.',
-    source: 'Rapporté par al-Bukhari et Muslim',
-    body: 'Elles se disent en quelques secondes : *subḥāna Llāhi wa bi-ḥamdih, subḥāna Llāhi l-ʿaẓīm*. Un trajet ou une file d’attente en devient un moment d’adoration.',
+    source: 'Rapporté par al-Bukhārī et Muslim',
+    body: 'Elles se disent en quelques secondes : *subḥāna llāhi wa bi-ḥamdih, subḥāna llāhi l-ʿaẓīm*. Un trajet ou une file d’attente en devient un moment d’adoration.',
   },
 ];

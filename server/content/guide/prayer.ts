@@ -5,7 +5,7 @@ export const prayer: IllustratedGuideContent = {
   key: 'prayer',
   topic: 'prayer',
   title: 'La prière',
-  body: 'Ce guide suit une prière de deux unités (rakʿa), comme celle du Fajr. Le Maghrib en compte trois ; le Dhuhr, le Asr et le Isha, quatre. La place des mains, la façon de s’asseoir et certaines formules varient d’une école à l’autre : gardez celles que vous avez apprises.',
+  body: 'Ce guide suit une prière de deux unités (rakʿa), comme celle du Fajr. Le Maghrib en compte trois ; le Dhuhr, l’Asr et l’Isha, quatre. La place des mains, la façon de s’asseoir et certaines formules varient d’une école à l’autre : gardez celles que vous avez apprises.',
   steps: [
     {
       drawing: 'qibla',
@@ -28,7 +28,7 @@ export const prayer: IllustratedGuideContent = {
       words: {
         verseReference: '1:1-7',
         transliteration:
-          'Bismi Llāhi r-raḥmāni r-raḥīm. Al-ḥamdu li-Llāhi rabbi l-ʿālamīn. Ar-raḥmāni r-raḥīm. Māliki yawmi d-dīn. Iyyāka naʿbudu wa iyyāka nastaʿīn. Ihdinā ṣ-ṣirāṭa l-mustaqīm. Ṣirāṭa lladhīna anʿamta ʿalayhim, ghayri l-maghḍūbi ʿalayhim wa lā ḍ-ḍāllīn',
+          'Bismi llāhi r-raḥmāni r-raḥīm. Al-ḥamdu li-llāhi rabbi l-ʿālamīn. Ar-raḥmāni r-raḥīm. Māliki yawmi d-dīn. Iyyāka naʿbudu wa iyyāka nastaʿīn. Ihdinā ṣ-ṣirāṭa l-mustaqīm. Ṣirāṭa lladhīna anʿamta ʿalayhim, ghayri l-maghḍūbi ʿalayhim wa lā ḍ-ḍāllīn.',
       },
     },
     {
@@ -38,7 +38,7 @@ export const prayer: IllustratedGuideContent = {
         'Dites « Allāhu akbar » et inclinez-vous, le dos droit et les mains sur les genoux. Marquez un temps d’arrêt et dites trois fois :',
       words: {
         textAr: 'سُبْحَانَ رَبِّيَ الْعَظِيمِ',
-        transliteration: 'Subḥāna rabbiya l-ʿaẓīm',
+        transliteration: 'Subḥāna rabbiya l-ʿaẓīm.',
         textFr: 'Gloire à mon Seigneur, l’Immense.',
       },
     },
@@ -49,7 +49,7 @@ export const prayer: IllustratedGuideContent = {
         'Relevez-vous jusqu’à vous tenir bien droit. Si vous priez seul, dites la première phrase en vous relevant, et la seconde une fois debout :',
       words: {
         textAr: 'سَمِعَ اللَّهُ لِمَنْ حَمِدَهُ، رَبَّنَا وَلَكَ الْحَمْدُ',
-        transliteration: 'Samiʿa Llāhu li-man ḥamidah. Rabbanā wa laka l-ḥamd',
+        transliteration: 'Samiʿa llāhu li-man ḥamidah. Rabbanā wa laka l-ḥamd.',
         textFr:
           'Allah entend celui qui Le loue. Notre Seigneur, à Toi la louange.',
       },
@@ -68,7 +68,7 @@ export const prayer: IllustratedGuideContent = {
         'Dites « Allāhu akbar » et asseyez-vous, les mains sur les cuisses. Marquez un temps d’arrêt. Vous pouvez dire :',
       words: {
         textAr: 'رَبِّ اغْفِرْ لِي',
-        transliteration: 'Rabbi ghfir lī',
+        transliteration: 'Rabbi ghfir lī.',
         textFr: 'Seigneur, pardonne-moi.',
       },
     },
@@ -83,7 +83,7 @@ export const prayer: IllustratedGuideContent = {
       drawing: 'next-unit',
       title: 'L’unité suivante',
       caption:
-        'Relevez-vous pour la deuxième unité, et reprenez de la récitation à la seconde prosternation. En vous relevant, dites :',
+        'Relevez-vous pour la deuxième unité, et refaites les mêmes gestes, de la récitation à la seconde prosternation. En vous relevant, dites :',
       words: takbir,
     },
     {
@@ -95,9 +95,9 @@ export const prayer: IllustratedGuideContent = {
         textAr:
           'التَّحِيَّاتُ لِلَّهِ وَالصَّلَوَاتُ وَالطَّيِّبَاتُ، السَّلَامُ عَلَيْكَ أَيُّهَا النَّبِيُّ وَرَحْمَةُ اللَّهِ وَبَرَكَاتُهُ، السَّلَامُ عَلَيْنَا وَعَلَى عِبَادِ اللَّهِ الصَّالِحِينَ، أَشْهَدُ أَنْ لَا إِلَهَ إِلَّا اللَّهُ وَأَشْهَدُ أَنَّ مُحَمَّدًا عَبْدُهُ وَرَسُولُهُ',
         transliteration:
-          'At-taḥiyyātu li-Llāhi wa ṣ-ṣalawātu wa ṭ-ṭayyibāt. As-salāmu ʿalayka ayyuhā n-nabiyyu wa raḥmatu Llāhi wa barakātuh. As-salāmu ʿalaynā wa ʿalā ʿibādi Llāhi ṣ-ṣāliḥīn. Ashhadu an lā ilāha illā Llāh, wa ashhadu anna Muḥammadan ʿabduhu wa rasūluh',
+          'At-taḥiyyātu li-llāhi wa ṣ-ṣalawātu wa ṭ-ṭayyibāt. As-salāmu ʿalayka ayyuhā n-nabiyyu wa raḥmatu llāhi wa barakātuh. As-salāmu ʿalaynā wa ʿalā ʿibādi llāhi ṣ-ṣāliḥīn. Ashhadu an lā ilāha illā llāh, wa ashhadu anna Muḥammadan ʿabduhu wa rasūluh.',
         textFr:
-          'Les salutations sont à Allah, ainsi que les prières et les bonnes choses. Que la paix soit sur toi, ô Prophète, avec la miséricorde d’Allah et Ses bénédictions. Que la paix soit sur nous et sur les serviteurs vertueux d’Allah. J’atteste qu’il n’y a de divinité qu’Allah, et j’atteste que Muhammad est Son serviteur et Son messager.',
+          'Les salutations sont à Allah, ainsi que les prières et les bonnes œuvres. Que la paix soit sur toi, ô Prophète, ainsi que la miséricorde d’Allah et Ses bénédictions. Que la paix soit sur nous et sur les serviteurs vertueux d’Allah. J’atteste qu’il n’y a de divinité qu’Allah, et j’atteste que Muhammad est Son serviteur et Son messager.',
       },
     },
     {
@@ -108,9 +108,9 @@ export const prayer: IllustratedGuideContent = {
         textAr:
           'اللَّهُمَّ صَلِّ عَلَى مُحَمَّدٍ وَعَلَى آلِ مُحَمَّدٍ، كَمَا صَلَّيْتَ عَلَى إِبْرَاهِيمَ وَعَلَى آلِ إِبْرَاهِيمَ، إِنَّكَ حَمِيدٌ مَجِيدٌ، اللَّهُمَّ بَارِكْ عَلَى مُحَمَّدٍ وَعَلَى آلِ مُحَمَّدٍ، كَمَا بَارَكْتَ عَلَى إِبْرَاهِيمَ وَعَلَى آلِ إِبْرَاهِيمَ، إِنَّكَ حَمِيدٌ مَجِيدٌ',
         transliteration:
-          'Allāhumma ṣalli ʿalā Muḥammadin wa ʿalā āli Muḥammad, kamā ṣallayta ʿalā Ibrāhīma wa ʿalā āli Ibrāhīm, innaka ḥamīdun majīd. Allāhumma bārik ʿalā Muḥammadin wa ʿalā āli Muḥammad, kamā bārakta ʿalā Ibrāhīma wa ʿalā āli Ibrāhīm, innaka ḥamīdun majīd',
+          'Allāhumma ṣalli ʿalā Muḥammadin wa ʿalā āli Muḥammad, kamā ṣallayta ʿalā Ibrāhīma wa ʿalā āli Ibrāhīm, innaka ḥamīdun majīd. Allāhumma bārik ʿalā Muḥammadin wa ʿalā āli Muḥammad, kamā bārakta ʿalā Ibrāhīma wa ʿalā āli Ibrāhīm, innaka ḥamīdun majīd.',
         textFr:
-          'Ô Allah, prie sur Muhammad et sur sa famille, comme Tu as prié sur Abraham et sur sa famille : Tu es digne de louange et de gloire. Ô Allah, bénis Muhammad et sa famille, comme Tu as béni Abraham et sa famille : Tu es digne de louange et de gloire.',
+          'Ô Allah, prie sur Muhammad et sur la famille de Muhammad, comme Tu as prié sur Ibrāhīm et sur la famille d’Ibrāhīm. Tu es digne de louange et de gloire. Ô Allah, bénis Muhammad et la famille de Muhammad, comme Tu as béni Ibrāhīm et la famille d’Ibrāhīm. Tu es digne de louange et de gloire.',
       },
     },
     {
@@ -120,8 +120,8 @@ export const prayer: IllustratedGuideContent = {
         'Tournez la tête vers la droite en saluant : la prière est terminée. La plupart des écoles ajoutent un second salut vers la gauche.',
       words: {
         textAr: 'السَّلَامُ عَلَيْكُمْ وَرَحْمَةُ اللَّهِ',
-        transliteration: 'As-salāmu ʿalaykum wa raḥmatu Llāh',
-        textFr: 'Que la paix soit sur vous, et la miséricorde d’Allah.',
+        transliteration: 'As-salāmu ʿalaykum wa raḥmatu llāh.',
+        textFr: 'Que la paix soit sur vous, ainsi que la miséricorde d’Allah.',
       },
     },
   ],

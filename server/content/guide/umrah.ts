@@ -4,23 +4,23 @@ import { basmala, takbir } from './words.js';
 export const umrah: IllustratedGuideContent = {
   key: 'umrah',
   topic: 'pilgrimage',
-  title: 'La omra',
+  title: 'L’omra',
   body: 'Le petit pèlerinage tient en quatre actes : la sacralisation (iḥrām), les tours autour de la Kaaba (ṭawāf), le parcours entre Safa et Marwa (saʿy) et la coupe des cheveux. Pour un cas particulier, comme une maladie, les menstrues ou un oubli, interrogez un savant.',
   steps: [
     {
       drawing: 'garments',
       title: 'Se préparer',
       caption:
-        'Lavez-vous entièrement. L’homme revêt deux étoffes non ajustées et des sandales, tête nue. La femme garde une tenue couvrante ordinaire, sans voile posé sur le visage.',
+        'Il est recommandé de se laver entièrement. L’homme revêt deux étoffes non ajustées et des sandales, tête nue. La femme garde une tenue couvrante ordinaire, sans voile posé sur le visage.',
     },
     {
       drawing: 'miqat',
       title: 'Entrer en sacralisation',
       caption:
-        'Formez l’intention de la omra au plus tard à la limite fixée (mīqāt), y compris en avion. Dès lors, renoncez au parfum, à couper cheveux et ongles, à la chasse et aux rapports conjugaux.',
+        'Formez l’intention de l’omra au plus tard à la limite fixée (mīqāt), y compris en avion. Dès lors, renoncez au parfum, à la coupe des cheveux et des ongles, à la chasse et aux rapports conjugaux.',
       words: {
         textAr: 'لَبَّيْكَ اللَّهُمَّ عُمْرَةً',
-        transliteration: 'Labbayka Llāhumma ʿumra',
+        transliteration: 'Labbayka llāhumma ʿumrah.',
         textFr: 'Me voici, ô Allah, pour une omra.',
       },
     },
@@ -32,9 +32,9 @@ export const umrah: IllustratedGuideContent = {
         textAr:
           'لَبَّيْكَ اللَّهُمَّ لَبَّيْكَ، لَبَّيْكَ لَا شَرِيكَ لَكَ لَبَّيْكَ، إِنَّ الْحَمْدَ وَالنِّعْمَةَ لَكَ وَالْمُلْكَ، لَا شَرِيكَ لَكَ',
         transliteration:
-          'Labbayka Llāhumma labbayk, labbayka lā sharīka laka labbayk. Inna l-ḥamda wa n-niʿmata laka wa l-mulk, lā sharīka lak',
+          'Labbayka llāhumma labbayk, labbayka lā sharīka laka labbayk. Inna l-ḥamda wa n-niʿmata laka wa l-mulk, lā sharīka lak.',
         textFr:
-          'Me voici, ô Allah, me voici. Me voici, Tu n’as pas d’associé, me voici. La louange, le bienfait et la royauté sont à Toi. Tu n’as pas d’associé.',
+          'Me voici, ô Allah, me voici. Me voici, Tu n’as pas d’associé, me voici. La louange, le bienfait et la royauté T’appartiennent. Tu n’as pas d’associé.',
       },
     },
     {
@@ -54,7 +54,7 @@ export const umrah: IllustratedGuideContent = {
       drawing: 'station',
       title: 'Deux unités de prière',
       caption:
-        'Priez deux unités derrière la station d’Abraham ou, s’il y a foule, ailleurs dans la mosquée.',
+        'Priez deux unités derrière la station d’Ibrāhīm (Abraham) ou, s’il y a foule, ailleurs dans la mosquée.',
     },
     {
       drawing: 'zamzam',
@@ -72,16 +72,16 @@ export const umrah: IllustratedGuideContent = {
         textAr:
           'لَا إِلَهَ إِلَّا اللَّهُ وَحْدَهُ لَا شَرِيكَ لَهُ، لَهُ الْمُلْكُ وَلَهُ الْحَمْدُ، وَهُوَ عَلَى كُلِّ شَيْءٍ قَدِيرٌ',
         transliteration:
-          'Lā ilāha illā Llāhu waḥdahu lā sharīka lah, lahu l-mulku wa lahu l-ḥamd, wa huwa ʿalā kulli shayʾin qadīr',
+          'Lā ilāha illā llāhu waḥdahu lā sharīka lah, lahu l-mulku wa lahu l-ḥamd, wa huwa ʿalā kulli shayʾin qadīr.',
         textFr:
-          'Il n’y a de divinité qu’Allah, seul et sans associé. À Lui la royauté, à Lui la louange, et Il est capable de toute chose.',
+          'Nulle divinité hormis Allah, seul et sans associé. À Lui la royauté, à Lui la louange, et Il a pouvoir sur toute chose.',
       },
     },
     {
       drawing: 'hair',
       title: 'Couper les cheveux',
       caption:
-        'L’homme se rase la tête ou raccourcit tous ses cheveux. La femme en coupe la longueur d’une phalange. La omra est accomplie, et les interdits sont levés.',
+        'L’homme se rase la tête ou raccourcit tous ses cheveux. La femme raccourcit les siens de la longueur d’une phalange. L’omra est accomplie, et les interdits sont levés.',
     },
   ],
 };

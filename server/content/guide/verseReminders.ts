@@ -48,7 +48,7 @@ export const verseReminders: VerseReminderContent[] = [
     topic: 'remembrance',
     title: 'Il est tout proche',
     verseReference: '2:186',
-    body: 'Ce verset se trouve au milieu de ceux du jeûne. Il n’y faut ni intermédiaire ni formule savante : demandez avec vos mots, dans votre langue, pour les grandes choses comme pour les petites.',
+    body: 'Ce verset se trouve au milieu de ceux du jeûne. Pour invoquer Allah, il ne faut ni intermédiaire ni formule savante : demandez avec vos mots, dans votre langue, pour les grandes choses comme pour les petites.',
   },
   {
     key: 'fasting-prescribed',
@@ -62,14 +62,14 @@ export const verseReminders: VerseReminderContent[] = [
     topic: 'hardship',
     title: 'Deux secours',
     verseReference: '2:153',
-    body: 'Face à l’épreuve, le verset indique deux appuis : tenir bon, et prier. Endurer n’interdit ni les larmes ni de demander de l’aide ; c’est garder confiance en les traversant.',
+    body: 'Face à l’épreuve, le verset indique deux appuis : tenir bon, et prier. Endurer n’interdit ni de pleurer ni de demander de l’aide ; c’est garder confiance jusqu’au bout.',
   },
   {
     key: 'gratitude',
     topic: 'belief',
     title: 'La gratitude fait grandir',
     verseReference: '14:7',
-    body: 'Remercier, c’est reconnaître le bienfait dans son cœur, le dire, puis l’employer à faire le bien. Ce soir, nommez-en trois que vous ne remarquiez plus.',
+    body: 'Remercier, c’est reconnaître le bienfait dans son cœur, le dire, puis l’employer à faire le bien. Ce soir, nommez trois bienfaits que vous ne remarquiez plus.',
   },
   {
     key: 'repel-with-good',
@@ -116,7 +116,7 @@ export const verseReminders: VerseReminderContent[] = [
   {
     key: 'night-of-decree',
     topic: 'fasting',
-    title: 'Une nuit qui vaut mille mois',
+    title: 'Une nuit meilleure que mille mois',
     verseReference: '97:3',
     body: 'On la recherche dans les dix dernières nuits du Ramadan. Sa date n’étant pas connue, chacune de ces nuits mérite un moment de prière et d’invocation.',
   },
@@ -125,6 +125,6 @@ export const verseReminders: VerseReminderContent[] = [
     topic: 'belief',
     title: 'Le temps qui passe',
     verseReference: '103:1-3',
-    body: 'En trois versets, la sourate trace un programme : croire, bien agir, se rappeler la vérité et s’encourager à l’endurance. Les deux derniers ne se vivent pas seul.',
+    body: 'En trois versets, la sourate trace un programme : croire, bien agir, s’exhorter les uns les autres à la vérité et à l’endurance. Ces deux derniers points ne se vivent qu’à plusieurs.',
   },
 ];

@@ -12,21 +12,22 @@ export const about = {
   },
   sourcesTitle: 'Sources et licences',
   reviewNotice:
-    'Les rappels, guides, définitions, quiz et traductions des invocations ont été rédigés par un modèle d’intelligence artificielle et attendent la relecture d’un savant.',
+    'Les rappels, les guides et leurs dessins, les invocations, le sens des noms d’Allah, le glossaire, les leçons d’arabe, les quiz, le calendrier et les démarches ont été préparés ou traduits par un modèle d’intelligence artificielle. Ils attendent la relecture d’un savant.',
   sources: {
     quran: {
       title: 'Texte du Coran',
-      credit: 'Tanzil (tanzil.net), CC BY 3.0, par QUL de Tarteel',
+      credit: 'Tanzil (tanzil.net), CC BY 3.0, via QUL (Tarteel)',
     },
     translation: {
       title: 'Traduction du Coran',
       credit:
-        'Muhammad Hamidullah, par Tanzil (usage non commercial) et quran-json, CC BY-SA 4.0',
+        'Muhammad Hamidullah, via Tanzil (usage non commercial) et quran-json, CC BY-SA 4.0',
     },
     prayerTimes: { title: 'Calcul des horaires', credit: 'Adhan, licence MIT' },
     cities: {
       title: 'Villes et fuseaux horaires',
-      credit: 'GeoNames, CC BY 4.0',
+      credit:
+        'GeoNames, CC BY 4.0 ; noms français : GeoLite2 de MaxMind, CC BY-SA 4.0, et i18n-iso-countries, licence MIT',
     },
     postalCodes: {
       title: 'Codes postaux',

@@ -52,7 +52,7 @@ export const account = {
   reset: {
     title: 'Mot de passe oublié',
     message:
-      'Indiquez votre adresse : vous recevrez un code pour en choisir un nouveau.',
+      'Indiquez votre adresse : vous recevrez un code pour choisir un nouveau mot de passe.',
     submit: 'Recevoir un code',
     confirmTitle: 'Nouveau mot de passe',
     confirmMessage:
@@ -89,7 +89,7 @@ export const account = {
     title: 'Se déconnecter ?',
     message:
       'Vos données quittent ce téléphone. Vous les retrouverez en vous reconnectant.',
-    unsentTitle: 'Des données ne sont pas envoyées',
+    unsentTitle: 'Des données n’ont pas été envoyées',
     unsentMessage:
       'Certains changements ou envois en attente n’existent que sur ce téléphone. Ils seront perdus si vous vous déconnectez maintenant.',
     unsentConfirm: 'Se déconnecter quand même',

@@ -75,7 +75,7 @@ it('warns before signing out with unsent data', async () => {
   await pressButton('Se déconnecter');
 
   expect(
-    await screen.findByText('Des données ne sont pas envoyées'),
+    await screen.findByText('Des données n’ont pas été envoyées'),
   ).toBeOnTheScreen();
 });
 

@@ -35,7 +35,7 @@ it('loads the four illustrated guides in order', async () => {
     'Les ablutions',
     'La prière',
     'Les ablutions sèches',
-    'La omra',
+    'L’omra',
   ]);
 });
 
