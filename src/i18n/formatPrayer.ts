@@ -10,19 +10,17 @@ import { formatTimeInTimeZone } from '../domain/time/timeZone';
 import { formatDecimal } from './formatQuantity';
 import { t } from './index';
 
-function startsWithVowel(name: string): boolean {
-  return /^[AEIOU]/.test(name.normalize('NFD'));
+/** The French preposition "de" joined to a name: "de Gand", "d’Arlon", "du Caire" or "des Lilas". */
+function prefixWithDe(name: string): string {
+  if (/^[AEIOU]/.test(name.normalize('NFD'))) return `d’${name}`;
+  return `de ${name}`.replace(/^de Le /, 'du ').replace(/^de Les /, 'des ');
 }
 
-/** "Bruxelles", "près de Gand" or "près d’Arlon". */
+/** "Bruxelles" or "près de Gand". */
 export function formatPlaceName({ placeName, isApproximate }: Place): string {
-  if (!isApproximate) return placeName;
-  return t(
-    startsWithVowel(placeName)
-      ? 'prayer.place.nearElided'
-      : 'prayer.place.near',
-    { placeName },
-  );
+  return isApproximate
+    ? t('prayer.place.near', { ofPlace: prefixWithDe(placeName) })
+    : placeName;
 }
 
 /** "1000 Bruxelles", or the name alone for a place without a postal code. */
@@ -90,10 +88,8 @@ export function formatShortPrayerName(prayer: PrayerName): string {
 
 /** "Belgique · heure de Bruxelles". */
 export function formatRegion({ countryName, timeZoneCity }: Region): string {
-  return t(
-    startsWithVowel(timeZoneCity)
-      ? 'prayer.location.regionElided'
-      : 'prayer.location.region',
-    { countryName, timeZoneCity },
-  );
+  return t('prayer.location.region', {
+    countryName,
+    ofCity: prefixWithDe(timeZoneCity),
+  });
 }

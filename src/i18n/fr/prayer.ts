@@ -65,8 +65,7 @@ export const prayer = {
       summary: 'Asr hanafite',
     },
   },
-  place: { near: 'près de {{placeName}}', nearElided: 'près d’{{placeName}}' },
-  location: {
+  place: { near: 'près {{ofPlace}}',  location: {
     title: 'Lieu de prière',
     heading: 'Où priez-vous ?',
     intro:
@@ -85,8 +84,7 @@ export const prayer = {
     query: 'Code postal ou ville',
     cityQuery: 'Ville',
     results: 'Lieux trouvés',
-    region: '{{countryName}} · heure de {{timeZoneCity}}',
-    regionElided: '{{countryName}} · heure d’{{timeZoneCity}}',
+    region: '{{countryName}} · heure {{ofCity}}',
     confirm: 'Voir les horaires',
     useGps: 'Utiliser ma position',
     locating: 'Recherche de votre position…',
