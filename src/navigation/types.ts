@@ -55,7 +55,10 @@ export type ScreenParams = {
   QuizHistory: undefined;
 
   // Questions
-  Questions: undefined;
+  Questions: { tab?: 'public' | 'mine' } | undefined;
+  PublicAnswer: { id: string };
+  MyQuestion: { id: string };
+  AskQuestion: { rejectedId?: string } | undefined;
 
   // Account
   SignIn: { step?: 'signIn' | 'signUp' } | undefined;

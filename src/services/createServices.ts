@@ -21,6 +21,7 @@ import { createSocketPushGateway } from './push/createSocketPushGateway';
 import type { PushGateway } from './push/PushGateway';
 import { setUpPush } from './push/setUpPush';
 import { setUpContentRefresh } from './queries/setUpContentRefresh';
+import { createQuestionService } from './questions/createQuestionService';
 import { createSessionService } from './session/createSessionService';
 import { setUpDeviceLink } from './session/setUpDeviceLink';
 import { createReminderService } from './reminders/createReminderService';
@@ -80,6 +81,7 @@ export function createServices(
       session,
       outbox,
     }),
+    questions: createQuestionService(core, session, outbox),
     quranReaderStore: createQuranReaderStore(core.storeContext),
     recordSync,
     session,

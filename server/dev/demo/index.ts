@@ -8,6 +8,7 @@ import { loadDemoGuideItems } from './guide.js';
 import { loadDemoLessons } from './lessons.js';
 import { loadDemoNews } from './news/index.js';
 import { loadDemoPartners } from './partners.js';
+import { loadDemoQuestions } from './questions/index.js';
 import { loadDemoRecitation } from './recitation.js';
 import { loadDemoReferenceAudio } from './referenceAudio.js';
 import { loadDemoUsers } from './users.js';
@@ -20,6 +21,7 @@ const demoLoaders: { key: string; load: ContentLoader }[] = [
   { key: 'guide', load: loadDemoGuideItems },
   { key: 'partners', load: loadDemoPartners },
   { key: 'referenceAudio', load: loadDemoReferenceAudio },
+  { key: 'questions', load: loadDemoQuestions },
   { key: 'recitation', load: loadDemoRecitation },
 ];
 

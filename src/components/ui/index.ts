@@ -30,6 +30,7 @@ export * from './ScreenBody';
 export * from './ScreenHeader';
 export * from './SearchField';
 export * from './SearchHeader';
+export * from './SearchResults';
 export * from './SectionHeader';
 export * from './SegmentedControl';
 export * from './SelectField';

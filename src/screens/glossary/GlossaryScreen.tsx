@@ -1,15 +1,13 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AutocompleteInput } from 'react-native-autocomplete-input';
 import { NoResults } from '../../components/NoResults';
 import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
 import {
   Screen,
   ScreenBody,
   ScreenHeader,
-  screenStyles,
   SearchField,
+  SearchResults,
 } from '../../components/ui';
 import {
   listGlossaryRows,
@@ -29,30 +27,23 @@ function GlossarySearch({
     () => listGlossaryRows(entries, query),
     [entries, query],
   );
-  const hasRows = rows.length > 0;
   return (
-    <>
-      <AutocompleteInput
-        data={rows}
-        renderTextInput={() => (
-          <SearchField
-            label={t('glossary.search')}
-            value={query}
-            onChangeText={setQuery}
-          />
-        )}
-        renderResultList={GlossaryList}
-        hideResults={!hasRows}
-        containerStyle={hasRows ? screenStyles.fill : styles.inputOnly}
-        inputContainerStyle={[screenStyles.toolbar, styles.input]}
-        listContainerStyle={screenStyles.fill}
-      />
-      {!hasRows && (
+    <SearchResults
+      controls={
+        <SearchField
+          label={t('glossary.search')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      }
+      data={rows}
+      List={GlossaryList}
+      emptyState={
         <ScreenBody>
           <NoResults />
         </ScreenBody>
-      )}
-    </>
+      }
+    />
   );
 }
 
@@ -73,9 +64,3 @@ export function GlossaryScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // The library gives its container `flex: 1` on Android.
-  inputOnly: { flex: 0, flexBasis: 'auto' },
-  input: { borderWidth: 0 },
-});

@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { NewsRow } from '../../components/news/NewsRow';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { PagedListFooter } from '../../components/PagedListFooter';
 import { QueryView } from '../../components/QueryView';
 import {
-  AppText,
   EmptyState,
   FilterChips,
   ListGroupItem,
@@ -20,8 +20,6 @@ import {
 } from '../../domain/news/pushTopics';
 import { useNewsFeed } from '../../hooks/useNews';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { OfflineError } from '../../services/api/ApiError';
-import { colors, spacing } from '../../theme';
 import { FeaturedNewsCard } from './FeaturedNewsCard';
 
 export function NewsFeedScreen(): ReactElement {
@@ -43,22 +41,6 @@ export function NewsFeedScreen(): ReactElement {
         }
       }
     />
-  );
-
-  const footer = (
-    <View style={styles.footer}>
-      {feed.isLoadingMore && (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={colors.primary}
-        />
-      )}
-      {items.length > 0 && feed.error instanceof OfflineError && (
-        <AppText variant="secondary" color="textSecondary" align="center">
-          {t('news.olderOnline')}
-        </AppText>
-      )}
-    </View>
   );
 
   return (
@@ -102,12 +84,12 @@ export function NewsFeedScreen(): ReactElement {
         ListEmptyComponent={
           <QueryView query={feed}>{() => emptyState}</QueryView>
         }
-        ListFooterComponent={footer}
+        ListFooterComponent={
+          <PagedListFooter list={feed} offlineMessage={t('news.olderOnline')} />
+        }
         contentContainerStyle={screenStyles.listContent}
         {...pullToRefresh}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ footer: { paddingTop: spacing.lg } });

@@ -11,18 +11,23 @@ const CACHE_FORMAT_VERSION = '1';
 
 const STALE_TIME_MS = 60_000;
 
-export function createQueryClient(storage: KeyValueStorage): QueryClient {
-  const persister = experimental_createQueryPersister({
+export function createQueryPersister(
+  storage: KeyValueStorage,
+): ReturnType<typeof experimental_createQueryPersister> {
+  return experimental_createQueryPersister({
     storage,
     prefix: 'query',
     buster: CACHE_FORMAT_VERSION,
     maxAge: Infinity,
     filters: { queryKey: [OFFLINE_KEY] },
   });
+}
+
+export function createQueryClient(storage: KeyValueStorage): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: {
-        persister: persister.persisterFn,
+        persister: createQueryPersister(storage).persisterFn,
         staleTime: STALE_TIME_MS,
         // Without a network a query must fail, not pause, so that the screen can say why.
         networkMode: 'always',

@@ -6,6 +6,7 @@ import { createCalendarEventsQuery } from './calendarQueries';
 import { createGuideQuery } from './guideQueries';
 import { createLatestNewsQuery } from './newsQueries';
 import { createPartnersQuery } from './partnerQueries';
+import { createLatestAnswersQuery } from './questionQueries';
 import { createSurahListQuery } from './quranQueries';
 import {
   createArabicQuery,
@@ -36,4 +37,5 @@ export async function prefetchOfflineContent(
   await queryClient.prefetchQuery(createGlossaryQuery(api));
   await queryClient.prefetchQuery(createArabicQuery(api));
   await queryClient.prefetchQuery(createQuizThemesQuery(api));
+  await queryClient.prefetchQuery(createLatestAnswersQuery(api));
 }

@@ -1,17 +1,13 @@
 import type { CoreServices } from '../createCoreServices';
+import { removeStoredQueries } from '../queries/storedQueries';
 
 /** Removes the queries whose key holds `userId`, from memory and from storage. */
 export async function removeUserQueries(
-  { queryClient, adapters: { storage } }: CoreServices,
+  core: CoreServices,
   userId: string,
 ): Promise<void> {
-  queryClient.removeQueries({
+  core.queryClient.removeQueries({
     predicate: ({ queryKey }) => queryKey.includes(userId),
   });
-  const keys = await storage.getAllKeys();
-  await Promise.all(
-    keys
-      .filter((key) => key.startsWith('query') && key.includes(`"${userId}"`))
-      .map((key) => storage.removeItem(key)),
-  );
+  await removeStoredQueries(core, userId);
 }

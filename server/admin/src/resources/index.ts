@@ -3,6 +3,7 @@ import { guideResource } from './guide';
 import { lessonSeriesResource, lessonsResource } from './lessons';
 import { newsResource } from './news';
 import { partnerRequestsResource, partnersResource } from './partners';
+import { assignedQuestionsResource, questionsResource } from './questions';
 import { referenceResources } from './reference';
 import { procedureStepsResource } from './procedures';
 import type { AdminResource } from './resource';
@@ -20,6 +21,8 @@ export const resources: AdminResource[] = [
   ...referenceResources,
   procedureStepsResource,
   travelCountriesResource,
+  questionsResource,
+  assignedQuestionsResource,
   partnersResource,
   partnerRequestsResource,
 ];

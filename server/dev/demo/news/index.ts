@@ -10,7 +10,7 @@ import {
   newsStatusSchema,
 } from '../../../src/features/news/schemas.js';
 import { newsItems } from '../../../src/features/news/tables.js';
-import { getPassage } from '../../../src/features/quran/quranText.js';
+import { quotePassage } from '../quotePassage.js';
 import itemsJson from './items.json' with { type: 'json' };
 
 const HOUR_MS = 60 * 60_000;
@@ -28,8 +28,7 @@ const items = newsInputSchema
 function expandBody(body: string, image: Media | undefined): string {
   return body.replace(/\{\{(.+?)\}\}/g, (_match, name: string) => {
     if (name === 'image' && image) return getMediaUrl(image);
-    const { textAr, textFr, source } = getPassage(name);
-    return `> ${textAr}\n>\n> ${textFr}\n>\n> *${source}*`;
+    return quotePassage(name);
   });
 }
 

@@ -56,7 +56,7 @@ export function registerGuideRoutes(addRoute: AddRoute): void {
     method: 'get',
     path: '/staff/guide-passage',
     summary: 'Preview the verses that a reference names',
-    role: 'editor',
+    role: 'staff',
     query: z.object({ reference: verseReferenceSchema }),
     response: z.object({
       textAr: z.string(),

@@ -1,0 +1,7 @@
+import { getPassage } from '../../src/features/quran/quranText.js';
+
+/** Returns the Quran passage of `reference` as a Markdown quotation. */
+export function quotePassage(reference: string): string {
+  const { textAr, textFr, source } = getPassage(reference);
+  return `> ${textAr}\n>\n> ${textFr}\n>\n> *${source}*`;
+}

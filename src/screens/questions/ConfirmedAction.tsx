@@ -1,0 +1,47 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ConfirmSheet } from '../../components/ui';
+import { useToast } from '../../hooks/useToast';
+import { getErrorMessage } from '../../services/api/ApiError';
+
+interface ConfirmedActionProps {
+  name: 'revoke' | 'delete';
+  run: () => Promise<void>;
+}
+
+/** A button that asks before an irreversible action, and reports its outcome. */
+export function ConfirmedAction({
+  name,
+  run,
+}: ConfirmedActionProps): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const [isConfirming, setIsConfirming] = useState(false);
+  // Toasts, because the outcome may remove this button from the screen.
+  const mutation = useMutation({
+    mutationFn: run,
+    onSuccess: () => showToast(t(`questions.actions.${name}.done`)),
+    onError: (error) => showToast(getErrorMessage(error)),
+  });
+  return (
+    <>
+      <Button
+        label={t(`questions.actions.${name}.label`)}
+        icon={name === 'delete' ? 'trash-can-outline' : 'lock-outline'}
+        variant={name === 'delete' ? 'dangerTonal' : 'tonal'}
+        isBusy={mutation.isPending}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        isDestructive={name === 'delete'}
+        title={t(`questions.actions.${name}.title`)}
+        message={t(`questions.actions.${name}.message`)}
+        confirmLabel={t(`questions.actions.${name}.confirmLabel`)}
+        onClose={() => setIsConfirming(false)}
+        onConfirm={() => mutation.mutate()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  IconButton,
+  Screen,
+  ScreenHeader,
+  screenStyles,
+  SegmentedControl,
+} from '../../components/ui';
+import type { ScreenProps } from '../../navigation/types';
+import { MembersOnly } from './MembersOnly';
+import { MyQuestionList } from './MyQuestionList';
+import { PublicAnswerSearch } from './PublicAnswerSearch';
+import { useAskAction } from './useAskAction';
+
+const TABS = ['public', 'mine'] as const;
+
+export function QuestionsScreen({
+  navigation,
+  route,
+}: ScreenProps<'Questions'>): ReactElement {
+  const { t } = useTranslation();
+  const askAction = useAskAction();
+  const tab = route.params?.tab === 'mine' ? 'mine' : 'public';
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('questions.title')}
+        action={
+          tab === 'public' && <IconButton {...askAction} variant="primary" />
+        }
+      />
+      <View style={screenStyles.toolbar}>
+        <SegmentedControl<(typeof TABS)[number]>
+          label={t('questions.title')}
+          value={tab}
+          onChange={(value) => navigation.setParams({ tab: value })}
+          options={TABS.map((value) => ({
+            value,
+            label: t(`questions.tabs.${value}`),
+          }))}
+        />
+      </View>
+      {tab === 'public' ? (
+        <PublicAnswerSearch />
+      ) : (
+        <MembersOnly>
+          {(userId) => <MyQuestionList userId={userId} />}
+        </MembersOnly>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import type { Outbox } from '../../sync/outbox/createOutbox';
+import type { OutboxQueue } from '../../sync/outbox/outboxTypes';
+import type { CoreServices } from '../createCoreServices';
+import {
+  createLatestAnswersQuery,
+  createMyQuestionsQuery,
+  PUBLIC_ANSWERS_KEY,
+  type Question,
+} from '../queries/questionQueries';
+import {
+  removeStoredQueries,
+  updateStoredQuery,
+} from '../queries/storedQueries';
+import type { SessionService } from '../session/createSessionService';
+
+export type QuestionPayload = Pick<Question, 'topic' | 'text' | 'isPublic'>;
+
+export interface QuestionService {
+  queue: OutboxQueue<QuestionPayload>;
+  withdraw(id: string): Promise<void>;
+  revokeConsent(id: string): Promise<void>;
+}
+
+function mergeQuestion(questions: Question[], question: Question): Question[] {
+  return questions.some(({ id }) => id === question.id)
+    ? questions.map((other) => (other.id === question.id ? question : other))
+    : [question, ...questions];
+}
+
+export function createQuestionService(
+  core: CoreServices,
+  session: SessionService,
+  outbox: Outbox,
+): QuestionService {
+  const { api, queryClient, lifecycle, reportError } = core;
+
+  /** Stores the reply of `request`, then reloads the list, which a refusal also shows to be stale. */
+  async function applyWrite(request: () => Promise<Question>): Promise<void> {
+    const { queryKey } = createMyQuestionsQuery(api, session.getOwnerId());
+    const signal = session.getSignal();
+    try {
+      const question = await request();
+      await updateStoredQuery<Question[]>(
+        core,
+        queryKey,
+        (questions = []) => mergeQuestion(questions, question),
+        signal,
+      ).catch(reportError);
+    } finally {
+      if (!signal.aborted) void queryClient.invalidateQueries({ queryKey });
+    }
+  }
+
+  /** Drops this phone's copies of the public answers, one of which may have become private. */
+  async function resetPublicAnswers(): Promise<void> {
+    await removeStoredQueries(core, PUBLIC_ANSWERS_KEY);
+    void queryClient.resetQueries({
+      predicate: ({ queryKey }) => queryKey.includes(PUBLIC_ANSWERS_KEY),
+    });
+    void queryClient.prefetchQuery(createLatestAnswersQuery(api));
+  }
+
+  /** Keeps the list readable offline, where it also gives the count of open questions. */
+  async function refreshMyQuestions(): Promise<void> {
+    if (session.getStatus() !== 'signedIn') return;
+    const query = createMyQuestionsQuery(api, session.getOwnerId());
+    await queryClient.prefetchQuery(query);
+  }
+
+  lifecycle.addRefreshTask(refreshMyQuestions);
+  session.onChange(() => void refreshMyQuestions());
+  session.addMemberData({
+    hasUnsentData: () => false,
+    async removeData(_userId, reason) {
+      if (reason === 'accountDeletion') await resetPublicAnswers();
+    },
+  });
+
+  return {
+    queue: outbox.createQueue<QuestionPayload>({
+      kind: 'question',
+      send: ({ id, payload }, options) =>
+        applyWrite(() =>
+          api.post('/questions', { ...options, body: { ...payload, id } }),
+        ),
+    }),
+    withdraw: (id) =>
+      applyWrite(() => api.delete('/questions/{id}', { path: { id } })),
+    async revokeConsent(id) {
+      await applyWrite(() =>
+        api.delete('/questions/{id}/consent', { path: { id } }),
+      );
+      await resetPublicAnswers();
+    },
+  };
+}
