@@ -1,6 +1,7 @@
 import type { PlatformAdapters } from '../../src/platform/PlatformAdapters';
 import { createSimulatedAdapters } from '../device/createSimulatedAdapters';
 import type { SimulatedDevice } from '../device/createSimulatedDevice';
+import { rejectEmptyValues } from '../device/storageLimits';
 import { createMemoryFilePicker } from './createMemoryFilePicker';
 import { createMemoryFileSystem } from './createMemoryFileSystem';
 import { createMemoryAudioPlayer } from './createMemoryAudioPlayer';
@@ -25,7 +26,7 @@ export function createMemoryAdapters(device: SimulatedDevice) {
     filePicker: createMemoryFilePicker(),
     fileSystem: createMemoryFileSystem(),
     pdfPrinter: createMemoryPdfPrinter(),
-    secureStorage: createMemoryStorage(),
+    secureStorage: rejectEmptyValues(createMemoryStorage()),
     storage: createMemoryStorage(),
     WebView: createMemoryWebView(),
   };

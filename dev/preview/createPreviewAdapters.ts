@@ -1,6 +1,7 @@
 import type { PlatformAdapters } from '../../src/platform/PlatformAdapters';
 import { createSimulatedAdapters } from '../device/createSimulatedAdapters';
 import type { SimulatedDevice } from '../device/createSimulatedDevice';
+import { rejectEmptyValues } from '../device/storageLimits';
 import { createBrowserFilePicker } from './createBrowserFilePicker';
 import { createBrowserFileSystem } from './createBrowserFileSystem';
 import { BrowserWebView } from './BrowserWebView';
@@ -20,7 +21,7 @@ export async function createPreviewAdapters(
     filePicker: createBrowserFilePicker(),
     fileSystem: await createBrowserFileSystem(),
     pdfPrinter: createBrowserPdfPrinter(),
-    secureStorage: createBrowserStorage('keychain'),
+    secureStorage: rejectEmptyValues(createBrowserStorage('keychain')),
     storage: createBrowserStorage('storage'),
     WebView: BrowserWebView,
   };
