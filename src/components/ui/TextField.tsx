@@ -49,6 +49,8 @@ export function TextField({
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
+          // A multiline field grows. iOS then scrolls the screen to the caret only if the field cannot scroll.
+          scrollEnabled={!inputProps.multiline}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
