@@ -65,7 +65,8 @@ export const prayer = {
       summary: 'Asr hanafite',
     },
   },
-  place: { near: 'près {{ofPlace}}',  location: {
+  place: { near: 'près {{ofPlace}}' },
+  location: {
     title: 'Lieu de prière',
     heading: 'Où priez-vous ?',
     intro:
