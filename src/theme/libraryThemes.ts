@@ -1,7 +1,8 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
 import {
   configureFonts,
-  MD3LightTheme,
+  // Paper's Babel plugin has no mapping for `MD3LightTheme`, and would bundle the whole library.
+  DefaultTheme as MD3LightTheme,
   type MD3Theme,
 } from 'react-native-paper';
 import { colors } from './colors';
