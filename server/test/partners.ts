@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, readdir } from 'node:fs/promises';
 import type { Test } from 'supertest';
+import type { Context } from '../src/context.js';
 import { getOnlyRow } from '../src/db/database.js';
 import { getAttachmentDirectory } from '../src/features/partnerRequests/attachments.js';
 import { partners, type PartnerRow } from '../src/features/partners/tables.js';
@@ -17,7 +18,7 @@ export const PARTNER_INPUT = {
 };
 
 export async function createPartner(
-  { db }: TestServer,
+  { db }: Context,
   overrides: Partial<PartnerRow> = {},
 ): Promise<PartnerRow> {
   const values = { ...PARTNER_INPUT, position: 1, isPublished: true };

@@ -11,7 +11,7 @@ import { memberRecords, syncCounters, type RecordKind } from './tables.js';
 
 export const MAX_RECORD_COUNT = 50_000;
 
-interface RecordChange {
+export interface RecordChange {
   key: string;
   value: object | null;
   changedAt: number;
