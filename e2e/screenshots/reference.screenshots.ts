@@ -42,6 +42,8 @@ test('Glossary', async ({ phone, page }) => {
   await phone.setState({ isOnline: true });
   await page.getByRole('searchbox').waitFor();
   await captureScreen(page, 'glossary/index', { isMain });
+  await page.getByRole('radio', { name: 'D', exact: true }).click();
+  await captureScreen(page, 'glossary/initial');
   await page.getByRole('searchbox').fill('ablutions');
   await captureScreen(page, 'glossary/search');
   await page.getByRole('searchbox').fill('xyz');

@@ -21,6 +21,7 @@ export * from './ListGroup';
 export * from './ListRow';
 export * from './Medallion';
 export * from './Notice';
+export * from './NumberStar';
 export * from './Option';
 export * from './OptionSheet';
 export * from './PatternBackground';

@@ -25,7 +25,7 @@ const entries = buildGlossaryIndex(
 );
 
 function findTerms(query: string) {
-  return searchGlossary(entries, query).map(({ term }) => term.term);
+  return searchGlossary(entries, query).map(({ term }) => term);
 }
 
 it('indexes terms by their first letter without transliteration marks', () => {

@@ -57,32 +57,32 @@ const MATCHERS: ((entry: GlossaryEntry, queryKey: string) => boolean)[] = [
 /** The article, which people type before an Arabic word and the entries omit. */
 const LEADING_ARTICLE = /^(?:(?:al|el|le|la|les) |ال)(?=..)/;
 
-/** Returns the matching entries, best first and then in alphabetical order. */
+/** Returns the matching terms, best first and then in alphabetical order. */
 export function searchGlossary(
   entries: readonly GlossaryEntry[],
   query: string,
-): GlossaryEntry[] {
+): GlossaryTerm[] {
   const queryKey = normalizeSearchText(query);
   const queryKeys = [queryKey, queryKey.replace(LEADING_ARTICLE, '')];
   const matches = MATCHERS.flatMap((isMatch) =>
     entries.filter((entry) => queryKeys.some((key) => isMatch(entry, key))),
   );
-  return [...new Set(matches)];
+  return [...new Set(matches)].map(({ term }) => term);
 }
 
 /** A term, or the initial that heads the terms after it. */
 export type GlossaryRow = GlossaryTerm | string;
 
-/** Every term under its initial for a blank `query`, otherwise the ranked matches. */
-export function listGlossaryRows(
+export function listInitials(entries: readonly GlossaryEntry[]): string[] {
+  return [...new Set(entries.map(({ initial }) => initial))];
+}
+
+/** The terms that start with each of `initials`, under that initial. */
+export function groupByInitial(
   entries: readonly GlossaryEntry[],
-  query: string,
+  initials: readonly string[],
 ): GlossaryRow[] {
-  if (normalizeSearchText(query) !== '') {
-    return searchGlossary(entries, query).map(({ term }) => term);
-  }
-  const initials = new Set(entries.map(({ initial }) => initial));
-  return [...initials].flatMap((initial) => [
+  return initials.flatMap((initial) => [
     initial,
     ...entries
       .filter((entry) => entry.initial === initial)

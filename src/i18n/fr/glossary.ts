@@ -3,5 +3,5 @@ export const glossary = {
   count_one: '{{count}} terme',
   count_other: '{{count}} termes',
   search: 'Rechercher un terme',
-  goToLetter: 'Aller à la lettre {{letter}}',
+  index: 'Index de A à Z',
 } as const;

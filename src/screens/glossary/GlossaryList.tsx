@@ -4,58 +4,49 @@ import { StyleSheet, type FlatListProps } from 'react-native';
 import { AppText, ListGroupItem, screenStyles } from '../../components/ui';
 import type { GlossaryRow } from '../../domain/glossary/glossaryIndex';
 import { spacing } from '../../theme';
-import { LetterIndex } from './LetterIndex';
 import { TermRow } from './TermRow';
 
-/** The terms under their initials with the A–Z index, or the ranked results of a search. */
+/** The terms under their initials, or the ranked results of a search. */
 export function GlossaryList({
   data,
 }: FlatListProps<GlossaryRow>): ReactElement {
-  const listRef = useRef<FlashListRef<GlossaryRow>>(null);
   const rows = Array.from(data ?? []);
-  const initials = rows.filter((row) => typeof row === 'string');
+  const listRef = useRef<FlashListRef<GlossaryRow>>(null);
+  const isSearchResult = typeof rows[0] !== 'string';
 
   useLayoutEffect(() => listRef.current?.scrollToTop(), [data]);
 
   return (
-    <>
-      {initials.length > 0 && (
-        <LetterIndex
-          letters={initials}
-          onSelect={(letter) =>
-            void listRef.current?.scrollToIndex({ index: rows.indexOf(letter) })
-          }
-        />
-      )}
-      <FlashList
-        ref={listRef}
-        data={rows}
-        keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
-        getItemType={(row) => typeof row}
-        renderItem={({ item, index }) =>
-          typeof item === 'string' ? (
-            <AppText
-              role="heading"
-              variant="heading"
-              color="goldText"
-              style={styles.initial}
-            >
-              {item}
-            </AppText>
-          ) : (
-            <ListGroupItem
-              isFirst={typeof rows[index - 1] !== 'object'}
-              isLast={typeof rows[index + 1] !== 'object'}
-            >
-              <TermRow term={item} />
-            </ListGroupItem>
-          )
-        }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={screenStyles.listContent}
-      />
-    </>
+    <FlashList
+      ref={listRef}
+      data={rows}
+      keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+      getItemType={(row) => typeof row}
+      renderItem={({ item, index }) =>
+        typeof item === 'string' ? (
+          <AppText
+            role="heading"
+            variant="heading"
+            color="goldText"
+            style={styles.initial}
+          >
+            {item}
+          </AppText>
+        ) : (
+          <ListGroupItem
+            isFirst={typeof rows[index - 1] !== 'object'}
+            isLast={typeof rows[index + 1] !== 'object'}
+          >
+            <TermRow term={item} />
+          </ListGroupItem>
+        )
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      // Rows outside the viewport would be rendered again at each keystroke.
+      drawDistance={isSearchResult ? 0 : undefined}
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={screenStyles.listContent}
+    />
   );
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { NoResults } from '../../components/NoResults';
 import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
 import {
+  FilterChips,
   Screen,
   ScreenBody,
   ScreenHeader,
@@ -10,7 +11,9 @@ import {
   SearchResults,
 } from '../../components/ui';
 import {
-  listGlossaryRows,
+  groupByInitial,
+  listInitials,
+  searchGlossary,
   type GlossaryEntry,
 } from '../../domain/glossary/glossaryIndex';
 import { useGlossaryIndex } from '../../hooks/useGlossary';
@@ -23,18 +26,37 @@ function GlossarySearch({
 }): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const [initial, setInitial] = useState<string>();
+  const initials = useMemo(() => listInitials(entries), [entries]);
+  const isSearching = query.trim() !== '';
   const rows = useMemo(
-    () => listGlossaryRows(entries, query),
-    [entries, query],
+    () =>
+      isSearching
+        ? searchGlossary(entries, query)
+        : groupByInitial(entries, initial ? [initial] : initials),
+    [query, entries, initial, initials, isSearching],
   );
   return (
     <SearchResults
       controls={
-        <SearchField
-          label={t('glossary.search')}
-          value={query}
-          onChangeText={setQuery}
-        />
+        <>
+          <SearchField
+            label={t('glossary.search')}
+            value={query}
+            onChangeText={setQuery}
+          />
+          {!isSearching && (
+            <FilterChips
+              label={t('glossary.index')}
+              value={initial}
+              onChange={setInitial}
+              options={[
+                { value: undefined, label: t('common.all') },
+                ...initials.map((value) => ({ value, label: value })),
+              ]}
+            />
+          )}
+        </>
       }
       data={rows}
       List={GlossaryList}

@@ -1,62 +1,59 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
 import { NoResults } from '../../components/NoResults';
 import { ListGroupItem, ListRow, screenStyles } from '../../components/ui';
-import { createTextFilter } from '../../domain/text/createTextFilter';
-import type { Occasion } from '../../services/queries/referenceQueries';
+import type {
+  Invocation,
+  Occasion,
+} from '../../services/queries/referenceQueries';
 
-interface InvocationResultsProps {
-  occasions: Occasion[];
-  searchText: string;
+interface InvocationResult {
+  occasion: Occasion;
+  invocation: Invocation;
 }
 
-function createInvocationFilter(occasions: Occasion[]) {
-  return createTextFilter(
-    occasions.flatMap((occasion) =>
-      occasion.invocations.map((invocation) => ({ occasion, invocation })),
-    ),
-    ({ occasion, invocation: { title, textAr, transliteration, textFr } }) => [
-      occasion.title,
-      title,
-      textAr,
-      transliteration,
-      textFr,
-    ],
-  );
-}
-
-export function InvocationResults({
-  occasions,
-  searchText,
-}: InvocationResultsProps): ReactElement {
+const ResultRow = memo(function ResultRow({
+  occasion,
+  invocation,
+}: InvocationResult): ReactElement {
   const navigation = useNavigation();
-  const filter = useMemo(() => createInvocationFilter(occasions), [occasions]);
-  const results = filter(searchText);
   return (
-    <FlashList
+    <ListRow
+      icon={occasion.icon}
+      title={invocation.title}
+      subtitle={occasion.title}
+      onPress={() =>
+        navigation.navigate('Occasion', {
+          id: occasion.id,
+          invocationId: invocation.id,
+        })
+      }
+    />
+  );
+});
+
+/** A `FlatList` keeps the rows that still match a keystroke; `FlashList` would measure them all again. */
+export function InvocationResults({
+  results,
+}: {
+  results: InvocationResult[];
+}): ReactElement {
+  return (
+    <FlatList
+      windowSize={2}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={8}
       data={results}
       keyExtractor={({ invocation }) => invocation.id}
-      renderItem={({ item: { occasion, invocation }, index }) => (
+      renderItem={({ item, index }) => (
         <ListGroupItem
           isFirst={index === 0}
           isLast={index === results.length - 1}
         >
-          <ListRow
-            icon={occasion.icon}
-            title={invocation.title}
-            subtitle={occasion.title}
-            onPress={() =>
-              navigation.navigate('Occasion', {
-                id: occasion.id,
-                invocationId: invocation.id,
-              })
-            }
-          />
+          <ResultRow {...item} />
         </ListGroupItem>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       ListEmptyComponent={NoResults}
       contentContainerStyle={screenStyles.listContent}
     />

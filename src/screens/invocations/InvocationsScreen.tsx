@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
 import {
   Screen,
@@ -8,14 +8,36 @@ import {
   screenStyles,
   SearchField,
 } from '../../components/ui';
+import { createTextFilter } from '../../domain/text/createTextFilter';
 import { useOccasions } from '../../hooks/useInvocations';
+import type { Occasion } from '../../services/queries/referenceQueries';
 import { InvocationResults } from './InvocationResults';
 import { OccasionGroups } from './OccasionGroups';
+
+function createInvocationFilter(occasions: Occasion[] = []) {
+  return createTextFilter(
+    occasions.flatMap((occasion) =>
+      occasion.invocations.map((invocation) => ({ occasion, invocation })),
+    ),
+    ({ occasion, invocation: { title, textAr, transliteration, textFr } }) => [
+      occasion.title,
+      title,
+      textAr,
+      transliteration,
+      textFr,
+    ],
+  );
+}
 
 export function InvocationsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useOccasions();
   const [searchText, setSearchText] = useState('');
+  const filter = useMemo(
+    () => createInvocationFilter(query.data),
+    [query.data],
+  );
+  const isSearching = searchText.trim() !== '';
   const title = t('invocations.title');
   if (!query.data?.length) {
     return <ContentPlaceholder title={title} query={query} reason="empty" />;
@@ -30,11 +52,13 @@ export function InvocationsScreen(): ReactElement {
           onChangeText={setSearchText}
         />
       </View>
-      {searchText.trim() === '' ? (
+      {/* Hidden rather than unmounted, which would slow the first and the last keystroke. */}
+      <View style={isSearching ? styles.hidden : screenStyles.fill}>
         <OccasionGroups occasions={query.data} />
-      ) : (
-        <InvocationResults occasions={query.data} searchText={searchText} />
-      )}
+      </View>
+      {isSearching && <InvocationResults results={filter(searchText)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

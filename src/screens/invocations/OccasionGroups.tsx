@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TileGrid, TopicTile } from '../../components/reference/TopicTile';
 import {
@@ -16,7 +16,7 @@ import { getOccasionTint } from './getOccasionTint';
 
 const GROUPS = ['daily', 'worship', 'life', 'hardship'] as const;
 
-export function OccasionGroups({
+export const OccasionGroups = memo(function OccasionGroups({
   occasions,
 }: {
   occasions: Occasion[];
@@ -78,4 +78,4 @@ export function OccasionGroups({
       })}
     </ScreenBody>
   );
-}
+});

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, ArabicText, Card, Star } from '../../components/ui';
+import { AppText, ArabicText, Card, NumberStar } from '../../components/ui';
 import type { DivineName } from '../../services/queries/referenceQueries';
 import { colors, spacing } from '../../theme';
 
@@ -10,36 +10,26 @@ export const TILE_MARGIN = spacing.md / 2;
 
 interface NameTileProps {
   name: DivineName;
-  /** The name that the player holds. */
-  isCurrent: boolean;
+  isPlaying: boolean;
 }
 
 export const NameTile = memo(function NameTile({
   name: { number, textAr, transliteration, meaningFr },
-  isCurrent,
+  isPlaying,
 }: NameTileProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Card
-      tone={isCurrent ? 'primary' : 'surface'}
+      tone={isPlaying ? 'primary' : 'surface'}
       isPadded={false}
       label={t('names.tileLabel', { number, transliteration, meaningFr })}
       onPress={() =>
         navigation.navigate('DivineName', { number: String(number) })
       }
-      style={[styles.tile, isCurrent && styles.currentTile]}
+      style={[styles.tile, isPlaying && styles.playingTile]}
     >
-      <Star size={32} stroke={colors.gold}>
-        <AppText
-          variant="caption"
-          weight="medium"
-          color="goldText"
-          allowFontScaling={false}
-        >
-          {number}
-        </AppText>
-      </Star>
+      <NumberStar number={number} />
       <ArabicText size={30} color="primary" align="center">
         {textAr}
       </ArabicText>
@@ -60,5 +50,5 @@ const styles = StyleSheet.create({
     margin: TILE_MARGIN,
     padding: spacing.md,
   },
-  currentTile: { borderColor: colors.primary },
+  playingTile: { borderColor: colors.primary },
 });

@@ -6,13 +6,13 @@ import { QueryView } from '../../components/QueryView';
 import {
   EmptyState,
   ListGroupItem,
+  NumberStar,
   Screen,
   ScreenHeader,
   screenStyles,
 } from '../../components/ui';
 import { getRecitationPackId } from '../../domain/packs/packId';
 import { useSurahs } from '../../hooks/useQuran';
-import { NumberStar } from './NumberStar';
 
 export function RecitationDownloadsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -2,11 +2,10 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, ListGroup, ListRow } from '../../components/ui';
+import { AppText, ListGroup, ListRow, NumberStar } from '../../components/ui';
 import { useSurahs } from '../../hooks/useQuran';
 import type { Surah } from '../../services/queries/quranQueries';
 import { spacing } from '../../theme';
-import { NumberStar } from './NumberStar';
 
 const NEIGHBORS = [
   { offset: 1, labelKey: 'quran.nextSurah' },

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ArabicText, ListRow } from '../../components/ui';
+import { ArabicText, ListRow, NumberStar } from '../../components/ui';
 import type { SurahMatch } from '../../domain/quran/searchSurahs';
 import type { SurahSummary } from '../../services/queries/quranQueries';
-import { NumberStar } from './NumberStar';
 
 export const SurahRow = memo(function SurahRow({
   surah,

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BookmarkButton } from '../../components/BookmarkButton';
 import { PlayButton } from '../../components/player/PlayButton';
-import { IconButton } from '../../components/ui';
+import { IconButton, NumberStar } from '../../components/ui';
 import { formatVerseId } from '../../domain/quran/verseId';
 import { useTrackStatus } from '../../hooks/usePlayer';
 import { useShareText } from '../../hooks/useShareText';
 import type { Surah, Verse } from '../../services/queries/quranQueries';
 import { colors, radii, spacing } from '../../theme';
-import { NumberStar } from './NumberStar';
 import { VerseText } from './VerseText';
 import { createVerseTrack } from './verseTracks';
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { colors } from '../../theme';
-import { AppText, Star } from '../../components/ui';
+import { AppText } from './AppText';
+import { Star } from './Star';
 
-/** The number of a surah or of a verse. */
+/** The number of a surah, a verse or a name. */
 export function NumberStar({ number }: { number: number }): ReactElement {
   return (
     <Star size={38} stroke={colors.gold}>

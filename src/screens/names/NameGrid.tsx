@@ -1,0 +1,95 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  memo,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { NoResults } from '../../components/NoResults';
+import { AppText, useReducedMotion } from '../../components/ui';
+import { createTextFilter } from '../../domain/text/createTextFilter';
+import type { DivineName } from '../../services/queries/referenceQueries';
+import { spacing } from '../../theme';
+import { NameTile, TILE_MARGIN } from './NameTile';
+
+interface NameGridProps {
+  names: DivineName[];
+  searchText: string;
+  /** The name to highlight and keep in view. */
+  playingId: string | null;
+}
+
+function getSearchTexts(name: DivineName): string[] {
+  const { number, textAr, transliteration, meaningFr } = name;
+  return [String(number), textAr, transliteration, meaningFr];
+}
+
+export const NameGrid = memo(function NameGrid({
+  names,
+  searchText,
+  playingId,
+}: NameGridProps): ReactElement {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<DivineName>>(null);
+  const isMotionReduced = useReducedMotion();
+  const filter = useMemo(
+    () => createTextFilter(names, getSearchTexts),
+    [names],
+  );
+  const matches = useMemo(() => filter(searchText), [filter, searchText]);
+  const playingIndex = matches.findIndex(({ id }) => id === playingId);
+  const isSearching = searchText !== '';
+
+  useLayoutEffect(() => listRef.current?.scrollToTop(), [searchText]);
+
+  useEffect(() => {
+    if (playingIndex === -1) return;
+    void listRef.current?.scrollToIndex({
+      index: playingIndex,
+      viewPosition: 0.5,
+      animated: !isMotionReduced,
+    });
+  }, [playingIndex, isMotionReduced]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={matches}
+      numColumns={2}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <NameTile name={item} isPlaying={item.id === playingId} />
+      )}
+      maintainVisibleContentPosition={{ disabled: true }}
+      // Tiles outside the viewport would be rendered again at each keystroke.
+      drawDistance={isSearching ? 0 : undefined}
+      keyboardShouldPersistTaps="handled"
+      ListEmptyComponent={NoResults}
+      ListFooterComponent={
+        isSearching ? null : (
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            align="center"
+            style={styles.origin}
+          >
+            {t('names.origin')}
+          </AppText>
+        )
+      }
+      contentContainerStyle={styles.grid}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: {
+    paddingHorizontal: spacing.lg - TILE_MARGIN,
+    paddingBottom: spacing.xl,
+  },
+  origin: { paddingTop: spacing.md, paddingHorizontal: spacing.lg },
+});
