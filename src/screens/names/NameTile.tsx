@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
+    gap: spacing.xs,
     margin: TILE_MARGIN,
     padding: spacing.md,
   },

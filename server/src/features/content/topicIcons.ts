@@ -16,7 +16,6 @@ export const TOPIC_ICONS = [
   'medical-bag',
   'moon-waning-crescent',
   'mosque',
-  'rug',
   'sign-direction',
   'silverware-fork-knife',
   'star-four-points-outline',

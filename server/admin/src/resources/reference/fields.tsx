@@ -41,7 +41,6 @@ const ICON_LABELS: Record<Schemas['TopicIcon'], string> = {
   'sign-direction': 'Panneau',
   'weather-pouring': 'Pluie',
   alarm: 'Réveil',
-  rug: 'Tapis',
   'medical-bag': 'Trousse de soins',
 };
 
