@@ -4,7 +4,7 @@ import { assertEmpty } from './commands';
 import type { ReleaseBundle } from './releaseBundle';
 
 const PRODUCTION_MODULE =
-  /^(?:__prelude__$|require-|index\.js$|app\.json$|src\/|assets\/|node_modules\/)/;
+  /^(?:__prelude__$|__debugid__$|require-|index\.js$|app\.json$|src\/|assets\/|node_modules\/)/;
 const DEVELOPMENT_MODULE =
   /^src\/.*\.test\.tsx?$|^node_modules\/(?:react-native-web|react-dom)\//;
 const TEST_CREDENTIALS = Object.values(testLogins).flatMap(
