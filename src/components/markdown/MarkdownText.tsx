@@ -6,10 +6,32 @@ import Markdown, {
 } from 'react-native-markdown-display';
 import { isAllowedLink, isOwnMediaPath } from '../../domain/links/markdownUrls';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { ArabicText, screenStyles } from '../ui';
 import { MarkdownImage } from './MarkdownImage';
 import { compactMarkdownStyles, markdownStyles } from './markdownStyles';
 
 const parser = MarkdownIt({ html: false, linkify: true });
+
+/** Arabic letters and marks, with no Latin letter. */
+const ARABIC_TEXT = /^(?=.*[\u0621-\u064a])[^A-Za-z]+$/s;
+
+/** The interface font lacks the marks of Quranic text. */
+const renderTextGroup: RenderRules['textgroup'] = (node, children) => {
+  const isPlain = node.children.every(({ type }) => type === 'text');
+  const text = node.children.map(({ content }) => content).join('');
+  return isPlain && ARABIC_TEXT.test(text) ? (
+    <ArabicText
+      key={node.key}
+      script="quran"
+      size={21}
+      style={screenStyles.fill}
+    >
+      {text}
+    </ArabicText>
+  ) : (
+    <Text key={node.key}>{children}</Text>
+  );
+};
 
 function createRules(openUrl: (url: string) => void): RenderRules {
   const renderLink: RenderRules['link'] = ({ key, attributes }, children) => {
@@ -28,6 +50,7 @@ function createRules(openUrl: (url: string) => void): RenderRules {
   };
   return {
     link: renderLink,
+    textgroup: renderTextGroup,
     blocklink: (_node, children) => children,
     image: ({ key, attributes, children }) => {
       const path = String(attributes.src);

@@ -102,6 +102,12 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 132, textAlignVertical: 'top' },
+  // Without the overlap, because scrolled text would pass over the label.
+  multiline: {
+    minHeight: 132,
+    marginTop: 0,
+    paddingTop: 0,
+    textAlignVertical: 'top',
+  },
   message: { paddingTop: spacing.xs, paddingHorizontal: spacing.xs },
 });

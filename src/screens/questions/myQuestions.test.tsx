@@ -7,6 +7,7 @@ import {
 import { fillFields, pressButton } from '../../../dev/testing/formActions';
 import { OTHER_MEMBER, signInMember } from '../../../dev/testing/members';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { fonts } from '../../theme';
 
 const TEXT = 'Le jeûne est-il rompu par un oubli ?';
 const PAYLOAD = { topic: 'fasting', text: TEXT, isPublic: false };
@@ -127,6 +128,12 @@ describe('the detail', () => {
 
     expect(screen.getByText(ANSWER.answer)).toBeOnTheScreen();
     expect(screen.getByText(ANSWER.scholarTitle)).toBeOnTheScreen();
+  });
+
+  it('sets an Arabic paragraph of the answer in the Quran font', async () => {
+    await renderDetail(createQuestion({ ...ANSWER, answer: 'Oui.\n\n> صلاة' }));
+
+    expect(screen.getByText('صلاة')).toHaveStyle({ fontFamily: fonts.quran });
   });
 
   it('shows the reason of a rejection', async () => {
