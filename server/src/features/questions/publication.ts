@@ -8,6 +8,8 @@ import { findPublishedIds, type AnswerFilter } from './search.js';
 import { publishedAnswers, questions, type QuestionRow } from './tables.js';
 
 const EXCERPT_LENGTH = 160;
+/** Only this much Markdown is parsed for an excerpt. */
+const EXCERPT_SOURCE_LENGTH = 800;
 
 /** Makes `publishedAnswers` agree with `rows`. Call it in the transaction that wrote them. */
 export async function updatePublication(
@@ -56,7 +58,10 @@ export async function readPublicAnswers(
     .toSorted((left, right) => ids.indexOf(left.id) - ids.indexOf(right.id))
     .map((row) => ({
       ...row,
-      excerpt: createExcerpt(row.answer, EXCERPT_LENGTH),
+      excerpt: createExcerpt(
+        row.answer.slice(0, EXCERPT_SOURCE_LENGTH),
+        EXCERPT_LENGTH,
+      ),
     }));
 }
 

@@ -4,7 +4,7 @@ import { createSearchQueries } from './lexemes.js';
 import { publishedAnswers, type QuestionRow } from './tables.js';
 
 /** A condition that matches fewer than one recent row in this many is left to the GIN index. */
-const SCANNED_ROWS_PER_RESULT = 50;
+const SCANNED_ROWS_PER_RESULT = 25;
 
 const { id, answeredAt, questionLexemes, allLexemes } = publishedAnswers;
 const newestFirst = [desc(answeredAt), desc(id)];
@@ -57,11 +57,12 @@ async function findRankedMatches(
   query: SQL,
   scope: SearchScope,
 ): Promise<string[]> {
-  const inQuestion = sql`${questionLexemes} @@ ${query}`;
-  const questionIds = await findNewestMatches(db, inQuestion, scope);
-  if (questionIds.length === scope.limit) return questionIds;
-  const anywhere = sql`${allLexemes} @@ ${query}`;
+  // The subquery hides the words from the planner, which then always takes the GIN index.
+  const anywhere = sql`${allLexemes} @@ (select ${query})`;
   const otherIds = await findNewestMatches(db, anywhere, scope);
+  if (otherIds.length === 0) return [];
+  const inQuestion = sql`${questionLexemes} @@ (select ${query})`;
+  const questionIds = await findNewestMatches(db, inQuestion, scope);
   return [...new Set([...questionIds, ...otherIds])].slice(0, scope.limit);
 }
 
