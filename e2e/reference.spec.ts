@@ -1,16 +1,6 @@
-import type { Phone } from './support/createPhone';
 import { expect, test } from './support/fixtures';
 import { signIn, signInNewMember } from './support/members';
-import { answerQuestions } from './support/quiz';
-
-async function playPrayerQuiz(phone: Phone, correctCount: number) {
-  await phone.openLink('quiz');
-  await phone.pressButton(/^La prière/);
-  await answerQuestions(
-    phone,
-    Array.from({ length: 10 }, (_, index) => index < correctCount),
-  );
-}
+import { playPrayerQuiz } from './support/quiz';
 
 test('acceptance 8: a visitor with 7 correct answers sees 7/10', async ({
   phone,

@@ -32,3 +32,15 @@ export async function answerQuestions(
     await phone.pressButton(/Question suivante|Voir le résultat/);
   }
 }
+
+export async function playPrayerQuiz(
+  phone: Phone,
+  correctCount: number,
+): Promise<void> {
+  await phone.openLink('quiz');
+  await phone.pressButton(/^La prière/);
+  await answerQuestions(
+    phone,
+    Array.from({ length: 10 }, (_, index) => index < correctCount),
+  );
+}

@@ -23,12 +23,12 @@ export function generateDatabaseUrl(namePrefix: string): string {
   );
 }
 
-async function queryMaintenanceDatabase(
+export async function queryDatabase(
   databaseUrl: string,
   statement: string,
   values?: string[],
 ): Promise<pg.QueryResult> {
-  const client = new pg.Client(replaceDatabaseName(databaseUrl, 'postgres'));
+  const client = new pg.Client(databaseUrl);
   await client.connect().catch((error: unknown) => {
     throw createConnectionError(databaseUrl, error);
   });
@@ -37,6 +37,18 @@ async function queryMaintenanceDatabase(
   } finally {
     await client.end();
   }
+}
+
+function queryMaintenanceDatabase(
+  databaseUrl: string,
+  statement: string,
+  values?: string[],
+): Promise<pg.QueryResult> {
+  return queryDatabase(
+    replaceDatabaseName(databaseUrl, 'postgres'),
+    statement,
+    values,
+  );
 }
 
 export async function createDatabaseIfMissing(
