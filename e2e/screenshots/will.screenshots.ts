@@ -46,7 +46,7 @@ test('writing a will', async ({ phone, page, backend }) => {
   await captureScreen(page, 'will/invalid-share');
   await page.getByLabel('Part du legs 2').fill('13,33');
   await phone.pressButton('Verrouiller');
-  await page.getByLabel('Nom du témoin 2').scrollIntoViewIfNeeded();
+  await expect(page.getByLabel('Date du témoignage 2')).toBeInViewport();
   await captureScreen(page, 'will/missing-witnesses');
   await fillWitnesses(phone);
   await phone.pressButton('Retour');

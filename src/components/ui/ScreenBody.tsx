@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement, type Ref } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { spacing } from '../../theme';
 import { useFocusedFieldScroll } from './useFocusedFieldScroll';
@@ -22,13 +22,16 @@ export const screenStyles = StyleSheet.create({
 });
 
 /** The scrolling content of a screen, with the screen's padding and the gap between cards. */
-export function ScreenBody(props: ScrollViewProps): ReactElement {
+export function ScreenBody({
+  ref,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
   useFocusedFieldScroll(scrollViewRef);
   return (
     <ScrollView
-      ref={scrollViewRef}
+      ref={ref ?? scrollViewRef}
       keyboardShouldPersistTaps="handled"
       {...props}
       contentContainerStyle={[

@@ -48,7 +48,7 @@ export const will = {
   notWritten: 'Non renseigné.',
   testator: { name: 'Vos prénoms et nom', place: 'Lieu', date: 'Date' },
   datePlaceholder: 'JJ/MM/AAAA',
-  useToday: 'Mettre la date du jour : {{label}}',
+  today: 'Aujourd’hui',
   texts: {
     faithDeclaration: {
       label: 'Votre déclaration',
@@ -116,7 +116,7 @@ export const will = {
     message:
       'Il passe en lecture seule. Vous pourrez le déverrouiller pour le modifier.',
     notice:
-      'Votre testament est en lecture seule. Exportez-le pour le recopier ou le confier à un proche.',
+      'En lecture seule. Pour lui donner une valeur légale, recopiez-le à la main ou portez-le à un notaire.',
   },
   unlock: {
     action: 'Déverrouiller',
@@ -218,10 +218,11 @@ export const will = {
     title: 'Testament',
     draft: 'Brouillon',
     total: 'Total, en part de la succession',
-    closing: 'Date et signature',
+    closing: 'Date et signatures',
+    testator: 'Auteur du testament',
+    witness: 'Témoin {{number}}',
     place: 'Fait à',
     date: 'le',
-    witnessDate: 'Le',
-    signature: 'Signature',
+    signedOn: 'Le',
   },
 } as const;

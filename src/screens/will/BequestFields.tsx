@@ -150,7 +150,7 @@ export function BequestFields(props: SectionProps): ReactElement {
 const styles = StyleSheet.create({
   total: { maxWidth: '75%' },
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
-  beneficiary: { flex: 1, marginRight: spacing.sm },
+  beneficiary: { flex: 1, marginRight: 6 },
   share: { width: 88 },
   addButton: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
 });

@@ -30,6 +30,8 @@ export function CodeForm(): ReactElement {
         autoComplete="off"
         autoCorrect={false}
         spellCheck={false}
+        multiline
+        submitBehavior="blurAndSubmit"
         returnKeyType="go"
         onSubmitEditing={submit}
       />

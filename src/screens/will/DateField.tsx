@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, TextField } from '../../components/ui';
+import { StyleSheet } from 'react-native';
+import { Button, TextField } from '../../components/ui';
 import { formatTypedDate, parseTypedDate } from '../../domain/will/typedDate';
 import { useToday } from '../../hooks/usePrayerTimes';
+import { spacing } from '../../theme';
 
 interface DateFieldProps {
   label: string;
@@ -14,7 +16,7 @@ interface DateFieldProps {
 export function DateField(props: DateFieldProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { label, value, onChangeText } = props;
+  const { value, onChangeText } = props;
 
   function addSeparators(): void {
     const text = formatTypedDate(parseTypedDate(value));
@@ -28,14 +30,17 @@ export function DateField(props: DateFieldProps): ReactElement {
       placeholder={t('will.datePlaceholder')}
       onBlur={addSeparators}
       action={
-        <IconButton
-          icon="calendar-today"
-          variant="plain"
-          color="primary"
-          label={t('will.useToday', { label })}
+        <Button
+          variant="text"
+          label={t('will.today')}
+          style={styles.action}
           onPress={() => onChangeText(formatTypedDate(today))}
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  action: { marginTop: -spacing.lg, marginRight: spacing.sm },
+});

@@ -46,7 +46,7 @@ function listLines(will: WillContent, section: WillSection): Line[] {
 function DocumentLine({ text, value }: Line): ReactElement {
   return (
     <View style={styles.row}>
-      <AppText selectable variant="reading" style={screenStyles.fill}>
+      <AppText selectable variant="reading" style={styles.text}>
         {text}
       </AppText>
       {value ? (
@@ -106,5 +106,6 @@ export function WillDocument({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.xs, padding: spacing.lg },
+  text: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View, type ScrollView } from 'react-native';
 import { Button, ConfirmSheet, screenStyles } from '../../components/ui';
 import {
   listInvalidSections,
@@ -40,6 +40,8 @@ export function WillEditor({
   /** Errors appear after a refused attempt, and then follow the typing. */
   const [refusedStatus, setRefusedStatus] = useState<WillStatus>();
   const [isConfirmingLock, setIsConfirmingLock] = useState(false);
+  const bodyRef = useRef<ScrollView>(null);
+  const sectionToRevealRef = useRef<WillSection>(null);
   const errors = refusedStatus ? validateWillForm(form, refusedStatus) : {};
 
   function checkForm(status: WillStatus): boolean {
@@ -49,12 +51,21 @@ export function WillEditor({
     setRefusedStatus(invalidSection && status);
     Keyboard.dismiss();
     if (invalidSection) {
+      if (invalidSection !== openSection)
+        sectionToRevealRef.current = invalidSection;
       setOpenSection(invalidSection);
       showToast(t('will.errors.invalid'));
       return false;
     }
     if (isEmptyForm(form)) showToast(t('will.errors.empty'));
     return !isEmptyForm(form);
+  }
+
+  /** A section's offset is known only once it has opened and the previous one has closed. */
+  function revealSection(section: WillSection, offset: number): void {
+    if (section !== sectionToRevealRef.current) return;
+    sectionToRevealRef.current = null;
+    bodyRef.current?.scrollTo({ y: offset, animated: false });
   }
 
   function saveForm(status: WillStatus): void {
@@ -73,6 +84,7 @@ export function WillEditor({
     <>
       <WillLayout
         status="draft"
+        bodyRef={bodyRef}
         action={renderMenu(exportForm)}
         footer={
           <>
@@ -94,17 +106,23 @@ export function WillEditor({
       >
         {notices}
         {WILL_SECTIONS.map((section) => (
-          <SectionCard
+          <View
             key={section}
-            section={section}
-            isOpen={section === openSection}
-            onToggle={() =>
-              setOpenSection(section === openSection ? undefined : section)
+            onLayout={({ nativeEvent }) =>
+              revealSection(section, nativeEvent.layout.y)
             }
-            form={form}
-            errors={errors}
-            onChange={editing.updateForm}
-          />
+          >
+            <SectionCard
+              section={section}
+              isOpen={section === openSection}
+              onToggle={() =>
+                setOpenSection(section === openSection ? undefined : section)
+              }
+              form={form}
+              errors={errors}
+              onChange={editing.updateForm}
+            />
+          </View>
         ))}
         <LegalNotice />
         {will && !editing.isDirty && (

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { SessionExpiredNotice } from '../../components/account/SessionExpiredNotice';
 import { Screen, ScreenBody, ScreenHeader } from '../../components/ui';
 import type { WillStatus } from '../../domain/will/will';
@@ -8,6 +9,7 @@ interface WillLayoutProps {
   status?: WillStatus;
   action?: ReactNode;
   footer?: ReactNode;
+  bodyRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -15,6 +17,7 @@ export function WillLayout({
   status,
   action,
   footer,
+  bodyRef,
   children,
 }: WillLayoutProps): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +28,7 @@ export function WillLayout({
         subtitle={t(`will.subtitle.${status ?? 'none'}`)}
         action={action}
       />
-      <ScreenBody>
+      <ScreenBody ref={bodyRef}>
         <SessionExpiredNotice />
         {children}
       </ScreenBody>

@@ -12,11 +12,11 @@ import { colors } from '../../theme';
 
 // Rules and text colours only: the phones' print engines omit backgrounds.
 const STYLES = `
-@page { size: A4; margin: 20mm; }
-body { margin: 0; color: ${colors.text}; font: 11.5pt/1.6 Georgia, 'Noto Serif', serif; overflow-wrap: anywhere; word-wrap: break-word; }
-header { padding-bottom: 12pt; border-bottom: 3pt double ${colors.gold}; text-align: center; }
+@page { size: A4; margin: 20mm; @bottom-center { content: counter(page) ' / ' counter(pages); font: 9pt serif; } }
+body { margin: 0; color: ${colors.text}; font: 11.5pt/1.5 Georgia, 'Noto Serif', serif; overflow-wrap: anywhere; word-wrap: break-word; }
+header { padding-bottom: 6pt; border-bottom: 3pt double ${colors.gold}; text-align: center; }
 h1 { margin: 0; color: ${colors.primary}; font-size: 26pt; font-weight: normal; letter-spacing: 1pt; }
-h2 { margin: 20pt 0 8pt; border-bottom: 0.5pt solid ${colors.gold}; color: ${colors.primary}; font-size: 13.5pt; page-break-after: avoid; }
+h2 { margin: 16pt 0 6pt; border-bottom: 0.5pt solid ${colors.gold}; color: ${colors.primary}; font-size: 13.5pt; page-break-after: avoid; }
 p { margin: 0 0 4pt; orphans: 2; widows: 2; }
 .text { min-height: 0.5em; white-space: pre-wrap; }
 .note { color: ${colors.textSecondary}; font-size: 9.5pt; }
@@ -27,8 +27,9 @@ td { padding: 4pt 0; vertical-align: top; }
 .bequests td { border-bottom: 0.5pt solid ${colors.border}; }
 .share { width: 70pt; text-align: right; }
 .total { font-weight: bold; }
-.witnesses td { padding-right: 20pt; }
-.signature { height: 54pt; margin-top: 6pt; border-bottom: 0.5pt solid ${colors.borderStrong}; }
+.signatures td { padding: 2pt 16pt 0 0; }
+.signatures p { margin: 0; }
+.signature { height: 34pt; border-bottom: 0.5pt solid ${colors.borderStrong}; }
 `;
 
 const BLANK_FIELD = '…'.repeat(9);
@@ -75,17 +76,27 @@ function renderBequests(bequests: Bequest[]): string {
 ${renderNote(t('will.bequests.hint'))}`;
 }
 
-function renderSignature(): string {
-  return `<p class="note signature">${t('will.pdf.signature')}</p>`;
+function renderSignatory(role: string, { name, date }: Witness): string {
+  return `<td>${renderNote(role)}<p>${renderField(name)}</p>
+<p class="note">${t('will.pdf.signedOn')} ${renderField(formatWillDate(date))}</p></td>`;
 }
 
-function renderWitnesses(witnesses: Witness[]): string {
-  const cells = Array.from({ length: WITNESS_COUNT }, (_, index) => {
-    const { name = '', date = null } = witnesses[index] ?? {};
-    return `<td><p>${renderField(name)}</p>
-<p>${t('will.pdf.witnessDate')} ${renderField(formatWillDate(date))}</p>${renderSignature()}</td>`;
-  });
-  return `<table class="witnesses"><tr>${cells.join('')}</tr></table>`;
+function renderSignatures({
+  testatorName,
+  date,
+  witnesses,
+}: WillWithStatus): string {
+  const cells = [
+    renderSignatory(t('will.pdf.testator'), { name: testatorName, date }),
+    ...Array.from({ length: WITNESS_COUNT }, (_, index) =>
+      renderSignatory(
+        t('will.pdf.witness', { number: index + 1 }),
+        witnesses[index] ?? { name: '', date: null },
+      ),
+    ),
+  ];
+  const lines = '<td><div class="signature"></div></td>'.repeat(cells.length);
+  return `<table class="signatures"><tr>${cells.join('')}</tr><tr>${lines}</tr></table>`;
 }
 
 /** The member's text is only ever concatenated after escaping, and never passed to i18next. */
@@ -104,7 +115,6 @@ ${renderHeading('bequests')}${renderBequests(will.bequests)}
 ${renderHeading('burialWishes')}${renderText(will.burialWishes)}
 <div class="closing"><h2>${t('will.pdf.closing')}</h2>
 <p>${t('will.pdf.place')} ${renderField(will.place)}, ${t('will.pdf.date')} ${renderField(formatWillDate(will.date))}</p>
-<p>${renderField(will.testatorName)}</p>${renderSignature()}
-${renderHeading('witnesses')}${renderWitnesses(will.witnesses)}</div>
+${renderSignatures(will)}</div>
 </body></html>`;
 }
