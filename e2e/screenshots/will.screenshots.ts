@@ -67,6 +67,8 @@ test('writing a will', async ({ phone, page, backend }) => {
   await pressSheetButton(phone, 'Verrouiller');
   await captureScreen(page, 'will/locked', { isMain: true });
   await writeFile(`${OUTPUT_DIRECTORY}/short.pdf`, await exportPdf(phone));
+  // A toast that is fading out would fail the contrast check.
+  await expect(page.getByText('Testament verrouillé')).toBeHidden();
   await phone.pressButton('Autres actions');
   await captureScreen(page, 'will/menu');
   await pressSheetButton(phone, 'Supprimer le testament');
@@ -102,7 +104,7 @@ test('a will on two phones', async ({ phone, addPhone, backend }) => {
   await captureScreen(page, 'will/other-code', { isMain: true });
   await enterCode(otherPhone, code);
   await captureScreen(page, 'will/conflict', { isMain: true });
-  await otherPhone.pressButton('Décider plus tard');
+  await otherPhone.pressButton('Plus tard');
   await captureScreen(page, 'will/conflict-postponed');
 
   await otherPhone.pressButton('Comparer');

@@ -188,6 +188,7 @@ export const will = {
       'Votre testament a changé sur un autre appareil. Les deux versions sont gardées jusqu’à votre choix.',
     notice: 'Une autre version de votre testament attend votre choix.',
     compare: 'Comparer',
+    later: 'Plus tard',
     postpone: 'Décider plus tard',
     label: 'Version affichée',
     local: 'Ce téléphone',

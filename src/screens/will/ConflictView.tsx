@@ -1,17 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   Button,
   Card,
   ConfirmSheet,
   EmptyState,
+  screenStyles,
   SegmentedControl,
 } from '../../components/ui';
 import type { Will } from '../../domain/will/will';
 import { formatDate } from '../../i18n/formatDate';
-import { spacing } from '../../theme';
 import { WillDocument } from './WillDocument';
 import { WillLayout } from './WillLayout';
 
@@ -39,17 +38,18 @@ export function ConflictView({
     <>
       <WillLayout
         footer={
-          <View style={styles.actions}>
+          <>
+            <Button
+              label={t('will.conflict.later')}
+              variant="outline"
+              onPress={onPostpone}
+            />
             <Button
               label={t(`will.conflict.${will ? 'keep' : 'keepDeletion'}`)}
               onPress={() => setIsConfirming(true)}
+              style={screenStyles.fill}
             />
-            <Button
-              label={t('will.conflict.postpone')}
-              variant="text"
-              onPress={onPostpone}
-            />
-          </View>
+          </>
         }
       >
         <Card tone="gold">
@@ -100,5 +100,3 @@ export function ConflictView({
     </>
   );
 }
-
-const styles = StyleSheet.create({ actions: { flex: 1, gap: spacing.xs } });
