@@ -3,6 +3,7 @@ import pg from 'pg';
 
 export const UNIQUE_VIOLATION = '23505';
 export const FOREIGN_KEY_VIOLATION = '23503';
+export const NUMERIC_VALUE_OUT_OF_RANGE = '22003';
 
 const DATA_EXCEPTION_CLASS = '22';
 

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import {
   FOREIGN_KEY_VIOLATION,
   getSqlState,
+  NUMERIC_VALUE_OUT_OF_RANGE,
   UNIQUE_VIOLATION,
 } from '../db/errors.js';
 import { ApiError, createNotFoundError, RateLimitError } from './errors.js';
@@ -27,6 +28,9 @@ function convertToApiError(error: unknown): ApiError {
       'reference_conflict',
       'Un élément lié n’existe plus, ou dépend encore de celui-ci.',
     );
+  }
+  if (sqlState === NUMERIC_VALUE_OUT_OF_RANGE) {
+    return new ApiError(400, 'bad_request', 'Ce nombre est trop grand.');
   }
 
   const status = getHttpStatus(error);

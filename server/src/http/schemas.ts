@@ -5,17 +5,17 @@ function isStorableText(value: string): boolean {
   return !value.includes('\0') && !/\p{Surrogate}/u.test(value);
 }
 
+/** Text as it was typed, such as a password. */
+export const untrimmedTextSchema = z
+  .string()
+  .refine(isStorableText, 'Ce texte contient un caractère non autorisé.');
+
 /** Trimmed text. Use it for every string that a client sends. Lengths count code points. */
 export function createTextSchema(
   maxLength: number,
   minLength = 1,
 ): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .min(minLength)
-    .max(maxLength)
-    .refine(isStorableText, 'Ce texte contient un caractère non autorisé.');
+  return untrimmedTextSchema.trim().min(minLength).max(maxLength);
 }
 
 /** Trimmed text for a nullable column: missing, null and blank all give null. */

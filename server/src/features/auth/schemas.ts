@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { createTextSchema, emailSchema } from '../../http/schemas.js';
+import {
+  createTextSchema,
+  emailSchema,
+  untrimmedTextSchema,
+} from '../../http/schemas.js';
 import { userRole } from './tables.js';
 
 export const userSchema = z
@@ -20,7 +24,7 @@ export const displayNameSchema = createTextSchema(80);
 
 export const passwordSchema = z.string().min(1).max(200);
 
-export const newPasswordSchema = z.string().min(8).max(200);
+export const newPasswordSchema = untrimmedTextSchema.min(8).max(200);
 
 export const codeSchema = z
   .string()

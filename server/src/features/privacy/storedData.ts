@@ -35,7 +35,8 @@ export const STORED_DATA: StoredData[] = [
     title: 'Votre testament',
     description:
       'Il est chiffré sur votre téléphone, avec un code de récupération que nous ne recevons jamais. Nous conservons le contenu chiffré, son numéro de version et sa date de modification.',
-    retention: 'jusqu’à sa suppression, ou celle du compte.',
+    retention:
+      'jusqu’à sa suppression, dont seule la date reste, ou jusqu’à celle du compte.',
   },
   {
     tableNames: ['questions', 'published_answers'],

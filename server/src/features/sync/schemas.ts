@@ -5,6 +5,9 @@ export const MAX_BATCH_SIZE = 500;
 
 const targetIdSchema = createTextSchema(100);
 
+/** The bound is far above the duration of any recording. */
+const secondsSchema = z.number().min(0).max(10_000_000);
+
 const bookmarkSchema = z.object({
   targetType: z.enum(['verse', 'invocation', 'guide', 'lesson']),
   targetId: targetIdSchema,
@@ -13,8 +16,8 @@ const bookmarkSchema = z.object({
 const progressSchema = z.object({
   targetType: z.enum(['lesson', 'guide']),
   targetId: targetIdSchema,
-  positionSec: z.number().min(0),
-  durationSec: z.number().min(0),
+  positionSec: secondsSchema,
+  durationSec: secondsSchema,
   isFinished: z.boolean(),
 });
 
