@@ -42,9 +42,10 @@ async function deleteAllData({ pool, config }: Context): Promise<void> {
     ({ tablename }, index) => `d${index} as (delete from "${tablename}")`,
   );
   await pool.query(`with ${deletions.join()} select`);
-  await pool.query(
-    'select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))',
-  );
+  // `complete_jobs` skips locked jobs, which a killed process leaves behind.
+  await pool.query(`
+    select graphile_worker.force_unlock_workers(array(select locked_by from graphile_worker.jobs));
+    select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`);
   await rm(getPublicMediaDirectory(config), { recursive: true, force: true });
 }
 
