@@ -101,6 +101,8 @@ test('a will written on one phone opens on another with its recovery code', asyn
       window.preview.readStorage(),
     );
     expect(rows).toMatchObject([{ revision: 2 }]);
-    expect(JSON.stringify(rows) + storage).not.toMatch(/mon frère|Haddad/);
+    expect(JSON.stringify(rows) + storage).not.toMatch(
+      /Je dois 400|Karim Haddad/,
+    );
   });
 });
