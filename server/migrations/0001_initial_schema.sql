@@ -235,7 +235,8 @@ CREATE TABLE "lessons" (
 	"media_id" uuid NOT NULL,
 	"status" "lesson_status" DEFAULT 'draft' NOT NULL,
 	"should_notify" boolean DEFAULT false NOT NULL,
-	"notified_at" timestamp (3) with time zone
+	"notified_at" timestamp (3) with time zone,
+	"search_text" text GENERATED ALWAYS AS (fold_text(coalesce("title", '') || ' ' || coalesce("notes", ''))) STORED
 );
 --> statement-breakpoint
 CREATE TABLE "media" (
@@ -261,7 +262,8 @@ CREATE TABLE "news_items" (
 	"status" "news_status" DEFAULT 'draft' NOT NULL,
 	"published_at" timestamp (3) with time zone,
 	"should_notify" boolean DEFAULT false NOT NULL,
-	"notified_at" timestamp (3) with time zone
+	"notified_at" timestamp (3) with time zone,
+	"search_text" text GENERATED ALWAYS AS (fold_text(coalesce("title", '') || ' ' || coalesce("body", ''))) STORED
 );
 --> statement-breakpoint
 CREATE TABLE "partner_requests" (
@@ -280,6 +282,7 @@ CREATE TABLE "partner_requests" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"mailed_at" timestamp (3) with time zone,
 	"closed_at" timestamp (3) with time zone,
+	"search_text" text GENERATED ALWAYS AS (fold_text(coalesce("contact_name", '') || ' ' || coalesce("contact", '') || ' ' || coalesce("message", ''))) STORED,
 	CONSTRAINT "partner_requests_link_token_hash_unique" UNIQUE("link_token_hash")
 );
 --> statement-breakpoint
@@ -350,7 +353,9 @@ CREATE TABLE "questions" (
 	"published_answer" text,
 	"scholar_title" text,
 	"rejection_reason" text,
-	"answered_at" timestamp (3) with time zone
+	"answered_at" timestamp (3) with time zone,
+	"search_text" text GENERATED ALWAYS AS (fold_text(coalesce("text", ''))) STORED,
+	"scholar_search_text" text GENERATED ALWAYS AS (fold_text(coalesce("published_text", '') || ' ' || coalesce("published_answer", ''))) STORED
 );
 --> statement-breakpoint
 CREATE TABLE "quiz_questions" (
@@ -475,17 +480,25 @@ CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> sta
 CREATE INDEX "devices_user_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "devices_session_index" ON "devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "lessons_series_index" ON "lessons" USING btree ("series_id","position");--> statement-breakpoint
+CREATE INDEX "lessons_search_index" ON "lessons" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "news_items_feed_index" ON "news_items" USING btree ("status","published_at","id");--> statement-breakpoint
 CREATE INDEX "news_items_category_feed_index" ON "news_items" USING btree ("status","category","published_at","id");--> statement-breakpoint
+CREATE INDEX "news_items_date_index" ON "news_items" USING btree ("published_at","id");--> statement-breakpoint
+CREATE INDEX "news_items_search_index" ON "news_items" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "partner_requests_partner_index" ON "partner_requests" USING btree ("partner_id");--> statement-breakpoint
 CREATE INDEX "partner_requests_user_index" ON "partner_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "partner_requests_device_index" ON "partner_requests" USING btree ("device_id");--> statement-breakpoint
+CREATE INDEX "partner_requests_date_index" ON "partner_requests" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "partner_requests_search_index" ON "partner_requests" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "published_answers_date_index" ON "published_answers" USING btree ("answered_at","id");--> statement-breakpoint
 CREATE INDEX "published_answers_topic_index" ON "published_answers" USING btree ("topic","answered_at","id");--> statement-breakpoint
 CREATE INDEX "published_answers_question_index" ON "published_answers" USING gin ("question_lexemes") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "published_answers_search_index" ON "published_answers" USING gin ("all_lexemes") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "questions_user_index" ON "questions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "questions_status_index" ON "questions" USING btree ("status","created_at");--> statement-breakpoint
-CREATE INDEX "questions_scholar_index" ON "questions" USING btree ("scholar_id","status");--> statement-breakpoint
+CREATE INDEX "questions_date_index" ON "questions" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "questions_status_index" ON "questions" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "questions_scholar_index" ON "questions" USING btree ("scholar_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "questions_search_index" ON "questions" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "questions_scholar_search_index" ON "questions" USING gin ("scholar_search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "verses_audio_id_index" ON "verses" USING btree ("audio_id");--> statement-breakpoint
 CREATE INDEX "member_records_sequence_index" ON "member_records" USING btree ("user_id","sequence_number");

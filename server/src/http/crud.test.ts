@@ -44,6 +44,9 @@ describe('list', () => {
     ["d'ete priere", ['Prière d’été']],
     ['%', ['100 % solidaire']],
     ['_', []],
+    ['!', []],
+    ['\\', []],
+    ['lida', ['100 % solidaire']],
   ])('searches for %j', async (q, expected) => {
     await createNewsItem(server, { title: 'Prière d’été' });
     await createNewsItem(server, { title: '100 % solidaire' });

@@ -5,13 +5,12 @@ import {
   eq,
   getTableColumns,
   inArray,
-  sql,
   type SQL,
 } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Database } from '../db/database.js';
-import { matchSearchText } from '../db/search.js';
+import { foldText, matchSearchText } from '../db/search.js';
 import { createValidationError } from './errors.js';
 import { createTextSchema, pageNumberSchema } from './schemas.js';
 
@@ -78,18 +77,23 @@ export async function listStaffRows<Table extends PgTable & { id: PgColumn }>(
   );
   // The database's collation may order by code point, which puts "É" after "Z".
   const sortKey =
-    sortColumn.columnType === 'PgText'
-      ? sql`lower(unaccent(${sortColumn}))`
-      : sortColumn;
+    sortColumn.columnType === 'PgText' ? foldText(sortColumn) : sortColumn;
   const applyOrder = order === 'asc' ? asc : desc;
+  const sortOrder = [applyOrder(sortKey), applyOrder(table.id)];
+  // Selecting only ids lets an index skip the earlier pages without reading their rows.
+  const pageIds = db
+    .select({ id: table.id })
+    .from<PgTable>(table)
+    .where(condition)
+    .orderBy(...sortOrder)
+    .limit(perPage)
+    .offset((page - 1) * perPage);
   const [items, total] = await Promise.all([
     db
       .select()
       .from<PgTable>(table)
-      .where(condition)
-      .orderBy(applyOrder(sortKey), applyOrder(table.id))
-      .limit(perPage)
-      .offset((page - 1) * perPage),
+      .where(inArray(table.id, pageIds))
+      .orderBy(...sortOrder),
     db.$count(table, condition),
   ]);
   return { items, total, nextPage: page * perPage < total ? page + 1 : null };

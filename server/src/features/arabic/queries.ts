@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { attachAudio } from '../media/attachedAudio.js';
+import { attachAudio, audioColumns } from '../media/attachedAudio.js';
 import { media } from '../media/tables.js';
 import type { ArabicContent } from './schemas.js';
 import { arabicLetters, vocabularyLists, vocabularyWords } from './tables.js';
@@ -8,7 +8,7 @@ import { arabicLetters, vocabularyLists, vocabularyWords } from './tables.js';
 /** Returns the alphabet, and the vocabulary lists that have at least one word. */
 export async function getArabicContent(db: Database): Promise<ArabicContent> {
   const letterRows = await db
-    .select({ row: arabicLetters, audio: media })
+    .select({ row: arabicLetters, audio: audioColumns })
     .from(arabicLetters)
     .leftJoin(media, eq(media.id, arabicLetters.audioId))
     .orderBy(arabicLetters.position);
@@ -17,7 +17,7 @@ export async function getArabicContent(db: Database): Promise<ArabicContent> {
     .from(vocabularyLists)
     .orderBy(vocabularyLists.position, vocabularyLists.id);
   const wordRows = await db
-    .select({ row: vocabularyWords, audio: media })
+    .select({ row: vocabularyWords, audio: audioColumns })
     .from(vocabularyWords)
     .leftJoin(media, eq(media.id, vocabularyWords.audioId))
     .orderBy(vocabularyWords.position, vocabularyWords.id);

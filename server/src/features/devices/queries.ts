@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, lt } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { hashToken } from '../auth/tokens.js';
 import { devices } from './tables.js';
@@ -14,12 +14,14 @@ export async function findDeviceId(
   return device?.id ?? null;
 }
 
+/** Writes at most once an hour, so that a catch-up request seldom waits for a commit. */
 export async function markDeviceSeen(
   db: Database,
   deviceId: string,
 ): Promise<void> {
+  const cutoff = new Date(Date.now() - 60 * 60_000);
   await db
     .update(devices)
     .set({ lastSeenAt: new Date() })
-    .where(eq(devices.id, deviceId));
+    .where(and(eq(devices.id, deviceId), lt(devices.lastSeenAt, cutoff)));
 }

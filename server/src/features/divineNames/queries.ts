@@ -1,6 +1,10 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { attachAudio, type AttachedAudio } from '../media/attachedAudio.js';
+import {
+  attachAudio,
+  audioColumns,
+  type AttachedAudio,
+} from '../media/attachedAudio.js';
 import { media } from '../media/tables.js';
 import type { DivineName } from './schemas.js';
 import { divineNames } from './tables.js';
@@ -9,7 +13,7 @@ export async function listDivineNames(
   db: Database,
 ): Promise<(DivineName & AttachedAudio)[]> {
   const rows = await db
-    .select({ row: divineNames, audio: media })
+    .select({ row: divineNames, audio: audioColumns })
     .from(divineNames)
     .leftJoin(media, eq(media.id, divineNames.audioId))
     .orderBy(divineNames.number);

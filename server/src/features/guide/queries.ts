@@ -64,7 +64,11 @@ export async function listPublishedGuideItems(
     .leftJoin(media, eq(media.id, guideItems.mediaId))
     .where(eq(guideItems.status, 'published'))
     .orderBy(guideItems.position, guideItems.id);
-  const getPassage = await createPassageReader(db);
+  const quotations = rows.flatMap(({ item }) => [item, ...item.steps]);
+  const getPassage = await createPassageReader(
+    db,
+    quotations.map(({ verseReference }) => verseReference),
+  );
   return rows.map(({ item, recording }) =>
     toGuideItem(item, recording, getPassage),
   );

@@ -65,7 +65,7 @@ export function registerGuideRoutes(addRoute: AddRoute): void {
     }),
     async handle({ db, query: { reference } }) {
       if (!reference) throw createNotFoundError();
-      const getPassage = await createPassageReader(db);
+      const getPassage = await createPassageReader(db, [reference]);
       return getPassage(reference);
     },
   });

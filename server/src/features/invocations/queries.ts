@@ -1,6 +1,10 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { attachAudio, type AttachedAudio } from '../media/attachedAudio.js';
+import {
+  attachAudio,
+  audioColumns,
+  type AttachedAudio,
+} from '../media/attachedAudio.js';
 import { media } from '../media/tables.js';
 import { createPassageReader, type PassageReader } from '../quran/queries.js';
 import type { Invocation, Occasion } from './schemas.js';
@@ -37,11 +41,14 @@ export async function listOccasions(
     .from(occasions)
     .orderBy(occasions.position, occasions.id);
   const invocationRows = await db
-    .select({ row: invocations, audio: media })
+    .select({ row: invocations, audio: audioColumns })
     .from(invocations)
     .leftJoin(media, eq(media.id, invocations.audioId))
     .orderBy(invocations.position, invocations.id);
-  const getPassage = await createPassageReader(db);
+  const getPassage = await createPassageReader(
+    db,
+    invocationRows.map(({ row }) => row.verseReference),
+  );
   return occasionRows
     .map((occasion) => ({
       ...occasion,

@@ -68,7 +68,7 @@ export function registerStaffLessonRoutes(addRoute: AddRoute): void {
     ...resource,
     inputSchema: lessonInputSchema,
     recordSchema: staffLessonSchema,
-    searchColumns: [lessons.title, lessons.notes],
+    searchColumns: [lessons.searchText],
     filters: { seriesId: z.uuid(), status: lessonStatusSchema },
     toRecords: toStaffLessons,
     async beforeSave(transaction, input, previous) {

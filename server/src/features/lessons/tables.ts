@@ -9,6 +9,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { editableColumns, timestampConfig } from '../../db/columns.js';
+import { createSearchExpression, createSearchIndex } from '../../db/search.js';
 import { media } from '../media/tables.js';
 
 export const LESSONS_CACHE_TOPIC = 'lessons';
@@ -56,8 +57,14 @@ export const lessons = pgTable(
     status: lessonStatus().notNull().default('draft'),
     shouldNotify: boolean().notNull().default(false),
     notifiedAt: timestamp(timestampConfig),
+    searchText: text().generatedAlwaysAs(
+      createSearchExpression('title', 'notes'),
+    ),
   },
-  (table) => [index('lessons_series_index').on(table.seriesId, table.position)],
+  (table) => [
+    index('lessons_series_index').on(table.seriesId, table.position),
+    createSearchIndex('lessons_search_index', table.searchText),
+  ],
 );
 
 export type LessonSeriesRow = typeof lessonSeries.$inferSelect;

@@ -1,15 +1,25 @@
 import { z } from 'zod';
 import type { Database } from '../../db/database.js';
 import { getMediaUrl } from './storage.js';
-import type { Media } from './tables.js';
+import { media, type Media } from './tables.js';
 import { requireMedia } from './usage.js';
 
 export const audioIdSchema = z.uuid().nullable().default(null);
 
+/** The columns of `media` that `attachAudio` reads. Selecting all of them slows a list of 6,236 verses. */
+export const audioColumns = {
+  id: media.id,
+  fileName: media.fileName,
+  contentType: media.contentType,
+  sizeBytes: media.sizeBytes,
+};
+
+type AudioFile = Pick<Media, keyof typeof audioColumns>;
+
 export interface AttachedAudio {
   audioUrl: string | null;
   /** The size and content type that a download pack lists. Response schemas omit it. */
-  audio: Media | null;
+  audio: AudioFile | null;
 }
 
 /** Flattens the result of a left join on `media`. */
@@ -18,7 +28,7 @@ export function attachAudio<Row>({
   audio,
 }: {
   row: Row;
-  audio: Media | null;
+  audio: AudioFile | null;
 }): Row & AttachedAudio {
   return { ...row, audio, audioUrl: audio && getMediaUrl(audio) };
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { createPage, PAGE_SIZE, type Page } from '../../http/paging.js';
 import { getImageUrls } from '../media/images.js';
@@ -41,8 +41,10 @@ export async function listPublishedNews(
   const afterCursor = before
     ? await findCursorCondition(db, before)
     : undefined;
-  const rows = await db
-    .select()
+  const newestFirst = [desc(newsItems.publishedAt), desc(newsItems.id)];
+  // Selecting only ids lets the feed index skip the earlier pages without reading their rows.
+  const pageIds = db
+    .select({ id: newsItems.id })
     .from(newsItems)
     .where(
       and(
@@ -51,9 +53,14 @@ export async function listPublishedNews(
         afterCursor,
       ),
     )
-    .orderBy(desc(newsItems.publishedAt), desc(newsItems.id))
+    .orderBy(...newestFirst)
     .limit(PAGE_SIZE + 1)
     .offset(afterCursor ? 0 : (page - 1) * PAGE_SIZE);
+  const rows = await db
+    .select()
+    .from(newsItems)
+    .where(inArray(newsItems.id, pageIds))
+    .orderBy(...newestFirst);
   return createPage(rows.map(toNewsItem), page);
 }
 

@@ -23,7 +23,7 @@ export function registerStaffNewsRoutes(addRoute: AddRoute): void {
     table: newsItems,
     inputSchema: newsInputSchema,
     recordSchema: staffNewsItemSchema,
-    searchColumns: [newsItems.title, newsItems.body],
+    searchColumns: [newsItems.searchText],
     filters: { category: newsCategorySchema, status: newsStatusSchema },
     cacheTopics: [NEWS_CACHE_TOPIC],
     // An invalidation makes every connected device reload its feed.

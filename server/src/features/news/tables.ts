@@ -8,6 +8,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { editableColumns, timestampConfig } from '../../db/columns.js';
+import { createSearchExpression, createSearchIndex } from '../../db/search.js';
 import { media } from '../media/tables.js';
 
 export const NEWS_CACHE_TOPIC = 'news';
@@ -40,6 +41,9 @@ export const newsItems = pgTable(
     publishedAt: timestamp(timestampConfig),
     shouldNotify: boolean().notNull().default(false),
     notifiedAt: timestamp(timestampConfig),
+    searchText: text().generatedAlwaysAs(
+      createSearchExpression('title', 'body'),
+    ),
   },
   (table) => [
     index('news_items_feed_index').on(
@@ -53,6 +57,8 @@ export const newsItems = pgTable(
       table.publishedAt,
       table.id,
     ),
+    index('news_items_date_index').on(table.publishedAt, table.id),
+    createSearchIndex('news_items_search_index', table.searchText),
   ],
 );
 

@@ -39,9 +39,8 @@ export function registerStaffRequestRoutes(addRoute: AddRoute): void {
     }),
     response: createStaffListSchema(staffPartnerRequestSchema),
     async handle({ db, query }) {
-      const { contactName, contact, message } = partnerRequests;
       const list = await listStaffRows(db, partnerRequests, query, {
-        searchColumns: [contactName, contact, message],
+        searchColumns: [partnerRequests.searchText],
       });
       return { ...list, items: await attachPartners(db, list.items) };
     },

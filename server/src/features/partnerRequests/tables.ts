@@ -8,6 +8,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { timestampConfig } from '../../db/columns.js';
+import { createSearchExpression, createSearchIndex } from '../../db/search.js';
 import { users } from '../auth/tables.js';
 import { devices } from '../devices/tables.js';
 import { partners } from '../partners/tables.js';
@@ -53,11 +54,16 @@ export const partnerRequests = pgTable(
     createdAt: timestamp(timestampConfig).notNull().defaultNow(),
     mailedAt: timestamp(timestampConfig),
     closedAt: timestamp(timestampConfig),
+    searchText: text().generatedAlwaysAs(
+      createSearchExpression('contact_name', 'contact', 'message'),
+    ),
   },
   (table) => [
     index('partner_requests_partner_index').on(table.partnerId),
     index('partner_requests_user_index').on(table.userId),
     index('partner_requests_device_index').on(table.deviceId),
+    index('partner_requests_date_index').on(table.createdAt, table.id),
+    createSearchIndex('partner_requests_search_index', table.searchText),
   ],
 );
 

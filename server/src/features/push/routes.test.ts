@@ -5,6 +5,7 @@ import {
   createSignedInUser,
 } from '../../../test/factories.js';
 import { setUpTestServer } from '../../../test/testServer.js';
+import { devices } from '../devices/tables.js';
 import { sendPushMessage } from './messages.js';
 
 const server = setUpTestServer();
@@ -38,6 +39,17 @@ it('refuses an unknown device', async () => {
     .expect(401);
 
   expect(response.body.code).toBe('unknown_device');
+});
+
+it('records the contact of a device that was last seen yesterday', async () => {
+  const device = await createDevice(server);
+  const yesterday = Date.now() - 24 * 60 * 60_000;
+  await server.db.update(devices).set({ lastSeenAt: new Date(yesterday) });
+
+  await catchUp(device);
+
+  const [{ lastSeenAt }] = await server.db.select().from(devices);
+  expect(lastSeenAt.getTime()).toBeGreaterThan(yesterday);
 });
 
 it('gives only the cursor without `after`', async () => {

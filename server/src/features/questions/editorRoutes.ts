@@ -35,7 +35,9 @@ export function registerEditorQuestionRoutes(addRoute: AddRoute): void {
     query: questionListQuerySchema.extend({ scholarId: z.uuid().optional() }),
     response: createStaffListSchema(staffQuestionSchema),
     handle: ({ db, query }) =>
-      listStaffRows(db, questions, query, { searchColumns: [questions.text] }),
+      listStaffRows(db, questions, query, {
+        searchColumns: [questions.searchText],
+      }),
   });
 
   addRoute({

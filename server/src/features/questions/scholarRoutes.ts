@@ -70,7 +70,7 @@ export function registerScholarQuestionRoutes(addRoute: AddRoute): void {
     response: createStaffListSchema(assignedQuestionSchema),
     handle: ({ db, caller, query }) =>
       listStaffRows(db, questions, query, {
-        searchColumns: [questions.publishedText, questions.publishedAnswer],
+        searchColumns: [questions.scholarSearchText],
         where: isAssignedTo(caller.user),
       }),
   });

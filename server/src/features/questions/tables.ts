@@ -9,6 +9,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { editableColumns, timestampConfig } from '../../db/columns.js';
+import { createSearchExpression, createSearchIndex } from '../../db/search.js';
 import { users } from '../auth/tables.js';
 
 export const questionTopic = pgEnum('question_topic', [
@@ -53,11 +54,27 @@ export const questions = pgTable(
     scholarTitle: text(),
     rejectionReason: text(),
     answeredAt: timestamp(timestampConfig),
+    searchText: text().generatedAlwaysAs(createSearchExpression('text')),
+    /** A scholar's search must not match the details that an editor removed. */
+    scholarSearchText: text().generatedAlwaysAs(
+      createSearchExpression('published_text', 'published_answer'),
+    ),
   },
   (table) => [
     index('questions_user_index').on(table.userId),
-    index('questions_status_index').on(table.status, table.createdAt),
-    index('questions_scholar_index').on(table.scholarId, table.status),
+    index('questions_date_index').on(table.createdAt, table.id),
+    index('questions_status_index').on(table.status, table.createdAt, table.id),
+    index('questions_scholar_index').on(
+      table.scholarId,
+      table.status,
+      table.createdAt,
+      table.id,
+    ),
+    createSearchIndex('questions_search_index', table.searchText),
+    createSearchIndex(
+      'questions_scholar_search_index',
+      table.scholarSearchText,
+    ),
   ],
 );
 

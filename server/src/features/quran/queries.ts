@@ -1,9 +1,18 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { attachAudio, type AttachedAudio } from '../media/attachedAudio.js';
+import {
+  attachAudio,
+  audioColumns,
+  type AttachedAudio,
+} from '../media/attachedAudio.js';
 import { media } from '../media/tables.js';
 import { describeJsonFile, type PackFile } from '../packs/packFiles.js';
-import { getPassage, getVerseId, type QuranPassage } from './quranText.js';
+import {
+  findVerseRange,
+  getPassage,
+  getVerseId,
+  type QuranPassage,
+} from './quranText.js';
 import { surahSchema, type Surah, type SurahSummary } from './schemas.js';
 import { surahs, verses } from './tables.js';
 
@@ -25,7 +34,7 @@ export async function readSurahs(
     .where(isFiltered ? eq(surahs.number, number) : undefined)
     .orderBy(surahs.number);
   const verseRows = await db
-    .select({ row: verses, audio: media })
+    .select({ row: verses, audio: audioColumns })
     .from(verses)
     .leftJoin(media, eq(media.id, verses.audioId))
     .where(isFiltered ? eq(verses.surah, number) : undefined)
@@ -65,12 +74,19 @@ export async function listSurahSummaries(
 
 export type PassageReader = (reference: string) => QuranPassage;
 
-/** Returns a `getPassage` that quotes the stored French, which `translation:import` replaces. */
+/** Returns a `getPassage` for `references` that quotes the stored French, which `translation:import` replaces. */
 export async function createPassageReader(
   db: Database,
+  references: (string | null)[],
 ): Promise<PassageReader> {
+  const verseIds = references
+    .flatMap((reference) => (reference && findVerseRange(reference)) || [])
+    .map(getVerseId);
   const { surah, number, textFr } = verses;
-  const rows = await db.select({ surah, number, textFr }).from(verses);
+  const rows = await db
+    .select({ surah, number, textFr })
+    .from(verses)
+    .where(inArray(sql`${surah} || ':' || ${number}`, [...new Set(verseIds)]));
   const translation = new Map(rows.map((row) => [getVerseId(row), row.textFr]));
   return (reference) => getPassage(reference, translation);
 }

@@ -80,7 +80,7 @@ describe('an imported translation', () => {
   });
 
   it('is quoted with its own punctuation', async () => {
-    const getPassage = await createPassageReader(server.db);
+    const getPassage = await createPassageReader(server.db, ['112:1-2']);
 
     expect(getPassage('112:1-2').textFr).toBe(
       'Verset 1 traduit. Verset 2 traduit.',

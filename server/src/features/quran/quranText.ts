@@ -119,7 +119,7 @@ export function listVerses(surahNumber: number): readonly Verse[] {
   return getQuranData().versesBySurah.get(surahNumber) ?? [];
 }
 
-function findVerseRange(reference: string): Verse[] | undefined {
+export function findVerseRange(reference: string): Verse[] | undefined {
   const match = REFERENCE_PATTERN.exec(reference);
   if (!match) return undefined;
   const verses = listVerses(Number(match[1]));

@@ -4,7 +4,7 @@ import { getOnlyRow, type Database } from '../../db/database.js';
 import { ApiError } from '../../http/errors.js';
 import {
   MAX_BATCH_SIZE,
-  memberRecordSchema,
+  type memberRecordSchema,
   type changePageSchema,
 } from './schemas.js';
 import { memberRecords, syncCounters, type RecordKind } from './tables.js';
@@ -105,8 +105,9 @@ export async function listChanges(
   userId: string,
   cursor: number,
 ): Promise<z.input<typeof changePageSchema>> {
+  const { kind, key, value, changedAt, sequenceNumber } = memberRecords;
   const rows = await db
-    .select()
+    .select({ kind, key, value, changedAt, sequenceNumber })
     .from(memberRecords)
     .where(
       and(
@@ -117,8 +118,12 @@ export async function listChanges(
     .orderBy(memberRecords.sequenceNumber)
     .limit(MAX_BATCH_SIZE);
   return {
-    items: rows.map((row) =>
-      memberRecordSchema.parse({ ...row, changedAt: row.changedAt.getTime() }),
+    // The route's response schema checks that each value fits its kind.
+    items: rows.map(
+      (row) =>
+        ({ ...row, changedAt: row.changedAt.getTime() }) as z.input<
+          typeof memberRecordSchema
+        >,
     ),
     cursor: rows.at(-1)?.sequenceNumber ?? cursor,
     hasMore: rows.length === MAX_BATCH_SIZE,
