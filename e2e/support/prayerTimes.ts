@@ -7,7 +7,7 @@ export async function searchPlace(
   input: string,
 ): Promise<void> {
   await page.getByLabel('Pays', { exact: true }).click();
-  await page.getByText(country, { exact: true }).last().click();
+  await page.getByRole('dialog').getByText(country, { exact: true }).click();
   await page.getByRole('textbox', { name: /ville/i }).fill(input);
 }
 
