@@ -29,6 +29,6 @@ export async function fillQuestion(
   text: string,
 ): Promise<void> {
   await page.getByLabel('Thème', { exact: true }).click();
-  await page.getByText('Famille', { exact: true }).last().click();
+  await page.getByRole('dialog').getByText('Famille', { exact: true }).click();
   await page.getByRole('textbox', { name: 'Votre question' }).fill(text);
 }
