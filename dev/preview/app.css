@@ -39,3 +39,12 @@ body,
 * {
   scrollbar-width: none;
 }
+
+/*
+ * On a phone, a covered screen keeps its layout. With React Navigation's `display: none`, a
+ * virtualized list would measure its rows as empty and render all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}

@@ -1,4 +1,4 @@
-import { useId, type ReactElement, type ReactNode } from 'react';
+import { useId, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -31,7 +31,14 @@ interface SheetProps extends SheetVisibilityProps {
 }
 
 /** It waits for any other sheet to close, unless it is rendered inside that sheet. */
-export function Sheet({
+export function Sheet(props: SheetProps): ReactElement | null {
+  // Each row of a list may hold a sheet, and even a closed modal is costly to mount.
+  const [hasOpened, setHasOpened] = useState(false);
+  if (props.isVisible && !hasOpened) setHasOpened(true);
+  return hasOpened ? <SheetModal {...props} /> : null;
+}
+
+function SheetModal({
   isVisible,
   onClose,
   onHidden,

@@ -43,4 +43,6 @@ export * from './SwitchRow';
 export * from './TextField';
 export * from './Touchable';
 export * from './useAnnouncement';
+export * from './useIsFirstRender';
 export * from './useReducedMotion';
+export * from './VirtualList';

@@ -10,18 +10,32 @@ export interface GlossaryTerm {
   definition: string;
 }
 
-export interface GlossaryEntry {
+export interface SortedTerm {
   term: GlossaryTerm;
   /** A to Z, or `#` for a term that starts with no Latin letter. */
   initial: string;
   sortKey: string;
+}
+
+export interface GlossaryEntry extends SortedTerm {
   /** The term, its Arabic form, its meaning and its other spellings, normalized. */
   nameKeys: string[];
   definitionKey: string;
 }
 
-function createEntry(term: GlossaryTerm): GlossaryEntry {
-  const sortKey = normalizeSearchText(term.term);
+export function sortTerms(terms: readonly GlossaryTerm[]): SortedTerm[] {
+  return terms
+    .map((term) => {
+      const sortKey = normalizeSearchText(term.term);
+      const initial = /^[a-z]/.test(sortKey)
+        ? sortKey.charAt(0).toUpperCase()
+        : '#';
+      return { term, initial, sortKey };
+    })
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
+}
+
+function createEntry({ term, initial, sortKey }: SortedTerm): GlossaryEntry {
   const otherNames = [
     term.termAr,
     ...term.meaningFr.split(','),
@@ -29,7 +43,7 @@ function createEntry(term: GlossaryTerm): GlossaryEntry {
   ];
   return {
     term,
-    initial: /^[a-z]/.test(sortKey) ? sortKey.charAt(0).toUpperCase() : '#',
+    initial,
     sortKey,
     nameKeys: [sortKey, ...otherNames.map(normalizeSearchText)],
     definitionKey: normalizeSearchText(term.definition),
@@ -40,9 +54,7 @@ function createEntry(term: GlossaryTerm): GlossaryEntry {
 export function buildGlossaryIndex(
   terms: readonly GlossaryTerm[],
 ): GlossaryEntry[] {
-  return terms
-    .map(createEntry)
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
+  return sortTerms(terms).map(createEntry);
 }
 
 /** From the best kind of match to the weakest. */
@@ -63,7 +75,9 @@ export function searchGlossary(
   query: string,
 ): GlossaryTerm[] {
   const queryKey = normalizeSearchText(query);
-  const queryKeys = [queryKey, queryKey.replace(LEADING_ARTICLE, '')];
+  const queryKeys = [
+    ...new Set([queryKey, queryKey.replace(LEADING_ARTICLE, '')]),
+  ];
   const matches = MATCHERS.flatMap((isMatch) =>
     entries.filter((entry) => queryKeys.some((key) => isMatch(entry, key))),
   );
@@ -73,13 +87,13 @@ export function searchGlossary(
 /** A term, or the initial that heads the terms after it. */
 export type GlossaryRow = GlossaryTerm | string;
 
-export function listInitials(entries: readonly GlossaryEntry[]): string[] {
+export function listInitials(entries: readonly SortedTerm[]): string[] {
   return [...new Set(entries.map(({ initial }) => initial))];
 }
 
 /** The terms that start with each of `initials`, under that initial. */
 export function groupByInitial(
-  entries: readonly GlossaryEntry[],
+  entries: readonly SortedTerm[],
   initials: readonly string[],
 ): GlossaryRow[] {
   return initials.flatMap((initial) => [

@@ -54,15 +54,22 @@ async function loadIndex(tableName: TableName): Promise<IndexEntry[]> {
   return index;
 }
 
+/** The cities, then the towns of `countryCode` if it has a postal table. Each is built on first use. */
+export async function loadCityIndexes(
+  countryCode: string | null,
+): Promise<IndexEntry[][]> {
+  const cities = await loadIndex('cities');
+  return countryCode !== null && isPostalCountryCode(countryCode)
+    ? [cities, await loadIndex(countryCode)]
+    : [cities];
+}
+
 /** Lower is better: a whole name, then the start of a name, then the start of a later word. */
-function getMatchRank(key: string, query: string): number | null {
-  if (key.includes(`${NAME_DELIMITER}${query}${NAME_DELIMITER}`)) {
+function getMatchRank(key: string, nameStart: string): number {
+  if (key.includes(`${nameStart}${NAME_DELIMITER}`)) {
     return 0;
   }
-  if (key.includes(`${NAME_DELIMITER}${query}`)) {
-    return 1;
-  }
-  return key.includes(` ${query}`) ? 2 : null;
+  return key.includes(nameStart) ? 1 : 2;
 }
 
 function isSameTown(first: TablePlace, second: TablePlace): boolean {
@@ -85,17 +92,19 @@ export async function searchCities(
   if (query === '') {
     return [];
   }
-  const towns =
-    countryCode !== null && isPostalCountryCode(countryCode)
-      ? await loadIndex(countryCode)
-      : [];
-  const matches = [...(await loadIndex('cities')), ...towns]
-    .filter(({ key }) => key.includes(query))
-    .flatMap(({ place, key }, order) => {
-      const rank = getMatchRank(key, query);
+  const nameStart = `${NAME_DELIMITER}${query}`;
+  const wordStart = ` ${query}`;
+  const matches = (await loadCityIndexes(countryCode))
+    .flatMap((index) =>
+      index.filter(
+        ({ key }) => key.includes(nameStart) || key.includes(wordStart),
+      ),
+    )
+    .map(({ place, key }, order) => {
+      const rank = getMatchRank(key, nameStart);
       const isAbroad = Number(place.countryCode !== countryCode);
       const isTown = Number(place.postalCode !== undefined);
-      return rank === null ? [] : [{ place, rank, isTown, isAbroad, order }];
+      return { place, rank, isTown, isAbroad, order };
     })
     .sort(
       (first, second) =>

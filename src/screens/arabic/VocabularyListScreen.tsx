@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +9,7 @@ import {
   Screen,
   ScreenHeader,
   screenStyles,
+  VirtualList,
 } from '../../components/ui';
 import { useArabicContent } from '../../hooks/useArabic';
 import type { ScreenProps } from '../../navigation/types';
@@ -54,7 +54,7 @@ export function VocabularyListScreen({
           <OnlineOnlyNotice mediaUrl={audioUrl} />
         </View>
       )}
-      <FlashList
+      <VirtualList
         data={list.words}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (

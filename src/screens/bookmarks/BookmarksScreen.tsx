@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import {
   Screen,
   ScreenHeader,
   screenStyles,
+  VirtualList,
 } from '../../components/ui';
 import { parseVerseId } from '../../domain/quran/verseId';
 import type { BookmarkTargetType } from '../../domain/records/memberRecord';
@@ -62,7 +62,7 @@ export function BookmarksScreen({
           />
         </View>
       )}
-      <FlashList
+      <VirtualList
         key={filterType}
         data={bookmarks}
         keyExtractor={getBookmarkKey}

@@ -14,6 +14,7 @@ import {
   ScreenHeader,
   SectionHeader,
   Sheet,
+  useIsFirstRender,
 } from '../../components/ui';
 import { listUpcomingOccurrences } from '../../domain/calendar/eventOccurrences';
 import { getMonthStart } from '../../domain/calendar/monthGrid';
@@ -24,6 +25,9 @@ import { MonthCard } from './MonthCard';
 import { OccurrenceRow } from './OccurrenceRow';
 import { SelectedDay } from './SelectedDay';
 
+/** The most upcoming events that a phone shows under the month without scrolling. */
+const VISIBLE_EVENT_COUNT = 3;
+
 export function CalendarScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useCalendarEvents();
@@ -32,6 +36,7 @@ export function CalendarScreen(): ReactElement {
   const [monthStart, setMonthStart] = useState(getMonthStart(today));
   const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
   const [isOffsetVisible, setIsOffsetVisible] = useState(false);
+  const rowLimit = useIsFirstRender() ? VISIBLE_EVENT_COUNT : undefined;
 
   function showMonth(date: IsoDate): void {
     setMonthStart(getMonthStart(date));
@@ -93,15 +98,15 @@ export function CalendarScreen(): ReactElement {
               />
             ) : (
               <ListGroup>
-                {listUpcomingOccurrences(events, today, offsetDays).map(
-                  (occurrence) => (
+                {listUpcomingOccurrences(events, today, offsetDays)
+                  .slice(0, rowLimit)
+                  .map((occurrence) => (
                     <OccurrenceRow
                       key={occurrence.event.id}
                       occurrence={occurrence}
                       today={today}
                     />
-                  ),
-                )}
+                  ))}
               </ListGroup>
             )
           }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RemoveDownloadSheet } from '../../components/RemoveDownloadSheet';
@@ -10,6 +9,7 @@ import {
   ScreenHeader,
   screenStyles,
   SectionHeader,
+  VirtualList,
 } from '../../components/ui';
 import type { DownloadRequest } from '../../domain/downloads/download';
 import {
@@ -88,7 +88,7 @@ export function DownloadsScreen({
   return (
     <Screen>
       <ScreenHeader title={t('downloads.title')} action={<RemoveAllButton />} />
-      <FlashList
+      <VirtualList
         data={rows}
         renderItem={renderRow}
         keyExtractor={(row) => `${row.type}:${row.id}`}

@@ -1,7 +1,12 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, type FlatListProps } from 'react-native';
-import { AppText, ListGroupItem, screenStyles } from '../../components/ui';
+import {
+  AppText,
+  ListGroupItem,
+  screenStyles,
+  VirtualList,
+} from '../../components/ui';
 import type { GlossaryRow } from '../../domain/glossary/glossaryIndex';
 import { spacing } from '../../theme';
 import { TermRow } from './TermRow';
@@ -17,7 +22,7 @@ export function GlossaryList({
   useLayoutEffect(() => listRef.current?.scrollToTop(), [data]);
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={rows}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
@@ -42,8 +47,7 @@ export function GlossaryList({
         )
       }
       maintainVisibleContentPosition={{ disabled: true }}
-      // Rows outside the viewport would be rendered again at each keystroke.
-      drawDistance={isSearchResult ? 0 : undefined}
+      isSearchResult={isSearchResult}
       keyboardDismissMode="on-drag"
       contentContainerStyle={screenStyles.listContent}
     />

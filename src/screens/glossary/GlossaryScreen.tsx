@@ -11,30 +11,31 @@ import {
   SearchResults,
 } from '../../components/ui';
 import {
+  buildGlossaryIndex,
   groupByInitial,
   listInitials,
   searchGlossary,
-  type GlossaryEntry,
+  sortTerms,
+  type GlossaryTerm,
 } from '../../domain/glossary/glossaryIndex';
-import { useGlossaryIndex } from '../../hooks/useGlossary';
+import { useGlossary } from '../../hooks/useGlossary';
+import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { GlossaryList } from './GlossaryList';
 
-function GlossarySearch({
-  entries,
-}: {
-  entries: GlossaryEntry[];
-}): ReactElement {
+function GlossarySearch({ terms }: { terms: GlossaryTerm[] }): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [initial, setInitial] = useState<string>();
+  const getIndex = useSearchIndex(terms, buildGlossaryIndex);
+  const entries = useMemo(() => sortTerms(terms), [terms]);
   const initials = useMemo(() => listInitials(entries), [entries]);
   const isSearching = query.trim() !== '';
   const rows = useMemo(
     () =>
       isSearching
-        ? searchGlossary(entries, query)
+        ? searchGlossary(getIndex(), query)
         : groupByInitial(entries, initial ? [initial] : initials),
-    [query, entries, initial, initials, isSearching],
+    [query, entries, getIndex, initial, initials, isSearching],
   );
   return (
     <SearchResults
@@ -71,7 +72,7 @@ function GlossarySearch({
 
 export function GlossaryScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = useGlossaryIndex();
+  const query = useGlossary();
   const title = t('glossary.title');
   if (!query.data?.length) {
     return <ContentPlaceholder title={title} query={query} reason="empty" />;
@@ -82,7 +83,7 @@ export function GlossaryScreen(): ReactElement {
         title={title}
         subtitle={t('glossary.count', { count: query.data.length })}
       />
-      <GlossarySearch entries={query.data} />
+      <GlossarySearch terms={query.data} />
     </Screen>
   );
 }

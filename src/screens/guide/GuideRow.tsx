@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import {
   formatGuideCaption,
   getGuideArtwork,
@@ -10,7 +10,11 @@ import type { GuideItem } from '../../services/queries/guideQueries';
 import { createGuideTrack } from './createGuideTrack';
 import { useOpenGuideItem } from './useOpenGuideItem';
 
-export function GuideRow({ item }: { item: GuideItem }): ReactElement {
+export const GuideRow = memo(function GuideRow({
+  item,
+}: {
+  item: GuideItem;
+}): ReactElement {
   return (
     <ListRow
       title={item.title}
@@ -22,4 +26,4 @@ export function GuideRow({ item }: { item: GuideItem }): ReactElement {
       onPress={useOpenGuideItem(item.id)}
     />
   );
-}
+});

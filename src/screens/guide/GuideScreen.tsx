@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -13,10 +13,13 @@ import {
   screenStyles,
   SearchHeader,
   Skeleton,
+  VirtualList,
 } from '../../components/ui';
 import { useBookmarks } from '../../hooks/useBookmarks';
 import { useGuide } from '../../hooks/useGuide';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useSearchIndex } from '../../hooks/useSearchIndex';
+import type { GuideItem } from '../../services/queries/guideQueries';
 import { spacing } from '../../theme';
 import { GuideListItem } from './GuideListItem';
 import {
@@ -40,13 +43,15 @@ export function GuideScreen(): ReactElement {
   const pullToRefresh = usePullToRefresh(guide.refetch);
   const [selection, setSelection] = useState<Selection>({});
   const [searchText, setSearchText] = useState('');
+  const listRef = useRef<FlashListRef<GuideItem>>(null);
   const [openedAt] = useState(() => new Date());
   const { type, topic, isBookmarkedOnly = false } = selection;
 
   const allItems = useMemo(() => guide.data ?? [], [guide.data]);
-  const searchItems = useMemo(() => createGuideSearch(allItems), [allItems]);
+  const getSearch = useSearchIndex(allItems, createGuideSearch);
   const dailyReminder = getDailyReminder(allItems, openedAt);
-  const matches = filterGuideItems(searchItems(searchText), {
+  const foundItems = searchText ? getSearch()(searchText) : allItems;
+  const matches = filterGuideItems(foundItems, {
     type,
     topic,
     ids: isBookmarkedOnly
@@ -57,6 +62,12 @@ export function GuideScreen(): ReactElement {
 
   function select(changes: Selection): void {
     setSelection({ ...selection, ...changes });
+    listRef.current?.scrollToTop();
+  }
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    listRef.current?.scrollToTop();
   }
 
   function renderEmptyState(): ReactElement {
@@ -93,7 +104,7 @@ export function GuideScreen(): ReactElement {
         title={t('guide.title')}
         searchLabel={t('guide.search')}
         searchText={searchText}
-        onSearchTextChange={setSearchText}
+        onSearchTextChange={changeSearchText}
       />
       <View style={[screenStyles.toolbar, styles.toolbar]}>
         <OfflineBanner query={guide} />
@@ -123,9 +134,10 @@ export function GuideScreen(): ReactElement {
           />
         </View>
       </View>
-      <FlashList
-        key={JSON.stringify([selection, searchText])}
+      <VirtualList
+        ref={listRef}
         data={items}
+        isSearchResult={searchText !== ''}
         keyExtractor={(item) => item.id}
         getItemType={(item) => item.type}
         renderItem={({ item, index }) => (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BookmarkButton } from '../../components/BookmarkButton';
@@ -13,7 +13,7 @@ interface ReminderCardProps {
   isDaily: boolean;
 }
 
-export function ReminderCard({
+export const ReminderCard = memo(function ReminderCard({
   reminder: { id, title, topic, quotation, source },
   isDaily,
 }: ReminderCardProps): ReactElement {
@@ -41,7 +41,7 @@ export function ReminderCard({
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, padding: spacing.lg },

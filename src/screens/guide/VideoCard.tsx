@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -15,7 +15,11 @@ import { colors, radii, spacing } from '../../theme';
 import { createGuideTrack } from './createGuideTrack';
 import { useOpenGuideItem } from './useOpenGuideItem';
 
-export function VideoCard({ video }: { video: GuideRecording }): ReactElement {
+export const VideoCard = memo(function VideoCard({
+  video,
+}: {
+  video: GuideRecording;
+}): ReactElement {
   const { t } = useTranslation();
   const detail = useIsPlayable(video.mediaUrl)
     ? t(`guide.topics.${video.topic}`)
@@ -48,7 +52,7 @@ export function VideoCard({ video }: { video: GuideRecording }): ReactElement {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   duration: {

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +11,7 @@ import {
   ScreenHeader,
   screenStyles,
   SearchField,
+  VirtualList,
 } from '../../components/ui';
 import { normalizeSearchText } from '../../domain/text/normalizeSearchText';
 import { useTravelCountries } from '../../hooks/useInformation';
@@ -38,7 +38,7 @@ export function TravelScreen({
           onChangeText={setSearchText}
         />
       </View>
-      <FlashList
+      <VirtualList
         data={countries}
         keyExtractor={({ code }) => code}
         renderItem={({ item, index }) => (

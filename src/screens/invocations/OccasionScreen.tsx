@@ -1,8 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
-import { Screen, ScreenHeader, screenStyles } from '../../components/ui';
+import {
+  Screen,
+  ScreenHeader,
+  screenStyles,
+  VirtualList,
+} from '../../components/ui';
 import { useOccasions } from '../../hooks/useInvocations';
 import type { ScreenProps } from '../../navigation/types';
 import { InvocationCard } from './InvocationCard';
@@ -35,7 +39,8 @@ export function OccasionScreen({
         title={occasion.title}
         subtitle={t('invocations.count', { count: invocations.length })}
       />
-      <FlashList
+      <VirtualList
+        hasTallRows
         key={`${occasion.id}/${targetIndex}`}
         data={invocations}
         keyExtractor={({ id }) => id}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
 import { ListRow } from '../../components/ui';
 import type { SeriesEpisode } from '../../hooks/useLessons';
@@ -7,7 +7,7 @@ import { formatDuration } from '../../i18n/formatQuantity';
 import { getSeriesArtwork } from '../../services/lessons/lessonTracks';
 import { radii } from '../../theme';
 
-export function EpisodeResultRow({
+export const EpisodeResultRow = memo(function EpisodeResultRow({
   series,
   episode: { id, title, durationSec },
 }: SeriesEpisode): ReactElement {
@@ -28,4 +28,4 @@ export function EpisodeResultRow({
       }
     />
   );
-}
+});

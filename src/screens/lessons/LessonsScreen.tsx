@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +12,7 @@ import {
   screenStyles,
   SearchHeader,
   SectionHeader,
+  VirtualList,
 } from '../../components/ui';
 import { useSeriesList } from '../../hooks/useLessons';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -83,8 +83,9 @@ export function LessonsScreen(): ReactElement {
         searchText={searchText}
         onSearchTextChange={setSearchText}
       />
-      <FlashList
+      <VirtualList
         data={rows}
+        isSearchResult={searchText !== ''}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         renderItem={({ item }) => renderRow(item)}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import {
   Screen,
   ScreenBody,
   ScreenHeader,
+  VirtualList,
 } from '../../components/ui';
 import { useSeries } from '../../hooks/useLessons';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -55,7 +55,7 @@ export function SeriesScreen({
   return (
     <Screen isEdgeToEdge hasDarkTop>
       <SeriesTopBar series={series} requests={requests} isOpaque={isScrolled} />
-      <FlashList
+      <VirtualList
         data={series.episodes}
         keyExtractor={(episode) => episode.id}
         renderItem={({ item, index }) => (

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { createTextFilter } from '../../domain/text/createTextFilter';
 import { normalizeSearchText } from '../../domain/text/normalizeSearchText';
 import { useCompletedDownloads } from '../../hooks/useDownloads';
 import {
@@ -6,11 +7,15 @@ import {
   useSeriesList,
   type SeriesEpisode,
 } from '../../hooks/useLessons';
+import { useSearchIndex } from '../../hooks/useSearchIndex';
 import {
   formatTeacher,
   getSeriesGroupId,
 } from '../../services/lessons/lessonTracks';
-import type { LessonSeries } from '../../services/queries/lessonsQueries';
+import type {
+  LessonSeries,
+  LessonSeriesDetail,
+} from '../../services/queries/lessonsQueries';
 
 export const SERIES_FILTERS = ['all', 'imam', 'student', 'downloaded'] as const;
 
@@ -21,9 +26,19 @@ export type LessonRow = { key: string } & (
   | ({ type: 'episode'; isFirst: boolean; isLast: boolean } & SeriesEpisode)
 );
 
-function containsAll(text: string, words: string[]): boolean {
-  const normalizedText = normalizeSearchText(text);
-  return words.every((word) => normalizedText.includes(word));
+function createSeriesSearch(allSeries: LessonSeries[] = []) {
+  return createTextFilter(allSeries, (series) => [
+    series.title,
+    series.description,
+    formatTeacher(series),
+  ]);
+}
+
+function createEpisodeSearch(allSeries: LessonSeriesDetail[]) {
+  const episodes = allSeries.flatMap((series) =>
+    series.episodes.map((episode) => ({ series, episode })),
+  );
+  return createTextFilter(episodes, ({ episode }) => [episode.title]);
 }
 
 function createSeriesRows(allSeries: LessonSeries[]): LessonRow[] {
@@ -42,30 +57,25 @@ export function useLessonRows(
   const { data: seriesList } = useSeriesList();
   const seriesDetails = useAllSeriesDetails();
   const downloads = useCompletedDownloads();
+  const getSeriesSearch = useSearchIndex(seriesList, createSeriesSearch);
+  const getEpisodeSearch = useSearchIndex(seriesDetails, createEpisodeSearch);
 
   return useMemo(() => {
-    const words = normalizeSearchText(searchText).split(' ').filter(Boolean);
+    const isSearching = normalizeSearchText(searchText) !== '';
     const groupIds = new Set(downloads.map(({ group }) => group.id));
     const matchesFilter = (series: LessonSeries) =>
       filter === 'downloaded'
         ? groupIds.has(getSeriesGroupId(series.id))
         : filter === 'all' || filter === series.teacherRole;
 
-    const matchingSeries = (seriesList ?? [])
-      .filter(matchesFilter)
-      .filter((series) =>
-        containsAll(
-          [series.title, series.description, formatTeacher(series)].join(' '),
-          words,
-        ),
-      );
-    const matchingEpisodes = (words.length > 0 ? seriesDetails : [])
-      .filter(matchesFilter)
-      .flatMap((series) =>
-        series.episodes
-          .filter((episode) => containsAll(episode.title, words))
-          .map((episode) => ({ series, episode })),
-      );
+    const foundSeries = isSearching
+      ? getSeriesSearch()(searchText)
+      : seriesList;
+    const foundEpisodes = isSearching ? getEpisodeSearch()(searchText) : [];
+    const matchingSeries = (foundSeries ?? []).filter(matchesFilter);
+    const matchingEpisodes = foundEpisodes.filter(({ series }) =>
+      matchesFilter(series),
+    );
 
     return [
       ...createSeriesRows(matchingSeries),
@@ -77,5 +87,12 @@ export function useLessonRows(
         isLast: index === matchingEpisodes.length - 1,
       })),
     ];
-  }, [downloads, filter, searchText, seriesDetails, seriesList]);
+  }, [
+    downloads,
+    filter,
+    getEpisodeSearch,
+    getSeriesSearch,
+    searchText,
+    seriesList,
+  ]);
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import licenses from '../../../assets/licenses.json';
@@ -10,6 +9,7 @@ import {
   ScreenHeader,
   screenStyles,
   Sheet,
+  VirtualList,
 } from '../../components/ui';
 
 export function LicensesScreen(): ReactElement {
@@ -19,7 +19,7 @@ export function LicensesScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t('about.software')} />
-      <FlashList
+      <VirtualList
         data={licenses}
         renderItem={({ item, index }) => (
           <ListGroupItem

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import {
   memo,
   useEffect,
@@ -10,7 +10,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NoResults } from '../../components/NoResults';
-import { AppText, useReducedMotion } from '../../components/ui';
+import { AppText, useReducedMotion, VirtualList } from '../../components/ui';
 import { createTextFilter } from '../../domain/text/createTextFilter';
 import type { DivineName } from '../../services/queries/referenceQueries';
 import { spacing } from '../../theme';
@@ -56,7 +56,7 @@ export const NameGrid = memo(function NameGrid({
   }, [playingIndex, isMotionReduced]);
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={matches}
       numColumns={2}
@@ -65,8 +65,7 @@ export const NameGrid = memo(function NameGrid({
         <NameTile name={item} isPlaying={item.id === playingId} />
       )}
       maintainVisibleContentPosition={{ disabled: true }}
-      // Tiles outside the viewport would be rendered again at each keystroke.
-      drawDistance={isSearching ? 0 : undefined}
+      isSearchResult={isSearching}
       keyboardShouldPersistTaps="handled"
       ListEmptyComponent={NoResults}
       ListFooterComponent={

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +12,7 @@ import {
   Screen,
   ScreenHeader,
   screenStyles,
+  VirtualList,
 } from '../../components/ui';
 import {
   NEWS_CATEGORIES,
@@ -61,7 +61,7 @@ export function NewsFeedScreen(): ReactElement {
           ]}
         />
       </View>
-      <FlashList
+      <VirtualList
         key={category}
         data={items}
         keyExtractor={(item) => item.id}

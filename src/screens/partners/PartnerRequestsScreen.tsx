@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +10,7 @@ import {
   Screen,
   ScreenHeader,
   screenStyles,
+  VirtualList,
 } from '../../components/ui';
 import { usePartnerRequests } from '../../hooks/usePartners';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -54,7 +54,7 @@ export function PartnerRequestsScreen({
       <View style={screenStyles.toolbar}>
         {isExpired ? <SessionExpiredNotice /> : <OfflineBanner query={query} />}
       </View>
-      <FlashList
+      <VirtualList
         {...pullToRefresh}
         data={requests}
         keyExtractor={({ id }) => id}

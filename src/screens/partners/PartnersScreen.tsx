@@ -9,6 +9,7 @@ import {
   ListSkeleton,
   Screen,
   ScreenBody,
+  useIsFirstRender,
 } from '../../components/ui';
 import { usePartnerRequests, usePartners } from '../../hooks/usePartners';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -17,12 +18,15 @@ import { PartnerCover } from './PartnerCover';
 import { RequestsCard } from './RequestsCard';
 
 const COVER_SIZE = 64;
+/** The most partners that a phone shows without scrolling. */
+const VISIBLE_PARTNER_COUNT = 7;
 
 export function PartnersScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = usePartners();
   const { requests, query: requestsQuery } = usePartnerRequests();
+  const rowLimit = useIsFirstRender() ? VISIBLE_PARTNER_COUNT : undefined;
   const pullToRefresh = usePullToRefresh(() =>
     Promise.all([query.refetch(), requestsQuery.refetch()]),
   );
@@ -46,17 +50,21 @@ export function PartnersScreen(): ReactElement {
                 message={t('partners.empty.message')}
               />
             ) : (
-              partners.map((partner) => (
-                <LinkCard
-                  key={partner.id}
-                  leading={<PartnerCover partner={partner} size={COVER_SIZE} />}
-                  title={partner.name}
-                  subtitle={partner.summary}
-                  onPress={() =>
-                    navigation.navigate('Partner', { id: partner.id })
-                  }
-                />
-              ))
+              partners
+                .slice(0, rowLimit)
+                .map((partner) => (
+                  <LinkCard
+                    key={partner.id}
+                    leading={
+                      <PartnerCover partner={partner} size={COVER_SIZE} />
+                    }
+                    title={partner.name}
+                    subtitle={partner.summary}
+                    onPress={() =>
+                      navigation.navigate('Partner', { id: partner.id })
+                    }
+                  />
+                ))
             )
           }
         </QueryView>

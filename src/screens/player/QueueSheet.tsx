@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -7,6 +6,7 @@ import {
   ListGroupItem,
   screenStyles,
   Sheet,
+  VirtualList,
   type SheetVisibilityProps,
 } from '../../components/ui';
 import { useQueue } from '../../hooks/usePlayer';
@@ -28,7 +28,7 @@ export function QueueSheet(
           height: Math.min(maxHeight, (tracks.length + 0.5) * ROW_HEIGHT),
         }}
       >
-        <FlashList
+        <VirtualList
           data={tracks}
           keyExtractor={(track) => track.id}
           initialScrollIndex={Math.max(0, currentIndex - 1)}

@@ -10,6 +10,7 @@ import {
   ScreenBody,
   ScreenHeader,
   SectionHeader,
+  useIsFirstRender,
 } from '../../components/ui';
 import { getMethod } from '../../domain/prayer/prayerSettings';
 import { usePrayerSettings } from '../../hooks/usePrayerTimes';
@@ -29,6 +30,7 @@ export function PrayerSettingsScreen({
   const { prayerSettingsStore } = useServices();
   const settings = usePrayerSettings((state) => state);
   const { place, locationSource, locationPermission } = settings;
+  const isFirstRender = useIsFirstRender();
   const isGpsRevoked =
     locationSource === 'gps' && locationPermission !== 'granted';
   return (
@@ -74,9 +76,13 @@ export function PrayerSettingsScreen({
           </ListGroup>
         </View>
         <ReminderSettings />
-        <CorrectionSettings />
-        <SectionHeader title={t('calendar.offset.title')} />
-        <HijriOffsetSetting />
+        {!isFirstRender && (
+          <>
+            <CorrectionSettings />
+            <SectionHeader title={t('calendar.offset.title')} />
+            <HijriOffsetSetting />
+          </>
+        )}
       </ScreenBody>
     </Screen>
   );

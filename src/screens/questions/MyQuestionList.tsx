@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import {
   Card,
   ListSkeleton,
   screenStyles,
+  VirtualList,
 } from '../../components/ui';
 import { MAX_OPEN_QUESTION_COUNT } from '../../domain/questions/questionRules';
 import {
@@ -78,7 +78,7 @@ export function MyQuestionList({ userId }: { userId: string }): ReactElement {
   );
 
   return (
-    <FlashList
+    <VirtualList
       data={questions}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <MyQuestionRow question={item} />}

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import type { FlatListProps } from 'react-native';
-import { screenStyles } from '../../components/ui';
+import { screenStyles, VirtualList } from '../../components/ui';
 import type { PublicAnswer } from '../../services/queries/questionQueries';
 import { QuestionByline } from './QuestionByline';
 import { QuestionCard } from './QuestionCard';
@@ -13,7 +12,7 @@ export function PublicAnswerList(
 ): ReactElement {
   const navigation = useNavigation();
   return (
-    <FlashList
+    <VirtualList
       key={String(props.extraData)}
       data={Array.from(props.data ?? [])}
       keyExtractor={({ id }) => id}

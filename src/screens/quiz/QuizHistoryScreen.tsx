@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import {
   Screen,
   ScreenHeader,
   screenStyles,
+  VirtualList,
 } from '../../components/ui';
 import { useQuizAttempts } from '../../hooks/useQuizAttempts';
 import { useSession } from '../../hooks/useSession';
@@ -40,7 +40,7 @@ export function QuizHistoryScreen({
           />
         </View>
       )}
-      <FlashList
+      <VirtualList
         data={attempts}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PackRow } from '../../components/packs/PackRow';
@@ -10,6 +9,7 @@ import {
   Screen,
   ScreenHeader,
   screenStyles,
+  VirtualList,
 } from '../../components/ui';
 import { getRecitationPackId } from '../../domain/packs/packId';
 import { useSurahs } from '../../hooks/useQuran';
@@ -21,7 +21,7 @@ export function RecitationDownloadsScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t('packs.recitation.title')} />
-      <FlashList
+      <VirtualList
         data={surahs}
         keyExtractor={({ number }) => String(number)}
         renderItem={({ item: { number, transliteration }, index }) => (

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Notice, screenStyles } from '../../components/ui';
+import { Button, Notice, screenStyles, VirtualList } from '../../components/ui';
 import { useLocalUri } from '../../hooks/useDownloads';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Surah, Verse } from '../../services/queries/quranQueries';
@@ -63,7 +62,8 @@ export function SurahReader({
           />
         </View>
       ) : null}
-      <FlashList
+      <VirtualList
+        hasTallRows
         {...scroll.listProps}
         data={surah.verses}
         keyExtractor={getVerseKey}

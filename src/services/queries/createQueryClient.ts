@@ -24,7 +24,7 @@ export function createQueryPersister(
 }
 
 export function createQueryClient(storage: KeyValueStorage): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         persister: createQueryPersister(storage).persisterFn,
@@ -38,4 +38,7 @@ export function createQueryClient(storage: KeyValueStorage): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
+  // Once collected, stored content would be read and parsed again behind a skeleton.
+  queryClient.setQueryDefaults([OFFLINE_KEY], { gcTime: Infinity });
+  return queryClient;
 }
