@@ -48,3 +48,8 @@ body,
   display: flex !important;
   content-visibility: hidden;
 }
+
+/* A phone detaches an inactive tab. React Navigation only lowers it, and it would still be painted. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  content-visibility: hidden;
+}

@@ -3,13 +3,14 @@ import { toLocalNoon, type IsoDate } from '../domain/time/isoDate';
 import { formatDate } from './formatDate';
 import { t } from './index';
 
+/** Read once: each call with `returnObjects` translates every name, and a calendar formats each day. */
+const HIJRI_MONTHS = t('calendar.hijriMonths', { returnObjects: true });
+
 export function formatHijriMonth(
   month: number,
   width: 'long' | 'short' = 'long',
 ): string {
-  return (
-    t(`calendar.hijriMonths.${width}`, { returnObjects: true })[month - 1] ?? ''
-  );
+  return HIJRI_MONTHS[width][month - 1] ?? '';
 }
 
 /** "1 Chaabane 1448". */

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   colors,
   fonts,
@@ -28,11 +28,29 @@ export function AppText({
       maxFontSizeMultiplier={2}
       {...props}
       style={[
-        textVariants[variant],
-        { color: colors[color], textAlign: align },
-        weight && { fontFamily: fonts[weight] },
+        variantStyles[variant],
+        colorStyles[color],
+        align && styles[align],
+        weight && styles[weight],
         style,
       ]}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(textVariants);
+
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);
+
+const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  regular: { fontFamily: fonts.regular },
+  medium: { fontFamily: fonts.medium },
+  semiBold: { fontFamily: fonts.semiBold },
+});

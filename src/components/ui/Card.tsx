@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, shadows, spacing } from '../../theme';
 import { Touchable } from './Touchable';
 
-const TONES = {
+const TONES = StyleSheet.create({
   surface: { backgroundColor: colors.surface, borderColor: colors.border },
   muted: { backgroundColor: colors.surfaceMuted, borderColor: colors.border },
   gold: { backgroundColor: colors.goldTint, borderColor: colors.goldBorder },
@@ -11,7 +11,7 @@ const TONES = {
     backgroundColor: colors.primaryTint,
     borderColor: colors.primaryTintStrong,
   },
-};
+});
 
 interface CardProps {
   children: ReactNode;

@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { colors } from '../../theme';
 
 export type IconName = MaterialDesignIconsIconName;
@@ -15,7 +15,7 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 22,
   color = colors.text,
@@ -23,4 +23,4 @@ export function Icon({
   return (
     <MaterialDesignIcons name={name} size={size} color={color} aria-hidden />
   );
-}
+});

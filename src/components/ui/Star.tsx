@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { createStarPath } from './starGeometry';
@@ -12,28 +12,34 @@ interface StarProps {
   children?: ReactNode;
 }
 
-/** Oulfa's eight-point star, with `children` centred on it. */
-export function Star({
+const StarShape = memo(function StarShape({
   size,
   fill = 'none',
   stroke,
-  children,
-}: StarProps): ReactElement {
+}: Omit<StarProps, 'children'>): ReactElement {
+  return (
+    <Svg
+      width={size}
+      height={size}
+      viewBox="0 0 100 100"
+      style={StyleSheet.absoluteFill}
+    >
+      <Path
+        d={STAR_PATH}
+        fill={fill}
+        stroke={stroke}
+        strokeWidth={100 / size}
+      />
+    </Svg>
+  );
+});
+
+/** Oulfa's eight-point star, with `children` centred on it. */
+export function Star({ children, ...shapeProps }: StarProps): ReactElement {
+  const { size } = shapeProps;
   return (
     <View style={[styles.star, { width: size, height: size }]}>
-      <Svg
-        width={size}
-        height={size}
-        viewBox="0 0 100 100"
-        style={StyleSheet.absoluteFill}
-      >
-        <Path
-          d={STAR_PATH}
-          fill={fill}
-          stroke={stroke}
-          strokeWidth={100 / size}
-        />
-      </Svg>
+      <StarShape {...shapeProps} />
       <View>{children}</View>
     </View>
   );

@@ -9,12 +9,15 @@ import {
   ScreenBody,
   SectionHeader,
   Star,
+  useIsFirstRender,
 } from '../../components/ui';
 import type { Occasion } from '../../services/queries/referenceQueries';
 import { tints } from '../../theme';
 import { getOccasionTint } from './getOccasionTint';
 
 const GROUPS = ['daily', 'worship', 'life', 'hardship'] as const;
+/** The most groups that a phone shows without scrolling. */
+const VISIBLE_GROUP_COUNT = 2;
 
 export const OccasionGroups = memo(function OccasionGroups({
   occasions,
@@ -23,6 +26,7 @@ export const OccasionGroups = memo(function OccasionGroups({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const groupLimit = useIsFirstRender() ? VISIBLE_GROUP_COUNT : undefined;
 
   function getEntryProps({ id, title, invocations }: Occasion) {
     return {
@@ -60,7 +64,7 @@ export const OccasionGroups = memo(function OccasionGroups({
 
   return (
     <ScreenBody>
-      {GROUPS.map((group) => {
+      {GROUPS.slice(0, groupLimit).map((group) => {
         const members = occasions.filter(
           (occasion) => occasion.group === group,
         );
