@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
@@ -10,6 +10,7 @@ import {
 } from '../../components/ui';
 import { createTextFilter } from '../../domain/text/createTextFilter';
 import { useOccasions } from '../../hooks/useInvocations';
+import { useSearchIndex } from '../../hooks/useSearchIndex';
 import type { Occasion } from '../../services/queries/referenceQueries';
 import { InvocationResults } from './InvocationResults';
 import { OccasionGroups } from './OccasionGroups';
@@ -33,10 +34,7 @@ export function InvocationsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useOccasions();
   const [searchText, setSearchText] = useState('');
-  const filter = useMemo(
-    () => createInvocationFilter(query.data),
-    [query.data],
-  );
+  const getFilter = useSearchIndex(query.data, createInvocationFilter);
   const isSearching = searchText.trim() !== '';
   const title = t('invocations.title');
   if (!query.data?.length) {
@@ -56,7 +54,7 @@ export function InvocationsScreen(): ReactElement {
       <View style={isSearching ? styles.hidden : screenStyles.fill}>
         <OccasionGroups occasions={query.data} />
       </View>
-      {isSearching && <InvocationResults results={filter(searchText)} />}
+      {isSearching && <InvocationResults results={getFilter()(searchText)} />}
     </Screen>
   );
 }
