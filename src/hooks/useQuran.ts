@@ -47,6 +47,17 @@ export function useSurah(number: number): QueryState<Surah> {
   };
 }
 
+/** Returns a function that reads a surah's downloaded file ahead of its screen. It makes no request. */
+export function usePreloadSurah(): (surah: SurahSummary) => void {
+  const { downloads, queryClient } = useServices();
+  return ({ number, textUrl }) => {
+    const { records } = downloads.store.getState();
+    const url = findDownloadedSurahUrl(records, number, textUrl);
+    if (!url) return;
+    void queryClient.prefetchQuery(createDownloadedSurahQuery(downloads, url));
+  };
+}
+
 export function useQuranReader<Selection>(
   selector: (state: QuranReaderState) => Selection,
 ): Selection {

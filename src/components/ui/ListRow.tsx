@@ -24,6 +24,7 @@ interface ListRowProps {
   action?: ReactNode;
   tone?: keyof typeof TONES;
   onPress?: () => void;
+  onPressIn?: () => void;
 }
 
 export function ListRow({
@@ -36,13 +37,14 @@ export function ListRow({
   action,
   tone = 'default',
   onPress,
+  onPressIn,
 }: ListRowProps): ReactElement {
   const Container = onPress ? Touchable : View;
   const hasChevron = onPress && accessory === undefined && !action;
   return (
     <View style={styles.row}>
       <Container
-        {...(onPress && { onPress })}
+        {...(onPress && { onPress, onPressIn })}
         style={[styles.content, Boolean(action) && styles.contentBeforeAction]}
       >
         {leading}

@@ -20,7 +20,8 @@ export interface SortedTerm {
 export interface GlossaryEntry extends SortedTerm {
   /** The term, its Arabic form, its meaning and its other spellings, normalized. */
   nameKeys: string[];
-  definitionKey: string;
+  /** `nameKeys` and the normalized definition, one per line. */
+  fullKey: string;
 }
 
 export function sortTerms(terms: readonly GlossaryTerm[]): SortedTerm[] {
@@ -41,13 +42,11 @@ function createEntry({ term, initial, sortKey }: SortedTerm): GlossaryEntry {
     ...term.meaningFr.split(','),
     ...term.alternateSpellings.split(','),
   ];
-  return {
-    term,
-    initial,
-    sortKey,
-    nameKeys: [sortKey, ...otherNames.map(normalizeSearchText)],
-    definitionKey: normalizeSearchText(term.definition),
-  };
+  const nameKeys = [sortKey, ...otherNames.map(normalizeSearchText)];
+  const fullKey = [...nameKeys, normalizeSearchText(term.definition)].join(
+    '\n',
+  );
+  return { term, initial, sortKey, nameKeys, fullKey };
 }
 
 /** Sorts and normalizes `terms` once, so that a keystroke only compares strings. */
@@ -57,13 +56,12 @@ export function buildGlossaryIndex(
   return sortTerms(terms).map(createEntry);
 }
 
-/** From the best kind of match to the weakest. */
+/** From the best kind of match to the weakest. A match in the definition comes after them all. */
 const MATCHERS: ((entry: GlossaryEntry, queryKey: string) => boolean)[] = [
   ({ nameKeys }, queryKey) => nameKeys.includes(queryKey),
   ({ sortKey }, queryKey) => sortKey.startsWith(queryKey),
   ({ nameKeys }, queryKey) => nameKeys.some((key) => key.startsWith(queryKey)),
   ({ nameKeys }, queryKey) => nameKeys.some((key) => key.includes(queryKey)),
-  ({ definitionKey }, queryKey) => definitionKey.includes(queryKey),
 ];
 
 /** The article, which people type before an Arabic word and the entries omit. */
@@ -78,10 +76,13 @@ export function searchGlossary(
   const queryKeys = [
     ...new Set([queryKey, queryKey.replace(LEADING_ARTICLE, '')]),
   ];
-  const matches = MATCHERS.flatMap((isMatch) =>
-    entries.filter((entry) => queryKeys.some((key) => isMatch(entry, key))),
+  const candidates = entries.filter(({ fullKey }) =>
+    queryKeys.some((key) => fullKey.includes(key)),
   );
-  return [...new Set(matches)].map(({ term }) => term);
+  const matches = MATCHERS.flatMap((isMatch) =>
+    candidates.filter((entry) => queryKeys.some((key) => isMatch(entry, key))),
+  );
+  return [...new Set([...matches, ...candidates])].map(({ term }) => term);
 }
 
 /** A term, or the initial that heads the terms after it. */

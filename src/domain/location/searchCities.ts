@@ -95,11 +95,8 @@ export async function searchCities(
   const nameStart = `${NAME_DELIMITER}${query}`;
   const wordStart = ` ${query}`;
   const matches = (await loadCityIndexes(countryCode))
-    .flatMap((index) =>
-      index.filter(
-        ({ key }) => key.includes(nameStart) || key.includes(wordStart),
-      ),
-    )
+    .flatMap((index) => index.filter(({ key }) => key.includes(query)))
+    .filter(({ key }) => key.includes(nameStart) || key.includes(wordStart))
     .map(({ place, key }, order) => {
       const rank = getMatchRank(key, nameStart);
       const isAbroad = Number(place.countryCode !== countryCode);

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
@@ -10,7 +10,7 @@ interface GpsButtonProps {
   onLocated?: () => void;
 }
 
-export function GpsButton({
+export const GpsButton = memo(function GpsButton({
   shouldLocateOnOpen,
   onLocated,
 }: GpsButtonProps): ReactElement {
@@ -68,4 +68,4 @@ export function GpsButton({
       )}
     </>
   );
-}
+});

@@ -6,27 +6,23 @@ import {
   ListGroup,
   Notice,
   ScreenBody,
-  SelectField,
   TextField,
 } from '../../components/ui';
 import type { TablePlace } from '../../domain/location/place';
-import {
-  guessPostalCountry,
-  POSTAL_COUNTRY_CODES,
-} from '../../domain/location/postalCode';
+import { guessPostalCountry } from '../../domain/location/postalCode';
 import { getMethod } from '../../domain/prayer/prayerSettings';
 import { getDeviceTimeZone } from '../../domain/time/timeZone';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { usePrayerSettings } from '../../hooks/usePrayerTimes';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme';
+import { CountryField } from './CountryField';
 import { GpsButton } from './GpsButton';
 import { LocationIntro } from './LocationIntro';
 import { MethodRow } from './MethodRow';
 import { PlaceResults } from './PlaceResults';
 import { SearchFailureNotice } from './SearchFailureNotice';
 
-const COUNTRY_CHOICES = [...POSTAL_COUNTRY_CODES, 'other'] as const;
 const MAX_INPUT_LENGTH = 60;
 
 interface LocationPickerProps {
@@ -75,16 +71,7 @@ export function LocationPicker({
     <ScreenBody>
       <LocationIntro />
       <View style={styles.fields}>
-        <SelectField
-          label={t('prayer.location.country')}
-          options={COUNTRY_CHOICES.map((value) => ({
-            value,
-            label: t(`prayer.location.countries.${value}`),
-          }))}
-          value={countryCode ?? 'other'}
-          onChange={(value) => setCountryCode(value === 'other' ? null : value)}
-          style={styles.country}
-        />
+        <CountryField countryCode={countryCode} onChange={setCountryCode} />
         <TextField
           ref={inputRef}
           label={t(
@@ -141,6 +128,5 @@ export function LocationPicker({
 
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  country: { flexGrow: 1, flexBasis: 144 },
   input: { flexGrow: 3, flexBasis: 150 },
 });

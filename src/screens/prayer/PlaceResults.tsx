@@ -19,11 +19,12 @@ export function PlaceResults({
 }: PlaceResultsProps): ReactElement {
   const { t } = useTranslation();
 
-  function renderChoice(place: TablePlace): ReactElement {
+  function renderChoice(place: TablePlace, index = 0): ReactElement {
     const isSelected = place === selectedPlace;
     return (
       <ChoiceRow
-        key={`${place.placeName} ${place.latitude} ${place.longitude}`}
+        // A keystroke then updates the rows instead of mounting new ones.
+        key={index}
         role="radio"
         title={formatPlaceLabel(place)}
         subtitle={formatRegion(place)}

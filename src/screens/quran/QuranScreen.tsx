@@ -1,6 +1,7 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { NoResults } from '../../components/NoResults';
 import { QueryView } from '../../components/QueryView';
 import {
@@ -10,33 +11,42 @@ import {
   ScreenHeader,
   screenStyles,
   SearchField,
+  VirtualList,
 } from '../../components/ui';
 import {
   createSurahSearch,
   type SurahMatch,
 } from '../../domain/quran/searchSurahs';
 import { useSurahs } from '../../hooks/useQuran';
+import { useSearchIndex } from '../../hooks/useSearchIndex';
 import type { SurahSummary } from '../../services/queries/quranQueries';
 import { spacing } from '../../theme';
 import { ResumeCard } from './ResumeCard';
 import { SurahRow } from './SurahRow';
 import { TextPackOffer } from './TextPackOffer';
 
+function createSearch(surahs: SurahSummary[] = []) {
+  return createSurahSearch(surahs);
+}
+
 export function QuranScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useSurahs();
   const { data: surahs } = query;
-  const listRef = useRef<FlatList<SurahMatch<SurahSummary>>>(null);
+  const listRef = useRef<FlashListRef<SurahMatch<SurahSummary>>>(null);
   const [searchText, setSearchText] = useState('');
-  const searchSurahs = useMemo(() => createSurahSearch(surahs ?? []), [surahs]);
+  const getSearch = useSearchIndex(surahs, createSearch);
   const matches = useMemo(
-    () => searchSurahs(searchText),
-    [searchSurahs, searchText],
+    () =>
+      searchText === ''
+        ? (surahs ?? []).map((surah) => ({ surah }))
+        : getSearch()(searchText),
+    [getSearch, searchText, surahs],
   );
 
   function changeSearchText(text: string): void {
     setSearchText(text);
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    listRef.current?.scrollToTop();
   }
 
   return (
@@ -50,12 +60,12 @@ export function QuranScreen(): ReactElement {
           onChangeText={changeSearchText}
         />
       </View>
-      <FlatList
+      <VirtualList
         ref={listRef}
         data={matches}
-        // A keystroke then updates the rows in view instead of mounting new ones.
-        keyExtractor={(_, index) => String(index)}
-        windowSize={3}
+        keyExtractor={({ surah }) => String(surah.number)}
+        isSearchResult={searchText !== ''}
+        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item, index }) => (
           <ListGroupItem
             isFirst={index === 0}

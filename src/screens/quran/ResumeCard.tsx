@@ -9,7 +9,7 @@ import {
   ProgressBar,
   Touchable,
 } from '../../components/ui';
-import { useQuranReader } from '../../hooks/useQuran';
+import { usePreloadSurah, useQuranReader } from '../../hooks/useQuran';
 import type { SurahSummary } from '../../services/queries/quranQueries';
 import { heroGradients, radii, spacing } from '../../theme';
 
@@ -21,6 +21,7 @@ export function ResumeCard({
 }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const preloadSurah = usePreloadSurah();
   const position = useQuranReader((state) => state.lastPosition);
   const surah = surahs[(position?.surah ?? 1) - 1];
   if (!surah) return null;
@@ -29,6 +30,7 @@ export function ResumeCard({
   return (
     <Touchable
       style={styles.card}
+      onPressIn={() => preloadSurah(surah)}
       onPress={() =>
         navigation.navigate('Surah', {
           surah: String(surah.number),

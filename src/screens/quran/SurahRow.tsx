@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArabicText, ListRow, NumberStar } from '../../components/ui';
 import type { SurahMatch } from '../../domain/quran/searchSurahs';
+import { usePreloadSurah } from '../../hooks/useQuran';
 import type { SurahSummary } from '../../services/queries/quranQueries';
 
 export const SurahRow = memo(function SurahRow({
@@ -11,6 +12,7 @@ export const SurahRow = memo(function SurahRow({
 }: SurahMatch<SurahSummary>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const preloadSurah = usePreloadSurah();
   const { number, nameFr, verseCount } = surah;
   return (
     <ListRow
@@ -26,6 +28,7 @@ export const SurahRow = memo(function SurahRow({
           {surah.nameAr}
         </ArabicText>
       }
+      onPressIn={() => preloadSurah(surah)}
       onPress={() =>
         navigation.navigate('Surah', {
           surah: String(number),

@@ -1,0 +1,37 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SelectField } from '../../components/ui';
+import {
+  POSTAL_COUNTRY_CODES,
+  type PostalCountryCode,
+} from '../../domain/location/postalCode';
+
+const COUNTRY_CHOICES = [...POSTAL_COUNTRY_CODES, 'other'] as const;
+
+interface CountryFieldProps {
+  /** Null for a country that has no postal table. */
+  countryCode: PostalCountryCode | null;
+  onChange: (countryCode: PostalCountryCode | null) => void;
+}
+
+export const CountryField = memo(function CountryField({
+  countryCode,
+  onChange,
+}: CountryFieldProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SelectField
+      label={t('prayer.location.country')}
+      options={COUNTRY_CHOICES.map((value) => ({
+        value,
+        label: t(`prayer.location.countries.${value}`),
+      }))}
+      value={countryCode ?? 'other'}
+      onChange={(value) => onChange(value === 'other' ? null : value)}
+      style={styles.field}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 144 } });
