@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { fillFields, pressButton } from '../../../dev/testing/formActions';
 import { getRestartOptions } from '../../../dev/testing/launchServices';
 import { signInMember } from '../../../dev/testing/members';
@@ -138,6 +139,18 @@ it('restores unsaved text after a crash', async () => {
   await pressButton(/^Dettes/);
 
   expect(screen.getByLabelText(DEBTS)).toHaveDisplayValue('Modifiées');
+});
+
+it('stores unsaved text as soon as the app leaves the foreground', async () => {
+  const { device } = await renderSavedWill();
+  await typeDebts('Modifiées');
+
+  const [, listener] = AppState.addEventListener.mock.lastCall;
+  await act(async () => listener('background'));
+
+  expect(device.services.will.autosaveStore.getState().byUserId).not.toEqual(
+    {},
+  );
 });
 
 it('keeps the text when the device cannot store it', async () => {

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { decryptValue } from '../../domain/will/envelope';
 import type { WillStatus } from '../../domain/will/will';
 import { convertToContent, type WillForm } from '../../domain/will/willForm';
@@ -48,7 +49,12 @@ export function useWillEdit({
     const storeEdit = () => void will.autosave(edit).catch(handleSaveError);
     if (!edit) return storeEdit();
     const timer = setTimeout(storeEdit, AUTOSAVE_DELAY_MS);
-    return () => clearTimeout(timer);
+    // Timers stop in the background, where the system may end the process.
+    const subscription = AppState.addEventListener('change', storeEdit);
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
   }, [edit, will, handleSaveError]);
 
   return {
