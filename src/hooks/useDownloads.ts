@@ -52,11 +52,6 @@ export function useLocalUri(url: string | null | undefined): string | null {
   return useDownloadsStore(() => (url ? downloads.getLocalUri(url) : null));
 }
 
-/** The version on disk, with the files and metadata that it was requested with. */
-export function useCompletedDownload(id: string): DownloadRequest | undefined {
-  return useDownloadsStore(({ records }) => records[id]?.completed?.request);
-}
-
 export function useCompletedDownloads(): DownloadRequest[] {
   return useDownloadsStore(
     useShallow(({ records }) =>

@@ -28,7 +28,6 @@ export interface DownloadRequest {
   /** The `oulfa://` link that opens the content. */
   link?: string;
   files: RemoteFile[];
-  metadata?: unknown;
 }
 
 export type DownloadFailure =

@@ -7,11 +7,14 @@ import { useServices } from '../../hooks/useServices';
 export function RemoveAllButton(): ReactElement {
   const { t } = useTranslation();
   const { downloads } = useServices();
-  const ids = Object.keys(useDownloadsStore((state) => state.records));
+  const hasDownloads = useDownloadsStore(
+    ({ records, storedFiles }) =>
+      Object.keys(records).length > 0 || storedFiles.size > 0,
+  );
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
-      {ids.length > 0 && (
+      {hasDownloads && (
         <IconButton
           icon="delete-sweep-outline"
           label={t('downloads.actions.removeAll')}
@@ -25,7 +28,7 @@ export function RemoveAllButton(): ReactElement {
         message={t('downloads.removal.allMessage')}
         confirmLabel={t('common.delete')}
         isDestructive
-        onConfirm={() => downloads.remove(ids)}
+        onConfirm={downloads.removeAll}
       />
     </>
   );

@@ -59,14 +59,17 @@ it('opens a surah from its own file alone', async () => {
   );
 });
 
-it('reads from the server when its file is corrupt', async () => {
-  const { adapters } = await renderWithPack();
-  for (const file of adapters.fileSystem.files.values()) file.text = '{';
+it.each(['{', 'null', '{}'])(
+  'reads from the server when its file holds %s',
+  async (text) => {
+    const { adapters } = await renderWithPack();
+    for (const file of adapters.fileSystem.files.values()) file.text = text;
 
-  await pressButton(/Nom 2/);
+    await pressButton(/Nom 2/);
 
-  expect(await screen.findByText('Traduction 2:1')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('Traduction 2:1')).toBeOnTheScreen();
+  },
+);
 
 it('reads the revised text online while the pack is outdated', async () => {
   await publishRevision(await renderWithPack());

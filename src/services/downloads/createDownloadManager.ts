@@ -21,18 +21,20 @@ import {
 import type { CoreServices } from '../createCoreServices';
 import { fetchMissingFiles } from './fetchMissingFiles';
 import { createFileRepository } from './fileRepository';
-import { loadRecords, saveRecord } from './recordStorage';
+import { loadRecords, removeRecordBackups, saveRecord } from './recordStorage';
 
 export interface DownloadManager {
   store: DownloadsStore;
   settingsStore: DownloadSettingsStore;
   /** Resolves once the stored downloads are known. The commands below wait for it themselves. */
   ready: Promise<void>;
-  /** Starts, retries or updates. A request whose version is downloaded only refreshes its metadata. */
+  /** Starts, retries or updates. A request whose version is downloaded only refreshes its titles. */
   enqueue(requests: DownloadRequest[]): void;
   /** Drops what is queued, active or failed. A completed version stays. */
   cancel(ids: string[]): void;
   remove(ids: string[]): void;
+  /** Also removes the backups of unreadable records, and their files. */
+  removeAll(): void;
   /** The local copy of the file at `url`, whichever download fetched it. */
   getLocalUri(url: string): string | null;
   /** Resolves to null when the file at `url` is not downloaded. */
@@ -140,12 +142,14 @@ export function createDownloadManager(core: CoreServices): DownloadManager {
   }
 
   async function load(): Promise<void> {
-    const [records] = await Promise.all([
+    const [{ records, isComplete }] = await Promise.all([
       loadRecords(storeContext),
       repository.load(),
       settingsStore.loaded,
     ]);
     store.setState({ records });
+    if (isComplete) repository.releaseFiles();
+    await repository.removeDamagedFiles();
     updateRecords(Object.keys(records), (record) =>
       recoverRecord(record, (url) => repository.findPath(url) !== null),
     );
@@ -196,6 +200,12 @@ export function createDownloadManager(core: CoreServices): DownloadManager {
     cancel: (ids) =>
       runCommand(() => updateRecords(ids, ({ completed }) => ({ completed }))),
     remove: (ids) => runCommand(() => updateRecords(ids, () => ({}))),
+    removeAll: () =>
+      runCommand(() => {
+        updateRecords(Object.keys(store.getState().records), () => ({}));
+        repository.releaseFiles();
+        removeRecordBackups(storage).catch(reportError);
+      }),
 
     getLocalUri(url) {
       const path = repository.findPath(url);

@@ -10,6 +10,7 @@ import {
   removeExtension,
 } from '../../domain/downloads/fileName';
 import type {
+  FileEntry,
   FileSystem,
   TransferOptions,
   TransferResult,
@@ -29,7 +30,11 @@ export interface FileRepository {
     file: RemoteFile,
     options: Pick<TransferOptions, 'signal' | 'onProgress'>,
   ): Promise<DownloadFailure | null>;
+  /** Removes the stored files whose size is not the one that the server declared. */
+  removeDamagedFiles(): Promise<void>;
+  /** Spares a file found by `load` until a record has listed it or `releaseFiles` is called. */
   removeUnreferencedFiles(): Promise<void>;
+  releaseFiles(): void;
 }
 
 function verifyTransfer(
@@ -49,6 +54,7 @@ export function createFileRepository(
   resolveUrl: (url: string) => string,
 ): FileRepository {
   let pendingRemovals: Promise<unknown> = Promise.resolve();
+  let retainedKeys = new Set<string>();
 
   async function hasSpaceFor(sizeBytes: number): Promise<boolean> {
     return (await fileSystem.getFreeBytes()) >= sizeBytes;
@@ -67,17 +73,40 @@ export function createFileRepository(
     }));
   }
 
+  /** The files that the records list, by key. */
+  function getReferencedFiles(): Map<string, RemoteFile> {
+    const files = Object.values(store.getState().records)
+      .flatMap(listRecordRequests)
+      .flatMap((request) => request.files);
+    return new Map(files.map((file) => [getFileKey(file.url), file]));
+  }
+
+  async function removeFiles(
+    predicate: (key: string, entry: FileEntry) => boolean,
+  ): Promise<void> {
+    const keptFiles = new Map(store.getState().storedFiles);
+    const removals: Promise<void>[] = [];
+    for (const [key, entry] of store.getState().storedFiles) {
+      if (!predicate(key, entry)) continue;
+      keptFiles.delete(key);
+      removals.push(fileSystem.remove(`${FILES_DIRECTORY}/${entry.name}`));
+    }
+    store.setState({ storedFiles: keptFiles });
+    pendingRemovals = Promise.allSettled([pendingRemovals, ...removals]);
+    await Promise.all(removals);
+  }
+
   return {
     hasSpaceFor,
 
     async load() {
       await fileSystem.remove(TEMPORARY_DIRECTORY);
       const entries = await fileSystem.listFiles(FILES_DIRECTORY);
-      store.setState({
-        storedFiles: new Map(
-          entries.map((entry) => [removeExtension(entry.name), entry]),
-        ),
-      });
+      const storedFiles = new Map(
+        entries.map((entry) => [removeExtension(entry.name), entry]),
+      );
+      retainedKeys = new Set(storedFiles.keys());
+      store.setState({ storedFiles });
     },
 
     findPath(url) {
@@ -103,23 +132,20 @@ export function createFileRepository(
       }
     },
 
-    async removeUnreferencedFiles() {
-      const { records, storedFiles } = store.getState();
-      const referencedKeys = new Set(
-        Object.values(records)
-          .flatMap(listRecordRequests)
-          .flatMap(({ files }) => files.map(({ url }) => getFileKey(url))),
+    removeDamagedFiles() {
+      const files = getReferencedFiles();
+      return removeFiles(
+        (key, { sizeBytes }) =>
+          files.has(key) && files.get(key)?.sizeBytes !== sizeBytes,
       );
-      const keptFiles = new Map(storedFiles);
-      const removals: Promise<void>[] = [];
-      for (const [key, { name }] of storedFiles) {
-        if (referencedKeys.has(key)) continue;
-        keptFiles.delete(key);
-        removals.push(fileSystem.remove(`${FILES_DIRECTORY}/${name}`));
-      }
-      store.setState({ storedFiles: keptFiles });
-      pendingRemovals = Promise.allSettled([pendingRemovals, ...removals]);
-      await Promise.all(removals);
     },
+
+    removeUnreferencedFiles() {
+      const files = getReferencedFiles();
+      for (const key of files.keys()) retainedKeys.delete(key);
+      return removeFiles((key) => !files.has(key) && !retainedKeys.has(key));
+    },
+
+    releaseFiles: () => retainedKeys.clear(),
   };
 }

@@ -1,8 +1,11 @@
 import {
   listRecordRequests,
   type DownloadRecord,
+  type DownloadRequest,
 } from '../../domain/downloads/download';
+import { hasFields } from '../../domain/storage/hasFields';
 import type { KeyValueStorage } from '../../platform/keyValueStorage';
+import { listBackupKeys, moveToBackup } from '../../store/backups';
 import type { StoreContext } from '../../store/createPersistedStore';
 
 const FORMAT_VERSION = 1;
@@ -22,6 +25,20 @@ export async function saveRecord(
   );
 }
 
+function isValidRequest(request: DownloadRequest): boolean {
+  return (
+    hasFields(request, {
+      id: 'string',
+      title: 'string',
+      group: 'object',
+      files: 'array',
+    }) &&
+    request.files.every((file) =>
+      hasFields(file, { url: 'string', sizeBytes: 'number' }),
+    )
+  );
+}
+
 function parseRecord(text: string): DownloadRecord {
   const { version, record } = JSON.parse(text) as {
     version: unknown;
@@ -32,17 +49,24 @@ function parseRecord(text: string): DownloadRecord {
       `Download record version must be ${FORMAT_VERSION}, received ${String(version)}`,
     );
   }
-  if (!listRecordRequests(record).every(({ files }) => Array.isArray(files))) {
-    throw new Error('Download record has a request without files');
+  const requests = listRecordRequests(record);
+  if (requests.length === 0 || !requests.every(isValidRequest)) {
+    throw new Error('Download record does not have the expected shape');
   }
   return record;
+}
+
+interface LoadedRecords {
+  records: Record<string, DownloadRecord>;
+  /** False when an entry failed to load or has a backup, so that its files are unknown. */
+  isComplete: boolean;
 }
 
 /** An unreadable entry is reported and moved to a backup key. */
 export async function loadRecords({
   storage,
   onReadError,
-}: StoreContext): Promise<Record<string, DownloadRecord>> {
+}: StoreContext): Promise<LoadedRecords> {
   const records: Record<string, DownloadRecord> = {};
 
   async function loadRecord(key: string): Promise<void> {
@@ -51,14 +75,25 @@ export async function loadRecords({
       records[key.slice(RECORD_KEY_PREFIX.length)] = parseRecord(text);
     } catch (error) {
       onReadError(error);
-      await storage.setItem(`backup:${key}:${Date.now()}`, text);
-      await storage.removeItem(key);
+      await moveToBackup(storage, key, text);
     }
   }
 
-  const keys = await storage.getAllKeys();
-  await Promise.all(
-    keys.filter((key) => key.startsWith(RECORD_KEY_PREFIX)).map(loadRecord),
+  const keys = (await storage.getAllKeys()).filter((key) =>
+    key.startsWith(RECORD_KEY_PREFIX),
   );
-  return records;
+  await Promise.all(keys.map((key) => loadRecord(key).catch(onReadError)));
+  const backupKeys = await listBackupKeys(storage, RECORD_KEY_PREFIX);
+  return {
+    records,
+    isComplete:
+      Object.keys(records).length === keys.length && backupKeys.length === 0,
+  };
+}
+
+export async function removeRecordBackups(
+  storage: KeyValueStorage,
+): Promise<void> {
+  const keys = await listBackupKeys(storage, RECORD_KEY_PREFIX);
+  await Promise.all(keys.map((key) => storage.removeItem(key)));
 }

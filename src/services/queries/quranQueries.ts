@@ -1,4 +1,5 @@
 import { queryOptions, skipToken } from '@tanstack/react-query';
+import { hasFields } from '../../domain/storage/hasFields';
 import type { Schemas } from '../api/apiTypes';
 import type { ApiClient } from '../api/createApiClient';
 import type { DownloadManager } from '../downloads/createDownloadManager';
@@ -31,7 +32,11 @@ export function createDownloadedSurahQuery(
   async function readSurah(fileUrl: string): Promise<Surah> {
     const text = await downloads.readText(fileUrl);
     if (text === null) throw new Error(`No downloaded file for ${fileUrl}`);
-    return JSON.parse(text) as Surah;
+    const surah = JSON.parse(text) as Surah;
+    if (!hasFields(surah, { number: 'number', verses: 'array' })) {
+      throw new Error(`The downloaded file for ${fileUrl} is not a surah`);
+    }
+    return surah;
   }
   return queryOptions({
     queryKey: ['downloadedSurah', url],
