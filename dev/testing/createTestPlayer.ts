@@ -1,4 +1,3 @@
-import { jest } from '@jest/globals';
 import type { Track } from '../../src/domain/player/track';
 import { getPlaybackProgress } from '../../src/store/memberRecords/accessors';
 import {
@@ -6,11 +5,7 @@ import {
   TEST_API_URL,
   type TestOptions,
 } from './createTestServices';
-
-/** Lets queued player commands and storage writes run. Needs Jest's fake timers. */
-export async function flushPromises(): Promise<void> {
-  await jest.advanceTimersByTimeAsync(0);
-}
+import { flushPromises } from './launchServices';
 
 /** The real player on in-memory stand-ins, with the steps that its tests share. */
 export async function createTestPlayer(options?: TestOptions) {

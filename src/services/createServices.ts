@@ -17,6 +17,7 @@ import { createPartnerRequestService } from './partners/createPartnerRequestServ
 import { createPlayer } from './player/createPlayer';
 import { createLocationService } from './createLocationService';
 import { createImageCache } from './images/createImageCache';
+import { stopPlayerOnUserChange } from './player/stopPlayerOnUserChange';
 import { createSocketPushGateway } from './push/createSocketPushGateway';
 import type { PushGateway } from './push/PushGateway';
 import { setUpPush } from './push/setUpPush';
@@ -63,6 +64,7 @@ export function createServices(
   const prayerSettingsStore = createPrayerSettingsStore(core.storeContext);
 
   const player = createPlayer({ core, downloads, memberRecords });
+  stopPlayerOnUserChange(player, session.store);
 
   return {
     ...core,

@@ -1,9 +1,7 @@
-import {
-  createTestPlayer,
-  flushPromises,
-} from '../../../dev/testing/createTestPlayer';
+import { createTestPlayer } from '../../../dev/testing/createTestPlayer';
 import { createTrack } from '../../../dev/testing/factories/lessons';
 import { TEST_API_URL } from '../../../dev/testing/createTestServices';
+import { flushPromises } from '../../../dev/testing/launchServices';
 import { HOUR_MS } from '../../domain/time/isoDate';
 import { savePlaybackProgress } from '../../store/memberRecords/accessors';
 

@@ -1,8 +1,6 @@
-import {
-  createTestPlayer,
-  flushPromises,
-} from '../../../dev/testing/createTestPlayer';
+import { createTestPlayer } from '../../../dev/testing/createTestPlayer';
 import { createTrack } from '../../../dev/testing/factories/lessons';
+import { flushPromises } from '../../../dev/testing/launchServices';
 import { MINUTE_MS } from '../../domain/time/isoDate';
 
 const first = createTrack('first');

@@ -59,7 +59,7 @@ export interface Player {
 export function createPlayer(
   services: Omit<PlaybackDependencies, 'rateStore'>,
 ): Player {
-  const { core, downloads, memberRecords } = services;
+  const { core, memberRecords } = services;
   const rateStore = createRateStore(core.storeContext);
   const queueStore = createQueueStore(core.storeContext);
   const optionsStore = createPlayerOptionsStore();
@@ -181,9 +181,9 @@ export function createPlayer(
   core.adapters.audioPlayer.subscribeToRemoteCommands(handleRemoteCommand);
 
   core.storeContext.trackLoading(
-    Promise.all([core.waitUntilLoaded(), downloads.ready]).then(() =>
-      selectIndex(queueStore.getState().currentIndex),
-    ),
+    core
+      .waitUntilLoaded()
+      .then(() => selectIndex(queueStore.getState().currentIndex)),
   );
 
   return {
