@@ -6,10 +6,15 @@ import { OfflineError } from '../api/ApiError';
 import type { CoreServices } from '../createCoreServices';
 import type { DeviceService } from '../createDeviceService';
 import { OFFLINE_KEY } from '../queries/createQueryClient';
+import { updateStoredQuery } from '../queries/storedQueries';
 import type { SessionService } from '../session/createSessionService';
 import { removeUserQueries } from '../session/removeUserQueries';
 import { removeUnusedCopies } from './attachmentFiles';
-import { uploadRequest, type RequestDraft } from './uploadRequest';
+import {
+  uploadRequest,
+  type PartnerRequest,
+  type RequestDraft,
+} from './uploadRequest';
 
 interface Dependencies {
   core: CoreServices;
@@ -48,18 +53,20 @@ export function createPartnerRequestService({
   const queue = outbox.createQueue<RequestDraft>({
     kind: 'partnerRequest',
     async send(item, options) {
-      const query = createSentQuery(item.ownerId);
+      const { queryKey } = createSentQuery(item.ownerId);
+      const signal = session.getSignal();
       await device.register();
-      // Loads the earlier requests, so that the reply is added to them.
-      await queryClient.prefetchQuery(query);
       const request = await uploadRequest(core, item, options);
-      await queryClient.cancelQueries(query);
-      queryClient.setQueryData(query.queryKey, (requests = []) => [
-        request,
-        ...requests.filter(({ id }) => id !== request.id),
-      ]);
-      // Only a fetch writes a query to storage.
-      void queryClient.prefetchQuery({ ...query, staleTime: 0 });
+      await updateStoredQuery<PartnerRequest[]>(
+        core,
+        queryKey,
+        (requests = []) => [
+          request,
+          ...requests.filter(({ id }) => id !== request.id),
+        ],
+        signal,
+      ).catch(reportError);
+      if (!signal.aborted) void queryClient.invalidateQueries({ queryKey });
     },
     async cleanUp({ payload: { attachment } }) {
       if (attachment) await adapters.fileSystem.remove(attachment.path);
@@ -78,9 +85,11 @@ export function createPartnerRequestService({
 
   /** Not while a request form is open: its attachment is not yet in the outbox. */
   function removeUnusedAttachments(): Promise<void> {
-    return removeUnusedCopies(adapters.fileSystem, isAttachmentUsed).catch(
-      reportError,
-    );
+    // `flush` rejects if the outbox failed to load, in which case the used copies are unknown.
+    return outbox.store
+      .flush()
+      .then(() => removeUnusedCopies(adapters.fileSystem, isAttachmentUsed))
+      .catch(reportError);
   }
 
   lifecycle.addRefreshTask(async (trigger) => {
