@@ -32,7 +32,7 @@ export interface CoreServices {
   storeContext: StoreContext;
   connectionStore: ConnectionStore;
   toastStore: ToastStore;
-  /** Resolves once every persisted store has loaded. */
+  /** Resolves once every persisted store has loaded or has failed to. */
   waitUntilLoaded: () => Promise<unknown>;
   /** Reports an error of background work, unless it only means that the server is unavailable or the session has expired. */
   reportError: (error: unknown) => void;
@@ -67,7 +67,8 @@ export function createCoreServices(
     }),
     storeContext: {
       storage: adapters.storage,
-      trackLoading: (loaded) => void loadingPromises.push(loaded),
+      trackLoading: (loaded) =>
+        void loadingPromises.push(loaded.catch(reportError)),
       onReadError: reportError,
       onWriteError(error) {
         reportError(error);

@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
+import { getTypeName } from '../domain/storage/hasFields';
 import type { KeyValueStorage } from '../platform/keyValueStorage';
+import { moveToBackup } from './backups';
 
 export interface StoreContext {
   storage: KeyValueStorage;
@@ -15,7 +17,7 @@ interface PersistedStoreOptions<State> {
   version: number;
   initialState: State;
   migrate?: (storedState: unknown, storedVersion: number) => State;
-  /** Checks what the comparison with the types of `initialState` cannot, such as nullable fields. */
+  /** Checks what the comparison with the types of `initialState` cannot: nullable and nested fields. */
   isValid?: (state: State) => boolean;
 }
 
@@ -24,11 +26,6 @@ export interface PersistedStore<State> extends StoreApi<State> {
   loaded: Promise<void>;
   /** Resolves once the current state is stored. Rejects if the write failed. */
   flush(): Promise<void>;
-}
-
-function getTypeName(value: unknown): string {
-  if (value === null) return 'null';
-  return Array.isArray(value) ? 'array' : typeof value;
 }
 
 function parseState<State extends object>(
@@ -73,8 +70,7 @@ export function createPersistedStore<State extends object>(
       try {
         savedState = parseState(serialized, options);
       } catch {
-        await storage.setItem(`backup:${key}:${Date.now()}`, serialized);
-        await storage.removeItem(key);
+        await moveToBackup(storage, key, serialized);
         // The parser's message can quote stored user text, so it is not reported.
         onReadError(new Error(`${key} is unreadable and was backed up`));
       }

@@ -18,5 +18,7 @@ export function createDeviceStore(context: StoreContext): DeviceStore {
     name: 'device',
     version: 1,
     initialState: { id: uuid.v4(), pushCursor: null },
+    isValid: ({ pushCursor }) =>
+      pushCursor === null || Number.isInteger(pushCursor),
   });
 }

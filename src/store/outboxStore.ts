@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import { hasFields } from '../domain/storage/hasFields';
 import {
   createPersistedStore,
   type PersistedStore,
@@ -35,6 +36,16 @@ export function createOutboxStore(context: StoreContext): OutboxStore {
     name: 'outbox',
     version: 1,
     initialState: { items: [] as OutboxItem[] },
+    isValid: ({ items }) =>
+      items.every(
+        (item) =>
+          hasFields(item, {
+            id: 'string',
+            ownerId: 'string',
+
+            createdAt: 'string',
+          }) && Boolean(item.payload),
+      ),
   });
 }
 

@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { RateCategory } from '../domain/player/playbackRules';
 import type { Track } from '../domain/player/track';
+import { hasFields } from '../domain/storage/hasFields';
+import { tints } from '../theme';
 import {
   createPersistedStore,
   type PersistedStore,
@@ -55,6 +57,17 @@ export interface QueueState {
   currentIndex: number;
 }
 
+function isValidTrack(track: Track): boolean {
+  return (
+    hasFields(track, {
+      id: 'string',
+      title: 'string',
+      mediaUrl: 'string',
+      artwork: 'object',
+    }) && track.artwork.tint in tints
+  );
+}
+
 export function createQueueStore(
   context: StoreContext,
 ): PersistedStore<QueueState> {
@@ -62,6 +75,7 @@ export function createQueueStore(
     name: 'playerQueue',
     version: 1,
     initialState: { tracks: [], currentIndex: 0 },
+    isValid: ({ tracks }) => tracks.every(isValidTrack),
   });
 }
 

@@ -1,4 +1,5 @@
 import type { VersePosition } from '../domain/quran/verseId';
+import { hasFields } from '../domain/storage/hasFields';
 import {
   createPersistedStore,
   type PersistedStore,
@@ -23,5 +24,8 @@ export function createQuranReaderStore(
       textScalePercent: 100,
       isTranslationVisible: true,
     },
+    isValid: ({ lastPosition }) =>
+      lastPosition === null ||
+      hasFields(lastPosition, { surah: 'number', verse: 'number' }),
   });
 }

@@ -1,4 +1,5 @@
 import { VISITOR_ID } from '../domain/records/memberRecord';
+import { hasFields } from '../domain/storage/hasFields';
 import {
   createPersistedStore,
   type PersistedStore,
@@ -39,7 +40,14 @@ export function createSessionStore(context: StoreContext): SessionStore {
       isDeviceLinked: false,
       pendingRemovals: {},
     },
-    isValid: ({ user }) => user === null || typeof user.id === 'string',
+    isValid: ({ user }) =>
+      user === null ||
+      hasFields(user, {
+        id: 'string',
+        email: 'string',
+        displayName: 'string',
+        createdAt: 'string',
+      }),
   });
 }
 

@@ -1,3 +1,4 @@
+import { hasFields } from '../domain/storage/hasFields';
 import type { Envelope } from '../domain/will/envelope';
 import { EMPTY_RECORD, type WillRecord } from '../domain/will/willRecord';
 import {
@@ -15,17 +16,43 @@ export type WillStore = MemberStore<WillRecord>;
 /** Unsaved edits, which a crash would otherwise lose. They never leave the device. */
 export type WillAutosaveStore = MemberStore<Envelope>;
 
+function createMemberStore<Value>(
+  context: StoreContext,
+  name: string,
+  isValidValue: (value: Value | undefined) => boolean,
+): MemberStore<Value> {
+  return createPersistedStore(context, {
+    name,
+    version: 1,
+    initialState: { byUserId: {} as Record<string, Value | undefined> },
+    isValid: ({ byUserId }) => Object.values(byUserId).every(isValidValue),
+  });
+}
+
+function isValidRecord(record: WillRecord | undefined): boolean {
+  return hasFields(record, {
+    local: 'object',
+    baseRevision: 'number',
+    isUnsent: 'boolean',
+    sentChangeIds: 'array',
+  });
+}
+
+function isValidEnvelope(envelope: Envelope | undefined): boolean {
+  return hasFields(envelope, {
+    keyId: 'string',
+    nonce: 'string',
+    ciphertext: 'string',
+  });
+}
+
 export function createWillStores(context: StoreContext): {
   store: WillStore;
   autosaveStore: WillAutosaveStore;
 } {
-  const format = { version: 1, initialState: { byUserId: {} } };
   return {
-    store: createPersistedStore(context, { name: 'will', ...format }),
-    autosaveStore: createPersistedStore(context, {
-      name: 'willAutosave',
-      ...format,
-    }),
+    store: createMemberStore(context, 'will', isValidRecord),
+    autosaveStore: createMemberStore(context, 'willAutosave', isValidEnvelope),
   };
 }
 

@@ -68,6 +68,7 @@ export function createMemberRecords(context: StoreContext): MemberRecords {
     name: 'syncCursors',
     version: 1,
     initialState: { cursors: {} as Record<string, number> },
+    isValid: ({ cursors }) => Object.values(cursors).every(Number.isInteger),
   });
   const shards = createRecordShards({
     ...context,

@@ -1,4 +1,5 @@
 import type { MemberRecord } from '../../domain/records/memberRecord';
+import { hasFields } from '../../domain/storage/hasFields';
 import {
   createPersistedStore,
   type PersistedStore,
@@ -21,6 +22,17 @@ function getRecordId({ ownerId, kind, key }: MemberRecord): string {
   return `${ownerId}/${kind}/${key}`;
 }
 
+function isValidRecord(record: MemberRecord): boolean {
+  return (
+    hasFields(record, {
+      ownerId: 'string',
+      kind: 'string',
+      key: 'string',
+      changedAt: 'number',
+    }) && typeof record.value === 'object'
+  );
+}
+
 /** The owner is not hashed, so moving a visitor's record to a member is one atomic write. */
 function getShardIndex({ key }: MemberRecord): number {
   // FNV-1a.
@@ -38,6 +50,7 @@ export function createRecordShards(context: StoreContext): RecordShards {
       name: `memberRecords:${index}`,
       version: 1,
       initialState: { records: {} },
+      isValid: ({ records }) => Object.values(records).every(isValidRecord),
     }),
   );
 
