@@ -22,8 +22,12 @@ export function createSessionToken(
 
   async function readToken(): Promise<void> {
     await store.loaded;
-    // The iOS keychain survives a reinstall, and the stored user does not.
-    if (!store.getState().user) return secureStorage.removeItem(KEYCHAIN_KEY);
+    if (!store.getState().user) {
+      // Rejects if the store failed to load, in which case the token may still have a user.
+      await store.flush();
+      // The iOS keychain survives a reinstall, and the stored user does not.
+      return secureStorage.removeItem(KEYCHAIN_KEY);
+    }
     token = await secureStorage.getItem(KEYCHAIN_KEY);
     if (!token) store.setState({ isExpired: true });
   }
