@@ -8,8 +8,15 @@ export async function fillFields(texts: Record<string, string>): Promise<void> {
   }
 }
 
-/** Presses the last button of that name, which is the one in a sheet when there is one. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const buttons = await screen.findAllByRole('button', { name });
-  await act(async () => fireEvent.press(buttons.at(-1)!));
+/** Presses the last control of that name, which is the one in a sheet when there is one. */
+export async function pressControl(
+  role: string,
+  name: string | RegExp,
+): Promise<void> {
+  const controls = await screen.findAllByRole(role, { name });
+  await act(async () => fireEvent.press(controls.at(-1)!));
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
 }

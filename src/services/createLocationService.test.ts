@@ -6,7 +6,7 @@ import { getDeviceTimeZone } from '../domain/time/timeZone';
 
 const DEGREES_PER_KM = 1 / 111.2;
 
-async function setUp(deviceState = {}, adapters = {}) {
+async function launchLocationService(deviceState = {}, adapters = {}) {
   const context = createTestServices({
     deviceState: { position: PARIS, ...deviceState },
     adapters,
@@ -29,7 +29,7 @@ function moveNorth(device, distanceKm) {
 }
 
 it('names the position after the nearest city, in the device’s zone', async () => {
-  const { location, store } = await setUp();
+  const { location, store } = await launchLocationService();
 
   await location.locate();
 
@@ -44,7 +44,7 @@ it('names the position after the nearest city, in the device’s zone', async ()
 });
 
 it('keeps the place within 5 km', async () => {
-  const { device, location, store } = await setUp();
+  const { device, location, store } = await launchLocationService();
   await location.locate();
 
   moveNorth(device, 4);
@@ -54,7 +54,7 @@ it('keeps the place within 5 km', async () => {
 });
 
 it('measures the 5 km from the position last used, not the last one read', async () => {
-  const { device, location, store } = await setUp();
+  const { device, location, store } = await launchLocationService();
   await location.locate();
   moveNorth(device, 4);
   await location.locate();
@@ -68,10 +68,10 @@ it('measures the 5 km from the position last used, not the last one read', async
 });
 
 it('never prompts again after a refusal, even after a restart', async () => {
-  const firstRun = await setUp({ isLocationGranted: false });
+  const firstRun = await launchLocationService({ isLocationGranted: false });
   await firstRun.location.locate();
   await firstRun.store.flush();
-  const { device, location } = await setUp(
+  const { device, location } = await launchLocationService(
     { isLocationGranted: false },
     { storage: firstRun.adapters.storage },
   );
@@ -81,7 +81,9 @@ it('never prompts again after a refusal, even after a restart', async () => {
 });
 
 it('locates without a prompt once the system settings reverse a refusal', async () => {
-  const { device, location } = await setUp({ isLocationGranted: false });
+  const { device, location } = await launchLocationService({
+    isLocationGranted: false,
+  });
   await location.locate();
 
   device.setState({ isLocationGranted: true });
@@ -91,7 +93,9 @@ it('locates without a prompt once the system settings reverse a refusal', async 
 });
 
 it('does not prompt at launch when a one-time permission has ended', async () => {
-  const { device, services, store } = await setUp({ isLocationGranted: false });
+  const { device, services, store } = await launchLocationService({
+    isLocationGranted: false,
+  });
   store.setState({
     place: PARIS,
     locationSource: 'gps',
@@ -108,7 +112,7 @@ it('does not prompt at launch when a one-time permission has ended', async () =>
 });
 
 it('prompts on request when a one-time permission has ended', async () => {
-  const { device, location, store } = await setUp();
+  const { device, location, store } = await launchLocationService();
   store.setState({ locationPermission: 'revoked' });
 
   await location.locate();
@@ -120,7 +124,7 @@ it.each([
   ['the permission is revoked', { isLocationGranted: false }],
   ['there is no fix', { position: null }],
 ])('keeps the last place when %s', async (_, deviceState) => {
-  const { device, location, store } = await setUp();
+  const { device, location, store } = await launchLocationService();
   await location.locate();
 
   device.setState(deviceState);
@@ -130,7 +134,7 @@ it.each([
 });
 
 it('does not replace a city that was chosen while the fix was pending', async () => {
-  const { location, store } = await setUp();
+  const { location, store } = await launchLocationService();
 
   const locating = location.locate();
   location.selectPlace(BRUSSELS);
@@ -148,7 +152,7 @@ it.each([
 ])(
   'with the chosen method %s, a move to Makkah gives %s',
   async (chosenMethod, expected) => {
-    const { location, store } = await setUp();
+    const { location, store } = await launchLocationService();
     store.setState({ place: PARIS, chosenMethod });
 
     location.selectPlace(MAKKAH);
@@ -158,11 +162,14 @@ it.each([
 );
 
 it('starts without a place when the stored one has an unknown zone', async () => {
-  const firstRun = await setUp();
+  const firstRun = await launchLocationService();
   firstRun.location.selectPlace({ ...PARIS, timeZone: 'Mars/Olympus' });
   await firstRun.store.flush();
 
-  const { store } = await setUp({}, { storage: firstRun.adapters.storage });
+  const { store } = await launchLocationService(
+    {},
+    { storage: firstRun.adapters.storage },
+  );
 
   expect(store.getState().place).toBeNull();
 });

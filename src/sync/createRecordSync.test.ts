@@ -28,15 +28,15 @@ let handlers;
 async function launchSignedIn() {
   const app = await launchServices({ handlers });
   await signInMember(app);
-  await sync(app);
+  await syncDevices(app);
   return app;
 }
 
-async function sync(...apps) {
+async function syncDevices(...apps) {
   for (const { services } of apps) await services.recordSync.run();
 }
 
-function bookmark({ services }, targetId, isBookmarked = true) {
+function setBookmark({ services }, targetId, isBookmarked = true) {
   jest.advanceTimersByTime(10);
   const target = { targetType: 'verse', targetId };
   setBookmarked(services.memberRecords, target, isBookmarked);
@@ -69,7 +69,7 @@ it('carries progress, quiz attempts and preferences to another device', async ()
   savePlaybackProgress(memberRecords, PROGRESS);
   saveQuizAttempt(memberRecords, { theme: 'prayer', score: 7 });
   setTopicEnabled(memberRecords, 'alms', false);
-  await sync(phone);
+  await syncDevices(phone);
 
   const tablet = await launchSignedIn();
 
@@ -80,10 +80,10 @@ it('carries progress, quiz attempts and preferences to another device', async ()
 
 it('gives the union of two devices’ additions', async () => {
   const [phone, tablet] = [await launchSignedIn(), await launchSignedIn()];
-  bookmark(phone, '1:1');
-  bookmark(tablet, '2:255');
+  setBookmark(phone, '1:1');
+  setBookmark(tablet, '2:255');
 
-  await sync(phone, tablet, phone);
+  await syncDevices(phone, tablet, phone);
 
   expect(listBookmarks(phone)).toEqual(['1:1', '2:255']);
   expect(listBookmarks(tablet)).toEqual(['1:1', '2:255']);
@@ -91,24 +91,24 @@ it('gives the union of two devices’ additions', async () => {
 
 it('lets no stale device bring back a removed bookmark', async () => {
   const [phone, tablet] = [await launchSignedIn(), await launchSignedIn()];
-  bookmark(tablet, '1:1');
-  bookmark(phone, '1:1');
-  bookmark(phone, '1:1', false);
+  setBookmark(tablet, '1:1');
+  setBookmark(phone, '1:1');
+  setBookmark(phone, '1:1', false);
 
-  await sync(phone, tablet, phone);
+  await syncDevices(phone, tablet, phone);
 
   expect([listBookmarks(phone), listBookmarks(tablet)]).toEqual([[], []]);
 });
 
 it('merges a visitor’s records into the first account only', async () => {
   const phone = await launchServices({ handlers });
-  bookmark(phone, '1:1');
+  setBookmark(phone, '1:1');
   await signInMember(phone);
-  await sync(phone);
+  await syncDevices(phone);
 
   await phone.services.session.signOut();
   await signInMember(phone, OTHER_MEMBER);
-  await sync(phone);
+  await syncDevices(phone);
 
   expect(listBookmarks(phone)).toEqual([]);
   expect(listBookmarks(await launchSignedIn())).toEqual(['1:1']);
@@ -116,40 +116,40 @@ it('merges a visitor’s records into the first account only', async () => {
 
 it('does not apply a visitor’s removal to the account', async () => {
   const tablet = await launchSignedIn();
-  bookmark(tablet, '1:1');
-  await sync(tablet);
+  setBookmark(tablet, '1:1');
+  await syncDevices(tablet);
   const phone = await launchServices({ handlers });
-  bookmark(phone, '1:1');
-  bookmark(phone, '1:1', false);
+  setBookmark(phone, '1:1');
+  setBookmark(phone, '1:1', false);
 
   await signInMember(phone);
-  await sync(phone);
+  await syncDevices(phone);
 
   expect(listBookmarks(phone)).toEqual(['1:1']);
 });
 
 it('restores the records when the member signs in again', async () => {
   const phone = await launchSignedIn();
-  bookmark(phone, '1:1');
-  await sync(phone);
+  setBookmark(phone, '1:1');
+  await syncDevices(phone);
   await phone.services.session.signOut();
   expect(listBookmarks(phone)).toEqual([]);
 
   await signInMember(phone);
-  await sync(phone);
+  await syncDevices(phone);
 
   expect(listBookmarks(phone)).toEqual(['1:1']);
 });
 
 it('exchanges only what changed, also after a restart', async () => {
   const previous = await launchSignedIn();
-  ['1:1', '1:2', '1:3'].forEach((targetId) => bookmark(previous, targetId));
-  await sync(previous);
+  ['1:1', '1:2', '1:3'].forEach((targetId) => setBookmark(previous, targetId));
+  await syncDevices(previous);
   await flushPromises();
   const phone = await launchServices(getRestartOptions(previous));
 
-  bookmark(phone, '1:4');
-  await sync(phone);
+  setBookmark(phone, '1:4');
+  await syncDevices(phone);
 
   expect(phone.server.requests).toMatchObject([
     { route: 'PUT /bookmarks', body: { items: [{ key: 'verse:1:4' }] } },
@@ -159,14 +159,14 @@ it('exchanges only what changed, also after a restart', async () => {
 
 it('sends a change made while a sync is in flight', async () => {
   const phone = await launchSignedIn();
-  bookmark(phone, '1:1');
+  setBookmark(phone, '1:1');
   phone.server.handlers['PUT /bookmarks'] = (request) => {
     phone.server.handlers['PUT /bookmarks'] = handlers['PUT /bookmarks'];
-    bookmark(phone, '1:1', false);
+    setBookmark(phone, '1:1', false);
     return handlers['PUT /bookmarks'](request);
   };
 
-  await sync(phone, phone);
+  await syncDevices(phone, phone);
 
   expect(listBookmarks(await launchSignedIn())).toEqual([]);
 });
@@ -174,9 +174,10 @@ it('sends a change made while a sync is in flight', async () => {
 it('sends 1,200 records in batches of 500', async () => {
   const phone = await launchSignedIn();
   phone.server.handlers['PUT /bookmarks'] = {};
-  for (let index = 0; index < 1200; index += 1) bookmark(phone, `2:${index}`);
+  for (let index = 0; index < 1200; index += 1)
+    setBookmark(phone, `2:${index}`);
 
-  await sync(phone);
+  await syncDevices(phone);
 
   const batches = listRequests(phone, 'PUT /bookmarks');
   expect(batches.map(({ body }) => body.items.length)).toEqual([500, 500, 200]);
@@ -199,10 +200,10 @@ it('sends progress every 30 seconds during playback', async () => {
 it('syncs the other kinds when the server refuses one', async () => {
   const phone = await launchSignedIn();
   phone.server.handlers['PUT /bookmarks'] = createErrorReply(400);
-  bookmark(phone, '1:1');
+  setBookmark(phone, '1:1');
   savePlaybackProgress(phone.services.memberRecords, PROGRESS);
 
-  await sync(phone);
+  await syncDevices(phone);
 
   expect(listValues(await launchSignedIn(), 'progress')).toEqual([PROGRESS]);
 });
@@ -211,7 +212,7 @@ it('stores nothing from a reply that arrives after sign-out', async () => {
   const phone = await launchSignedIn();
   const reply = createDeferred();
   phone.server.handlers['GET /sync'] = () => reply.promise;
-  const syncRun = sync(phone);
+  const syncRun = syncDevices(phone);
   await flushPromises();
 
   await phone.services.session.signOut();

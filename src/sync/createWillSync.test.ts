@@ -22,7 +22,7 @@ beforeEach(() => {
   server = createFakeWillServer();
 });
 
-async function reconnect({ device, services }) {
+async function reconnectDevice({ device, services }) {
   device.setState({ isOnline: true });
   await services.will.synchronize();
 }
@@ -37,7 +37,7 @@ it('sends a will that was saved offline after the reconnection', async () => {
   const device = await launchMemberDevice(server, OFFLINE);
   await saveWill(device, { debts: 'offline' });
 
-  await reconnect(device);
+  await reconnectDevice(device);
 
   expect(await readDebts(device, server.stored)).toBe('offline');
 });
@@ -110,7 +110,7 @@ it('sends a first will over the deletion of one that it never had', async () => 
   const second = await launchMemberDevice(server, OFFLINE);
   await saveWill(second, { debts: 'new' });
 
-  await reconnect(second);
+  await reconnectDevice(second);
 
   expect(await readDebts(second, server.stored)).toBe('new');
 });
@@ -210,8 +210,8 @@ describe('another key id', () => {
     const second = await launchMemberDevice(server, OFFLINE);
     await saveWill(first, { debts: 'first' });
     await saveWill(second, { debts: 'second' });
-    await reconnect(first);
-    await reconnect(second);
+    await reconnectDevice(first);
+    await reconnectDevice(second);
     return [first, second];
   }
 

@@ -3,7 +3,7 @@ import type { Coordinates } from '../../platform/geolocation';
 const EARTH_RADIUS_KM = 6371;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-function haversine(degrees: number): number {
+function getHaversine(degrees: number): number {
   return Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
 }
 
@@ -13,10 +13,10 @@ export function calculateDistanceKm(
   end: Coordinates,
 ): number {
   const centralAngleHaversine =
-    haversine(end.latitude - start.latitude) +
+    getHaversine(end.latitude - start.latitude) +
     Math.cos(start.latitude * RADIANS_PER_DEGREE) *
       Math.cos(end.latitude * RADIANS_PER_DEGREE) *
-      haversine(end.longitude - start.longitude);
+      getHaversine(end.longitude - start.longitude);
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(centralAngleHaversine));
 }
 

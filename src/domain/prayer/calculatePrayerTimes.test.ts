@@ -5,7 +5,7 @@ import { calculatePrayerTimes } from './calculatePrayerTimes';
 import { getDefaultMethod } from './calculationMethod';
 import { PRAYER_NAMES } from './prayer';
 
-function calculate(place, date, method, options = {}) {
+function calculateTimesAt(place, date, method, options = {}) {
   return calculatePrayerTimes({
     ...place,
     date,
@@ -34,14 +34,14 @@ describe('twilight', () => {
     ['france_uoif', '2027-06-21 04:03', '2027-06-21 23:41'],
     ['isna', '2027-06-21 03:22', '2027-06-22 00:23'],
   ])('uses the true %s angles in Paris on 21 June', (method, fajr, isha) => {
-    const times = calculate(PARIS, '2027-06-21', method);
+    const times = calculateTimesAt(PARIS, '2027-06-21', method);
 
     expect(describeTime(times.fajr, PARIS)).toBe(fajr);
     expect(describeTime(times.isha, PARIS)).toBe(isha);
   });
 
   it('uses one seventh of the night in Brussels on 21 June', () => {
-    const times = calculate(BRUSSELS, '2027-06-21', 'mwl');
+    const times = calculateTimesAt(BRUSSELS, '2027-06-21', 'mwl');
 
     expect(describeTime(times.fajr, BRUSSELS)).toBe(
       '2027-06-21 04:25 estimated',
@@ -52,8 +52,8 @@ describe('twilight', () => {
   });
 
   it('returns to the true angle on the first night that reaches it', () => {
-    const lastEstimated = calculate(BRUSSELS, '2027-07-10', 'mwl');
-    const firstReached = calculate(BRUSSELS, '2027-07-11', 'mwl');
+    const lastEstimated = calculateTimesAt(BRUSSELS, '2027-07-10', 'mwl');
+    const firstReached = calculateTimesAt(BRUSSELS, '2027-07-11', 'mwl');
 
     expect(lastEstimated.isha.isEstimated).toBe(true);
     expect(describeTime(firstReached.isha, BRUSSELS)).toBe('2027-07-12 01:29');
@@ -66,13 +66,15 @@ describe('twilight', () => {
       timeZone: 'America/Argentina/Ushuaia',
     };
 
-    expect(calculate(ushuaia, '2027-12-21', 'mwl').fajr.isEstimated).toBe(true);
+    expect(
+      calculateTimesAt(ushuaia, '2027-12-21', 'mwl').fajr.isEstimated,
+    ).toBe(true);
   });
 });
 
 describe('rounding', () => {
   // In Paris on 1 January 2027, the transit is at 11:54:01 UTC and sunset at 16:04:10 UTC.
-  const times = calculate(PARIS, '2027-01-01', 'mwl');
+  const times = calculateTimesAt(PARIS, '2027-01-01', 'mwl');
 
   it('rounds Maghrib up', () => {
     expect(times.maghrib.time).toEqual(new Date('2027-01-01T16:05Z'));
@@ -96,14 +98,18 @@ describe('Umm al-Qura', () => {
   ])(
     'on %s with a Hijri offset of %i, puts Isha %i minutes after Maghrib',
     (date, hijriOffsetDays, expected) => {
-      const times = calculate(MAKKAH, date, 'umm_al_qura', { hijriOffsetDays });
+      const times = calculateTimesAt(MAKKAH, date, 'umm_al_qura', {
+        hijriOffsetDays,
+      });
 
       expect(countMinutes(times.maghrib, times.isha)).toBe(expected);
     },
   );
 
   it('has no Isha when the interval would end after the next Fajr', () => {
-    expect(calculate(TROMSO, '2027-05-16', 'umm_al_qura').isha).toBeNull();
+    expect(
+      calculateTimesAt(TROMSO, '2027-05-16', 'umm_al_qura').isha,
+    ).toBeNull();
   });
 });
 
@@ -113,15 +119,17 @@ describe('polar days', () => {
     ['2027-06-21', ['dhuhr', 'asr']],
     ['2027-12-21', ['fajr', 'dhuhr', 'isha']],
   ])('gives only the times that exist in Tromsø on %s', (date, expected) => {
-    expect(listAvailable(calculate(TROMSO, date, 'mwl'))).toEqual(expected);
+    expect(listAvailable(calculateTimesAt(TROMSO, date, 'mwl'))).toEqual(
+      expected,
+    );
   });
 });
 
 describe('settings', () => {
   it('moves only Asr for the Hanafi school', () => {
-    const standard = calculate(PARIS, '2027-01-01', 'mwl');
+    const standard = calculateTimesAt(PARIS, '2027-01-01', 'mwl');
 
-    const hanafi = calculate(PARIS, '2027-01-01', 'mwl', {
+    const hanafi = calculateTimesAt(PARIS, '2027-01-01', 'mwl', {
       asrSchool: 'hanafi',
     });
 
@@ -132,9 +140,9 @@ describe('settings', () => {
   });
 
   it('moves only the corrected time', () => {
-    const uncorrected = calculate(MAKKAH, '2027-01-10', 'umm_al_qura');
+    const uncorrected = calculateTimesAt(MAKKAH, '2027-01-10', 'umm_al_qura');
 
-    const corrected = calculate(MAKKAH, '2027-01-10', 'umm_al_qura', {
+    const corrected = calculateTimesAt(MAKKAH, '2027-01-10', 'umm_al_qura', {
       corrections: { maghrib: 5 },
     });
 
@@ -146,7 +154,8 @@ describe('settings', () => {
     const corrections = { maghrib: 30, isha: -30 };
 
     expect(
-      calculate(MAKKAH, '2027-03-20', 'france_uoif', { corrections }).isha,
+      calculateTimesAt(MAKKAH, '2027-03-20', 'france_uoif', { corrections })
+        .isha,
     ).toBeNull();
   });
 
@@ -172,7 +181,7 @@ describe('the calendar day', () => {
   ])(
     'is that of the place in %s at %d, %d',
     (timeZone, latitude, longitude) => {
-      const times = calculate(
+      const times = calculateTimesAt(
         { timeZone, latitude, longitude },
         '2027-11-03',
         'mwl',
@@ -188,7 +197,7 @@ describe('the calendar day', () => {
 });
 
 it.each([91, NaN])('rejects the latitude %d', (latitude) => {
-  expect(() => calculate({ ...PARIS, latitude }, '2027-01-10', 'mwl')).toThrow(
-    /latitude must be within/,
-  );
+  expect(() =>
+    calculateTimesAt({ ...PARIS, latitude }, '2027-01-10', 'mwl'),
+  ).toThrow(/latitude must be within/);
 });

@@ -1,5 +1,4 @@
 export const common = {
-  appName: 'Oulfa',
   back: 'Retour',
   cancel: 'Annuler',
   close: 'Fermer',

@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MemberAvatar } from '../../components/account/MemberAvatar';
-import { AppText, PatternBackground } from '../../components/ui';
+import { HeroCard } from '../../components/HeroCard';
+import { AppText } from '../../components/ui';
 import { formatDate } from '../../i18n/formatDate';
 import type { SessionUser } from '../../store/sessionStore';
-import { heroGradients, radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 export function ProfileCard({ user }: { user: SessionUser }): ReactElement {
   const { t } = useTranslation();
   const date = formatDate(new Date(user.createdAt), 'MMMM yyyy');
   return (
-    <View style={styles.card}>
-      <PatternBackground gradient={heroGradients.day} />
+    <HeroCard>
       <MemberAvatar name={user.displayName} size={84} />
       <View style={styles.texts}>
         <AppText variant="title" color="onDark" align="center">
@@ -27,18 +27,10 @@ export function ProfileCard({ user }: { user: SessionUser }): ReactElement {
           ? t('account.memberSince', { date })
           : t(`account.roles.${user.role}`)}
       </AppText>
-    </View>
+    </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.xl,
-    borderRadius: radii.hero,
-    backgroundColor: heroGradients.day[1],
-    overflow: 'hidden',
-  },
-  texts: { alignSelf: 'stretch' },
+  texts: { alignSelf: 'stretch', marginVertical: spacing.xs },
 });

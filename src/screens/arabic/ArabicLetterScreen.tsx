@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { HeroCard } from '../../components/HeroCard';
 import { PlayButton } from '../../components/player/PlayButton';
 import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
-import { HeroCard } from '../../components/reference/HeroCard';
 import { StepButtons } from '../../components/reference/StepButtons';
 import { WordSummary } from '../../components/reference/WordSummary';
 import {

@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   createArabicLetter,
   createVocabularyList,
 } from '../../../dev/testing/factories/reference';
+import { pressButton } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 const handlers = {
@@ -17,10 +18,6 @@ const handlers = {
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function renderReview() {
   return renderApp({

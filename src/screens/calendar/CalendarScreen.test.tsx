@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createCalendarEvent } from '../../../dev/testing/factories/calendar';
+import { pressButton, pressControl } from '../../../dev/testing/formActions';
 import { PARIS } from '../../../dev/testing/places';
 import { renderPrayerApp } from '../../../dev/testing/renderPrayerApp';
 
@@ -17,10 +18,6 @@ function renderCalendar(options = {}) {
       ...options,
     },
   );
-}
-
-async function press(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-10T12:00Z') }));
@@ -49,7 +46,7 @@ it('lists the upcoming events as forecasts', async () => {
 it('marks each day of an event', async () => {
   await renderCalendar();
 
-  await press('button', 'Mois suivant');
+  await pressButton('Mois suivant');
 
   expect(
     await screen.findAllByLabelText(/février 2027, .*, Ramadan$/),
@@ -67,7 +64,7 @@ it('writes the first of the month as an ordinal', async () => {
 it('says when a selected day has no event', async () => {
   await renderCalendar();
 
-  await press('radio', /^Lundi 11 janvier/);
+  await pressControl('radio', /^Lundi 11 janvier/);
 
   expect(
     await screen.findByText('Aucun événement ce jour-là.'),
@@ -76,9 +73,9 @@ it('says when a selected day has no event', async () => {
 
 it('returns to the current month', async () => {
   await renderCalendar();
-  await press('button', 'Mois précédent');
+  await pressButton('Mois précédent');
 
-  await press('button', 'Revenir à aujourd’hui');
+  await pressButton('Revenir à aujourd’hui');
 
   expect(
     screen.getByRole('heading', { name: 'Janvier 2027' }),
@@ -88,8 +85,8 @@ it('returns to the current month', async () => {
 it('moves the events with the Hijri offset', async () => {
   await renderCalendar();
 
-  await press('button', 'Régler la date hégirienne');
-  await press('button', /^Augmenter/);
+  await pressButton('Régler la date hégirienne');
+  await pressButton(/^Augmenter/);
 
   expect(
     await screen.findByText('1 Ramadan · dans 28 jours', {
@@ -101,7 +98,7 @@ it('moves the events with the Hijri offset', async () => {
 it('opens an event’s detail', async () => {
   await renderCalendar();
 
-  await press('button', /Aïd al-Fitr/);
+  await pressButton(/Aïd al-Fitr/);
 
   expect(
     await screen.findByText('Prévu le mercredi 10 mars 2027'),

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { HeroCard } from '../../components/HeroCard';
 import { MarkdownText } from '../../components/markdown/MarkdownText';
 import {
   AppText,
@@ -9,7 +10,6 @@ import {
   ListGroup,
   ListRow,
   Notice,
-  PatternBackground,
   SectionHeader,
   Star,
 } from '../../components/ui';
@@ -19,7 +19,7 @@ import {
 } from '../../domain/calendar/eventOccurrences';
 import { usePrayerSettings, useToday } from '../../hooks/usePrayerTimes';
 import { formatDayHeading } from '../../i18n/formatDay';
-import { colors, heroGradients, radii, spacing } from '../../theme';
+import { colors, heroGradients, spacing } from '../../theme';
 import {
   formatExpectedDates,
   formatHijriDates,
@@ -43,8 +43,7 @@ export function EventDetail({
   const occurrence = getOccurrence(event, hijriYear, offsetDays);
   return (
     <>
-      <View style={styles.hero}>
-        <PatternBackground gradient={heroGradients.night} />
+      <HeroCard gradient={heroGradients.night}>
         <Star size={72} fill={heroGradients.night[1]} stroke={colors.gold}>
           <Icon
             name="moon-waning-crescent"
@@ -67,7 +66,7 @@ export function EventDetail({
           {formatExpectedDates(occurrence)}
         </AppText>
         <Badge tone="gold" label={formatTiming(occurrence, today)} />
-      </View>
+      </HeroCard>
       <Notice
         icon="weather-night"
         message={`${t('calendar.forecast')} ${t('calendar.event.eveNote')}`}
@@ -93,12 +92,5 @@ export function EventDetail({
 }
 
 const styles = StyleSheet.create({
-  hero: {
-    alignItems: 'center',
-    gap: spacing.xs,
-    padding: spacing.lg,
-    borderRadius: radii.hero,
-    overflow: 'hidden',
-  },
   dates: { marginBottom: spacing.xs },
 });

@@ -3,6 +3,7 @@ import {
   createDownloadRequest,
   serveRequests,
 } from '../../../dev/testing/downloads';
+import { pressButton } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 const first = createDownloadRequest('1', { order: 1 });
@@ -21,10 +22,6 @@ function renderDownloads(requests, firstResponse?, options = {}) {
     },
     ...options,
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,22 +1,13 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createErrorReply } from '../../../dev/memory/createFakeServer';
 import {
   createGuideItems,
   createReminder,
 } from '../../../dev/testing/factories/guide';
+import { pressButton, pressControl } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 const handlers = { 'GET /guide': { items: createGuideItems() } };
-
-async function press(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function renderList() {
   const testServices = await renderApp({ screen: 'Guide', handlers });
@@ -54,7 +45,7 @@ describe('the list', () => {
   it('keeps the selected type', async () => {
     await renderList();
 
-    await press('Audio', 'radio');
+    await pressControl('radio', 'Audio');
 
     expect(screen.getByText('La patience')).toBeOnTheScreen();
     expect(screen.queryByText('Les ablutions')).toBeNull();
@@ -63,8 +54,8 @@ describe('the list', () => {
   it('keeps the selected topic', async () => {
     await renderList();
 
-    await press('Tous les thèmes');
-    await press('Prière', 'radio');
+    await pressButton('Tous les thèmes');
+    await pressControl('radio', 'Prière');
 
     expect(await screen.findByText('La prière du matin')).toBeOnTheScreen();
     expect(screen.queryByText('La patience')).toBeNull();
@@ -73,8 +64,8 @@ describe('the list', () => {
   it('keeps the bookmarked items', async () => {
     await renderList();
 
-    await press(/Ajouter aux favoris/);
-    await press('Favoris', 'checkbox');
+    await pressButton(/Ajouter aux favoris/);
+    await pressControl('checkbox', 'Favoris');
 
     expect(screen.getByText('Rapporté par Muslim')).toBeOnTheScreen();
     expect(screen.queryByText('La patience')).toBeNull();
@@ -82,10 +73,10 @@ describe('the list', () => {
 
   it('offers the whole guide when a search finds nothing', async () => {
     await renderList();
-    await press('Rechercher');
+    await pressButton('Rechercher');
     fireEvent.changeText(screen.getByRole('searchbox'), 'zakat');
 
-    await press('Voir tout le guide');
+    await pressButton('Voir tout le guide');
 
     expect(screen.getByText('Les ablutions')).toBeOnTheScreen();
   });
@@ -93,7 +84,7 @@ describe('the list', () => {
   it('plays an audio item in the shared player', async () => {
     const { adapters } = await renderList();
 
-    await press(/^Écouter.*La patience/);
+    await pressButton(/^Écouter.*La patience/);
 
     await waitFor(() => expect(adapters.audioPlayer.isPlaying).toBe(true));
   });
@@ -106,7 +97,7 @@ describe('the list', () => {
     await screen.findByText('Chargement impossible');
     Object.assign(server.handlers, handlers);
 
-    await press('Réessayer');
+    await pressButton('Réessayer');
 
     expect(await screen.findByText('Les ablutions')).toBeOnTheScreen();
   });
@@ -117,7 +108,7 @@ describe('an item', () => {
     const { quotation, source, title } = createReminder();
     const { device } = await renderItem('reminder');
 
-    await press('Partager');
+    await pressButton('Partager');
 
     expect(device.getState().sharedItems).toMatchObject([
       {
@@ -186,10 +177,10 @@ describe('the steps', () => {
 
   it('return to the guide after the last one', async () => {
     await renderItem('illustrated');
-    await press('2. Les mains');
+    await pressButton('2. Les mains');
 
-    await press('Suivant');
-    await press('Terminer');
+    await pressButton('Suivant');
+    await pressButton('Terminer');
 
     expect(screen.queryByText('Légende 3')).toBeNull();
     expect(screen.getByText('Les étapes')).toBeOnTheScreen();

@@ -1,8 +1,9 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   createLessonHandlers,
   createSeries,
 } from '../../../dev/testing/factories/lessons';
+import { pressButton } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 async function renderSeries(series = createSeries()) {
@@ -13,10 +14,6 @@ async function renderSeries(series = createSeries()) {
   });
   await screen.findByText('Leçon 1');
   return testServices;
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function markFirstEpisodeFinished() {

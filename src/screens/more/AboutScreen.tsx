@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { HeroCard } from '../../components/HeroCard';
 import {
   AppLogo,
   AppText,
@@ -9,7 +9,6 @@ import {
   ListGroup,
   ListRow,
   Notice,
-  PatternBackground,
   Screen,
   ScreenBody,
   ScreenHeader,
@@ -18,7 +17,7 @@ import {
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/types';
-import { colors, heroGradients, radii, spacing } from '../../theme';
+import { colors } from '../../theme';
 
 export function AboutScreen({
   navigation,
@@ -32,8 +31,7 @@ export function AboutScreen({
     <Screen>
       <ScreenHeader title={t('about.title')} />
       <ScreenBody>
-        <View style={styles.hero}>
-          <PatternBackground gradient={heroGradients.day} />
+        <HeroCard>
           <AppLogo size={72} />
           <ArabicText size={32} color="goldOnDark" align="center">
             {t('about.nameAr')}
@@ -44,7 +42,7 @@ export function AboutScreen({
           <AppText variant="caption" color="onDarkSecondary">
             {t('about.version', { version: appVersion, buildNumber })}
           </AppText>
-        </View>
+        </HeroCard>
 
         <SectionHeader title={t('about.privacy.title')} />
         <ListGroup>
@@ -79,13 +77,3 @@ export function AboutScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  hero: {
-    alignItems: 'center',
-    gap: spacing.xs,
-    padding: spacing.xl,
-    borderRadius: radii.hero,
-    overflow: 'hidden',
-  },
-});

@@ -1,5 +1,6 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createDivineName } from '../../../dev/testing/factories/reference';
+import { pressButton } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 beforeEach(() => jest.useFakeTimers());
@@ -10,10 +11,6 @@ function renderNames(items = [createDivineName(1), createDivineName(2)]) {
     screen: 'DivineNames',
     handlers: { 'GET /divine-names': { items } },
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('plays every name that has audio, in order', async () => {

@@ -13,6 +13,7 @@ import {
   createSeries,
   createTrack,
 } from '../../../dev/testing/factories/lessons';
+import { pressButton } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 const tracks = [createTrack('first'), createTrack('second')];
@@ -22,10 +23,6 @@ function renderPlaying(screenName, queue = tracks) {
     screen: screenName,
     arrange: ({ services }) => services.player.playQueue(queue),
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function swipeMiniPlayer(translation) {

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../../dev/testing/formActions';
 import { BRUSSELS, PARIS, TROMSO } from '../../../dev/testing/places';
 import { renderPrayerApp } from '../../../dev/testing/renderPrayerApp';
 
@@ -13,10 +14,6 @@ function renderScreen({
 } = {}) {
   jest.useFakeTimers({ now: new Date(now) });
   return renderPrayerApp(settings, { screen: name, deviceState });
-}
-
-async function press(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 function typePlace(text) {
@@ -50,8 +47,8 @@ describe('choosing a place', () => {
       deviceState: DENIED_LOCATION,
     });
 
-    await press('button', 'Utiliser ma position');
-    await press('button', 'Ouvrir les réglages');
+    await pressButton('Utiliser ma position');
+    await pressButton('Ouvrir les réglages');
 
     expect(device.getState()).toMatchObject({
       locationPromptCount: 1,
@@ -76,8 +73,8 @@ describe('choosing a place', () => {
     await renderScreen({ settings: {}, deviceState: DENIED_LOCATION });
 
     typePlace('medine');
-    await press('radio', /^Médine/);
-    await press('button', 'Voir les horaires');
+    await pressControl('radio', /^Médine/);
+    await pressButton('Voir les horaires');
 
     expect(
       await screen.findByText(/^Umm al-Qura .* Asr standard$/),
@@ -126,7 +123,7 @@ describe('reminders', () => {
       expect(listScheduledIds(device)).toContain('prayer-2027-01-11-fajr'),
     );
 
-    await press('switch', /Fajr/);
+    await pressControl('switch', /Fajr/);
 
     await waitFor(() =>
       expect(listScheduledIds(device)).not.toContain('prayer-2027-01-11-fajr'),
@@ -136,7 +133,7 @@ describe('reminders', () => {
   it('schedules them as soon as notifications are allowed', async () => {
     const { device } = await renderScreen({ deviceState: {} });
 
-    await press('button', 'Autoriser les notifications');
+    await pressButton('Autoriser les notifications');
 
     await waitFor(() =>
       expect(listScheduledIds(device)).toContain('prayer-2027-01-11-fajr'),
@@ -159,7 +156,7 @@ describe('reminders', () => {
     async (deviceState, buttonName, expectedUrl) => {
       const { device } = await renderScreen({ deviceState });
 
-      await press('button', buttonName);
+      await pressButton(buttonName);
 
       expect(device.getState().openedUrls).toEqual([expectedUrl]);
     },
@@ -170,7 +167,7 @@ describe('30 days', () => {
   it('lists 30 days from today', async () => {
     await renderScreen({ now: '2027-03-27T23:00+01:00' });
 
-    await press('tab', '30 jours');
+    await pressControl('tab', '30 jours');
 
     expect(screen.getAllByLabelText(/ 2027, .* Isha /)).toHaveLength(30);
     expect(
@@ -181,8 +178,8 @@ describe('30 days', () => {
   it('shares them with the place and the method', async () => {
     const { device } = await renderScreen();
 
-    await press('tab', '30 jours');
-    await press('button', 'Partager les horaires');
+    await pressControl('tab', '30 jours');
+    await pressButton('Partager les horaires');
 
     const [{ message }] = device.getState().sharedItems;
     expect(message).toMatch(/^Horaires de prière · Paris\nMusulmans de France/);
@@ -199,7 +196,7 @@ describe('settings', () => {
   ])('stores the change of "%s"', async (buttonName, expected) => {
     const { services } = await renderScreen({ name: 'PrayerSettings' });
 
-    await press('button', buttonName);
+    await pressButton(buttonName);
 
     expect(services.prayerSettingsStore.getState()).toMatchObject(expected);
   });
@@ -207,8 +204,8 @@ describe('settings', () => {
   it('stores a chosen method', async () => {
     const { services } = await renderScreen({ name: 'PrayerSettings' });
 
-    await press('button', /Méthode de calcul/);
-    await press('radio', /Autorité égyptienne/);
+    await pressButton(/Méthode de calcul/);
+    await pressControl('radio', /Autorité égyptienne/);
 
     expect(services.prayerSettingsStore.getState().chosenMethod).toBe('egypt');
   });

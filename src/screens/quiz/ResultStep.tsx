@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { HeroCard } from '../../components/reference/HeroCard';
+import { HeroCard } from '../../components/HeroCard';
 import { RestartButtons } from '../../components/reference/RestartButtons';
 import {
   AppText,

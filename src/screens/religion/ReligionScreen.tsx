@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { TopicTile } from '../../components/reference/TopicTile';
 import {
   Card,
   ComingSoonRow,
@@ -11,7 +12,6 @@ import {
 } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
-import { FeaturedTile } from './FeaturedTile';
 
 const TILE_ROWS = [
   [
@@ -43,14 +43,14 @@ export function ReligionScreen({
           subtitle={t('religion.subtitle')}
         />
         <View style={styles.row}>
-          <FeaturedTile
+          <TopicTile
             title={t('religion.guide')}
             subtitle={t('religion.guideHint')}
             icon="compass-outline"
             tint="green"
             onPress={() => navigation.navigate('Guide')}
           />
-          <FeaturedTile
+          <TopicTile
             title={t('religion.lessons')}
             subtitle={t('religion.lessonsHint')}
             icon="headphones"

@@ -21,7 +21,7 @@ let device;
 let fileSystem;
 let storage;
 
-async function launch(options = {}) {
+async function launchDownloads(options = {}) {
   const testServices = createTestServices(options);
   ({ device } = testServices);
   ({ downloads } = testServices.services);
@@ -29,11 +29,11 @@ async function launch(options = {}) {
   await waitUntilIdle(downloads);
 }
 
-function restart() {
-  return launch({ adapters: { fileSystem, storage } });
+function restartDownloads() {
+  return launchDownloads({ adapters: { fileSystem, storage } });
 }
 
-async function run(command, argument) {
+async function runCommand(command, argument) {
   downloads[command](argument);
   await waitUntilIdle(downloads);
 }
@@ -49,13 +49,13 @@ function getState(...requests) {
 }
 
 beforeEach(async () => {
-  await launch();
+  await launchDownloads();
   serveRequests(fileSystem, [first, second, third]);
 });
 
 describe('queue', () => {
   it('stores a file under the extension of its type', async () => {
-    await run('enqueue', [first]);
+    await runCommand('enqueue', [first]);
 
     expect(downloads.getLocalUri(firstUrl)).toMatch(
       /^file:\/\/\/documents\/downloads\/files\/[\w-]+\.mp3$/,
@@ -65,7 +65,7 @@ describe('queue', () => {
   it('runs one download at a time', async () => {
     fileSystem.serve(firstUrl, STALLED_RESPONSE);
 
-    await run('enqueue', [first, second]);
+    await runCommand('enqueue', [first, second]);
 
     expect(getState(first).status).toBe('active');
     expect(getState(second).status).toBe('queued');
@@ -74,7 +74,7 @@ describe('queue', () => {
   it('reports the progress of a series', async () => {
     fileSystem.serve(second.files[0].url, STALLED_RESPONSE);
 
-    await run('enqueue', [first, second]);
+    await runCommand('enqueue', [first, second]);
 
     const { records, progress } = downloads.store.getState();
     expect(getDownloadPercent([first, second], records, progress)).toBe(70);
@@ -83,23 +83,23 @@ describe('queue', () => {
   it('gives no local file while it is being written', async () => {
     fileSystem.serve(firstUrl, STALLED_RESPONSE);
 
-    await run('enqueue', [first]);
+    await runCommand('enqueue', [first]);
 
     expect(downloads.getLocalUri(firstUrl)).toBeNull();
   });
 
   it('fetches a file once when it is requested twice', async () => {
     downloads.enqueue([first]);
-    await run('enqueue', [first]);
+    await runCommand('enqueue', [first]);
 
     expect(fileSystem.requestedUrls).toHaveLength(1);
   });
 
   it('keeps no file of a cancelled download', async () => {
     fileSystem.serve(firstUrl, STALLED_RESPONSE);
-    await run('enqueue', [first]);
+    await runCommand('enqueue', [first]);
 
-    await run('cancel', [first.id]);
+    await runCommand('cancel', [first.id]);
 
     expect(getState(first).status).toBe('none');
     expect(fileSystem.files.size).toBe(0);
@@ -107,25 +107,25 @@ describe('queue', () => {
 
   it('starts the next download after a cancellation', async () => {
     fileSystem.serve(firstUrl, STALLED_RESPONSE);
-    await run('enqueue', [first, second]);
+    await runCommand('enqueue', [first, second]);
 
-    await run('cancel', [first.id]);
+    await runCommand('cancel', [first.id]);
 
     expect(getState(second).status).toBe('downloaded');
   });
 
   it('deletes the file of a removed download', async () => {
-    await run('enqueue', [first]);
+    await runCommand('enqueue', [first]);
 
-    await run('remove', [first.id]);
+    await runCommand('remove', [first.id]);
 
     expect(fileSystem.files.size).toBe(0);
   });
 
   it('keeps a file that another download uses', async () => {
-    await run('enqueue', [first, { ...second, files: first.files }]);
+    await runCommand('enqueue', [first, { ...second, files: first.files }]);
 
-    await run('remove', [first.id]);
+    await runCommand('remove', [first.id]);
 
     expect(downloads.getLocalUri(firstUrl)).not.toBeNull();
   });
@@ -141,7 +141,7 @@ describe('failures', () => {
   ])('%s', (failure, response) => {
     beforeEach(async () => {
       fileSystem.serve(firstUrl, response);
-      await run('enqueue', [first]);
+      await runCommand('enqueue', [first]);
     });
 
     it('fails and keeps no file', () => {
@@ -152,7 +152,7 @@ describe('failures', () => {
     it('can be retried', async () => {
       serveRequests(fileSystem, [first]);
 
-      await run('enqueue', [first]);
+      await runCommand('enqueue', [first]);
 
       expect(getState(first).status).toBe('downloaded');
     });
@@ -161,7 +161,7 @@ describe('failures', () => {
   it('does not start a transfer that exceeds the free space', async () => {
     fileSystem.capacityBytes = 999_999;
 
-    await run('enqueue', [first]);
+    await runCommand('enqueue', [first]);
 
     expect(getState(first).failure).toBe('diskFull');
     expect(fileSystem.requestedUrls).toEqual([]);
@@ -174,7 +174,7 @@ describe('failures', () => {
       return download(options);
     };
 
-    await run('enqueue', [first]);
+    await runCommand('enqueue', [first]);
 
     expect(getState(first).failure).toBe('diskFull');
   });
@@ -182,7 +182,7 @@ describe('failures', () => {
   it('stores the other episodes of a series when one answers 404', async () => {
     fileSystem.serve(second.files[0].url, { statusCode: 404 });
 
-    await run('enqueue', [first, second, third]);
+    await runCommand('enqueue', [first, second, third]);
 
     expect(getState(first, third).status).toBe('downloaded');
     expect(getState(first, second, third)).toEqual({
@@ -196,7 +196,7 @@ describe('failures', () => {
 describe('connection', () => {
   it('waits offline, then starts', async () => {
     await setDeviceState({ isOnline: false });
-    await run('enqueue', [first]);
+    await runCommand('enqueue', [first]);
     expect(getState(first).status).toBe('waitingForNetwork');
 
     await setDeviceState({ isOnline: true });
@@ -207,7 +207,7 @@ describe('connection', () => {
   it('suspends a transfer when Wi-Fi is required and lost', async () => {
     downloads.settingsStore.setState({ isWifiOnly: true });
     fileSystem.serve(firstUrl, STALLED_RESPONSE);
-    await run('enqueue', [first]);
+    await runCommand('enqueue', [first]);
 
     await setDeviceState({ isUnmetered: false });
 
@@ -217,7 +217,7 @@ describe('connection', () => {
 
   it('retries a network failure on reconnection', async () => {
     fileSystem.serve(firstUrl, { outcome: 'disconnect' });
-    await run('enqueue', [first]);
+    await runCommand('enqueue', [first]);
     await setDeviceState({ isOnline: false });
     serveRequests(fileSystem, [first]);
 
@@ -230,9 +230,9 @@ describe('connection', () => {
 describe('restart', () => {
   it('fails the transfer that the process was running, and deletes its partial file', async () => {
     fileSystem.serve(firstUrl, STALLED_RESPONSE);
-    await run('enqueue', [first]);
+    await runCommand('enqueue', [first]);
 
-    await restart();
+    await restartDownloads();
 
     expect(getState(first).failure).toBe('interrupted');
     expect(fileSystem.files.size).toBe(0);
@@ -240,36 +240,36 @@ describe('restart', () => {
 
   it('continues with the downloads that were queued', async () => {
     fileSystem.serve(firstUrl, STALLED_RESPONSE);
-    await run('enqueue', [first, second]);
+    await runCommand('enqueue', [first, second]);
 
-    await restart();
+    await restartDownloads();
 
     expect(getState(second).status).toBe('downloaded');
   });
 
   it('finds a file after the documents directory has moved', async () => {
-    await run('enqueue', [first]);
+    await runCommand('enqueue', [first]);
     fileSystem.documentsDirectory = '/moved';
 
-    await restart();
+    await restartDownloads();
 
     expect(downloads.getLocalUri(firstUrl)).toMatch(/^file:\/\/\/moved\//);
   });
 
   it('keeps a download with its episode after a reordering', async () => {
-    await run('enqueue', [{ ...first, order: 1 }]);
+    await runCommand('enqueue', [{ ...first, order: 1 }]);
 
-    await restart();
+    await restartDownloads();
 
     expect(getState({ ...first, order: 2 }).status).toBe('downloaded');
     expect(getState({ ...second, order: 1 }).status).toBe('none');
   });
 
   it('reports a download whose file has disappeared', async () => {
-    await run('enqueue', [first]);
+    await runCommand('enqueue', [first]);
     fileSystem.files.clear();
 
-    await restart();
+    await restartDownloads();
 
     expect(getState(first).failure).toBe('missingFiles');
   });

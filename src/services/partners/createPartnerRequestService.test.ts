@@ -22,7 +22,7 @@ const POST = 'POST /partner-requests';
 
 beforeEach(() => jest.useFakeTimers());
 
-async function setUp(options = {}) {
+async function launchRequestService(options = {}) {
   const test = createTestServices({
     handlers: createPartnerHandlers(),
     ...options,
@@ -69,7 +69,7 @@ describe('attachment copies', () => {
     [{ sizeBytes: 10 * 1024 * 1024 + 1 }, 'tooLarge'],
     [{ mimeType: 'image/heic' }, 'unsupportedType'],
   ])('refuses %o without copying it', async (overrides, expected) => {
-    const { adapters, countCopies } = await setUp();
+    const { adapters, countCopies } = await launchRequestService();
     const file = createPickedFile(overrides);
 
     expect(await copyAttachment(adapters.fileSystem, file)).toBe(expected);
@@ -81,7 +81,7 @@ describe('attachment copies', () => {
     [{ uri: 'abc', sizeBytes: null, mimeType: null }, { sizeBytes: 3 }],
     [{ name: null, mimeType: 'image/jpg' }, { fileName: 'Photo' }],
   ])('accepts %o', async (overrides, expected) => {
-    const { adapters } = await setUp();
+    const { adapters } = await launchRequestService();
     const file = createPickedFile(overrides);
 
     expect(await copyAttachment(adapters.fileSystem, file)).toMatchObject(
@@ -90,7 +90,9 @@ describe('attachment copies', () => {
   });
 
   it('removes at launch the copies that no request uses', async () => {
-    const test = await setUp({ deviceState: { isOnline: false } });
+    const test = await launchRequestService({
+      deviceState: { isOnline: false },
+    });
     await test.enqueue();
     await copyAttachment(test.adapters.fileSystem, createPickedFile());
 
@@ -105,7 +107,9 @@ describe('attachment copies', () => {
   });
 
   it('rejects a request whose copy is missing', async () => {
-    const test = await setUp({ deviceState: { isOnline: false } });
+    const test = await launchRequestService({
+      deviceState: { isOnline: false },
+    });
     await test.enqueue();
     test.adapters.fileSystem.files.clear();
 
@@ -120,10 +124,14 @@ describe('attachment copies', () => {
 
 describe('delivery', () => {
   it('uploads a request queued before a restart, then deletes its copy', async () => {
-    const firstRun = await setUp({ deviceState: { isOnline: false } });
+    const firstRun = await launchRequestService({
+      deviceState: { isOnline: false },
+    });
     await firstRun.enqueue();
     const { storage, fileSystem } = firstRun.adapters;
-    const test = await setUp({ adapters: { storage, fileSystem } });
+    const test = await launchRequestService({
+      adapters: { storage, fileSystem },
+    });
 
     await test.queue.retry();
 
@@ -147,7 +155,7 @@ describe('delivery', () => {
     ['503', createErrorReply(503)],
     ['a captive portal', new FakeReply(200, '<html>')],
   ])('keeps the request and its copy after %s', async (_, reply) => {
-    const test = await setUp();
+    const test = await launchRequestService();
     test.server.handlers[POST] = reply;
 
     await test.enqueue();
@@ -157,7 +165,7 @@ describe('delivery', () => {
   });
 
   it('sends the later requests after a refused one', async () => {
-    const test = await setUp();
+    const test = await launchRequestService();
     const acceptRequest = test.server.handlers[POST];
     test.server.handlers[POST] = (request) =>
       readFormFields(request).id === 'first'
@@ -172,7 +180,7 @@ describe('delivery', () => {
   });
 
   it('does not cut an upload that keeps progressing', async () => {
-    const test = await setUp();
+    const test = await launchRequestService();
     test.server.handlers[POST] = stallUntilAborted;
     await test.enqueue();
     const [{ transport }] = test.listPosts();
@@ -189,7 +197,7 @@ describe('delivery', () => {
   });
 
   it('fails an upload that has stalled', async () => {
-    const test = await setUp();
+    const test = await launchRequestService();
     test.server.handlers[POST] = stallUntilAborted;
     await test.enqueue();
 
@@ -201,11 +209,11 @@ describe('delivery', () => {
   });
 
   it('lists a sent request offline after a restart', async () => {
-    const firstRun = await setUp();
+    const firstRun = await launchRequestService();
     await firstRun.enqueue();
     await jest.advanceTimersByTimeAsync(1);
 
-    const test = await setUp({
+    const test = await launchRequestService({
       adapters: { storage: firstRun.adapters.storage },
       deviceState: { isOnline: false },
     });
@@ -216,7 +224,7 @@ describe('delivery', () => {
 
 describe('sessions', () => {
   it('aborts the upload and deletes its copy at sign-out', async () => {
-    const test = await setUp();
+    const test = await launchRequestService();
     test.server.handlers[POST] = stallUntilAborted;
     await signInMember(test);
     await test.enqueue();
@@ -228,7 +236,7 @@ describe('sessions', () => {
   });
 
   it('shows nothing of a member to the next one', async () => {
-    const test = await setUp();
+    const test = await launchRequestService();
     await signInMember(test);
     await test.enqueue();
 
@@ -242,7 +250,7 @@ describe('sessions', () => {
   });
 
   it('forgets the visitor’s list once a member has signed in', async () => {
-    const test = await setUp();
+    const test = await launchRequestService();
     await test.enqueue();
 
     await signInMember(test);
@@ -253,7 +261,7 @@ describe('sessions', () => {
   });
 
   it('keeps the member’s list while the session is expired', async () => {
-    const test = await setUp();
+    const test = await launchRequestService();
     await signInMember(test);
     await test.enqueue();
     test.services.session.store.setState({ isExpired: true });

@@ -5,7 +5,11 @@ import { setReminderEnabled } from '../../store/prayerSettingsStore';
 
 const NOW = '2027-01-10T10:00+01:00';
 
-async function setUp({ now = NOW, settings = {}, deviceState = {} } = {}) {
+async function launchReminderService({
+  now = NOW,
+  settings = {},
+  deviceState = {},
+} = {}) {
   jest.useFakeTimers({ now: new Date(now), advanceTimers: true });
   const context = createTestServices({
     deviceState: { notificationPermission: 'granted', ...deviceState },
@@ -28,7 +32,7 @@ async function setUp({ now = NOW, settings = {}, deviceState = {} } = {}) {
 afterEach(() => jest.useRealTimers());
 
 it('schedules the five prayers for seven days', async () => {
-  const { reschedule, listReminders } = await setUp();
+  const { reschedule, listReminders } = await launchReminderService();
 
   await reschedule();
 
@@ -37,7 +41,7 @@ it('schedules the five prayers for seven days', async () => {
 });
 
 it('gives a reminder the time, the place and a link to the prayer times', async () => {
-  const { reschedule, findScheduled } = await setUp();
+  const { reschedule, findScheduled } = await launchReminderService();
 
   await reschedule();
 
@@ -50,7 +54,7 @@ it('gives a reminder the time, the place and a link to the prayer times', async 
 });
 
 it('triggers a reminder early by the lead', async () => {
-  const { reschedule, findScheduled } = await setUp({
+  const { reschedule, findScheduled } = await launchReminderService({
     settings: { reminderLeadMinutes: 15 },
   });
 
@@ -63,7 +67,7 @@ it('triggers a reminder early by the lead', async () => {
 });
 
 it('says that a time is estimated', async () => {
-  const { reschedule, findScheduled } = await setUp({
+  const { reschedule, findScheduled } = await launchReminderService({
     now: '2027-06-21T12:00+02:00',
     settings: { place: BRUSSELS },
   });
@@ -76,7 +80,7 @@ it('says that a time is estimated', async () => {
 });
 
 it('keeps the reminder of an Isha after midnight', async () => {
-  const { reschedule, findScheduled } = await setUp({
+  const { reschedule, findScheduled } = await launchReminderService({
     now: '2027-06-21T20:00+02:00',
     settings: { chosenMethod: 'mwl' },
   });
@@ -96,7 +100,7 @@ it.each([
 ])(
   'schedules only the times that exist in Tromsø on %s',
   async (date, expected) => {
-    const { reschedule, listReminders } = await setUp({
+    const { reschedule, listReminders } = await launchReminderService({
       now: `${date}T00:00Z`,
       settings: { place: TROMSO },
     });
@@ -111,7 +115,7 @@ it.each([
 );
 
 it('leaves one reminder per prayer after two reschedules at once', async () => {
-  const { reschedule, listReminders } = await setUp();
+  const { reschedule, listReminders } = await launchReminderService();
 
   await Promise.all([reschedule(), reschedule()]);
 
@@ -119,7 +123,8 @@ it('leaves one reminder per prayer after two reschedules at once', async () => {
 });
 
 it('applies a change made while a reschedule is running', async () => {
-  const { adapters, store, reschedule, listReminders } = await setUp();
+  const { adapters, store, reschedule, listReminders } =
+    await launchReminderService();
   const { schedule } = adapters.notifications;
   let secondRun;
   adapters.notifications.schedule = (...parameters) => {
@@ -135,7 +140,8 @@ it('applies a change made while a reschedule is running', async () => {
 });
 
 it('stays under Android’s limit when all six times are replaced days later', async () => {
-  const { adapters, store, reschedule, listScheduled } = await setUp();
+  const { adapters, store, reschedule, listScheduled } =
+    await launchReminderService();
   setReminderEnabled(store, 'sunrise', true);
   await reschedule();
 
@@ -147,7 +153,8 @@ it('stays under Android’s limit when all six times are replaced days later', a
 });
 
 it('ends with a notice that asks to open the app', async () => {
-  const { reschedule, listReminders, findScheduled } = await setUp();
+  const { reschedule, listReminders, findScheduled } =
+    await launchReminderService();
 
   await reschedule();
 
@@ -157,7 +164,7 @@ it('ends with a notice that asks to open the app', async () => {
 });
 
 it('cancels everything, the last notice included, when all reminders are off', async () => {
-  const { store, reschedule, listScheduled } = await setUp();
+  const { store, reschedule, listScheduled } = await launchReminderService();
   await reschedule();
 
   store.setState({ notify: {} });
@@ -167,7 +174,7 @@ it('cancels everything, the last notice included, when all reminders are off', a
 });
 
 it('schedules nothing without the permission', async () => {
-  const { reschedule, listScheduled } = await setUp({
+  const { reschedule, listScheduled } = await launchReminderService({
     deviceState: { notificationPermission: 'denied' },
   });
 
@@ -177,7 +184,7 @@ it('schedules nothing without the permission', async () => {
 });
 
 it('schedules the other reminders when the system rejects one', async () => {
-  const { adapters, reschedule, listReminders } = await setUp();
+  const { adapters, reschedule, listReminders } = await launchReminderService();
   const { schedule } = adapters.notifications;
   adapters.notifications.schedule = (notification, time) =>
     notification.id === 'prayer-2027-01-10-dhuhr'
@@ -191,7 +198,7 @@ it('schedules the other reminders when the system rejects one', async () => {
 });
 
 it('extends the reminders in a background fetch', async () => {
-  const { device, reschedule, listReminders } = await setUp();
+  const { device, reschedule, listReminders } = await launchReminderService();
   await reschedule();
 
   jest.setSystemTime(Date.parse(NOW) + 2 * DAY_MS);

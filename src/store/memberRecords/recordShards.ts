@@ -49,7 +49,7 @@ export function createRecordShards(context: StoreContext): RecordShards {
     createPersistedStore(context, {
       name: `memberRecords:${index}`,
       version: 1,
-      initialState: { records: {} },
+      initialState: { records: {} as Record<string, MemberRecord> },
       isValid: ({ records }) => Object.values(records).every(isValidRecord),
     }),
   );

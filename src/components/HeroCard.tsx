@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { heroGradients, radii, spacing, type Gradient } from '../../theme';
-import { PatternBackground } from '../ui';
+import { heroGradients, radii, spacing, type Gradient } from '../theme';
+import { PatternBackground } from './ui';
 
 interface HeroCardProps {
   children: ReactNode;
