@@ -75,6 +75,18 @@ it('generates one code when an autosave and a save run together', async () => {
   expect(await services.will.keyring.loadCodes('member-1')).toHaveLength(1);
 });
 
+it('keeps an autosave whose code is missing from the keychain', async () => {
+  const { services } = await launchMemberDevice(server);
+  await services.will.autosave(EDIT);
+  await services.will.keyring.removeCodes('member-1');
+
+  await services.will.autosave(null);
+
+  expect(services.will.autosaveStore.getState().byUserId).toHaveProperty(
+    'member-1',
+  );
+});
+
 it('saves nothing when the keychain refuses the code', async () => {
   const device = await launchMemberDevice(server);
   device.adapters.secureStorage.setItem = () =>

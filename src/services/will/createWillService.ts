@@ -107,6 +107,15 @@ export function createWillService(
     });
   }
 
+  /** An edit that this device cannot decrypt was never shown, so the member has not discarded it. */
+  async function discardAutosave(userId: string): Promise<void> {
+    const codes = await keyring.loadCodes(userId);
+    const envelope = autosaveStore.getState().byUserId[userId];
+    if (envelope && decryptValue(envelope, codes).status === 'readable') {
+      await setMemberValue(autosaveStore, userId, undefined);
+    }
+  }
+
   function hasUnsentData(userId: string): boolean {
     const { isUnsent, conflict } = getWillRecord(store, userId);
     const hasAutosave = userId in autosaveStore.getState().byUserId;
@@ -160,7 +169,7 @@ export function createWillService(
 
     async autosave(edit) {
       const userId = session.getOwnerId();
-      if (!edit) return setMemberValue(autosaveStore, userId, undefined);
+      if (!edit) return discardAutosave(userId);
       if (JSON.stringify(edit).length > MAX_AUTOSAVE_LENGTH) return;
       const envelope = encrypt(edit, await getCurrentCode(userId));
       await setMemberValue(autosaveStore, userId, envelope);
