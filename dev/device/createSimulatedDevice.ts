@@ -35,7 +35,7 @@ export interface DeviceState {
 
 const BRUSSELS = { latitude: 50.8467, longitude: 4.3525 };
 
-export const DEFAULT_DEVICE_STATE: DeviceState = {
+const DEFAULT_DEVICE_STATE: DeviceState = {
   isOnline: true,
   isUnmetered: true,
   isLocationGranted: true,

@@ -9,7 +9,7 @@ export interface ReceivedMail {
   html: string;
 }
 
-export async function listMails(
+async function listMails(
   { mailInboxUrl }: Backend,
   recipient: string,
 ): Promise<ReceivedMail[]> {

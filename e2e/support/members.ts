@@ -51,7 +51,7 @@ export async function createMember(
 }
 
 /** Fills the sign-in form that is already open, and waits until it has closed. */
-export async function submitSignIn(
+async function submitSignIn(
   { page }: Phone,
   { email, password }: Credentials,
 ): Promise<void> {

@@ -13,7 +13,7 @@ import {
   type LessonSeries,
   type LessonSeriesDetail,
 } from '../services/queries/lessonsQueries';
-import { usePlaybackProgressList } from './usePlaybackProgress';
+import { usePlaybackProgressList } from './usePlaybackProgressList';
 import { useServices } from './useServices';
 
 export interface SeriesEpisode {

@@ -1,5 +1,4 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import {
   decryptValue,
@@ -9,7 +8,6 @@ import {
 import type { Will } from '../domain/will/will';
 import { EMPTY_RECORD, type WillRecord } from '../domain/will/willRecord';
 import { useServices } from './useServices';
-import { useToast } from './useToast';
 
 /** Null when that version has no will. */
 export type DecryptedWill = Decrypted<Will> | null;
@@ -72,18 +70,4 @@ export function useWill(userId: string, codes: string[]): WillState {
     local: useDecryptedWill(record?.local.envelope, codes),
     server: useDecryptedWill(record?.conflict?.envelope, codes),
   };
-}
-
-/** Returns the handler of an action that the device's storage or keychain refused. */
-export function useSaveErrorHandler(): (error: unknown) => void {
-  const { t } = useTranslation();
-  const { reportError } = useServices();
-  const showToast = useToast();
-  return useCallback(
-    (error) => {
-      reportError(error);
-      showToast(t('common.errors.saveFailed'));
-    },
-    [reportError, showToast, t],
-  );
 }

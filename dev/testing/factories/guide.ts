@@ -24,9 +24,7 @@ export function createReminder(
   };
 }
 
-export function createGuideRecording(
-  type: GuideRecording['type'],
-): GuideRecording {
+function createGuideRecording(type: GuideRecording['type']): GuideRecording {
   const isAudio = type === 'audio';
   return {
     id: type,

@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import { Card } from './Card';
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
   return <View style={styles.divider} />;
 }
 

@@ -1,6 +1,6 @@
 export const MAX_NAME_LENGTH = 80;
 export const MAX_MESSAGE_LENGTH = 2000;
-export const MAX_ATTACHMENT_BYTES = 10 * 1024 * 1024;
+const MAX_ATTACHMENT_BYTES = 10 * 1024 * 1024;
 
 /** The iOS photo picker reports `image/jpg`, and some Android providers report no specific type. */
 const ACCEPTED_TYPES = [

@@ -1,12 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
 import { normalizeContact } from '../../domain/partners/contact';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
-import { useToast } from '../../hooks/useToast';
 import type { ScreenParams } from '../../navigation/types';
 import type { RequestDraft } from '../../services/partners/uploadRequest';
 
@@ -31,10 +30,9 @@ export function useRequestForm({
   partner,
   rejectedId,
 }: ScreenParams['PartnerRequestForm']): RequestForm {
-  const { t } = useTranslation();
-  const { partnerRequests, reportError } = useServices();
+  const { partnerRequests } = useServices();
   const { user } = useSession();
-  const showToast = useToast();
+  const handleSaveError = useSaveErrorHandler();
   const [id] = useState(() => rejectedId ?? uuid.v4());
   const [rejectedItem] = useState(() =>
     partnerRequests.queue.listItems().find((item) => item.id === rejectedId),
@@ -73,8 +71,7 @@ export function useRequestForm({
       });
       setQueuedId(id);
     } catch (error) {
-      reportError(error);
-      showToast(t('common.errors.saveFailed'));
+      handleSaveError(error);
     }
   });
 

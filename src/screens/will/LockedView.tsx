@@ -7,7 +7,7 @@ import {
   screenStyles,
 } from '../../components/ui';
 import type { Will } from '../../domain/will/will';
-import { useSaveErrorHandler } from '../../hooks/useWill';
+import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { LegalNotice } from './LegalNotice';
 import { SaveStatus } from './SaveStatus';
 import { useSharePdf } from './useSharePdf';

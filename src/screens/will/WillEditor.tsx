@@ -13,8 +13,8 @@ import {
   type WillStatus,
 } from '../../domain/will/will';
 import { convertToContent, isEmptyForm } from '../../domain/will/willForm';
+import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { useToast } from '../../hooks/useToast';
-import { useSaveErrorHandler } from '../../hooks/useWill';
 import { LegalNotice } from './LegalNotice';
 import { SaveStatus } from './SaveStatus';
 import { SectionCard } from './SectionCard';

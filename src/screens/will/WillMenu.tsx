@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, ConfirmSheet, IconButton } from '../../components/ui';
+import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
-import { useSaveErrorHandler } from '../../hooks/useWill';
 
 interface WillMenuProps {
   onExport: () => void;

@@ -3,8 +3,8 @@ import { AppState } from 'react-native';
 import { decryptValue } from '../../domain/will/envelope';
 import type { WillStatus } from '../../domain/will/will';
 import { convertToContent, type WillForm } from '../../domain/will/willForm';
+import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { useServices } from '../../hooks/useServices';
-import { useSaveErrorHandler } from '../../hooks/useWill';
 import type { WillEdit } from '../../services/will/createWillService';
 
 const AUTOSAVE_DELAY_MS = 500;

@@ -13,7 +13,7 @@ import type {
   ResponseBody,
 } from './apiTypes';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 type TransportOptions = Pick<
   AxiosRequestConfig,

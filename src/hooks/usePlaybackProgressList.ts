@@ -1,23 +1,12 @@
 import { useMemo } from 'react';
-import {
-  getTargetKey,
-  type ProgressTargetType,
-} from '../domain/records/memberRecord';
+import { type ProgressTargetType } from '../domain/records/memberRecord';
 import {
   toPlaybackProgress,
   type PlaybackProgress,
 } from '../store/memberRecords/accessors';
-import { useRecord, useRecordCollection } from './useMemberRecords';
+import { useRecordCollection } from './useMemberRecords';
 
-export function usePlaybackProgress(
-  targetType: ProgressTargetType,
-  targetId: string,
-): PlaybackProgress | undefined {
-  const record = useRecord('progress', getTargetKey(targetType, targetId));
-  return useMemo(() => toPlaybackProgress(record), [record]);
-}
-
-/** Most recently played first. Changes at every save during playback: a row uses `usePlaybackProgress`. */
+/** Most recently played first. Changes at every save during playback: a row uses `useTrackProgress`. */
 export function usePlaybackProgressList(
   targetType: ProgressTargetType,
 ): PlaybackProgress[] {
