@@ -21,7 +21,7 @@ function Toggle({ label, isOn, onChange }: ToggleProps): ReactElement {
   );
 }
 
-/** Plays the part of the phone's system around the app. */
+/** Simulates the phone's system around the app. */
 export function DeviceControls({
   appWindow,
 }: {

@@ -5,7 +5,7 @@ export const MIN_PASSWORD_LENGTH = 8;
 
 const WHOLE_CODE = /(?:^|\D)(\d{3})[\s-]?(\d{3})(?!\d)/;
 
-/** Catches slips early. The server has the last word. */
+/** A format check for typing errors. The server validates the address. */
 export function isEmailPlausible(email: string): boolean {
   return /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(email.trim());
 }

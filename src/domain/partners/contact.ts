@@ -14,7 +14,7 @@ export function normalizeContact(text: string): string {
     .trim();
 }
 
-/** Catches slips before a request is queued offline. The server has the last word. */
+/** A format check before a request is queued offline. The server validates the contact. */
 export function isContactPlausible(text: string): boolean {
   const contact = normalizeContact(text);
   const digitCount = contact.replace(/\D/g, '').length;

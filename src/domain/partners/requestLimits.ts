@@ -13,7 +13,7 @@ const ACCEPTED_TYPES = [
 
 export type AttachmentProblem = 'tooLarge' | 'unsupportedType';
 
-/** Judges what the picker declares. The server judges the content. */
+/** Checks the declared `mimeType` and `sizeBytes`. The server checks the content. */
 export function findAttachmentProblem(file: {
   mimeType: string | null;
   sizeBytes: number | null;

@@ -3,7 +3,7 @@ import { isResumable, type Track } from './track';
 
 export const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5, 1.75, 2];
 
-/** Each has its own remembered rate, so that a lesson heard at 2× does not hurry a recitation. */
+/** Each has its own remembered rate, so that a lesson heard at 2× does not speed up a recitation. */
 export type RateCategory = 'speech' | 'recitation';
 
 export function getRateCategory(track: Track): RateCategory {

@@ -31,7 +31,7 @@ interface QueueOptions {
   repeatCount?: number;
 }
 
-/** The app's one audio player, and the video player that it takes turns with. */
+/** The app's one audio player, and the video player. They never play at once. */
 export interface Player {
   playbackStore: PlaybackStore;
   queueStore: StoreApi<QueueState>;

@@ -58,7 +58,7 @@ export function createOutbox(
     try {
       await store.flush();
     } catch (error) {
-      // The form keeps the text, so the item must not be sent behind the user's back.
+      // The form keeps the text, so the item must not also be sent.
       const others = store.getState().items.filter(({ id }) => id !== item.id);
       store.setState({ items: previous ? [...others, previous] : others });
       throw error;
