@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { expect, selectOption, test } from '../support/backOffice';
 import { createStaffApi } from '../support/createStaffApi';
 
@@ -73,6 +73,28 @@ test('an editor publishes an item with images, notifies, then archives it', asyn
 
   await expect(row).toContainText('Archivée');
   expect((await getLatestItem()).title).not.toBe('Collecte de jouets');
+});
+
+test('a form is not saved while its image is uploading', async ({
+  openBackOffice,
+}) => {
+  const page = await openBackOffice();
+  const cover = page.getByRole('group', { name: 'Image de couverture' });
+  const heldUpload = new Promise<Route>((resolve) =>
+    page.route('**/staff/media/images', resolve),
+  );
+  await openNewItem(page, 'Image en route');
+  await cover.locator('input').setInputFiles(IMAGE_PATH);
+
+  await pressButton(page, 'Enregistrer');
+  await expect(cover).toContainText('Attendez la fin de l’envoi.');
+  await (await heldUpload).continue();
+  await expect(cover.getByRole('img')).toBeVisible();
+  await pressButton(page, 'Enregistrer');
+
+  await expect(
+    page.getByRole('row', { name: 'Image en route' }).locator('img'),
+  ).toBeVisible();
 });
 
 test('a refused date shows beside its field, and can be corrected', async ({

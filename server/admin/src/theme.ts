@@ -24,6 +24,12 @@ export const colors = {
 export const FONT_FAMILY = '"Readex Pro", Amiri, sans-serif';
 export const ARABIC_FONT_FAMILY = 'Amiri, "Readex Pro", serif';
 
+export const ARABIC_STYLE = {
+  fontFamily: ARABIC_FONT_FAMILY,
+  fontSize: 24,
+  lineHeight: 1.9,
+};
+
 export const theme = createTheme(
   {
     palette: {

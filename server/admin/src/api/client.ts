@@ -5,7 +5,9 @@ import { readSession } from './session';
 
 export type Schemas = components['schemas'];
 
-export const httpClient = axios.create({ timeout: 15_000 });
+const TIMEOUT_MS = 15_000;
+
+export const httpClient = axios.create({ timeout: TIMEOUT_MS });
 
 httpClient.interceptors.request.use((request) => {
   const session = readSession();
@@ -66,22 +68,42 @@ export async function callApi<Path extends keyof paths, Verb extends Method>(
   return response.data;
 }
 
-/** Posts `file` to an upload route. `onProgress` receives a fraction from 0 to 1. */
+/**
+ * Posts `file` to an upload route, and rejects once no byte has left for `TIMEOUT_MS`. The server's
+ * inspection of the file has no timeout. `onProgress` receives a fraction from 0 to 1.
+ */
 export async function uploadFile<Path extends keyof paths>(
   path: Path,
   file: File,
   onProgress?: (fraction: number) => void,
   signal?: AbortSignal,
 ): Promise<Reply<paths[Path]['post']>> {
-  const response = await httpClient.postForm(
-    path,
-    { file },
-    {
-      // The server ends a transfer that stalls.
-      timeout: 0,
-      signal,
-      onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
-    },
-  );
-  return response.data;
+  const idleController = new AbortController();
+  let idleTimer: number | undefined;
+
+  function reportProgress(fraction: number): void {
+    clearTimeout(idleTimer);
+    if (fraction < 1) {
+      idleTimer = window.setTimeout(() => idleController.abort(), TIMEOUT_MS);
+    }
+    onProgress?.(fraction);
+  }
+
+  reportProgress(0);
+  try {
+    const response = await httpClient.postForm(
+      path,
+      { file },
+      {
+        timeout: 0,
+        signal: signal
+          ? AbortSignal.any([signal, idleController.signal])
+          : idleController.signal,
+        onUploadProgress: ({ progress = 0 }) => reportProgress(progress),
+      },
+    );
+    return response.data;
+  } finally {
+    clearTimeout(idleTimer);
+  }
 }

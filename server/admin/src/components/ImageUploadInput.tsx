@@ -14,10 +14,14 @@ import { useImageUpload } from './useImageUpload';
 export function ImageUploadInput({
   label,
   helperText = 'JPG, PNG ou WebP, 20\u00a0Mo au plus.',
+  validate = [],
   ...props
 }: InputProps & { label: string }): ReactElement {
-  const { field, fieldState, isRequired } = useInput(props);
   const upload = useImageUpload(({ id }) => field.onChange(id));
+  const { field, fieldState, isRequired } = useInput({
+    ...props,
+    validate: [upload.validateFinished, validate].flat(),
+  });
   const inputRef = useRef<HTMLInputElement>(null);
   const errorMessage = upload.errorMessage ?? fieldState.error?.message;
 

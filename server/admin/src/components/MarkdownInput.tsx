@@ -58,9 +58,9 @@ export function MarkdownInput({
   height = 320,
   allowsImages = false,
   helperText,
+  validate = [],
   ...props
 }: MarkdownInputProps): ReactElement {
-  const { id, field, fieldState, isRequired } = useInput(props);
   const editorRef = useRef<RefMDEditor>(null);
   const fileInputRef = useRef<HTMLInputElement>(null);
   const upload = useImageUpload(({ imageUrl }) => {
@@ -69,6 +69,10 @@ export function MarkdownInput({
       new TextAreaTextApi(textArea).replaceSelection(
         `\n\n![](${imageUrl})\n\n`,
       );
+  });
+  const { id, field, fieldState, isRequired } = useInput({
+    ...props,
+    validate: [upload.validateFinished, validate].flat(),
   });
   const commands = useMemo(
     () =>

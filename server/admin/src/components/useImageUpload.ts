@@ -1,4 +1,4 @@
-import { useState, type InputHTMLAttributes } from 'react';
+import { useRef, useState, type InputHTMLAttributes } from 'react';
 import { uploadFile, type Schemas } from '../api/client';
 
 interface ImageUpload {
@@ -6,6 +6,8 @@ interface ImageUpload {
   inputProps: InputHTMLAttributes<HTMLInputElement>;
   isUploading: boolean;
   errorMessage: string | null;
+  /** A field validator that fails during an upload, so that no form is saved without its image. */
+  validateFinished: () => string | undefined;
 }
 
 export function useImageUpload(
@@ -13,16 +15,20 @@ export function useImageUpload(
 ): ImageUpload {
   const [isUploading, setIsUploading] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  // The form validates the new value before the next render.
+  const isUploadingRef = useRef(false);
 
   async function uploadChosenFile(input: HTMLInputElement): Promise<void> {
     const file = input.files?.[0];
     if (!file) return;
     setIsUploading(true);
     setErrorMessage(null);
-    await uploadFile('/staff/media/images', file).then(
-      onUploaded,
-      (error: Error) => setErrorMessage(error.message),
-    );
+    isUploadingRef.current = true;
+    await uploadFile('/staff/media/images', file)
+      .finally(() => {
+        isUploadingRef.current = false;
+      })
+      .then(onUploaded, (error: Error) => setErrorMessage(error.message));
     setIsUploading(false);
     // Choosing the same file again must fire `change`.
     input.value = '';
@@ -37,5 +43,7 @@ export function useImageUpload(
     },
     isUploading,
     errorMessage,
+    validateFinished: () =>
+      isUploadingRef.current ? 'Attendez la fin de l’envoi.' : undefined,
   };
 }

@@ -4,7 +4,6 @@ import { uploadFile, type Schemas } from '../api/client';
 export type Recording = Schemas['StaffRecording'];
 
 const MAX_FILE_BYTES = 1024 ** 3;
-const IDLE_TIMEOUT_MS = 15_000;
 
 const WRONG_TYPE_MESSAGES = {
   audio: 'Ce fichier est une vidéo. Choisissez un fichier audio, MP3 ou M4A.',
@@ -25,38 +24,6 @@ interface RecordingUpload {
   cancel(): void;
 }
 
-/** Rejects once no byte has left for `IDLE_TIMEOUT_MS`. The server's inspection has no timeout. */
-async function uploadRecording(
-  file: File,
-  onProgress: (fraction: number) => void,
-  signal: AbortSignal,
-): Promise<Recording> {
-  if (file.size > MAX_FILE_BYTES) {
-    throw new Error('Ce fichier dépasse 1\u00a0Go.');
-  }
-  const idleController = new AbortController();
-  let idleTimer: number | undefined;
-
-  function reportProgress(fraction: number): void {
-    clearTimeout(idleTimer);
-    if (fraction < 1) {
-      idleTimer = window.setTimeout(
-        () => idleController.abort(),
-        IDLE_TIMEOUT_MS,
-      );
-    }
-    onProgress(fraction);
-  }
-
-  reportProgress(0);
-  return uploadFile(
-    '/staff/media/recordings',
-    file,
-    reportProgress,
-    AbortSignal.any([signal, idleController.signal]),
-  ).finally(() => clearTimeout(idleTimer));
-}
-
 /** Leaving the page cancels the upload. */
 export function useRecordingUpload(
   mediaType: Recording['mediaType'] | undefined,
@@ -69,11 +36,16 @@ export function useRecordingUpload(
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   async function start(file: File): Promise<void> {
+    if (file.size > MAX_FILE_BYTES) {
+      setErrorMessage('Ce fichier dépasse 1\u00a0Go.');
+      return;
+    }
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
     setErrorMessage(null);
     try {
-      const recording = await uploadRecording(
+      const recording = await uploadFile(
+        '/staff/media/recordings',
         file,
         (fraction) => setProgress({ fileName: file.name, fraction }),
         signal,

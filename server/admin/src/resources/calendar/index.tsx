@@ -1,6 +1,5 @@
 import CalendarIcon from '@mui/icons-material/CalendarMonthOutlined';
-import { ResourceCreate } from '../../components/ResourceCreate';
-import { ResourceEdit } from '../../components/ResourceEdit';
+import { createFormPages } from '../createFormPages';
 import type { AdminResource } from '../resource';
 import { CalendarEventForm } from './CalendarEventForm';
 import { CalendarEventList } from './CalendarEventList';
@@ -12,14 +11,9 @@ export const calendarResource: AdminResource = {
   roles: ['editor'],
   icon: CalendarIcon,
   list: CalendarEventList,
-  create: (
-    <ResourceCreate title="Nouvel événement">
-      <CalendarEventForm />
-    </ResourceCreate>
-  ),
-  edit: (
-    <ResourceEdit title="Modifier l’événement">
-      <CalendarEventForm />
-    </ResourceEdit>
-  ),
+  ...createFormPages({
+    createTitle: 'Nouvel événement',
+    editTitle: 'Modifier l’événement',
+    form: <CalendarEventForm />,
+  }),
 };

@@ -9,14 +9,10 @@ import {
 import { useWatch } from 'react-hook-form';
 import { createChoices } from '../../components/choices';
 import { MarkdownInput } from '../../components/MarkdownInput';
+import { PUBLICATION_LABELS } from '../../components/PublicationChip';
 import { RecordingInput } from '../../components/RecordingInput';
 import { ResourceForm } from '../../components/ResourceForm';
-import {
-  STATUS_LABELS,
-  TOPIC_LABELS,
-  TYPE_LABELS,
-  type GuideRecord,
-} from './labels';
+import { TOPIC_LABELS, TYPE_LABELS, type GuideRecord } from './labels';
 import { QuotationInputs } from './QuotationInputs';
 import { StepsInput } from './StepsInput';
 
@@ -82,7 +78,7 @@ export function GuideForm(): ReactElement {
       <RadioButtonGroupInput
         source="status"
         label="État"
-        choices={createChoices(STATUS_LABELS)}
+        choices={createChoices(PUBLICATION_LABELS)}
         helperText="Un brouillon n’apparaît pas dans l’application."
       />
     </ResourceForm>

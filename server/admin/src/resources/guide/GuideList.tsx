@@ -4,35 +4,22 @@ import {
   CreateButton,
   DataTable,
   SearchInput,
-  SelectInput,
   TopToolbar,
   useListContext,
 } from 'react-admin';
-import { createChoices } from '../../components/choices';
+import { createSelectFilter } from '../../components/createSelectFilter';
 import { formatDateTime } from '../../components/formatDateTime';
 import { ImageThumbnail } from '../../components/ImageThumbnail';
 import { PositionField } from '../../components/PositionField';
+import { PublicationChip } from '../../components/PublicationChip';
 import { ResourceList } from '../../components/ResourceList';
-import { StatusChip } from '../../components/StatusChip';
-import {
-  STATUS_LABELS,
-  TOPIC_LABELS,
-  TYPE_LABELS,
-  type GuideRecord,
-} from './labels';
+import { TOPIC_LABELS, TYPE_LABELS, type GuideRecord } from './labels';
 
 const Column = DataTable.Col<GuideRecord>;
 
 const filters = [
   <SearchInput key="q" source="q" alwaysOn />,
-  <SelectInput
-    key="topic"
-    source="topic"
-    label="Thème"
-    choices={createChoices(TOPIC_LABELS)}
-    emptyText="Tous"
-    alwaysOn
-  />,
+  createSelectFilter('topic', 'Thème', TOPIC_LABELS),
 ];
 
 function useSelectedType(): GuideRecord['type'] {
@@ -108,12 +95,7 @@ function GuideTable(): ReactElement {
         <Column label="Thème" render={({ topic }) => TOPIC_LABELS[topic]} />
         <Column
           label="État"
-          render={({ status }) => (
-            <StatusChip
-              label={STATUS_LABELS[status]}
-              tone={status === 'published' ? 'positive' : 'neutral'}
-            />
-          )}
+          render={({ status }) => <PublicationChip status={status} />}
         />
         <Column
           label="Modification"

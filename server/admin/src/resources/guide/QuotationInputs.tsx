@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { TextInput, useWrappedSource } from 'react-admin';
 import { useWatch } from 'react-hook-form';
-import { ArabicInput } from '../reference/fields';
-import { PassagePreview } from './PassagePreview';
+import { PassagePreview } from '../../components/PassagePreview';
+import { ArabicInput } from '../../components/textInputs';
 
 /** Reads a field of the item, or of the step when it is used inside the steps' iterator. */
 function useFieldText(source: string): string {

@@ -1,6 +1,5 @@
 import GuideIcon from '@mui/icons-material/ExploreOutlined';
-import { ResourceCreate } from '../../components/ResourceCreate';
-import { ResourceEdit } from '../../components/ResourceEdit';
+import { createFormPages } from '../createFormPages';
 import type { AdminResource } from '../resource';
 import { GuideForm } from './GuideForm';
 import { GuideList } from './GuideList';
@@ -12,14 +11,9 @@ export const guideResource: AdminResource = {
   roles: ['editor'],
   icon: GuideIcon,
   list: GuideList,
-  create: (
-    <ResourceCreate title="Ajouter au guide">
-      <GuideForm />
-    </ResourceCreate>
-  ),
-  edit: (
-    <ResourceEdit title="Modifier le guide">
-      <GuideForm />
-    </ResourceEdit>
-  ),
+  ...createFormPages({
+    createTitle: 'Ajouter au guide',
+    editTitle: 'Modifier le guide',
+    form: <GuideForm />,
+  }),
 };

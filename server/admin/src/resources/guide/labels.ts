@@ -28,8 +28,3 @@ export const TOPIC_LABELS: Record<GuideRecord['topic'], string> = {
   prayer: 'Prière',
   purification: 'Purification',
 };
-
-export const STATUS_LABELS: Record<GuideRecord['status'], string> = {
-  draft: 'Brouillon',
-  published: 'Publié',
-};

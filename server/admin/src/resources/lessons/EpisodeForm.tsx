@@ -11,13 +11,10 @@ import {
 import { createChoices } from '../../components/choices';
 import { MarkdownInput } from '../../components/MarkdownInput';
 import { NotificationInput } from '../../components/NotificationInput';
+import { PUBLICATION_LABELS } from '../../components/PublicationChip';
 import { RecordingInput } from '../../components/RecordingInput';
 import { ResourceForm } from '../../components/ResourceForm';
-import {
-  getSeriesPagePath,
-  LESSON_STATUS_LABELS,
-  type LessonRecord,
-} from './labels';
+import { getSeriesPagePath, type LessonRecord } from './labels';
 
 export function EpisodeForm(): ReactElement {
   const lesson = useRecordContext<LessonRecord>();
@@ -49,7 +46,7 @@ export function EpisodeForm(): ReactElement {
       <RadioButtonGroupInput
         source="status"
         label="État"
-        choices={createChoices(LESSON_STATUS_LABELS)}
+        choices={createChoices(PUBLICATION_LABELS)}
         helperText="Un épisode publié paraît dans l’application si sa série est publiée."
       />
       <NotificationInput />

@@ -1,7 +1,6 @@
 import LessonsIcon from '@mui/icons-material/SchoolOutlined';
 import type { RedirectionSideEffect } from 'react-admin';
-import { ResourceCreate } from '../../components/ResourceCreate';
-import { ResourceEdit } from '../../components/ResourceEdit';
+import { createFormPages } from '../createFormPages';
 import type { AdminResource } from '../resource';
 import { EpisodeForm } from './EpisodeForm';
 import { getSeriesPagePath } from './labels';
@@ -20,16 +19,12 @@ export const lessonSeriesResource: AdminResource = {
   icon: LessonsIcon,
   list: SeriesList,
   show: SeriesPage,
-  create: (
-    <ResourceCreate title="Nouvelle série" redirect="show">
-      <SeriesForm />
-    </ResourceCreate>
-  ),
-  edit: (
-    <ResourceEdit title="Modifier la série" redirect="show">
-      <SeriesForm />
-    </ResourceEdit>
-  ),
+  ...createFormPages({
+    createTitle: 'Nouvelle série',
+    editTitle: 'Modifier la série',
+    form: <SeriesForm />,
+    redirect: 'show',
+  }),
 };
 
 /** Episodes are listed on the page of their series. */
@@ -37,14 +32,10 @@ export const lessonsResource: AdminResource = {
   name: 'lessons',
   label: 'Épisodes',
   roles: ['editor'],
-  create: (
-    <ResourceCreate title="Nouvel épisode" redirect={redirectToSeries}>
-      <EpisodeForm />
-    </ResourceCreate>
-  ),
-  edit: (
-    <ResourceEdit title="Modifier l’épisode" redirect={redirectToSeries}>
-      <EpisodeForm />
-    </ResourceEdit>
-  ),
+  ...createFormPages({
+    createTitle: 'Nouvel épisode',
+    editTitle: 'Modifier l’épisode',
+    form: <EpisodeForm />,
+    redirect: redirectToSeries,
+  }),
 };

@@ -19,11 +19,6 @@ export const SERIES_STATUS_LABELS: Record<SeriesRecord['status'], string> = {
   published: 'Publiée',
 };
 
-export const LESSON_STATUS_LABELS: Record<LessonRecord['status'], string> = {
-  draft: 'Brouillon',
-  published: 'Publié',
-};
-
 export function getSeriesPagePath(seriesId: unknown): string {
   return `/lesson-series/${String(seriesId)}/show`;
 }

@@ -1,7 +1,7 @@
 import { Stack } from '@mui/material';
 import type { ReactElement } from 'react';
-import { DataTable, SearchInput, SelectInput } from 'react-admin';
-import { createChoices } from '../../components/choices';
+import { DataTable, SearchInput } from 'react-admin';
+import { createSelectFilter } from '../../components/createSelectFilter';
 import { formatDateTime } from '../../components/formatDateTime';
 import { ImageThumbnail } from '../../components/ImageThumbnail';
 import { ResourceList } from '../../components/ResourceList';
@@ -18,20 +18,8 @@ const Column = DataTable.Col<NewsRecord>;
 
 const filters = [
   <SearchInput source="q" alwaysOn />,
-  <SelectInput
-    source="category"
-    label="Catégorie"
-    choices={createChoices(CATEGORY_LABELS)}
-    emptyText="Toutes"
-    alwaysOn
-  />,
-  <SelectInput
-    source="status"
-    label="État"
-    choices={createChoices(STATUS_LABELS)}
-    emptyText="Tous"
-    alwaysOn
-  />,
+  createSelectFilter('category', 'Catégorie', CATEGORY_LABELS, 'Toutes'),
+  createSelectFilter('status', 'État', STATUS_LABELS),
 ];
 
 export function NewsList(): ReactElement {

@@ -3,7 +3,7 @@ import { Button } from '@mui/material';
 import { useState, type ReactElement } from 'react';
 import { Confirm, useNotify, useRecordContext, useRefresh } from 'react-admin';
 import { callApi } from '../../api/client';
-import { StatusChip } from '../../components/StatusChip';
+import { NotificationChip } from '../../components/NotificationChip';
 import type { NewsRecord } from './labels';
 
 /** Shows the state of an item's notification, and offers to send it when it is published. */
@@ -13,11 +13,8 @@ export function NotifyButton(): ReactElement | null {
   const refresh = useRefresh();
   const [isConfirming, setIsConfirming] = useState(false);
   if (!record) return null;
-  if (record.notifiedAt) return <StatusChip label="Envoyée" tone="positive" />;
-  if (record.status !== 'published') {
-    return record.shouldNotify ? (
-      <StatusChip label="À la publication" tone="pending" />
-    ) : null;
+  if (record.notifiedAt || record.status !== 'published') {
+    return <NotificationChip />;
   }
 
   const sendNotification = (): void => {

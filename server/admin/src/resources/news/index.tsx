@@ -1,6 +1,5 @@
 import NewsIcon from '@mui/icons-material/NewspaperOutlined';
-import { ResourceCreate } from '../../components/ResourceCreate';
-import { ResourceEdit } from '../../components/ResourceEdit';
+import { createFormPages } from '../createFormPages';
 import type { AdminResource } from '../resource';
 import { NewsForm } from './NewsForm';
 import { NewsList } from './NewsList';
@@ -12,14 +11,9 @@ export const newsResource: AdminResource = {
   roles: ['editor'],
   icon: NewsIcon,
   list: NewsList,
-  create: (
-    <ResourceCreate title="Nouvelle actualité">
-      <NewsForm />
-    </ResourceCreate>
-  ),
-  edit: (
-    <ResourceEdit title="Modifier l’actualité">
-      <NewsForm />
-    </ResourceEdit>
-  ),
+  ...createFormPages({
+    createTitle: 'Nouvelle actualité',
+    editTitle: 'Modifier l’actualité',
+    form: <NewsForm />,
+  }),
 };

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { BooleanInput, required, SelectInput, TextInput } from 'react-admin';
 import { createChoices } from '../../components/choices';
 import { ImageUploadInput } from '../../components/ImageUploadInput';
+import { InputRow } from '../../components/InputRow';
 import { ResourceForm } from '../../components/ResourceForm';
-import { InputRow } from '../reference/fields';
 import { KIND_LABELS } from './labels';
 
 export function PartnerForm(): ReactElement {

@@ -7,7 +7,7 @@ import {
   SearchInput,
   SelectInput,
 } from 'react-admin';
-import { createChoices } from '../../components/choices';
+import { createSelectFilter } from '../../components/createSelectFilter';
 import { formatDateTime } from '../../components/formatDateTime';
 import { ResourceList } from '../../components/ResourceList';
 import { StatusChip } from '../../components/StatusChip';
@@ -25,13 +25,7 @@ const filters = [
   >
     <SelectInput label="Partenaire" optionText="name" emptyText="Tous" />
   </ReferenceInput>,
-  <SelectInput
-    source="status"
-    label="État"
-    choices={createChoices(STATUS_LABELS)}
-    emptyText="Tous"
-    alwaysOn
-  />,
+  createSelectFilter('status', 'État', STATUS_LABELS),
 ];
 
 export function RequestList(): ReactElement {

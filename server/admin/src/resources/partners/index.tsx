@@ -1,7 +1,6 @@
 import HandshakeIcon from '@mui/icons-material/HandshakeOutlined';
 import InboxIcon from '@mui/icons-material/InboxOutlined';
-import { ResourceCreate } from '../../components/ResourceCreate';
-import { ResourceEdit } from '../../components/ResourceEdit';
+import { createFormPages } from '../createFormPages';
 import type { AdminResource } from '../resource';
 import { PartnerForm } from './PartnerForm';
 import { PartnerList } from './PartnerList';
@@ -15,16 +14,11 @@ export const partnersResource: AdminResource = {
   roles: ['editor'],
   icon: HandshakeIcon,
   list: PartnerList,
-  create: (
-    <ResourceCreate title="Nouveau partenaire">
-      <PartnerForm />
-    </ResourceCreate>
-  ),
-  edit: (
-    <ResourceEdit title="Modifier le partenaire">
-      <PartnerForm />
-    </ResourceEdit>
-  ),
+  ...createFormPages({
+    createTitle: 'Nouveau partenaire',
+    editTitle: 'Modifier le partenaire',
+    form: <PartnerForm />,
+  }),
 };
 
 export const partnerRequestsResource: AdminResource = {

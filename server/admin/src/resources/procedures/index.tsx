@@ -1,6 +1,5 @@
 import ChecklistIcon from '@mui/icons-material/ChecklistOutlined';
-import { ResourceCreate } from '../../components/ResourceCreate';
-import { ResourceEdit } from '../../components/ResourceEdit';
+import { createFormPages } from '../createFormPages';
 import type { AdminResource } from '../resource';
 import { StepForm } from './StepForm';
 import { StepList } from './StepList';
@@ -12,14 +11,9 @@ export const procedureStepsResource: AdminResource = {
   roles: ['editor'],
   icon: ChecklistIcon,
   list: StepList,
-  create: (
-    <ResourceCreate title="Nouvelle étape">
-      <StepForm />
-    </ResourceCreate>
-  ),
-  edit: (
-    <ResourceEdit title="Modifier l’étape">
-      <StepForm />
-    </ResourceEdit>
-  ),
+  ...createFormPages({
+    createTitle: 'Nouvelle étape',
+    editTitle: 'Modifier l’étape',
+    form: <StepForm />,
+  }),
 };

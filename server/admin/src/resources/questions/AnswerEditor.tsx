@@ -4,34 +4,12 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Confirm, useNotify, useRedirect } from 'react-admin';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useBlocker, useBeforeUnload } from 'react-router';
 import { callApi } from '../../api/client';
 import { MarkdownInput } from '../../components/MarkdownInput';
 import type { AssignedQuestion } from './labels';
+import { LeaveConfirmation } from './LeaveConfirmation';
 import { QuoteVerseButton } from './QuoteVerseButton';
 import { useDraftAutosave } from './useDraftAutosave';
-
-function LeaveConfirmation({
-  isEnabled,
-}: {
-  isEnabled: boolean;
-}): ReactElement {
-  const blocker = useBlocker(isEnabled);
-  useBeforeUnload((event) => {
-    if (isEnabled) event.preventDefault();
-  });
-  return (
-    <Confirm
-      isOpen={blocker.state === 'blocked'}
-      title={'Quitter sans enregistrer\u00a0?'}
-      content="Vos dernières modifications seront perdues."
-      confirm="Quitter"
-      confirmColor="warning"
-      onConfirm={() => blocker.proceed?.()}
-      onClose={() => blocker.reset?.()}
-    />
-  );
-}
 
 /** Writes a first answer, with a draft, or corrects an answer that was sent. */
 export function AnswerEditor({

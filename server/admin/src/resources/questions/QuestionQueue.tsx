@@ -1,13 +1,7 @@
 import { Box, Stack, Tab, Tabs, Typography } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
-import {
-  Count,
-  DataTable,
-  SearchInput,
-  SelectInput,
-  useListContext,
-} from 'react-admin';
-import { createChoices } from '../../components/choices';
+import { Count, DataTable, SearchInput, useListContext } from 'react-admin';
+import { createSelectFilter } from '../../components/createSelectFilter';
 import { formatDateTime } from '../../components/formatDateTime';
 import { ResourceList } from '../../components/ResourceList';
 import { StatusChip } from '../../components/StatusChip';
@@ -25,13 +19,7 @@ const Column = DataTable.Col<Omit<AssignedQuestion, 'draft'>>;
 
 const filters = [
   <SearchInput source="q" alwaysOn />,
-  <SelectInput
-    source="topic"
-    label="Thème"
-    choices={createChoices(TOPIC_LABELS)}
-    emptyText="Tous"
-    alwaysOn
-  />,
+  createSelectFilter('topic', 'Thème', TOPIC_LABELS),
 ];
 
 const questionStyle = {
@@ -44,7 +32,7 @@ const questionStyle = {
   fontWeight: 500,
 };
 
-export interface QueueTab {
+interface QueueTab {
   status: QuestionStatus;
   label: string;
   emptyMessage: string;

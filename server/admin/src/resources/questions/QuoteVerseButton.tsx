@@ -8,7 +8,7 @@ import {
   TextField,
 } from '@mui/material';
 import { useState, type ReactElement } from 'react';
-import { PassagePreview, usePassage } from '../guide/PassagePreview';
+import { PassagePreview, usePassage } from '../../components/PassagePreview';
 
 /** Quotes verses from the Quran data, so that nobody types them. */
 export function QuoteVerseButton({

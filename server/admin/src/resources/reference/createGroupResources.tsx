@@ -1,12 +1,10 @@
-import { Card, Stack, Typography } from '@mui/material';
+import { Stack, Typography } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 import {
   CreateButton,
   DataTable,
   EditButton,
-  Pagination,
   ReferenceInput,
-  ReferenceManyField,
   required,
   SelectInput,
   Show,
@@ -14,11 +12,11 @@ import {
   type Identifier,
   type RedirectionSideEffect,
 } from 'react-admin';
+import { ChildTable } from '../../components/ChildTable';
 import { PositionField } from '../../components/PositionField';
-import { ResourceCreate } from '../../components/ResourceCreate';
-import { ResourceEdit } from '../../components/ResourceEdit';
 import { ResourceForm } from '../../components/ResourceForm';
 import { ResourceList } from '../../components/ResourceList';
+import { createFormPages } from '../createFormPages';
 import type { AdminResource } from '../resource';
 
 const POSITION_SORT = { field: 'position', order: 'ASC' } as const;
@@ -86,24 +84,15 @@ function GroupDetails({ group, item }: GroupDefinition): ReactElement | null {
           state={{ record: { [item.groupSource]: record.id } }}
         />
       </Stack>
-      <Card sx={{ overflowX: 'auto' }}>
-        <ReferenceManyField
-          reference={item.name}
-          target={item.groupSource}
-          sort={{ field: item.sortField, order: 'ASC' }}
-          perPage={50}
-          pagination={<Pagination />}
-          empty={
-            <Typography color="textSecondary" align="center" sx={{ p: 6 }}>
-              {item.emptyMessage}
-            </Typography>
-          }
-        >
-          <DataTable bulkActionButtons={false} rowClick="edit">
-            {item.columns}
-          </DataTable>
-        </ReferenceManyField>
-      </Card>
+      <ChildTable
+        reference={item.name}
+        target={item.groupSource}
+        sortField={item.sortField}
+        perPage={50}
+        emptyMessage={item.emptyMessage}
+      >
+        {item.columns}
+      </ChildTable>
     </>
   );
 }
@@ -133,7 +122,7 @@ function ItemForm(definition: GroupDefinition): ReactElement {
   );
 }
 
-function createFormPages(
+function createLevelResource(
   { name, label, createTitle, editTitle }: Level,
   form: ReactElement,
   redirect: RedirectionSideEffect,
@@ -142,16 +131,7 @@ function createFormPages(
     name,
     label,
     roles: ['editor'],
-    create: (
-      <ResourceCreate title={createTitle} redirect={redirect}>
-        {form}
-      </ResourceCreate>
-    ),
-    edit: (
-      <ResourceEdit title={editTitle} redirect={redirect}>
-        {form}
-      </ResourceEdit>
-    ),
+    ...createFormPages({ createTitle, editTitle, form, redirect }),
   };
 }
 
@@ -172,7 +152,7 @@ export function createGroupResources(
   );
   return [
     {
-      ...createFormPages(group, groupForm, 'show'),
+      ...createLevelResource(group, groupForm, 'show'),
       section: 'religion',
       icon,
       list: <GroupList {...definition} />,
@@ -182,8 +162,11 @@ export function createGroupResources(
         </Show>
       ),
     },
-    createFormPages(item, <ItemForm {...definition} />, (_name, _id, record) =>
-      getGroupPath(definition, record?.[item.groupSource]),
+    createLevelResource(
+      item,
+      <ItemForm {...definition} />,
+      (_name, _id, record) =>
+        getGroupPath(definition, record?.[item.groupSource]),
     ),
   ];
 }

@@ -1,17 +1,12 @@
 import NamesIcon from '@mui/icons-material/AutoAwesomeOutlined';
 import { DataTable, SearchInput } from 'react-admin';
+import { InputRow } from '../../components/InputRow';
 import { ResourceEdit } from '../../components/ResourceEdit';
 import { ResourceForm } from '../../components/ResourceForm';
 import { ResourceList } from '../../components/ResourceList';
+import { ArabicInput, RequiredInput } from '../../components/textInputs';
 import type { AdminResource } from '../resource';
-import {
-  ArabicField,
-  ArabicInput,
-  AudioField,
-  AudioInput,
-  InputRow,
-  RequiredInput,
-} from './fields';
+import { ArabicField, AudioField, AudioInput } from './fields';
 
 export const divineNamesResource: AdminResource = {
   name: 'divine-names',

@@ -1,23 +1,10 @@
-import { Box } from '@mui/material';
-import type { ReactElement, ReactNode } from 'react';
-import {
-  required,
-  SelectInput,
-  TextInput,
-  useFieldValue,
-  type TextInputProps,
-} from 'react-admin';
+import type { ReactElement } from 'react';
+import { required, SelectInput, useFieldValue } from 'react-admin';
 import type { Schemas } from '../../api/client';
 import { createChoices } from '../../components/choices';
 import { RecordingInput } from '../../components/RecordingInput';
 import { StatusChip } from '../../components/StatusChip';
-import { ARABIC_FONT_FAMILY } from '../../theme';
-
-export const ARABIC_STYLE = {
-  fontFamily: ARABIC_FONT_FAMILY,
-  fontSize: 24,
-  lineHeight: 1.9,
-};
+import { ARABIC_STYLE } from '../../theme';
 
 const ICON_LABELS: Record<Schemas['TopicIcon'], string> = {
   airplane: 'Avion',
@@ -44,19 +31,6 @@ const ICON_LABELS: Record<Schemas['TopicIcon'], string> = {
   'medical-bag': 'Trousse de soins',
 };
 
-export function RequiredInput(props: TextInputProps): ReactElement {
-  return <TextInput validate={required()} {...props} />;
-}
-
-export function ArabicInput(props: TextInputProps): ReactElement {
-  return (
-    <RequiredInput
-      slotProps={{ htmlInput: { dir: 'rtl', lang: 'ar', style: ARABIC_STYLE } }}
-      {...props}
-    />
-  );
-}
-
 export function IconInput(): ReactElement {
   return (
     <SelectInput
@@ -70,24 +44,6 @@ export function IconInput(): ReactElement {
 
 export function AudioInput(): ReactElement {
   return <RecordingInput source="audioId" label="Audio" mediaType="audio" />;
-}
-
-/** Puts its inputs side by side on a wide screen. */
-export function InputRow({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Box
-      sx={{
-        display: 'grid',
-        gridAutoFlow: { md: 'column' },
-        gridAutoColumns: '1fr',
-        alignItems: 'start',
-        columnGap: 2,
-        width: '100%',
-      }}
-    >
-      {children}
-    </Box>
-  );
 }
 
 export function ArabicField({ source }: { source: string }): ReactElement {

@@ -1,11 +1,12 @@
 import GlossaryIcon from '@mui/icons-material/SortByAlpha';
 import { DataTable, SearchInput, TextInput } from 'react-admin';
-import { ResourceCreate } from '../../components/ResourceCreate';
-import { ResourceEdit } from '../../components/ResourceEdit';
+import { InputRow } from '../../components/InputRow';
 import { ResourceForm } from '../../components/ResourceForm';
 import { ResourceList } from '../../components/ResourceList';
+import { ArabicInput, RequiredInput } from '../../components/textInputs';
+import { createFormPages } from '../createFormPages';
 import type { AdminResource } from '../resource';
-import { ArabicField, ArabicInput, InputRow, RequiredInput } from './fields';
+import { ArabicField } from './fields';
 
 const form = (
   <ResourceForm>
@@ -44,6 +45,9 @@ export const glossaryResource: AdminResource = {
       </DataTable>
     </ResourceList>
   ),
-  create: <ResourceCreate title="Nouveau terme">{form}</ResourceCreate>,
-  edit: <ResourceEdit title="Modifier le terme">{form}</ResourceEdit>,
+  ...createFormPages({
+    createTitle: 'Nouveau terme',
+    editTitle: 'Modifier le terme',
+    form,
+  }),
 };

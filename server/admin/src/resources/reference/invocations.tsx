@@ -9,16 +9,11 @@ import {
 } from 'react-admin';
 import type { Schemas } from '../../api/client';
 import { createChoices } from '../../components/choices';
+import { InputRow } from '../../components/InputRow';
 import { PositionField } from '../../components/PositionField';
+import { ArabicInput, RequiredInput } from '../../components/textInputs';
 import { createGroupResources } from './createGroupResources';
-import {
-  ArabicInput,
-  AudioField,
-  AudioInput,
-  IconInput,
-  InputRow,
-  RequiredInput,
-} from './fields';
+import { AudioField, AudioInput, IconInput } from './fields';
 
 const GROUP_LABELS: Record<Schemas['OccasionGroup'], string> = {
   daily: 'Chaque jour',

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { DataTable, required, SelectInput } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 import type { Schemas } from '../../api/client';
+import { RequiredInput } from '../../components/textInputs';
 import { createGroupResources } from './createGroupResources';
-import { IconInput, RequiredInput } from './fields';
+import { IconInput } from './fields';
 
 type QuestionRecord = Schemas['StaffQuizQuestion'];
 

@@ -1,15 +1,10 @@
 import VocabularyIcon from '@mui/icons-material/StyleOutlined';
 import { DataTable } from 'react-admin';
+import { InputRow } from '../../components/InputRow';
 import { PositionField } from '../../components/PositionField';
+import { ArabicInput, RequiredInput } from '../../components/textInputs';
 import { createGroupResources } from './createGroupResources';
-import {
-  ArabicField,
-  ArabicInput,
-  AudioField,
-  AudioInput,
-  InputRow,
-  RequiredInput,
-} from './fields';
+import { ArabicField, AudioField, AudioInput } from './fields';
 
 export const vocabularyResources = createGroupResources({
   icon: VocabularyIcon,

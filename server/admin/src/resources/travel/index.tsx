@@ -1,6 +1,5 @@
 import FlightIcon from '@mui/icons-material/FlightOutlined';
-import { ResourceCreate } from '../../components/ResourceCreate';
-import { ResourceEdit } from '../../components/ResourceEdit';
+import { createFormPages } from '../createFormPages';
 import type { AdminResource } from '../resource';
 import { CountryForm } from './CountryForm';
 import { CountryList } from './CountryList';
@@ -12,14 +11,9 @@ export const travelCountriesResource: AdminResource = {
   roles: ['editor'],
   icon: FlightIcon,
   list: CountryList,
-  create: (
-    <ResourceCreate title="Nouveau pays">
-      <CountryForm />
-    </ResourceCreate>
-  ),
-  edit: (
-    <ResourceEdit title="Modifier le pays">
-      <CountryForm />
-    </ResourceEdit>
-  ),
+  ...createFormPages({
+    createTitle: 'Nouveau pays',
+    editTitle: 'Modifier le pays',
+    form: <CountryForm />,
+  }),
 };

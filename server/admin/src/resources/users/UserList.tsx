@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { DataTable, SearchInput, SelectInput } from 'react-admin';
-import { createChoices } from '../../components/choices';
+import { DataTable, SearchInput } from 'react-admin';
+import { createSelectFilter } from '../../components/createSelectFilter';
 import { ResourceList } from '../../components/ResourceList';
 import { StatusChip } from '../../components/StatusChip';
 import { getStatus, ROLE_LABELS, type StaffUser } from './labels';
@@ -9,13 +9,7 @@ const Column = DataTable.Col<StaffUser>;
 
 const filters = [
   <SearchInput source="q" alwaysOn />,
-  <SelectInput
-    source="role"
-    label="Rôle"
-    choices={createChoices(ROLE_LABELS)}
-    emptyText="Tous"
-    alwaysOn
-  />,
+  createSelectFilter('role', 'Rôle', ROLE_LABELS),
 ];
 
 export function UserList(): ReactElement {

@@ -1,6 +1,5 @@
 import TeamIcon from '@mui/icons-material/GroupsOutlined';
-import { ResourceCreate } from '../../components/ResourceCreate';
-import { ResourceEdit } from '../../components/ResourceEdit';
+import { createFormPages } from '../createFormPages';
 import type { AdminResource } from '../resource';
 import { UserForm } from './UserForm';
 import { UserList } from './UserList';
@@ -13,14 +12,9 @@ export const usersResource: AdminResource = {
   icon: TeamIcon,
   recordRepresentation: 'displayName',
   list: UserList,
-  create: (
-    <ResourceCreate title="Inviter dans l’équipe">
-      <UserForm />
-    </ResourceCreate>
-  ),
-  edit: (
-    <ResourceEdit title="Modifier le compte">
-      <UserForm />
-    </ResourceEdit>
-  ),
+  ...createFormPages({
+    createTitle: 'Inviter dans l’équipe',
+    editTitle: 'Modifier le compte',
+    form: <UserForm />,
+  }),
 };

@@ -1,9 +1,8 @@
 import { Alert, Box, Typography } from '@mui/material';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { callApi } from '../../api/client';
-import { colors } from '../../theme';
-import { ARABIC_STYLE } from '../reference/fields';
+import { callApi } from '../api/client';
+import { ARABIC_STYLE, colors } from '../theme';
 
 export function usePassage(
   reference: string,
