@@ -12,7 +12,7 @@ import {
 } from './useOutboxEntries';
 import { useServices } from './useServices';
 
-export interface MyQuestion extends Question {
+export interface MyQuestion extends Omit<Question, 'userId'> {
   /** Set while the question is in the outbox. `rejectionReason` is then the server's message. */
   outboxStatus?: OutboxStatus;
 }

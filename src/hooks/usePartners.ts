@@ -12,7 +12,7 @@ import { useOutboxEntries, type OutboxStatus } from './useOutboxEntries';
 import { useServices } from './useServices';
 
 /** A request that is on the server, or still in the outbox. */
-export type ListedRequest = Omit<PartnerRequest, 'status'> &
+export type ListedRequest = Omit<PartnerRequest, 'status' | 'partnerId'> &
   (
     | { isSent: true; status: PartnerRequest['status'] }
     | {

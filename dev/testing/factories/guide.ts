@@ -14,6 +14,8 @@ export function createReminder(
     topic: 'purification',
     title: 'La moitié de la foi',
     body: 'Une réflexion.',
+    mediaUrl: null,
+    images: [],
     quotation: {
       textAr: 'الطُّهُورُ شَطْرُ الْإِيمَانِ',
       textFr: 'La purification est la moitié de la foi.',
@@ -32,6 +34,7 @@ function createGuideRecording(type: GuideRecording['type']): GuideRecording {
     topic: isAudio ? 'character' : 'prayer',
     title: isAudio ? 'La patience' : 'La prière du matin',
     body: 'Un résumé.',
+    images: [],
     mediaUrl: `/media/guide/${type}`,
     mimeType: `${type}/mp4`,
     sizeBytes: 1000,
@@ -54,13 +57,16 @@ function createStep(title: string, index: number): GuideStep {
 }
 
 export function createIllustratedGuide(): IllustratedGuide {
+  const steps = ['L’intention', 'Les mains', 'Le visage'].map(createStep);
   return {
     id: 'illustrated',
     type: 'illustrated',
     topic: 'purification',
     title: 'Les ablutions',
     body: 'Elles précèdent la prière.',
-    steps: ['L’intention', 'Les mains', 'Le visage'].map(createStep),
+    mediaUrl: null,
+    images: steps.map(({ imageUrl }) => imageUrl),
+    steps,
   };
 }
 

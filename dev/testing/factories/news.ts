@@ -12,6 +12,7 @@ export function createNewsItem(overrides: Partial<NewsItem> = {}): NewsItem {
     imageUrl: null,
     thumbnailUrl: null,
     publishedAt: '2027-01-08T10:00:00.000Z',
+    status: 'published',
     ...overrides,
   };
 }

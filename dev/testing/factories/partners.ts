@@ -24,6 +24,7 @@ export function createPartnerRequest(
 ): PartnerRequest {
   return {
     id: 'request-1',
+    partnerId: 'partner-1',
     partner: { id: 'partner-1', name: 'Traduction', kind: 'translation' },
     contactName: 'Amina',
     contact: '06 39 98 12 34',

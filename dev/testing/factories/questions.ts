@@ -7,6 +7,7 @@ import type { FakeRequest, FakeServer } from '../../memory/createFakeServer';
 export function createQuestion(overrides: Partial<Question> = {}): Question {
   return {
     id: 'question-1',
+    userId: 'member-1',
     topic: 'prayer',
     text: 'Comment rattraper une prière oubliée ?',
     status: 'pending',
@@ -28,6 +29,8 @@ export function createPublicAnswer(
     topic: 'prayer',
     text: 'Peut-on faire la prière assis ?',
     answer: 'Oui, en cas de maladie.',
+    status: 'answered',
+    isPublic: true,
     excerpt: 'Oui…',
     scholarTitle: 'Imam',
     answeredAt: '2027-01-06T10:00:00.000Z',

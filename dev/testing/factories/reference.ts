@@ -13,6 +13,7 @@ export function createInvocation(
 ): Invocation {
   return {
     id: 'invocation-1',
+    occasion: 'Le matin',
     title: 'Glorifier Allah',
     textAr: 'سُبْحَانَ اللَّهِ',
     transliteration: 'Subḥāna llāh.',
@@ -68,6 +69,7 @@ export function createArabicLetter(
 ): ArabicLetter {
   return {
     id: 'letter-2',
+    kind: 'letter',
     position: 2,
     textAr: 'ب',
     name: 'Bāʾ',
@@ -86,7 +88,13 @@ export function createVocabularyList(): VocabularyList {
   const words = [
     { textAr: 'أَب', transliteration: 'ab', meaningFr: 'Père' },
     { textAr: 'أُمّ', transliteration: 'umm', meaningFr: 'Mère' },
-  ].map((word) => ({ ...word, id: word.transliteration, audioUrl: null }));
+  ].map((word) => ({
+    ...word,
+    id: word.transliteration,
+    kind: 'word' as const,
+    listId: 'list-1',
+    audioUrl: null,
+  }));
   return { id: 'list-1', title: 'La famille', titleAr: 'أُسْرَة', words };
 }
 
@@ -99,6 +107,7 @@ export function createQuizTheme(): QuizTheme {
     icon: 'mosque',
     questions: Array.from({ length: 12 }, (_, index) => ({
       id: `question-${index}`,
+      theme: 'theme-1',
       prompt: `Énoncé ${index}`,
       options: ['Juste', 'Faux A', 'Faux B', 'Faux C'],
       correctIndex: 0,

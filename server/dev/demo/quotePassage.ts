@@ -1,4 +1,4 @@
-import { getPassage } from '../../src/features/quran/quranText.js';
+import { getPassage } from '../../src/features/quran/passages.js';
 
 /** Returns the Quran passage of `reference` as a Markdown quotation. */
 export function quotePassage(reference: string): string {

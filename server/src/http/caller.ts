@@ -5,7 +5,7 @@ import {
   type SessionUser,
 } from '../features/auth/sessions.js';
 import { findDeviceId } from '../features/devices/queries.js';
-import { ApiError } from './errors.js';
+import { ApiError, createUnauthenticatedError } from './errors.js';
 
 export const DEVICE_TOKEN_HEADER = 'X-Device-Token';
 
@@ -36,13 +36,20 @@ const ALLOWED_USER_ROLES = {
   scholar: ['scholar'],
 };
 
-/** Returns the device of the request's token, or null when it is missing or unknown. */
-export async function findRequestDeviceId(
+async function requireDeviceId(
   db: Database,
   request: Request,
-): Promise<string | null> {
+): Promise<string> {
   const token = request.get(DEVICE_TOKEN_HEADER);
-  return token ? findDeviceId(db, token) : null;
+  const deviceId = token ? await findDeviceId(db, token) : null;
+  if (!deviceId) {
+    throw new ApiError(
+      401,
+      'unknown_device',
+      'Cet appareil n’est pas reconnu. Relancez l’application.',
+    );
+  }
+  return deviceId;
 }
 
 async function requireUser(
@@ -51,9 +58,7 @@ async function requireUser(
 ): Promise<SessionUser> {
   const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
   const user = token ? await findSessionUser(db, token) : null;
-  if (!user) {
-    throw new ApiError(401, 'unauthenticated', 'Veuillez vous reconnecter.');
-  }
+  if (!user) throw createUnauthenticatedError();
   return user;
 }
 
@@ -66,14 +71,7 @@ export async function authorizeCaller(
   if (role === 'visitor') return null;
 
   if (role === 'device') {
-    const deviceId = await findRequestDeviceId(db, request);
-    if (!deviceId) {
-      throw new ApiError(
-        401,
-        'unknown_device',
-        'Cet appareil n’est pas reconnu. Relancez l’application.',
-      );
-    }
+    const deviceId = await requireDeviceId(db, request);
     const hasSession = request.get('Authorization') !== undefined;
     return {
       deviceId,

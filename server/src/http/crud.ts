@@ -2,7 +2,10 @@ import { eq } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { getOnlyRow, type Database } from '../db/database.js';
-import { trackMediaChange } from '../features/media/usage.js';
+import {
+  requireLinkedMedia,
+  trackMediaChange,
+} from '../features/media/usage.js';
 import {
   createStaffListSchema,
   listStaffRows,
@@ -24,7 +27,10 @@ export const editableRecordSchema = z.object({
 type EditableTable = PgTable & { id: PgColumn; version: PgColumn };
 type Row<Table extends PgTable> = Table['$inferSelect'];
 
-interface CrudResource<Table extends EditableTable, Input extends z.ZodObject> {
+export interface CrudResource<
+  Table extends EditableTable,
+  Input extends z.ZodObject,
+> {
   /** Such as `/staff/news`. */
   path: string;
   /** A table with `editableColumns`. */
@@ -101,6 +107,7 @@ export function registerCrudRoutes<
     input: z.output<Input>,
     previous: Row<Table> | null,
   ) {
+    await requireLinkedMedia(transaction, input);
     const values =
       (await resource.beforeSave?.(transaction, input, previous)) ?? input;
     const statement = previous

@@ -21,6 +21,18 @@ export class RateLimitError extends ApiError {
   }
 }
 
+export function createUnauthenticatedError(): ApiError {
+  return new ApiError(401, 'unauthenticated', 'Veuillez vous reconnecter.');
+}
+
+export function createInvalidCredentialsError(): ApiError {
+  return new ApiError(
+    401,
+    'invalid_credentials',
+    'Adresse e-mail ou mot de passe incorrect.',
+  );
+}
+
 export function createNotFoundError(): ApiError {
   return new ApiError(404, 'not_found', 'Ce contenu n’est plus disponible.');
 }

@@ -1,7 +1,8 @@
-import { eq, max, sql, type SQL } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
-import { getOnlyRow, type Database } from '../db/database.js';
+import type { Database } from '../db/database.js';
+import { acquireAdvisoryLock } from '../db/locks.js';
 import { requireRow } from './errors.js';
 import { invalidateCache } from './responseCache.js';
 import type { AddRoute } from './route.js';
@@ -9,19 +10,6 @@ import { idParamsSchema } from './schemas.js';
 
 /** Rows are ordered by `position`, then by `id`. Positions may have gaps. */
 type OrderedTable = PgTable & { id: PgColumn; position: PgColumn };
-
-/** The position after the last of the rows that match `condition`. */
-export async function getNextPosition(
-  db: Database,
-  table: OrderedTable,
-  condition?: SQL,
-): Promise<number> {
-  const rows = await db
-    .select({ lastPosition: max(table.position) })
-    .from(table)
-    .where(condition);
-  return Number(getOnlyRow(rows).lastPosition ?? 0) + 1;
-}
 
 interface MoveResource {
   /** Such as `/staff/lessons`. */
@@ -44,9 +32,7 @@ export function registerMoveRoute(
         .from(table)
         .where(eq(table.id, id)),
     );
-    await transaction.execute(
-      sql`select pg_advisory_xact_lock(hashtext(${path}))`,
-    );
+    await acquireAdvisoryLock(transaction, path);
     const rows = await transaction
       .select({ id: table.id })
       .from(table)

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { z } from 'zod';
 import type { Context } from '../../../src/context.js';
+import { HOUR_MS } from '../../../src/durations.js';
 import { storeImage } from '../../../src/features/media/images.js';
 import { getMediaUrl } from '../../../src/features/media/storage.js';
 import type { Media } from '../../../src/features/media/tables.js';
@@ -12,8 +13,6 @@ import {
 import { newsItems } from '../../../src/features/news/tables.js';
 import { quotePassage } from '../quotePassage.js';
 import itemsJson from './items.json' with { type: 'json' };
-
-const HOUR_MS = 60 * 60_000;
 
 /** Newest first. `image` names an SVG file of this directory. */
 const items = newsInputSchema

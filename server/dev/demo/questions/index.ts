@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../../src/context.js';
 import { getOnlyRow } from '../../../src/db/database.js';
+import { HOUR_MS } from '../../../src/durations.js';
 import { users } from '../../../src/features/auth/tables.js';
 import { generateToken } from '../../../src/features/auth/tokens.js';
 import { createUser } from '../../../src/features/auth/users.js';
@@ -14,8 +15,6 @@ import { questions } from '../../../src/features/questions/tables.js';
 import { testLogins } from '../../testLogins.js';
 import { quotePassage } from '../quotePassage.js';
 import itemsJson from './items.json' with { type: 'json' };
-
-const HOUR_MS = 60 * 60_000;
 
 const itemSchema = z.object({ topic: questionTopicSchema, text: z.string() });
 

@@ -5,6 +5,7 @@ import {
   createSignedInUser,
   TEST_PASSWORD,
 } from '../../../test/factories.js';
+import { waitUntilQueryBlocks } from '../../../test/locks.js';
 import { setUpTestServer } from '../../../test/testServer.js';
 import { devices } from '../devices/tables.js';
 import { memberRecords } from '../sync/tables.js';
@@ -23,12 +24,12 @@ function requestDeletion({ headers }, password = TEST_PASSWORD) {
   return server.request.delete('/account').set(headers).send({ password });
 }
 
-function putBookmark({ headers }) {
-  const value = { targetType: 'verse', targetId: '1:1' };
+function putBookmark({ headers }, targetId = '1:1') {
+  const value = { targetType: 'verse', targetId };
   return server.request
     .put('/bookmarks')
     .set(headers)
-    .send({ items: [{ key: 'verse:1:1', value, changedAt: 1 }] });
+    .send({ items: [{ key: `verse:${targetId}`, value, changedAt: 1 }] });
 }
 
 it('changes the name, and neither the role nor another user', async () => {
@@ -93,6 +94,20 @@ describe('account deletion', () => {
 
     const headers = { Authorization: `Bearer ${body.token}` };
     await putBookmark({ headers }).expect(401);
+  });
+
+  it('completes while another device is in the middle of a sync', async () => {
+    const member = await createSignedInUser(server, 'member');
+    await putBookmark(member, '1:1');
+    let concurrentSync;
+    async function beforeUserDeletion() {
+      concurrentSync = putBookmark(member, '1:2').then();
+      await waitUntilQueryBlocks(server);
+    }
+
+    await deleteAccount(server.db, member, [{ beforeUserDeletion }]);
+
+    expect((await concurrentSync).status).toBe(401);
   });
 
   it('requires the password', async () => {

@@ -56,6 +56,7 @@ it('appends a new word, with its audio, to its list', async () => {
   });
 
   expect((await getContent()).lists[0]?.words.at(-1)).toMatchObject({
+    kind: 'word',
     meaningFr: 'Paix',
     audioUrl: `/media/${audio.id}/file`,
   });

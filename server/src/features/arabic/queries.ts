@@ -26,10 +26,13 @@ export async function getArabicContent(db: Database): Promise<ArabicContent> {
     ...list,
     words: wordRows
       .filter(({ row }) => row.listId === list.id)
-      .map(attachAudio),
+      .map((word) => ({ ...attachAudio(word), kind: 'word' as const })),
   }));
   return {
-    letters: letterRows.map(attachAudio),
+    letters: letterRows.map((letter) => ({
+      ...attachAudio(letter),
+      kind: 'letter',
+    })),
     lists: lists.filter(({ words }) => words.length > 0),
   };
 }

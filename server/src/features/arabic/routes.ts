@@ -10,7 +10,7 @@ import {
   letterInputSchema,
   listInputSchema,
   staffLetterSchema,
-  staffListSchema,
+  staffVocabularyListSchema,
   staffWordSchema,
   wordInputSchema,
 } from './schemas.js';
@@ -48,7 +48,7 @@ export function registerArabicRoutes(addRoute: AddRoute): void {
     path: '/staff/vocabulary-lists',
     table: vocabularyLists,
     inputSchema: listInputSchema,
-    recordSchema: staffListSchema,
+    recordSchema: staffVocabularyListSchema,
     searchColumns: [vocabularyLists.title],
     cacheTopics,
   });

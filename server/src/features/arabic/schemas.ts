@@ -33,11 +33,11 @@ const audioItemSchema = z.object({
 });
 
 const letterSchema = audioItemSchema
-  .extend({ ...fixedLetterFields, ...letterFields })
+  .extend({ kind: z.literal('letter'), ...fixedLetterFields, ...letterFields })
   .meta({ id: 'ArabicLetter' });
 
 const wordSchema = audioItemSchema
-  .extend(wordFields)
+  .extend({ kind: z.literal('word'), listId: z.uuid(), ...wordFields })
   .meta({ id: 'VocabularyWord' });
 
 const listSchema = z
@@ -73,7 +73,7 @@ export const staffLetterSchema = editableRecordSchema
   .extend({ ...fixedLetterFields, ...letterFields, ...staffAudioFields })
   .meta({ id: 'StaffArabicLetter' });
 
-export const staffListSchema = editableRecordSchema
+export const staffVocabularyListSchema = editableRecordSchema
   .extend(listInputSchema.shape)
   .meta({ id: 'StaffVocabularyList' });
 

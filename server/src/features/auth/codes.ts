@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { and, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
+import { MINUTE_MS } from '../../durations.js';
 import { ApiError } from '../../http/errors.js';
 import type { RateLimit } from '../rateLimits/rateLimit.js';
 import { hashPassword, verifyPassword } from './passwords.js';
@@ -40,7 +41,7 @@ export async function issueCode(
   const values = {
     codeHash: await hashPassword(code),
     attemptCount: 0,
-    expiresAt: new Date(Date.now() + CODE_LIFETIME_MINUTES * 60_000),
+    expiresAt: new Date(Date.now() + CODE_LIFETIME_MINUTES * MINUTE_MS),
   };
   await db
     .insert(emailCodes)

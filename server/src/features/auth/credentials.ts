@@ -1,13 +1,16 @@
-import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { ApiError, createValidationError } from '../../http/errors.js';
+import {
+  createInvalidCredentialsError,
+  createValidationError,
+} from '../../http/errors.js';
 import {
   consumeRateLimit,
   resetRateLimit,
   type RateLimit,
 } from '../rateLimits/rateLimit.js';
 import { verifyPassword } from './passwords.js';
-import { users, type User } from './tables.js';
+import type { User } from './tables.js';
+import { findUserByEmail } from './users.js';
 
 const ACCOUNT_LIMIT: RateLimit = {
   name: 'signInByAccount',
@@ -28,14 +31,6 @@ interface SignInAttempt {
   ipAddress: string | undefined;
 }
 
-export function createInvalidCredentialsError(): ApiError {
-  return new ApiError(
-    401,
-    'invalid_credentials',
-    'Adresse e-mail ou mot de passe incorrect.',
-  );
-}
-
 /** Returns the active user with these credentials. Every refusal is the same 401. */
 export async function verifyCredentials(
   { db, pool }: Pick<Context, 'db' | 'pool'>,
@@ -45,7 +40,7 @@ export async function verifyCredentials(
   await consumeRateLimit(pool, IP_ADDRESS_LIMIT, ipAddress);
   await consumeRateLimit(pool, ACCOUNT_LIMIT, email);
 
-  const [user] = await db.select().from(users).where(eq(users.email, email));
+  const user = await findUserByEmail(db, email);
   const isPasswordValid = await verifyPassword(user?.passwordHash, password);
   if (
     !isPasswordValid ||

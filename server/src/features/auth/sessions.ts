@@ -1,11 +1,11 @@
 import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
+import { DAY_MS } from '../../durations.js';
+import { createInvalidCredentialsError } from '../../http/errors.js';
 import { devices } from '../devices/tables.js';
-import { createInvalidCredentialsError } from './credentials.js';
 import { sessions, users, type User } from './tables.js';
 import { generateToken, hashToken } from './tokens.js';
 
-const DAY_MS = 24 * 60 * 60_000;
 const MEMBER_LIFETIME_MS = 365 * DAY_MS;
 const STAFF_LIFETIME_MS = 7 * DAY_MS;
 

@@ -1,5 +1,6 @@
 import { eq, ne, sql } from 'drizzle-orm';
 import { getOnlyRow, type Database } from '../../db/database.js';
+import { createUnauthenticatedError } from '../../http/errors.js';
 import { hashPassword } from './passwords.js';
 import { revokeSessions } from './sessions.js';
 import { sessions, staffInvitations, users, type User } from './tables.js';
@@ -27,6 +28,22 @@ export async function findUserByEmail(
 ): Promise<User | undefined> {
   const [user] = await db.select().from(users).where(eq(users.email, email));
   return user;
+}
+
+/**
+ * Serializes the writes of a member, and throws 401 once the account is deleted. Call it first
+ * in the transaction: account deletion locks this row first too, which rules out a deadlock.
+ */
+export async function lockUser(
+  transaction: Database,
+  userId: string,
+): Promise<void> {
+  const rows = await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
+  if (rows.length === 0) throw createUnauthenticatedError();
 }
 
 /** Also revokes the user's pending invitation, and every session but `keptSessionId`. */

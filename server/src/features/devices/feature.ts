@@ -1,10 +1,11 @@
 import { lt } from 'drizzle-orm';
+import { DAY_MS } from '../../durations.js';
 import type { Job } from '../../jobs/job.js';
 import type { Feature } from '../feature.js';
 import { registerDeviceRoutes } from './routes.js';
 import { devices } from './tables.js';
 
-const RETENTION_MS = 365 * 24 * 60 * 60_000;
+const RETENTION_MS = 365 * DAY_MS;
 
 /** An app that comes back later gets `unknown_device`, and registers again. */
 export const deleteInactiveDevicesJob: Job = {

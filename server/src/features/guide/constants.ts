@@ -18,5 +18,4 @@ export const GUIDE_TOPICS = [
   'hardship',
 ] as const;
 
-export type GuideType = (typeof GUIDE_TYPES)[number];
 export type GuideTopic = (typeof GUIDE_TOPICS)[number];

@@ -7,7 +7,7 @@ import { createEditorClient } from '../../../test/editorClient.js';
 import { setUpTestServer } from '../../../test/testServer.js';
 import { serverDirectory } from '../../paths.js';
 import { getContentId } from '../content/ledger.js';
-import { getPassage } from '../quran/quranText.js';
+import { getPassage } from '../quran/passages.js';
 import { guideFeature } from './feature.js';
 
 const server = setUpTestServer({ keepsData: true });

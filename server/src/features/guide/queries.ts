@@ -36,9 +36,11 @@ function toGuideItem(
   getPassage: PassageReader,
 ): GuideItem {
   const { type, verseReference } = row;
+  const images = row.steps.map(({ imageId }) => getImageUrls(imageId).imageUrl);
+  const item = { ...row, mediaUrl: null, images };
   if (type === 'illustrated') {
     return {
-      ...row,
+      ...item,
       type,
       steps: row.steps.map((step) => toStep(step, getPassage)),
     };
@@ -48,9 +50,9 @@ function toGuideItem(
     const source = verseReference
       ? getPassage(verseReference).source
       : row.source;
-    if (quotation && source) return { ...row, type, quotation, source };
+    if (quotation && source) return { ...item, type, quotation, source };
   } else if (recording) {
-    return { ...row, type, ...toRecording(recording) };
+    return { ...item, type, ...toRecording(recording) };
   }
   throw new Error(`guide item ${row.id} lacks the fields of type ${type}`);
 }

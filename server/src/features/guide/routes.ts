@@ -5,6 +5,7 @@ import { registerMoveRoute } from '../../http/ordering.js';
 import type { AddRoute } from '../../http/route.js';
 import { createPassageReader } from '../quran/queries.js';
 import { QURAN_CACHE_TOPIC } from '../quran/tables.js';
+import { verseReferenceSchema } from '../quran/verseReference.js';
 import { createItemValues, listPublishedGuideItems } from './queries.js';
 import { guideItemSchema, guideTopicSchema } from './schemas.js';
 import {
@@ -12,7 +13,6 @@ import {
   guideStatusSchema,
   guideTypeSchema,
   staffGuideItemSchema,
-  verseReferenceSchema,
 } from './staffSchemas.js';
 import { GUIDE_CACHE_TOPIC, guideItems } from './tables.js';
 import { validateGuideItem } from './validation.js';

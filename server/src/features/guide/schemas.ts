@@ -31,6 +31,8 @@ const commonSchema = z.object({
   title: z.string(),
   /** Markdown. */
   body: z.string(),
+  mediaUrl: z.null(),
+  images: z.array(z.string()).describe('The images of the steps, in order.'),
 });
 
 export const guideItemSchema = z

@@ -4,7 +4,7 @@ import {
   createOptionalTextSchema,
   createTextSchema,
 } from '../../http/schemas.js';
-import { findPassage } from '../quran/quranText.js';
+import { verseReferenceSchema } from '../quran/verseReference.js';
 import { GUIDE_TYPES } from './constants.js';
 import { guideTopicSchema } from './schemas.js';
 import { guideStatus } from './tables.js';
@@ -15,35 +15,13 @@ const MAX_QUOTATION_LENGTH = 2000;
 export const guideTypeSchema = z.enum(GUIDE_TYPES).meta({ id: 'GuideType' });
 export const guideStatusSchema = z.enum(guideStatus.enumValues);
 
-/** Turns `Coran 2 : 255` and `112.1–4` into `2:255` and `112:1-4`. */
-function normalizeVerseReference(text: string): string {
-  return text
-    .replace(/^coran|\s/gi, '')
-    .replace(/[./]/, ':')
-    .replace(/[–—]/, '-');
-}
-
-export const verseReferenceSchema = createOptionalTextSchema(30)
-  .transform((text) => text && normalizeVerseReference(text))
-  .refine((reference) => reference === null || findPassage(reference), {
-    message:
-      'Ces versets n’existent pas. Écrivez par exemple 2:255 ou 112:1-4.',
-    abort: true,
-  })
-  .refine(
-    (reference) =>
-      (findPassage(reference ?? '')?.textAr.length ?? 0) <=
-      MAX_QUOTATION_LENGTH,
-    'Ce passage est trop long. Choisissez moins de versets.',
-  );
-
 const quotationInputFields = {
   verseReference: verseReferenceSchema,
   textAr: createOptionalTextSchema(MAX_QUOTATION_LENGTH),
   textFr: createOptionalTextSchema(MAX_QUOTATION_LENGTH),
 };
 
-export const stepInputSchema = z.object({
+const stepInputSchema = z.object({
   imageId: z.uuid('Ajoutez une image.'),
   title: createTextSchema(80),
   caption: createTextSchema(600),

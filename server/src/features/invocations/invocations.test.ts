@@ -5,7 +5,7 @@ import {
 } from '../../../test/editorClient.js';
 import { setUpTestServer } from '../../../test/testServer.js';
 import { getContentId } from '../content/ledger.js';
-import { getPassage } from '../quran/quranText.js';
+import { getPassage } from '../quran/passages.js';
 import { invocationsFeature } from './feature.js';
 import type { Occasion } from './schemas.js';
 
@@ -45,20 +45,24 @@ it('takes a Quranic invocation from the Quran text', async () => {
   expect(await findInvocation(quranicId)).toMatchObject({
     ...getPassage('2:255'),
     source: 'Coran 2:255 · al-Ḥākim',
+    occasion: 'Le matin',
     isQuranic: true,
     audioUrl: null,
   });
 });
 
-it('accepts a verse reference typed with spaces and a dash', async () => {
-  const editor = await createEditorClient(server);
+it.each([' 112 : 1 – 4 ', 'Coran 112.1-4'])(
+  'accepts the verse reference "%s"',
+  async (verseReference) => {
+    const editor = await createEditorClient(server);
 
-  const response = await editor.update(`/staff/invocations/${quranicId}`, {
-    verseReference: ' 112 : 1 – 4 ',
-  });
+    const response = await editor.update(`/staff/invocations/${quranicId}`, {
+      verseReference,
+    });
 
-  expect(response.body.verseReference).toBe('112:1-4');
-});
+    expect(response.body.verseReference).toBe('112:1-4');
+  },
+);
 
 it.each([
   [
@@ -66,6 +70,7 @@ it.each([
     { verseReference: '2:287' },
     'verseReference',
   ],
+  ['a whole long surah', { verseReference: '2:1-286' }, 'verseReference'],
   ['typed text beside a reference', { verseReference: '2:255' }, 'textAr'],
   ['neither text nor reference', { textFr: ' ' }, 'textFr'],
   ['a repeat count of 0', { repeatCount: 0 }, 'repeatCount'],
@@ -122,6 +127,15 @@ it('keeps the position of an edited invocation', async () => {
   await editor.update(`/staff/invocations/${quranicId}`, { title: 'Revu' });
 
   expect((await listInvocations())[0]?.title).toBe('Revu');
+});
+
+it('appends an invocation that changes occasion', async () => {
+  const editor = await createEditorClient(server);
+  const occasionId = getContentId('occasion', 'evening');
+
+  await editor.update(`/staff/invocations/${quranicId}`, { occasionId });
+
+  expect((await listOccasions())[1]?.invocations.at(-1)?.id).toBe(quranicId);
 });
 
 it('refuses to delete an occasion that has invocations', async () => {

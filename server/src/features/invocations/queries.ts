@@ -55,7 +55,11 @@ export async function listOccasions(
       invocations: invocationRows
         .filter(({ row }) => row.occasionId === occasion.id)
         .map(attachAudio)
-        .map((row) => ({ ...row, ...resolveText(row, getPassage) })),
+        .map((row) => ({
+          ...row,
+          occasion: occasion.title,
+          ...resolveText(row, getPassage),
+        })),
     }))
     .filter((occasion) => occasion.invocations.length > 0);
 }

@@ -6,7 +6,7 @@ import {
 } from '../../http/schemas.js';
 import { topicIconSchema } from '../content/topicIcons.js';
 import { audioIdSchema } from '../media/attachedAudio.js';
-import { findPassage } from '../quran/quranText.js';
+import { verseReferenceSchema } from '../quran/verseReference.js';
 import { occasionGroup } from './tables.js';
 
 const MAX_TEXT_LENGTH = 4000;
@@ -20,6 +20,7 @@ const invocationFields = {
 const invocationSchema = z
   .object({
     id: z.uuid(),
+    occasion: z.string().describe('The title of the occasion.'),
     ...invocationFields,
     textAr: z.string(),
     textFr: z.string(),
@@ -54,13 +55,6 @@ const staffInvocationFields = {
   occasionId: z.uuid(),
   source: createTextSchema(200),
 };
-
-const verseReferenceSchema = createOptionalTextSchema(20)
-  .transform((value) => value && value.replace(/\s/g, '').replace(/[–—]/g, '-'))
-  .refine(
-    (value) => value === null || findPassage(value) !== undefined,
-    'Indiquez des versets qui existent, par exemple 2:255 ou 112:1-4.',
-  );
 
 export const invocationInputSchema = z
   .object({

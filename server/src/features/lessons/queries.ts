@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
+import { sortByIds } from '../../db/sortByIds.js';
 import { getImageUrls } from '../media/images.js';
 import { toRecording, type Recording } from '../media/recordings.js';
 import { media } from '../media/tables.js';
@@ -76,15 +77,6 @@ export async function listPublishedLessons(
     and(eq(lessons.seriesId, seriesId), isLessonPublished),
   );
   return rows.map((row, index) => ({ ...row, order: index + 1 }));
-}
-
-function sortByIds<Item extends { id: string }>(
-  items: Item[],
-  ids: string[],
-): Item[] {
-  return items.sort(
-    (first, second) => ids.indexOf(first.id) - ids.indexOf(second.id),
-  );
 }
 
 export async function toStaffSeries(

@@ -1,9 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../db/database.js';
-import { registerCrudRoutes } from '../../http/crud.js';
 import { createValidationError } from '../../http/errors.js';
-import { getNextPosition, registerMoveRoute } from '../../http/ordering.js';
+import { registerOrderedCrudRoutes } from '../../http/orderedCrud.js';
 import type { AddRoute } from '../../http/route.js';
 import { findRecording } from '../media/recordings.js';
 import { requireMedia, trackMediaChange } from '../media/usage.js';
@@ -22,26 +21,18 @@ import { lessons, LESSONS_CACHE_TOPIC, lessonSeries } from './tables.js';
 const cacheTopics = [LESSONS_CACHE_TOPIC];
 
 export function registerStaffSeriesRoutes(addRoute: AddRoute): void {
-  const resource = {
+  registerOrderedCrudRoutes(addRoute, {
     path: '/staff/lesson-series',
     table: lessonSeries,
     cacheTopics,
-  };
-  registerMoveRoute(addRoute, resource);
-  registerCrudRoutes(addRoute, {
-    ...resource,
     inputSchema: seriesInputSchema,
     recordSchema: staffSeriesSchema,
     searchColumns: [lessonSeries.title, lessonSeries.teacherTitle],
     filters: { status: lessonStatusSchema, teacherRole: teacherRoleSchema },
     toRecords: toStaffSeries,
-    async beforeSave(transaction, input, previous) {
-      if (input.coverId) {
-        await requireMedia(transaction, 'coverId', input.coverId, 'image');
-      }
-      if (previous) return input;
-      const position = await getNextPosition(transaction, lessonSeries);
-      return { ...input, position };
+    async beforeSave(transaction, input) {
+      await requireMedia(transaction, 'coverId', input.coverId, 'image');
+      return input;
     },
     afterSave: (transaction, { id }) =>
       sendPendingNotification(transaction, id),
@@ -62,16 +53,17 @@ async function requireSeries(db: Database, id: string): Promise<void> {
 }
 
 export function registerStaffLessonRoutes(addRoute: AddRoute): void {
-  const resource = { path: '/staff/lessons', table: lessons, cacheTopics };
-  registerMoveRoute(addRoute, { ...resource, parentColumn: lessons.seriesId });
-  registerCrudRoutes(addRoute, {
-    ...resource,
+  registerOrderedCrudRoutes(addRoute, {
+    path: '/staff/lessons',
+    table: lessons,
+    parentColumn: lessons.seriesId,
+    cacheTopics,
     inputSchema: lessonInputSchema,
     recordSchema: staffLessonSchema,
     searchColumns: [lessons.searchText],
     filters: { seriesId: z.uuid(), status: lessonStatusSchema },
     toRecords: toStaffLessons,
-    async beforeSave(transaction, input, previous) {
+    async beforeSave(transaction, input) {
       const { seriesId, mediaId } = input;
       await requireSeries(transaction, seriesId);
       if (!(await findRecording(transaction, mediaId))) {
@@ -79,10 +71,7 @@ export function registerStaffLessonRoutes(addRoute: AddRoute): void {
           mediaId: 'Ajoutez un fichier audio ou vidéo.',
         });
       }
-      if (previous?.seriesId === seriesId) return input;
-      const isInSeries = eq(lessons.seriesId, seriesId);
-      const position = await getNextPosition(transaction, lessons, isInSeries);
-      return { ...input, position };
+      return input;
     },
     afterSave: (transaction, { seriesId }) =>
       sendPendingNotification(transaction, seriesId),

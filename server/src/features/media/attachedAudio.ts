@@ -38,8 +38,6 @@ export async function validateAudioId<Input extends { audioId: string | null }>(
   transaction: Database,
   input: Input,
 ): Promise<Input> {
-  if (input.audioId) {
-    await requireMedia(transaction, 'audioId', input.audioId, 'audio');
-  }
+  await requireMedia(transaction, 'audioId', input.audioId, 'audio');
   return input;
 }

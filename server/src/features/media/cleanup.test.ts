@@ -6,6 +6,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import { beforeEach, expect, it } from 'vitest';
 import { createPngImage, createSignedInUser } from '../../../test/factories.js';
 import { setUpTestServer } from '../../../test/testServer.js';
+import { HOUR_MS } from '../../durations.js';
 import { features } from '../index.js';
 import { deleteOrphanFilesJob } from './cleanup.js';
 import { storeImage } from './images.js';
@@ -14,7 +15,7 @@ import { media } from './tables.js';
 import { queueMediaCleanup } from './usage.js';
 
 const server = setUpTestServer();
-const twoDaysAgo = new Date(Date.now() - 48 * 60 * 60_000);
+const twoDaysAgo = new Date(Date.now() - 48 * HOUR_MS);
 let editor;
 let image;
 
@@ -102,6 +103,17 @@ it('refuses a reference to a deleted image on its field', async () => {
   );
 
   expect(Object.keys(response.body.fields)).toEqual(['imageId']);
+});
+
+it('refuses Markdown that shows a deleted image', async () => {
+  const body = `![](${getMediaUrl(image)})`;
+  const { body: item } = await sendNews('post', '', { body });
+  await sendNews('put', `/${item.id}`);
+  await server.runJobs();
+
+  const response = await sendNews('post', '', { body }).expect(400);
+
+  expect(Object.keys(response.body.fields)).toEqual(['body']);
 });
 
 it('knows every foreign key to the media table', async () => {

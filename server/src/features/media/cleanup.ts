@@ -1,51 +1,15 @@
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { Database } from '../../db/database.js';
+import { DAY_MS, MINUTE_MS } from '../../durations.js';
 import { getUploadDirectory } from '../../http/uploads.js';
 import type { Job } from '../../jobs/job.js';
 import { getPublicMediaDirectory } from './storage.js';
 import { media } from './tables.js';
-import { MEDIA_CLEANUP_JOB_NAME, UUID_PATTERN } from './usage.js';
 
 /** How long an upload waits for its form to be saved. */
-const GRACE_PERIOD_MS = 24 * 60 * 60_000;
+const GRACE_PERIOD_MS = DAY_MS;
 
-function selectMentionedIds(column: PgColumn): SQL {
-  return column.getSQLType() === 'uuid'
-    ? sql`select ${column} as id from ${column.table}`
-    : sql`select (regexp_matches(${column}::text, ${UUID_PATTERN}, 'g'))[1]::uuid as id from ${column.table}`;
-}
-
-/** Deletes the rows that no column of `mediaColumns` mentions, and returns their ids. */
-async function deleteUnusedRows(
-  db: Database,
-  mediaColumns: PgColumn[],
-  cutoff: Date,
-): Promise<string[]> {
-  const mentionedIds = sql.join(
-    mediaColumns.map(selectMentionedIds),
-    sql` union all `,
-  );
-  // Set operations stay linear when the statistics predate a bulk import; an anti-join does not.
-  const { rows } = await db.execute<{ id: string }>(sql`
-    with mentioned as (${mentionedIds}),
-    marked as (
-      update ${media} set was_referenced = true
-      where id = any(array(
-        select id from ${media} where not was_referenced
-        intersect select id from mentioned))
-    )
-    delete from ${media}
-    where id = any(array(
-      select id from ${media} where was_referenced or created_at < ${cutoff}
-      except select id from mentioned))
-    returning id`);
-  return rows.map(({ id }) => id);
-}
-
-function deletePath(entryPath: string): Promise<void> {
+export function deletePath(entryPath: string): Promise<void> {
   return rm(entryPath, { recursive: true, force: true });
 }
 
@@ -62,20 +26,8 @@ export async function deleteStaleEntries(
   }
 }
 
-export function getCutoff(): Date {
+export function getGracePeriodCutoff(): Date {
   return new Date(Date.now() - GRACE_PERIOD_MS);
-}
-
-export function createMediaCleanupJob(mediaColumns: PgColumn[]): Job {
-  return {
-    name: MEDIA_CLEANUP_JOB_NAME,
-    schedule: '30 * * * *',
-    async run({ db, config }) {
-      for (const id of await deleteUnusedRows(db, mediaColumns, getCutoff())) {
-        await deletePath(path.join(getPublicMediaDirectory(config), id));
-      }
-    },
-  };
 }
 
 /** Deletes the files that a crash or a rolled-back transaction left without a row. */
@@ -87,12 +39,12 @@ export const deleteOrphanFilesJob: Job = {
     await mkdir(publicDirectory, { recursive: true });
     const rows = await db.select({ id: media.id }).from(media);
     const ids = new Set(rows.map(({ id }) => id));
-    await deleteStaleEntries(publicDirectory, getCutoff(), ids);
+    await deleteStaleEntries(publicDirectory, getGracePeriodCutoff(), ids);
   },
 };
 
 /** Above the idle timeout of a request, so a running upload is never this old. */
-const STALE_UPLOAD_MS = 10 * 60_000;
+const STALE_UPLOAD_MS = 10 * MINUTE_MS;
 
 /** Deletes the partial uploads of a killed process. */
 export const deleteStaleUploadsJob: Job = {

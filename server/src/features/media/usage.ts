@@ -9,6 +9,9 @@ export const MEDIA_CLEANUP_JOB_NAME = 'deleteUnusedMedia';
 /** Valid as both a JavaScript and a PostgreSQL regular expression. */
 export const UUID_PATTERN = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
 
+/** The id in the target of a Markdown image or link. */
+const LINKED_MEDIA_ID = new RegExp(`(?<=\\]\\(/media/)${UUID_PATTERN}`, 'g');
+
 export async function queueMediaCleanup(db: Database): Promise<void> {
   await addJob(db, MEDIA_CLEANUP_JOB_NAME, undefined);
 }
@@ -29,18 +32,36 @@ export async function trackMediaChange(
   await queueMediaCleanup(transaction);
 }
 
-/** Returns the media that a form's `field` names, or throws a 400 error on that field. */
+/** Throws a 400 error on `field` unless `id` is null or names a media row of `kind`. */
 export async function requireMedia(
   db: Database,
   field: string,
-  id: string,
+  id: string | null,
   kind: Media['kind'],
-): Promise<Media> {
+): Promise<void> {
+  if (id === null) return;
   const [row] = await db.select().from(media).where(eq(media.id, id));
   if (row?.kind !== kind) {
     throw createValidationError({
       [field]: 'Ce fichier n’est plus disponible ou ne convient pas ici.',
     });
   }
-  return row;
+}
+
+/** Throws a 400 error on the first text field of `input` that links to deleted media. */
+export async function requireLinkedMedia(
+  db: Database,
+  input: object,
+): Promise<void> {
+  for (const [field, value] of Object.entries(input)) {
+    if (typeof value !== 'string') continue;
+    const ids = [...new Set(value.match(LINKED_MEDIA_ID))];
+    if (ids.length === 0) continue;
+    if ((await db.$count(media, inArray(media.id, ids))) < ids.length) {
+      throw createValidationError({
+        [field]:
+          'Une image de ce texte n’est plus disponible. Retirez-la, puis insérez-la de nouveau.',
+      });
+    }
+  }
 }

@@ -1,11 +1,12 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createSignedInUser } from '../../../test/factories.js';
 import { setUpTestServer } from '../../../test/testServer.js';
+import { DAY_MS } from '../../durations.js';
 import { pushMessages } from '../push/tables.js';
 import { newsItems } from './tables.js';
 
 const server = setUpTestServer();
-const tomorrow = new Date(Date.now() + 24 * 60 * 60_000).toISOString();
+const tomorrow = new Date(Date.now() + DAY_MS).toISOString();
 let editor;
 
 beforeEach(async () => {

@@ -155,6 +155,7 @@ describe('GET /news/{id}', () => {
       imageUrl: `/media/${image.id}/large.webp`,
       thumbnailUrl: `/media/${image.id}/thumbnail.webp`,
       publishedAt: item.publishedAt.toISOString(),
+      status: 'published',
     });
   });
 

@@ -18,6 +18,7 @@ export const newsItemSchema = z
     imageUrl: z.string().nullable(),
     thumbnailUrl: z.string().nullable(),
     publishedAt: z.date(),
+    status: newsStatusSchema,
   })
   .meta({ id: 'NewsItem' });
 

@@ -29,9 +29,7 @@ export function registerStaffNewsRoutes(addRoute: AddRoute): void {
     // An invalidation makes every connected device reload its feed.
     isPublic: ({ status }) => status === 'published',
     async beforeSave(transaction, input, previous) {
-      if (input.imageId) {
-        await requireMedia(transaction, 'imageId', input.imageId, 'image');
-      }
+      await requireMedia(transaction, 'imageId', input.imageId, 'image');
       return { ...input, publishedAt: resolvePublishedAt(input, previous) };
     },
     async afterSave(transaction, row) {

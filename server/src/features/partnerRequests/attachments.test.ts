@@ -18,6 +18,7 @@ import {
   postRequest,
 } from '../../../test/partners.js';
 import { setUpTestServer } from '../../../test/testServer.js';
+import { DAY_MS } from '../../durations.js';
 import { getAttachmentDirectory } from './attachments.js';
 import {
   deleteClosedRequestsJob,
@@ -59,7 +60,7 @@ async function receiveLinkPath() {
 }
 
 function getPastDate(dayCount) {
-  return new Date(Date.now() - dayCount * 86_400_000);
+  return new Date(Date.now() - dayCount * DAY_MS);
 }
 
 describe('upload', () => {

@@ -1,12 +1,13 @@
 import { mkdir } from 'node:fs/promises';
 import { eq, lt, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
+import { DAY_MS } from '../../durations.js';
 import { addJob, type Job } from '../../jobs/job.js';
-import { deleteStaleEntries, getCutoff } from '../media/cleanup.js';
+import { deleteStaleEntries, getGracePeriodCutoff } from '../media/cleanup.js';
 import { deleteAttachment, getAttachmentDirectory } from './attachments.js';
 import { partnerRequests, type Attachment } from './tables.js';
 
-const RETENTION_MS = 90 * 86_400_000;
+const RETENTION_MS = 90 * DAY_MS;
 
 const attachmentColumn = { attachment: partnerRequests.attachment };
 
@@ -64,6 +65,6 @@ export const deleteOrphanAttachmentsJob: Job = {
     await mkdir(directory, { recursive: true });
     const rows = await db.select(attachmentColumn).from(partnerRequests);
     const storageKeys = new Set(getStorageKeys(rows));
-    await deleteStaleEntries(directory, getCutoff(), storageKeys);
+    await deleteStaleEntries(directory, getGracePeriodCutoff(), storageKeys);
   },
 };

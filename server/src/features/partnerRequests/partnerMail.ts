@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { DAY_MS } from '../../durations.js';
 import type { Job } from '../../jobs/job.js';
 import type { MailContent } from '../../mail/renderMail.js';
 import { sendMail } from '../../mail/sendMail.js';
@@ -24,7 +25,7 @@ async function issueAttachmentLink(
     .update(partnerRequests)
     .set({
       linkTokenHash: hashToken(token),
-      linkExpiresAt: new Date(Date.now() + LINK_LIFETIME_DAYS * 86_400_000),
+      linkExpiresAt: new Date(Date.now() + LINK_LIFETIME_DAYS * DAY_MS),
     })
     .where(eq(partnerRequests.id, requestId));
   return {

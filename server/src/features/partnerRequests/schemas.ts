@@ -41,6 +41,7 @@ export type RequestInput = z.output<typeof requestInputSchema>;
 export const partnerRequestSchema = z
   .object({
     id: z.uuid(),
+    partnerId: z.uuid(),
     partner: z.object({
       id: z.uuid(),
       name: z.string(),

@@ -28,7 +28,7 @@ export function registerPartnerRoutes(addRoute: AddRoute): void {
         .select()
         .from(partners)
         .where(eq(partners.isPublished, true))
-        .orderBy(partners.position);
+        .orderBy(partners.position, partners.id);
       return {
         items: rows.map((row) => ({
           ...row,
@@ -46,9 +46,7 @@ export function registerPartnerRoutes(addRoute: AddRoute): void {
     searchColumns: [partners.name],
     cacheTopics,
     async beforeSave(transaction, input) {
-      if (input.logoId) {
-        await requireMedia(transaction, 'logoId', input.logoId, 'image');
-      }
+      await requireMedia(transaction, 'logoId', input.logoId, 'image');
       return input;
     },
     async beforeDelete(transaction, { id }) {

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { createDevice } from '../../../test/factories.js';
 import { setUpTestServer } from '../../../test/testServer.js';
+import { DAY_MS } from '../../durations.js';
 import { deleteInactiveDevicesJob } from '../devices/feature.js';
 import { devices } from '../devices/tables.js';
 import { STORED_DATA } from './storedData.js';
@@ -37,7 +38,7 @@ it('deletes a device one year after its last contact', async () => {
   const inactiveDevice = await createDevice(server);
   await server.db
     .update(devices)
-    .set({ lastSeenAt: new Date(Date.now() - 366 * 24 * 60 * 60_000) })
+    .set({ lastSeenAt: new Date(Date.now() - 366 * DAY_MS) })
     .where(eq(devices.id, inactiveDevice.id));
 
   await deleteInactiveDevicesJob.run(server);

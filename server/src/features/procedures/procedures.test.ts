@@ -29,6 +29,16 @@ it('adds a new step at the end of its country', async () => {
   expect((await listSteps('BE')).at(-1).title).toBe('Les condoléances');
 });
 
+it('numbers the steps of a country without a gap', async () => {
+  const editor = await createEditorClient(server);
+  const id = getContentId('procedureStep', 'fr-emergency');
+
+  await editor.remove(`/staff/procedure-steps/${id}`).expect(204);
+
+  const orders = (await listSteps('FR')).map(({ order }) => order);
+  expect(orders).toEqual(orders.map((_, index) => index + 1));
+});
+
 it('refuses a phone number that holds letters', async () => {
   const editor = await createEditorClient(server);
   const id = getContentId('procedureStep', 'fr-emergency');

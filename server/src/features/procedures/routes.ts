@@ -1,6 +1,6 @@
+import { getTableColumns, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { registerCrudRoutes } from '../../http/crud.js';
-import { getNextPosition, registerMoveRoute } from '../../http/ordering.js';
+import { registerOrderedCrudRoutes } from '../../http/orderedCrud.js';
 import type { AddRoute } from '../../http/route.js';
 import {
   procedureCountrySchema,
@@ -11,11 +11,6 @@ import {
 import { PROCEDURES_CACHE_TOPIC, procedureSteps } from './tables.js';
 
 const cacheTopics = [PROCEDURES_CACHE_TOPIC];
-const staffResource = {
-  path: '/staff/procedure-steps',
-  table: procedureSteps,
-  cacheTopics,
-};
 
 export function registerProcedureRoutes(addRoute: AddRoute): void {
   addRoute({
@@ -27,30 +22,25 @@ export function registerProcedureRoutes(addRoute: AddRoute): void {
     cacheTopics,
     async handle({ db }) {
       const { countryCode, position, id } = procedureSteps;
-      const rows = await db
-        .select()
+      const items = await db
+        .select({
+          ...getTableColumns(procedureSteps),
+          order: sql<number>`(row_number() over (partition by ${countryCode} order by ${position}, ${id}))::int`,
+        })
         .from(procedureSteps)
         .orderBy(countryCode, position, id);
-      return { items: rows.map((row) => ({ ...row, order: row.position })) };
+      return { items };
     },
   });
 
-  registerCrudRoutes(addRoute, {
-    ...staffResource,
+  registerOrderedCrudRoutes(addRoute, {
+    path: '/staff/procedure-steps',
+    table: procedureSteps,
+    parentColumn: procedureSteps.countryCode,
     inputSchema: procedureStepInputSchema,
     recordSchema: staffProcedureStepSchema,
     searchColumns: [procedureSteps.title],
     filters: { countryCode: procedureCountrySchema },
-    beforeSave: async (transaction, input, previous) => ({
-      ...input,
-      position:
-        previous?.position ??
-        (await getNextPosition(transaction, procedureSteps)),
-    }),
-  });
-
-  registerMoveRoute(addRoute, {
-    ...staffResource,
-    parentColumn: procedureSteps.countryCode,
+    cacheTopics,
   });
 }

@@ -6,15 +6,16 @@ import {
   isNull,
   max,
   or,
-  sql,
   type SQL,
 } from 'drizzle-orm';
 import { getOnlyRow, type Database } from '../../db/database.js';
+import { acquireAdvisoryLock } from '../../db/locks.js';
 import { sendNotification } from '../../db/notifications.js';
+import { DAY_MS } from '../../durations.js';
 import { newsItems } from '../news/tables.js';
 import { pushMessages, type PushMessageRow } from './tables.js';
 
-const RETENTION_MS = 3 * 24 * 60 * 60_000;
+const RETENTION_MS = 3 * DAY_MS;
 
 export function getRetentionCutoff(): Date {
   return new Date(Date.now() - RETENTION_MS);
@@ -26,9 +27,7 @@ export async function sendPushMessage(
   message: typeof pushMessages.$inferInsert,
 ): Promise<void> {
   // Held until the commit, so that ids become visible in order and a cursor skips none.
-  await transaction.execute(
-    sql`select pg_advisory_xact_lock(hashtext('push_messages'))`,
-  );
+  await acquireAdvisoryLock(transaction, 'push_messages');
   await transaction.insert(pushMessages).values(message);
   await sendNotification(transaction, 'push_message_added');
 }

@@ -4,7 +4,9 @@ import {
   createNewsItem,
   createSignedInUser,
 } from '../../../test/factories.js';
+import { waitUntilQueryBlocks } from '../../../test/locks.js';
 import { setUpTestServer } from '../../../test/testServer.js';
+import { HOUR_MS } from '../../durations.js';
 import { devices } from '../devices/tables.js';
 import { sendPushMessage } from './messages.js';
 
@@ -80,11 +82,11 @@ it('gives the messages after the cursor, oldest first', async () => {
 it('leaves out a message older than 3 days', async () => {
   await sendMessage({
     title: 'A',
-    createdAt: new Date(Date.now() - 73 * 60 * 60_000),
+    createdAt: new Date(Date.now() - 73 * HOUR_MS),
   });
   await sendMessage({
     title: 'B',
-    createdAt: new Date(Date.now() - 71 * 60 * 60_000),
+    createdAt: new Date(Date.now() - 71 * HOUR_MS),
   });
 
   expect((await catchUp(await createDevice(server), 0)).items).toMatchObject([
@@ -116,18 +118,13 @@ it('gives a private message only to the devices of its member', async () => {
 
 it('does not move the cursor past an uncommitted message', async () => {
   const device = await createDevice(server);
-  const countWaitingSenders = async () =>
-    (
-      await server.pool.query(
-        `select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`,
-      )
-    ).rowCount;
+
   let laterSend;
 
   const { cursor } = await server.db.transaction(async (transaction) => {
     await sendPushMessage(transaction, { ...message, title: 'A' });
     laterSend = sendMessage({ title: 'B' });
-    await expect.poll(countWaitingSenders, { timeout: 15_000 }).toBe(1);
+    await waitUntilQueryBlocks(server);
     return catchUp(device);
   });
   await laterSend;

@@ -1,7 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { ApiError, requireRow } from '../../http/errors.js';
-import { users } from '../auth/tables.js';
+import { ApiError } from '../../http/errors.js';
+import { lockUser } from '../auth/users.js';
 import { changeQuestion, OPEN_STATUSES } from './changeQuestion.js';
 import type { QuestionInput } from './schemas.js';
 import { questions, type QuestionRow } from './tables.js';
@@ -17,13 +17,7 @@ export function askQuestion(
   const isOwn = eq(questions.userId, userId);
   return db.transaction(async (transaction) => {
     // The lock serializes a member's submissions, so that the count below stays true.
-    requireRow(
-      await transaction
-        .select({ id: users.id })
-        .from(users)
-        .where(eq(users.id, userId))
-        .for('no key update'),
-    );
+    await lockUser(transaction, userId);
     const [existing] = await transaction
       .select()
       .from(questions)

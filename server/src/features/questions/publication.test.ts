@@ -102,6 +102,8 @@ describe('privacy', () => {
       text: 'Puis-je prier assis ?',
       answer: '**Oui**.',
       excerpt: 'Oui.',
+      status: 'answered',
+      isPublic: true,
       scholarTitle: 'Imam',
       answeredAt: answeredAt.toISOString(),
     });

@@ -1,5 +1,6 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
+import { sortByIds } from '../../db/sortByIds.js';
 import { createExcerpt } from '../../http/markdown.js';
 import { createPage, PAGE_SIZE, type Page } from '../../http/paging.js';
 import { createLexemes } from './lexemes.js';
@@ -46,6 +47,8 @@ export async function readPublicAnswers(
       topic: questions.topic,
       text: questions.publishedText,
       answer: sql<string>`${questions.publishedAnswer}`,
+      status: questions.status,
+      isPublic: questions.isPublic,
       scholarTitle: sql<string>`${questions.scholarTitle}`,
       answeredAt: publishedAnswers.answeredAt,
     })
@@ -54,15 +57,13 @@ export async function readPublicAnswers(
     .where(
       and(inArray(publishedAnswers.id, ids), eq(questions.isPublic, true)),
     );
-  return rows
-    .toSorted((left, right) => ids.indexOf(left.id) - ids.indexOf(right.id))
-    .map((row) => ({
-      ...row,
-      excerpt: createExcerpt(
-        row.answer.slice(0, EXCERPT_SOURCE_LENGTH),
-        EXCERPT_LENGTH,
-      ),
-    }));
+  return sortByIds(rows, ids).map((row) => ({
+    ...row,
+    excerpt: createExcerpt(
+      row.answer.slice(0, EXCERPT_SOURCE_LENGTH),
+      EXCERPT_LENGTH,
+    ),
+  }));
 }
 
 export async function listPublicAnswers(

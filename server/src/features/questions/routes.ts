@@ -8,7 +8,7 @@ import {
   idParamsSchema,
   pageNumberSchema,
 } from '../../http/schemas.js';
-import { consumeRateLimit } from '../rateLimits/rateLimit.js';
+import { consumeRateLimit, type RateLimit } from '../rateLimits/rateLimit.js';
 import {
   askQuestion,
   revokeConsent,
@@ -24,7 +24,11 @@ import {
 import { questions } from './tables.js';
 
 /** Bounds the rows that asking and withdrawing in a loop would leave. */
-const ASK_LIMIT = { name: 'ask_question', maxAttempts: 30, windowSec: 3600 };
+const ASK_LIMIT: RateLimit = {
+  name: 'questionByMember',
+  maxAttempts: 30,
+  windowSec: 60 * 60,
+};
 
 /** No `cacheTopics`: another process could serve a revoked answer until its invalidation arrived. */
 export function registerPublicAnswerRoutes(addRoute: AddRoute): void {

@@ -32,19 +32,22 @@ export const questionInputSchema = z.object({
 
 export type QuestionInput = z.output<typeof questionInputSchema>;
 
+const questionFields = {
+  id: z.uuid(),
+  topic: questionTopicSchema,
+  text: z.string(),
+  status: questionStatusSchema,
+  isPublic: z.boolean(),
+  answer: z.string().nullable(),
+  scholarTitle: z.string().nullable(),
+  rejectionReason: z.string().nullable(),
+  createdAt: z.date(),
+  answeredAt: z.date().nullable(),
+};
+
+/** For the asker alone, because of `userId`. */
 export const questionSchema = z
-  .object({
-    id: z.uuid(),
-    topic: questionTopicSchema,
-    text: z.string(),
-    status: questionStatusSchema,
-    isPublic: z.boolean(),
-    answer: z.string().nullable(),
-    scholarTitle: z.string().nullable(),
-    rejectionReason: z.string().nullable(),
-    createdAt: z.date(),
-    answeredAt: z.date().nullable(),
-  })
+  .object({ ...questionFields, userId: z.uuid() })
   .meta({ id: 'Question' });
 
 export const publicAnswerSchema = z
@@ -54,6 +57,8 @@ export const publicAnswerSchema = z
     text: z.string(),
     answer: z.string(),
     excerpt: z.string(),
+    status: questionStatusSchema,
+    isPublic: z.boolean(),
     scholarTitle: z.string(),
     answeredAt: z.date(),
   })
@@ -62,8 +67,8 @@ export const publicAnswerSchema = z
 export type PublicAnswer = z.infer<typeof publicAnswerSchema>;
 
 export const staffQuestionSchema = editableRecordSchema
-  .extend(questionSchema.shape)
   .extend({
+    ...questionFields,
     publishedText: z.string(),
     publishedAnswer: z.string().nullable(),
     scholarId: z.uuid().nullable(),

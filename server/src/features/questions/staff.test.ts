@@ -76,6 +76,12 @@ describe('an editor', () => {
     });
   });
 
+  it('does not receive the asker’s account', async () => {
+    const { text } = await assign();
+
+    expect(text).not.toContain(member.id);
+  });
+
   it('has the scholar mailed a link, without the text', async () => {
     await assign();
     await server.runJobs();
@@ -147,12 +153,14 @@ describe('an editor', () => {
     await reject(' ').expect(400);
   });
 
-  it('cannot reject or reassign an answered question', async () => {
+  it.each([
+    ['reject', () => reject()],
+    ['reassign', () => assign(otherScholar)],
+  ])('cannot %s an answered question', async (_name, change) => {
     await assign();
     await writeAssigned('answer', { answer: 'Oui.' });
 
-    await reject().expect(409);
-    expect((await assign(otherScholar)).status).toBe(409);
+    expect((await change()).status).toBe(409);
   });
 
   it('removes a personal detail from the public answer and from the search', async () => {
@@ -191,8 +199,11 @@ describe('a scholar', () => {
     }
   });
 
-  it('cannot search the removed details or sort by asker', async () => {
+  it('cannot search the removed details', async () => {
     expect((await readAssigned('?q=Karim')).body.total).toBe(0);
+  });
+
+  it('cannot sort by asker', async () => {
     await readAssigned('?sort=userId').expect(400);
   });
 

@@ -17,7 +17,9 @@ export async function listPlayableThemes(db: Database): Promise<QuizTheme[]> {
   return themes
     .map((theme) => ({
       ...theme,
-      questions: questions.filter(({ themeId }) => themeId === theme.id),
+      questions: questions
+        .filter(({ themeId }) => themeId === theme.id)
+        .map((question) => ({ ...question, theme: theme.id })),
     }))
     .filter((theme) => theme.questions.length >= QUESTIONS_PER_ROUND);
 }

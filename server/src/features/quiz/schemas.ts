@@ -38,7 +38,11 @@ const themeFields = {
 };
 
 const questionSchema = z
-  .object({ id: z.uuid(), ...questionFields })
+  .object({
+    id: z.uuid(),
+    theme: z.uuid().describe('The id of the theme, as in an attempt.'),
+    ...questionFields,
+  })
   .meta({ id: 'QuizQuestion' });
 
 export const themeSchema = z

@@ -7,12 +7,8 @@ import {
 } from '../media/attachedAudio.js';
 import { media } from '../media/tables.js';
 import { describeJsonFile, type PackFile } from '../packs/packFiles.js';
-import {
-  findVerseRange,
-  getPassage,
-  getVerseId,
-  type QuranPassage,
-} from './quranText.js';
+import { findVerseRange, getPassage, type QuranPassage } from './passages.js';
+import { getVerseId } from './quranText.js';
 import { surahSchema, type Surah, type SurahSummary } from './schemas.js';
 import { surahs, verses } from './tables.js';
 

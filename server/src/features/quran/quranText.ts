@@ -17,13 +17,6 @@ export interface Verse {
   textFr: string;
 }
 
-export interface QuranPassage {
-  textAr: string;
-  textFr: string;
-  /** For example `Coran 2:255` or `Coran 112:1-4`. */
-  source: string;
-}
-
 /** French texts by verse id, such as `2:255`. */
 export type Translation = ReadonlyMap<string, string>;
 
@@ -48,8 +41,6 @@ interface QuranData {
 }
 
 const require = createRequire(import.meta.url);
-const REFERENCE_PATTERN = /^(\d{1,3}):(\d{1,3})(?:-(\d{1,3}))?$/;
-const FINAL_PUNCTUATION = /[.,;:!?…]$/;
 
 let cachedData: QuranData | undefined;
 
@@ -119,30 +110,6 @@ export function listVerses(surahNumber: number): readonly Verse[] {
   return getQuranData().versesBySurah.get(surahNumber) ?? [];
 }
 
-export function findVerseRange(reference: string): Verse[] | undefined {
-  const match = REFERENCE_PATTERN.exec(reference);
-  if (!match) return undefined;
-  const verses = listVerses(Number(match[1]));
-  const firstNumber = Number(match[2]);
-  const lastNumber = Number(match[3] ?? match[2]);
-  const isInRange =
-    firstNumber >= 1 &&
-    firstNumber <= lastNumber &&
-    lastNumber <= verses.length;
-  return isInRange ? verses.slice(firstNumber - 1, lastNumber) : undefined;
-}
-
-/** quran-json drops the final punctuation of each verse, closing guillemets included. */
-function joinTranslations(texts: string[]): string {
-  const text = texts.reduce((joined, next) => {
-    if (FINAL_PUNCTUATION.test(joined)) return `${joined} ${next}`;
-    return joined + (/^\p{Ll}/u.test(next) ? ', ' : '. ') + next;
-  });
-  if (FINAL_PUNCTUATION.test(text)) return text;
-  const hasOpenQuotation = text.lastIndexOf('«') > text.lastIndexOf('»');
-  return hasOpenQuotation ? `${text}\u00a0».` : `${text}.`;
-}
-
 export function getVerseId({
   surah,
   number,
@@ -153,37 +120,4 @@ export function getVerseId({
 /** The 6,236 verses, in order. */
 export function listAllVerses(): Verse[] {
   return [...getQuranData().versesBySurah.values()].flat();
-}
-
-/** Looks up `surah:verse` or `surah:first-last`; returns undefined when no such verses exist. */
-export function findPassage(
-  reference: string,
-  translation?: Translation,
-): QuranPassage | undefined {
-  const verses = findVerseRange(reference);
-  return (
-    verses && {
-      textAr: verses.map(({ textAr }) => textAr).join(' ۝ '),
-      textFr: joinTranslations(
-        verses.map(
-          (verse) => translation?.get(getVerseId(verse)) ?? verse.textFr,
-        ),
-      ),
-      source: `Coran ${reference}`,
-    }
-  );
-}
-
-/** Like `findPassage`, for references that are fixed in the code. */
-export function getPassage(
-  reference: string,
-  translation?: Translation,
-): QuranPassage {
-  const passage = findPassage(reference, translation);
-  if (!passage) {
-    throw new RangeError(
-      `reference must name existing verses as surah:verse or surah:first-last, received "${reference}"`,
-    );
-  }
-  return passage;
 }

@@ -1,5 +1,6 @@
 import { and, eq, gt } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
+import { DAY_MS } from '../../durations.js';
 import { ApiError } from '../../http/errors.js';
 import { addJob, type Job } from '../../jobs/job.js';
 import { sendMail } from '../../mail/sendMail.js';
@@ -25,7 +26,7 @@ export const sendInvitationJob: Job<{ userId: string }> = {
       .update(staffInvitations)
       .set({
         tokenHash: hashToken(token),
-        expiresAt: new Date(Date.now() + LIFETIME_DAYS * 24 * 60 * 60_000),
+        expiresAt: new Date(Date.now() + LIFETIME_DAYS * DAY_MS),
       })
       .where(eq(staffInvitations.userId, userId));
     if (!rowCount) return;

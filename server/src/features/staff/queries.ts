@@ -1,7 +1,8 @@
-import { and, eq, inArray, ne, notInArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, notInArray } from 'drizzle-orm';
 import type { z } from 'zod';
 import { getOnlyRow, type Database } from '../../db/database.js';
 import { getSqlState, UNIQUE_VIOLATION } from '../../db/errors.js';
+import { acquireAdvisoryLock } from '../../db/locks.js';
 import { createVersionConflictError } from '../../http/crud.js';
 import {
   ApiError,
@@ -114,9 +115,7 @@ export function updateStaffUser(
 ): Promise<StaffUser> {
   return db.transaction(async (transaction) => {
     // Without this lock, two editors could deactivate each other at the same time.
-    await transaction.execute(
-      sql`select pg_advisory_xact_lock(hashtext('staff_users'))`,
-    );
+    await acquireAdvisoryLock(transaction, 'staff_users');
     const previous = await getStaffUser(transaction, id);
     if (previous.version !== version) throw createVersionConflictError();
     const rows = await transaction

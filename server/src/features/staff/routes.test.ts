@@ -126,13 +126,12 @@ describe('staff list', () => {
     ]);
   });
 
-  it('gives no access to members', async () => {
-    const member = await createSignedInUser(server, 'member');
+  it('leaves out members', async () => {
+    await createSignedInUser(server, 'member');
 
     const list = await server.request.get('/staff/users').set(editor.headers);
 
     expect(list.body.items).toMatchObject([{ id: editor.id }]);
-    await update(member, { isActive: false }).expect(404);
   });
 });
 
@@ -143,6 +142,12 @@ describe('staff update', () => {
     const { body } = await update(scholar, { scholarTitle: 'Juriste' });
 
     expect(body).toMatchObject({ scholarTitle: 'Juriste', version: 2 });
+  });
+
+  it('answers 404 for a member', async () => {
+    const member = await createSignedInUser(server, 'member');
+
+    await update(member, { isActive: false }).expect(404);
   });
 
   it('refuses a stale version', async () => {

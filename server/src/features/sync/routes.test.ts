@@ -1,5 +1,6 @@
 import { beforeEach, expect, it } from 'vitest';
 import { createSignedInUser } from '../../../test/factories.js';
+import { waitUntilQueryBlocks } from '../../../test/locks.js';
 import { setUpTestServer } from '../../../test/testServer.js';
 import { MAX_RECORD_COUNT, saveChanges } from './queries.js';
 import { syncCounters } from './tables.js';
@@ -122,17 +123,7 @@ it('does not move the cursor past a write that has yet to commit', async () => {
     const changes = [createBookmark('1:1')];
     await saveChanges(transaction, member.id, 'bookmark', changes);
     laterPush = push([createBookmark('1:2')]).then();
-    await expect
-      .poll(
-        async () => {
-          const { rowCount } = await server.pool.query(
-            `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-          );
-          return rowCount;
-        },
-        { timeout: 10_000 },
-      )
-      .toBe(1);
+    await waitUntilQueryBlocks(server);
     return pull();
   });
   await laterPush;

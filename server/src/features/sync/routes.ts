@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { AddRoute } from '../../http/route.js';
+import { lockUser } from '../auth/users.js';
 import { listChanges, saveChanges } from './queries.js';
 import { changePageSchema, CHANGE_SCHEMAS, MAX_BATCH_SIZE } from './schemas.js';
 import { recordKind, type RecordKind } from './tables.js';
@@ -22,9 +23,10 @@ export function registerSyncRoutes(addRoute: AddRoute): void {
         items: z.array(CHANGE_SCHEMAS[kind]).max(MAX_BATCH_SIZE),
       }),
       handle: ({ db, caller, body }) =>
-        db.transaction((transaction) =>
-          saveChanges(transaction, caller.user.id, kind, body.items),
-        ),
+        db.transaction(async (transaction) => {
+          await lockUser(transaction, caller.user.id);
+          await saveChanges(transaction, caller.user.id, kind, body.items);
+        }),
     });
   }
 

@@ -3,6 +3,9 @@ import { z } from 'zod';
 /** In base64 characters. The longest will that the app's form accepts is below this. */
 export const MAX_CIPHERTEXT_LENGTH = 1_200_000;
 
+/** The largest PostgreSQL `integer`. */
+const MAX_REVISION = 2 ** 31 - 1;
+
 export const envelopeSchema = z
   .object({
     keyId: z.string().regex(/^[0-9a-f]{16}$/),
@@ -17,7 +20,10 @@ export const envelopeSchema = z
 export const changeSchema = z.object({
   changeId: z.uuid(),
   /** The revision that the change replaces: 0 for a member who never saved a will. */
-  baseRevision: z.int32().min(0),
+  baseRevision: z
+    .int()
+    .min(0)
+    .max(MAX_REVISION - 1),
 });
 
 export const revisionSchema = z.object({ revision: z.int() });
