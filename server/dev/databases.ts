@@ -69,10 +69,16 @@ export async function createDatabaseIfMissing(
   );
 }
 
+/** `WITH (FORCE)` is refused while an autovacuum worker is connected, which a plain DROP stops itself. */
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+  const name = getDatabaseName(databaseUrl);
   await queryMaintenanceDatabase(
     databaseUrl,
-    `drop database if exists ${name} with (force)`,
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [name],
+  );
+  await queryMaintenanceDatabase(
+    databaseUrl,
+    `drop database if exists ${pg.escapeIdentifier(name)}`,
   );
 }

@@ -1,7 +1,7 @@
 import { utimes } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, it } from 'vitest';
-import { deleteStaleUploadsJob } from '../../src/features/media/cleanup.js';
+import { deleteStaleUploadsJob } from '../../src/features/media/staleFiles.js';
 import { getUploadDirectory } from '../../src/http/uploads.js';
 import { setUpMailInbox } from '../mailInbox.js';
 import { setUpTestServer } from '../testServer.js';

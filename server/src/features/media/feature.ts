@@ -1,7 +1,7 @@
 import type { Feature } from '../feature.js';
-import { deleteOrphanFilesJob, deleteStaleUploadsJob } from './cleanup.js';
 import { registerRecordingRoutes } from './recordingRoutes.js';
 import { registerMediaRoutes } from './routes.js';
+import { deleteOrphanFilesJob, deleteStaleUploadsJob } from './staleFiles.js';
 
 export const mediaFeature: Feature = {
   registerRoutes(addRoute) {

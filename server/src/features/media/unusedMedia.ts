@@ -3,7 +3,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/database.js';
 import type { Job } from '../../jobs/job.js';
-import { deletePath, getGracePeriodCutoff } from './cleanup.js';
+import { deletePath, getGracePeriodCutoff } from './staleFiles.js';
 import { getPublicMediaDirectory } from './storage.js';
 import { media } from './tables.js';
 import { MEDIA_CLEANUP_JOB_NAME, UUID_PATTERN } from './usage.js';

@@ -3,7 +3,10 @@ import { eq, lt, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { DAY_MS } from '../../durations.js';
 import { addJob, type Job } from '../../jobs/job.js';
-import { deleteStaleEntries, getGracePeriodCutoff } from '../media/cleanup.js';
+import {
+  deleteStaleEntries,
+  getGracePeriodCutoff,
+} from '../media/staleFiles.js';
 import { deleteAttachment, getAttachmentDirectory } from './attachments.js';
 import { partnerRequests, type Attachment } from './tables.js';
 
