@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   createQuranHandlers,
   createSurah,
@@ -57,6 +57,16 @@ it('opens a surah from its own file alone', async () => {
   expect(server.requests.map(({ route }) => route)).not.toContain(
     'GET /quran/surahs/2',
   );
+});
+
+it('reads the file of a surah as soon as its row is touched', async () => {
+  const { adapters } = await renderWithPack();
+  const readText = jest.spyOn(adapters.fileSystem, 'readText');
+  const row = screen.getByRole('button', { name: /Nom 2/ });
+
+  await act(async () => fireEvent(row, 'pressIn'));
+
+  expect(readText).toHaveBeenCalledTimes(1);
 });
 
 it.each(['{', 'null', '{}'])(
