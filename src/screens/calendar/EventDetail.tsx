@@ -92,5 +92,5 @@ export function EventDetail({
 }
 
 const styles = StyleSheet.create({
-  dates: { marginBottom: spacing.xs },
+  dates: { marginBottom: spacing.xs, marginHorizontal: -spacing.sm },
 });
