@@ -26,12 +26,10 @@ function runStaffCreate(email) {
 it('creates an editor who can sign in with the printed password', async () => {
   const { stdout } = await runStaffCreate('Premier@oulfa.test');
 
-  const response = await server.request
-    .post('/staff/auth/signin')
-    .send({
-      email: 'premier@oulfa.test',
-      password: stdout.trim().split(' ').at(-1),
-    });
+  const response = await server.request.post('/staff/auth/signin').send({
+    email: 'premier@oulfa.test',
+    password: stdout.trim().split(' ').at(-1),
+  });
 
   expect(response.body.user.role).toBe('editor');
 });

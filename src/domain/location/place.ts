@@ -14,7 +14,10 @@ export interface Place extends Coordinates {
 /** A place from a location table, with the French names of its country and zone. */
 export type TablePlace = Place & Region;
 
-export function areValidCoordinates({ latitude, longitude }: Coordinates): boolean {
+export function areValidCoordinates({
+  latitude,
+  longitude,
+}: Coordinates): boolean {
   return Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180;
 }
 

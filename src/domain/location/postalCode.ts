@@ -32,7 +32,10 @@ export function isPostalCountryCode(
 }
 
 /** Returns the country to preselect for a search, or null if `place` is in one without a table. */
-export function guessPostalCountry(place: Place | null, deviceTimeZone: string): PostalCountryCode | null {
+export function guessPostalCountry(
+  place: Place | null,
+  deviceTimeZone: string,
+): PostalCountryCode | null {
   if (!place) return COUNTRY_BY_TIME_ZONE[deviceTimeZone] ?? 'FR';
   return isPostalCountryCode(place.countryCode) ? place.countryCode : null;
 }

@@ -9,7 +9,10 @@ import {
 
 function getStatus(place, method, isoNow) {
   const now = new Date(isoNow);
-  const days = listSurroundingDays({ ...place, method, asrSchool: 'standard' }, getDateInTimeZone(now, place.timeZone));
+  const days = listSurroundingDays(
+    { ...place, method, asrSchool: 'standard' },
+    getDateInTimeZone(now, place.timeZone),
+  );
   return getPrayerStatus(days, now);
 }
 

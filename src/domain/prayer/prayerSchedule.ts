@@ -23,7 +23,11 @@ export interface PrayerOccurrence extends PrayerTime {
 }
 
 /** Yesterday's Isha can fall after midnight, and the next prayer can be tomorrow's. */
-export type SurroundingDays = [yesterday: PrayerDay, today: PrayerDay, ...nextDays: PrayerDay[]];
+export type SurroundingDays = [
+  yesterday: PrayerDay,
+  today: PrayerDay,
+  ...nextDays: PrayerDay[],
+];
 
 export type DayPeriod = 'dawn' | 'day' | 'dusk' | 'night';
 
@@ -77,7 +81,10 @@ export function listOccurrences(days: PrayerDay[]): PrayerOccurrence[] {
   );
 }
 
-export function listSurroundingDays(parameters: PrayerParameters, today: IsoDate): SurroundingDays {
+export function listSurroundingDays(
+  parameters: PrayerParameters,
+  today: IsoDate,
+): SurroundingDays {
   return [
     calculatePrayerDay(parameters, addDays(today, -1)),
     calculatePrayerDay(parameters, today),
@@ -91,14 +98,23 @@ export function getLastPassedTime(days: SurroundingDays, now: Date): Date {
   return passed.at(-1)?.time ?? new Date(0);
 }
 
-export function getPrayerStatus(days: SurroundingDays, now: Date): PrayerStatus {
+export function getPrayerStatus(
+  days: SurroundingDays,
+  now: Date,
+): PrayerStatus {
   const [, today] = days;
   const occurrences = listOccurrences(days);
   const lastPassedTime = getLastPassedTime(days, now);
-  const lastPassed = occurrences.find(({ time }) => time.getTime() === lastPassedTime.getTime());
-  const nextPrayer = occurrences.find(({ prayer, time }) => prayer !== 'sunrise' && time > now);
+  const lastPassed = occurrences.find(
+    ({ time }) => time.getTime() === lastPassedTime.getTime(),
+  );
+  const nextPrayer = occurrences.find(
+    ({ prayer, time }) => prayer !== 'sunrise' && time > now,
+  );
   if (!nextPrayer) {
-    throw new Error(`days must extend past now, received ${today.date} and ${now.toISOString()}`);
+    throw new Error(
+      `days must extend past now, received ${today.date} and ${now.toISOString()}`,
+    );
   }
   return {
     today,
@@ -109,7 +125,10 @@ export function getPrayerStatus(days: SurroundingDays, now: Date): PrayerStatus 
   };
 }
 
-export function isAfterMidnight({ time, date }: Pick<PrayerOccurrence, 'time' | 'date'>, timeZone: string): boolean {
+export function isAfterMidnight(
+  { time, date }: Pick<PrayerOccurrence, 'time' | 'date'>,
+  timeZone: string,
+): boolean {
   return getDateInTimeZone(time, timeZone) > date;
 }
 

@@ -49,7 +49,10 @@ export function getDeviceTimeZone(): string {
 /** Tells whether the clocks of `timeZone` currently show the same time as the device. */
 export function isOnDeviceTime(timeZone: string): boolean {
   const now = new Date();
-  return formatTimeInTimeZone(now, timeZone) === formatTimeInTimeZone(now, getDeviceTimeZone());
+  return (
+    formatTimeInTimeZone(now, timeZone) ===
+    formatTimeInTimeZone(now, getDeviceTimeZone())
+  );
 }
 
 /** An old system can lack a recently created or renamed zone. */
