@@ -91,7 +91,7 @@ export const account = {
       'Vos données quittent ce téléphone. Vous les retrouverez en vous reconnectant.',
     unsentTitle: 'Des données n’ont pas été envoyées',
     unsentMessage:
-      'Certains changements ou envois en attente n’existent que sur ce téléphone. Ils seront perdus si vous vous déconnectez maintenant.',
+      'Certains changements ou envois en attente n’existent que sur ce téléphone. Ils seront perdus si vous vous déconnectez maintenant, sauf un testament, qui y reste chiffré.',
     unsentConfirm: 'Se déconnecter quand même',
     done: 'Déconnexion effectuée.',
   },
