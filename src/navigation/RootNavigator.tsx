@@ -118,6 +118,7 @@ export function RootNavigator({
       ref={navigationRef}
       theme={navigationTheme}
       initialState={initialState}
+      documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
       <ScreenStack
