@@ -7,7 +7,7 @@ import {
   type QuestionRow,
 } from '../src/features/questions/tables.js';
 
-const QUESTION_TEXT = 'Comment rattraper une prière oubliée ?';
+export const QUESTION_TEXT = 'Comment rattraper une prière oubliée ?';
 
 export function createQuestionInput(overrides: object = {}): object {
   return {
