@@ -3,14 +3,12 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import type { PostalCountryCode } from '../domain/location/postalCode';
 import { loadCityIndexes } from '../domain/location/searchCities';
 import {
   searchPlaces,
   type PlaceSearchResult,
 } from '../domain/location/searchPlaces';
-import { INDEXING_DELAY_MS } from './useSearchIndex';
 import { useServices } from './useServices';
 
 /** Searches the bundled tables: nothing that the user types leaves the phone. */
@@ -18,15 +16,6 @@ export function usePlaceSearch(
   input: string,
   countryCode: PostalCountryCode | null,
 ): UseQueryResult<PlaceSearchResult> {
-  const { reportError } = useServices();
-  useEffect(() => {
-    const timer = setTimeout(
-      () => void loadCityIndexes(countryCode).catch(reportError),
-      INDEXING_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [countryCode, reportError]);
-
   return useQuery({
     queryKey: ['placeSearch', countryCode, input],
     queryFn: () => searchPlaces(input, countryCode),
@@ -34,4 +23,12 @@ export function usePlaceSearch(
     staleTime: Infinity,
     gcTime: 0,
   });
+}
+
+/** Loads a search's tables while the keyboard opens, so that the first letter does not wait for them. */
+export function usePreloadPlaces(
+  countryCode: PostalCountryCode | null,
+): () => void {
+  const { reportError } = useServices();
+  return () => void loadCityIndexes(countryCode).catch(reportError);
 }

@@ -12,7 +12,7 @@ import type { TablePlace } from '../../domain/location/place';
 import { guessPostalCountry } from '../../domain/location/postalCode';
 import { getMethod } from '../../domain/prayer/prayerSettings';
 import { getDeviceTimeZone } from '../../domain/time/timeZone';
-import { usePlaceSearch } from '../../hooks/usePlaceSearch';
+import { usePlaceSearch, usePreloadPlaces } from '../../hooks/usePlaceSearch';
 import { usePrayerSettings } from '../../hooks/usePrayerTimes';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme';
@@ -50,6 +50,7 @@ export function LocationPicker({
     isError,
     isPlaceholderData,
   } = usePlaceSearch(input, countryCode);
+  const preloadPlaces = usePreloadPlaces(countryCode);
   const places = result?.status === 'found' ? result.places : [];
   const selectedPlace =
     places.length === 1
@@ -73,6 +74,7 @@ export function LocationPicker({
       <View style={styles.fields}>
         <CountryField countryCode={countryCode} onChange={setCountryCode} />
         <TextField
+          onFocus={preloadPlaces}
           ref={inputRef}
           label={t(
             countryCode ? 'prayer.location.query' : 'prayer.location.cityQuery',
