@@ -2,7 +2,6 @@ import type { InitialState } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
@@ -14,7 +13,6 @@ import {
 import { CrashScreen } from './components/CrashScreen';
 import { Toast } from './components/Toast';
 import { ServicesContext } from './hooks/useServices';
-import { i18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/createServices';
 import { colors } from './theme';
@@ -47,26 +45,24 @@ export function App({
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialMetrics}>
-        <I18nextProvider i18n={i18n}>
-          <ThemeProvider theme={paperTheme}>
-            <ServicesContext value={services}>
-              <QueryClientProvider client={services.queryClient}>
-                <ErrorBoundary
-                  FallbackComponent={CrashScreen}
-                  onError={services.reportError}
-                >
-                  {isLoaded && (
-                    <RootNavigator
-                      initialState={initialNavigationState}
-                      launchUrl={launchUrl}
-                    />
-                  )}
-                  <Toast />
-                </ErrorBoundary>
-              </QueryClientProvider>
-            </ServicesContext>
-          </ThemeProvider>
-        </I18nextProvider>
+        <ThemeProvider theme={paperTheme}>
+          <ServicesContext value={services}>
+            <QueryClientProvider client={services.queryClient}>
+              <ErrorBoundary
+                FallbackComponent={CrashScreen}
+                onError={services.reportError}
+              >
+                {isLoaded && (
+                  <RootNavigator
+                    initialState={initialNavigationState}
+                    launchUrl={launchUrl}
+                  />
+                )}
+                <Toast />
+              </ErrorBoundary>
+            </QueryClientProvider>
+          </ServicesContext>
+        </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

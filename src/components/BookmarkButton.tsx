@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { BookmarkTarget } from '../domain/records/memberRecord';
 import { useBookmark } from '../hooks/useBookmarks';
+import { t } from '../i18n';
 import { IconButton } from './ui';
 
 const ACTIVE_COLORS = {
@@ -23,7 +23,6 @@ export function BookmarkButton({
   title,
   variant = 'plain',
 }: BookmarkButtonProps): ReactElement {
-  const { t } = useTranslation();
   const { isBookmarked, toggleBookmark } = useBookmark(targetType, targetId);
   const action = t(
     isBookmarked ? 'bookmarkButton.remove' : 'bookmarkButton.add',

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../i18n';
 import { colors } from '../theme';
 import { EmptyState } from './ui';
 
 export function CrashScreen({
   resetErrorBoundary,
 }: FallbackProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <View style={styles.screen}>
       <EmptyState

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { DownloadRequest } from '../domain/downloads/download';
 import { isInProgress } from '../domain/downloads/downloadState';
+import { t } from '../i18n';
 import { DownloadProgressButton } from './DownloadProgressButton';
 import { IconButton } from './ui';
 import { DOWNLOAD_APPEARANCES, useDownloadControl } from './useDownloadControl';
@@ -20,7 +20,6 @@ export function DownloadButton({
   title,
   variant = 'plain',
 }: DownloadButtonProps): ReactElement {
-  const { t } = useTranslation();
   const { status, onPress, removalSheet } = useDownloadControl(requests, title);
   const isOnDark = variant === 'onDark' || variant === 'onImage';
 

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from '../i18n';
 import { EmptyState } from './ui';
 
 export function NoResults(): ReactElement {
-  const { t } = useTranslation();
   return (
     <EmptyState
       icon="magnify"

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNotificationPermissions } from '../hooks/useNotificationPermissions';
 import { useServices } from '../hooks/useServices';
+import { t } from '../i18n';
 import { Notice } from './ui';
 
 /** Asks for the permission, or leads to the system's settings once it was refused. */
@@ -10,7 +10,6 @@ export function NotificationPermissionNotice({
 }: {
   onRequested?: () => void;
 }): ReactElement | null {
-  const { t } = useTranslation();
   const { adapters, reportError } = useServices();
   const { permissions, requestPermission } = useNotificationPermissions();
   if (!permissions || permissions.display === 'granted') return null;

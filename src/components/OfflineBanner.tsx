@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { QueryState } from '../hooks/QueryState';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { t } from '../i18n';
 import { formatUpdateTime } from '../i18n/formatDate';
 import { OfflineError } from '../services/api/ApiError';
 import { Notice } from './ui';
@@ -14,7 +14,6 @@ interface OfflineBannerProps {
 export function OfflineBanner({
   query: { data, error, dataUpdatedAt },
 }: OfflineBannerProps): ReactElement | null {
-  const { t } = useTranslation();
   const isOffline = !useIsOnline() || error instanceof OfflineError;
   if (data === undefined || (!isOffline && !error)) return null;
   const time = formatUpdateTime(new Date(dataUpdatedAt));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { OutboxStatus } from '../hooks/useOutboxEntries';
+import { t } from '../i18n';
 import { Badge } from './ui';
 
 export function OutboxBadge({
@@ -8,7 +8,6 @@ export function OutboxBadge({
 }: {
   status: OutboxStatus;
 }): ReactElement {
-  const { t } = useTranslation();
   return (
     <Badge
       label={t(`outbox.status.${status}`)}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { t } from '../i18n';
 import { OfflineError } from '../services/api/ApiError';
 import { colors, spacing } from '../theme';
 import { AppText } from './ui';
@@ -15,7 +15,6 @@ export function PagedListFooter({
   list: { data = [], error, isLoadingMore },
   offlineMessage,
 }: PagedListFooterProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <View style={styles.footer}>
       {isLoadingMore && (

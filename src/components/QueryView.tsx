@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { QueryState } from '../hooks/QueryState';
+import { t } from '../i18n';
 import { getErrorMessage, OfflineError } from '../services/api/ApiError';
 import { EmptyState, ListSkeleton } from './ui';
 
@@ -16,7 +16,6 @@ export function QueryPlaceholder({
   skeleton = <ListSkeleton />,
   isCompact,
 }: QueryPlaceholderProps): ReactElement {
-  const { t } = useTranslation();
   if (!error) return skeleton;
   const isOffline = error instanceof OfflineError;
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../hooks/useServices';
+import { t } from '../i18n';
 import { ConfirmSheet, type SheetVisibilityProps } from './ui';
 
 interface RemoveDownloadSheetProps extends SheetVisibilityProps {
@@ -13,7 +13,6 @@ export function RemoveDownloadSheet({
   title,
   ...visibilityProps
 }: RemoveDownloadSheetProps): ReactElement {
-  const { t } = useTranslation();
   const { downloads } = useServices();
   return (
     <ConfirmSheet

@@ -1,6 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { DownloadRequest } from '../domain/downloads/download';
@@ -9,6 +8,7 @@ import {
   getDownloadState,
   type DownloadState,
 } from '../domain/downloads/downloadState';
+import { t } from '../i18n';
 import type { DownloadsState } from '../store/downloadsStore';
 import { useServices } from './useServices';
 
@@ -36,7 +36,6 @@ export function useDownloadProgress(requests: DownloadRequest[]): number {
 
 /** Null when there is nothing to report: `requests` are not requested, or up to date. */
 export function useDownloadCaption(requests: DownloadRequest[]): string | null {
-  const { t } = useTranslation();
   const { status, failure, failedCount } = useDownloadState(requests);
   const percent = useDownloadProgress(requests);
   if (status === 'none' || status === 'downloaded') return null;

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { t } from '../i18n';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
 
 /** Opens an https, mailto, tel or `oulfa://` URL, and tells the user when no app handles it. */
 export function useOpenUrl(): (url: string) => void {
-  const { t } = useTranslation();
   const { adapters } = useServices();
   const showToast = useToast();
   return (url) => {

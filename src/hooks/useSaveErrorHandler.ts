@@ -1,11 +1,10 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from '../i18n';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
 
 /** Returns the handler of an action that the device's storage or keychain refused. */
 export function useSaveErrorHandler(): (error: unknown) => void {
-  const { t } = useTranslation();
   const { reportError } = useServices();
   const showToast = useToast();
   return useCallback(
@@ -13,6 +12,6 @@ export function useSaveErrorHandler(): (error: unknown) => void {
       reportError(error);
       showToast(t('common.errors.saveFailed'));
     },
-    [reportError, showToast, t],
+    [reportError, showToast],
   );
 }

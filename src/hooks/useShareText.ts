@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from '../i18n';
 import type { Sharing } from '../platform/sharing';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
@@ -6,7 +6,6 @@ import { useToast } from './useToast';
 type SharedText = Parameters<Sharing['shareText']>[0];
 
 export function useShareText(): (content: SharedText) => void {
-  const { t } = useTranslation();
   const { adapters, reportError } = useServices();
   const showToast = useToast();
   return (content) => {

@@ -1,7 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { fr } from './fr';
 
 declare module 'i18next' {
@@ -10,9 +9,9 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = createInstance();
+const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: 'fr',
   resources: { fr: { translation: fr } },
   initAsync: false,
@@ -20,5 +19,5 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-/** Translates outside React. Components call `useTranslation`. */
+/** Components call it directly: the language never changes at run time, so none needs to subscribe. */
 export const t = i18n.t;

@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MiniPlayer } from '../components/player/MiniPlayer';
 import { AppText, Icon, Touchable } from '../components/ui';
+import { t } from '../i18n';
 import { colors, radii, shadows, spacing } from '../theme';
 import { TABS } from './tabs';
 import type { TabName } from './types';
@@ -14,7 +14,6 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <View style={styles.dock}>
       <MiniPlayer onOpen={() => navigation.navigate('Player')} />

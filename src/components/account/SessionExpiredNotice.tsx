@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import { Notice } from '../ui';
 
 /** Shows nothing unless the server has refused the session. */
 export function SessionExpiredNotice(): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   if (useSession().status !== 'expired') return null;
   return (

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import { ConfirmSheet } from '../ui';
 
 /** Asks the user to sign in again, once per refused session and launch. */
 export function SessionExpiredSheet(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isExpired = useSession().status === 'expired';
   const [isVisible, setIsVisible] = useState(false);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { t } from '../../i18n';
 import { Button, EmptyState, type IconName } from '../ui';
 
 interface SignedOutStateProps {
@@ -14,7 +14,6 @@ interface SignedOutStateProps {
 
 /** What a visitor sees in place of members-only content. Signing in returns to the same screen. */
 export function SignedOutState(props: SignedOutStateProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <EmptyState

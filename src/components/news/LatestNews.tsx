@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLatestNews } from '../../hooks/useNews';
+import { t } from '../../i18n';
 import { OfflineBanner } from '../OfflineBanner';
 import { QueryView } from '../QueryView';
 import { EmptyState, ListGroup, SectionHeader } from '../ui';
@@ -10,7 +10,6 @@ import { NewsRow } from './NewsRow';
 const ITEM_COUNT = 5;
 
 export function LatestNews(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useLatestNews();
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
 import { formatRelativeDate } from '../../i18n/formatDate';
 import type { NewsItem } from '../../services/queries/newsQueries';
 import { spacing } from '../../theme';
@@ -16,7 +16,6 @@ export function NewsByline({
   item: { category, publishedAt },
   formatPublicationDate = formatRelativeDate,
 }: NewsBylineProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <View style={styles.byline}>
       <Badge

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { MainPackId } from '../../domain/packs/packId';
+import { t } from '../../i18n';
 import { PackRow } from './PackRow';
 
 const ICONS = {
@@ -11,6 +11,5 @@ const ICONS = {
 } as const;
 
 export function MainPackRow({ id }: { id: MainPackId }): ReactElement {
-  const { t } = useTranslation();
   return <PackRow id={id} title={t(`packs.names.${id}`)} icon={ICONS[id]} />;
 }

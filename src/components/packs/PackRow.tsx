@@ -1,5 +1,4 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   sumFileSizes,
@@ -8,6 +7,7 @@ import {
 import type { PackId } from '../../domain/packs/packId';
 import { useDownloadCaption, useDownloadState } from '../../hooks/useDownloads';
 import { usePack } from '../../hooks/usePack';
+import { t } from '../../i18n';
 import { formatFileSize } from '../../i18n/formatQuantity';
 import { OfflineError } from '../../services/api/ApiError';
 import { colors, MIN_TOUCH_SIZE } from '../../theme';
@@ -24,7 +24,6 @@ interface PackRowProps {
 
 /** A pack with its size and state, and the buttons that download, update and delete it. */
 export function PackRow({ id, ...rowProps }: PackRowProps): ReactElement {
-  const { t } = useTranslation();
   const { data: request, error, refetch } = usePack(id, rowProps.title);
   if (request) return <AvailablePackRow {...rowProps} request={request} />;
   if (!error) return <ListRow {...rowProps} subtitle={t('common.loading')} />;
@@ -50,7 +49,6 @@ function AvailablePackRow({
   request,
   ...rowProps
 }: Omit<PackRowProps, 'id'> & { request: DownloadRequest }): ReactElement {
-  const { t } = useTranslation();
   const { id, title, files } = request;
   const { status } = useDownloadState([request]);
   const caption = useDownloadCaption([request]);

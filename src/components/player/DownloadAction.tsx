@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { DownloadRequest } from '../../domain/downloads/download';
 import { isInProgress } from '../../domain/downloads/downloadState';
 import { useDownloadProgress } from '../../hooks/useDownloads';
+import { t } from '../../i18n';
 import type { IconName } from '../ui';
 import {
   DOWNLOAD_APPEARANCES,
@@ -23,7 +23,6 @@ export function DownloadAction({
   request,
   children,
 }: DownloadActionProps): ReactElement {
-  const { t } = useTranslation();
   const { status, onPress, removalSheet } = useDownloadControl(
     [request],
     request.title,

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { getProgressRatio } from '../../domain/player/playbackRules';
@@ -11,6 +10,7 @@ import {
 } from '../../domain/player/track';
 import { usePlayback, useQueue } from '../../hooks/usePlayer';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { formatDuration } from '../../i18n/formatQuantity';
 import { isProblemStatus } from '../../store/playerStores';
 import { ANIMATION_DURATION_MS, colors, radii, spacing } from '../../theme';
@@ -46,7 +46,6 @@ function MiniPlayerBar({
   track: Track;
   onOpen: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
   const { player } = useServices();
   const { width } = useWindowDimensions();
   const duration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
@@ -122,7 +121,6 @@ function MiniPlayerBar({
 }
 
 function MiniPlayerCaption({ track }: { track: Track }): ReactElement {
-  const { t } = useTranslation();
   const hasProblem = usePlayback(({ status }) => isProblemStatus(status));
   const caption = usePlayback(({ status, positionSec, durationSec }) => {
     if (isProblemStatus(status)) return t(`player.status.${status}`);
@@ -146,7 +144,6 @@ function MiniPlayerCaption({ track }: { track: Track }): ReactElement {
 }
 
 function MiniPlayerProgress(): ReactElement {
-  const { t } = useTranslation();
   const ratio = usePlayback(({ positionSec, durationSec }) =>
     getProgressRatio(positionSec, durationSec),
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsPlayable } from '../../hooks/usePlayer';
+import { t } from '../../i18n';
 import { Notice } from '../ui';
 
 /** Shown offline, when the file at `mediaUrl` is not downloaded. */
@@ -9,7 +9,6 @@ export function OnlineOnlyNotice({
 }: {
   mediaUrl: string;
 }): ReactElement | null {
-  const { t } = useTranslation();
   if (useIsPlayable(mediaUrl)) return null;
   return (
     <Notice

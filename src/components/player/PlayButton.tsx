@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isSameTrack, type Track } from '../../domain/player/track';
 import { useIsPlayable, useTrackStatus } from '../../hooks/usePlayer';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
+import { t } from '../../i18n';
 import { Button, IconButton } from '../ui';
 
 interface PlayButtonProps {
@@ -29,7 +29,6 @@ export function PlayButton({
   label,
   onPlay,
 }: PlayButtonProps): ReactElement {
-  const { t } = useTranslation();
   const { player } = useServices();
   const showToast = useToast();
   const { isPlaying } = useTrackStatus(track);

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePlayback } from '../../hooks/usePlayer';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { isActiveStatus } from '../../store/playerStores';
 import { IconButton } from '../ui';
 
@@ -12,7 +12,6 @@ type PlayPauseButtonProps = Omit<
 
 /** Acts on the current track, whichever it is. */
 export function PlayPauseButton(props: PlayPauseButtonProps): ReactElement {
-  const { t } = useTranslation();
   const { player } = useServices();
   const action = usePlayback(({ status }) =>
     isActiveStatus(status) ? 'pause' : 'play',

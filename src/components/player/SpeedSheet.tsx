@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   PLAYBACK_RATES,
   type RateCategory,
 } from '../../domain/player/playbackRules';
 import { usePlaybackRate } from '../../hooks/usePlayer';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { formatDecimal } from '../../i18n/formatQuantity';
 import { OptionSheet, type SheetVisibilityProps } from '../ui';
 
@@ -17,7 +17,6 @@ export function SpeedSheet({
   category,
   ...sheetProps
 }: SheetVisibilityProps & { category: RateCategory }): ReactElement {
-  const { t } = useTranslation();
   const { rateStore } = useServices().player;
   return (
     <OptionSheet

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Track } from '../../domain/player/track';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
+import { t } from '../../i18n';
 import { formatDuration } from '../../i18n/formatQuantity';
 import { spacing } from '../../theme';
 import { AppText, ProgressBar } from '../ui';
@@ -13,7 +13,6 @@ export function TrackProgress({
 }: {
   track: Track;
 }): ReactElement | null {
-  const { t } = useTranslation();
   const { state, ratio, remainingSec } = useTrackProgress(track);
   if (state !== 'inProgress') return null;
   return (

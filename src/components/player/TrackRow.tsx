@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Track } from '../../domain/player/track';
 import { useDownloadCaption } from '../../hooks/useDownloads';
 import { useIsPlayable, useTrackStatus } from '../../hooks/usePlayer';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
+import { t } from '../../i18n';
 import { formatDuration } from '../../i18n/formatQuantity';
 import { colors, spacing } from '../../theme';
 import { AppText, Icon, ProgressBar, Touchable } from '../ui';
@@ -27,7 +27,6 @@ export function TrackRow({
   onPress,
   actions,
 }: TrackRowProps): ReactElement {
-  const { t } = useTranslation();
   const { isCurrent, isPlaying } = useTrackStatus(track);
   const { state, ratio, remainingSec } = useTrackProgress(track);
   const isPlayable = useIsPlayable(track.mediaUrl);

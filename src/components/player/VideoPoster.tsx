@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Track } from '../../domain/player/track';
 import { useIsPlayable } from '../../hooks/usePlayer';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
+import { t } from '../../i18n';
 import type { PlaybackStatus } from '../../store/playerStores';
 import { colors, radii, spacing } from '../../theme';
 import { AppText, Cover, ProgressBar, Touchable } from '../ui';
@@ -23,7 +23,6 @@ export function VideoPoster({
   status,
   onPress,
 }: VideoPosterProps): ReactElement {
-  const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const { state, ratio } = useTrackProgress(track);
   const availability = useIsPlayable(track.mediaUrl) ? null : 'unavailable';

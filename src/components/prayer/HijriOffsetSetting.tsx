@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   MAX_HIJRI_OFFSET_DAYS,
   toHijriDate,
 } from '../../domain/hijri/hijriDate';
 import { usePrayerSettings, useToday } from '../../hooks/usePrayerTimes';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { formatHijriDate } from '../../i18n/formatDay';
 import { formatSignedNumber } from '../../i18n/formatPrayer';
 import { AppText, ListGroup } from '../ui';
@@ -13,7 +13,6 @@ import { StepperRow } from './StepperRow';
 
 /** The one offset that Home, the prayer times and the calendar share. */
 export function HijriOffsetSetting(): ReactElement {
-  const { t } = useTranslation();
   const { prayerSettingsStore } = useServices();
   const offsetDays = usePrayerSettings((settings) => settings.hijriOffsetDays);
   const today = useToday();

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { PrayerParameters } from '../../domain/prayer/calculatePrayerTimes';
 import type { PrayerStatus } from '../../domain/prayer/prayerSchedule';
+import { t } from '../../i18n';
 import { formatPrayerTime } from '../../i18n/formatPrayer';
 import {
   heroGradients,
@@ -27,7 +27,6 @@ export function PrayerCard({
   status,
   children,
 }: PrayerCardProps): ReactElement {
-  const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const { today, nextPrayer, nextPrayerDay, period, lastPassedTime } = status;
   return (

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { countMinutesUntil } from '../../domain/prayer/prayerSchedule';
 import { useClockValue } from '../../hooks/useClockValue';
+import { t } from '../../i18n';
 import { AppText } from '../ui';
 
 /** Subscribes to the clock itself, so that a tick renders nothing else. */
 export function PrayerCountdown({ time }: { time: Date }): ReactElement {
-  const { t } = useTranslation();
   const minuteCount = useClockValue((now) => countMinutesUntil(time, now));
   const hours = Math.floor(minuteCount / 60);
   const minutes = minuteCount % 60;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { QueryState } from '../../hooks/QueryState';
+import { t } from '../../i18n';
 import { QueryView } from '../QueryView';
 import {
   EmptyState,
@@ -23,7 +23,6 @@ export function ContentPlaceholder({
   query,
   reason,
 }: ContentPlaceholderProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Screen>
       <ScreenHeader title={title} />

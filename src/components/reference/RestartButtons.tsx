@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from '../../i18n';
 import { Button, screenStyles } from '../ui';
 
 interface RestartButtonsProps {
@@ -13,7 +13,6 @@ export function RestartButtons({
   restartLabel,
   onRestart,
 }: RestartButtonsProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { AppText, Card, Icon } from '../ui';
 
@@ -17,7 +17,6 @@ export function StepButtons<Item>({
   onSelect,
   ...neighbours
 }: StepButtonsProps<Item>): ReactElement[] {
-  const { t } = useTranslation();
   return (['previous', 'next'] as const).map((direction) => {
     const item = neighbours[direction];
     if (item === undefined) return <View key={direction} style={styles.slot} />;

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from '../../i18n';
 import { Badge } from './Badge';
 import { EmptyState } from './EmptyState';
 import type { IconName } from './Icon';
@@ -16,7 +16,6 @@ export function ComingSoonSheet({
   message,
   ...sheetProps
 }: ComingSoonProps & SheetVisibilityProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Sheet title={t('common.comingSoon')} isTitleHidden {...sheetProps}>
       <EmptyState
@@ -36,7 +35,6 @@ export function ComingSoonRow({
   icon,
   message,
 }: ComingSoonProps & { title: string }): ReactElement {
-  const { t } = useTranslation();
   const [isNoticeVisible, setIsNoticeVisible] = useState(false);
   return (
     <>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from '../../i18n';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet, type SheetVisibilityProps } from './Sheet';
@@ -22,7 +22,6 @@ export function ConfirmSheet({
   onConfirm,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Sheet {...sheetProps}>
       <AppText color="textSecondary" align="center">

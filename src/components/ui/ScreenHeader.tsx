@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -23,7 +23,6 @@ export function ScreenHeader({
   backIcon = 'chevron-left',
   variant = 'surface',
 }: ScreenHeaderProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnLight = variant === 'surface';
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { t } from '../../i18n';
 import { colors, radii, spacing, textVariants } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -16,7 +16,6 @@ export function SearchField({
   label,
   ...inputProps
 }: SearchFieldProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <View style={styles.field}>
       <Icon name="magnify" color={colors.textSecondary} />

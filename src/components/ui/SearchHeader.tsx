@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { t } from '../../i18n';
 import { IconButton } from './IconButton';
 import { screenStyles } from './ScreenBody';
 import { ScreenHeader } from './ScreenHeader';
@@ -20,7 +20,6 @@ export function SearchHeader({
   searchText,
   onSearchTextChange,
 }: SearchHeaderProps): ReactElement {
-  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
 
   function toggleSearch(): void {

@@ -1,5 +1,4 @@
 import { useId, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -9,6 +8,7 @@ import {
 } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../i18n';
 import { ANIMATION_DURATION_MS, colors, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { PresentedSheet, useCanPresent } from './sheetPresentation';
@@ -47,7 +47,6 @@ function SheetModal({
   isScrollable = true,
   children,
 }: SheetProps): ReactElement {
-  const { t } = useTranslation();
   const id = useId();
   const canPresent = useCanPresent(id);
   const insets = useSafeAreaInsets();

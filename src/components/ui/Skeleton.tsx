@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { t } from '../../i18n';
 import { colors, radii, spacing } from '../../theme';
 import { ListGroup } from './ListGroup';
 
@@ -25,7 +25,6 @@ export function ListSkeleton({
   rowCount = 5,
   coverSize = 76,
 }: ListSkeletonProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')}>
       <ListGroup>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -23,7 +23,6 @@ export function Stepper({
   step = 1,
   onChange,
 }: StepperProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <View style={styles.stepper}>
       <IconButton

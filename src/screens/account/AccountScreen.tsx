@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SessionExpiredNotice } from '../../components/account/SessionExpiredNotice';
 import { SignedOutState } from '../../components/account/SignedOutState';
 import {
@@ -13,6 +12,7 @@ import {
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { useToast } from '../../hooks/useToast';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { ProfileCard } from './ProfileCard';
 import { SignOutSheet } from './SignOutSheet';
@@ -21,7 +21,6 @@ import { SyncStatusRow } from './SyncStatusRow';
 export function AccountScreen({
   navigation,
 }: ScreenProps<'Account'>): ReactElement {
-  const { t } = useTranslation();
   const { session, recordSync } = useServices();
   const { status, user } = useSession();
   const showToast = useToast();

@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Screen, ScreenBody, ScreenHeader } from '../../components/ui';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import { NameField } from './fields';
 import { FormIntroduction } from './FormIntroduction';
 import { SubmitButton } from './SubmitButton';
 import { useCloseWithToast } from './useCloseWithToast';
 
 export function ChangeNameScreen(): ReactElement {
-  const { t } = useTranslation();
   const { session } = useServices();
   const { user } = useSession();
   const closeWithToast = useCloseWithToast();

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Screen, ScreenBody, ScreenHeader } from '../../components/ui';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { PasswordField } from './fields';
 import { FormIntroduction } from './FormIntroduction';
 import { SubmitButton } from './SubmitButton';
 import { useCloseWithToast } from './useCloseWithToast';
 
 export function ChangePasswordScreen(): ReactElement {
-  const { t } = useTranslation();
   const { api } = useServices();
   const closeWithToast = useCloseWithToast();
   const form = useForm({ defaultValues: { password: '', newPassword: '' } });

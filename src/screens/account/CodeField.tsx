@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText, FieldMessage } from '../../components/ui';
 import { CODE_LENGTH, extractCode } from '../../domain/account/credentials';
+import { t } from '../../i18n';
 import { colors, radii, spacing } from '../../theme';
 import type { SignInValues } from './signInSteps';
 
@@ -17,7 +17,6 @@ export function CodeField({
   control,
   onComplete,
 }: CodeFieldProps): ReactElement {
-  const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const {
     field: { ref, value, onChange },

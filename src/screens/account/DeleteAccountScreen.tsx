@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import {
   ListGroup,
@@ -12,6 +11,7 @@ import {
 } from '../../components/ui';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { PasswordField } from './fields';
 import { SubmitButton } from './SubmitButton';
 import { useCloseWithToast } from './useCloseWithToast';
@@ -24,7 +24,6 @@ const DELETED_DATA = [
 ] as const;
 
 export function DeleteAccountScreen(): ReactElement {
-  const { t } = useTranslation();
   const { session } = useServices();
   const closeWithToast = useCloseWithToast();
   const form = useForm({ defaultValues: { password: '' } });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { CodeField } from './CodeField';
 import { EmailField, PasswordField } from './fields';
 import { FormIntroduction } from './FormIntroduction';
@@ -10,7 +10,6 @@ import type { StepProps } from './signInSteps';
 import { SubmitButton } from './SubmitButton';
 
 export function RequestResetForm({ form, openStep }: StepProps): ReactElement {
-  const { t } = useTranslation();
   const { api } = useServices();
   const submit = useFormSubmit(form, { email: 'email' }, async ({ email }) => {
     await api.post('/auth/password-reset', { body: { email } });
@@ -42,7 +41,6 @@ export function ConfirmResetForm({
   form,
   completeSignIn,
 }: StepProps): ReactElement {
-  const { t } = useTranslation();
   const { api } = useServices();
   const { control } = form;
   const email = form.getValues('email').trim();

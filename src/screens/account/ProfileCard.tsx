@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MemberAvatar } from '../../components/account/MemberAvatar';
 import { HeroCard } from '../../components/HeroCard';
 import { AppText } from '../../components/ui';
+import { t } from '../../i18n';
 import { formatDate } from '../../i18n/formatDate';
 import type { SessionUser } from '../../store/sessionStore';
 import { spacing } from '../../theme';
 
 export function ProfileCard({ user }: { user: SessionUser }): ReactElement {
-  const { t } = useTranslation();
   const date = formatDate(new Date(user.createdAt), 'MMMM yyyy');
   return (
     <HeroCard>

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button } from '../../components/ui';
 import { useToast } from '../../hooks/useToast';
+import { t } from '../../i18n';
 import { getErrorMessage } from '../../services/api/ApiError';
 import { MIN_TOUCH_SIZE } from '../../theme';
 
@@ -14,7 +14,6 @@ export function ResendCodeButton({
 }: {
   sendCode: () => Promise<unknown>;
 }): ReactElement {
-  const { t } = useTranslation();
   const showToast = useToast();
   // Clock times, not a counter: timers stop while the user is in the mail app.
   const [sentAt, setSentAt] = useState(Date.now);

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/ui';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { EmailField, PasswordField } from './fields';
 import { FormIntroduction } from './FormIntroduction';
@@ -16,7 +16,6 @@ export function SignInForm({
   openStep,
   completeSignIn,
 }: StepProps): ReactElement {
-  const { t } = useTranslation();
   const { api } = useServices();
   const { control } = form;
   const submit = useFormSubmit(

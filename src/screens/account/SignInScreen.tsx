@@ -1,10 +1,10 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Screen, ScreenBody, ScreenHeader } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { ConfirmResetForm, RequestResetForm } from './PasswordResetForms';
 import { SignInForm } from './SignInForm';
@@ -30,7 +30,6 @@ export function SignInScreen({
   navigation,
   route,
 }: ScreenProps<'SignIn'>): ReactElement {
-  const { t } = useTranslation();
   const { session } = useServices();
   const { user } = useSession();
   const closeWithToast = useCloseWithToast();

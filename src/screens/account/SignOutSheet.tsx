@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, type SheetVisibilityProps } from '../../components/ui';
+import { t } from '../../i18n';
 
 interface SignOutSheetProps extends SheetVisibilityProps {
   hasUnsentData: boolean;
@@ -11,7 +11,6 @@ export function SignOutSheet({
   hasUnsentData,
   ...props
 }: SignOutSheetProps): ReactElement {
-  const { t } = useTranslation();
   const texts = hasUnsentData
     ? {
         title: t('account.signOut.unsentTitle'),

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { CodeField } from './CodeField';
 import { EmailField, NameField, PasswordField } from './fields';
 import { FormIntroduction } from './FormIntroduction';
@@ -11,7 +11,6 @@ import { StepLink } from './StepLink';
 import { SubmitButton } from './SubmitButton';
 
 export function SignUpForm({ form, openStep }: StepProps): ReactElement {
-  const { t } = useTranslation();
   const { api } = useServices();
   const { control } = form;
   const submit = useFormSubmit(
@@ -64,7 +63,6 @@ export function VerifyEmailForm({
   form,
   completeSignIn,
 }: StepProps): ReactElement {
-  const { t } = useTranslation();
   const { api } = useServices();
   const body = toSignUpBody(form.getValues());
   const submit = useFormSubmit(form, { code: 'code' }, ({ code }) =>

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ListRow } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 
 export function SyncStatusRow(): ReactElement {
-  const { t } = useTranslation();
   const { memberRecords } = useServices();
   const isPending = useStore(
     memberRecords.store,

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FormTextField, IconButton } from '../../components/ui';
 import {
   isEmailPlausible,
   MIN_PASSWORD_LENGTH,
 } from '../../domain/account/credentials';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 
 interface FieldProps<Values extends FieldValues> {
@@ -28,7 +28,6 @@ export function NameField<Values extends FieldValues>({
   isLast,
   ...props
 }: FieldProps<Values>): ReactElement {
-  const { t } = useTranslation();
   return (
     <FormTextField
       {...props}
@@ -49,7 +48,6 @@ export function EmailField<Values extends FieldValues>({
   isLast,
   ...props
 }: FieldProps<Values>): ReactElement {
-  const { t } = useTranslation();
   return (
     <FormTextField
       {...props}
@@ -75,7 +73,6 @@ export function PasswordField<Values extends FieldValues>({
   isNew = false,
   ...props
 }: FieldProps<Values> & { label: string; isNew?: boolean }): ReactElement {
-  const { t } = useTranslation();
   const [isRevealed, setIsRevealed] = useState(false);
   const count = MIN_PASSWORD_LENGTH;
   function validateLength(password: string): true | string {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/ui';
+import { t } from '../../i18n';
 import type { ArabicLetter } from '../../services/queries/referenceQueries';
 import { GlyphGrid, GlyphTile } from './GlyphTile';
 
@@ -10,7 +10,6 @@ export function AlphabetGrid({
 }: {
   letters: ArabicLetter[];
 }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <>

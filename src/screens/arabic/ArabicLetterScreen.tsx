@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HeroCard } from '../../components/HeroCard';
 import { PlayButton } from '../../components/player/PlayButton';
@@ -23,6 +22,7 @@ import {
   LETTER_POSITIONS,
 } from '../../domain/arabic/letterForms';
 import { useArabicContent } from '../../hooks/useArabic';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import type { ArabicLetter } from '../../services/queries/referenceQueries';
 import { colors, heroGradients, spacing } from '../../theme';
@@ -30,7 +30,6 @@ import { createLetterTrack } from './arabicTracks';
 import { GlyphGrid, GlyphTile } from './GlyphTile';
 
 function LetterHero({ letter }: { letter: ArabicLetter }): ReactElement {
-  const { t } = useTranslation();
   return (
     <HeroCard gradient={heroGradients.dusk}>
       <View style={styles.heroRow}>
@@ -67,7 +66,6 @@ export function ArabicLetterScreen({
   route,
   navigation,
 }: ScreenProps<'ArabicLetter'>): ReactElement {
-  const { t } = useTranslation();
   const query = useArabicContent();
   const letters = query.data?.letters ?? [];
   const index = letters.findIndex(

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
 import { getTintByIndex } from '../../components/reference/getTintByIndex';
@@ -14,6 +13,7 @@ import {
   SegmentedControl,
 } from '../../components/ui';
 import { useArabicContent } from '../../hooks/useArabic';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { AlphabetGrid } from './AlphabetGrid';
 
@@ -22,7 +22,6 @@ const SECTIONS = ['alphabet', 'vocabulary'] as const;
 export function ArabicScreen({
   navigation,
 }: ScreenProps<'Arabic'>): ReactElement {
-  const { t } = useTranslation();
   const query = useArabicContent();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('alphabet');
   const title = t('arabic.title');

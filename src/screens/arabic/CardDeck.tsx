@@ -1,5 +1,4 @@
 import type { Dispatch, ReactElement, SetStateAction } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PlayButton } from '../../components/player/PlayButton';
 import {
@@ -17,6 +16,7 @@ import {
   type CardReview,
 } from '../../domain/arabic/cardReview';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import type {
   VocabularyList,
   VocabularyWord,
@@ -41,7 +41,6 @@ export function CardDeck({
   review,
   onChange,
 }: CardDeckProps): ReactElement {
-  const { t } = useTranslation();
   const { Pager } = useServices().adapters;
   const isMotionReduced = useReducedMotion();
   const { cards, cardIndex, roundNumber, wordCount } = review;

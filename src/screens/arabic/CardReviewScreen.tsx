@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
 import { createCardReview } from '../../domain/arabic/cardReview';
 import { useArabicContent } from '../../hooks/useArabic';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import type { VocabularyList } from '../../services/queries/referenceQueries';
 import { CardDeck } from './CardDeck';
@@ -24,7 +24,6 @@ function ListReview({ list }: { list: VocabularyList }): ReactElement {
 export function CardReviewScreen({
   route,
 }: ScreenProps<'CardReview'>): ReactElement {
-  const { t } = useTranslation();
   const query = useArabicContent();
   const list = query.data?.lists.find(({ id }) => id === route.params.listId);
   return list ? (

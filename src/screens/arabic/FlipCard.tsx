@@ -1,5 +1,4 @@
 import { memo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import {
   AppText,
@@ -10,6 +9,7 @@ import {
   useReducedMotion,
 } from '../../components/ui';
 import type { ReviewCard } from '../../domain/arabic/cardReview';
+import { t } from '../../i18n';
 import type { VocabularyWord } from '../../services/queries/referenceQueries';
 import {
   ANIMATION_DURATION_MS,
@@ -28,7 +28,6 @@ export const FlipCard = memo(function FlipCard({
   card: { word, grade },
   isActive,
 }: FlipCardProps): ReactElement {
-  const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
   const [isFlipped, setIsFlipped] = useState(false);
   const [turnProgress] = useState(() => new Animated.Value(1));

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RestartButtons } from '../../components/reference/RestartButtons';
 import {
   EmptyState,
@@ -8,6 +7,7 @@ import {
   ScreenBody,
   ScreenHeader,
 } from '../../components/ui';
+import { t } from '../../i18n';
 import type {
   VocabularyList,
   VocabularyWord,
@@ -25,7 +25,6 @@ export function ReviewSummary({
   missedWords,
   onRestart,
 }: ReviewSummaryProps): ReactElement {
-  const { t } = useTranslation();
   const count = missedWords.length;
   return (
     <Screen

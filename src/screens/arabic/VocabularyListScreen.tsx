@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OnlineOnlyNotice } from '../../components/player/OnlineOnlyNotice';
 import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
@@ -12,6 +11,7 @@ import {
   VirtualList,
 } from '../../components/ui';
 import { useArabicContent } from '../../hooks/useArabic';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { WordRow } from './WordRow';
 
@@ -19,7 +19,6 @@ export function VocabularyListScreen({
   route,
   navigation,
 }: ScreenProps<'VocabularyList'>): ReactElement {
-  const { t } = useTranslation();
   const query = useArabicContent();
   const list = query.data?.lists.find(({ id }) => id === route.params.id);
   if (!list) {

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   EmptyState,
@@ -13,6 +12,7 @@ import {
 import { parseVerseId } from '../../domain/quran/verseId';
 import type { BookmarkTargetType } from '../../domain/records/memberRecord';
 import type { Bookmark } from '../../hooks/useBookmarks';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { BookmarkRow } from './BookmarkRow';
 import { useDescribeBookmark } from './useDescribeBookmark';
@@ -24,7 +24,6 @@ const TARGET_TYPES = ['verse', 'invocation', 'guide', 'lesson'] as const;
 export function BookmarksScreen({
   navigation,
 }: ScreenProps<'Bookmarks'>): ReactElement {
-  const { t } = useTranslation();
   const allBookmarks = useListedBookmarks();
   const describeBookmark = useDescribeBookmark();
   const [selectedType, setSelectedType] = useState<BookmarkTargetType>();

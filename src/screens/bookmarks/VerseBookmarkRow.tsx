@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatVerseId, type VersePosition } from '../../domain/quran/verseId';
 import { useSurah, useSurahs } from '../../hooks/useQuran';
+import { t } from '../../i18n';
 import { BookmarkRow } from './BookmarkRow';
 
 const MAX_EXCERPT_LENGTH = 60;
@@ -14,7 +14,6 @@ function createExcerpt(text: string): string {
 
 /** A component of its own, so that only the surahs of the visible rows are read. */
 export function VerseBookmarkRow(position: VersePosition): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { surah, verse } = position;
   const summary = useSurahs().data?.[surah - 1];

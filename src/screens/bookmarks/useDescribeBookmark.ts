@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import {
   formatGuideCaption,
   getGuideArtwork,
@@ -12,6 +11,7 @@ import {
   useLessonIndex,
   useSeriesList,
 } from '../../hooks/useLessons';
+import { t } from '../../i18n';
 import { getSeriesArtwork } from '../../services/lessons/lessonTracks';
 import type { BookmarkDescription } from './BookmarkRow';
 
@@ -25,7 +25,6 @@ interface TargetSource {
 }
 
 function useInvocationSource(): TargetSource {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: occasions, error } = useOccasions();
   const find: Lookup = (invocationId) => {
@@ -62,7 +61,6 @@ function useGuideSource(): TargetSource {
 }
 
 function useLessonSource(): TargetSource {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: allSeries, error } = useSeriesList();
   const loadedSeriesCount = useAllSeriesDetails().length;
@@ -86,7 +84,6 @@ function useLessonSource(): TargetSource {
 export function useDescribeBookmark(): (
   target: BookmarkTarget,
 ) => BookmarkDescription {
-  const { t } = useTranslation();
   const sources: Record<BookmarkTarget['targetType'], TargetSource> = {
     verse: { find: () => undefined, isLoaded: true, error: null },
     invocation: useInvocationSource(),

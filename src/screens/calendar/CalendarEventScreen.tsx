@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/QueryView';
 import {
   EmptyState,
@@ -8,6 +7,7 @@ import {
   ScreenHeader,
 } from '../../components/ui';
 import { useCalendarEvents } from '../../hooks/useCalendarEvents';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { EventDetail } from './EventDetail';
 
@@ -15,7 +15,6 @@ export function CalendarEventScreen({
   navigation,
   route: { params },
 }: ScreenProps<'CalendarEvent'>): ReactElement {
-  const { t } = useTranslation();
   const query = useCalendarEvents();
   return (
     <Screen>

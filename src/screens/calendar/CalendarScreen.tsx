@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { HijriOffsetSetting } from '../../components/prayer/HijriOffsetSetting';
 import { QueryView } from '../../components/QueryView';
 import {
@@ -21,6 +20,7 @@ import { getMonthStart } from '../../domain/calendar/monthGrid';
 import type { IsoDate } from '../../domain/time/isoDate';
 import { useCalendarEvents } from '../../hooks/useCalendarEvents';
 import { usePrayerSettings, useToday } from '../../hooks/usePrayerTimes';
+import { t } from '../../i18n';
 import { MonthCard } from './MonthCard';
 import { OccurrenceRow } from './OccurrenceRow';
 import { SelectedDay } from './SelectedDay';
@@ -29,7 +29,6 @@ import { SelectedDay } from './SelectedDay';
 const VISIBLE_EVENT_COUNT = 3;
 
 export function CalendarScreen(): ReactElement {
-  const { t } = useTranslation();
   const query = useCalendarEvents();
   const today = useToday();
   const offsetDays = usePrayerSettings((settings) => settings.hijriOffsetDays);

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Touchable } from '../../components/ui';
 import type { EventOccurrence } from '../../domain/calendar/eventOccurrences';
 import type { HijriDate } from '../../domain/hijri/hijriDate';
 import type { IsoDate } from '../../domain/time/isoDate';
+import { t } from '../../i18n';
 import {
   formatDay,
   formatDayHeading,
@@ -31,7 +31,6 @@ export function DayCell({
   isSelected,
   onPress,
 }: DayCellProps): ReactElement {
-  const { t } = useTranslation();
   const hasEventStart = occurrences.some(({ startDate }) => startDate === date);
   const label = [
     formatDayHeading(date),

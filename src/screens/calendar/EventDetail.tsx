@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { HeroCard } from '../../components/HeroCard';
 import { MarkdownText } from '../../components/markdown/MarkdownText';
@@ -18,6 +17,7 @@ import {
   type CalendarEvent,
 } from '../../domain/calendar/eventOccurrences';
 import { usePrayerSettings, useToday } from '../../hooks/usePrayerTimes';
+import { t } from '../../i18n';
 import { formatDayHeading } from '../../i18n/formatDay';
 import { colors, heroGradients, spacing } from '../../theme';
 import {
@@ -37,7 +37,6 @@ export function EventDetail({
   event,
   hijriYear,
 }: EventDetailProps): ReactElement {
-  const { t } = useTranslation();
   const today = useToday();
   const offsetDays = usePrayerSettings((settings) => settings.hijriOffsetDays);
   const occurrence = getOccurrence(event, hijriYear, offsetDays);

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, IconButton } from '../../components/ui';
 import {
@@ -14,6 +13,7 @@ import {
 } from '../../domain/calendar/monthGrid';
 import { toHijriDate } from '../../domain/hijri/hijriDate';
 import type { IsoDate } from '../../domain/time/isoDate';
+import { t } from '../../i18n';
 import { formatDayHeading, formatHijriMonth } from '../../i18n/formatDay';
 import { spacing } from '../../theme';
 import { DayCell } from './DayCell';
@@ -47,7 +47,6 @@ export function MonthCard({
   onMonthChange,
   onSelectDate,
 }: MonthCardProps): ReactElement {
-  const { t } = useTranslation();
   const occurrences = listUpcomingOccurrences(events, monthStart, offsetDays);
   const title = formatDayHeading(monthStart, 'LLLL yyyy');
   return (

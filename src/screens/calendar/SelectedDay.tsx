@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, SectionHeader } from '../../components/ui';
 import {
   filterOccurrencesOn,
@@ -8,6 +7,7 @@ import {
 } from '../../domain/calendar/eventOccurrences';
 import { toHijriDate } from '../../domain/hijri/hijriDate';
 import type { IsoDate } from '../../domain/time/isoDate';
+import { t } from '../../i18n';
 import { formatDayHeading, formatHijriDate } from '../../i18n/formatDay';
 import { OccurrenceRow } from './OccurrenceRow';
 
@@ -25,7 +25,6 @@ export function SelectedDay({
   events,
   offsetDays,
 }: SelectedDayProps): ReactElement {
-  const { t } = useTranslation();
   const occurrences = filterOccurrencesOn(
     listUpcomingOccurrences(events ?? [], date, offsetDays),
     date,

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Cover,
@@ -10,6 +9,7 @@ import {
 } from '../../components/ui';
 import { sumFileSizes } from '../../domain/downloads/download';
 import type { DownloadSection } from '../../domain/downloads/groupDownloads';
+import { t } from '../../i18n';
 import { formatFileSize } from '../../i18n/formatQuantity';
 import { spacing } from '../../theme';
 
@@ -22,7 +22,6 @@ export function DownloadGroupRow({
   section: { group, requests },
   onRemove,
 }: DownloadGroupRowProps): ReactElement {
-  const { t } = useTranslation();
   const sizeBytes = sumFileSizes(requests.flatMap(({ files }) => files));
   return (
     <View style={styles.group}>

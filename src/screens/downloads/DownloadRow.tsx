@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DownloadButton } from '../../components/DownloadButton';
 import { AppText, IconButton, Touchable } from '../../components/ui';
@@ -10,6 +9,7 @@ import {
 import { isInProgress } from '../../domain/downloads/downloadState';
 import { useDownloadCaption, useDownloadState } from '../../hooks/useDownloads';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { t } from '../../i18n';
 import { formatFileSize } from '../../i18n/formatQuantity';
 import { spacing } from '../../theme';
 
@@ -22,7 +22,6 @@ export function DownloadRow({
   request,
   onRemove,
 }: DownloadRowProps): ReactElement {
-  const { t } = useTranslation();
   const openLink = useOpenUrl();
   const { status } = useDownloadState([request]);
   const caption = useDownloadCaption([request]);

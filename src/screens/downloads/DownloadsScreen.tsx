@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RemoveDownloadSheet } from '../../components/RemoveDownloadSheet';
 import {
   EmptyState,
@@ -18,6 +17,7 @@ import {
 } from '../../domain/downloads/groupDownloads';
 import { PACK_GROUP_ID } from '../../domain/packs/packId';
 import { useDownloadsStore } from '../../hooks/useDownloads';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { DownloadGroupRow } from './DownloadGroupRow';
 import { DownloadRow } from './DownloadRow';
@@ -44,7 +44,6 @@ function listRows(section: DownloadSection): Row[] {
 export function DownloadsScreen({
   navigation,
 }: ScreenProps<'Downloads'>): ReactElement {
-  const { t } = useTranslation();
   const isLoaded = useDownloadsStore((state) => state.isLoaded);
   const records = useDownloadsStore((state) => state.records);
   const rows = useMemo(

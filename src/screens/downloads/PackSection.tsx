@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MainPackRow } from '../../components/packs/MainPackRow';
 import { ListGroup, ListRow, SectionHeader } from '../../components/ui';
 import { sumFileSizes } from '../../domain/downloads/download';
 import { isMainPackId, PACK_GROUP_ID } from '../../domain/packs/packId';
 import { useCompletedDownloads } from '../../hooks/useDownloads';
+import { t } from '../../i18n';
 import { formatFileSize } from '../../i18n/formatQuantity';
 import { spacing } from '../../theme';
 
 export function PackSection(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const recitations = useCompletedDownloads().filter(
     ({ id, group }) => group.id === PACK_GROUP_ID && !isMainPackId(id),

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, IconButton } from '../../components/ui';
 import { useDownloadsStore } from '../../hooks/useDownloads';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 
 export function RemoveAllButton(): ReactElement {
-  const { t } = useTranslation();
   const { downloads } = useServices();
   const hasDownloads = useDownloadsStore(
     ({ records, storedFiles }) =>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import {
@@ -11,6 +10,7 @@ import {
 } from '../../components/ui';
 import { useDownloadedBytes, useFreeBytes } from '../../hooks/useDownloads';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { formatFileSize } from '../../i18n/formatQuantity';
 import { heroGradients, radii, spacing } from '../../theme';
 
@@ -18,7 +18,6 @@ import { heroGradients, radii, spacing } from '../../theme';
 const MIN_VISIBLE_RATIO = 0.02;
 
 export function StorageSummary(): ReactElement {
-  const { t } = useTranslation();
   const { settingsStore } = useServices().downloads;
   const isWifiOnly = useStore(settingsStore, (state) => state.isWifiOnly);
   const usedBytes = useDownloadedBytes();

@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NoResults } from '../../components/NoResults';
 import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
 import {
@@ -20,10 +19,10 @@ import {
 } from '../../domain/glossary/glossaryIndex';
 import { useGlossary } from '../../hooks/useGlossary';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
+import { t } from '../../i18n';
 import { GlossaryList } from './GlossaryList';
 
 function GlossarySearch({ terms }: { terms: GlossaryTerm[] }): ReactElement {
-  const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [initial, setInitial] = useState<string>();
   const getIndex = useSearchIndex(terms, buildGlossaryIndex);
@@ -71,7 +70,6 @@ function GlossarySearch({ terms }: { terms: GlossaryTerm[] }): ReactElement {
 }
 
 export function GlossaryScreen(): ReactElement {
-  const { t } = useTranslation();
   const query = useGlossary();
   const title = t('glossary.title');
   if (!query.data?.length) {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BookmarkButton } from '../../components/BookmarkButton';
 import { Screen, ScreenHeader } from '../../components/ui';
 import { useGuideItem } from '../../hooks/useGuide';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import type { GuideItem } from '../../services/queries/guideQueries';
 import { IllustratedDetail } from './IllustratedDetail';
@@ -24,7 +24,6 @@ function renderDetail(item: GuideItem): ReactElement {
 export function GuideItemScreen({
   route,
 }: ScreenProps<'GuideItem'>): ReactElement {
-  const { t } = useTranslation();
   const query = useGuideItem(route.params.id);
   const item = query.data;
   if (!item) return <MissingGuideItem query={query} />;

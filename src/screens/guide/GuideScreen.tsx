@@ -1,6 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
@@ -19,6 +18,7 @@ import { useBookmarks } from '../../hooks/useBookmarks';
 import { useGuide } from '../../hooks/useGuide';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
+import { t } from '../../i18n';
 import type { GuideItem } from '../../services/queries/guideQueries';
 import { spacing } from '../../theme';
 import { GuideListItem } from './GuideListItem';
@@ -37,7 +37,6 @@ interface Selection extends Pick<GuideFilter, 'type' | 'topic'> {
 }
 
 export function GuideScreen(): ReactElement {
-  const { t } = useTranslation();
   const guide = useGuide();
   const bookmarks = useBookmarks('guide');
   const pullToRefresh = usePullToRefresh(guide.refetch);

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { BookmarkButton } from '../../components/BookmarkButton';
 import {
@@ -12,6 +11,7 @@ import {
 } from '../../components/ui';
 import { useGuideItem } from '../../hooks/useGuide';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { MissingGuideItem } from './MissingGuideItem';
@@ -21,7 +21,6 @@ export function GuideStepsScreen({
   navigation,
   route: { params },
 }: ScreenProps<'GuideSteps'>): ReactElement {
-  const { t } = useTranslation();
   const { Pager } = useServices().adapters;
   const isMotionReduced = useReducedMotion();
   const query = useGuideItem(params.id);

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -16,6 +15,7 @@ import {
   translateZoom,
   type Size,
 } from '../../domain/guide/zoom';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { colors, spacing } from '../../theme';
 import { STEP_ASPECT_RATIO, StepImage } from './StepImage';
@@ -26,7 +26,6 @@ const DOUBLE_TAP_SCALE = 2.5;
 export function GuideZoomScreen({
   route: { params: step },
 }: ScreenProps<'GuideZoom'>): ReactElement {
-  const { t } = useTranslation();
   const [zoom, setZoom] = useState(INITIAL_ZOOM);
   const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
   const width = Math.min(viewport.width, viewport.height * STEP_ASPECT_RATIO);

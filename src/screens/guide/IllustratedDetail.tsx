@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MarkdownText } from '../../components/markdown/MarkdownText';
 import { RemoteImage } from '../../components/RemoteImage';
@@ -12,6 +11,7 @@ import {
   SectionHeader,
 } from '../../components/ui';
 import { usePrefetchImages } from '../../hooks/useCachedImage';
+import { t } from '../../i18n';
 import type { IllustratedGuide } from '../../services/queries/guideQueries';
 import { colors, radii } from '../../theme';
 import { DetailTitle } from './DetailTitle';
@@ -23,7 +23,6 @@ export function IllustratedDetail({
 }: {
   guide: IllustratedGuide;
 }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, steps, body } = guide;
   // Opening a guide once makes all of its steps readable offline.

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryPlaceholder } from '../../components/QueryView';
 import {
   EmptyState,
@@ -9,6 +8,7 @@ import {
 } from '../../components/ui';
 import type { useGuideItem } from '../../hooks/useGuide';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { t } from '../../i18n';
 
 /** The screen of an item that is loading, cannot be loaded, or was withdrawn. */
 export function MissingGuideItem({
@@ -16,7 +16,6 @@ export function MissingGuideItem({
 }: {
   query: ReturnType<typeof useGuideItem>;
 }): ReactElement {
-  const { t } = useTranslation();
   const openUrl = useOpenUrl();
   return (
     <Screen>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MarkdownText } from '../../components/markdown/MarkdownText';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
@@ -8,6 +7,7 @@ import { TrackChips } from '../../components/player/TrackChips';
 import { TrackProgress } from '../../components/player/TrackProgress';
 import { VideoPlayer } from '../../components/player/VideoPlayer';
 import { ScreenBody } from '../../components/ui';
+import { t } from '../../i18n';
 import type { GuideRecording } from '../../services/queries/guideQueries';
 import { radii, spacing } from '../../theme';
 import { createGuideTrack } from './createGuideTrack';
@@ -19,7 +19,6 @@ export function RecordingDetail({
 }: {
   recording: GuideRecording;
 }): ReactElement {
-  const { t } = useTranslation();
   const track = createGuideTrack(recording);
   const isAudio = recording.type === 'audio';
   return (

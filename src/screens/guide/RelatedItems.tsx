@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListGroup, SectionHeader } from '../../components/ui';
 import { useGuide } from '../../hooks/useGuide';
+import { t } from '../../i18n';
 import type { GuideItem } from '../../services/queries/guideQueries';
 import { GuideRow } from './GuideRow';
 
@@ -13,7 +13,6 @@ export function RelatedItems({
 }: {
   item: GuideItem;
 }): ReactElement | null {
-  const { t } = useTranslation();
   const { data: allItems = [] } = useGuide();
   const topicItems = allItems.filter(({ topic }) => topic === item.topic);
   const index = topicItems.findIndex(({ id }) => id === item.id);

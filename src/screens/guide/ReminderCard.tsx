@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BookmarkButton } from '../../components/BookmarkButton';
 import { AppText, Badge, Card, Touchable } from '../../components/ui';
+import { t } from '../../i18n';
 import type { GuideReminder } from '../../services/queries/guideQueries';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { QuotationText } from './QuotationText';
@@ -17,7 +17,6 @@ export const ReminderCard = memo(function ReminderCard({
   reminder: { id, title, topic, quotation, source },
   isDaily,
 }: ReminderCardProps): ReactElement {
-  const { t } = useTranslation();
   const badgeLabel = isDaily
     ? t('guide.dailyReminder')
     : `${t('guide.types.reminder')} · ${t(`guide.topics.${topic}`)}`;

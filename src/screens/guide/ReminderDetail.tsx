@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MarkdownText } from '../../components/markdown/MarkdownText';
 import {
@@ -11,6 +10,7 @@ import {
   Star,
 } from '../../components/ui';
 import { useShareText } from '../../hooks/useShareText';
+import { t } from '../../i18n';
 import type { GuideReminder } from '../../services/queries/guideQueries';
 import { colors, radii, spacing } from '../../theme';
 import { QuotationText } from './QuotationText';
@@ -21,7 +21,6 @@ export function ReminderDetail({
 }: {
   reminder: GuideReminder;
 }): ReactElement {
-  const { t } = useTranslation();
   const shareText = useShareText();
   const { title, quotation, source, body } = reminder;
   const message = `${quotation.textAr}\n\n${quotation.textFr}\n\n${source}`;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RemoteImage } from '../../components/RemoteImage';
 import { AppText, Icon } from '../../components/ui';
 import { useCachedImage } from '../../hooks/useCachedImage';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { t } from '../../i18n';
 import type { GuideStep } from '../../services/queries/guideQueries';
 import { colors, radii, spacing } from '../../theme';
 
@@ -19,7 +19,6 @@ export function StepImage({
   step: { imageUrl, title },
   isRounded = true,
 }: StepImageProps): ReactElement {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { hasFailed } = useCachedImage(imageUrl);
   return (

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   AppText,
@@ -10,13 +9,13 @@ import {
   screenStyles,
   Touchable,
 } from '../../components/ui';
+import { t } from '../../i18n';
 import type { GuideStep } from '../../services/queries/guideQueries';
 import { colors, radii, spacing } from '../../theme';
 import { QuotationText } from './QuotationText';
 import { StepImage } from './StepImage';
 
 export function StepPage({ step }: { step: GuideStep }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { title, caption, imageUrl, quotation, transliteration } = step;
   return (

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, OptionSheet } from '../../components/ui';
+import { t } from '../../i18n';
 import type {
   GuideItem,
   GuideTopic,
@@ -18,7 +18,6 @@ export function TopicChip({
   value,
   onChange,
 }: TopicChipProps): ReactElement {
-  const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const options = [...new Set(items.map(({ topic }) => topic))]
     .map((topic) => ({ value: topic, label: t(`guide.topics.${topic}`) }))

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   formatGuideCaption,
@@ -9,6 +8,7 @@ import { ArtworkCover } from '../../components/player/ArtworkCover';
 import { TrackProgress } from '../../components/player/TrackProgress';
 import { AppText, Card } from '../../components/ui';
 import { useIsPlayable } from '../../hooks/usePlayer';
+import { t } from '../../i18n';
 import { formatTimecode } from '../../i18n/formatQuantity';
 import type { GuideRecording } from '../../services/queries/guideQueries';
 import { colors, radii, spacing } from '../../theme';
@@ -20,7 +20,6 @@ export const VideoCard = memo(function VideoCard({
 }: {
   video: GuideRecording;
 }): ReactElement {
-  const { t } = useTranslation();
   const detail = useIsPlayable(video.mediaUrl)
     ? t(`guide.topics.${video.topic}`)
     : t('common.availableOnline');

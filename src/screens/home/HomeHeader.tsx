@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppLogo, AppText, Chip, Touchable } from '../../components/ui';
 import { toHijriDate } from '../../domain/hijri/hijriDate';
 import { usePrayerSettings, useToday } from '../../hooks/usePrayerTimes';
+import { t } from '../../i18n';
 import { formatDayHeading, formatHijriDate } from '../../i18n/formatDay';
 import { formatPlaceName } from '../../i18n/formatPrayer';
 import { MIN_TOUCH_SIZE, NARROW_SCREEN_WIDTH, spacing } from '../../theme';
@@ -13,7 +13,6 @@ import { MIN_TOUCH_SIZE, NARROW_SCREEN_WIDTH, spacing } from '../../theme';
 const MAX_TITLE_LENGTH = 17;
 
 export function HomeHeader(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
   const place = usePrayerSettings((settings) => settings.place);

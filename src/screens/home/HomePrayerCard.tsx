@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PrayerCard } from '../../components/prayer/PrayerCard';
 import { AppText, Touchable } from '../../components/ui';
 import type { PrayerParameters } from '../../domain/prayer/calculatePrayerTimes';
 import { PRAYER_NAMES } from '../../domain/prayer/prayer';
 import { usePrayerStatus } from '../../hooks/usePrayerTimes';
+import { t } from '../../i18n';
 import { formatPrayerTime } from '../../i18n/formatPrayer';
 import { colors, radii, spacing } from '../../theme';
 
@@ -17,7 +17,6 @@ export function HomePrayerCard({
 }: {
   parameters: PrayerParameters;
 }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const status = usePrayerStatus(parameters);
   const { times } = status.nextPrayerDay;

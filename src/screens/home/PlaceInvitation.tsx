@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
@@ -8,11 +7,11 @@ import {
   Button,
   PatternBackground,
 } from '../../components/ui';
+import { t } from '../../i18n';
 import { heroGradients, radii, spacing } from '../../theme';
 
 /** Stands in for the prayer card until a place is set. Home itself never asks for the location. */
 export function PlaceInvitation(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <View style={styles.card}>

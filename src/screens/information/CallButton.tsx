@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui';
 import { createPhoneUrl } from '../../domain/links/createPhoneUrl';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { t } from '../../i18n';
 
 export function CallButton({ number }: { number: string }): ReactElement {
-  const { t } = useTranslation();
   const openUrl = useOpenUrl();
   return (
     <Button

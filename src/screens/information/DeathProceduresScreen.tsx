@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/QueryView';
 import {
   EmptyState,
@@ -12,6 +11,7 @@ import {
 import { useChecklist } from '../../hooks/useChecklist';
 import { useProcedureSteps } from '../../hooks/useInformation';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { CallButton } from './CallButton';
 import { FuneralPartnerButton } from './FuneralPartnerButton';
 import { ProcedureStepCard } from './ProcedureStepCard';
@@ -20,7 +20,6 @@ import { ResetChecklistButton } from './ResetChecklistButton';
 const COUNTRY_CODES = ['FR', 'BE', 'CH'] as const;
 
 export function DeathProceduresScreen(): ReactElement {
-  const { t } = useTranslation();
   const { place } = useServices().prayerSettingsStore.getState();
   const [countryCode, setCountryCode] = useState(
     COUNTRY_CODES.find((code) => code === place?.countryCode) ?? 'FR',

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Card,
@@ -11,6 +10,7 @@ import {
   Screen,
   ScreenBody,
 } from '../../components/ui';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 
@@ -30,7 +30,6 @@ function ComingSoonTile({
 }: {
   name: keyof typeof COMING_SOON_ICONS;
 }): ReactElement {
-  const { t } = useTranslation();
   const [isNoticeVisible, setIsNoticeVisible] = useState(false);
   return (
     <View style={styles.tile}>
@@ -53,7 +52,6 @@ function ComingSoonTile({
 export function InformationScreen({
   navigation,
 }: ScreenProps<'Information'>): ReactElement {
-  const { t } = useTranslation();
   return (
     <Screen>
       <ScreenBody>

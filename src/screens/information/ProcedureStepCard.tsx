@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
@@ -9,6 +8,7 @@ import {
   screenStyles,
   Touchable,
 } from '../../components/ui';
+import { t } from '../../i18n';
 import type { ProcedureStep } from '../../services/queries/informationQueries';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import { CallButton } from './CallButton';
@@ -33,7 +33,6 @@ export function ProcedureStepCard({
   onToggleChecked,
   onToggleExpanded,
 }: ProcedureStepCardProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <View style={styles.step}>
       <View style={styles.rail}>

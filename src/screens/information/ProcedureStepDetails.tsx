@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MarkdownText } from '../../components/markdown/MarkdownText';
 import { ListGroup, ListRow } from '../../components/ui';
 import { createPhoneUrl } from '../../domain/links/createPhoneUrl';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { t } from '../../i18n';
 import type { ProcedureStep } from '../../services/queries/informationQueries';
 
 export function ProcedureStepDetails({
@@ -11,7 +11,6 @@ export function ProcedureStepDetails({
 }: {
   step: ProcedureStep;
 }): ReactElement {
-  const { t } = useTranslation();
   const openUrl = useOpenUrl();
   return (
     <>

@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, IconButton } from '../../components/ui';
 import type { Checklist } from '../../hooks/useChecklist';
+import { t } from '../../i18n';
 
 export function ResetChecklistButton({
   checklist,
 }: {
   checklist: Checklist;
 }): ReactElement {
-  const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>

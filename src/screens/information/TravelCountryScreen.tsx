@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/QueryView';
 import {
   EmptyState,
@@ -9,6 +8,7 @@ import {
 } from '../../components/ui';
 import { useChecklist } from '../../hooks/useChecklist';
 import { useTravelCountries } from '../../hooks/useInformation';
+import { t } from '../../i18n';
 import { formatDate } from '../../i18n/formatDate';
 import type { ScreenProps } from '../../navigation/types';
 import { ResetChecklistButton } from './ResetChecklistButton';
@@ -17,7 +17,6 @@ import { TravelFormalities } from './TravelFormalities';
 export function TravelCountryScreen({
   route: { params },
 }: ScreenProps<'TravelCountry'>): ReactElement {
-  const { t } = useTranslation();
   const query = useTravelCountries();
   const country = query.data?.find(({ code }) => code === params.code);
   const checklist = useChecklist(

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MarkdownText } from '../../components/markdown/MarkdownText';
 import {
@@ -16,6 +15,7 @@ import {
 } from '../../components/ui';
 import type { Checklist } from '../../hooks/useChecklist';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { t } from '../../i18n';
 import type { TravelCountry } from '../../services/queries/informationQueries';
 import { colors, spacing } from '../../theme';
 import { CountryCover } from './CountryCover';
@@ -29,7 +29,6 @@ export function TravelFormalities({
   country,
   checklist,
 }: TravelFormalitiesProps): ReactElement {
-  const { t } = useTranslation();
   const openUrl = useOpenUrl();
   const { documents, notes, links } = country;
   return (

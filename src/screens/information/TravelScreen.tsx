@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NoResults } from '../../components/NoResults';
 import { QueryView } from '../../components/QueryView';
@@ -15,13 +14,13 @@ import {
 } from '../../components/ui';
 import { normalizeSearchText } from '../../domain/text/normalizeSearchText';
 import { useTravelCountries } from '../../hooks/useInformation';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { CountryCover } from './CountryCover';
 
 export function TravelScreen({
   navigation,
 }: ScreenProps<'Travel'>): ReactElement {
-  const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = useTravelCountries();
   const searchTerm = normalizeSearchText(searchText);

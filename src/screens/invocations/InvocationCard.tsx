@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BookmarkButton } from '../../components/BookmarkButton';
 import { OnlineOnlyNotice } from '../../components/player/OnlineOnlyNotice';
@@ -12,6 +11,7 @@ import {
   Notice,
 } from '../../components/ui';
 import { useShareText } from '../../hooks/useShareText';
+import { t } from '../../i18n';
 import type {
   Invocation,
   Occasion,
@@ -32,7 +32,6 @@ export function InvocationCard({
   invocation,
   ...counterProps
 }: InvocationCardProps): ReactElement {
-  const { t } = useTranslation();
   const shareText = useShareText();
   const { id, title, textAr, transliteration, textFr, source, note, audioUrl } =
     invocation;

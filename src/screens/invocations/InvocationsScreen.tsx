@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
 import {
@@ -11,6 +10,7 @@ import {
 import { createTextFilter } from '../../domain/text/createTextFilter';
 import { useOccasions } from '../../hooks/useInvocations';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
+import { t } from '../../i18n';
 import type { Occasion } from '../../services/queries/referenceQueries';
 import { InvocationResults } from './InvocationResults';
 import { OccasionGroups } from './OccasionGroups';
@@ -31,7 +31,6 @@ function createInvocationFilter(occasions: Occasion[] = []) {
 }
 
 export function InvocationsScreen(): ReactElement {
-  const { t } = useTranslation();
   const query = useOccasions();
   const [searchText, setSearchText] = useState('');
   const getFilter = useSearchIndex(query.data, createInvocationFilter);

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TileGrid, TopicTile } from '../../components/reference/TopicTile';
 import {
   Icon,
@@ -11,6 +10,7 @@ import {
   Star,
   useIsFirstRender,
 } from '../../components/ui';
+import { t } from '../../i18n';
 import type { Occasion } from '../../services/queries/referenceQueries';
 import { tints } from '../../theme';
 import { getOccasionTint } from './getOccasionTint';
@@ -24,7 +24,6 @@ export const OccasionGroups = memo(function OccasionGroups({
 }: {
   occasions: Occasion[];
 }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const groupLimit = useIsFirstRender() ? VISIBLE_GROUP_COUNT : undefined;
 

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
 import {
   Screen,
@@ -8,13 +7,13 @@ import {
   VirtualList,
 } from '../../components/ui';
 import { useOccasions } from '../../hooks/useInvocations';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { InvocationCard } from './InvocationCard';
 
 export function OccasionScreen({
   route: { params },
 }: ScreenProps<'Occasion'>): ReactElement {
-  const { t } = useTranslation();
   const query = useOccasions();
   // Held here, because the list recycles its cards.
   const [counts, setCounts] = useState<Record<string, number>>({});

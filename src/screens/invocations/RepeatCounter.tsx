@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, IconButton, Touchable } from '../../components/ui';
+import { t } from '../../i18n';
 import { colors, radii, spacing } from '../../theme';
 
 interface RepeatCounterProps {
@@ -17,7 +17,6 @@ export function RepeatCounter({
   count,
   onCountChange,
 }: RepeatCounterProps): ReactElement {
-  const { t } = useTranslation();
   const isDone = count >= total;
   const color = isDone ? 'onDark' : 'primary';
   return (

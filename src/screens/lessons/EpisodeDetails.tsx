@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MarkdownText } from '../../components/markdown/MarkdownText';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
@@ -14,6 +13,7 @@ import {
 } from '../../components/ui';
 import type { SeriesEpisode } from '../../hooks/useLessons';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
+import { t } from '../../i18n';
 import { formatDuration } from '../../i18n/formatQuantity';
 import { createLessonTrack } from '../../services/lessons/lessonTracks';
 import { radii, spacing } from '../../theme';
@@ -27,7 +27,6 @@ export function EpisodeDetails({
   episode,
   onOpenSeries,
 }: SeriesEpisode & { onOpenSeries: () => void }): ReactElement {
-  const { t } = useTranslation();
   const track = createLessonTrack(series, episode);
   const nextIndex = series.episodes.indexOf(episode) + 1;
   const upNext = series.episodes.slice(nextIndex, nextIndex + UP_NEXT_COUNT);
@@ -65,7 +64,6 @@ export function EpisodeDetails({
 }
 
 function EpisodeSummary({ series, episode }: SeriesEpisode): ReactElement {
-  const { t } = useTranslation();
   const track = createLessonTrack(series, episode);
   const { state, ratio, remainingSec } = useTrackProgress(track);
   const isAudio = episode.mediaType === 'audio';

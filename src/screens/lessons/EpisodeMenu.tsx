@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ActionSheet,
   type SheetAction,
@@ -10,6 +9,7 @@ import { useBookmark } from '../../hooks/useBookmarks';
 import type { SeriesEpisode } from '../../hooks/useLessons';
 import { useServices } from '../../hooks/useServices';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
+import { t } from '../../i18n';
 import { createLessonTrack } from '../../services/lessons/lessonTracks';
 
 export function EpisodeMenu({
@@ -17,7 +17,6 @@ export function EpisodeMenu({
   episode,
   ...sheetProps
 }: SeriesEpisode & SheetVisibilityProps): ReactElement {
-  const { t } = useTranslation();
   const { player } = useServices();
   const navigation = useNavigation();
   const track = createLessonTrack(series, episode);

@@ -1,10 +1,10 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DownloadButton } from '../../components/DownloadButton';
 import { TrackRow } from '../../components/player/TrackRow';
 import { IconButton } from '../../components/ui';
 import type { SeriesEpisode } from '../../hooks/useLessons';
+import { t } from '../../i18n';
 import { createLessonTrack } from '../../services/lessons/lessonTracks';
 import type { Lesson } from '../../services/queries/lessonsQueries';
 import { spacing } from '../../theme';
@@ -19,7 +19,6 @@ export const EpisodeRow = memo(function EpisodeRow({
   episode,
   onOpenMenu,
 }: EpisodeRowProps): ReactElement {
-  const { t } = useTranslation();
   const track = useMemo(
     () => createLessonTrack(series, episode),
     [series, episode],

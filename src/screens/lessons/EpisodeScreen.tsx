@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BookmarkButton } from '../../components/BookmarkButton';
 import { VideoPlayer } from '../../components/player/VideoPlayer';
 import { QueryView } from '../../components/QueryView';
@@ -10,6 +9,7 @@ import {
   ScreenHeader,
 } from '../../components/ui';
 import { useSeries } from '../../hooks/useLessons';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { createLessonTrack } from '../../services/lessons/lessonTracks';
 import { EpisodeDetails } from './EpisodeDetails';
@@ -18,7 +18,6 @@ export function EpisodeScreen({
   navigation,
   route,
 }: ScreenProps<'LessonEpisode'>): ReactElement {
-  const { t } = useTranslation();
   const { seriesId, id, shouldAutoplay } = route.params;
   const query = useSeries(seriesId);
   const series = query.data;

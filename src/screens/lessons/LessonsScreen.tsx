@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { NoResults } from '../../components/NoResults';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -16,6 +15,7 @@ import {
 } from '../../components/ui';
 import { useSeriesList } from '../../hooks/useLessons';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { EpisodeResultRow } from './EpisodeResultRow';
 import { ResumeShelf } from './ResumeShelf';
@@ -28,7 +28,6 @@ import {
 } from './useLessonRows';
 
 export function LessonsScreen(): ReactElement {
-  const { t } = useTranslation();
   const seriesList = useSeriesList();
   const pullToRefresh = usePullToRefresh(seriesList.refetch);
   const [filter, setFilter] = useState<SeriesFilter>('all');

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
   StyleSheet,
@@ -17,6 +16,7 @@ import {
   useLessonPositions,
   type SeriesEpisode,
 } from '../../hooks/useLessons';
+import { t } from '../../i18n';
 import { createLessonTrack } from '../../services/lessons/lessonTracks';
 import { spacing } from '../../theme';
 import { EpisodePlayButton } from './EpisodePlayButton';
@@ -69,7 +69,6 @@ function ResumeSummary({
   episode,
   isStarted,
 }: SeriesEpisode & { isStarted: boolean }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const track = createLessonTrack(series, episode);
   const heading = t(isStarted ? 'lessons.resume' : 'lessons.upNext');

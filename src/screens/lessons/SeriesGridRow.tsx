@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
 import { AppText, Skeleton, Touchable } from '../../components/ui';
+import { t } from '../../i18n';
 import { getSeriesArtwork } from '../../services/lessons/lessonTracks';
 import type { LessonSeries } from '../../services/queries/lessonsQueries';
 import { radii, spacing } from '../../theme';
@@ -21,7 +21,6 @@ export function SeriesGridRow({
 }: {
   seriesPair: LessonSeries[];
 }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const coverHeight = useCoverHeight();
   return (
@@ -56,7 +55,6 @@ export function SeriesGridRow({
 }
 
 export function SeriesGridSkeleton(): ReactElement {
-  const { t } = useTranslation();
   const coverHeight = useCoverHeight();
   const column = (
     <View style={styles.column}>

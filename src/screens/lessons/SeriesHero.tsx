@@ -1,11 +1,11 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
 import { AppText, PatternBackground, ProgressBar } from '../../components/ui';
 import { getSeriesProgress } from '../../domain/lessons/seriesProgress';
 import { useLessonPositions } from '../../hooks/useLessons';
+import { t } from '../../i18n';
 import { formatDuration } from '../../i18n/formatQuantity';
 import {
   formatTeacher,
@@ -29,7 +29,6 @@ export function SeriesHero({
   series,
   children,
 }: SeriesHeroProps): ReactElement {
-  const { t } = useTranslation();
   const paddingTop = useSafeAreaInsets().top + TOP_BAR_HEIGHT + spacing.xs;
   const coverSize = Math.round(useWindowDimensions().width * COVER_WIDTH_RATIO);
   const progress = getSeriesProgress(series.episodes, useLessonPositions());

@@ -1,5 +1,4 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryPlaceholder } from '../../components/QueryView';
@@ -13,6 +12,7 @@ import {
 } from '../../components/ui';
 import { useSeries } from '../../hooks/useLessons';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { createSeriesDownloads } from '../../services/lessons/lessonTracks';
 import type { Lesson } from '../../services/queries/lessonsQueries';
@@ -26,7 +26,6 @@ import { SeriesTopBar } from './SeriesTopBar';
 export function SeriesScreen({
   route,
 }: ScreenProps<'LessonSeries'>): ReactElement {
-  const { t } = useTranslation();
   const query = useSeries(route.params.id);
   const pullToRefresh = usePullToRefresh(query.refetch);
   const [isScrolled, setIsScrolled] = useState(false);

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { SeriesEpisode } from '../../hooks/useLessons';
 import { useIsPlayable, useTrackStatus } from '../../hooks/usePlayer';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
+import { t } from '../../i18n';
 import { createSeriesQueue } from '../../services/lessons/lessonTracks';
 
 /** Plays audio in place, or opens the full player if it already plays. A video opens its screen. */
 export function usePlayEpisode({ series, episode }: SeriesEpisode): () => void {
-  const { t } = useTranslation();
   const { player } = useServices();
   const navigation = useNavigation();
   const showToast = useToast();

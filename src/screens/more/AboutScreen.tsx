@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { HeroCard } from '../../components/HeroCard';
 import {
   AppLogo,
@@ -16,13 +15,13 @@ import {
 } from '../../components/ui';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { colors } from '../../theme';
 
 export function AboutScreen({
   navigation,
 }: ScreenProps<'About'>): ReactElement {
-  const { t } = useTranslation();
   const { adapters, api } = useServices();
   const openUrl = useOpenUrl();
   const { appVersion, buildNumber } = adapters.deviceInfo;

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MemberAvatar } from '../../components/account/MemberAvatar';
 import { SessionExpiredNotice } from '../../components/account/SessionExpiredNotice';
@@ -13,11 +12,11 @@ import {
   Touchable,
 } from '../../components/ui';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import type { SessionUser } from '../../store/sessionStore';
 import { colors, heroGradients, radii, spacing } from '../../theme';
 
 function VisitorCard(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <View style={styles.card}>
@@ -52,7 +51,6 @@ function VisitorCard(): ReactElement {
 }
 
 function MemberCard({ user }: { user: SessionUser }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Touchable

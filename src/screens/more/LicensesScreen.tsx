@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import licenses from '../../../assets/licenses.json';
 import {
   AppText,
@@ -11,9 +10,9 @@ import {
   Sheet,
   VirtualList,
 } from '../../components/ui';
+import { t } from '../../i18n';
 
 export function LicensesScreen(): ReactElement {
-  const { t } = useTranslation();
   const [selectedPackage, setSelectedPackage] = useState(licenses[0]);
   const [isTextVisible, setIsTextVisible] = useState(false);
   return (

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ComingSoonRow,
   LargeTitle,
@@ -10,12 +9,12 @@ import {
 } from '../../components/ui';
 import { useBookmarks } from '../../hooks/useBookmarks';
 import { useDownloadedBytes } from '../../hooks/useDownloads';
+import { t } from '../../i18n';
 import { formatFileSize } from '../../i18n/formatQuantity';
 import type { ScreenProps } from '../../navigation/types';
 import { AccountCard } from './AccountCard';
 
 export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
-  const { t } = useTranslation();
   const bookmarkCount = useBookmarks().length;
   const downloadedBytes = useDownloadedBytes();
   return (

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { CATEGORY_ARTWORK } from '../../components/news/categoryArtwork';
 import { NotificationPermissionNotice } from '../../components/NotificationPermissionNotice';
@@ -16,6 +15,7 @@ import {
 } from '../../components/ui';
 import { NEWS_CATEGORIES, type PushTopic } from '../../domain/news/pushTopics';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import {
   isTopicEnabled,
@@ -28,7 +28,6 @@ interface TopicRowProps {
 }
 
 function TopicRow({ topic, icon }: TopicRowProps): ReactElement {
-  const { t } = useTranslation();
   const { memberRecords } = useServices();
   const isEnabled = useStore(memberRecords.store, () =>
     isTopicEnabled(memberRecords, topic),
@@ -46,7 +45,6 @@ function TopicRow({ topic, icon }: TopicRowProps): ReactElement {
 export function NotificationPreferencesScreen({
   navigation,
 }: ScreenProps<'NotificationPreferences'>): ReactElement {
-  const { t } = useTranslation();
   return (
     <Screen>
       <ScreenHeader title={t('notifications.title')} />

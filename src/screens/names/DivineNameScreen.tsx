@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { HeroCard } from '../../components/HeroCard';
 import { PlayButton } from '../../components/player/PlayButton';
@@ -14,6 +13,7 @@ import {
   ScreenHeader,
 } from '../../components/ui';
 import { useDivineNames } from '../../hooks/useDivineNames';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { createNameTracks } from './createNameTracks';
@@ -22,7 +22,6 @@ export function DivineNameScreen({
   route,
   navigation,
 }: ScreenProps<'DivineName'>): ReactElement {
-  const { t } = useTranslation();
   const query = useDivineNames();
   const names = query.data ?? [];
   const index = names.findIndex(

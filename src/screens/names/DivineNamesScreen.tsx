@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PlayButton } from '../../components/player/PlayButton';
 import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
@@ -11,12 +10,12 @@ import {
 } from '../../components/ui';
 import { useDivineNames } from '../../hooks/useDivineNames';
 import { usePlayback } from '../../hooks/usePlayer';
+import { t } from '../../i18n';
 import { isActiveStatus } from '../../store/playerStores';
 import { createNameTracks } from './createNameTracks';
 import { NameGrid } from './NameGrid';
 
 export function DivineNamesScreen(): ReactElement {
-  const { t } = useTranslation();
   const query = useDivineNames();
   const names = query.data;
   const [searchText, setSearchText] = useState('');

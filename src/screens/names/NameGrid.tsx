@@ -7,11 +7,11 @@ import {
   useRef,
   type ReactElement,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NoResults } from '../../components/NoResults';
 import { AppText, useReducedMotion, VirtualList } from '../../components/ui';
 import { createTextFilter } from '../../domain/text/createTextFilter';
+import { t } from '../../i18n';
 import type { DivineName } from '../../services/queries/referenceQueries';
 import { spacing } from '../../theme';
 import { NameTile, TILE_MARGIN } from './NameTile';
@@ -33,7 +33,6 @@ export const NameGrid = memo(function NameGrid({
   searchText,
   playingId,
 }: NameGridProps): ReactElement {
-  const { t } = useTranslation();
   const listRef = useRef<FlashListRef<DivineName>>(null);
   const isMotionReduced = useReducedMotion();
   const filter = useMemo(

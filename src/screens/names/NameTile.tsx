@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, ArabicText, Card, NumberStar } from '../../components/ui';
+import { t } from '../../i18n';
 import type { DivineName } from '../../services/queries/referenceQueries';
 import { colors, spacing } from '../../theme';
 
@@ -17,7 +17,6 @@ export const NameTile = memo(function NameTile({
   name: { number, textAr, transliteration, meaningFr },
   isPlaying,
 }: NameTileProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Card

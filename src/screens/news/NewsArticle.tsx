@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MarkdownText } from '../../components/markdown/MarkdownText';
@@ -8,6 +7,7 @@ import { NewsCover } from '../../components/news/NewsCover';
 import { AppText, IconButton, Screen, ScreenHeader } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
 import { useShareText } from '../../hooks/useShareText';
+import { t } from '../../i18n';
 import { formatDate } from '../../i18n/formatDate';
 import type { NewsItem } from '../../services/queries/newsQueries';
 import { colors, radii, spacing } from '../../theme';
@@ -16,7 +16,6 @@ import { StatusBarScrim } from './StatusBarScrim';
 const COVER_HEIGHT = 240;
 
 export function NewsArticle({ item }: { item: NewsItem }): ReactElement {
-  const { t } = useTranslation();
   const { api } = useServices();
   const shareText = useShareText();
   const insets = useSafeAreaInsets();

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryPlaceholder } from '../../components/QueryView';
 import {
   EmptyState,
@@ -9,6 +8,7 @@ import {
   Skeleton,
 } from '../../components/ui';
 import { useNewsItem } from '../../hooks/useNews';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { NewsArticle } from './NewsArticle';
 
@@ -16,7 +16,6 @@ export function NewsDetailScreen({
   navigation,
   route,
 }: ScreenProps<'NewsDetail'>): ReactElement {
-  const { t } = useTranslation();
   const query = useNewsItem(route.params.id);
   if (query.data && !query.isUnavailable) {
     return <NewsArticle item={query.data} />;

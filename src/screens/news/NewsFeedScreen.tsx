@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NewsRow } from '../../components/news/NewsRow';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -20,10 +19,10 @@ import {
 } from '../../domain/news/pushTopics';
 import { useNewsFeed } from '../../hooks/useNews';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { t } from '../../i18n';
 import { FeaturedNewsCard } from './FeaturedNewsCard';
 
 export function NewsFeedScreen(): ReactElement {
-  const { t } = useTranslation();
   const [category, setCategory] = useState<NewsCategory>();
   const feed = useNewsFeed(category);
   const pullToRefresh = usePullToRefresh(feed.refetch);

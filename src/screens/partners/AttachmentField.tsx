@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import {
   ActionSheet,
@@ -9,6 +8,7 @@ import {
   ListRow,
 } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { formatFileSize } from '../../i18n/formatQuantity';
 import type { FilePicker } from '../../platform/filePicker';
 import {
@@ -36,7 +36,6 @@ export function AttachmentField({
   onError,
   onCopyingChange,
 }: AttachmentFieldProps): ReactElement {
-  const { t } = useTranslation();
   const { adapters, reportError } = useServices();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 

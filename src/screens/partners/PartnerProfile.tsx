@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HeroCard } from '../../components/HeroCard';
 import {
@@ -13,6 +12,7 @@ import {
 } from '../../components/ui';
 import { createPhoneUrl } from '../../domain/links/createPhoneUrl';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { t } from '../../i18n';
 import type { Partner } from '../../services/queries/partnerQueries';
 import { colors, playerGradients, spacing } from '../../theme';
 import { KIND_ARTWORK, PartnerCover } from './PartnerCover';
@@ -22,7 +22,6 @@ export function PartnerProfile({
 }: {
   partner: Partner;
 }): ReactElement {
-  const { t } = useTranslation();
   const openUrl = useOpenUrl();
   const { kind, services, phone, email, websiteUrl } = partner;
   // After a death, people call: the number comes before any text.

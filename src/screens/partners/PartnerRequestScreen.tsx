@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/QueryView';
 import {
   Button,
@@ -16,6 +15,7 @@ import {
   type ListedRequest,
 } from '../../hooks/usePartners';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { RequestStatus } from './RequestStatus';
 import { RequestSummary } from './RequestSummary';
@@ -24,7 +24,6 @@ export function PartnerRequestScreen({
   navigation,
   route: { params },
 }: ScreenProps<'PartnerRequest'>): ReactElement {
-  const { t } = useTranslation();
   const { partnerRequests, reportError } = useServices();
   const { requests, query } = usePartnerRequests();
   const [isConfirming, setIsConfirming] = useState(false);

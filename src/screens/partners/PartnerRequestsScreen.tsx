@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SessionExpiredNotice } from '../../components/account/SessionExpiredNotice';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -16,13 +15,13 @@ import { usePartnerRequests } from '../../hooks/usePartners';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { RequestCard } from './RequestCard';
 
 export function PartnerRequestsScreen({
   navigation,
 }: ScreenProps<'PartnerRequests'>): ReactElement {
-  const { t } = useTranslation();
   const { partnerRequests } = useServices();
   const isExpired = useSession().status === 'expired';
   const { requests, query } = usePartnerRequests();

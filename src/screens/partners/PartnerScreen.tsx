@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/QueryView';
 import {
   Button,
@@ -10,6 +9,7 @@ import {
   screenStyles,
 } from '../../components/ui';
 import { usePartners } from '../../hooks/usePartners';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { PartnerProfile } from './PartnerProfile';
 
@@ -17,7 +17,6 @@ export function PartnerScreen({
   navigation,
   route: { params },
 }: ScreenProps<'Partner'>): ReactElement {
-  const { t } = useTranslation();
   const query = usePartners();
   const partner = query.data?.find(({ id }) => id === params.id);
   const requestButton = partner && (

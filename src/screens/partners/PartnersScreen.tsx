@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import { QueryView } from '../../components/QueryView';
 import {
@@ -13,6 +12,7 @@ import {
 } from '../../components/ui';
 import { usePartnerRequests, usePartners } from '../../hooks/usePartners';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { t } from '../../i18n';
 import { LinkCard } from './LinkCard';
 import { PartnerCover } from './PartnerCover';
 import { RequestsCard } from './RequestsCard';
@@ -22,7 +22,6 @@ const COVER_SIZE = 64;
 const VISIBLE_PARTNER_COUNT = 7;
 
 export function PartnersScreen(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const query = usePartners();
   const { requests, query: requestsQuery } = usePartnerRequests();

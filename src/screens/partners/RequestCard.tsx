@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OutboxBadge } from '../../components/OutboxBadge';
 import { AppText, Badge, Card, Icon } from '../../components/ui';
 import type { ListedRequest } from '../../hooks/usePartners';
+import { t } from '../../i18n';
 import { formatRelativeDate } from '../../i18n/formatDate';
 import { colors, spacing } from '../../theme';
 import { PartnerCover } from './PartnerCover';
@@ -21,7 +21,6 @@ export function RequestCard({
 }: {
   request: ListedRequest;
 }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Card

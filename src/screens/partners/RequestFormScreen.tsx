@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LeaveConfirmation } from '../../components/LeaveConfirmation';
 import {
@@ -15,6 +14,7 @@ import {
   screenStyles,
 } from '../../components/ui';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { AttachmentField } from './AttachmentField';
 import { RequestTextFields } from './RequestTextFields';
@@ -26,7 +26,6 @@ export function RequestFormScreen({
   navigation,
   route: { params },
 }: ScreenProps<'PartnerRequestForm'>): ReactElement {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { form, submit, queuedId } = useRequestForm(params);
   const { isDirty, isSubmitting } = form.formState;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SessionExpiredNotice } from '../../components/account/SessionExpiredNotice';
 import { EmptyState, Notice, type IconName } from '../../components/ui';
 import type { ListedRequest } from '../../hooks/usePartners';
+import { t } from '../../i18n';
 import { UploadProgress } from './UploadProgress';
 
 const STATUS_ICONS: Record<ListedRequest['status'], IconName> = {
@@ -21,7 +21,6 @@ export function RequestStatus({
 }: {
   request: ListedRequest;
 }): ReactElement {
-  const { t } = useTranslation();
   return (
     <>
       <View aria-live="polite">

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText, Card, ListGroup, ListRow } from '../../components/ui';
 import type { ListedRequest } from '../../hooks/usePartners';
+import { t } from '../../i18n';
 import { formatDate } from '../../i18n/formatDate';
 import { formatFileSize } from '../../i18n/formatQuantity';
 
@@ -10,7 +10,6 @@ export function RequestSummary({
 }: {
   request: ListedRequest;
 }): ReactElement {
-  const { t } = useTranslation();
   const { attachment, translationDirection } = request;
   return (
     <>

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/ui';
 import { isContactPlausible } from '../../domain/partners/contact';
 import {
   MAX_MESSAGE_LENGTH,
   MAX_NAME_LENGTH,
 } from '../../domain/partners/requestLimits';
+import { t } from '../../i18n';
 import type { Partner } from '../../services/queries/partnerQueries';
 import type { RequestValues } from './useRequestForm';
 
@@ -19,8 +19,6 @@ export function RequestTextFields({
   form: { control, setFocus },
   kind,
 }: RequestTextFieldsProps): ReactElement {
-  const { t } = useTranslation();
-
   function createTextRules(requiredMessage: string, maxLength: number) {
     return {
       validate(text: string): true | string {

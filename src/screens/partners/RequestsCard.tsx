@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/ui';
 import type { ListedRequest } from '../../hooks/usePartners';
+import { t } from '../../i18n';
 import { colors } from '../../theme';
 import { LinkCard } from './LinkCard';
 
@@ -12,7 +12,6 @@ export function RequestsCard({
 }: {
   requests: ListedRequest[];
 }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const openRequests = (): void => navigation.navigate('PartnerRequests');
   const unsentRequests = requests.filter((request) => !request.isSent);

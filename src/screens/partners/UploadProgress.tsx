@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, ProgressBar, screenStyles } from '../../components/ui';
 import type { ListedRequest } from '../../hooks/usePartners';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 
 /** Shows nothing unless the request's attachment is being uploaded. */
@@ -11,7 +11,6 @@ export function UploadProgress({
 }: {
   request: ListedRequest;
 }): ReactElement | null {
-  const { t } = useTranslation();
   if (request.status !== 'sending' || !request.attachment) return null;
   const percent = Math.round(request.uploadRatio * 100);
   return (

@@ -1,17 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DownloadAction } from '../../components/player/DownloadAction';
 import { formatRate, SpeedSheet } from '../../components/player/SpeedSheet';
 import { getRateCategory } from '../../domain/player/playbackRules';
 import type { Track } from '../../domain/player/track';
 import { usePlaybackRate, useQueue } from '../../hooks/usePlayer';
+import { t } from '../../i18n';
 import { PlayerAction } from './PlayerAction';
 import { QueueSheet } from './QueueSheet';
 import { SleepTimerAction } from './SleepTimerAction';
 
 export function PlayerActions({ track }: { track: Track }): ReactElement {
-  const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'speed' | 'queue' | null>(null);
   const rateCategory = getRateCategory(track);
   const rate = formatRate(usePlaybackRate(rateCategory));

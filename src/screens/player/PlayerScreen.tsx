@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BookmarkButton } from '../../components/BookmarkButton';
 import { PatternBackground, Screen, ScreenHeader } from '../../components/ui';
 import { isBookmarkable } from '../../domain/player/track';
 import { usePlayback } from '../../hooks/usePlayer';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { playerGradients, spacing } from '../../theme';
 import { PlayerActions } from './PlayerActions';
@@ -17,7 +17,6 @@ import { TransportControls } from './TransportControls';
 export function PlayerScreen({
   navigation,
 }: ScreenProps<'Player'>): ReactElement {
-  const { t } = useTranslation();
   const track = usePlayback((state) => state.track);
 
   useEffect(() => {

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PROBLEM_ICONS } from '../../components/player/problemIcons';
 import { Notice } from '../../components/ui';
 import { usePlayback } from '../../hooks/usePlayer';
+import { t } from '../../i18n';
 import { isProblemStatus } from '../../store/playerStores';
 import { spacing } from '../../theme';
 
 /** Says why there is no sound. */
 export function PlayerStatus(): ReactElement | null {
-  const { t } = useTranslation();
   const status = usePlayback((state) => state.status);
   if (!isProblemStatus(status)) return null;
   return (

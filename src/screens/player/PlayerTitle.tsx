@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton } from '../../components/ui';
 import type { Track } from '../../domain/player/track';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 
 export function PlayerTitle({ track }: { track: Track }): ReactElement {
-  const { t } = useTranslation();
   const openUrl = useOpenUrl();
   const { title, author, link } = track;
   return (

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { TrackRow } from '../../components/player/TrackRow';
 import {
@@ -11,13 +10,13 @@ import {
 } from '../../components/ui';
 import { useQueue } from '../../hooks/usePlayer';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 
 const ROW_HEIGHT = 72;
 
 export function QueueSheet(
   sheetProps: SheetVisibilityProps & { title: string },
 ): ReactElement {
-  const { t } = useTranslation();
   const { player } = useServices();
   const { tracks, currentIndex } = useQueue();
   const maxHeight = useWindowDimensions().height * 0.6;

@@ -1,10 +1,10 @@
 import Slider from '@react-native-community/slider';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui';
 import { usePlayback } from '../../hooks/usePlayer';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { formatTimecode } from '../../i18n/formatQuantity';
 import {
   SKIP_BACKWARD_SEC,
@@ -13,7 +13,6 @@ import {
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../theme';
 
 export function SeekBar(): ReactElement {
-  const { t } = useTranslation();
   const { player } = useServices();
   const positionSec = usePlayback((state) => Math.floor(state.positionSec));
   const durationSec = usePlayback((state) => Math.round(state.durationSec));

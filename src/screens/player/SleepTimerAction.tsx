@@ -1,17 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '../../components/ui';
 import type { Track } from '../../domain/player/track';
 import { MINUTE_MS } from '../../domain/time/isoDate';
 import { usePlayback, useSleepTimer } from '../../hooks/usePlayer';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { formatDuration } from '../../i18n/formatQuantity';
 import { PlayerAction } from './PlayerAction';
 
 const MINUTE_COUNTS = [5, 15, 30, 45, 60];
 
 export function SleepTimerAction({ track }: { track: Track }): ReactElement {
-  const { t } = useTranslation();
   const { player } = useServices();
   const timer = useSleepTimer();
   const [isSheetVisible, setIsSheetVisible] = useState(false);

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PlayPauseButton } from '../../components/player/PlayPauseButton';
 import { IconButton } from '../../components/ui';
 import { useQueue } from '../../hooks/usePlayer';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import {
   SKIP_BACKWARD_SEC,
   SKIP_FORWARD_SEC,
@@ -13,7 +13,6 @@ import {
 const BUTTON_PROPS = { variant: 'plain', color: 'onDark', size: 48 } as const;
 
 export function TransportControls(): ReactElement {
-  const { t } = useTranslation();
   const { player } = useServices();
   const { tracks, currentIndex } = useQueue();
   return (

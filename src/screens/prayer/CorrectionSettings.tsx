@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StepperRow } from '../../components/prayer/StepperRow';
 import { AppText, ListGroup, SectionHeader } from '../../components/ui';
 import { calculatePrayerTimes } from '../../domain/prayer/calculatePrayerTimes';
@@ -14,6 +13,7 @@ import {
   useToday,
 } from '../../hooks/usePrayerTimes';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import {
   describePrayerTime,
   formatSignedNumber,
@@ -22,7 +22,6 @@ import { setCorrection } from '../../store/prayerSettingsStore';
 
 /** Each row shows today's resulting time, to compare with the mosque's timetable. */
 export function CorrectionSettings(): ReactElement {
-  const { t } = useTranslation();
   const { prayerSettingsStore } = useServices();
   const corrections = usePrayerSettings((settings) => settings.corrections);
   const parameters = usePrayerParameters();

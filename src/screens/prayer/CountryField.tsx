@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SelectField } from '../../components/ui';
 import {
   POSTAL_COUNTRY_CODES,
   type PostalCountryCode,
 } from '../../domain/location/postalCode';
+import { t } from '../../i18n';
 
 const COUNTRY_CHOICES = [...POSTAL_COUNTRY_CODES, 'other'] as const;
 
@@ -19,7 +19,6 @@ export const CountryField = memo(function CountryField({
   countryCode,
   onChange,
 }: CountryFieldProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <SelectField
       label={t('prayer.location.country')}

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { memo, useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 
 interface GpsButtonProps {
   /** Locates without a press, unless the permission was refused before. */
@@ -14,7 +14,6 @@ export const GpsButton = memo(function GpsButton({
   shouldLocateOnOpen,
   onLocated,
 }: GpsButtonProps): ReactElement {
-  const { t } = useTranslation();
   const { adapters, location, prayerSettingsStore, reportError } =
     useServices();
   const {

@@ -1,13 +1,12 @@
 import { memo, useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { EmptyState } from '../../components/ui';
 import { usePrayerSettings } from '../../hooks/usePrayerTimes';
+import { t } from '../../i18n';
 
 /** Hidden while the keyboard is open, which leaves room for the results above it. */
 export const LocationIntro = memo(
   function LocationIntro(): ReactElement | null {
-    const { t } = useTranslation();
     const isDenied = usePrayerSettings(
       ({ locationPermission }) => locationPermission === 'denied',
     );

@@ -1,5 +1,4 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import {
   Button,
@@ -15,6 +14,7 @@ import { getDeviceTimeZone } from '../../domain/time/timeZone';
 import { usePlaceSearch, usePreloadPlaces } from '../../hooks/usePlaceSearch';
 import { usePrayerSettings } from '../../hooks/usePrayerTimes';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { CountryField } from './CountryField';
 import { GpsButton } from './GpsButton';
@@ -34,7 +34,6 @@ export function LocationPicker({
   shouldLocateOnOpen = false,
   onDone,
 }: LocationPickerProps): ReactElement {
-  const { t } = useTranslation();
   const { location, prayerSettingsStore } = useServices();
   const settings = usePrayerSettings((state) => state);
   const inputRef = useRef<TextInput>(null);

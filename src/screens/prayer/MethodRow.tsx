@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Icon, ListRow, OptionSheet } from '../../components/ui';
 import {
   CALCULATION_METHODS,
   type CalculationMethod,
 } from '../../domain/prayer/calculationMethod';
+import { t } from '../../i18n';
 import { formatMethodAngles } from '../../i18n/formatPrayer';
 import { colors } from '../../theme';
 
@@ -14,7 +14,6 @@ interface MethodRowProps {
 }
 
 export function MethodRow({ method, onChange }: MethodRowProps): ReactElement {
-  const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, ChoiceRow, ListGroup } from '../../components/ui';
 import type { TablePlace } from '../../domain/location/place';
+import { t } from '../../i18n';
 import { formatPlaceLabel, formatRegion } from '../../i18n/formatPrayer';
 
 interface PlaceResultsProps {
@@ -17,8 +17,6 @@ export function PlaceResults({
   selectedPlace,
   onSelect,
 }: PlaceResultsProps): ReactElement {
-  const { t } = useTranslation();
-
   function renderChoice(place: TablePlace, index = 0): ReactElement {
     const isSelected = place === selectedPlace;
     return (

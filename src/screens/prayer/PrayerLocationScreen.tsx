@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen, ScreenHeader } from '../../components/ui';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { LocationPicker } from './LocationPicker';
 
 export function PrayerLocationScreen({
   navigation,
 }: ScreenProps<'PrayerLocation'>): ReactElement {
-  const { t } = useTranslation();
-
   function closeScreen(): void {
     // A GPS fix can arrive after the user has left.
     if (navigation.isFocused()) navigation.goBack();

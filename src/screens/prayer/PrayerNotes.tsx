@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText, Notice } from '../../components/ui';
 import type { PrayerParameters } from '../../domain/prayer/calculatePrayerTimes';
 import type { PrayerDay } from '../../domain/prayer/prayerSchedule';
 import { isOnDeviceTime } from '../../domain/time/timeZone';
+import { t } from '../../i18n';
 import { formatCalculationSummary } from '../../i18n/formatPrayer';
 import { listPrayerNotes } from './listPrayerNotes';
 
@@ -17,7 +17,6 @@ export function PrayerNotes({
   parameters,
   days,
 }: PrayerNotesProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <>
       <AppText variant="caption" color="textSecondary" align="center">

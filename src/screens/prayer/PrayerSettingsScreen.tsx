@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HijriOffsetSetting } from '../../components/prayer/HijriOffsetSetting';
 import {
@@ -15,6 +14,7 @@ import {
 import { getMethod } from '../../domain/prayer/prayerSettings';
 import { usePrayerSettings } from '../../hooks/usePrayerTimes';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { formatPlaceLabel } from '../../i18n/formatPrayer';
 import type { ScreenProps } from '../../navigation/types';
 import { CorrectionSettings } from './CorrectionSettings';
@@ -26,7 +26,6 @@ const ASR_SCHOOLS = ['standard', 'hanafi'] as const;
 export function PrayerSettingsScreen({
   navigation,
 }: ScreenProps<'PrayerSettings'>): ReactElement {
-  const { t } = useTranslation();
   const { prayerSettingsStore } = useServices();
   const settings = usePrayerSettings((state) => state);
   const { place, locationSource, locationPermission } = settings;

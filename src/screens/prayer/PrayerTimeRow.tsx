@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, ArabicText, Icon, Touchable } from '../../components/ui';
 import type { PrayerName } from '../../domain/prayer/prayer';
@@ -7,6 +6,7 @@ import {
   isAfterMidnight,
   type PrayerDay,
 } from '../../domain/prayer/prayerSchedule';
+import { t } from '../../i18n';
 import { describePrayerTime, formatPrayerTime } from '../../i18n/formatPrayer';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import { PRAYER_ICONS } from './prayerIcons';
@@ -33,7 +33,6 @@ export function PrayerTimeRow({
   timeZone,
   position,
 }: PrayerTimeRowProps): ReactElement {
-  const { t } = useTranslation();
   const reminder = useReminderToggle(prayer);
   const name = t(`prayer.names.${prayer}`);
   const prayerTime = day.times[prayer];

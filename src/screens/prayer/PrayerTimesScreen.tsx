@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   IconButton,
@@ -14,6 +13,7 @@ import {
   useToday,
 } from '../../hooks/usePrayerTimes';
 import { useShareText } from '../../hooks/useShareText';
+import { t } from '../../i18n';
 import { formatPlaceLabel } from '../../i18n/formatPrayer';
 import type { ScreenProps } from '../../navigation/types';
 import { createTimetableMessage } from './createTimetableMessage';
@@ -26,7 +26,6 @@ const VIEWS = ['today', 'month'] as const;
 export function PrayerTimesScreen({
   navigation,
 }: ScreenProps<'PrayerTimes'>): ReactElement {
-  const { t } = useTranslation();
   const place = usePrayerSettings((settings) => settings.place);
   const parameters = usePrayerParameters();
   const today = useToday();

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NotificationPermissionNotice } from '../../components/NotificationPermissionNotice';
 import { Notice } from '../../components/ui';
 import { useNotificationPermissions } from '../../hooks/useNotificationPermissions';
 import { usePrayerSettings } from '../../hooks/usePrayerTimes';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 
 /** Says why the enabled reminders will not arrive, or may be late, and leads to the setting. */
 export function ReminderNotices(): ReactElement | null {
-  const { t } = useTranslation();
   const { adapters, reminders, reportError } = useServices();
   const { permissions } = useNotificationPermissions();
   const hasReminder = usePrayerSettings(({ notify }) =>

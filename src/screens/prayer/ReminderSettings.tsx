@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StepperRow } from '../../components/prayer/StepperRow';
 import { ListGroup, SectionHeader, SwitchRow } from '../../components/ui';
 import {
@@ -9,6 +8,7 @@ import {
 } from '../../domain/prayer/prayer';
 import { usePrayerSettings } from '../../hooks/usePrayerTimes';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { PRAYER_ICONS } from './prayerIcons';
 import { ReminderNotices } from './ReminderNotices';
 import { useReminderToggle } from './useReminderToggle';
@@ -16,7 +16,6 @@ import { useReminderToggle } from './useReminderToggle';
 const LEAD_STEP_MINUTES = 5;
 
 function ReminderRow({ prayer }: { prayer: PrayerName }): ReactElement {
-  const { t } = useTranslation();
   const toggle = useReminderToggle(prayer);
   return (
     <SwitchRow
@@ -28,7 +27,6 @@ function ReminderRow({ prayer }: { prayer: PrayerName }): ReactElement {
 }
 
 export function ReminderSettings(): ReactElement {
-  const { t } = useTranslation();
   const { prayerSettingsStore } = useServices();
   const minutes = usePrayerSettings((settings) => settings.reminderLeadMinutes);
   return (

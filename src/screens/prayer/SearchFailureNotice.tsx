@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/ui';
 import type { PostalCountryCode } from '../../domain/location/postalCode';
 import type { PlaceSearchResult } from '../../domain/location/searchPlaces';
+import { t } from '../../i18n';
 
 interface SearchFailureNoticeProps {
   status: PlaceSearchResult['status'];
@@ -15,7 +15,6 @@ export function SearchFailureNotice({
   countryCode,
   onSearchByCity,
 }: SearchFailureNoticeProps): ReactElement | null {
-  const { t } = useTranslation();
   switch (status) {
     case 'found':
     case 'tooShort':

@@ -1,6 +1,5 @@
 import { isFriday } from 'date-fns/isFriday';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/ui';
 import { toHijriDate } from '../../domain/hijri/hijriDate';
@@ -8,6 +7,7 @@ import type { PrayerParameters } from '../../domain/prayer/calculatePrayerTimes'
 import { PRAYER_NAMES } from '../../domain/prayer/prayer';
 import type { PrayerDay } from '../../domain/prayer/prayerSchedule';
 import { toLocalNoon } from '../../domain/time/isoDate';
+import { t } from '../../i18n';
 import {
   formatDay,
   formatDayHeading,
@@ -57,7 +57,6 @@ export function TimetableRow({
   parameters: { timeZone, hijriOffsetDays = 0 },
   isToday,
 }: TimetableRowProps): ReactElement {
-  const { t } = useTranslation();
   const fontSize = useCellFontSize();
   const hijriDate = toHijriDate(date, hijriOffsetDays);
   const localNoon = toLocalNoon(date);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MarkdownText } from '../../components/markdown/MarkdownText';
 import { Card } from '../../components/ui';
+import { t } from '../../i18n';
 import { formatDate } from '../../i18n/formatDate';
 import { spacing } from '../../theme';
 import { ScholarSignature } from './ScholarSignature';
@@ -18,7 +18,6 @@ export function AnswerCard({
   scholarTitle,
   answeredAt,
 }: AnswerCardProps): ReactElement {
-  const { t } = useTranslation();
   const date = formatDate(new Date(answeredAt));
   return (
     <Card style={styles.card}>

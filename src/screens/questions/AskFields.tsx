@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   ListGroup,
@@ -14,19 +13,19 @@ import {
   MIN_QUESTION_LENGTH,
   QUESTION_TOPICS,
 } from '../../domain/questions/questionRules';
-import { t as translate } from '../../i18n';
+import { t } from '../../i18n';
 import type { QuestionPayload } from '../../services/questions/createQuestionService';
 import { spacing } from '../../theme';
 
 function getExcessMessage(length: number): string | undefined {
   const count = length - MAX_QUESTION_LENGTH;
-  return count > 0 ? translate('questions.ask.tooLong', { count }) : undefined;
+  return count > 0 ? t('questions.ask.tooLong', { count }) : undefined;
 }
 
 function validateText(text: string): string | undefined {
   const length = countQuestionCharacters(text);
   return length < MIN_QUESTION_LENGTH
-    ? translate('questions.ask.tooShort', { min: MIN_QUESTION_LENGTH })
+    ? t('questions.ask.tooShort', { min: MIN_QUESTION_LENGTH })
     : getExcessMessage(length);
 }
 
@@ -35,7 +34,6 @@ export function AskFields({
 }: {
   control: Control<QuestionPayload>;
 }): ReactElement {
-  const { t } = useTranslation();
   const topic = useController({
     control,
     name: 'topic',

@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import uuid from 'react-native-uuid';
 import { SessionExpiredNotice } from '../../components/account/SessionExpiredNotice';
@@ -11,6 +10,7 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { isOpenQuestion, useMyQuestions } from '../../hooks/useMyQuestions';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import type { QuestionPayload } from '../../services/questions/createQuestionService';
 import { spacing } from '../../theme';
 import { AskFields } from './AskFields';
@@ -27,7 +27,6 @@ export function AskQuestionForm({
   rejectedId,
   onQueued,
 }: AskQuestionFormProps): ReactElement {
-  const { t } = useTranslation();
   const { queue } = useServices().questions;
   const isOnline = useIsOnline();
   const [rejectedItem] = useState(() =>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen, ScreenHeader } from '../../components/ui';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { AskQuestionForm } from './AskQuestionForm';
 import { MembersOnly } from './MembersOnly';
@@ -9,7 +9,6 @@ export function AskQuestionScreen({
   navigation,
   route,
 }: ScreenProps<'AskQuestion'>): ReactElement {
-  const { t } = useTranslation();
   const rejectedId = route.params?.rejectedId;
 
   function showMyQuestions(): void {

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet } from '../../components/ui';
 import { useToast } from '../../hooks/useToast';
+import { t } from '../../i18n';
 import { getErrorMessage } from '../../services/api/ApiError';
 
 interface ConfirmedActionProps {
@@ -15,7 +15,6 @@ export function ConfirmedAction({
   name,
   run,
 }: ConfirmedActionProps): ReactElement {
-  const { t } = useTranslation();
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   // Toasts, because the outcome may remove this button from the screen.

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/ui';
 import { useSurah } from '../../hooks/useQuran';
+import { t } from '../../i18n';
 import { useAskAction } from './useAskAction';
 
 /** The supplication for knowledge is the last four words of this verse. */
 const QUOTATION = { surah: 20, verse: 114, wordCount: 4 };
 
 export function FirstQuestionPrompt(): ReactElement {
-  const { t } = useTranslation();
   const verse = useSurah(QUOTATION.surah).data?.verses[QUOTATION.verse - 1];
   return (
     <EmptyState

@@ -1,8 +1,8 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SignedOutState } from '../../components/account/SignedOutState';
 import { ScreenBody } from '../../components/ui';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 
 /** Remounts its content for each member, so that no typed text passes from one to the next. */
 export function MembersOnly({
@@ -10,7 +10,6 @@ export function MembersOnly({
 }: {
   children: (userId: string) => ReactNode;
 }): ReactElement {
-  const { t } = useTranslation();
   const { user } = useSession();
   if (user) return <Fragment key={user.id}>{children(user.id)}</Fragment>;
   return (

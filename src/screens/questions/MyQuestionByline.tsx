@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OutboxBadge } from '../../components/OutboxBadge';
 import { Badge, type BadgeTone } from '../../components/ui';
 import type { MyQuestion } from '../../hooks/useMyQuestions';
+import { t } from '../../i18n';
 import { QuestionByline } from './QuestionByline';
 
 const STATUS_TONES: Record<MyQuestion['status'], BadgeTone> = {
@@ -18,7 +18,6 @@ export function MyQuestionByline({
 }: {
   question: MyQuestion;
 }): ReactElement {
-  const { t } = useTranslation();
   const statusBadge = outboxStatus ? (
     <OutboxBadge status={outboxStatus} />
   ) : (

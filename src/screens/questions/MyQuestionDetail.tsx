@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NotificationPermissionNotice } from '../../components/NotificationPermissionNotice';
 import {
@@ -13,6 +12,7 @@ import {
 } from '../../components/ui';
 import { isOpenQuestion, type MyQuestion } from '../../hooks/useMyQuestions';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { AnswerCard } from './AnswerCard';
 import { ConfirmedAction } from './ConfirmedAction';
@@ -25,7 +25,6 @@ interface QuestionProps {
 }
 
 function Rejection({ question }: QuestionProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const reason = question.rejectionReason ?? '';
   if (question.outboxStatus) {
@@ -53,7 +52,6 @@ function Rejection({ question }: QuestionProps): ReactElement {
 }
 
 function Consent({ question }: QuestionProps): ReactElement {
-  const { t } = useTranslation();
   const { questions } = useServices();
   const publicState = question.answer ? 'published' : 'accepted';
   const state = question.isPublic ? publicState : 'private';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SessionExpiredNotice } from '../../components/account/SessionExpiredNotice';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -21,6 +20,7 @@ import {
 } from '../../hooks/useMyQuestions';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { FirstQuestionPrompt } from './FirstQuestionPrompt';
 import { MyQuestionByline } from './MyQuestionByline';
@@ -28,7 +28,6 @@ import { QuestionCard } from './QuestionCard';
 import { useAskAction } from './useAskAction';
 
 function MyQuestionRow({ question }: { question: MyQuestion }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const byline = <MyQuestionByline question={question} />;
   if (question.status === 'withdrawn') {
@@ -53,7 +52,6 @@ function MyQuestionRow({ question }: { question: MyQuestion }): ReactElement {
 }
 
 export function MyQuestionList({ userId }: { userId: string }): ReactElement {
-  const { t } = useTranslation();
   const query = useMyQuestions(userId);
   const isExpired = useSession().status === 'expired';
   const askAction = useAskAction();

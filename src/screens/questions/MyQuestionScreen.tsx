@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import { SessionExpiredNotice } from '../../components/account/SessionExpiredNotice';
 import { QueryPlaceholder } from '../../components/QueryView';
@@ -12,6 +11,7 @@ import {
 } from '../../components/ui';
 import { useMyQuestions } from '../../hooks/useMyQuestions';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { MembersOnly } from './MembersOnly';
 import { MyQuestionDetail } from './MyQuestionDetail';
@@ -23,7 +23,6 @@ function MyQuestionBody({
   userId: string;
   id: string;
 }): ReactElement {
-  const { t } = useTranslation();
   const query = useMyQuestions(userId);
   const pullToRefresh = usePullToRefresh(query.refetch);
   const question = query.data?.find(
@@ -54,7 +53,6 @@ function MyQuestionBody({
 export function MyQuestionScreen({
   route,
 }: ScreenProps<'MyQuestion'>): ReactElement {
-  const { t } = useTranslation();
   return (
     <Screen>
       <ScreenHeader title={t('questions.mine.title')} />

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/QueryView';
 import {
   AppText,
@@ -11,6 +10,7 @@ import {
   ScreenHeader,
 } from '../../components/ui';
 import { usePublicAnswer } from '../../hooks/usePublicAnswers';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import type { PublicAnswer } from '../../services/queries/questionQueries';
 import { AnswerCard } from './AnswerCard';
@@ -19,7 +19,6 @@ import { QuestionText } from './QuestionText';
 import { useAskAction } from './useAskAction';
 
 function AnswerDetail({ answer }: { answer: PublicAnswer }): ReactElement {
-  const { t } = useTranslation();
   return (
     <>
       <QuestionByline topic={answer.topic} date={answer.answeredAt} />
@@ -37,7 +36,6 @@ export function PublicAnswerScreen({
   navigation,
   route,
 }: ScreenProps<'PublicAnswer'>): ReactElement {
-  const { t } = useTranslation();
   const query = usePublicAnswer(route.params.id);
   return (
     <Screen>

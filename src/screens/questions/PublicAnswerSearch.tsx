@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PagedListFooter } from '../../components/PagedListFooter';
@@ -19,6 +18,7 @@ import {
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePublicAnswers } from '../../hooks/usePublicAnswers';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { PublicAnswerList } from './PublicAnswerList';
 import { useAskAction } from './useAskAction';
@@ -33,7 +33,6 @@ function NoAnswers({
   isFiltered: boolean;
   isOffline: boolean;
 }): ReactElement {
-  const { t } = useTranslation();
   const state = isFiltered ? 'noResults' : 'empty';
   return (
     <EmptyState
@@ -50,7 +49,6 @@ function NoAnswers({
 }
 
 export function PublicAnswerSearch(): ReactElement {
-  const { t } = useTranslation();
   const [topic, setTopic] = useState<QuestionTopic>();
   const [typedText, setTypedText] = useState('');
   const searchText = useDebouncedValue(typedText.trim(), SEARCH_DELAY_MS);

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Badge, type BadgeTone } from '../../components/ui';
 import type { QuestionTopic } from '../../domain/questions/questionRules';
+import { t } from '../../i18n';
 import { formatRelativeDate } from '../../i18n/formatDate';
 import { spacing } from '../../theme';
 
@@ -28,7 +28,6 @@ export function QuestionByline({
   date,
   statusBadge,
 }: QuestionBylineProps): ReactElement {
-  const { t } = useTranslation();
   const topicLabel = t(`questions.topics.${topic}`);
   const dateLabel = formatRelativeDate(new Date(date));
   return (

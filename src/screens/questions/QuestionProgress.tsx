@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon } from '../../components/ui';
 import type { MyQuestion } from '../../hooks/useMyQuestions';
+import { t } from '../../i18n';
 import { colors, spacing } from '../../theme';
 
 const STEPS = ['sent', 'reviewed', 'answered'] as const;
@@ -29,7 +29,6 @@ export function QuestionProgress({
 }: {
   question: MyQuestion;
 }): ReactElement {
-  const { t } = useTranslation();
   return (
     <Card>
       {STEPS.map((step, index) => {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   IconButton,
@@ -8,6 +7,7 @@ import {
   screenStyles,
   SegmentedControl,
 } from '../../components/ui';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { MembersOnly } from './MembersOnly';
 import { MyQuestionList } from './MyQuestionList';
@@ -20,7 +20,6 @@ export function QuestionsScreen({
   navigation,
   route,
 }: ScreenProps<'Questions'>): ReactElement {
-  const { t } = useTranslation();
   const askAction = useAskAction();
   const tab = route.params?.tab === 'mine' ? 'mine' : 'public';
   return (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/ui';
+import { t } from '../../i18n';
 
 /** The props of a button that opens the Ask form. */
 export function useAskAction(): {
@@ -8,7 +8,6 @@ export function useAskAction(): {
   icon: IconName;
   onPress: () => void;
 } {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return {
     label: t('questions.ask.title'),

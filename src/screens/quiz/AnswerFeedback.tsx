@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { AppText, Card } from '../../components/ui';
 import type { QuizQuestion } from '../../domain/quiz/quizRound';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 
 interface AnswerFeedbackProps {
@@ -14,7 +14,6 @@ export function AnswerFeedback({
   question: { options, correctIndex, explanation },
   answerIndex,
 }: AnswerFeedbackProps): ReactElement {
-  const { t } = useTranslation();
   const verdict =
     answerIndex === correctIndex
       ? t('quiz.round.correct')

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, ListRow } from '../../components/ui';
 import {
@@ -8,6 +7,7 @@ import {
 } from '../../domain/quiz/quizRound';
 import type { QuizAttempt } from '../../hooks/useQuizAttempts';
 import { useQuizThemes } from '../../hooks/useQuizThemes';
+import { t } from '../../i18n';
 import { formatRelativeDate } from '../../i18n/formatDate';
 
 const LEVEL_TONES = {
@@ -22,7 +22,6 @@ export function AttemptRow({
 }: {
   attempt: QuizAttempt;
 }): ReactElement {
-  const { t } = useTranslation();
   const themes = useQuizThemes().data;
   const theme = themes?.find(({ id }) => id === themeId);
   const fallbackTitle = t(themes ? 'quiz.history.removedTheme' : 'quiz.title');

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, Notice } from '../../components/ui';
 import type { QuizMistake } from '../../domain/quiz/quizRound';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 
 export function MistakeCard({
   question: { prompt, options, correctIndex, explanation },
   answerIndex,
 }: QuizMistake): ReactElement {
-  const { t } = useTranslation();
   return (
     <Card style={styles.card}>
       <AppText weight="semiBold">{prompt}</AppText>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components/ui';
+import { t } from '../../i18n';
 import { colors, radii, shadows, spacing } from '../../theme';
 
 type OptionState = 'open' | 'correct' | 'incorrect' | 'unchosen';
@@ -42,7 +42,6 @@ export function OptionButton({
   state,
   onPress,
 }: OptionButtonProps): ReactElement {
-  const { t } = useTranslation();
   const verdict =
     state === 'correct' || state === 'incorrect' ? VERDICTS[state] : undefined;
   return (

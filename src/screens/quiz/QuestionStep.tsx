@@ -1,5 +1,4 @@
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { LeaveConfirmation } from '../../components/LeaveConfirmation';
 import {
@@ -15,6 +14,7 @@ import {
   type QuizQuestion,
   type QuizRound,
 } from '../../domain/quiz/quizRound';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { AnswerFeedback } from './AnswerFeedback';
 import { getOptionState, OptionButton } from './OptionButton';
@@ -35,7 +35,6 @@ export function QuestionStep({
   onAnswer,
   onNext,
 }: QuestionStepProps): ReactElement {
-  const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
   const answerIndex = round.answers[round.questionIndex];

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   EmptyState,
@@ -12,13 +11,13 @@ import {
 } from '../../components/ui';
 import { useQuizAttempts } from '../../hooks/useQuizAttempts';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { AttemptRow } from './AttemptRow';
 
 export function QuizHistoryScreen({
   navigation,
 }: ScreenProps<'QuizHistory'>): ReactElement {
-  const { t } = useTranslation();
   const attempts = useQuizAttempts();
   const { user } = useSession();
   const count = attempts.length;

@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
 import {
   advanceRound,
@@ -10,13 +9,13 @@ import {
 } from '../../domain/quiz/quizRound';
 import { useSaveQuizAttempt } from '../../hooks/useQuizAttempts';
 import { useQuizThemes } from '../../hooks/useQuizThemes';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import type { QuizTheme } from '../../services/queries/referenceQueries';
 import { QuestionStep } from './QuestionStep';
 import { ResultStep } from './ResultStep';
 
 function ThemeRound({ theme }: { theme: QuizTheme }): ReactElement {
-  const { t } = useTranslation();
   const saveAttempt = useSaveQuizAttempt();
   const [round, setRound] = useState(() => createQuizRound(theme.questions));
   const finalScore = isFullyAnswered(round) ? getScore(round) : undefined;
@@ -51,7 +50,6 @@ function ThemeRound({ theme }: { theme: QuizTheme }): ReactElement {
 export function QuizRoundScreen({
   route,
 }: ScreenProps<'QuizRound'>): ReactElement {
-  const { t } = useTranslation();
   const query = useQuizThemes();
   const theme = query.data?.find(({ id }) => id === route.params.themeId);
   return theme ? (

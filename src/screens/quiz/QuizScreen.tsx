@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
 import { getTintByIndex } from '../../components/reference/getTintByIndex';
 import { TileGrid, TopicTile } from '../../components/reference/TopicTile';
@@ -14,13 +13,13 @@ import {
 import { getBestScore, QUESTIONS_PER_ROUND } from '../../domain/quiz/quizRound';
 import { useQuizAttempts } from '../../hooks/useQuizAttempts';
 import { useQuizThemes } from '../../hooks/useQuizThemes';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { AttemptRow } from './AttemptRow';
 
 const LATEST_ATTEMPT_COUNT = 3;
 
 export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement {
-  const { t } = useTranslation();
   const query = useQuizThemes();
   const attempts = useQuizAttempts();
   const title = t('quiz.title');

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { HeroCard } from '../../components/HeroCard';
 import { RestartButtons } from '../../components/reference/RestartButtons';
@@ -17,6 +16,7 @@ import {
   listMistakes,
   type QuizRound,
 } from '../../domain/quiz/quizRound';
+import { t } from '../../i18n';
 import { colors, spacing } from '../../theme';
 import { MistakeCard } from './MistakeCard';
 import { RoundProgress } from './RoundProgress';
@@ -32,7 +32,6 @@ export function ResultStep({
   round,
   onReplay,
 }: ResultStepProps): ReactElement {
-  const { t } = useTranslation();
   const score = getScore(round);
   const mistakes = listMistakes(round);
   return (

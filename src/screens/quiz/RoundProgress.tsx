@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { QuizRound } from '../../domain/quiz/quizRound';
+import { t } from '../../i18n';
 import { colors, radii, spacing } from '../../theme';
 
 function getSegmentColor(round: QuizRound, index: number): string {
@@ -14,7 +14,6 @@ function getSegmentColor(round: QuizRound, index: number): string {
 }
 
 export function RoundProgress({ round }: { round: QuizRound }): ReactElement {
-  const { t } = useTranslation();
   return (
     <View
       accessible

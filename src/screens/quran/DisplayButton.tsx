@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   IconButton,
   ListGroup,
@@ -10,12 +9,12 @@ import {
 } from '../../components/ui';
 import { useQuranReader } from '../../hooks/useQuran';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 
 const TEXT_SCALE_PERCENT = { min: 80, max: 180, step: 20 };
 
 /** Opens the reader's settings, in a sheet low enough to leave the verses in view. */
 export function DisplayButton(): ReactElement {
-  const { t } = useTranslation();
   const { quranReaderStore } = useServices();
   const percent = useQuranReader((state) => state.textScalePercent);
   const hasTranslation = useQuranReader((state) => state.isTranslationVisible);

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   Sheet,
@@ -7,6 +6,7 @@ import {
   type SheetVisibilityProps,
 } from '../../components/ui';
 import { parseOrdinal } from '../../domain/quran/verseId';
+import { t } from '../../i18n';
 
 interface GoToVerseSheetProps extends SheetVisibilityProps {
   verseCount: number;
@@ -18,7 +18,6 @@ export function GoToVerseSheet({
   onSelect,
   ...visibilityProps
 }: GoToVerseSheetProps): ReactElement {
-  const { t } = useTranslation();
   const [text, setText] = useState('');
   const [isInvalid, setIsInvalid] = useState(false);
 

@@ -1,6 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { NoResults } from '../../components/NoResults';
 import { QueryView } from '../../components/QueryView';
@@ -19,6 +18,7 @@ import {
 } from '../../domain/quran/searchSurahs';
 import { useSurahs } from '../../hooks/useQuran';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
+import { t } from '../../i18n';
 import type { SurahSummary } from '../../services/queries/quranQueries';
 import { spacing } from '../../theme';
 import { ResumeCard } from './ResumeCard';
@@ -30,7 +30,6 @@ function createSearch(surahs: SurahSummary[] = []) {
 }
 
 export function QuranScreen(): ReactElement {
-  const { t } = useTranslation();
   const query = useSurahs();
   const { data: surahs } = query;
   const listRef = useRef<FlashListRef<SurahMatch<SurahSummary>>>(null);

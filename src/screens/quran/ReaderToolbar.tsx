@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MainPackRow } from '../../components/packs/MainPackRow';
 import { PackRow } from '../../components/packs/PackRow';
@@ -13,6 +12,7 @@ import {
   Touchable,
 } from '../../components/ui';
 import { getRecitationPackId } from '../../domain/packs/packId';
+import { t } from '../../i18n';
 import type { Surah } from '../../services/queries/quranQueries';
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { GoToVerseSheet } from './GoToVerseSheet';
@@ -35,7 +35,6 @@ export function ReaderToolbar({
   recitation: { repeatCount, setRepeatCount },
   onGoToVerse,
 }: ReaderToolbarProps): ReactElement {
-  const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const hasAudio = surah.verses.some(({ audioUrl }) => audioUrl);
   const position = { number: currentVerse, verseCount: surah.verseCount };

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PackRow } from '../../components/packs/PackRow';
 import { QueryView } from '../../components/QueryView';
 import {
@@ -13,9 +12,9 @@ import {
 } from '../../components/ui';
 import { getRecitationPackId } from '../../domain/packs/packId';
 import { useSurahs } from '../../hooks/useQuran';
+import { t } from '../../i18n';
 
 export function RecitationDownloadsScreen(): ReactElement {
-  const { t } = useTranslation();
   const query = useSurahs();
   const surahs = query.data?.filter(({ hasAudio }) => hasAudio) ?? [];
   return (

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
@@ -10,6 +9,7 @@ import {
   Touchable,
 } from '../../components/ui';
 import { usePreloadSurah, useQuranReader } from '../../hooks/useQuran';
+import { t } from '../../i18n';
 import type { SurahSummary } from '../../services/queries/quranQueries';
 import { heroGradients, radii, spacing } from '../../theme';
 
@@ -19,7 +19,6 @@ export function ResumeCard({
 }: {
   surahs: SurahSummary[];
 }): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const preloadSurah = usePreloadSurah();
   const position = useQuranReader((state) => state.lastPosition);

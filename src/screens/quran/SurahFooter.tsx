@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, ListGroup, ListRow, NumberStar } from '../../components/ui';
 import { useSurahs } from '../../hooks/useQuran';
+import { t } from '../../i18n';
 import type { Surah } from '../../services/queries/quranQueries';
 import { spacing } from '../../theme';
 
@@ -13,7 +13,6 @@ const NEIGHBORS = [
 ] as const;
 
 export function SurahFooter({ surah }: { surah: Surah }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: surahs } = useSurahs();
 

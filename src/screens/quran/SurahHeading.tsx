@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PlayButton } from '../../components/player/PlayButton';
 import { AppText, ArabicText, PatternBackground } from '../../components/ui';
+import { t } from '../../i18n';
 import type { Surah } from '../../services/queries/quranQueries';
 import { heroGradients, radii, spacing } from '../../theme';
 import type { Recitation } from './useRecitation';
@@ -18,7 +18,6 @@ export function SurahHeading({
   surah,
   recitation: { recitedVerse, playFromVerse },
 }: SurahHeadingProps): ReactElement {
-  const { t } = useTranslation();
   const verse = recitedVerse
     ? surah.verses[recitedVerse - 1]
     : surah.verses.find(({ audioUrl }) => audioUrl);

@@ -1,9 +1,9 @@
 import { useCallback, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Notice, screenStyles, VirtualList } from '../../components/ui';
 import { useLocalUri } from '../../hooks/useDownloads';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { t } from '../../i18n';
 import type { Surah, Verse } from '../../services/queries/quranQueries';
 import { radii, shadows, spacing } from '../../theme';
 import { ReaderToolbar } from './ReaderToolbar';
@@ -26,7 +26,6 @@ export function SurahReader({
   surah,
   initialVerse,
 }: SurahReaderProps): ReactElement {
-  const { t } = useTranslation();
   const recitation = useRecitation(surah);
   const { recitedVerse, playFromVerse } = recitation;
   const scroll = useVerseScroll({

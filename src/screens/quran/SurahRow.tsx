@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ArabicText, ListRow, NumberStar } from '../../components/ui';
 import type { SurahMatch } from '../../domain/quran/searchSurahs';
 import { usePreloadSurah } from '../../hooks/useQuran';
+import { t } from '../../i18n';
 import type { SurahSummary } from '../../services/queries/quranQueries';
 
 export const SurahRow = memo(function SurahRow({
   surah,
   verse,
 }: SurahMatch<SurahSummary>): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const preloadSurah = usePreloadSurah();
   const { number, nameFr, verseCount } = surah;

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryPlaceholder } from '../../components/QueryView';
 import {
   EmptyState,
@@ -10,6 +9,7 @@ import {
 } from '../../components/ui';
 import { parseOrdinal, SURAH_COUNT } from '../../domain/quran/verseId';
 import { useSurah, useSurahs } from '../../hooks/useQuran';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { DisplayButton } from './DisplayButton';
 import { SurahReader } from './SurahReader';
@@ -18,7 +18,6 @@ export function SurahScreen({
   route: { params },
   navigation,
 }: ScreenProps<'Surah'>): ReactElement {
-  const { t } = useTranslation();
   const number = parseOrdinal(params.surah, SURAH_COUNT);
   if (number) return <ExistingSurah number={number} verse={params.verse} />;
   return (
@@ -48,7 +47,6 @@ function ExistingSurah({
   number,
   verse = '',
 }: ExistingSurahProps): ReactElement {
-  const { t } = useTranslation();
   const query = useSurah(number);
   const { data: surah } = query;
   const summary = useSurahs().data?.[number - 1] ?? surah;

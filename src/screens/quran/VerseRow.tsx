@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BookmarkButton } from '../../components/BookmarkButton';
 import { PlayButton } from '../../components/player/PlayButton';
@@ -7,6 +6,7 @@ import { IconButton, NumberStar } from '../../components/ui';
 import { formatVerseId } from '../../domain/quran/verseId';
 import { useTrackStatus } from '../../hooks/usePlayer';
 import { useShareText } from '../../hooks/useShareText';
+import { t } from '../../i18n';
 import type { Surah, Verse } from '../../services/queries/quranQueries';
 import { colors, radii, spacing } from '../../theme';
 import { VerseText } from './VerseText';
@@ -23,7 +23,6 @@ export const VerseRow = memo(function VerseRow({
   verse,
   onPlay,
 }: VerseRowProps): ReactElement {
-  const { t } = useTranslation();
   const shareText = useShareText();
   const { number, textAr, textFr } = verse;
   const id = formatVerseId({ surah: surah.number, verse: number });

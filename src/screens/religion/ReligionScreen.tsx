@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TopicTile } from '../../components/reference/TopicTile';
 import {
@@ -10,6 +9,7 @@ import {
   Screen,
   ScreenBody,
 } from '../../components/ui';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 
@@ -34,7 +34,6 @@ const TILE_ROWS = [
 export function ReligionScreen({
   navigation,
 }: ScreenProps<'Religion'>): ReactElement {
-  const { t } = useTranslation();
   return (
     <Screen>
       <ScreenBody>

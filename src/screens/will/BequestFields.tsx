@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
@@ -18,6 +17,7 @@ import {
 } from '../../domain/will/bequestShare';
 import { MAX_BEQUEST_COUNT } from '../../domain/will/validateWillForm';
 import type { WillForm } from '../../domain/will/willForm';
+import { t } from '../../i18n';
 import { formatWillError } from '../../i18n/formatWill';
 import { spacing } from '../../theme';
 import { updateRow, type SectionProps } from './SectionProps';
@@ -25,7 +25,6 @@ import { updateRow, type SectionProps } from './SectionProps';
 export function BequestTotal({
   bequests,
 }: Pick<WillForm, 'bequests'>): ReactElement {
-  const { t } = useTranslation();
   const total = sumShares(bequests);
   return (
     <AppText
@@ -49,7 +48,6 @@ function BequestRow({
   index,
   isAboveThird,
 }: SectionProps & { index: number; isAboveThird: boolean }): ReactElement {
-  const { t } = useTranslation();
   const { beneficiary, share } = bequests[index]!;
   const number = index + 1;
   const beneficiaryError = errors[`bequests.${index}.beneficiary`];
@@ -106,7 +104,6 @@ function BequestRow({
 }
 
 export function BequestFields(props: SectionProps): ReactElement {
-  const { t } = useTranslation();
   const { bequests } = props.form;
   const total = sumShares(bequests);
   const isAboveThird = total > MAX_TOTAL_BASIS_POINTS;

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button, FormTextField, Notice } from '../../components/ui';
 import { RECOVERY_CODE_LENGTH } from '../../domain/will/recoveryCode';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 
 export function CodeForm(): ReactElement {
-  const { t } = useTranslation();
   const { will } = useServices();
   const form = useForm({ defaultValues: { code: '' } });
   const submit = useFormSubmit(form, {}, async ({ code }) => {

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Button,
@@ -10,6 +9,7 @@ import {
   SegmentedControl,
 } from '../../components/ui';
 import type { Will } from '../../domain/will/will';
+import { t } from '../../i18n';
 import { formatDate } from '../../i18n/formatDate';
 import { WillDocument } from './WillDocument';
 import { WillLayout } from './WillLayout';
@@ -30,7 +30,6 @@ export function ConflictView({
   onChoose,
   onPostpone,
 }: ConflictViewProps): ReactElement {
-  const { t } = useTranslation();
   const [side, setSide] = useState<Side>('local');
   const [isConfirming, setIsConfirming] = useState(false);
   const will = wills[side];

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, TextField } from '../../components/ui';
 import { formatTypedDate, parseTypedDate } from '../../domain/will/typedDate';
 import { useToday } from '../../hooks/usePrayerTimes';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 
 interface DateFieldProps {
@@ -14,7 +14,6 @@ interface DateFieldProps {
 }
 
 export function DateField(props: DateFieldProps): ReactElement {
-  const { t } = useTranslation();
   const today = useToday();
   const { value, onChangeText } = props;
 

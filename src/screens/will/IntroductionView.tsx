@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, screenStyles } from '../../components/ui';
+import { t } from '../../i18n';
 import { LegalNotice } from './LegalNotice';
 import { WillLayout } from './WillLayout';
 
@@ -13,7 +13,6 @@ export function IntroductionView({
   notices,
   onStart,
 }: IntroductionViewProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <WillLayout
       footer={

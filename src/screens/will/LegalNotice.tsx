@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon } from '../../components/ui';
+import { t } from '../../i18n';
 import { colors, spacing } from '../../theme';
 
 export function LegalNotice(): ReactElement {
-  const { t } = useTranslation();
   return (
     <Card tone="gold" style={styles.card}>
       <Icon name="scale-balance" color={colors.goldText} />

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   ConfirmSheet,
@@ -8,6 +7,7 @@ import {
 } from '../../components/ui';
 import type { Will } from '../../domain/will/will';
 import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
+import { t } from '../../i18n';
 import { LegalNotice } from './LegalNotice';
 import { SaveStatus } from './SaveStatus';
 import { useSharePdf } from './useSharePdf';
@@ -22,7 +22,6 @@ export function LockedView({
   notices,
   renderMenu,
 }: WillViewProps & { will: Will }): ReactElement {
-  const { t } = useTranslation();
   const handleSaveError = useSaveErrorHandler();
   const { isSharing, sharePdf } = useSharePdf();
   const [isConfirming, setIsConfirming] = useState(false);

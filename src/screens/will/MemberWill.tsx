@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LeaveConfirmation } from '../../components/LeaveConfirmation';
 import { convertToForm, createInitialForm } from '../../domain/will/willForm';
 import { useToday } from '../../hooks/usePrayerTimes';
 import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { useServices } from '../../hooks/useServices';
 import { useWill } from '../../hooks/useWill';
+import { t } from '../../i18n';
 import type { SessionUser } from '../../store/sessionStore';
 import { ConflictView } from './ConflictView';
 import { IntroductionView } from './IntroductionView';
@@ -24,7 +24,6 @@ interface MemberWillProps {
 
 /** Chooses the view. The unsaved edit lives here, so that it outlasts every change of view. */
 export function MemberWill({ user, codes }: MemberWillProps): ReactElement {
-  const { t } = useTranslation();
   const { will: service } = useServices();
   const handleSaveError = useSaveErrorHandler();
   const today = useToday();

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   AppText,
@@ -11,6 +10,7 @@ import {
 } from '../../components/ui';
 import { splitRecoveryCode } from '../../domain/will/recoveryCode';
 import { useShareText } from '../../hooks/useShareText';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { WillLayout } from './WillLayout';
 
@@ -23,7 +23,6 @@ export function RecoveryCodeView({
   code,
   onConfirm,
 }: RecoveryCodeViewProps): ReactElement {
-  const { t } = useTranslation();
   const shareText = useShareText();
   const groups = splitRecoveryCode(code);
   const lines = [groups.slice(0, 2), groups.slice(2, 4), groups.slice(4)];

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/ui';
+import { t } from '../../i18n';
 import { formatUpdateTime } from '../../i18n/formatDate';
 
 interface SaveStatusProps {
@@ -12,7 +12,6 @@ export function SaveStatus({
   updatedAt,
   isUnsent,
 }: SaveStatusProps): ReactElement {
-  const { t } = useTranslation();
   const time = formatUpdateTime(new Date(updatedAt));
   return (
     <AppText variant="caption" color="textSecondary" align="center">

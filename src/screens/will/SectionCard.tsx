@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
@@ -10,6 +9,7 @@ import {
 } from '../../components/ui';
 import { listInvalidSections } from '../../domain/will/validateWillForm';
 import type { WillSection } from '../../domain/will/will';
+import { t } from '../../i18n';
 import { colors, spacing } from '../../theme';
 import { BequestFields, BequestTotal } from './BequestFields';
 import { getSectionProgress } from './getSectionProgress';
@@ -43,7 +43,6 @@ export function SectionCard({
   onToggle,
   ...props
 }: SectionCardProps): ReactElement {
-  const { t } = useTranslation();
   const { section, form, errors } = props;
   const title = t(`will.sections.${section}`);
   const progress = getSectionProgress(form, section);

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, EmptyState } from '../../components/ui';
+import { t } from '../../i18n';
 import { CodeForm } from './CodeForm';
 import { WillLayout } from './WillLayout';
 
@@ -17,7 +17,6 @@ export function UnreadableView({
   onGiveUp,
   onPostpone,
 }: UnreadableViewProps): ReactElement {
-  const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const needsCode = status === 'codeMissing';
   const problem = needsCode ? 'codeEntry' : 'damaged';

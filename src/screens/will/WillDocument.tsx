@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Badge, ListGroup, screenStyles } from '../../components/ui';
 import { formatShare } from '../../domain/will/bequestShare';
@@ -8,6 +7,7 @@ import {
   type WillContent,
   type WillSection,
 } from '../../domain/will/will';
+import { t } from '../../i18n';
 import { formatWillDate } from '../../i18n/formatWill';
 import { spacing } from '../../theme';
 
@@ -69,7 +69,6 @@ export function WillDocument({
   will,
   comparedWill = will,
 }: WillDocumentProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <ListGroup>
       {WILL_SECTIONS.map((section) => {

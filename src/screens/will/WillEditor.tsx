@@ -1,5 +1,4 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type ScrollView } from 'react-native';
 import { Button, ConfirmSheet, screenStyles } from '../../components/ui';
 import {
@@ -15,6 +14,7 @@ import {
 import { convertToContent, isEmptyForm } from '../../domain/will/willForm';
 import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { useToast } from '../../hooks/useToast';
+import { t } from '../../i18n';
 import { LegalNotice } from './LegalNotice';
 import { SaveStatus } from './SaveStatus';
 import { SectionCard } from './SectionCard';
@@ -29,7 +29,6 @@ export function WillEditor({
   notices,
   renderMenu,
 }: WillViewProps & { will: Will | undefined }): ReactElement {
-  const { t } = useTranslation();
   const showToast = useToast();
   const handleSaveError = useSaveErrorHandler();
   const { isSharing, sharePdf } = useSharePdf();

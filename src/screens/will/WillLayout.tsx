@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { SessionExpiredNotice } from '../../components/account/SessionExpiredNotice';
 import { Screen, ScreenBody, ScreenHeader } from '../../components/ui';
 import type { WillStatus } from '../../domain/will/will';
+import { t } from '../../i18n';
 
 interface WillLayoutProps {
   status?: WillStatus;
@@ -20,7 +20,6 @@ export function WillLayout({
   bodyRef,
   children,
 }: WillLayoutProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Screen footer={footer}>
       <ScreenHeader

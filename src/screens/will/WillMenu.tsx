@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionSheet, ConfirmSheet, IconButton } from '../../components/ui';
 import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
+import { t } from '../../i18n';
 
 interface WillMenuProps {
   onExport: () => void;
@@ -16,7 +16,6 @@ export function WillMenu({
   onShowCode,
   onRemoved,
 }: WillMenuProps): ReactElement {
-  const { t } = useTranslation();
   const { will } = useServices();
   const showToast = useToast();
   const handleSaveError = useSaveErrorHandler();

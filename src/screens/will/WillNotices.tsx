@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/ui';
 import type { WillRecord } from '../../domain/will/willRecord';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { t } from '../../i18n';
 
 interface WillNoticesProps {
   record: WillRecord;
@@ -17,7 +17,6 @@ export function WillNotices({
   isRestored,
   onOpenConflict,
 }: WillNoticesProps): ReactElement {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isWaiting = !isOnline && record.isUnsent && !!record.local.envelope;
   return (

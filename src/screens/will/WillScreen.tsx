@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SignedOutState } from '../../components/account/SignedOutState';
 import { EmptyState, ListSkeleton } from '../../components/ui';
 import { useSession } from '../../hooks/useSession';
 import { useWillLoading } from '../../hooks/useWill';
+import { t } from '../../i18n';
 import type { SessionUser } from '../../store/sessionStore';
 import { MemberWill } from './MemberWill';
 import { WillLayout } from './WillLayout';
 
 function WillLoader({ user }: { user: SessionUser }): ReactElement {
-  const { t } = useTranslation();
   const { codes, hasFailed, retry } = useWillLoading(user.id);
   if (codes) return <MemberWill user={user} codes={codes} />;
   return (
@@ -29,7 +28,6 @@ function WillLoader({ user }: { user: SessionUser }): ReactElement {
 }
 
 export function WillScreen(): ReactElement {
-  const { t } = useTranslation();
   const { user } = useSession();
   if (user) return <WillLoader key={user.id} user={user} />;
   return (

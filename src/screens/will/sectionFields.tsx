@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, TextField } from '../../components/ui';
+import { t } from '../../i18n';
 import { formatWillError } from '../../i18n/formatWill';
 import { spacing } from '../../theme';
 import { DateField } from './DateField';
@@ -12,7 +12,6 @@ export function TestatorFields({
   errors,
   onChange,
 }: SectionProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <>
       <TextField
@@ -50,7 +49,6 @@ export function LongTextField({
   errors,
   onChange,
 }: LongTextFieldProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <>
       <TextField
@@ -78,7 +76,6 @@ export function WitnessFields({
   errors,
   onChange,
 }: SectionProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <>
       <AppText variant="secondary" color="textSecondary">

@@ -1,14 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { WillWithStatus } from '../../domain/will/will';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
+import { t } from '../../i18n';
 
 export function useSharePdf(): {
   isSharing: boolean;
   sharePdf: (content: WillWithStatus) => void;
 } {
-  const { t } = useTranslation();
   const { will, reportError } = useServices();
   const showToast = useToast();
   const [isSharing, setIsSharing] = useState(false);
