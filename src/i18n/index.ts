@@ -14,6 +14,8 @@ const i18n = createInstance();
 void i18n.init({
   lng: 'fr',
   resources: { fr: { translation: fr } },
+  fallbackLng: false,
+  nsSeparator: false,
   initAsync: false,
   // React Native renders strings as text, so HTML escaping would show entities.
   interpolation: { escapeValue: false },

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MiniPlayer } from '../components/player/MiniPlayer';
 import { AppText, Icon, Touchable } from '../components/ui';
@@ -7,6 +7,56 @@ import { t } from '../i18n';
 import { colors, radii, shadows, spacing } from '../theme';
 import { TABS } from './tabs';
 import type { TabName } from './types';
+
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  routeKey: string;
+  name: TabName;
+  isActive: boolean;
+}
+
+/** Memoized, because the bar renders again at each navigation inside a tab. */
+const TabButton = memo(function TabButton({
+  routeKey,
+  name,
+  isActive,
+  navigation,
+}: TabButtonProps): ReactElement {
+  function selectTab(): void {
+    // On the active tab, this event returns its stack to the first screen.
+    navigation.emit({
+      type: 'tabPress',
+      target: routeKey,
+      canPreventDefault: true,
+    });
+    if (!isActive) navigation.navigate(name);
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      onPress={selectTab}
+      style={styles.tab}
+    >
+      <View style={[styles.pill, isActive && styles.activePill]}>
+        <Icon
+          name={TABS[name][isActive ? 'activeIcon' : 'icon']}
+          color={isActive ? colors.primary : colors.textSecondary}
+        />
+      </View>
+      <AppText
+        variant="caption"
+        weight={isActive ? 'semiBold' : 'medium'}
+        color={isActive ? 'primary' : 'textSecondary'}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={styles.label}
+      >
+        {t(`tabs.${name}`)}
+      </AppText>
+    </Touchable>
+  );
+});
 
 /** It takes its own space under the screens, so it never covers the end of a list. */
 export function TabBar({
@@ -24,47 +74,15 @@ export function TabBar({
           { paddingBottom: Math.max(insets.bottom, spacing.sm) },
         ]}
       >
-        {state.routes.map((route, index) => {
-          const name = route.name as TabName;
-          const isActive = state.index === index;
-
-          function selectTab(): void {
-            // On the active tab, this event returns its stack to the first screen.
-            navigation.emit({
-              type: 'tabPress',
-              target: route.key,
-              canPreventDefault: true,
-            });
-            if (!isActive) navigation.navigate(name);
-          }
-
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-selected={isActive}
-              onPress={selectTab}
-              style={styles.tab}
-            >
-              <View style={[styles.pill, isActive && styles.activePill]}>
-                <Icon
-                  name={TABS[name][isActive ? 'activeIcon' : 'icon']}
-                  color={isActive ? colors.primary : colors.textSecondary}
-                />
-              </View>
-              <AppText
-                variant="caption"
-                weight={isActive ? 'semiBold' : 'medium'}
-                color={isActive ? 'primary' : 'textSecondary'}
-                numberOfLines={1}
-                allowFontScaling={false}
-                style={styles.label}
-              >
-                {t(`tabs.${name}`)}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <TabButton
+            key={key}
+            routeKey={key}
+            name={name as TabName}
+            isActive={state.index === index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

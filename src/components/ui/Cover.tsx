@@ -5,6 +5,9 @@ import { ArabicText } from './ArabicText';
 import { Icon, type IconName } from './Icon';
 import { PatternBackground } from './PatternBackground';
 import { Star } from './Star';
+import { ThumbnailBackground } from './ThumbnailBackground';
+
+const MAX_THUMBNAIL_SIZE = 80;
 
 interface CoverProps {
   tint: TintName;
@@ -14,7 +17,7 @@ interface CoverProps {
   radius?: number;
   icon?: IconName;
   arabicWord?: string;
-  /** Drawn over the cover: an image or a badge. */
+  /** A decorative image, drawn over the cover. */
   children?: ReactNode;
 }
 
@@ -30,36 +33,46 @@ export function Cover({
 }: CoverProps): ReactElement {
   const { gradient } = tints[tint];
   const starSize = Math.round(height * 0.72);
+  const symbol = arabicWord ? (
+    <ArabicText
+      size={starSize * Math.min(0.26, 1.5 / arabicWord.length)}
+      color="goldOnDark"
+      align="center"
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={{ maxWidth: starSize }}
+    >
+      {arabicWord}
+    </ArabicText>
+  ) : (
+    icon && <Icon name={icon} size={starSize * 0.4} color={colors.goldOnDark} />
+  );
+  const isThumbnail = width === height && height <= MAX_THUMBNAIL_SIZE;
   return (
-    <View style={[styles.cover, { width, height, borderRadius: radius }]}>
-      <PatternBackground
-        gradient={gradient}
-        tileSize={Math.min(64, Math.round(height / 3))}
-        patternOpacity={0.14}
-      />
-      <View aria-hidden>
-        <Star size={starSize} fill={gradient[1]} stroke={colors.gold}>
-          {arabicWord ? (
-            <ArabicText
-              size={starSize * Math.min(0.26, 1.5 / arabicWord.length)}
-              color="goldOnDark"
-              align="center"
-              numberOfLines={1}
-              allowFontScaling={false}
-            >
-              {arabicWord}
-            </ArabicText>
-          ) : (
-            icon && (
-              <Icon
-                name={icon}
-                size={starSize * 0.4}
-                color={colors.goldOnDark}
-              />
-            )
-          )}
-        </Star>
-      </View>
+    <View
+      aria-hidden
+      style={[
+        styles.cover,
+        { width, height, borderRadius: radius, backgroundColor: gradient[0] },
+      ]}
+    >
+      {isThumbnail ? (
+        <>
+          <ThumbnailBackground size={height} starColor={gradient[1]} />
+          {symbol}
+        </>
+      ) : (
+        <>
+          <PatternBackground
+            gradient={gradient}
+            tileSize={Math.min(64, Math.round(height / 3))}
+            patternOpacity={0.14}
+          />
+          <Star size={starSize} fill={gradient[1]} stroke={colors.gold}>
+            {symbol}
+          </Star>
+        </>
+      )}
       {children}
     </View>
   );

@@ -28,8 +28,7 @@ export function ListGroup({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-interface ListGroupItemProps {
-  children: ReactNode;
+export interface GroupPosition {
   isFirst: boolean;
   isLast: boolean;
 }
@@ -39,7 +38,7 @@ export function ListGroupItem({
   children,
   isFirst,
   isLast,
-}: ListGroupItemProps): ReactElement {
+}: GroupPosition & { children: ReactNode }): ReactElement {
   return (
     <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>
       {!isFirst && <Divider />}

@@ -41,40 +41,42 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const Container = onPress ? Touchable : View;
   const hasChevron = onPress && accessory === undefined && !action;
-  return (
-    <View style={styles.row}>
-      <Container
-        {...(onPress && { onPress, onPressIn })}
-        style={[styles.content, Boolean(action) && styles.contentBeforeAction]}
-      >
-        {leading}
-        {icon && <Icon name={icon} color={colors[TONES[tone].icon]} />}
-        <View style={styles.texts}>
-          <AppText variant="label" color={TONES[tone].title}>
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="secondary" color="textSecondary">
-              {subtitle}
-            </AppText>
-          ) : null}
-        </View>
-        {value ? (
-          <AppText
-            variant="secondary"
-            color="textSecondary"
-            align="right"
-            style={styles.value}
-          >
-            {value}
+  const content = (
+    <Container
+      {...(onPress && { onPress, onPressIn })}
+      style={[styles.content, Boolean(action) && styles.contentBeforeAction]}
+    >
+      {leading}
+      {icon && <Icon name={icon} color={colors[TONES[tone].icon]} />}
+      <View style={styles.texts}>
+        <AppText variant="label" color={TONES[tone].title}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="secondary" color="textSecondary">
+            {subtitle}
           </AppText>
         ) : null}
-        {accessory}
-        {hasChevron && (
-          <Icon name="chevron-right" color={colors.textSecondary} />
-        )}
-      </Container>
-      {action ? <View style={styles.action}>{action}</View> : null}
+      </View>
+      {value ? (
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          align="right"
+          style={styles.value}
+        >
+          {value}
+        </AppText>
+      ) : null}
+      {accessory}
+      {hasChevron && <Icon name="chevron-right" color={colors.textSecondary} />}
+    </Container>
+  );
+  if (!action) return content;
+  return (
+    <View style={styles.row}>
+      {content}
+      <View style={styles.action}>{action}</View>
     </View>
   );
 }
@@ -82,7 +84,6 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   content: {
-    flex: 1,
     minHeight: 54,
     flexDirection: 'row',
     alignItems: 'center',
@@ -90,7 +91,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
-  contentBeforeAction: { paddingRight: spacing.xs },
+  contentBeforeAction: { flex: 1, paddingRight: spacing.xs },
   texts: { flex: 1 },
   value: { maxWidth: '45%' },
   action: { paddingRight: spacing.sm },

@@ -9,20 +9,12 @@ import Svg, {
   Stop,
 } from 'react-native-svg';
 import { colors, type Gradient } from '../../theme';
-import { createStarPath } from './starGeometry';
+import { createTilePath } from './starGeometry';
 
 interface PatternBackgroundProps {
   gradient: Gradient;
   tileSize?: number;
   patternOpacity?: number;
-}
-
-function createTilePath(size: number): string {
-  const center = size / 2;
-  const inset = center * (1 - Math.SQRT1_2);
-  const far = size - inset;
-  const diagonals = `M0 0L${inset} ${inset}M${size} 0L${far} ${inset}M0 ${size}L${inset} ${far}M${size} ${size}L${far} ${far}`;
-  return `${createStarPath(center, center)}${createStarPath(center, size / 5)}${diagonals}`;
 }
 
 /** Fills its parent with a gradient and the star pattern. The parent clips it. */

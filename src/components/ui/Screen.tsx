@@ -21,6 +21,17 @@ interface ScreenProps {
   footer?: ReactNode;
 }
 
+/** Apart from `Screen`, which would otherwise render again whenever it is covered or uncovered. */
+function FocusedStatusBar({
+  isOnDark,
+}: {
+  isOnDark: boolean;
+}): ReactElement | null {
+  return useIsFocused() ? (
+    <StatusBar barStyle={isOnDark ? 'light-content' : 'dark-content'} />
+  ) : null;
+}
+
 /** The root of every screen: safe areas, status bar style and keyboard avoidance. */
 export function Screen({
   children,
@@ -30,7 +41,6 @@ export function Screen({
   footer,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const padding = {
     paddingTop: isEdgeToEdge ? 0 : insets.top,
@@ -41,9 +51,7 @@ export function Screen({
   return (
     // An edge-to-edge Android window does not resize for the keyboard, so both systems need the padding.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      {isFocused && (
-        <StatusBar barStyle={hasDarkTop ? 'light-content' : 'dark-content'} />
-      )}
+      <FocusedStatusBar isOnDark={hasDarkTop} />
       {background}
       <View style={[styles.content, padding]}>
         {children}

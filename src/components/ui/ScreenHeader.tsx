@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
@@ -16,7 +16,7 @@ interface ScreenHeaderProps {
   variant?: 'surface' | 'onDark' | 'onImage';
 }
 
-export function ScreenHeader({
+export const ScreenHeader = memo(function ScreenHeader({
   title,
   subtitle,
   action,
@@ -61,7 +61,7 @@ export function ScreenHeader({
       <View style={styles.action}>{action}</View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { t } from '../../i18n';
 import { colors, radii, spacing, textVariants } from '../../theme';
@@ -11,6 +11,19 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   value: string;
   onChangeText: (text: string) => void;
 }
+
+const ClearButton = memo(function ClearButton({
+  onChangeText,
+}: Pick<SearchFieldProps, 'onChangeText'>): ReactElement {
+  return (
+    <IconButton
+      icon="close"
+      variant="plain"
+      label={t('common.clearSearch')}
+      onPress={() => onChangeText('')}
+    />
+  );
+});
 
 export function SearchField({
   label,
@@ -33,12 +46,7 @@ export function SearchField({
         style={styles.input}
       />
       {inputProps.value !== '' && (
-        <IconButton
-          icon="close"
-          variant="plain"
-          label={t('common.clearSearch')}
-          onPress={() => inputProps.onChangeText('')}
-        />
+        <ClearButton onChangeText={inputProps.onChangeText} />
       )}
     </View>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { t } from '../../i18n';
 import { IconButton } from './IconButton';
@@ -22,23 +22,24 @@ export function SearchHeader({
 }: SearchHeaderProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
-  function toggleSearch(): void {
-    setIsOpen(!isOpen);
-    onSearchTextChange('');
-  }
+  // Memoized, so that a keystroke does not render the header again.
+  const toggleButton = useMemo(
+    () => (
+      <IconButton
+        icon={isOpen ? 'close' : 'magnify'}
+        label={t(isOpen ? 'common.closeSearch' : 'common.search')}
+        onPress={() => {
+          setIsOpen(!isOpen);
+          onSearchTextChange('');
+        }}
+      />
+    ),
+    [isOpen, onSearchTextChange],
+  );
 
   return (
     <>
-      <ScreenHeader
-        title={title}
-        action={
-          <IconButton
-            icon={isOpen ? 'close' : 'magnify'}
-            label={t(isOpen ? 'common.closeSearch' : 'common.search')}
-            onPress={toggleSearch}
-          />
-        }
-      />
+      <ScreenHeader title={title} action={toggleButton} />
       {isOpen && (
         <View style={screenStyles.toolbar}>
           <SearchField

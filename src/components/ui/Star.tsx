@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { createStarPath } from './starGeometry';
 
-const STAR_PATH = createStarPath(50, 48);
+const STAR_PATH = createStarPath(50, 50, 48);
 
 interface StarProps {
   size: number;
@@ -40,7 +40,7 @@ export function Star({ children, ...shapeProps }: StarProps): ReactElement {
   return (
     <View style={[styles.star, { width: size, height: size }]}>
       <StarShape {...shapeProps} />
-      <View>{children}</View>
+      {children}
     </View>
   );
 }

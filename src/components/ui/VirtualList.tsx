@@ -11,6 +11,9 @@ const DRAW_DISTANCE = 250;
 /** Each batch of the first render costs a layout pass, and the default batch is 2 rows. */
 const LARGE_BATCH_PROPS = { initialDrawBatchSize: 10 };
 
+/** FlashList also updates its spare, off-screen rows when `data` changes. It reads this limit only when it mounts. */
+const SEARCH_POOL_SIZE = 1;
+
 interface VirtualListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
   /** For rows so tall that two or three fill the viewport. */
@@ -22,14 +25,16 @@ interface VirtualListProps<Item> extends FlashListProps<Item> {
 /** A `FlashList` that fills its viewport in few layout passes. */
 export function VirtualList<Item>({
   hasTallRows = false,
-  isSearchResult = false,
+  isSearchResult,
   ...props
 }: VirtualListProps<Item>): ReactElement {
   const [scrolledData, setScrolledData] = useState<typeof props.data>();
+  const isSearchable = isSearchResult !== undefined;
   const isTyping = isSearchResult && props.data !== scrolledData;
   return (
     <FlashList
       drawDistance={isTyping ? 0 : DRAW_DISTANCE}
+      maxItemsInRecyclePool={isSearchable ? SEARCH_POOL_SIZE : undefined}
       overrideProps={hasTallRows ? undefined : LARGE_BATCH_PROPS}
       {...props}
       onScrollBeginDrag={(event) => {

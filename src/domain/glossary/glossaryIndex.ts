@@ -18,10 +18,9 @@ export interface SortedTerm {
 }
 
 export interface GlossaryEntry extends SortedTerm {
-  /** The term, its Arabic form, its meaning and its other spellings, normalized. */
-  nameKeys: string[];
-  /** `nameKeys` and the normalized definition, one per line. */
-  fullKey: string;
+  /** The term, its Arabic form, its meaning and its other spellings, normalized, each between two line feeds. */
+  namesKey: string;
+  definitionKey: string;
 }
 
 export function sortTerms(terms: readonly GlossaryTerm[]): SortedTerm[] {
@@ -42,11 +41,10 @@ function createEntry({ term, initial, sortKey }: SortedTerm): GlossaryEntry {
     ...term.meaningFr.split(','),
     ...term.alternateSpellings.split(','),
   ];
-  const nameKeys = [sortKey, ...otherNames.map(normalizeSearchText)];
-  const fullKey = [...nameKeys, normalizeSearchText(term.definition)].join(
-    '\n',
-  );
-  return { term, initial, sortKey, nameKeys, fullKey };
+  const names = [sortKey, ...otherNames.map(normalizeSearchText)];
+  const namesKey = `\n${names.join('\n')}\n`;
+  const definitionKey = normalizeSearchText(term.definition);
+  return { term, initial, sortKey, namesKey, definitionKey };
 }
 
 /** Sorts and normalizes `terms` once, so that a keystroke only compares strings. */
@@ -56,13 +54,20 @@ export function buildGlossaryIndex(
   return sortTerms(terms).map(createEntry);
 }
 
-/** From the best kind of match to the weakest. A match in the definition comes after them all. */
-const MATCHERS: ((entry: GlossaryEntry, queryKey: string) => boolean)[] = [
-  ({ nameKeys }, queryKey) => nameKeys.includes(queryKey),
-  ({ sortKey }, queryKey) => sortKey.startsWith(queryKey),
-  ({ nameKeys }, queryKey) => nameKeys.some((key) => key.startsWith(queryKey)),
-  ({ nameKeys }, queryKey) => nameKeys.some((key) => key.includes(queryKey)),
-];
+const RANK_COUNT = 5;
+
+/** 0 for a whole name, then the start of the term, the start of a name, a part of one, and the definition. Infinity for no match. */
+function getMatchRank(
+  { sortKey, namesKey, definitionKey }: GlossaryEntry,
+  queryKey: string,
+): number {
+  if (!namesKey.includes(queryKey)) {
+    return definitionKey.includes(queryKey) ? 4 : Infinity;
+  }
+  if (namesKey.includes(`\n${queryKey}\n`)) return 0;
+  if (sortKey.startsWith(queryKey)) return 1;
+  return namesKey.includes(`\n${queryKey}`) ? 2 : 3;
+}
 
 /** The article, which people type before an Arabic word and the entries omit. */
 const LEADING_ARTICLE = /^(?:(?:al|el|le|la|les) |ال)(?=..)/;
@@ -76,13 +81,15 @@ export function searchGlossary(
   const queryKeys = [
     ...new Set([queryKey, queryKey.replace(LEADING_ARTICLE, '')]),
   ];
-  const candidates = entries.filter(({ fullKey }) =>
-    queryKeys.some((key) => fullKey.includes(key)),
+  const termsByRank = Array.from(
+    { length: RANK_COUNT },
+    (): GlossaryTerm[] => [],
   );
-  const matches = MATCHERS.flatMap((isMatch) =>
-    candidates.filter((entry) => queryKeys.some((key) => isMatch(entry, key))),
-  );
-  return [...new Set([...matches, ...candidates])].map(({ term }) => term);
+  for (const entry of entries) {
+    const ranks = queryKeys.map((key) => getMatchRank(entry, key));
+    termsByRank[Math.min(...ranks)]?.push(entry.term);
+  }
+  return termsByRank.flat();
 }
 
 /** A term, or the initial that heads the terms after it. */
@@ -97,10 +104,9 @@ export function groupByInitial(
   entries: readonly SortedTerm[],
   initials: readonly string[],
 ): GlossaryRow[] {
-  return initials.flatMap((initial) => [
-    initial,
-    ...entries
-      .filter((entry) => entry.initial === initial)
-      .map(({ term }) => term),
-  ]);
+  const groups = new Map(
+    initials.map((initial): [string, GlossaryRow[]] => [initial, [initial]]),
+  );
+  for (const { initial, term } of entries) groups.get(initial)?.push(term);
+  return [...groups.values()].flat();
 }

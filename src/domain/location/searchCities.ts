@@ -64,6 +64,29 @@ export async function loadCityIndexes(
     : [cities];
 }
 
+function filterByWordStart(entries: IndexEntry[], text: string): IndexEntry[] {
+  const [nameStart, wordStart] = [`${NAME_DELIMITER}${text}`, ` ${text}`];
+  return entries.filter(
+    ({ key }) => key.includes(nameStart) || key.includes(wordStart),
+  );
+}
+
+/** The entries of each index that matched its last query. */
+const lastSearches = new Map<
+  IndexEntry[],
+  { query: string; matches: IndexEntry[] }
+>();
+
+/** A query that extends the previous one reads only its matches, rather than the whole `index`. */
+function findMatches(index: IndexEntry[], query: string): IndexEntry[] {
+  const last = lastSearches.get(index);
+  const candidates =
+    last && query.startsWith(last.query) ? last.matches : index;
+  const matches = filterByWordStart(candidates, query);
+  lastSearches.set(index, { query, matches });
+  return matches;
+}
+
 /** Lower is better: a whole name, then the start of a name, then the start of a later word. */
 function getMatchRank(key: string, nameStart: string): number {
   if (key.includes(`${nameStart}${NAME_DELIMITER}`)) {
@@ -93,10 +116,8 @@ export async function searchCities(
     return [];
   }
   const nameStart = `${NAME_DELIMITER}${query}`;
-  const wordStart = ` ${query}`;
   const matches = (await loadCityIndexes(countryCode))
-    .flatMap((index) => index.filter(({ key }) => key.includes(query)))
-    .filter(({ key }) => key.includes(nameStart) || key.includes(wordStart))
+    .flatMap((index) => findMatches(index, query))
     .map(({ place, key }, order) => {
       const rank = getMatchRank(key, nameStart);
       const isAbroad = Number(place.countryCode !== countryCode);

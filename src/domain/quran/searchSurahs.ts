@@ -60,7 +60,8 @@ export function createSurahSearch<Surah extends SearchableSurah>(
   surahs: Surah[],
 ): (query: string) => SurahMatch<Surah>[] {
   const entries = surahs.map((surah) => ({
-    surah,
+    // The same object for every query, so that an unchanged result can be recognized.
+    match: { surah },
     keys: [surah.transliteration, surah.nameFr, surah.nameAr]
       .map(normalizeSearchText)
       .flatMap(createKeys),
@@ -75,7 +76,7 @@ export function createSurahSearch<Surah extends SearchableSurah>(
 
   return (query) => {
     const text = normalizeSearchText(query).replace(SURAH_WORD, '');
-    if (text === '') return surahs.map((surah) => ({ surah }));
+    if (text === '') return entries.map(({ match }) => match);
     const [, number, verse] = REFERENCE.exec(text) ?? [];
     if (number) {
       return findByReference(Number(number), verse ? Number(verse) : undefined);
@@ -83,12 +84,13 @@ export function createSurahSearch<Surah extends SearchableSurah>(
 
     const queryKeys = createKeys(text);
     return entries
-      .map(({ surah, keys }) => ({ surah, rank: rankKeys(keys, queryKeys) }))
+      .map(({ match, keys }) => ({ match, rank: rankKeys(keys, queryKeys) }))
       .filter(({ rank }) => rank >= 0)
       .sort(
         (first, second) =>
-          first.rank - second.rank || first.surah.number - second.surah.number,
+          first.rank - second.rank ||
+          first.match.surah.number - second.match.surah.number,
       )
-      .map(({ surah }) => ({ surah }));
+      .map(({ match }) => match);
   };
 }

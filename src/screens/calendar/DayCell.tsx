@@ -12,6 +12,8 @@ import {
 } from '../../i18n/formatDay';
 import { colors, radii } from '../../theme';
 
+export const DAY_GAP = 3;
+
 interface DayCellProps {
   date: IsoDate;
   hijriDate: HijriDate;
@@ -44,50 +46,46 @@ export function DayCell({
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.target}
+      hitSlop={DAY_GAP / 2}
+      style={[
+        styles.cell,
+        occurrences.length > 0 && styles.eventDay,
+        isToday && styles.today,
+        isSelected && styles.selected,
+      ]}
     >
-      <View
-        style={[
-          styles.cell,
-          occurrences.length > 0 && styles.eventDay,
-          isToday && styles.today,
-          isSelected && styles.selected,
-        ]}
+      <AppText
+        weight="semiBold"
+        color={isSelected ? 'onDark' : 'text'}
+        maxFontSizeMultiplier={1.4}
       >
-        <AppText
-          weight="semiBold"
-          color={isSelected ? 'onDark' : 'text'}
-          maxFontSizeMultiplier={1.4}
-        >
-          {formatDay(date, 'd')}
-        </AppText>
-        <AppText
-          variant="caption"
-          color={isSelected ? 'goldOnDark' : 'goldText'}
-          maxFontSizeMultiplier={1.4}
-          style={styles.hijriDay}
-        >
-          {hijriDate.day}
-        </AppText>
-        <View
-          style={[
-            styles.dot,
-            hasEventStart && {
-              backgroundColor: isSelected ? colors.goldOnDark : colors.primary,
-            },
-          ]}
-        />
-      </View>
+        {formatDay(date, 'd')}
+      </AppText>
+      <AppText
+        variant="caption"
+        color={isSelected ? 'goldOnDark' : 'goldText'}
+        maxFontSizeMultiplier={1.4}
+        style={styles.hijriDay}
+      >
+        {hijriDate.day}
+      </AppText>
+      {hasEventStart && (
+        <View style={[styles.dot, isSelected && styles.selectedDot]} />
+      )}
     </Touchable>
   );
 }
 
+export function EmptyDayCell(): ReactElement {
+  return <View style={styles.cell} />;
+}
+
 const styles = StyleSheet.create({
-  target: { padding: 1.5 },
   cell: {
+    flex: 1,
     alignItems: 'center',
     paddingTop: 2,
-    paddingBottom: 3,
+    paddingBottom: 8,
     borderRadius: radii.field,
     borderWidth: 1.5,
     borderColor: colors.transparent,
@@ -96,5 +94,13 @@ const styles = StyleSheet.create({
   today: { borderColor: colors.primary },
   selected: { backgroundColor: colors.primary },
   hijriDay: { marginTop: -2, fontSize: 11 },
-  dot: { width: 5, height: 5, borderRadius: radii.pill, overflow: 'hidden' },
+  dot: {
+    position: 'absolute',
+    bottom: 3,
+    width: 5,
+    height: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+  selectedDot: { backgroundColor: colors.goldOnDark },
 });

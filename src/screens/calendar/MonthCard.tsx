@@ -16,7 +16,7 @@ import type { IsoDate } from '../../domain/time/isoDate';
 import { t } from '../../i18n';
 import { formatDayHeading, formatHijriMonth } from '../../i18n/formatDay';
 import { spacing } from '../../theme';
-import { DayCell } from './DayCell';
+import { DAY_GAP, DayCell, EmptyDayCell } from './DayCell';
 
 interface MonthCardProps {
   monthStart: IsoDate;
@@ -90,23 +90,24 @@ export function MonthCard({
           ),
         )}
       </View>
-      <View role="radiogroup" aria-label={title}>
+      <View role="radiogroup" aria-label={title} style={styles.weeks}>
         {listMonthWeeks(monthStart).map((week, weekIndex) => (
           <View key={weekIndex} style={styles.week}>
-            {week.map((date, dayIndex) => (
-              <View key={date ?? dayIndex} style={styles.cell}>
-                {date && (
-                  <DayCell
-                    date={date}
-                    hijriDate={toHijriDate(date, offsetDays)}
-                    occurrences={filterOccurrencesOn(occurrences, date)}
-                    isToday={date === today}
-                    isSelected={date === selectedDate}
-                    onPress={() => onSelectDate(date)}
-                  />
-                )}
-              </View>
-            ))}
+            {week.map((date, dayIndex) =>
+              date ? (
+                <DayCell
+                  key={date}
+                  date={date}
+                  hijriDate={toHijriDate(date, offsetDays)}
+                  occurrences={filterOccurrencesOn(occurrences, date)}
+                  isToday={date === today}
+                  isSelected={date === selectedDate}
+                  onPress={() => onSelectDate(date)}
+                />
+              ) : (
+                <EmptyDayCell key={dayIndex} />
+              ),
+            )}
           </View>
         ))}
       </View>
@@ -117,7 +118,8 @@ export function MonthCard({
 const styles = StyleSheet.create({
   card: { padding: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center' },
-  week: { flexDirection: 'row' },
+  weeks: { gap: DAY_GAP },
+  week: { flexDirection: 'row', gap: DAY_GAP },
   weekdays: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   cell: { flex: 1 },
 });

@@ -1,25 +1,21 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, type FlatListProps } from 'react-native';
-import {
-  AppText,
-  ListGroupItem,
-  screenStyles,
-  VirtualList,
-} from '../../components/ui';
+import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText, screenStyles, VirtualList } from '../../components/ui';
 import type { GlossaryRow } from '../../domain/glossary/glossaryIndex';
 import { spacing } from '../../theme';
 import { TermRow } from './TermRow';
 
 /** The terms under their initials, or the ranked results of a search. */
-export function GlossaryList({
-  data,
-}: FlatListProps<GlossaryRow>): ReactElement {
-  const rows = Array.from(data ?? []);
+export const GlossaryList = memo(function GlossaryList({
+  rows,
+}: {
+  rows: GlossaryRow[];
+}): ReactElement {
   const listRef = useRef<FlashListRef<GlossaryRow>>(null);
   const isSearchResult = typeof rows[0] !== 'string';
 
-  useLayoutEffect(() => listRef.current?.scrollToTop(), [data]);
+  useLayoutEffect(() => listRef.current?.scrollToTop(), [rows]);
 
   return (
     <VirtualList
@@ -38,12 +34,11 @@ export function GlossaryList({
             {item}
           </AppText>
         ) : (
-          <ListGroupItem
+          <TermRow
+            term={item}
             isFirst={typeof rows[index - 1] !== 'object'}
             isLast={typeof rows[index + 1] !== 'object'}
-          >
-            <TermRow term={item} />
-          </ListGroupItem>
+          />
         )
       }
       maintainVisibleContentPosition={{ disabled: true }}
@@ -52,7 +47,7 @@ export function GlossaryList({
       contentContainerStyle={screenStyles.listContent}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   initial: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },

@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import type { FlatListProps } from 'react-native';
 import { NoResults } from '../../components/NoResults';
 import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
 import {
-  FilterChips,
   Screen,
   ScreenBody,
   ScreenHeader,
@@ -15,12 +15,19 @@ import {
   listInitials,
   searchGlossary,
   sortTerms,
+  type GlossaryRow,
   type GlossaryTerm,
 } from '../../domain/glossary/glossaryIndex';
 import { useGlossary } from '../../hooks/useGlossary';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
+import { useStableArray } from '../../hooks/useStableArray';
 import { t } from '../../i18n';
 import { GlossaryList } from './GlossaryList';
+import { InitialChips } from './InitialChips';
+
+function ResultList({ data }: FlatListProps<GlossaryRow>): ReactElement {
+  return <GlossaryList rows={data as GlossaryRow[]} />;
+}
 
 function GlossarySearch({ terms }: { terms: GlossaryTerm[] }): ReactElement {
   const [query, setQuery] = useState('');
@@ -29,12 +36,10 @@ function GlossarySearch({ terms }: { terms: GlossaryTerm[] }): ReactElement {
   const entries = useMemo(() => sortTerms(terms), [terms]);
   const initials = useMemo(() => listInitials(entries), [entries]);
   const isSearching = query.trim() !== '';
-  const rows = useMemo(
-    () =>
-      isSearching
-        ? searchGlossary(getIndex(), query)
-        : groupByInitial(entries, initial ? [initial] : initials),
-    [query, entries, getIndex, initial, initials, isSearching],
+  const rows = useStableArray(
+    isSearching
+      ? searchGlossary(getIndex(), query)
+      : groupByInitial(entries, initial ? [initial] : initials),
   );
   return (
     <SearchResults
@@ -46,20 +51,16 @@ function GlossarySearch({ terms }: { terms: GlossaryTerm[] }): ReactElement {
             onChangeText={setQuery}
           />
           {!isSearching && (
-            <FilterChips
-              label={t('glossary.index')}
+            <InitialChips
+              initials={initials}
               value={initial}
               onChange={setInitial}
-              options={[
-                { value: undefined, label: t('common.all') },
-                ...initials.map((value) => ({ value, label: value })),
-              ]}
             />
           )}
         </>
       }
       data={rows}
-      List={GlossaryList}
+      List={ResultList}
       emptyState={
         <ScreenBody>
           <NoResults />

@@ -1,24 +1,29 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WordSummary } from '../../components/reference/WordSummary';
-import { AppText } from '../../components/ui';
+import {
+  AppText,
+  ListGroupItem,
+  type GroupPosition,
+} from '../../components/ui';
 import type { GlossaryTerm } from '../../domain/glossary/glossaryIndex';
 import { spacing } from '../../theme';
 
 export const TermRow = memo(function TermRow({
   term,
-}: {
-  term: GlossaryTerm;
-}): ReactElement {
+  ...position
+}: GroupPosition & { term: GlossaryTerm }): ReactElement {
   return (
-    <View accessible style={styles.row}>
-      <WordSummary
-        title={term.term}
-        subtitle={term.meaningFr}
-        textAr={term.termAr}
-      />
-      <AppText color="textSecondary">{term.definition}</AppText>
-    </View>
+    <ListGroupItem {...position}>
+      <View accessible style={styles.row}>
+        <WordSummary
+          title={term.term}
+          subtitle={term.meaningFr}
+          textAr={term.termAr}
+        />
+        <AppText color="textSecondary">{term.definition}</AppText>
+      </View>
+    </ListGroupItem>
   );
 });
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListGroupItem } from '../../components/ui';
 import type { GuideItem } from '../../services/queries/guideQueries';
@@ -19,7 +19,7 @@ function isShownAsRow(item: GuideItem | undefined): boolean {
 }
 
 /** A reminder or a video has a card of its own. Adjacent rows of the other types share one. */
-export function GuideListItem({
+export const GuideListItem = memo(function GuideListItem({
   item,
   previousItem,
   nextItem,
@@ -42,6 +42,6 @@ export function GuideListItem({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ lastOfCard: { paddingBottom: spacing.md } });

@@ -1,12 +1,16 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
 import {
-  Chip,
   EmptyState,
-  FilterChips,
   ListSkeleton,
   Screen,
   screenStyles,
@@ -21,26 +25,20 @@ import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { t } from '../../i18n';
 import type { GuideItem } from '../../services/queries/guideQueries';
 import { spacing } from '../../theme';
+import { GuideFilters, type GuideSelection } from './GuideFilters';
 import { GuideListItem } from './GuideListItem';
 import {
   createGuideSearch,
   filterGuideItems,
   getDailyReminder,
-  GUIDE_TYPES,
   orderGuideItems,
-  type GuideFilter,
 } from './guideList';
-import { TopicChip } from './TopicChip';
-
-interface Selection extends Pick<GuideFilter, 'type' | 'topic'> {
-  isBookmarkedOnly?: boolean;
-}
 
 export function GuideScreen(): ReactElement {
   const guide = useGuide();
   const bookmarks = useBookmarks('guide');
   const pullToRefresh = usePullToRefresh(guide.refetch);
-  const [selection, setSelection] = useState<Selection>({});
+  const [selection, setSelection] = useState<GuideSelection>({});
   const [searchText, setSearchText] = useState('');
   const listRef = useRef<FlashListRef<GuideItem>>(null);
   const [openedAt] = useState(() => new Date());
@@ -59,15 +57,10 @@ export function GuideScreen(): ReactElement {
   });
   const items = searchText ? matches : orderGuideItems(matches, dailyReminder);
 
-  function select(changes: Selection): void {
-    setSelection({ ...selection, ...changes });
-    listRef.current?.scrollToTop();
-  }
-
-  function changeSearchText(text: string): void {
-    setSearchText(text);
-    listRef.current?.scrollToTop();
-  }
+  useLayoutEffect(
+    () => listRef.current?.scrollToTop(),
+    [searchText, selection],
+  );
 
   function renderEmptyState(): ReactElement {
     if (allItems.length === 0) {
@@ -103,35 +96,15 @@ export function GuideScreen(): ReactElement {
         title={t('guide.title')}
         searchLabel={t('guide.search')}
         searchText={searchText}
-        onSearchTextChange={changeSearchText}
+        onSearchTextChange={setSearchText}
       />
       <View style={[screenStyles.toolbar, styles.toolbar]}>
         <OfflineBanner query={guide} />
-        <FilterChips
-          label={t('guide.filter')}
-          value={type}
-          onChange={(value) => select({ type: value })}
-          options={[
-            { value: undefined, label: t('common.all') },
-            ...GUIDE_TYPES.map((value) => ({
-              value,
-              label: t(`guide.filters.${value}`),
-            })),
-          ]}
+        <GuideFilters
+          items={allItems}
+          selection={selection}
+          onChange={setSelection}
         />
-        <View style={styles.refinements}>
-          <TopicChip
-            items={allItems}
-            value={topic}
-            onChange={(value) => select({ topic: value })}
-          />
-          <Chip
-            icon="bookmark-outline"
-            label={t('guide.bookmarked')}
-            isSelected={isBookmarkedOnly}
-            onPress={() => select({ isBookmarkedOnly: !isBookmarkedOnly })}
-          />
-        </View>
       </View>
       <VirtualList
         ref={listRef}
@@ -172,10 +145,4 @@ export function GuideScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   toolbar: { gap: spacing.xs },
-  refinements: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    marginTop: -spacing.xs,
-  },
 });

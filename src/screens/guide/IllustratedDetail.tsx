@@ -9,6 +9,7 @@ import {
   ListRow,
   ScreenBody,
   SectionHeader,
+  useIsFirstRender,
 } from '../../components/ui';
 import { usePrefetchImages } from '../../hooks/useCachedImage';
 import { t } from '../../i18n';
@@ -18,6 +19,9 @@ import { DetailTitle } from './DetailTitle';
 import { RelatedItems } from './RelatedItems';
 import { STEP_ASPECT_RATIO, StepImage } from './StepImage';
 
+/** The most steps that a phone shows under the introduction without scrolling. */
+const VISIBLE_STEP_COUNT = 3;
+
 export function IllustratedDetail({
   guide,
 }: {
@@ -25,6 +29,8 @@ export function IllustratedDetail({
 }): ReactElement {
   const navigation = useNavigation();
   const { id, steps, body } = guide;
+  const isFirstRender = useIsFirstRender();
+  const stepLimit = isFirstRender ? VISIBLE_STEP_COUNT : undefined;
   // Opening a guide once makes all of its steps readable offline.
   usePrefetchImages(useMemo(() => steps.map((step) => step.imageUrl), [steps]));
 
@@ -44,7 +50,7 @@ export function IllustratedDetail({
       <MarkdownText text={body} />
       <SectionHeader title={t('guide.steps.title')} />
       <ListGroup>
-        {steps.map(({ title, thumbnailUrl }, index) => (
+        {steps.slice(0, stepLimit).map(({ title, thumbnailUrl }, index) => (
           <ListRow
             key={index}
             title={`${index + 1}. ${title}`}
@@ -59,7 +65,7 @@ export function IllustratedDetail({
           />
         ))}
       </ListGroup>
-      <RelatedItems item={guide} />
+      {!isFirstRender && <RelatedItems item={guide} />}
     </ScreenBody>
   );
 }

@@ -1,8 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { NoResults } from '../../components/NoResults';
-import { ListGroupItem, ListRow, screenStyles } from '../../components/ui';
+import {
+  ListGroupItem,
+  ListRow,
+  screenStyles,
+  VirtualList,
+  type GroupPosition,
+} from '../../components/ui';
 import type {
   Invocation,
   Occasion,
@@ -16,46 +22,50 @@ interface InvocationResult {
 const ResultRow = memo(function ResultRow({
   occasion,
   invocation,
-}: InvocationResult): ReactElement {
+  ...position
+}: InvocationResult & GroupPosition): ReactElement {
   const navigation = useNavigation();
   return (
-    <ListRow
-      icon={occasion.icon}
-      title={invocation.title}
-      subtitle={occasion.title}
-      onPress={() =>
-        navigation.navigate('Occasion', {
-          id: occasion.id,
-          invocationId: invocation.id,
-        })
-      }
-    />
+    <ListGroupItem {...position}>
+      <ListRow
+        icon={occasion.icon}
+        title={invocation.title}
+        subtitle={occasion.title}
+        onPress={() =>
+          navigation.navigate('Occasion', {
+            id: occasion.id,
+            invocationId: invocation.id,
+          })
+        }
+      />
+    </ListGroupItem>
   );
 });
 
-/** A `FlatList` keeps the rows that still match a keystroke; `FlashList` would measure them all again. */
-export function InvocationResults({
+export const InvocationResults = memo(function InvocationResults({
   results,
 }: {
   results: InvocationResult[];
 }): ReactElement {
+  const listRef = useRef<FlashListRef<InvocationResult>>(null);
+  useLayoutEffect(() => listRef.current?.scrollToTop(), [results]);
   return (
-    <FlatList
-      windowSize={2}
-      keyboardShouldPersistTaps="handled"
-      initialNumToRender={8}
+    <VirtualList
+      ref={listRef}
+      isSearchResult
       data={results}
       keyExtractor={({ invocation }) => invocation.id}
       renderItem={({ item, index }) => (
-        <ListGroupItem
+        <ResultRow
+          {...item}
           isFirst={index === 0}
           isLast={index === results.length - 1}
-        >
-          <ResultRow {...item} />
-        </ListGroupItem>
+        />
       )}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
       ListEmptyComponent={NoResults}
       contentContainerStyle={screenStyles.listContent}
     />
   );
-}
+});

@@ -10,6 +10,7 @@ import {
 import { createTextFilter } from '../../domain/text/createTextFilter';
 import { useOccasions } from '../../hooks/useInvocations';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
+import { useStableArray } from '../../hooks/useStableArray';
 import { t } from '../../i18n';
 import type { Occasion } from '../../services/queries/referenceQueries';
 import { InvocationResults } from './InvocationResults';
@@ -35,6 +36,7 @@ export function InvocationsScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const getFilter = useSearchIndex(query.data, createInvocationFilter);
   const isSearching = searchText.trim() !== '';
+  const results = useStableArray(isSearching ? getFilter()(searchText) : []);
   const title = t('invocations.title');
   if (!query.data?.length) {
     return <ContentPlaceholder title={title} query={query} reason="empty" />;
@@ -53,7 +55,7 @@ export function InvocationsScreen(): ReactElement {
       <View style={isSearching ? styles.hidden : screenStyles.fill}>
         <OccasionGroups occasions={query.data} />
       </View>
-      {isSearching && <InvocationResults results={getFilter()(searchText)} />}
+      {isSearching && <InvocationResults results={results} />}
     </Screen>
   );
 }

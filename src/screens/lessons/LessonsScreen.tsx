@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NoResults } from '../../components/NoResults';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -6,11 +7,9 @@ import { QueryView } from '../../components/QueryView';
 import {
   EmptyState,
   FilterChips,
-  ListGroupItem,
   Screen,
   screenStyles,
   SearchHeader,
-  SectionHeader,
   VirtualList,
 } from '../../components/ui';
 import { useSeriesList } from '../../hooks/useLessons';
@@ -22,31 +21,66 @@ import { ResumeShelf } from './ResumeShelf';
 import { SeriesGridRow, SeriesGridSkeleton } from './SeriesGridRow';
 import {
   SERIES_FILTERS,
-  useLessonRows,
+  useLessonSearch,
   type LessonRow,
+  type LessonSearch,
   type SeriesFilter,
-} from './useLessonRows';
+} from './useLessonSearch';
+
+interface SeriesFilterChipsProps {
+  value: SeriesFilter;
+  onChange: (filter: SeriesFilter) => void;
+}
+
+const SeriesFilterChips = memo(function SeriesFilterChips(
+  props: SeriesFilterChipsProps,
+): ReactElement {
+  return (
+    <FilterChips
+      {...props}
+      label={t('lessons.filter')}
+      options={SERIES_FILTERS.map((value) => ({
+        value,
+        label: t(`lessons.filters.${value}`),
+      }))}
+    />
+  );
+});
+
+function getRowKey(row: LessonRow): string {
+  return Array.isArray(row) ? row[0].id : row.episode.id;
+}
 
 export function LessonsScreen(): ReactElement {
+  return <LessonBrowser searchLessons={useLessonSearch()} />;
+}
+
+function LessonBrowser({
+  searchLessons,
+}: {
+  searchLessons: LessonSearch;
+}): ReactElement {
   const seriesList = useSeriesList();
   const pullToRefresh = usePullToRefresh(seriesList.refetch);
   const [filter, setFilter] = useState<SeriesFilter>('all');
   const [searchText, setSearchText] = useState('');
-  const rows = useLessonRows(filter, searchText);
+  const rows = useMemo(
+    () => searchLessons(filter, searchText),
+    [filter, searchLessons, searchText],
+  );
 
-  function renderRow(row: LessonRow): ReactElement {
-    if (row.type === 'series') return <SeriesGridRow seriesPair={row.pair} />;
+  function renderRow({
+    item,
+    index,
+  }: ListRenderItemInfo<LessonRow>): ReactElement {
+    if (Array.isArray(item))
+      return <SeriesGridRow left={item[0]} right={item[1]} />;
     return (
-      <>
-        {row.isFirst && (
-          <View style={styles.episodesHeader}>
-            <SectionHeader title={t('lessons.episodes')} />
-          </View>
-        )}
-        <ListGroupItem isFirst={row.isFirst} isLast={row.isLast}>
-          <EpisodeResultRow series={row.series} episode={row.episode} />
-        </ListGroupItem>
-      </>
+      <EpisodeResultRow
+        {...item}
+        isFirst={index === 0 || Array.isArray(rows[index - 1])}
+        isLast={index === rows.length - 1}
+      />
     );
   }
 
@@ -85,9 +119,9 @@ export function LessonsScreen(): ReactElement {
       <VirtualList
         data={rows}
         isSearchResult={searchText !== ''}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
-        renderItem={({ item }) => renderRow(item)}
+        keyExtractor={getRowKey}
+        getItemType={(row) => (Array.isArray(row) ? 'series' : 'episode')}
+        renderItem={renderRow}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -95,15 +129,7 @@ export function LessonsScreen(): ReactElement {
           <View style={styles.header}>
             <OfflineBanner query={seriesList} />
             {searchText === '' && <ResumeShelf />}
-            <FilterChips
-              label={t('lessons.filter')}
-              value={filter}
-              onChange={setFilter}
-              options={SERIES_FILTERS.map((value) => ({
-                value,
-                label: t(`lessons.filters.${value}`),
-              }))}
-            />
+            <SeriesFilterChips value={filter} onChange={setFilter} />
           </View>
         }
         ListEmptyComponent={
@@ -120,5 +146,4 @@ export function LessonsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingBottom: spacing.sm },
-  episodesHeader: { paddingBottom: spacing.md },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
 import { AppText, Skeleton, Touchable } from '../../components/ui';
@@ -16,43 +16,54 @@ function useCoverHeight(): number {
   return Math.round(columnWidth / COVER_ASPECT_RATIO);
 }
 
-export function SeriesGridRow({
-  seriesPair,
+const SeriesTile = memo(function SeriesTile({
+  series,
 }: {
-  seriesPair: LessonSeries[];
+  series: LessonSeries;
 }): ReactElement {
   const navigation = useNavigation();
   const coverHeight = useCoverHeight();
   return (
+    <Touchable
+      onPress={() => navigation.navigate('LessonSeries', { id: series.id })}
+      style={styles.column}
+    >
+      <ArtworkCover
+        artwork={getSeriesArtwork(series)}
+        width="100%"
+        height={coverHeight}
+        radius={radii.button}
+      />
+      <View>
+        <AppText weight="semiBold" numberOfLines={3}>
+          {series.title}
+        </AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {t(`lessons.roles.${series.teacherRole}`)}
+          {' · '}
+          {t('lessons.episodeCount', { count: series.episodeCount })}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+});
+
+interface SeriesGridRowProps {
+  left: LessonSeries;
+  right: LessonSeries | undefined;
+}
+
+export const SeriesGridRow = memo(function SeriesGridRow({
+  left,
+  right,
+}: SeriesGridRowProps): ReactElement {
+  return (
     <View style={styles.row}>
-      {seriesPair.map((series) => (
-        <Touchable
-          key={series.id}
-          onPress={() => navigation.navigate('LessonSeries', { id: series.id })}
-          style={styles.column}
-        >
-          <ArtworkCover
-            artwork={getSeriesArtwork(series)}
-            width="100%"
-            height={coverHeight}
-            radius={radii.button}
-          />
-          <View>
-            <AppText weight="semiBold" numberOfLines={3}>
-              {series.title}
-            </AppText>
-            <AppText variant="secondary" color="textSecondary">
-              {t(`lessons.roles.${series.teacherRole}`)}
-              {' · '}
-              {t('lessons.episodeCount', { count: series.episodeCount })}
-            </AppText>
-          </View>
-        </Touchable>
-      ))}
-      {seriesPair.length === 1 && <View style={styles.column} />}
+      <SeriesTile series={left} />
+      {right ? <SeriesTile series={right} /> : <View style={styles.column} />}
     </View>
   );
-}
+});
 
 export function SeriesGridSkeleton(): ReactElement {
   const coverHeight = useCoverHeight();

@@ -1,6 +1,5 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { PlayButton } from '../../components/player/PlayButton';
 import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
 import {
   Screen,
@@ -8,28 +7,46 @@ import {
   screenStyles,
   SearchField,
 } from '../../components/ui';
+import { createTextFilter } from '../../domain/text/createTextFilter';
 import { useDivineNames } from '../../hooks/useDivineNames';
 import { usePlayback } from '../../hooks/usePlayer';
+import { useSearchIndex } from '../../hooks/useSearchIndex';
+import { useStableArray } from '../../hooks/useStableArray';
 import { t } from '../../i18n';
+import type { DivineName } from '../../services/queries/referenceQueries';
 import { isActiveStatus } from '../../store/playerStores';
-import { createNameTracks } from './createNameTracks';
 import { NameGrid } from './NameGrid';
+import { PlayAllButton } from './PlayAllButton';
+
+function createNameFilter(names: DivineName[] = []) {
+  return createTextFilter(
+    names,
+    ({ number, textAr, transliteration, meaningFr }) => [
+      String(number),
+      textAr,
+      transliteration,
+      meaningFr,
+    ],
+  );
+}
 
 export function DivineNamesScreen(): ReactElement {
   const query = useDivineNames();
   const names = query.data;
   const [searchText, setSearchText] = useState('');
-  const tracks = useMemo(() => createNameTracks(names ?? []), [names]);
   const playingId = usePlayback(({ track, status }) =>
     track?.kind === 'name' && isActiveStatus(status) ? track.id : null,
+  );
+  const getFilter = useSearchIndex(names, createNameFilter);
+  const isSearching = searchText !== '';
+  const matches = useStableArray(
+    isSearching ? getFilter()(searchText) : (names ?? []),
   );
   const title = t('names.title');
   if (!names?.length) {
     return <ContentPlaceholder title={title} query={query} reason="empty" />;
   }
 
-  // The button pauses the name being played, and otherwise starts from the first.
-  const buttonTrack = tracks.find(({ id }) => id === playingId) ?? tracks[0];
   return (
     <Screen>
       <ScreenHeader title={title} subtitle={t('names.subtitle')} />
@@ -39,15 +56,13 @@ export function DivineNamesScreen(): ReactElement {
           value={searchText}
           onChangeText={setSearchText}
         />
-        {buttonTrack && (
-          <PlayButton
-            track={buttonTrack}
-            getQueue={() => tracks}
-            label={t('names.playAll')}
-          />
-        )}
+        <PlayAllButton names={names} playingId={playingId} />
       </View>
-      <NameGrid names={names} searchText={searchText} playingId={playingId} />
+      <NameGrid
+        names={matches}
+        isSearching={isSearching}
+        playingId={playingId}
+      />
     </Screen>
   );
 }

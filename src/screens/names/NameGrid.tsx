@@ -3,14 +3,12 @@ import {
   memo,
   useEffect,
   useLayoutEffect,
-  useMemo,
   useRef,
   type ReactElement,
 } from 'react';
 import { StyleSheet } from 'react-native';
 import { NoResults } from '../../components/NoResults';
 import { AppText, useReducedMotion, VirtualList } from '../../components/ui';
-import { createTextFilter } from '../../domain/text/createTextFilter';
 import { t } from '../../i18n';
 import type { DivineName } from '../../services/queries/referenceQueries';
 import { spacing } from '../../theme';
@@ -18,32 +16,21 @@ import { NameTile, TILE_MARGIN } from './NameTile';
 
 interface NameGridProps {
   names: DivineName[];
-  searchText: string;
+  isSearching: boolean;
   /** The name to highlight and keep in view. */
   playingId: string | null;
 }
 
-function getSearchTexts(name: DivineName): string[] {
-  const { number, textAr, transliteration, meaningFr } = name;
-  return [String(number), textAr, transliteration, meaningFr];
-}
-
 export const NameGrid = memo(function NameGrid({
   names,
-  searchText,
+  isSearching,
   playingId,
 }: NameGridProps): ReactElement {
   const listRef = useRef<FlashListRef<DivineName>>(null);
   const isMotionReduced = useReducedMotion();
-  const filter = useMemo(
-    () => createTextFilter(names, getSearchTexts),
-    [names],
-  );
-  const matches = useMemo(() => filter(searchText), [filter, searchText]);
-  const playingIndex = matches.findIndex(({ id }) => id === playingId);
-  const isSearching = searchText !== '';
+  const playingIndex = names.findIndex(({ id }) => id === playingId);
 
-  useLayoutEffect(() => listRef.current?.scrollToTop(), [searchText]);
+  useLayoutEffect(() => listRef.current?.scrollToTop(), [names]);
 
   useEffect(() => {
     if (playingIndex === -1) return;
@@ -57,7 +44,7 @@ export const NameGrid = memo(function NameGrid({
   return (
     <VirtualList
       ref={listRef}
-      data={matches}
+      data={names}
       numColumns={2}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (

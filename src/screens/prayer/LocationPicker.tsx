@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import {
   Button,
@@ -56,10 +56,10 @@ export function LocationPicker({
       ? places[0]
       : places.find((place) => place === pressedPlace);
 
-  function selectResult(place: TablePlace | undefined): void {
+  const selectResult = useCallback((place: TablePlace | undefined) => {
     Keyboard.dismiss();
     setPressedPlace(place);
-  }
+  }, []);
 
   function confirmPlace(place: TablePlace): void {
     prayerSettingsStore.setState({ chosenMethod });

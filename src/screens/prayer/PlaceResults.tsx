@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, ChoiceRow, ListGroup } from '../../components/ui';
 import type { TablePlace } from '../../domain/location/place';
@@ -12,7 +12,7 @@ interface PlaceResultsProps {
   onSelect: (place: TablePlace | undefined) => void;
 }
 
-export function PlaceResults({
+export const PlaceResults = memo(function PlaceResults({
   places,
   selectedPlace,
   onSelect,
@@ -43,4 +43,4 @@ export function PlaceResults({
       )}
     </View>
   );
-}
+});

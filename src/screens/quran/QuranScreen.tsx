@@ -1,16 +1,20 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { NoResults } from '../../components/NoResults';
-import { QueryView } from '../../components/QueryView';
 import {
-  ListGroupItem,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { QueryPlaceholder } from '../../components/QueryView';
+import {
   ListSkeleton,
   Screen,
+  ScreenBody,
   ScreenHeader,
   screenStyles,
   SearchField,
-  VirtualList,
 } from '../../components/ui';
 import {
   createSurahSearch,
@@ -18,12 +22,11 @@ import {
 } from '../../domain/quran/searchSurahs';
 import { useSurahs } from '../../hooks/useQuran';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
+import { useStableArray } from '../../hooks/useStableArray';
 import { t } from '../../i18n';
 import type { SurahSummary } from '../../services/queries/quranQueries';
 import { spacing } from '../../theme';
-import { ResumeCard } from './ResumeCard';
-import { SurahRow } from './SurahRow';
-import { TextPackOffer } from './TextPackOffer';
+import { SurahList } from './SurahList';
 
 function createSearch(surahs: SurahSummary[] = []) {
   return createSurahSearch(surahs);
@@ -35,18 +38,15 @@ export function QuranScreen(): ReactElement {
   const listRef = useRef<FlashListRef<SurahMatch<SurahSummary>>>(null);
   const [searchText, setSearchText] = useState('');
   const getSearch = useSearchIndex(surahs, createSearch);
-  const matches = useMemo(
-    () =>
-      searchText === ''
-        ? (surahs ?? []).map((surah) => ({ surah }))
-        : getSearch()(searchText),
-    [getSearch, searchText, surahs],
+  const allMatches = useMemo(
+    () => (surahs ?? []).map((surah) => ({ surah })),
+    [surahs],
+  );
+  const matches = useStableArray(
+    searchText === '' ? allMatches : getSearch()(searchText),
   );
 
-  function changeSearchText(text: string): void {
-    setSearchText(text);
-    listRef.current?.scrollToTop();
-  }
+  useLayoutEffect(() => listRef.current?.scrollToTop(), [searchText]);
 
   return (
     <Screen>
@@ -56,47 +56,28 @@ export function QuranScreen(): ReactElement {
           label={t('quran.searchLabel')}
           placeholder={t('quran.search')}
           value={searchText}
-          onChangeText={changeSearchText}
+          onChangeText={setSearchText}
         />
       </View>
-      <VirtualList
-        ref={listRef}
-        data={matches}
-        keyExtractor={({ surah }) => String(surah.number)}
-        isSearchResult={searchText !== ''}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item, index }) => (
-          <ListGroupItem
-            isFirst={index === 0}
-            isLast={index === matches.length - 1}
-          >
-            <SurahRow {...item} />
-          </ListGroupItem>
-        )}
-        ListHeaderComponent={
-          surahs && searchText === '' ? (
-            <View style={styles.header}>
-              <ResumeCard surahs={surahs} />
-              <TextPackOffer />
-            </View>
-          ) : null
-        }
-        ListEmptyComponent={
-          <QueryView
+      {surahs ? (
+        <SurahList
+          ref={listRef}
+          surahs={surahs}
+          matches={matches}
+          isSearching={searchText !== ''}
+        />
+      ) : (
+        <ScreenBody>
+          <QueryPlaceholder
             query={query}
             skeleton={<ListSkeleton rowCount={7} coverSize={38} />}
-          >
-            {() => <NoResults />}
-          </QueryView>
-        }
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={screenStyles.listContent}
-      />
+          />
+        </ScreenBody>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   search: { paddingBottom: spacing.sm },
-  header: { gap: spacing.md, paddingBottom: spacing.md },
 });

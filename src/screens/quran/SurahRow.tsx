@@ -1,6 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { ArabicText, ListRow, NumberStar } from '../../components/ui';
+import {
+  ArabicText,
+  ListGroupItem,
+  ListRow,
+  NumberStar,
+  type GroupPosition,
+} from '../../components/ui';
 import type { SurahMatch } from '../../domain/quran/searchSurahs';
 import { usePreloadSurah } from '../../hooks/useQuran';
 import { t } from '../../i18n';
@@ -9,31 +15,34 @@ import type { SurahSummary } from '../../services/queries/quranQueries';
 export const SurahRow = memo(function SurahRow({
   surah,
   verse,
-}: SurahMatch<SurahSummary>): ReactElement {
+  ...position
+}: SurahMatch<SurahSummary> & GroupPosition): ReactElement {
   const navigation = useNavigation();
   const preloadSurah = usePreloadSurah();
   const { number, nameFr, verseCount } = surah;
   return (
-    <ListRow
-      leading={<NumberStar number={number} />}
-      title={surah.transliteration}
-      subtitle={
-        verse
-          ? t('quran.verseOfCount', { number: verse, verseCount })
-          : t('quran.surahSummary', { name: nameFr, count: verseCount })
-      }
-      accessory={
-        <ArabicText size={21} color="primary">
-          {surah.nameAr}
-        </ArabicText>
-      }
-      onPressIn={() => preloadSurah(surah)}
-      onPress={() =>
-        navigation.navigate('Surah', {
-          surah: String(number),
-          verse: verse?.toString(),
-        })
-      }
-    />
+    <ListGroupItem {...position}>
+      <ListRow
+        leading={<NumberStar number={number} />}
+        title={surah.transliteration}
+        subtitle={
+          verse
+            ? t('quran.verseOfCount', { number: verse, verseCount })
+            : t('quran.surahSummary', { name: nameFr, count: verseCount })
+        }
+        accessory={
+          <ArabicText size={21} color="primary">
+            {surah.nameAr}
+          </ArabicText>
+        }
+        onPressIn={() => preloadSurah(surah)}
+        onPress={() =>
+          navigation.navigate('Surah', {
+            surah: String(number),
+            verse: verse?.toString(),
+          })
+        }
+      />
+    </ListGroupItem>
   );
 });

@@ -1,0 +1,84 @@
+import { useCallback } from 'react';
+import { createTextFilter } from '../../domain/text/createTextFilter';
+import { normalizeSearchText } from '../../domain/text/normalizeSearchText';
+import { useCompletedDownloads } from '../../hooks/useDownloads';
+import {
+  useAllSeriesDetails,
+  useSeriesList,
+  type SeriesEpisode,
+} from '../../hooks/useLessons';
+import { useSearchIndex } from '../../hooks/useSearchIndex';
+import {
+  formatTeacher,
+  getSeriesGroupId,
+} from '../../services/lessons/lessonTracks';
+import type {
+  LessonSeries,
+  LessonSeriesDetail,
+} from '../../services/queries/lessonsQueries';
+
+export const SERIES_FILTERS = ['all', 'imam', 'student', 'downloaded'] as const;
+
+export type SeriesFilter = (typeof SERIES_FILTERS)[number];
+
+/** One or two series side by side, or an episode. */
+export type LessonRow = [LessonSeries, LessonSeries?] | SeriesEpisode;
+
+function createSeriesSearch(allSeries: LessonSeries[] = []) {
+  return createTextFilter(allSeries, (series) => [
+    series.title,
+    series.description,
+    formatTeacher(series),
+  ]);
+}
+
+function createEpisodeSearch(allSeries: LessonSeriesDetail[]) {
+  const episodes = allSeries.flatMap((series) =>
+    series.episodes.map((episode) => ({ series, episode })),
+  );
+  return createTextFilter(episodes, ({ episode }) => [episode.title]);
+}
+
+function createSeriesRows(allSeries: LessonSeries[]): LessonRow[] {
+  return allSeries.flatMap((series, index): LessonRow[] =>
+    index % 2 === 0 ? [[series, allSeries[index + 1]]] : [],
+  );
+}
+
+/** Returns the matching series, two per row, then during a search the matching episodes. */
+export type LessonSearch = (
+  filter: SeriesFilter,
+  searchText: string,
+) => LessonRow[];
+
+/** Observes one query per series: call it above the component that renders at each keystroke. */
+export function useLessonSearch(): LessonSearch {
+  const { data: seriesList } = useSeriesList();
+  const seriesDetails = useAllSeriesDetails();
+  const downloads = useCompletedDownloads();
+  const getSeriesSearch = useSearchIndex(seriesList, createSeriesSearch);
+  const getEpisodeSearch = useSearchIndex(seriesDetails, createEpisodeSearch);
+
+  return useCallback(
+    (filter, searchText) => {
+      const isSearching = normalizeSearchText(searchText) !== '';
+      const groupIds = new Set(downloads.map(({ group }) => group.id));
+      const matchesFilter = (series: LessonSeries) =>
+        filter === 'downloaded'
+          ? groupIds.has(getSeriesGroupId(series.id))
+          : filter === 'all' || filter === series.teacherRole;
+
+      const foundSeries = isSearching
+        ? getSeriesSearch()(searchText)
+        : seriesList;
+      const foundEpisodes = isSearching ? getEpisodeSearch()(searchText) : [];
+      const matchingSeries = (foundSeries ?? []).filter(matchesFilter);
+      const matchingEpisodes = foundEpisodes.filter(({ series }) =>
+        matchesFilter(series),
+      );
+
+      return [...createSeriesRows(matchingSeries), ...matchingEpisodes];
+    },
+    [downloads, getEpisodeSearch, getSeriesSearch, seriesList],
+  );
+}
