@@ -1,42 +1,6 @@
 import { createStore, del, entries, set } from 'idb-keyval';
-import {
-  TRANSFER_IDLE_TIMEOUT_MS,
-  type FileSystem,
-  type TransferOptions,
-} from '../../src/platform/fileSystem';
-
-async function fetchFile({ url, signal, onProgress }: TransferOptions) {
-  const idleController = new AbortController();
-  const startIdleTimer = () =>
-    setTimeout(() => idleController.abort(), TRANSFER_IDLE_TIMEOUT_MS);
-  let idleTimer = startIdleTimer();
-  let receivedBytes = 0;
-  try {
-    const response = await fetch(url, {
-      cache: 'no-store',
-      signal: AbortSignal.any([
-        idleController.signal,
-        ...(signal ? [signal] : []),
-      ]),
-    });
-    const progressStream = new TransformStream<Uint8Array, Uint8Array>({
-      transform(chunk, controller) {
-        clearTimeout(idleTimer);
-        idleTimer = startIdleTimer();
-        receivedBytes += chunk.byteLength;
-        onProgress?.(receivedBytes);
-        controller.enqueue(chunk);
-      },
-    });
-    const blob = await new Response(
-      response.body?.pipeThrough(progressStream),
-      { headers: response.headers },
-    ).blob();
-    return { response, blob };
-  } finally {
-    clearTimeout(idleTimer);
-  }
-}
+import type { FileSystem } from '../../src/platform/fileSystem';
+import { fetchFile } from './fetchFile';
 
 /** Files as blobs in IndexedDB. `getUri` is synchronous, so each blob's handle is kept in memory. */
 export async function createBrowserFileSystem(): Promise<FileSystem> {
