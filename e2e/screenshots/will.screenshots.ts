@@ -145,6 +145,29 @@ test('a will that cannot be read', async ({ phone, addPhone, backend }) => {
   await captureScreen(page, 'will/damaged');
 });
 
+test('a keychain that cannot be read', async ({ phone, page, backend }) => {
+  await phone.launch();
+  await signInNewMember(phone, backend);
+  // The preview's keychain is an IndexedDB store.
+  await page.addInitScript(() => {
+    const lockError = new Error('The keychain is locked');
+    const { get } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function (key) {
+      if (String(key).startsWith('willCodes:')) throw lockError;
+      return get.call(this, key);
+    };
+    // The app reports this error, and a logged error fails the test.
+    const logError = console.error;
+    console.error = (...values) => {
+      if (values[0] !== lockError) logError(...values);
+    };
+  });
+  await phone.restart();
+  await phone.openLink('will');
+  await expect(page.getByRole('button', { name: 'Réessayer' })).toBeVisible();
+  await captureScreen(page, 'will/keychain-error');
+});
+
 test('a PDF of HTML, Arabic and ten pages', async ({ phone, backend }) => {
   const paragraphs = Array.from(
     { length: 70 },
