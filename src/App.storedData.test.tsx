@@ -7,6 +7,10 @@ import {
 } from '../dev/testing/factories/news';
 import { flushPromises, launchServices } from '../dev/testing/launchServices';
 import { renderApp } from '../dev/testing/renderApp';
+import {
+  NEWS_STORAGE_KEY,
+  serializeNewsQuery,
+} from '../dev/testing/storedNews';
 import { DEFAULT_PRAYER_SETTINGS } from './domain/prayer/prayerSettings';
 import { t } from './i18n';
 import { listBackupKeys } from './store/backups';
@@ -81,26 +85,16 @@ describe.each(DAMAGE_CASES)('stored data that is %s', (_, serializeState) => {
   });
 });
 
-function serializeNewsQuery(buster, data) {
-  const queryKey = ['offline', 'news'];
-  const state = { data, dataUpdatedAt: Date.now() };
-  return JSON.stringify({
-    buster,
-    queryKey,
-    queryHash: JSON.stringify(queryKey),
-    state,
-  });
-}
-
 it.each([
   ['truncated', '{"buster":"1","sta'],
-  ['of a newer format', serializeNewsQuery('99', { pages: [] })],
+  ['of a newer format', serializeNewsQuery([], { buster: '99' })],
+  ['of another shape', serializeNewsQuery([null])],
 ])('fetches again a stored query that is %s', async (_, text) => {
   const item = createNewsItem();
 
   await renderApp({
     adapters: {
-      storage: createMemoryStorage({ 'query-["offline","news"]': text }),
+      storage: createMemoryStorage({ [NEWS_STORAGE_KEY]: text }),
     },
     handlers: { 'GET /news': createNewsHandler([item]) },
   });

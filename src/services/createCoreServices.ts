@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { AxiosAdapter } from 'axios';
 import { t } from '../i18n';
 import type { PlatformAdapters } from '../platform/PlatformAdapters';
+import { listBackupKeys } from '../store/backups';
 import {
   createConnectionStore,
   type ConnectionStore,
@@ -55,26 +56,34 @@ export function createCoreServices(
     adapters.errorReporter.report(error);
   }
 
+  const storeContext: StoreContext = {
+    storage: adapters.storage,
+    backupKeys: listBackupKeys(adapters.storage, 'store:').catch(
+      (error: unknown) => {
+        reportError(error);
+        return [];
+      },
+    ),
+    trackLoading: (loaded) =>
+      void loadingPromises.push(loaded.catch(reportError)),
+    onReadError: reportError,
+    onWriteError(error) {
+      reportError(error);
+      showToast(toastStore, t('common.errors.saveFailed'));
+    },
+  };
+
   return {
     adapters,
     api: createApiClient(config.apiUrl, config.httpAdapter),
-    queryClient: createQueryClient(adapters.storage),
+    queryClient: createQueryClient(storeContext),
     lifecycle: createLifecycle({
       adapters,
       connectionStore,
       waitUntilLoaded,
       reportError,
     }),
-    storeContext: {
-      storage: adapters.storage,
-      trackLoading: (loaded) =>
-        void loadingPromises.push(loaded.catch(reportError)),
-      onReadError: reportError,
-      onWriteError(error) {
-        reportError(error);
-        showToast(toastStore, t('common.errors.saveFailed'));
-      },
-    },
+    storeContext,
     connectionStore,
     toastStore,
     waitUntilLoaded,

@@ -4,6 +4,7 @@ import { createPersistedStore } from './createPersistedStore';
 function createNotesStore(storage, options = {}) {
   const context = {
     storage,
+    backupKeys: Promise.resolve([]),
     onReadError: jest.fn(),
     onWriteError: jest.fn(),
     trackLoading: jest.fn(),

@@ -69,7 +69,7 @@ it('reads the file of a surah as soon as its row is touched', async () => {
   expect(readText).toHaveBeenCalledTimes(1);
 });
 
-it.each(['{', 'null', '{}'])(
+it.each(['{', 'null', '{}', '{"number":2,"verses":[null]}'])(
   'reads from the server when its file holds %s',
   async (text) => {
     const { adapters } = await renderWithPack();

@@ -84,6 +84,47 @@ describe.each([
   });
 });
 
+describe('a readable backup', () => {
+  const backup = serializeRecord({ ...first, title: 'Backup' });
+
+  beforeEach(() => storage.setItem('backup:download:1:1', backup));
+
+  it('is restored when its download has no record', async () => {
+    await storage.removeItem('download:1');
+
+    await restartDownloads();
+
+    expect(getState(first).status).toBe('downloaded');
+    expect(await storage.getItem('download:1')).toBe(backup);
+  });
+
+  it('replaces a record that is unreadable', async () => {
+    await storage.setItem('download:1', '{"version":0}');
+
+    await restartDownloads();
+
+    expect(getState(first).status).toBe('downloaded');
+  });
+
+  it('does not replace a readable record', async () => {
+    const text = await storage.getItem('download:1');
+
+    await restartDownloads();
+
+    expect(await storage.getItem('download:1')).toBe(text);
+  });
+
+  it('does not bring back a download that the user then removes', async () => {
+    await restartDownloads();
+    downloads.remove([first.id]);
+    await waitUntilIdle(downloads);
+
+    await restartDownloads();
+
+    expect(downloads.store.getState().records[first.id]).toBeUndefined();
+  });
+});
+
 it.each(['getItem', 'getAllKeys'])(
   'deletes no file when storage.%s fails',
   async (method) => {

@@ -5,7 +5,13 @@ import {
 } from '../../domain/downloads/download';
 import { hasFields } from '../../domain/storage/hasFields';
 import type { KeyValueStorage } from '../../platform/keyValueStorage';
-import { listBackupKeys, moveToBackup } from '../../store/backups';
+import {
+  getOriginalKey,
+  listBackupKeys,
+  moveFromBackup,
+  moveToBackup,
+  removeBackups,
+} from '../../store/backups';
 import type { StoreContext } from '../../store/createPersistedStore';
 
 const FORMAT_VERSION = 1;
@@ -56,18 +62,28 @@ function parseRecord(text: string): DownloadRecord {
   return record;
 }
 
+function isReadableRecord(text: string): boolean {
+  try {
+    parseRecord(text);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 interface LoadedRecords {
   records: Record<string, DownloadRecord>;
   /** False when an entry failed to load or has a backup, so that its files are unknown. */
   isComplete: boolean;
 }
 
-/** An unreadable entry is reported and moved to a backup key. */
+/** An unreadable entry is reported and moved to a backup key. A readable backup is restored. */
 export async function loadRecords({
   storage,
   onReadError,
 }: StoreContext): Promise<LoadedRecords> {
   const records: Record<string, DownloadRecord> = {};
+  let isComplete = true;
 
   async function loadRecord(key: string): Promise<void> {
     const text = (await storage.getItem(key)) ?? '';
@@ -79,21 +95,35 @@ export async function loadRecords({
     }
   }
 
+  async function restoreRecord(backupKey: string): Promise<void> {
+    const text = (await storage.getItem(backupKey)) ?? '';
+    const key = getOriginalKey(backupKey);
+    if (!isReadableRecord(text)) {
+      isComplete = false;
+    } else if ((await storage.getItem(key)) === null) {
+      await moveFromBackup(storage, backupKey, text);
+      await loadRecord(key);
+    } else {
+      // The download was made again. If kept, its backup would come back after its removal.
+      await storage.removeItem(backupKey);
+    }
+  }
+
+  function handleFailure(error: unknown): void {
+    isComplete = false;
+    onReadError(error);
+  }
+
   const keys = (await storage.getAllKeys()).filter((key) =>
     key.startsWith(RECORD_KEY_PREFIX),
   );
-  await Promise.all(keys.map((key) => loadRecord(key).catch(onReadError)));
-  const backupKeys = await listBackupKeys(storage, RECORD_KEY_PREFIX);
-  return {
-    records,
-    isComplete:
-      Object.keys(records).length === keys.length && backupKeys.length === 0,
-  };
+  await Promise.all(keys.map((key) => loadRecord(key).catch(handleFailure)));
+  for (const backupKey of await listBackupKeys(storage, RECORD_KEY_PREFIX)) {
+    await restoreRecord(backupKey).catch(handleFailure);
+  }
+  return { records, isComplete };
 }
 
-export async function removeRecordBackups(
-  storage: KeyValueStorage,
-): Promise<void> {
-  const keys = await listBackupKeys(storage, RECORD_KEY_PREFIX);
-  await Promise.all(keys.map((key) => storage.removeItem(key)));
+export function removeRecordBackups(storage: KeyValueStorage): Promise<void> {
+  return removeBackups(storage, RECORD_KEY_PREFIX);
 }

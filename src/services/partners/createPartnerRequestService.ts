@@ -3,6 +3,7 @@ import { VISITOR_ID } from '../../domain/records/memberRecord';
 import type { OutboxItem } from '../../store/outboxStore';
 import type { Outbox } from '../../sync/outbox/createOutbox';
 import { OfflineError } from '../api/ApiError';
+import { SHAPES } from '../api/shapes.generated';
 import type { CoreServices } from '../createCoreServices';
 import type { DeviceService } from '../createDeviceService';
 import { OFFLINE_KEY } from '../queries/createQueryClient';
@@ -35,6 +36,7 @@ export function createPartnerRequestService({
   function createSentQuery(ownerId: string) {
     return queryOptions({
       queryKey: [OFFLINE_KEY, 'partnerRequests', ownerId],
+      meta: { shape: { items: SHAPES.PartnerRequest } },
       async queryFn() {
         await device.register();
         const { items } = await api.get('/partner-requests');
@@ -53,13 +55,14 @@ export function createPartnerRequestService({
   const queue = outbox.createQueue<RequestDraft>({
     kind: 'partnerRequest',
     async send(item, options) {
-      const { queryKey } = createSentQuery(item.ownerId);
+      const query = createSentQuery(item.ownerId);
+      const { queryKey } = query;
       const signal = session.getSignal();
       await device.register();
       const request = await uploadRequest(core, item, options);
       await updateStoredQuery<PartnerRequest[]>(
         core,
-        queryKey,
+        query,
         (requests = []) => [
           request,
           ...requests.filter(({ id }) => id !== request.id),

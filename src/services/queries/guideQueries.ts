@@ -1,6 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 import type { Schemas } from '../api/apiTypes';
 import type { ApiClient } from '../api/createApiClient';
+import { SHAPES } from '../api/shapes.generated';
 import { OFFLINE_KEY } from './createQueryClient';
 
 export type GuideItem = Schemas['GuideItem'];
@@ -15,6 +16,7 @@ export type GuideQuotation = Schemas['GuideQuotation'];
 export function createGuideQuery(api: ApiClient) {
   return queryOptions({
     queryKey: [OFFLINE_KEY, 'guide'],
+    meta: { shape: { items: SHAPES.GuideItem } },
     queryFn: async () => (await api.get('/guide')).items,
   });
 }

@@ -2,6 +2,7 @@ import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import { HOUR_MS } from '../../domain/time/isoDate';
 import type { Schemas } from '../api/apiTypes';
 import type { ApiClient } from '../api/createApiClient';
+import { SHAPES } from '../api/shapes.generated';
 import { OFFLINE_KEY } from './createQueryClient';
 
 export type LessonSeries = Schemas['LessonSeries'];
@@ -11,6 +12,7 @@ export type Lesson = Schemas['Lesson'];
 export function createSeriesListQuery(api: ApiClient) {
   return queryOptions({
     queryKey: [OFFLINE_KEY, 'lessons'],
+    meta: { shape: { items: SHAPES.LessonSeries } },
     queryFn: async () => (await api.get('/lessons')).items,
   });
 }
@@ -18,6 +20,7 @@ export function createSeriesListQuery(api: ApiClient) {
 export function createSeriesQuery(api: ApiClient, id: string) {
   return queryOptions({
     queryKey: [OFFLINE_KEY, 'lessons', id],
+    meta: { shape: SHAPES.LessonSeriesDetail },
     queryFn: () => api.get('/lessons/{id}', { path: { id } }),
   });
 }

@@ -7,6 +7,7 @@ import { mergePages } from '../../domain/news/mergePages';
 import type { NewsCategory } from '../../domain/news/pushTopics';
 import type { Schemas } from '../api/apiTypes';
 import type { ApiClient } from '../api/createApiClient';
+import { SHAPES } from '../api/shapes.generated';
 import { OFFLINE_KEY } from './createQueryClient';
 
 export type NewsItem = Schemas['NewsItem'];
@@ -18,6 +19,7 @@ const OFFLINE_PAGES = [1, 2, 3];
 export function createLatestNewsQuery(api: ApiClient) {
   return queryOptions({
     queryKey: [OFFLINE_KEY, 'news'],
+    meta: { shape: { items: SHAPES.NewsItem } },
     queryFn: async () => {
       const pages = await Promise.all(
         OFFLINE_PAGES.map((page) => api.get('/news', { query: { page } })),

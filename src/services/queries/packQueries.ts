@@ -8,6 +8,7 @@ import {
 import { t } from '../../i18n';
 import type { Schemas } from '../api/apiTypes';
 import type { ApiClient } from '../api/createApiClient';
+import { SHAPES } from '../api/shapes.generated';
 import { OFFLINE_KEY } from './createQueryClient';
 import { createSurahListQuery } from './quranQueries';
 import {
@@ -38,6 +39,7 @@ function storeScreenQuery(
 export function createPackQuery(api: ApiClient, id: PackId) {
   return queryOptions({
     queryKey: isMainPackId(id) ? [OFFLINE_KEY, 'pack', id] : ['pack', id],
+    meta: { shape: SHAPES.Pack },
     async queryFn({ client }) {
       const [pack] = await Promise.all([
         api.get('/packs/{id}', { path: { id } }),

@@ -2,6 +2,7 @@ import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import type { QuestionTopic } from '../../domain/questions/questionRules';
 import type { Schemas } from '../api/apiTypes';
 import type { ApiClient } from '../api/createApiClient';
+import { SHAPES } from '../api/shapes.generated';
 import { OFFLINE_KEY } from './createQueryClient';
 
 export type Question = Schemas['Question'];
@@ -19,6 +20,7 @@ export interface AnswerFilter {
 export function createLatestAnswersQuery(api: ApiClient) {
   return queryOptions({
     queryKey: [OFFLINE_KEY, 'questions', PUBLIC_ANSWERS_KEY],
+    meta: { shape: { items: SHAPES.PublicAnswer } },
     queryFn: async () => (await api.get('/questions/public')).items,
   });
 }
@@ -50,6 +52,7 @@ export function createAnswerQuery(api: ApiClient, id: string) {
 export function createMyQuestionsQuery(api: ApiClient, userId: string) {
   return queryOptions({
     queryKey: [OFFLINE_KEY, 'questions', 'mine', userId],
+    meta: { shape: { items: SHAPES.Question } },
     queryFn: async () => (await api.get('/questions')).items,
     // No push announces an assignment.
     staleTime: 0,

@@ -1,7 +1,8 @@
 import { queryOptions, skipToken } from '@tanstack/react-query';
-import { hasFields } from '../../domain/storage/hasFields';
+import { matchesShape } from '../../domain/storage/matchesShape';
 import type { Schemas } from '../api/apiTypes';
 import type { ApiClient } from '../api/createApiClient';
+import { SHAPES } from '../api/shapes.generated';
 import type { DownloadManager } from '../downloads/createDownloadManager';
 import { OFFLINE_KEY } from './createQueryClient';
 
@@ -12,6 +13,7 @@ export type Verse = Schemas['Verse'];
 export function createSurahListQuery(api: ApiClient) {
   return queryOptions({
     queryKey: [OFFLINE_KEY, 'surahs'],
+    meta: { shape: { items: SHAPES.SurahSummary } },
     queryFn: async () => (await api.get('/quran/surahs')).items,
   });
 }
@@ -33,7 +35,7 @@ export function createDownloadedSurahQuery(
     const text = await downloads.readText(fileUrl);
     if (text === null) throw new Error(`No downloaded file for ${fileUrl}`);
     const surah = JSON.parse(text) as Surah;
-    if (!hasFields(surah, { number: 'number', verses: 'array' })) {
+    if (!matchesShape(surah, SHAPES.Surah)) {
       throw new Error(`The downloaded file for ${fileUrl} is not a surah`);
     }
     return surah;

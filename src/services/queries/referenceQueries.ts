@@ -1,6 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 import type { Schemas } from '../api/apiTypes';
 import type { ApiClient } from '../api/createApiClient';
+import { SHAPES } from '../api/shapes.generated';
 import { OFFLINE_KEY } from './createQueryClient';
 
 export type Occasion = Schemas['Occasion'];
@@ -15,6 +16,7 @@ export type QuizTheme = Schemas['QuizTheme'];
 export function createOccasionsQuery(api: ApiClient) {
   return queryOptions({
     queryKey: [OFFLINE_KEY, 'invocations'],
+    meta: { shape: { items: SHAPES.Occasion } },
     queryFn: async () => (await api.get('/invocations')).items,
   });
 }
@@ -22,6 +24,7 @@ export function createOccasionsQuery(api: ApiClient) {
 export function createDivineNamesQuery(api: ApiClient) {
   return queryOptions({
     queryKey: [OFFLINE_KEY, 'divineNames'],
+    meta: { shape: { items: SHAPES.DivineName } },
     queryFn: async () => (await api.get('/divine-names')).items,
   });
 }
@@ -29,6 +32,7 @@ export function createDivineNamesQuery(api: ApiClient) {
 export function createGlossaryQuery(api: ApiClient) {
   return queryOptions({
     queryKey: [OFFLINE_KEY, 'glossary'],
+    meta: { shape: { items: SHAPES.GlossaryTerm } },
     queryFn: async () => (await api.get('/glossary')).items,
   });
 }
@@ -36,6 +40,7 @@ export function createGlossaryQuery(api: ApiClient) {
 export function createArabicQuery(api: ApiClient) {
   return queryOptions({
     queryKey: [OFFLINE_KEY, 'arabic'],
+    meta: { shape: SHAPES.ArabicContent },
     queryFn: () => api.get('/arabic'),
   });
 }
@@ -43,6 +48,7 @@ export function createArabicQuery(api: ApiClient) {
 export function createQuizThemesQuery(api: ApiClient) {
   return queryOptions({
     queryKey: [OFFLINE_KEY, 'quiz'],
+    meta: { shape: { items: SHAPES.QuizTheme } },
     queryFn: async () => (await api.get('/quiz')).items,
   });
 }

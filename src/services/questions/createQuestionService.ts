@@ -36,13 +36,14 @@ export function createQuestionService(
 
   /** Stores the reply of `request`, then reloads the list, which a refusal also shows to be stale. */
   async function applyWrite(request: () => Promise<Question>): Promise<void> {
-    const { queryKey } = createMyQuestionsQuery(api, session.getOwnerId());
+    const query = createMyQuestionsQuery(api, session.getOwnerId());
+    const { queryKey } = query;
     const signal = session.getSignal();
     try {
       const question = await request();
       await updateStoredQuery<Question[]>(
         core,
-        queryKey,
+        query,
         (questions = []) => mergeQuestion(questions, question),
         signal,
       ).catch(reportError);

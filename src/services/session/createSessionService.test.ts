@@ -153,7 +153,11 @@ describe('sign-out', () => {
     const { memberRecords, queryClient, session } = app.services;
     memberRecords.writeRecord('preference', 'alms', { isEnabled: false });
     const queryKey = [OFFLINE_KEY, 'private', MEMBER.id];
-    await queryClient.fetchQuery({ queryKey, queryFn: () => 'private' });
+    await queryClient.fetchQuery({
+      queryKey,
+      meta: { shape: 'string' },
+      queryFn: () => 'private',
+    });
     await flushPromises();
 
     await session.signOut();

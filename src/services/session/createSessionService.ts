@@ -10,6 +10,7 @@ import type { Schemas } from '../api/apiTypes';
 import type { CoreServices } from '../createCoreServices';
 import { createEmitter } from '../createEmitter';
 import { createSessionToken } from './createSessionToken';
+import { removeUserBackups } from './removeUserBackups';
 import { removeUserQueries } from './removeUserQueries';
 
 /** Data that a feature keeps on the device for a member. */
@@ -64,6 +65,7 @@ export function createSessionService(core: CoreServices): SessionService {
     for (const [userId, reason] of Object.entries(pendingRemovals)) {
       await Promise.all([
         removeUserQueries(core, userId),
+        removeUserBackups(core.adapters.storage, userId, reason),
         ...memberData.map((data) => data.removeData(userId, reason)),
       ]);
       clearPendingRemoval(userId);

@@ -6,6 +6,7 @@ function createRecords(storage) {
   const ignore = () => undefined;
   return createMemberRecords({
     storage,
+    backupKeys: Promise.resolve([]),
     onReadError: ignore,
     onWriteError: ignore,
     trackLoading: ignore,

@@ -69,6 +69,8 @@ export function createMemberRecords(context: StoreContext): MemberRecords {
     version: 1,
     initialState: { cursors: {} as Record<string, number> },
     isValid: ({ cursors }) => Object.values(cursors).every(Number.isInteger),
+    // A restored cursor would skip the records of a shard that was not restored.
+    isRestorable: false,
   });
   const shards = createRecordShards({
     ...context,
