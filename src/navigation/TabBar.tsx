@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { memo, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MiniPlayer } from '../components/player/MiniPlayer';
 import { AppText, Icon, Touchable } from '../components/ui';
@@ -64,9 +64,13 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
+  const openPlayer = useCallback(
+    () => navigation.navigate('Player'),
+    [navigation],
+  );
   return (
     <View style={styles.dock}>
-      <MiniPlayer onOpen={() => navigation.navigate('Player')} />
+      <MiniPlayer onOpen={openPlayer} />
       <View
         role="tablist"
         style={[

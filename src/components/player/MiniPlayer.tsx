@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { getProgressRatio } from '../../domain/player/playbackRules';
@@ -28,7 +28,7 @@ const OPEN_DISTANCE = 24;
 const DISMISS_DISTANCE = 96;
 
 /** Docked above the tabs while there is a current track. */
-export function MiniPlayer({
+export const MiniPlayer = memo(function MiniPlayer({
   onOpen,
 }: {
   onOpen: () => void;
@@ -37,7 +37,7 @@ export function MiniPlayer({
   const { tracks } = useQueue();
   if (!track || isSingleClip(tracks)) return null;
   return <MiniPlayerBar track={track} onOpen={onOpen} />;
-}
+});
 
 function MiniPlayerBar({
   track,

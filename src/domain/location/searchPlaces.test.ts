@@ -67,3 +67,10 @@ it.each(['cities', ...POSTAL_COUNTRY_CODES])(
     }
   },
 );
+
+it('finds again the cities that a deleted letter had excluded', async () => {
+  const expected = await searchPlaces('mar', 'FR');
+  await searchPlaces('marseille', 'FR');
+
+  expect(await searchPlaces('mar', 'FR')).toEqual(expected);
+});

@@ -1,4 +1,9 @@
-import type { Dispatch, ReactElement, SetStateAction } from 'react';
+import {
+  Fragment,
+  type Dispatch,
+  type ReactElement,
+  type SetStateAction,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlayButton } from '../../components/player/PlayButton';
 import {
@@ -89,13 +94,14 @@ export function CardDeck({
         }
       >
         {cards.map((card, index) => (
-          <View
-            key={card.word.id}
-            aria-hidden={index !== cardIndex}
-            style={styles.page}
-          >
-            <FlipCard card={card} isActive={index === cardIndex} />
-          </View>
+          <Fragment key={card.word.id}>
+            {/* Only the cards that a swipe can reveal are mounted. */}
+            {Math.abs(index - cardIndex) <= 1 && (
+              <View aria-hidden={index !== cardIndex} style={styles.page}>
+                <FlipCard card={card} isActive={index === cardIndex} />
+              </View>
+            )}
+          </Fragment>
         ))}
       </Pager>
     </Screen>

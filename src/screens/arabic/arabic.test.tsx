@@ -71,3 +71,25 @@ it('ends when every card is known', async () => {
 
   expect(screen.getByText('Liste révisée')).toBeOnTheScreen();
 });
+
+it('mounts only the visible card and its neighbour', async () => {
+  const list = createVocabularyList();
+  const words = Array.from({ length: 30 }, (_, index) => ({
+    ...list.words[0],
+    id: `word-${index}`,
+  }));
+  await renderApp({
+    screen: 'CardReview',
+    params: { listId: list.id },
+    // The native pager mounts every page.
+    adapters: { Pager: ({ children }) => children },
+    handlers: { 'GET /arabic': { letters: [], lists: [{ ...list, words }] } },
+  });
+  await screen.findByText('Carte 1 sur 30');
+
+  const cards = screen.getAllByText('Touchez pour retourner la carte', {
+    includeHiddenElements: true,
+  });
+
+  expect(cards).toHaveLength(2);
+});

@@ -1,6 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { ListGroupItem, screenStyles } from '../../components/ui';
+import {
+  ListGroupItem,
+  screenStyles,
+  useIsFirstRender,
+} from '../../components/ui';
 import type { PrayerParameters } from '../../domain/prayer/calculatePrayerTimes';
 import {
   listPrayerDays,
@@ -11,6 +15,9 @@ import { colors, spacing } from '../../theme';
 import { PrayerNotes } from './PrayerNotes';
 import { TimetableHeader, TimetableRow } from './TimetableRow';
 
+/** The most days that a phone shows without scrolling. */
+const VISIBLE_DAY_COUNT = 12;
+
 interface TimetableViewProps {
   parameters: PrayerParameters;
   startDate: IsoDate;
@@ -20,9 +27,10 @@ export function TimetableView({
   parameters,
   startDate,
 }: TimetableViewProps): ReactElement {
+  const dayCount = useIsFirstRender() ? VISIBLE_DAY_COUNT : TIMETABLE_DAY_COUNT;
   const days = useMemo(
-    () => listPrayerDays(parameters, startDate, TIMETABLE_DAY_COUNT),
-    [parameters, startDate],
+    () => listPrayerDays(parameters, startDate, dayCount),
+    [dayCount, parameters, startDate],
   );
   return (
     <ScrollView
