@@ -58,11 +58,7 @@ export function registerArabicRoutes(addRoute: AddRoute): void {
     table: vocabularyWords,
     inputSchema: wordInputSchema,
     recordSchema: staffWordSchema,
-    searchColumns: [
-      vocabularyWords.textAr,
-      vocabularyWords.transliteration,
-      vocabularyWords.meaningFr,
-    ],
+    searchColumns: [vocabularyWords.searchText],
     parentColumn: vocabularyWords.listId,
     filters: { listId: z.uuid() },
     cacheTopics,

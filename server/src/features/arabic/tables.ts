@@ -1,5 +1,6 @@
 import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { editableColumns } from '../../db/columns.js';
+import { createSearchExpression, createSearchIndex } from '../../db/search.js';
 import { media } from '../media/tables.js';
 
 export const ARABIC_CACHE_TOPIC = 'arabic';
@@ -25,14 +26,23 @@ export const vocabularyLists = pgTable('vocabulary_lists', {
   titleAr: text().notNull(),
 });
 
-export const vocabularyWords = pgTable('vocabulary_words', {
-  ...editableColumns,
-  listId: uuid()
-    .notNull()
-    .references(() => vocabularyLists.id),
-  position: integer().notNull(),
-  textAr: text().notNull(),
-  transliteration: text().notNull(),
-  meaningFr: text().notNull(),
-  audioId: uuid().references(() => media.id),
-});
+export const vocabularyWords = pgTable(
+  'vocabulary_words',
+  {
+    ...editableColumns,
+    listId: uuid()
+      .notNull()
+      .references(() => vocabularyLists.id),
+    position: integer().notNull(),
+    textAr: text().notNull(),
+    transliteration: text().notNull(),
+    meaningFr: text().notNull(),
+    audioId: uuid().references(() => media.id),
+    searchText: text().generatedAlwaysAs(
+      createSearchExpression('text_ar', 'transliteration', 'meaning_fr'),
+    ),
+  },
+  (table) => [
+    createSearchIndex('vocabulary_words_search_index', table.searchText),
+  ],
+);

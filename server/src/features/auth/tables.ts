@@ -13,16 +13,20 @@ import { editableColumns, timestampConfig } from '../../db/columns.js';
 
 export const userRole = pgEnum('user_role', ['member', 'editor', 'scholar']);
 
-export const users = pgTable('users', {
-  ...editableColumns,
-  /** Trimmed and lower-cased by `emailSchema`. */
-  email: text().notNull().unique(),
-  displayName: text().notNull(),
-  passwordHash: text().notNull(),
-  role: userRole().notNull().default('member'),
-  scholarTitle: text(),
-  isActive: boolean().notNull().default(true),
-});
+export const users = pgTable(
+  'users',
+  {
+    ...editableColumns,
+    /** Trimmed and lower-cased by `emailSchema`. */
+    email: text().notNull().unique(),
+    displayName: text().notNull(),
+    passwordHash: text().notNull(),
+    role: userRole().notNull().default('member'),
+    scholarTitle: text(),
+    isActive: boolean().notNull().default(true),
+  },
+  (table) => [index('users_role_index').on(table.role)],
+);
 
 export const sessions = pgTable(
   'sessions',

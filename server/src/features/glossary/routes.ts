@@ -27,12 +27,7 @@ export function registerGlossaryRoutes(addRoute: AddRoute): void {
     table: glossaryTerms,
     inputSchema: glossaryTermInputSchema,
     recordSchema: staffGlossaryTermSchema,
-    searchColumns: [
-      glossaryTerms.term,
-      glossaryTerms.termAr,
-      glossaryTerms.meaningFr,
-      glossaryTerms.alternateSpellings,
-    ],
+    searchColumns: [glossaryTerms.searchText],
     cacheTopics,
   });
 }

@@ -40,7 +40,7 @@ export function registerGuideRoutes(addRoute: AddRoute): void {
     ...resource,
     inputSchema: guideItemInputSchema,
     recordSchema: staffGuideItemSchema,
-    searchColumns: [guideItems.title, guideItems.body, guideItems.textFr],
+    searchColumns: [guideItems.searchText],
     filters: {
       type: guideTypeSchema,
       topic: guideTopicSchema,

@@ -7,6 +7,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { editableColumns } from '../../db/columns.js';
+import { createSearchExpression, createSearchIndex } from '../../db/search.js';
 import { media } from '../media/tables.js';
 import { GUIDE_TOPICS, GUIDE_TYPES } from './constants.js';
 
@@ -30,23 +31,30 @@ export interface StoredStep extends StoredQuotation {
   transliteration: string | null;
 }
 
-export const guideItems = pgTable('guide_items', {
-  ...editableColumns,
-  position: integer().notNull(),
-  type: guideType().notNull(),
-  topic: guideTopic().notNull(),
-  status: guideStatus().notNull().default('draft'),
-  title: text().notNull(),
-  body: text().notNull().default(''),
-  // A reminder
-  verseReference: text(),
-  textAr: text(),
-  textFr: text(),
-  source: text(),
-  // An audio or video item
-  mediaId: uuid().references(() => media.id),
-  // An illustrated guide. The steps are saved with their item, under its version.
-  steps: jsonb().$type<StoredStep[]>().notNull().default([]),
-});
+export const guideItems = pgTable(
+  'guide_items',
+  {
+    ...editableColumns,
+    position: integer().notNull(),
+    type: guideType().notNull(),
+    topic: guideTopic().notNull(),
+    status: guideStatus().notNull().default('draft'),
+    title: text().notNull(),
+    body: text().notNull().default(''),
+    // A reminder
+    verseReference: text(),
+    textAr: text(),
+    textFr: text(),
+    source: text(),
+    // An audio or video item
+    mediaId: uuid().references(() => media.id),
+    // An illustrated guide. The steps are saved with their item, under its version.
+    steps: jsonb().$type<StoredStep[]>().notNull().default([]),
+    searchText: text().generatedAlwaysAs(
+      createSearchExpression('title', 'body', 'text_fr'),
+    ),
+  },
+  (table) => [createSearchIndex('guide_items_search_index', table.searchText)],
+);
 
 export type GuideItemRow = typeof guideItems.$inferSelect;

@@ -40,11 +40,7 @@ export function registerInvocationRoutes(addRoute: AddRoute): void {
     table: invocations,
     inputSchema: invocationInputSchema,
     recordSchema: staffInvocationSchema,
-    searchColumns: [
-      invocations.title,
-      invocations.transliteration,
-      invocations.textFr,
-    ],
+    searchColumns: [invocations.searchText],
     parentColumn: invocations.occasionId,
     filters: { occasionId: z.uuid() },
     cacheTopics,

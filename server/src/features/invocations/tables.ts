@@ -1,5 +1,6 @@
 import { integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { editableColumns } from '../../db/columns.js';
+import { createSearchExpression, createSearchIndex } from '../../db/search.js';
 import { TOPIC_ICONS } from '../content/topicIcons.js';
 import { media } from '../media/tables.js';
 
@@ -21,21 +22,28 @@ export const occasions = pgTable('occasions', {
 });
 
 /** A row has either `verseReference`, or both `textAr` and `textFr`. */
-export const invocations = pgTable('invocations', {
-  ...editableColumns,
-  occasionId: uuid()
-    .notNull()
-    .references(() => occasions.id),
-  position: integer().notNull(),
-  title: text().notNull(),
-  verseReference: text(),
-  textAr: text(),
-  textFr: text(),
-  transliteration: text().notNull(),
-  source: text().notNull(),
-  note: text(),
-  repeatCount: integer().notNull(),
-  audioId: uuid().references(() => media.id),
-});
+export const invocations = pgTable(
+  'invocations',
+  {
+    ...editableColumns,
+    occasionId: uuid()
+      .notNull()
+      .references(() => occasions.id),
+    position: integer().notNull(),
+    title: text().notNull(),
+    verseReference: text(),
+    textAr: text(),
+    textFr: text(),
+    transliteration: text().notNull(),
+    source: text().notNull(),
+    note: text(),
+    repeatCount: integer().notNull(),
+    audioId: uuid().references(() => media.id),
+    searchText: text().generatedAlwaysAs(
+      createSearchExpression('title', 'transliteration', 'text_fr'),
+    ),
+  },
+  (table) => [createSearchIndex('invocations_search_index', table.searchText)],
+);
 
 export type InvocationRow = typeof invocations.$inferSelect;

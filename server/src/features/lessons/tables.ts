@@ -62,7 +62,14 @@ export const lessons = pgTable(
     ),
   },
   (table) => [
-    index('lessons_series_index').on(table.seriesId, table.position),
+    // The last two keys give the totals of a series without reading its episodes.
+    index('lessons_series_index').on(
+      table.seriesId,
+      table.position,
+      table.status,
+      table.mediaId,
+    ),
+    index('lessons_position_index').on(table.position, table.id),
     createSearchIndex('lessons_search_index', table.searchText),
   ],
 );

@@ -8,7 +8,11 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { editableColumns, timestampConfig } from '../../db/columns.js';
-import { createSearchExpression, createSearchIndex } from '../../db/search.js';
+import {
+  createSearchExpression,
+  createSearchIndex,
+  createTextSortIndex,
+} from '../../db/search.js';
 import { media } from '../media/tables.js';
 
 export const NEWS_CACHE_TOPIC = 'news';
@@ -58,6 +62,7 @@ export const newsItems = pgTable(
       table.id,
     ),
     index('news_items_date_index').on(table.publishedAt, table.id),
+    createTextSortIndex('news_items_title_index', table.title, table.id),
     createSearchIndex('news_items_search_index', table.searchText),
   ],
 );

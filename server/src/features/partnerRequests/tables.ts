@@ -8,7 +8,11 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { timestampConfig } from '../../db/columns.js';
-import { createSearchExpression, createSearchIndex } from '../../db/search.js';
+import {
+  createSearchExpression,
+  createSearchIndex,
+  createTextSortIndex,
+} from '../../db/search.js';
 import { users } from '../auth/tables.js';
 import { devices } from '../devices/tables.js';
 import { partners } from '../partners/tables.js';
@@ -63,6 +67,11 @@ export const partnerRequests = pgTable(
     index('partner_requests_user_index').on(table.userId),
     index('partner_requests_device_index').on(table.deviceId),
     index('partner_requests_date_index').on(table.createdAt, table.id),
+    createTextSortIndex(
+      'partner_requests_contact_name_index',
+      table.contactName,
+      table.id,
+    ),
     createSearchIndex('partner_requests_search_index', table.searchText),
   ],
 );

@@ -14,13 +14,22 @@ interface SearchScope {
   limit: number;
 }
 
-async function selectIds(db: Database, query: SQL): Promise<string[]> {
-  const { rows } = await db.execute<{ id: string }>(query);
+async function findNewestIds(
+  db: Database,
+  { topicCondition, limit }: SearchScope,
+): Promise<string[]> {
+  const rows = await db
+    .select({ id })
+    .from(publishedAnswers)
+    .where(topicCondition)
+    .orderBy(...newestFirst)
+    .limit(limit);
   return rows.map((row) => row.id);
 }
 
 /**
  * Common words fill `limit` within the newest rows, and rare words have few rows to sort.
+ * `all_matches` is read only when `recent_matches` is short of `limit`.
  * Left to choose, the planner scans the whole table for common words that never occur together.
  */
 async function findNewestMatches(
@@ -35,20 +44,21 @@ async function findNewestMatches(
     .where(topicCondition)
     .orderBy(...newestFirst)
     .limit(limit * SCANNED_ROWS_PER_RESULT);
-  const recentIds = await selectIds(
-    db,
-    sql`select id from ${recentRows} as recent where is_match ${order}`,
-  );
-  if (recentIds.length === limit) return recentIds;
-
   const matchingRows = db
     .select({ id, answeredAt })
     .from(publishedAnswers)
-    .where(and(condition, topicCondition));
-  return selectIds(
-    db,
-    sql`with matches as materialized ${matchingRows} select id from matches ${order}`,
-  );
+    .where(
+      and(
+        condition,
+        topicCondition,
+        sql`(select count(*) from recent_matches) < ${limit}`,
+      ),
+    );
+  const { rows } = await db.execute<{ id: string }>(sql`
+    with recent_matches as (select id, answered_at from ${recentRows} as recent where is_match ${order}),
+      all_matches as materialized ${matchingRows}
+    select id from (table recent_matches union table all_matches) as matches ${order}`);
+  return rows.map((row) => row.id);
 }
 
 /** Matches in the question come before those that need the answer. */
@@ -59,10 +69,11 @@ async function findRankedMatches(
 ): Promise<string[]> {
   // The subquery hides the words from the planner, which then always takes the GIN index.
   const anywhere = sql`${allLexemes} @@ (select ${query})`;
-  const otherIds = await findNewestMatches(db, anywhere, scope);
-  if (otherIds.length === 0) return [];
   const inQuestion = sql`${questionLexemes} @@ (select ${query})`;
-  const questionIds = await findNewestMatches(db, inQuestion, scope);
+  const [questionIds, otherIds] = await Promise.all([
+    findNewestMatches(db, inQuestion, scope),
+    findNewestMatches(db, anywhere, scope),
+  ]);
   return [...new Set([...questionIds, ...otherIds])].slice(0, scope.limit);
 }
 
@@ -85,19 +96,13 @@ export async function findPublishedIds(
   limit: number,
 ): Promise<string[]> {
   const topicCondition = topic && eq(publishedAnswers.topic, topic);
-  const { exactQuery, prefixQuery } = createSearchQueries(q ?? '');
-  if (!q || (await isEmptyQuery(db, exactQuery))) {
-    const rows = await db
-      .select({ id })
-      .from(publishedAnswers)
-      .where(topicCondition)
-      .orderBy(...newestFirst)
-      .limit(limit);
-    return rows.map((row) => row.id);
-  }
   const scope = { topicCondition, limit };
+  if (!q) return findNewestIds(db, scope);
+
+  const { exactQuery, prefixQuery } = createSearchQueries(q);
   const exactIds = await findRankedMatches(db, exactQuery, scope);
-  return exactIds.length > 0
-    ? exactIds
+  if (exactIds.length > 0) return exactIds;
+  return (await isEmptyQuery(db, exactQuery))
+    ? findNewestIds(db, scope)
     : findRankedMatches(db, prefixQuery, scope);
 }

@@ -70,6 +70,11 @@ export const questions = pgTable(
       table.createdAt,
       table.id,
     ),
+    index('questions_scholar_date_index').on(
+      table.scholarId,
+      table.createdAt,
+      table.id,
+    ),
     createSearchIndex('questions_search_index', table.searchText),
     createSearchIndex(
       'questions_scholar_search_index',

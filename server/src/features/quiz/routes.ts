@@ -40,7 +40,7 @@ export function registerQuizRoutes(addRoute: AddRoute): void {
     table: quizQuestions,
     inputSchema: questionInputSchema,
     recordSchema: staffQuestionSchema,
-    searchColumns: [quizQuestions.prompt, quizQuestions.explanation],
+    searchColumns: [quizQuestions.searchText],
     filters: { themeId: z.uuid() },
     cacheTopics,
   });

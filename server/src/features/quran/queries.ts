@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import {
   attachAudio,
@@ -75,14 +75,18 @@ export async function createPassageReader(
   db: Database,
   references: (string | null)[],
 ): Promise<PassageReader> {
-  const verseIds = references
-    .flatMap((reference) => (reference && findVerseRange(reference)) || [])
-    .map(getVerseId);
+  const quotedVerses = [...new Set(references)].flatMap(
+    (reference) => (reference && findVerseRange(reference)) || [],
+  );
+  const surahNumbers = sql.param(quotedVerses.map(({ surah }) => surah));
+  const verseNumbers = sql.param(quotedVerses.map(({ number }) => number));
   const { surah, number, textFr } = verses;
   const rows = await db
     .select({ surah, number, textFr })
     .from(verses)
-    .where(inArray(sql`${surah} || ':' || ${number}`, [...new Set(verseIds)]));
+    .where(
+      sql`(${surah}, ${number}) in (select * from unnest(${surahNumbers}::int[], ${verseNumbers}::int[]))`,
+    );
   const translation = new Map(rows.map((row) => [getVerseId(row), row.textFr]));
   return (reference) => getPassage(reference, translation);
 }

@@ -1,4 +1,4 @@
-import { and, eq, inArray, ne, notInArray } from 'drizzle-orm';
+import { and, eq, inArray, notInArray } from 'drizzle-orm';
 import type { z } from 'zod';
 import { getOnlyRow, type Database } from '../../db/database.js';
 import { getSqlState, UNIQUE_VIOLATION } from '../../db/errors.js';
@@ -23,7 +23,7 @@ import type { staffInvitationSchema, staffUpdateSchema } from './schemas.js';
 
 export type StaffUser = User & { isInvitationPending: boolean };
 
-export const isStaff = ne(users.role, 'member');
+export const isStaff = inArray(users.role, ['editor', 'scholar']);
 
 export async function toStaffUsers(
   db: Database,
