@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{src,content,dev,test}/**/*.test.ts'],
+    include: ['{src,admin/src,content,dev,test}/**/*.test.ts'],
     exclude: ['test/production/**'],
     globalSetup: './test/globalSetup.ts',
     // Each file has its own database and server, so files can share loaded modules.

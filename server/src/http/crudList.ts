@@ -9,6 +9,7 @@ import {
 } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
+import { pickColumns, type ColumnKey } from '../db/columns.js';
 import type { Database } from '../db/database.js';
 import { foldText, matchSearchText } from '../db/search.js';
 import { createValidationError } from './errors.js';
@@ -46,19 +47,24 @@ export function createStaffListSchema<Item extends z.ZodType>(
   });
 }
 
-interface ListOptions {
+interface ListOptions<Key> {
   searchColumns: PgColumn[];
   /** Restricts the rows that the caller may list. */
   where?: SQL;
+  /** The columns to read, for a table with large columns that the reply omits. Defaults to all. */
+  keys?: Key[];
 }
 
 /** Lists rows of `table`. A query parameter named after a column is an equality filter. */
-export async function listStaffRows<Table extends PgTable & { id: PgColumn }>(
+export async function listStaffRows<
+  Table extends PgTable & { id: PgColumn },
+  Key extends ColumnKey<Table> = ColumnKey<Table>,
+>(
   db: Database,
   table: Table,
   query: StaffListQuery,
-  { searchColumns, where }: ListOptions,
-): Promise<StaffList<Table['$inferSelect']>> {
+  { searchColumns, where, keys }: ListOptions<Key>,
+): Promise<StaffList<Pick<Table['$inferSelect'], Key>>> {
   const { page, perPage, sort = 'id', order, q, ids, ...filters } = query;
   const columns = new Map(Object.entries(getTableColumns<PgTable>(table)));
   const sortColumn = columns.get(sort);
@@ -88,13 +94,17 @@ export async function listStaffRows<Table extends PgTable & { id: PgColumn }>(
     .orderBy(...sortOrder)
     .limit(perPage)
     .offset((page - 1) * perPage);
-  const [items, total] = await Promise.all([
+  const selection: Record<string, PgColumn> = keys
+    ? pickColumns(table, keys)
+    : getTableColumns(table);
+  const [rows, total] = await Promise.all([
     db
-      .select()
+      .select(selection)
       .from<PgTable>(table)
       .where(inArray(table.id, pageIds))
       .orderBy(...sortOrder),
     db.$count(table, condition),
   ]);
+  const items = rows as Pick<Table['$inferSelect'], Key>[];
   return { items, total, nextPage: page * perPage < total ? page + 1 : null };
 }

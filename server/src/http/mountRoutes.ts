@@ -16,6 +16,8 @@ import { createUploadParser, deleteUploadedFile } from './uploads.js';
 import { parseInput } from './validation.js';
 
 const DEFAULT_MAX_BODY_BYTES = 256 * 1024;
+/** About half the time of the default level 6, for 8% more bytes. */
+const UNCACHED_GZIP_LEVEL = 3;
 
 export interface HttpDependencies {
   context: Context;
@@ -94,7 +96,7 @@ function createHandlers(
   if (route.produces) return [runRoute];
 
   return [
-    compression(),
+    compression({ level: UNCACHED_GZIP_LEVEL }),
     async (request, response) => {
       const result = await runRoute(request, response);
       // Applies the write's cache invalidations before the client can read again.

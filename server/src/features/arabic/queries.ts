@@ -1,5 +1,7 @@
 import { eq } from 'drizzle-orm';
+import { getContentColumns } from '../../db/columns.js';
 import type { Database } from '../../db/database.js';
+import { groupRows } from '../../db/groupRows.js';
 import { attachAudio, audioColumns } from '../media/attachedAudio.js';
 import { media } from '../media/tables.js';
 import type { ArabicContent } from './schemas.js';
@@ -17,16 +19,18 @@ export async function getArabicContent(db: Database): Promise<ArabicContent> {
     .from(vocabularyLists)
     .orderBy(vocabularyLists.position, vocabularyLists.id);
   const wordRows = await db
-    .select({ row: vocabularyWords, audio: audioColumns })
+    .select({ row: getContentColumns(vocabularyWords), audio: audioColumns })
     .from(vocabularyWords)
     .leftJoin(media, eq(media.id, vocabularyWords.audioId))
     .orderBy(vocabularyWords.position, vocabularyWords.id);
 
+  const wordsByList = groupRows(wordRows, ({ row }) => row.listId);
   const lists = listRows.map((list) => ({
     ...list,
-    words: wordRows
-      .filter(({ row }) => row.listId === list.id)
-      .map((word) => ({ ...attachAudio(word), kind: 'word' as const })),
+    words: (wordsByList.get(list.id) ?? []).map((word) => ({
+      kind: 'word' as const,
+      ...attachAudio(word),
+    })),
   }));
   return {
     letters: letterRows.map((letter) => ({

@@ -1,5 +1,7 @@
 import { eq } from 'drizzle-orm';
+import { getContentColumns, type ContentRow } from '../../db/columns.js';
 import type { Database } from '../../db/database.js';
+import { groupRows } from '../../db/groupRows.js';
 import {
   attachAudio,
   audioColumns,
@@ -8,14 +10,14 @@ import {
 import { media } from '../media/tables.js';
 import { createPassageReader, type PassageReader } from '../quran/queries.js';
 import type { Invocation, Occasion } from './schemas.js';
-import { invocations, occasions, type InvocationRow } from './tables.js';
+import { invocations, occasions } from './tables.js';
 
 type OccasionWithAudio = Omit<Occasion, 'invocations'> & {
   invocations: (Invocation & AttachedAudio)[];
 };
 
 function resolveText(
-  row: InvocationRow,
+  row: ContentRow<typeof invocations>,
   getPassage: PassageReader,
 ): Pick<Invocation, 'textAr' | 'textFr' | 'source' | 'isQuranic'> {
   if (row.verseReference === null) {
@@ -41,7 +43,7 @@ export async function listOccasions(
     .from(occasions)
     .orderBy(occasions.position, occasions.id);
   const invocationRows = await db
-    .select({ row: invocations, audio: audioColumns })
+    .select({ row: getContentColumns(invocations), audio: audioColumns })
     .from(invocations)
     .leftJoin(media, eq(media.id, invocations.audioId))
     .orderBy(invocations.position, invocations.id);
@@ -49,15 +51,15 @@ export async function listOccasions(
     db,
     invocationRows.map(({ row }) => row.verseReference),
   );
+  const rowsByOccasion = groupRows(invocationRows, ({ row }) => row.occasionId);
   return occasionRows
     .map((occasion) => ({
       ...occasion,
-      invocations: invocationRows
-        .filter(({ row }) => row.occasionId === occasion.id)
+      invocations: (rowsByOccasion.get(occasion.id) ?? [])
         .map(attachAudio)
         .map((row) => ({
-          ...row,
           occasion: occasion.title,
+          ...row,
           ...resolveText(row, getPassage),
         })),
     }))

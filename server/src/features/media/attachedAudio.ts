@@ -30,7 +30,8 @@ export function attachAudio<Row>({
   row: Row;
   audio: AudioFile | null;
 }): Row & AttachedAudio {
-  return { ...row, audio, audioUrl: audio && getMediaUrl(audio) };
+  // V8 is several times slower at adding properties after a leading spread.
+  return { audio, audioUrl: audio && getMediaUrl(audio), ...row };
 }
 
 /** The `beforeSave` of a resource that has an optional recording. */

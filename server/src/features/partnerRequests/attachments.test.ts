@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { rm, utimes, writeFile } from 'node:fs/promises';
+import { readdir, rm, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import {
   createDevice,
   createPngImage,
@@ -164,6 +164,39 @@ describe('access', () => {
     const { text } = await server.request.get(linkPath).expect(410);
 
     expect(text).toContain('Ce lien n’est plus valable');
+  });
+});
+
+describe('failed insert', () => {
+  async function sendFailingRequest() {
+    await server.pool.query(
+      'alter table partner_requests add constraint refuse_rows check (false)',
+    );
+    onTestFinished(() =>
+      server.pool.query(
+        'alter table partner_requests drop constraint refuse_rows',
+      ),
+    );
+    await sendRequest().expect(500);
+  }
+
+  it('keeps the attachment, because the error could be a lost COMMIT reply', async () => {
+    await sendFailingRequest();
+
+    expect(await readdir(getAttachmentDirectory(server.config))).toHaveLength(
+      1,
+    );
+  });
+
+  it('leaves no file once the orphan job runs after the grace period', async () => {
+    await sendFailingRequest();
+    const directory = getAttachmentDirectory(server.config);
+    const [name] = await readdir(directory);
+    await utimes(path.join(directory, name), getPastDate(2), getPastDate(2));
+
+    await deleteOrphanAttachmentsJob.run(server);
+
+    expect(await listPrivateFiles(server)).toEqual([]);
   });
 });
 

@@ -6,7 +6,9 @@ import { partnerRequests, type PartnerRequestRow } from './tables.js';
 
 const MAX_LISTED_REQUESTS = 100;
 
-export type RequestWithPartner = PartnerRequestRow & { partner: PartnerRow };
+export type RequestWithPartner = PartnerRequestRow & {
+  partner: Pick<PartnerRow, 'id' | 'name' | 'kind' | 'email'>;
+};
 
 function matchVisitorRequests(deviceId: string): SQL | undefined {
   return and(
@@ -42,9 +44,14 @@ export async function attachPartners(
   db: Database,
   rows: PartnerRequestRow[],
 ): Promise<RequestWithPartner[]> {
-  const partnerIds = rows.map(({ partnerId }) => partnerId);
+  const partnerIds = [...new Set(rows.map(({ partnerId }) => partnerId))];
   const partnerRows = await db
-    .select()
+    .select({
+      id: partners.id,
+      name: partners.name,
+      kind: partners.kind,
+      email: partners.email,
+    })
     .from(partners)
     .where(inArray(partners.id, partnerIds));
   return rows.flatMap((row) => {

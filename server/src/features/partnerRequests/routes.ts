@@ -57,13 +57,15 @@ export function registerRequestRoutes(addRoute: AddRoute): void {
     params: z.object({ token: z.string() }),
     produces: 'application/octet-stream',
     async handle({ db, config, params, response }) {
-      const [request] = await listRequests(
-        db,
-        and(
-          eq(partnerRequests.linkTokenHash, hashToken(params.token)),
-          gt(partnerRequests.linkExpiresAt, new Date()),
-        ),
-      );
+      const [request] = await db
+        .select({ attachment: partnerRequests.attachment })
+        .from(partnerRequests)
+        .where(
+          and(
+            eq(partnerRequests.linkTokenHash, hashToken(params.token)),
+            gt(partnerRequests.linkExpiresAt, new Date()),
+          ),
+        );
       if (request?.attachment) {
         sendAttachment(config, response, request.attachment);
       } else {

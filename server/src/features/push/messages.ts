@@ -1,13 +1,4 @@
-import {
-  and,
-  eq,
-  getTableColumns,
-  gt,
-  isNull,
-  max,
-  or,
-  type SQL,
-} from 'drizzle-orm';
+import { and, eq, gt, isNull, max, or, type SQL } from 'drizzle-orm';
 import { getOnlyRow, type Database } from '../../db/database.js';
 import { acquireAdvisoryLock } from '../../db/locks.js';
 import { sendNotification } from '../../db/notifications.js';
@@ -43,15 +34,19 @@ export function listDeliverableMessages(
   afterId: number,
   condition?: SQL,
 ): Promise<PushMessageRow[]> {
+  // A join would hash every news item, although few messages have one.
+  const newsStatus = db
+    .select({ status: newsItems.status })
+    .from(newsItems)
+    .where(eq(newsItems.id, pushMessages.newsItemId));
   return db
-    .select(getTableColumns(pushMessages))
+    .select()
     .from(pushMessages)
-    .leftJoin(newsItems, eq(newsItems.id, pushMessages.newsItemId))
     .where(
       and(
         gt(pushMessages.id, afterId),
         gt(pushMessages.createdAt, getRetentionCutoff()),
-        or(isNull(newsItems.id), eq(newsItems.status, 'published')),
+        or(isNull(pushMessages.newsItemId), eq(newsStatus, 'published')),
         condition,
       ),
     )

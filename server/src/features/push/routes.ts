@@ -19,8 +19,10 @@ export function registerPushRoutes(addRoute: AddRoute): void {
     }),
     response: z.object({ items: z.array(pushMessageSchema), cursor: z.int() }),
     async handle({ db, caller, query: { after } }) {
-      await markDeviceSeen(db, caller.deviceId);
-      const cursor = await getLatestMessageId(db);
+      const [cursor] = await Promise.all([
+        getLatestMessageId(db),
+        markDeviceSeen(db, caller.deviceId),
+      ]);
       if (after === undefined || after >= cursor) return { items: [], cursor };
 
       const deviceUserId = db

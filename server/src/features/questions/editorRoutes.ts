@@ -37,6 +37,7 @@ export function registerEditorQuestionRoutes(addRoute: AddRoute): void {
     handle: ({ db, query }) =>
       listStaffRows(db, questions, query, {
         searchColumns: [questions.searchText],
+        keys: staffQuestionSchema.keyof().options,
       }),
   });
 

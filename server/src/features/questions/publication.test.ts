@@ -6,6 +6,7 @@ import {
 } from '../../../test/questions.js';
 import { startSecondInstance } from '../../../test/secondInstance.js';
 import { setUpTestServer } from '../../../test/testServer.js';
+import { updatePublication } from './publication.js';
 import { questions } from './tables.js';
 
 const server = setUpTestServer();
@@ -149,6 +150,27 @@ describe('search', () => {
     const inAnswer = await publish({ answer: 'Comme la zakat.' });
 
     expect(await listIds({ q: 'zakat' })).toEqual([inQuestion.id, inAnswer.id]);
+  });
+
+  it('finds a match that is older than the scanned recent rows', async () => {
+    const oldMatch = await publish({
+      text: 'La zakat ?',
+      answeredAt: new Date(0),
+    });
+    const newMatch = await publish({
+      text: 'La zakat ?',
+      answeredAt: new Date(2100, 0),
+    });
+    const { id: _id, ...values } = await publish();
+    await updatePublication(
+      server.db,
+      await server.db
+        .insert(questions)
+        .values(Array(530).fill(values))
+        .returning(),
+    );
+
+    expect(await listIds({ q: 'zakat' })).toEqual([newMatch.id, oldMatch.id]);
   });
 
   it.each([{}, { q: 'priere' }])('filters %o by topic', async (query) => {

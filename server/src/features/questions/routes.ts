@@ -1,5 +1,6 @@
 import { desc, eq } from 'drizzle-orm';
 import { z } from 'zod';
+import { pickColumns } from '../../db/columns.js';
 import { requireRow } from '../../http/errors.js';
 import { createPageSchema } from '../../http/paging.js';
 import type { AddRoute } from '../../http/route.js';
@@ -68,7 +69,7 @@ export function registerMemberQuestionRoutes(addRoute: AddRoute): void {
     response: z.object({ items: z.array(questionSchema) }),
     handle: async ({ db, caller }) => ({
       items: await db
-        .select()
+        .select(pickColumns(questions, questionSchema.keyof().options))
         .from(questions)
         .where(eq(questions.userId, caller.user.id))
         .orderBy(desc(questions.createdAt), desc(questions.id)),

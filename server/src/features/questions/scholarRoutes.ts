@@ -71,6 +71,7 @@ export function registerScholarQuestionRoutes(addRoute: AddRoute): void {
     handle: ({ db, caller, query }) =>
       listStaffRows(db, questions, query, {
         searchColumns: [questions.scholarSearchText],
+        keys: assignedQuestionSchema.keyof().options,
         where: isAssignedTo(caller.user),
       }),
   });

@@ -1,4 +1,6 @@
+import { getContentColumns } from '../../db/columns.js';
 import type { Database } from '../../db/database.js';
+import { groupRows } from '../../db/groupRows.js';
 import type { QuizTheme } from './schemas.js';
 import { quizQuestions, quizThemes } from './tables.js';
 
@@ -11,15 +13,17 @@ export async function listPlayableThemes(db: Database): Promise<QuizTheme[]> {
     .from(quizThemes)
     .orderBy(quizThemes.position, quizThemes.id);
   const questions = await db
-    .select()
+    .select(getContentColumns(quizQuestions))
     .from(quizQuestions)
     .orderBy(quizQuestions.id);
+  const questionsByTheme = groupRows(questions, ({ themeId }) => themeId);
   return themes
     .map((theme) => ({
       ...theme,
-      questions: questions
-        .filter(({ themeId }) => themeId === theme.id)
-        .map((question) => ({ ...question, theme: theme.id })),
+      questions: (questionsByTheme.get(theme.id) ?? []).map((question) => ({
+        theme: theme.id,
+        ...question,
+      })),
     }))
     .filter((theme) => theme.questions.length >= QUESTIONS_PER_ROUND);
 }

@@ -1,5 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
+import { groupRows } from '../../db/groupRows.js';
 import {
   attachAudio,
   audioColumns,
@@ -40,14 +41,13 @@ export async function readSurahs(
     .from(verses)
     .where(and(eq(verses.surah, 1), eq(verses.number, 1)));
 
+  const versesBySurah = groupRows(verseRows, ({ row }) => row.surah);
   return surahRows.map((surah) => ({
     ...surah,
     basmala: SURAHS_WITHOUT_BASMALA_HEADER.includes(surah.number)
       ? null
       : (firstVerse?.textAr ?? null),
-    verses: verseRows
-      .filter(({ row }) => row.surah === surah.number)
-      .map(attachAudio),
+    verses: (versesBySurah.get(surah.number) ?? []).map(attachAudio),
   }));
 }
 
