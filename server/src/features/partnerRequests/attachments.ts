@@ -88,12 +88,15 @@ export function sendAttachment(
   response: Response,
   { storageKey, fileName, contentType }: Attachment,
 ): void {
-  response.download(storageKey, fileName, {
+  const options = {
     root: getAttachmentDirectory(config),
+    // Passed on to the file stream, whose default of 64 KiB costs a thread pool round trip per chunk.
+    highWaterMark: MEBIBYTE,
     headers: {
       'Content-Type': contentType,
       'Cache-Control': 'no-store',
       'X-Robots-Tag': 'noindex',
     },
-  });
+  };
+  response.download(storageKey, fileName, options);
 }
