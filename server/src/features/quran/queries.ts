@@ -1,5 +1,6 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
+import { groupRows } from '../../db/groupRows.js';
 import {
   attachAudio,
   audioColumns,
@@ -40,14 +41,13 @@ export async function readSurahs(
     .from(verses)
     .where(and(eq(verses.surah, 1), eq(verses.number, 1)));
 
+  const versesBySurah = groupRows(verseRows, ({ row }) => row.surah);
   return surahRows.map((surah) => ({
     ...surah,
     basmala: SURAHS_WITHOUT_BASMALA_HEADER.includes(surah.number)
       ? null
       : (firstVerse?.textAr ?? null),
-    verses: verseRows
-      .filter(({ row }) => row.surah === surah.number)
-      .map(attachAudio),
+    verses: (versesBySurah.get(surah.number) ?? []).map(attachAudio),
   }));
 }
 
@@ -75,14 +75,18 @@ export async function createPassageReader(
   db: Database,
   references: (string | null)[],
 ): Promise<PassageReader> {
-  const verseIds = references
-    .flatMap((reference) => (reference && findVerseRange(reference)) || [])
-    .map(getVerseId);
+  const quotedVerses = [...new Set(references)].flatMap(
+    (reference) => (reference && findVerseRange(reference)) || [],
+  );
+  const surahNumbers = sql.param(quotedVerses.map(({ surah }) => surah));
+  const verseNumbers = sql.param(quotedVerses.map(({ number }) => number));
   const { surah, number, textFr } = verses;
   const rows = await db
     .select({ surah, number, textFr })
     .from(verses)
-    .where(inArray(sql`${surah} || ':' || ${number}`, [...new Set(verseIds)]));
+    .where(
+      sql`(${surah}, ${number}) in (select * from unnest(${surahNumbers}::int[], ${verseNumbers}::int[]))`,
+    );
   const translation = new Map(rows.map((row) => [getVerseId(row), row.textFr]));
   return (reference) => getPassage(reference, translation);
 }
