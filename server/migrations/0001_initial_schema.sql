@@ -57,7 +57,8 @@ CREATE TABLE "vocabulary_words" (
 	"text_ar" text NOT NULL,
 	"transliteration" text NOT NULL,
 	"meaning_fr" text NOT NULL,
-	"audio_id" uuid
+	"audio_id" uuid,
+	"search_text" text GENERATED ALWAYS AS (fold_text(coalesce("text_ar", '') || ' ' || coalesce("transliteration", '') || ' ' || coalesce("meaning_fr", ''))) STORED
 );
 --> statement-breakpoint
 CREATE TABLE "email_codes" (
@@ -151,7 +152,8 @@ CREATE TABLE "glossary_terms" (
 	"term_ar" text NOT NULL,
 	"meaning_fr" text NOT NULL,
 	"alternate_spellings" text DEFAULT '' NOT NULL,
-	"definition" text NOT NULL
+	"definition" text NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (fold_text(coalesce("term", '') || ' ' || coalesce("term_ar", '') || ' ' || coalesce("meaning_fr", '') || ' ' || coalesce("alternate_spellings", ''))) STORED
 );
 --> statement-breakpoint
 CREATE TABLE "guide_items" (
@@ -170,7 +172,8 @@ CREATE TABLE "guide_items" (
 	"text_fr" text,
 	"source" text,
 	"media_id" uuid,
-	"steps" jsonb DEFAULT '[]'::jsonb NOT NULL
+	"steps" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (fold_text(coalesce("title", '') || ' ' || coalesce("body", '') || ' ' || coalesce("text_fr", ''))) STORED
 );
 --> statement-breakpoint
 CREATE TABLE "invocations" (
@@ -188,7 +191,8 @@ CREATE TABLE "invocations" (
 	"source" text NOT NULL,
 	"note" text,
 	"repeat_count" integer NOT NULL,
-	"audio_id" uuid
+	"audio_id" uuid,
+	"search_text" text GENERATED ALWAYS AS (fold_text(coalesce("title", '') || ' ' || coalesce("transliteration", '') || ' ' || coalesce("text_fr", ''))) STORED
 );
 --> statement-breakpoint
 CREATE TABLE "occasions" (
@@ -367,7 +371,8 @@ CREATE TABLE "quiz_questions" (
 	"prompt" text NOT NULL,
 	"options" text[] NOT NULL,
 	"correct_index" integer NOT NULL,
-	"explanation" text NOT NULL
+	"explanation" text NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (fold_text(coalesce("prompt", '') || ' ' || coalesce("explanation", ''))) STORED
 );
 --> statement-breakpoint
 CREATE TABLE "quiz_themes" (
@@ -476,20 +481,29 @@ ALTER TABLE "verses" ADD CONSTRAINT "verses_audio_id_media_id_fk" FOREIGN KEY ("
 ALTER TABLE "member_records" ADD CONSTRAINT "member_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_counters" ADD CONSTRAINT "sync_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wills" ADD CONSTRAINT "wills_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "vocabulary_words_search_index" ON "vocabulary_words" USING gin (list_suffixes("search_text")) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_role_index" ON "users" USING btree ("role");--> statement-breakpoint
 CREATE INDEX "devices_user_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "devices_session_index" ON "devices" USING btree ("session_id");--> statement-breakpoint
-CREATE INDEX "lessons_series_index" ON "lessons" USING btree ("series_id","position");--> statement-breakpoint
-CREATE INDEX "lessons_search_index" ON "lessons" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "glossary_terms_term_index" ON "glossary_terms" USING btree (fold_text("term"),"id","term");--> statement-breakpoint
+CREATE INDEX "glossary_terms_search_index" ON "glossary_terms" USING gin (list_suffixes("search_text")) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "guide_items_search_index" ON "guide_items" USING gin (list_suffixes("search_text")) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "invocations_search_index" ON "invocations" USING gin (list_suffixes("search_text")) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "lessons_series_index" ON "lessons" USING btree ("series_id","position","status","media_id");--> statement-breakpoint
+CREATE INDEX "lessons_position_index" ON "lessons" USING btree ("position","id");--> statement-breakpoint
+CREATE INDEX "lessons_search_index" ON "lessons" USING gin (list_suffixes("search_text")) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "news_items_feed_index" ON "news_items" USING btree ("status","published_at","id");--> statement-breakpoint
 CREATE INDEX "news_items_category_feed_index" ON "news_items" USING btree ("status","category","published_at","id");--> statement-breakpoint
 CREATE INDEX "news_items_date_index" ON "news_items" USING btree ("published_at","id");--> statement-breakpoint
-CREATE INDEX "news_items_search_index" ON "news_items" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "news_items_title_index" ON "news_items" USING btree (fold_text("title"),"id","title");--> statement-breakpoint
+CREATE INDEX "news_items_search_index" ON "news_items" USING gin (list_suffixes("search_text")) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "partner_requests_partner_index" ON "partner_requests" USING btree ("partner_id");--> statement-breakpoint
 CREATE INDEX "partner_requests_user_index" ON "partner_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "partner_requests_device_index" ON "partner_requests" USING btree ("device_id");--> statement-breakpoint
 CREATE INDEX "partner_requests_date_index" ON "partner_requests" USING btree ("created_at","id");--> statement-breakpoint
-CREATE INDEX "partner_requests_search_index" ON "partner_requests" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "partner_requests_contact_name_index" ON "partner_requests" USING btree (fold_text("contact_name"),"id","contact_name");--> statement-breakpoint
+CREATE INDEX "partner_requests_search_index" ON "partner_requests" USING gin (list_suffixes("search_text")) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "published_answers_date_index" ON "published_answers" USING btree ("answered_at","id");--> statement-breakpoint
 CREATE INDEX "published_answers_topic_index" ON "published_answers" USING btree ("topic","answered_at","id");--> statement-breakpoint
 CREATE INDEX "published_answers_question_index" ON "published_answers" USING gin ("question_lexemes") WITH (fastupdate=off);--> statement-breakpoint
@@ -498,7 +512,21 @@ CREATE INDEX "questions_user_index" ON "questions" USING btree ("user_id");--> s
 CREATE INDEX "questions_date_index" ON "questions" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "questions_status_index" ON "questions" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "questions_scholar_index" ON "questions" USING btree ("scholar_id","status","created_at","id");--> statement-breakpoint
-CREATE INDEX "questions_search_index" ON "questions" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
-CREATE INDEX "questions_scholar_search_index" ON "questions" USING gin ("scholar_search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "questions_scholar_date_index" ON "questions" USING btree ("scholar_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "questions_search_index" ON "questions" USING gin (list_suffixes("search_text")) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "questions_scholar_search_index" ON "questions" USING gin (list_suffixes("scholar_search_text")) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "quiz_questions_prompt_index" ON "quiz_questions" USING btree (fold_text("prompt"),"id","prompt");--> statement-breakpoint
+CREATE INDEX "quiz_questions_search_index" ON "quiz_questions" USING gin (list_suffixes("search_text")) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "verses_audio_id_index" ON "verses" USING btree ("audio_id");--> statement-breakpoint
-CREATE INDEX "member_records_sequence_index" ON "member_records" USING btree ("user_id","sequence_number");
+CREATE INDEX "member_records_sequence_index" ON "member_records" USING btree ("user_id","sequence_number");--> statement-breakpoint
+-- ANALYZE would call list_suffixes on every sampled row, for statistics that no query uses.
+ALTER INDEX "vocabulary_words_search_index" ALTER COLUMN 1 SET STATISTICS 0;--> statement-breakpoint
+ALTER INDEX "glossary_terms_search_index" ALTER COLUMN 1 SET STATISTICS 0;--> statement-breakpoint
+ALTER INDEX "guide_items_search_index" ALTER COLUMN 1 SET STATISTICS 0;--> statement-breakpoint
+ALTER INDEX "invocations_search_index" ALTER COLUMN 1 SET STATISTICS 0;--> statement-breakpoint
+ALTER INDEX "quiz_questions_search_index" ALTER COLUMN 1 SET STATISTICS 0;--> statement-breakpoint
+ALTER INDEX "lessons_search_index" ALTER COLUMN 1 SET STATISTICS 0;--> statement-breakpoint
+ALTER INDEX "news_items_search_index" ALTER COLUMN 1 SET STATISTICS 0;--> statement-breakpoint
+ALTER INDEX "partner_requests_search_index" ALTER COLUMN 1 SET STATISTICS 0;--> statement-breakpoint
+ALTER INDEX "questions_search_index" ALTER COLUMN 1 SET STATISTICS 0;--> statement-breakpoint
+ALTER INDEX "questions_scholar_search_index" ALTER COLUMN 1 SET STATISTICS 0;

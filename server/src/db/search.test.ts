@@ -57,6 +57,16 @@ describe('indexed search', () => {
     },
   );
 
+  it.each([84, 99, 100])(
+    'finds 16 characters at offset %i of a long word',
+    async (offset) => {
+      const key = 'abcdefghijklmnop';
+      await createNewsItem(server, { body: `${'z'.repeat(offset)}${key}zz` });
+
+      expect(await countMatches(key)).toBe(1);
+    },
+  );
+
   it('reads no text to match an ordinary word', async () => {
     const condition = matchSearchText([newsItems.searchText], 'Prière');
 
