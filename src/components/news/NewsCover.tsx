@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { NewsItem } from '../../services/queries/newsQueries';
-import { RemoteImage } from '../RemoteImage';
+import { CoverImage } from '../CoverImage';
 import { Cover } from '../ui';
 import { CATEGORY_ARTWORK } from './categoryArtwork';
 
@@ -25,14 +24,7 @@ export function NewsCover({
       {...(isBanner && { width: '100%', radius: 0 })}
       height={height}
     >
-      {imagePath && (
-        <RemoteImage
-          key={imagePath}
-          path={imagePath}
-          aria-hidden
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {imagePath && <CoverImage path={imagePath} />}
     </Cover>
   );
 }

@@ -1,7 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Artwork } from '../../domain/player/track';
-import { RemoteImage } from '../RemoteImage';
+import { CoverImage } from '../CoverImage';
 import { Cover, type IconName } from '../ui';
 
 interface ArtworkCoverProps extends Pick<
@@ -23,13 +22,7 @@ export function ArtworkCover({
       arabicWord={arabicWord ?? undefined}
       {...sizeProps}
     >
-      {imageUrl ? (
-        <RemoteImage
-          aria-hidden
-          path={imageUrl}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {imageUrl ? <CoverImage path={imageUrl} /> : null}
     </Cover>
   );
 }

@@ -16,7 +16,7 @@ import { PrayerNotes } from './PrayerNotes';
 import { TimetableHeader, TimetableRow } from './TimetableRow';
 
 /** The most days that a phone shows without scrolling. */
-const VISIBLE_DAY_COUNT = 12;
+const VISIBLE_DAY_COUNT = 13;
 
 interface TimetableViewProps {
   parameters: PrayerParameters;
