@@ -11,7 +11,8 @@ CREATE FUNCTION fold_text(text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAF
 -- Four-byte characters separate words, so that 21,000 characters fit in the 1 MB of a tsvector.
 -- substr reads its text from the start, so a long word is first cut into parts that overlap by 15 characters.
 -- A call takes about 1 ms. The COST makes the planner read the index rather than call it on each row.
-CREATE FUNCTION list_suffixes(text) RETURNS tsvector LANGUAGE sql IMMUTABLE COST 10000
+-- The planner expects 1,000 rows from each generate_series, so it would compile the query at each call, in about 12 ms.
+CREATE FUNCTION list_suffixes(text) RETURNS tsvector LANGUAGE sql IMMUTABLE COST 10000 SET jit = off
   AS $$
     SELECT array_to_tsvector(array(
       WITH words AS (
