@@ -79,9 +79,11 @@ const lastSearches = new Map<
 
 /** A query that extends the previous one reads only its matches, rather than the whole `index`. */
 function findMatches(index: IndexEntry[], query: string): IndexEntry[] {
-  const last = lastSearches.get(index);
+  const lastSearch = lastSearches.get(index);
   const candidates =
-    last && query.startsWith(last.query) ? last.matches : index;
+    lastSearch && query.startsWith(lastSearch.query)
+      ? lastSearch.matches
+      : index;
   const matches = filterByWordStart(candidates, query);
   lastSearches.set(index, { query, matches });
   return matches;
