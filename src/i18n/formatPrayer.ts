@@ -29,23 +29,30 @@ export function formatPlaceLabel(place: Place): string {
   return place.postalCode ? `${place.postalCode} ${name}` : name;
 }
 
-/** "06:43", "04:25*" when estimated, or a dash when unavailable. */
+interface PrayerTimeTexts {
+  /** "06:43", "04:25*" when estimated, or a dash when unavailable. */
+  text: string;
+  /** The same time for screen readers, with words for the marks. */
+  description: string;
+}
+
+/** Gives both texts from one time zone conversion, which is a native call on a phone. */
+export function getPrayerTimeTexts(
+  prayerTime: PrayerTime | null,
+  timeZone: string,
+): PrayerTimeTexts {
+  if (!prayerTime) return { text: '–', description: t('prayer.unavailable') };
+  const time = formatTimeInTimeZone(prayerTime.time, timeZone);
+  return prayerTime.isEstimated
+    ? { text: `${time}*`, description: `${time}, ${t('prayer.estimated')}` }
+    : { text: time, description: time };
+}
+
 export function formatPrayerTime(
   prayerTime: PrayerTime | null,
   timeZone: string,
 ): string {
-  if (!prayerTime) return '–';
-  return `${formatTimeInTimeZone(prayerTime.time, timeZone)}${prayerTime.isEstimated ? '*' : ''}`;
-}
-
-/** The same time for screen readers, with words for the marks. */
-export function describePrayerTime(
-  prayerTime: PrayerTime | null,
-  timeZone: string,
-): string {
-  if (!prayerTime) return t('prayer.unavailable');
-  const time = formatTimeInTimeZone(prayerTime.time, timeZone);
-  return prayerTime.isEstimated ? `${time}, ${t('prayer.estimated')}` : time;
+  return getPrayerTimeTexts(prayerTime, timeZone).text;
 }
 
 /** "18° / 17°", or "18,5° / 90 min" for a method with an Isha interval. */

@@ -13,7 +13,13 @@ import { OfflineError } from '../../services/api/ApiError';
 import { colors, MIN_TOUCH_SIZE } from '../../theme';
 import { DownloadButton } from '../DownloadButton';
 import { RemoveDownloadSheet } from '../RemoveDownloadSheet';
-import { Icon, IconButton, ListRow, type IconName } from '../ui';
+import {
+  DeferredButton,
+  Icon,
+  IconButton,
+  ListRow,
+  type IconName,
+} from '../ui';
 
 interface PackRowProps {
   id: PackId;
@@ -83,15 +89,19 @@ function AvailablePackRow({
         action={
           <View style={styles.actions}>
             {status !== 'downloaded' && (
-              <DownloadButton requests={[request]} title={title} />
+              <DeferredButton>
+                <DownloadButton requests={[request]} title={title} />
+              </DeferredButton>
             )}
             {isRemovable && (
-              <IconButton
-                icon="trash-can-outline"
-                variant="plain"
-                label={t('downloads.actions.remove', { title })}
-                onPress={() => setIsRemovalVisible(true)}
-              />
+              <DeferredButton>
+                <IconButton
+                  icon="trash-can-outline"
+                  variant="plain"
+                  label={t('downloads.actions.remove', { title })}
+                  onPress={() => setIsRemovalVisible(true)}
+                />
+              </DeferredButton>
             )}
           </View>
         }

@@ -10,6 +10,7 @@ import { MINUTE_MS } from '../../domain/time/isoDate';
 import { useClockValue } from '../../hooks/useClockValue';
 import type { Coordinates } from '../../platform/geolocation';
 import { colors } from '../../theme';
+import { AfterFirstFrame } from '../ui';
 
 const WIDTH = 340;
 const HALO_RADIUS = 17;
@@ -26,7 +27,7 @@ interface SunArcProps {
   height: number;
 }
 
-export function SunArc({
+function SunDrawing({
   day,
   coordinates,
   lastPassedTime,
@@ -58,58 +59,66 @@ export function SunArc({
 
   const horizonY = scalePoint({ x: 0, y: path.horizonY }).cy;
   return (
-    <View aria-hidden style={{ aspectRatio: WIDTH / height }}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${height}`}>
-        <Line
-          x1={8}
-          x2={WIDTH - 8}
-          y1={horizonY}
-          y2={horizonY}
-          stroke={colors.onDark}
-          strokeOpacity={0.25}
-        />
-        <Polyline
-          points={formatPoints([
-            sun,
-            ...path.points.filter(({ x }) => x >= sun.x),
-          ])}
-          fill="none"
-          stroke={colors.onDark}
-          strokeOpacity={0.5}
-          strokeWidth={1.5}
-          strokeDasharray="3 4"
-        />
-        <Polyline
-          points={formatPoints([
-            ...path.points.filter(({ x }) => x <= sun.x),
-            sun,
-          ])}
-          fill="none"
-          stroke={colors.gold}
-          strokeWidth={2.5}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-        {listOccurrences([day]).map(({ prayer, time }) => (
-          <Circle
-            key={prayer}
-            {...scalePoint(path.getPoint(time.getTime()))}
-            r={4}
-            fill={time > lastPassedTime ? colors.onDark : colors.gold}
-          />
-        ))}
+    <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${height}`}>
+      <Line
+        x1={8}
+        x2={WIDTH - 8}
+        y1={horizonY}
+        y2={horizonY}
+        stroke={colors.onDark}
+        strokeOpacity={0.25}
+      />
+      <Polyline
+        points={formatPoints([
+          sun,
+          ...path.points.filter(({ x }) => x >= sun.x),
+        ])}
+        fill="none"
+        stroke={colors.onDark}
+        strokeOpacity={0.5}
+        strokeWidth={1.5}
+        strokeDasharray="3 4"
+      />
+      <Polyline
+        points={formatPoints([
+          ...path.points.filter(({ x }) => x <= sun.x),
+          sun,
+        ])}
+        fill="none"
+        stroke={colors.gold}
+        strokeWidth={2.5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      {listOccurrences([day]).map(({ prayer, time }) => (
         <Circle
-          {...scalePoint(sun)}
-          r={isSunUp ? HALO_RADIUS : 11}
-          fill={colors.goldOnDark}
-          fillOpacity={0.22}
+          key={prayer}
+          {...scalePoint(path.getPoint(time.getTime()))}
+          r={4}
+          fill={time > lastPassedTime ? colors.onDark : colors.gold}
         />
-        <Circle
-          {...scalePoint(sun)}
-          r={isSunUp ? 9 : 6}
-          fill={colors.goldOnDark}
-        />
-      </Svg>
+      ))}
+      <Circle
+        {...scalePoint(sun)}
+        r={isSunUp ? HALO_RADIUS : 11}
+        fill={colors.goldOnDark}
+        fillOpacity={0.22}
+      />
+      <Circle
+        {...scalePoint(sun)}
+        r={isSunUp ? 9 : 6}
+        fill={colors.goldOnDark}
+      />
+    </Svg>
+  );
+}
+
+export function SunArc(props: SunArcProps): ReactElement {
+  return (
+    <View aria-hidden style={{ aspectRatio: WIDTH / props.height }}>
+      <AfterFirstFrame>
+        <SunDrawing {...props} />
+      </AfterFirstFrame>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { colors, radii, tints, type TintName } from '../../theme';
 import { ArabicText } from './ArabicText';
+import { AfterFirstFrame } from './firstFrame';
 import { Icon, type IconName } from './Icon';
 import { PatternBackground } from './PatternBackground';
 import { Star } from './Star';
@@ -58,7 +59,9 @@ export function Cover({
     >
       {isThumbnail ? (
         <>
-          <ThumbnailBackground size={height} starColor={gradient[1]} />
+          <AfterFirstFrame>
+            <ThumbnailBackground size={height} starColor={gradient[1]} />
+          </AfterFirstFrame>
           {symbol}
         </>
       ) : (

@@ -9,6 +9,7 @@ import Svg, {
   Stop,
 } from 'react-native-svg';
 import { colors, type Gradient } from '../../theme';
+import { AfterFirstFrame } from './firstFrame';
 import { createTilePath } from './starGeometry';
 
 interface PatternBackgroundProps {
@@ -17,8 +18,7 @@ interface PatternBackgroundProps {
   patternOpacity?: number;
 }
 
-/** Fills its parent with a gradient and the star pattern. The parent clips it. */
-export const PatternBackground = memo(function PatternBackground({
+const PatternDrawing = memo(function PatternDrawing({
   gradient: [startColor, endColor],
   tileSize = 48,
   patternOpacity = 0.08,
@@ -52,6 +52,18 @@ export const PatternBackground = memo(function PatternBackground({
     </View>
   );
 });
+
+/** Fills its parent with a gradient and the star pattern. The parent clips it. */
+export function PatternBackground(props: PatternBackgroundProps): ReactElement {
+  const [backgroundColor] = props.gradient;
+  return (
+    <AfterFirstFrame
+      placeholder={<View style={[styles.background, { backgroundColor }]} />}
+    >
+      <PatternDrawing {...props} />
+    </AfterFirstFrame>
+  );
+}
 
 const styles = StyleSheet.create({
   background: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },

@@ -1,6 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { AfterFirstFrame } from './firstFrame';
 import { createStarPath } from './starGeometry';
 
 const STAR_PATH = createStarPath(50, 50, 48);
@@ -39,7 +40,9 @@ export function Star({ children, ...shapeProps }: StarProps): ReactElement {
   const { size } = shapeProps;
   return (
     <View style={[styles.star, { width: size, height: size }]}>
-      <StarShape {...shapeProps} />
+      <AfterFirstFrame>
+        <StarShape {...shapeProps} />
+      </AfterFirstFrame>
       {children}
     </View>
   );

@@ -12,6 +12,7 @@ export * from './ConfirmSheet';
 export * from './Cover';
 export * from './EmptyState';
 export * from './FilterChips';
+export * from './firstFrame';
 export * from './FormTextField';
 export * from './HubTile';
 export * from './Icon';

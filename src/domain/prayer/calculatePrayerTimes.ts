@@ -117,13 +117,14 @@ function keepInOrder(
   return isInOrder ? candidate : null;
 }
 
-/** The result does not depend on the device's time zone. docs/prayer-times.md gives the rules. */
-export function calculatePrayerTimes(input: PrayerTimesInput): PrayerTimes {
-  validateCoordinates(input);
+function calculateDayTimes(
+  input: PrayerTimesInput,
+  getSolarEvents: (utcDate: IsoDate) => SolarEvents,
+): PrayerTimes {
   const utcDate = getTransitUtcDate(input);
-  const previousDay = calculateSolarEvents(addDays(utcDate, -1), input);
-  const day = calculateSolarEvents(utcDate, input);
-  const nextDay = calculateSolarEvents(addDays(utcDate, 1), input);
+  const previousDay = getSolarEvents(addDays(utcDate, -1));
+  const day = getSolarEvents(utcDate);
+  const nextDay = getSolarEvents(addDays(utcDate, 1));
 
   function roundAndCorrect(
     prayer: PrayerName,
@@ -173,4 +174,28 @@ export function calculatePrayerTimes(input: PrayerTimesInput): PrayerTimes {
     [nextFajr, nextSunrise],
   );
   return { fajr, sunrise, dhuhr, asr, maghrib, isha };
+}
+
+/**
+ * Returns a function that gives the times of a date, whatever the device's time zone. A date needs the
+ * solar events of three days, which consecutive dates share. docs/prayer-times.md gives the rules.
+ */
+export function createPrayerCalculator(
+  parameters: PrayerParameters,
+): (date: IsoDate) => PrayerTimes {
+  validateCoordinates(parameters);
+  const eventsByDate = new Map<IsoDate, SolarEvents>();
+
+  function getSolarEvents(utcDate: IsoDate): SolarEvents {
+    const events =
+      eventsByDate.get(utcDate) ?? calculateSolarEvents(utcDate, parameters);
+    eventsByDate.set(utcDate, events);
+    return events;
+  }
+
+  return (date) => calculateDayTimes({ ...parameters, date }, getSolarEvents);
+}
+
+export function calculatePrayerTimes(input: PrayerTimesInput): PrayerTimes {
+  return createPrayerCalculator(input)(input.date);
 }

@@ -1,7 +1,7 @@
 import { addDays, listDates, MINUTE_MS, type IsoDate } from '../time/isoDate';
 import { getDateInTimeZone } from '../time/timeZone';
 import {
-  calculatePrayerTimes,
+  createPrayerCalculator,
   type PrayerParameters,
 } from './calculatePrayerTimes';
 import {
@@ -54,21 +54,16 @@ const PERIOD_AFTER: Record<PrayerName, DayPeriod> = {
   isha: 'night',
 };
 
-function calculatePrayerDay(
-  parameters: PrayerParameters,
-  date: IsoDate,
-): PrayerDay {
-  return { date, times: calculatePrayerTimes({ ...parameters, date }) };
-}
-
 export function listPrayerDays(
   parameters: PrayerParameters,
   startDate: IsoDate,
   dayCount: number,
 ): PrayerDay[] {
-  return listDates(startDate, dayCount).map((date) =>
-    calculatePrayerDay(parameters, date),
-  );
+  const calculateTimes = createPrayerCalculator(parameters);
+  return listDates(startDate, dayCount).map((date) => ({
+    date,
+    times: calculateTimes(date),
+  }));
 }
 
 /** Returns the available times of `days`, in chronological order. */
@@ -85,11 +80,7 @@ export function listSurroundingDays(
   parameters: PrayerParameters,
   today: IsoDate,
 ): SurroundingDays {
-  return [
-    calculatePrayerDay(parameters, addDays(today, -1)),
-    calculatePrayerDay(parameters, today),
-    ...listPrayerDays(parameters, addDays(today, 1), 2),
-  ];
+  return listPrayerDays(parameters, addDays(today, -1), 4) as SurroundingDays;
 }
 
 /** Returns the latest of the six times that is not after `now`, or the epoch if there is none. */

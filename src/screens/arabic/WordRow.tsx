@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlayButton } from '../../components/player/PlayButton';
 import { WordSummary } from '../../components/reference/WordSummary';
-import { screenStyles } from '../../components/ui';
+import { DeferredButton, screenStyles } from '../../components/ui';
 import type {
   VocabularyList,
   VocabularyWord,
@@ -26,7 +26,11 @@ export function WordRow({ list, word }: WordRowProps): ReactElement {
           textAr={word.textAr}
         />
       </View>
-      {track && <PlayButton track={track} variant="plain" />}
+      {track && (
+        <DeferredButton>
+          <PlayButton track={track} variant="plain" />
+        </DeferredButton>
+      )}
     </View>
   );
 }

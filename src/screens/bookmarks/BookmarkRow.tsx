@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { BookmarkButton } from '../../components/BookmarkButton';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
-import { ListRow } from '../../components/ui';
+import { DeferredButton, ListRow } from '../../components/ui';
 import type { Artwork } from '../../domain/player/track';
 import type { BookmarkTarget } from '../../domain/records/memberRecord';
 import { radii } from '../../theme';
@@ -34,11 +34,13 @@ export function BookmarkRow({
         <ArtworkCover artwork={artwork} height={52} radius={radii.field} />
       }
       action={
-        <BookmarkButton
-          targetType={targetType}
-          targetId={targetId}
-          title={title}
-        />
+        <DeferredButton>
+          <BookmarkButton
+            targetType={targetType}
+            targetId={targetId}
+            title={title}
+          />
+        </DeferredButton>
       }
       onPress={open}
     />

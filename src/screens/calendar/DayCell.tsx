@@ -3,13 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Touchable } from '../../components/ui';
 import type { EventOccurrence } from '../../domain/calendar/eventOccurrences';
 import type { HijriDate } from '../../domain/hijri/hijriDate';
-import type { IsoDate } from '../../domain/time/isoDate';
+import { toLocalNoon, type IsoDate } from '../../domain/time/isoDate';
 import { t } from '../../i18n';
-import {
-  formatDay,
-  formatDayHeading,
-  formatHijriDate,
-} from '../../i18n/formatDay';
+import { formatDayHeading, formatHijriDate } from '../../i18n/formatDay';
 import { colors, radii } from '../../theme';
 
 export const DAY_GAP = 3;
@@ -59,7 +55,7 @@ export function DayCell({
         color={isSelected ? 'onDark' : 'text'}
         maxFontSizeMultiplier={1.4}
       >
-        {formatDay(date, 'd')}
+        {toLocalNoon(date).getDate()}
       </AppText>
       <AppText
         variant="caption"

@@ -5,7 +5,7 @@ import {
 } from '../../components/guide/guidePresentation';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
 import { PlayButton } from '../../components/player/PlayButton';
-import { ListRow } from '../../components/ui';
+import { DeferredButton, ListRow } from '../../components/ui';
 import type { GuideItem } from '../../services/queries/guideQueries';
 import { createGuideTrack } from './createGuideTrack';
 import { useOpenGuideItem } from './useOpenGuideItem';
@@ -21,7 +21,11 @@ export const GuideRow = memo(function GuideRow({
       subtitle={formatGuideCaption(item)}
       leading={<ArtworkCover artwork={getGuideArtwork(item)} height={60} />}
       action={
-        item.type === 'audio' && <PlayButton track={createGuideTrack(item)} />
+        item.type === 'audio' && (
+          <DeferredButton>
+            <PlayButton track={createGuideTrack(item)} />
+          </DeferredButton>
+        )
       }
       onPress={useOpenGuideItem(item.id)}
     />

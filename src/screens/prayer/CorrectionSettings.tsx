@@ -15,7 +15,7 @@ import {
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import {
-  describePrayerTime,
+  getPrayerTimeTexts,
   formatSignedNumber,
 } from '../../i18n/formatPrayer';
 import { setCorrection } from '../../store/prayerSettingsStore';
@@ -51,7 +51,8 @@ export function CorrectionSettings(): ReactElement {
             label={t(`prayer.names.${prayer}`)}
             subtitle={
               times
-                ? describePrayerTime(times[prayer], parameters.timeZone)
+                ? getPrayerTimeTexts(times[prayer], parameters.timeZone)
+                    .description
                 : undefined
             }
             value={corrections[prayer]}

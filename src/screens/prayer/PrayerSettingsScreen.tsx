@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { HijriOffsetSetting } from '../../components/prayer/HijriOffsetSetting';
 import {
+  AfterFirstFrame,
   ChoiceRow,
   ListGroup,
   ListRow,
@@ -9,7 +10,6 @@ import {
   ScreenBody,
   ScreenHeader,
   SectionHeader,
-  useIsFirstRender,
 } from '../../components/ui';
 import { getMethod } from '../../domain/prayer/prayerSettings';
 import { usePrayerSettings } from '../../hooks/usePrayerTimes';
@@ -29,7 +29,6 @@ export function PrayerSettingsScreen({
   const { prayerSettingsStore } = useServices();
   const settings = usePrayerSettings((state) => state);
   const { place, locationSource, locationPermission } = settings;
-  const isFirstRender = useIsFirstRender();
   const isGpsRevoked =
     locationSource === 'gps' && locationPermission !== 'granted';
   return (
@@ -75,13 +74,11 @@ export function PrayerSettingsScreen({
           </ListGroup>
         </View>
         <ReminderSettings />
-        {!isFirstRender && (
-          <>
-            <CorrectionSettings />
-            <SectionHeader title={t('calendar.offset.title')} />
-            <HijriOffsetSetting />
-          </>
-        )}
+        <AfterFirstFrame>
+          <CorrectionSettings />
+          <SectionHeader title={t('calendar.offset.title')} />
+          <HijriOffsetSetting />
+        </AfterFirstFrame>
       </ScreenBody>
     </Screen>
   );

@@ -1,13 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, ArabicText, Icon, Touchable } from '../../components/ui';
+import {
+  AppText,
+  ArabicText,
+  DeferredButton,
+  Icon,
+  Touchable,
+} from '../../components/ui';
 import type { PrayerName } from '../../domain/prayer/prayer';
 import {
   isAfterMidnight,
   type PrayerDay,
 } from '../../domain/prayer/prayerSchedule';
 import { t } from '../../i18n';
-import { describePrayerTime, formatPrayerTime } from '../../i18n/formatPrayer';
+import { getPrayerTimeTexts } from '../../i18n/formatPrayer';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import { PRAYER_ICONS } from './prayerIcons';
 import { useReminderToggle } from './useReminderToggle';
@@ -36,6 +42,7 @@ export function PrayerTimeRow({
   const reminder = useReminderToggle(prayer);
   const name = t(`prayer.names.${prayer}`);
   const prayerTime = day.times[prayer];
+  const { text, description } = getPrayerTimeTexts(prayerTime, timeZone);
   const color = POSITION_COLORS[position];
 
   function getRemark(): string | null {
@@ -52,7 +59,7 @@ export function PrayerTimeRow({
       <View
         accessible
         role="group"
-        aria-label={`${name}, ${describePrayerTime(prayerTime, timeZone)}`}
+        aria-label={`${name}, ${description}`}
         style={styles.content}
       >
         <Icon name={PRAYER_ICONS[prayer]} color={colors[color]} />
@@ -77,21 +84,23 @@ export function PrayerTimeRow({
           maxFontSizeMultiplier={1.5}
           style={styles.time}
         >
-          {formatPrayerTime(prayerTime, timeZone)}
+          {text}
         </AppText>
       </View>
-      <Touchable
-        role="switch"
-        aria-label={t('prayer.settings.reminderSwitch', { name })}
-        aria-checked={reminder.isOn}
-        onPress={() => reminder.onChange(!reminder.isOn)}
-        style={styles.bell}
-      >
-        <Icon
-          name={reminder.isOn ? 'bell-ring' : 'bell-off-outline'}
-          color={reminder.isOn ? colors.primary : colors.borderStrong}
-        />
-      </Touchable>
+      <DeferredButton>
+        <Touchable
+          role="switch"
+          aria-label={t('prayer.settings.reminderSwitch', { name })}
+          aria-checked={reminder.isOn}
+          onPress={() => reminder.onChange(!reminder.isOn)}
+          style={styles.bell}
+        >
+          <Icon
+            name={reminder.isOn ? 'bell-ring' : 'bell-off-outline'}
+            color={reminder.isOn ? colors.primary : colors.borderStrong}
+          />
+        </Touchable>
+      </DeferredButton>
     </View>
   );
 }

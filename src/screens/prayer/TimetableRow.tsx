@@ -15,9 +15,8 @@ import {
   formatHijriMonth,
 } from '../../i18n/formatDay';
 import {
-  describePrayerTime,
-  formatPrayerTime,
   formatShortPrayerName,
+  getPrayerTimeTexts,
 } from '../../i18n/formatPrayer';
 import { colors, radii, spacing } from '../../theme';
 
@@ -61,12 +60,16 @@ export function TimetableRow({
   const hijriDate = toHijriDate(date, hijriOffsetDays);
   const localNoon = toLocalNoon(date);
   const color = isToday ? 'onDark' : 'text';
+  const cells = PRAYER_NAMES.map((prayer) => ({
+    prayer,
+    ...getPrayerTimeTexts(times[prayer], timeZone),
+  }));
   const label = [
     formatDayHeading(date),
     formatHijriDate(hijriDate),
-    ...PRAYER_NAMES.map(
-      (prayer) =>
-        `${t(`prayer.names.${prayer}`)} ${describePrayerTime(times[prayer], timeZone)}`,
+    ...cells.map(
+      ({ prayer, description }) =>
+        `${t(`prayer.names.${prayer}`)} ${description}`,
     ),
   ].join(', ');
   return (
@@ -113,7 +116,7 @@ export function TimetableRow({
             {hijriDate.day} {formatHijriMonth(hijriDate.month, 'short')}
           </AppText>
         </View>
-        {PRAYER_NAMES.map((prayer) => (
+        {cells.map(({ prayer, text }) => (
           <AppText
             key={prayer}
             weight="medium"
@@ -121,7 +124,7 @@ export function TimetableRow({
             allowFontScaling={false}
             style={[styles.timeCell, { fontSize }]}
           >
-            {formatPrayerTime(times[prayer], timeZone)}
+            {text}
           </AppText>
         ))}
       </View>

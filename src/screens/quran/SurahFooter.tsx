@@ -1,13 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  AppText,
-  ListGroup,
-  ListRow,
-  NumberStar,
-  useIsFirstRender,
-} from '../../components/ui';
+import { AppText, ListGroup, ListRow, NumberStar } from '../../components/ui';
 import { useSurahs } from '../../hooks/useQuran';
 import { t } from '../../i18n';
 import type { Surah } from '../../services/queries/quranQueries';
@@ -21,8 +15,6 @@ const NEIGHBORS = [
 export function SurahFooter({ surah }: { surah: Surah }): ReactElement {
   const navigation = useNavigation();
   const { data: surahs } = useSurahs();
-  // A list mounts its footer at once, however far below the viewport it is.
-  const isFirstRender = useIsFirstRender();
 
   function openSurah(number: number): void {
     navigation.dispatch(
@@ -32,7 +24,7 @@ export function SurahFooter({ surah }: { surah: Surah }): ReactElement {
 
   return (
     <View style={styles.footer}>
-      {surahs && !isFirstRender && (
+      {surahs && (
         <ListGroup>
           {NEIGHBORS.map(({ offset, labelKey }) => {
             const neighbor = surahs[surah.number + offset - 1];

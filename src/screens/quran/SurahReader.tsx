@@ -1,6 +1,12 @@
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Notice, screenStyles, VirtualList } from '../../components/ui';
+import {
+  AfterFirstFrame,
+  Button,
+  Notice,
+  screenStyles,
+  VirtualList,
+} from '../../components/ui';
 import { useLocalUri } from '../../hooks/useDownloads';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { t } from '../../i18n';
@@ -70,7 +76,12 @@ export function SurahReader({
         ListHeaderComponent={
           <SurahHeading surah={surah} recitation={recitation} />
         }
-        ListFooterComponent={<SurahFooter surah={surah} />}
+        // A list mounts its footer at once, however far below the viewport it is.
+        ListFooterComponent={
+          <AfterFirstFrame>
+            <SurahFooter surah={surah} />
+          </AfterFirstFrame>
+        }
         contentContainerStyle={[screenStyles.listContent, styles.list]}
       />
       {scroll.isRecitedVerseHidden && (

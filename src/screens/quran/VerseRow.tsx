@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BookmarkButton } from '../../components/BookmarkButton';
 import { PlayButton } from '../../components/player/PlayButton';
-import { IconButton, NumberStar } from '../../components/ui';
+import { DeferredButton, IconButton, NumberStar } from '../../components/ui';
 import { formatVerseId } from '../../domain/quran/verseId';
 import { useTrackStatus } from '../../hooks/usePlayer';
 import { useShareText } from '../../hooks/useShareText';
@@ -49,21 +49,23 @@ export const VerseRow = memo(function VerseRow({
             <NumberStar number={number} />
           </View>
           <View style={styles.spacer} />
-          {track && (
-            <PlayButton
-              track={track}
+          <DeferredButton>
+            {track && (
+              <PlayButton
+                track={track}
+                variant="plain"
+                onPlay={() => onPlay(number)}
+              />
+            )}
+            <BookmarkButton targetType="verse" targetId={id} title={title} />
+            <IconButton
+              icon="share-variant-outline"
               variant="plain"
-              onPlay={() => onPlay(number)}
+              iconSize={20}
+              label={t('quran.shareVerse', { number })}
+              onPress={shareVerse}
             />
-          )}
-          <BookmarkButton targetType="verse" targetId={id} title={title} />
-          <IconButton
-            icon="share-variant-outline"
-            variant="plain"
-            iconSize={20}
-            label={t('quran.shareVerse', { number })}
-            onPress={shareVerse}
-          />
+          </DeferredButton>
         </View>
         <VerseText textAr={textAr} textFr={textFr} />
       </View>
