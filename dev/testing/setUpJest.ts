@@ -9,7 +9,7 @@ notifyManager.setNotifyFunction((notify) => act(notify));
 
 // These library components update themselves from timers that a test cannot wrap in `act`.
 const SELF_UPDATING_COMPONENTS =
-  /^(BottomTabView|Animated\(|ForwardRef\(FlashList|ReactNativeModal|Snackbar)/;
+  /^(BottomTabView|Animated\(|ForwardRef\(FlashList|VirtualizedList|ReactNativeModal|Snackbar)/;
 const logError = console.error;
 console.error = (...values: unknown[]) => {
   const isLibraryActWarning =

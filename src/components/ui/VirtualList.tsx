@@ -1,46 +1,34 @@
-import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-} from '@shopify/flash-list';
-import { useState, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
+import { FlatList, type FlatListProps } from 'react-native';
+import { screenStyles } from './ScreenBody';
+import { useVisibleRowCount, type RowLayout } from './useVisibleRowCount';
 
-/** In points. The rows within this distance of the viewport are rendered ahead of a scroll. */
-const DRAW_DISTANCE = 250;
+/** In viewports: the visible one, and two on each side. */
+const WINDOW_SIZE = 5;
 
-/** Each batch of the first render costs a layout pass, and the default batch is 2 rows. */
-const LARGE_BATCH_PROPS = { initialDrawBatchSize: 10 };
+type VirtualListProps<Item> = Omit<FlatListProps<Item>, 'data'> &
+  RowLayout<Item> & { ref?: Ref<FlatList<Item>> };
 
-/** FlashList also updates its spare, off-screen rows when `data` changes. It reads this limit only when it mounts. */
-const SEARCH_POOL_SIZE = 1;
-
-interface VirtualListProps<Item> extends FlashListProps<Item> {
-  ref?: Ref<FlashListRef<Item>>;
-  /** For rows so tall that two or three fill the viewport. */
-  hasTallRows?: boolean;
-  /** `data` changes at each keystroke, so only the rows in view are rendered until the user scrolls. */
-  isSearchResult?: boolean;
-}
-
-/** A `FlashList` that fills its viewport in few layout passes. */
+/**
+ * A screen's list, with the screen's padding. It fills the viewport in one render, where a
+ * `FlashList` needs four. A list that opens on a distant row is a `FlashList`, which can jump there.
+ */
 export function VirtualList<Item>({
-  hasTallRows = false,
-  isSearchResult,
+  rowHeight,
+  headerHeight,
   ...props
 }: VirtualListProps<Item>): ReactElement {
-  const [scrolledData, setScrolledData] = useState<typeof props.data>();
-  const isSearchable = isSearchResult !== undefined;
-  const isTyping = isSearchResult && props.data !== scrolledData;
+  const { data } = props;
   return (
-    <FlashList
-      drawDistance={isTyping ? 0 : DRAW_DISTANCE}
-      maxItemsInRecyclePool={isSearchable ? SEARCH_POOL_SIZE : undefined}
-      overrideProps={hasTallRows ? undefined : LARGE_BATCH_PROPS}
+    <FlatList
+      initialNumToRender={useVisibleRowCount({ data, rowHeight, headerHeight })}
+      windowSize={WINDOW_SIZE}
+      onEndReachedThreshold={0.5}
+      // Android's default, which React Native documents as able to lose content.
+      removeClippedSubviews={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={screenStyles.listContent}
       {...props}
-      onScrollBeginDrag={(event) => {
-        if (isTyping) setScrolledData(props.data);
-        props.onScrollBeginDrag?.(event);
-      }}
     />
   );
 }

@@ -46,4 +46,5 @@ export * from './Touchable';
 export * from './useAnnouncement';
 export * from './useIsFirstRender';
 export * from './useReducedMotion';
+export * from './useSearchListProps';
 export * from './VirtualList';

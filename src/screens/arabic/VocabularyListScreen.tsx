@@ -54,6 +54,8 @@ export function VocabularyListScreen({
         </View>
       )}
       <VirtualList
+        rowHeight={68}
+        headerHeight={75}
         data={list.words}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
@@ -61,7 +63,6 @@ export function VocabularyListScreen({
             <WordRow list={list} word={item} />
           </ListGroupItem>
         )}
-        contentContainerStyle={screenStyles.listContent}
       />
     </Screen>
   );

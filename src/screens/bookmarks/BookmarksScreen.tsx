@@ -62,10 +62,10 @@ export function BookmarksScreen({
         </View>
       )}
       <VirtualList
+        rowHeight={80}
         key={filterType}
         data={bookmarks}
         keyExtractor={getBookmarkKey}
-        getItemType={({ targetType }) => targetType}
         renderItem={({ item, index }) => (
           <ListGroupItem
             isFirst={index === 0}
@@ -74,7 +74,6 @@ export function BookmarksScreen({
             {renderRow(item)}
           </ListGroupItem>
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <EmptyState
             icon="bookmark-outline"
@@ -86,7 +85,6 @@ export function BookmarksScreen({
             }}
           />
         }
-        contentContainerStyle={screenStyles.listContent}
       />
     </Screen>
   );

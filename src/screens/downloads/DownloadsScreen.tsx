@@ -6,7 +6,6 @@ import {
   ListSkeleton,
   Screen,
   ScreenHeader,
-  screenStyles,
   SectionHeader,
   VirtualList,
 } from '../../components/ui';
@@ -88,12 +87,11 @@ export function DownloadsScreen({
     <Screen>
       <ScreenHeader title={t('downloads.title')} action={<RemoveAllButton />} />
       <VirtualList
+        rowHeight={72}
+        headerHeight={600}
         data={rows}
         renderItem={renderRow}
         keyExtractor={(row) => `${row.type}:${row.id}`}
-        getItemType={(row) => row.type}
-        contentContainerStyle={screenStyles.listContent}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <>
             <StorageSummary />

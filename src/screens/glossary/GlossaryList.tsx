@@ -1,7 +1,6 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, screenStyles, VirtualList } from '../../components/ui';
+import { AppText, useSearchListProps, VirtualList } from '../../components/ui';
 import type { GlossaryRow } from '../../domain/glossary/glossaryIndex';
 import { spacing } from '../../theme';
 import { TermRow } from './TermRow';
@@ -12,17 +11,15 @@ export const GlossaryList = memo(function GlossaryList({
 }: {
   rows: GlossaryRow[];
 }): ReactElement {
-  const listRef = useRef<FlashListRef<GlossaryRow>>(null);
-  const isSearchResult = typeof rows[0] !== 'string';
-
-  useLayoutEffect(() => listRef.current?.scrollToTop(), [rows]);
+  const listProps = useSearchListProps(rows, {
+    data: rows,
+    rowHeight: (row) => (typeof row === 'string' ? 40 : 130),
+    headerHeight: 56,
+  });
 
   return (
     <VirtualList
-      ref={listRef}
-      data={rows}
-      keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
-      getItemType={(row) => typeof row}
+      {...listProps}
       renderItem={({ item, index }) =>
         typeof item === 'string' ? (
           <AppText
@@ -41,10 +38,7 @@ export const GlossaryList = memo(function GlossaryList({
           />
         )
       }
-      maintainVisibleContentPosition={{ disabled: true }}
-      isSearchResult={isSearchResult}
       keyboardDismissMode="on-drag"
-      contentContainerStyle={screenStyles.listContent}
     />
   );
 });

@@ -18,6 +18,10 @@ function isShownAsRow(item: GuideItem | undefined): boolean {
   return item?.type === 'audio' || item?.type === 'illustrated';
 }
 
+export function estimateItemHeight(item: GuideItem): number {
+  return isShownAsRow(item) ? 85 : 230;
+}
+
 /** A reminder or a video has a card of its own. Adjacent rows of the other types share one. */
 export const GuideListItem = memo(function GuideListItem({
   item,

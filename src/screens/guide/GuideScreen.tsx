@@ -1,11 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import {
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
@@ -16,6 +9,7 @@ import {
   screenStyles,
   SearchHeader,
   Skeleton,
+  useSearchListProps,
   VirtualList,
 } from '../../components/ui';
 import { useBookmarks } from '../../hooks/useBookmarks';
@@ -23,10 +17,9 @@ import { useGuide } from '../../hooks/useGuide';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { t } from '../../i18n';
-import type { GuideItem } from '../../services/queries/guideQueries';
 import { spacing } from '../../theme';
 import { GuideFilters, type GuideSelection } from './GuideFilters';
-import { GuideListItem } from './GuideListItem';
+import { estimateItemHeight, GuideListItem } from './GuideListItem';
 import {
   createGuideSearch,
   filterGuideItems,
@@ -40,7 +33,6 @@ export function GuideScreen(): ReactElement {
   const pullToRefresh = usePullToRefresh(guide.refetch);
   const [selection, setSelection] = useState<GuideSelection>({});
   const [searchText, setSearchText] = useState('');
-  const listRef = useRef<FlashListRef<GuideItem>>(null);
   const [openedAt] = useState(() => new Date());
   const { type, topic, isBookmarkedOnly = false } = selection;
 
@@ -57,9 +49,9 @@ export function GuideScreen(): ReactElement {
   });
   const items = searchText ? matches : orderGuideItems(matches, dailyReminder);
 
-  useLayoutEffect(
-    () => listRef.current?.scrollToTop(),
-    [searchText, selection],
+  const listProps = useSearchListProps(
+    JSON.stringify([searchText, selection]),
+    { data: items, rowHeight: estimateItemHeight, headerHeight: 100 },
   );
 
   function renderEmptyState(): ReactElement {
@@ -107,11 +99,7 @@ export function GuideScreen(): ReactElement {
         />
       </View>
       <VirtualList
-        ref={listRef}
-        data={items}
-        isSearchResult={searchText !== ''}
-        keyExtractor={(item) => item.id}
-        getItemType={(item) => item.type}
+        {...listProps}
         renderItem={({ item, index }) => (
           <GuideListItem
             item={item}
@@ -120,8 +108,6 @@ export function GuideScreen(): ReactElement {
             isDailyReminder={item === dailyReminder}
           />
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListEmptyComponent={
           <QueryView
@@ -136,7 +122,6 @@ export function GuideScreen(): ReactElement {
             {renderEmptyState}
           </QueryView>
         }
-        contentContainerStyle={screenStyles.listContent}
         {...pullToRefresh}
       />
     </Screen>

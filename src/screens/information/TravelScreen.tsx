@@ -10,6 +10,7 @@ import {
   ScreenHeader,
   screenStyles,
   SearchField,
+  useSearchListProps,
   VirtualList,
 } from '../../components/ui';
 import { normalizeSearchText } from '../../domain/text/normalizeSearchText';
@@ -27,6 +28,12 @@ export function TravelScreen({
   const countries = (query.data ?? []).filter(({ name, nameAr }) =>
     normalizeSearchText(`${name} ${nameAr ?? ''}`).includes(searchTerm),
   );
+  const listProps = useSearchListProps(searchTerm, {
+    data: countries,
+    rowHeight: 89,
+    headerHeight: 56,
+  });
+
   return (
     <Screen>
       <ScreenHeader title={t('information.travel.title')} />
@@ -38,8 +45,7 @@ export function TravelScreen({
         />
       </View>
       <VirtualList
-        data={countries}
-        keyExtractor={({ code }) => code}
+        {...listProps}
         renderItem={({ item, index }) => (
           <ListGroupItem
             isFirst={index === 0}
@@ -69,9 +75,6 @@ export function TravelScreen({
             }
           </QueryView>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={screenStyles.listContent}
       />
     </Screen>
   );

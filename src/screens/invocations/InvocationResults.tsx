@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { NoResults } from '../../components/NoResults';
 import {
   ListGroupItem,
   ListRow,
-  screenStyles,
+  useSearchListProps,
   VirtualList,
   type GroupPosition,
 } from '../../components/ui';
@@ -47,14 +46,14 @@ export const InvocationResults = memo(function InvocationResults({
 }: {
   results: InvocationResult[];
 }): ReactElement {
-  const listRef = useRef<FlashListRef<InvocationResult>>(null);
-  useLayoutEffect(() => listRef.current?.scrollToTop(), [results]);
+  const listProps = useSearchListProps(results, {
+    data: results,
+    rowHeight: 68,
+    headerHeight: 56,
+  });
   return (
     <VirtualList
-      ref={listRef}
-      isSearchResult
-      data={results}
-      keyExtractor={({ invocation }) => invocation.id}
+      {...listProps}
       renderItem={({ item, index }) => (
         <ResultRow
           {...item}
@@ -62,10 +61,7 @@ export const InvocationResults = memo(function InvocationResults({
           isLast={index === results.length - 1}
         />
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       ListEmptyComponent={NoResults}
-      contentContainerStyle={screenStyles.listContent}
     />
   );
 });

@@ -1,11 +1,7 @@
+import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
-import {
-  Screen,
-  ScreenHeader,
-  screenStyles,
-  VirtualList,
-} from '../../components/ui';
+import { Screen, ScreenHeader, screenStyles } from '../../components/ui';
 import { useOccasions } from '../../hooks/useInvocations';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
@@ -38,8 +34,7 @@ export function OccasionScreen({
         title={occasion.title}
         subtitle={t('invocations.count', { count: invocations.length })}
       />
-      <VirtualList
-        hasTallRows
+      <FlashList
         key={`${occasion.id}/${targetIndex}`}
         data={invocations}
         keyExtractor={({ id }) => id}

@@ -1,6 +1,5 @@
-import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { NoResults } from '../../components/NoResults';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
@@ -8,8 +7,8 @@ import {
   EmptyState,
   FilterChips,
   Screen,
-  screenStyles,
   SearchHeader,
+  useSearchListProps,
   VirtualList,
 } from '../../components/ui';
 import { useSeriesList } from '../../hooks/useLessons';
@@ -47,8 +46,8 @@ const SeriesFilterChips = memo(function SeriesFilterChips(
   );
 });
 
-function getRowKey(row: LessonRow): string {
-  return Array.isArray(row) ? row[0].id : row.episode.id;
+function estimateRowHeight(row: LessonRow): number {
+  return Array.isArray(row) ? 210 : 76;
 }
 
 export function LessonsScreen(): ReactElement {
@@ -68,6 +67,11 @@ function LessonBrowser({
     () => searchLessons(filter, searchText),
     [filter, searchLessons, searchText],
   );
+  const listProps = useSearchListProps(searchText, {
+    data: rows,
+    rowHeight: estimateRowHeight,
+    headerHeight: 56,
+  });
 
   function renderRow({
     item,
@@ -117,13 +121,8 @@ function LessonBrowser({
         onSearchTextChange={setSearchText}
       />
       <VirtualList
-        data={rows}
-        isSearchResult={searchText !== ''}
-        keyExtractor={getRowKey}
-        getItemType={(row) => (Array.isArray(row) ? 'series' : 'episode')}
+        {...listProps}
         renderItem={renderRow}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListHeaderComponent={
           <View style={styles.header}>
@@ -137,7 +136,6 @@ function LessonBrowser({
             {(allSeries) => renderEmptyState(allSeries.length)}
           </QueryView>
         }
-        contentContainerStyle={screenStyles.listContent}
         {...pullToRefresh}
       />
     </Screen>

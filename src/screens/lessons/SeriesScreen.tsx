@@ -55,6 +55,8 @@ export function SeriesScreen({
     <Screen isEdgeToEdge hasDarkTop>
       <SeriesTopBar series={series} requests={requests} isOpaque={isScrolled} />
       <VirtualList
+        rowHeight={68}
+        headerHeight={290}
         data={series.episodes}
         keyExtractor={(episode) => episode.id}
         renderItem={({ item, index }) => (
@@ -80,7 +82,6 @@ export function SeriesScreen({
             )}
           </SeriesHero>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         onScroll={({ nativeEvent }) =>
           setIsScrolled(nativeEvent.contentOffset.y > spacing.sm)
         }

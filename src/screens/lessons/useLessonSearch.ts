@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { listPairs, type Pair } from '../../domain/arrays/listPairs';
 import { createTextFilter } from '../../domain/text/createTextFilter';
 import { normalizeSearchText } from '../../domain/text/normalizeSearchText';
 import { useCompletedDownloads } from '../../hooks/useDownloads';
@@ -22,7 +23,7 @@ export const SERIES_FILTERS = ['all', 'imam', 'student', 'downloaded'] as const;
 export type SeriesFilter = (typeof SERIES_FILTERS)[number];
 
 /** One or two series side by side, or an episode. */
-export type LessonRow = [LessonSeries, LessonSeries?] | SeriesEpisode;
+export type LessonRow = Pair<LessonSeries> | SeriesEpisode;
 
 function createSeriesSearch(allSeries: LessonSeries[] = []) {
   return createTextFilter(allSeries, (series) => [
@@ -37,12 +38,6 @@ function createEpisodeSearch(allSeries: LessonSeriesDetail[]) {
     series.episodes.map((episode) => ({ series, episode })),
   );
   return createTextFilter(episodes, ({ episode }) => [episode.title]);
-}
-
-function createSeriesRows(allSeries: LessonSeries[]): LessonRow[] {
-  return allSeries.flatMap((series, index): LessonRow[] =>
-    index % 2 === 0 ? [[series, allSeries[index + 1]]] : [],
-  );
 }
 
 /** Returns the matching series, two per row, then during a search the matching episodes. */
@@ -77,7 +72,7 @@ export function useLessonSearch(): LessonSearch {
         matchesFilter(series),
       );
 
-      return [...createSeriesRows(matchingSeries), ...matchingEpisodes];
+      return [...listPairs(matchingSeries), ...matchingEpisodes];
     },
     [downloads, getEpisodeSearch, getSeriesSearch, seriesList],
   );

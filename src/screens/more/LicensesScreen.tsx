@@ -6,7 +6,6 @@ import {
   ListRow,
   Screen,
   ScreenHeader,
-  screenStyles,
   Sheet,
   VirtualList,
 } from '../../components/ui';
@@ -19,7 +18,9 @@ export function LicensesScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={t('about.software')} />
       <VirtualList
+        rowHeight={55}
         data={licenses}
+        keyExtractor={({ name }) => name}
         renderItem={({ item, index }) => (
           <ListGroupItem
             isFirst={index === 0}
@@ -35,7 +36,6 @@ export function LicensesScreen(): ReactElement {
             />
           </ListGroupItem>
         )}
-        contentContainerStyle={screenStyles.listContent}
       />
       <Sheet
         title={selectedPackage?.name ?? ''}

@@ -1,18 +1,13 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import {
-  memo,
-  useEffect,
-  useLayoutEffect,
-  useRef,
-  type ReactElement,
-} from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { NoResults } from '../../components/NoResults';
-import { AppText, useReducedMotion, VirtualList } from '../../components/ui';
+import { AppText, useSearchListProps, VirtualList } from '../../components/ui';
+import { listPairs } from '../../domain/arrays/listPairs';
 import { t } from '../../i18n';
 import type { DivineName } from '../../services/queries/referenceQueries';
 import { spacing } from '../../theme';
-import { NameTile, TILE_MARGIN } from './NameTile';
+import { NameTile } from './NameTile';
+import { useFollowedRow } from './useFollowedRow';
 
 interface NameGridProps {
   names: DivineName[];
@@ -26,33 +21,33 @@ export const NameGrid = memo(function NameGrid({
   isSearching,
   playingId,
 }: NameGridProps): ReactElement {
-  const listRef = useRef<FlashListRef<DivineName>>(null);
-  const isMotionReduced = useReducedMotion();
-  const playingIndex = names.findIndex(({ id }) => id === playingId);
+  const rows = useMemo(() => listPairs(names), [names]);
+  const listProps = useSearchListProps(rows, {
+    data: rows,
+    rowHeight: 185,
+    headerHeight: 115,
+  });
+  const followProps = useFollowedRow(
+    listProps.ref,
+    listProps.data.findIndex((row) =>
+      row.some((name) => name?.id === playingId),
+    ),
+  );
 
-  useLayoutEffect(() => listRef.current?.scrollToTop(), [names]);
-
-  useEffect(() => {
-    if (playingIndex === -1) return;
-    void listRef.current?.scrollToIndex({
-      index: playingIndex,
-      viewPosition: 0.5,
-      animated: !isMotionReduced,
-    });
-  }, [playingIndex, isMotionReduced]);
+  function renderTile(name: DivineName): ReactElement {
+    return <NameTile name={name} isPlaying={name.id === playingId} />;
+  }
 
   return (
     <VirtualList
-      ref={listRef}
-      data={names}
-      numColumns={2}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <NameTile name={item} isPlaying={item.id === playingId} />
+      {...listProps}
+      {...followProps}
+      renderItem={({ item: [left, right] }) => (
+        <View style={styles.row}>
+          {renderTile(left)}
+          {right && renderTile(right)}
+        </View>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
-      isSearchResult={isSearching}
-      keyboardShouldPersistTaps="handled"
       ListEmptyComponent={NoResults}
       ListFooterComponent={
         isSearching ? null : (
@@ -66,15 +61,15 @@ export const NameGrid = memo(function NameGrid({
           </AppText>
         )
       }
-      contentContainerStyle={styles.grid}
     />
   );
 });
 
 const styles = StyleSheet.create({
-  grid: {
-    paddingHorizontal: spacing.lg - TILE_MARGIN,
-    paddingBottom: spacing.xl,
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingVertical: spacing.md / 2,
   },
   origin: { paddingTop: spacing.md, paddingHorizontal: spacing.lg },
 });

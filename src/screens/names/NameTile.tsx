@@ -6,8 +6,6 @@ import { t } from '../../i18n';
 import type { DivineName } from '../../services/queries/referenceQueries';
 import { colors, spacing } from '../../theme';
 
-export const TILE_MARGIN = spacing.md / 2;
-
 interface NameTileProps {
   name: DivineName;
   isPlaying: boolean;
@@ -44,10 +42,9 @@ export const NameTile = memo(function NameTile({
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
+    width: '48.3%',
     alignItems: 'center',
     gap: spacing.xs,
-    margin: TILE_MARGIN,
     padding: spacing.md,
   },
   playingTile: { borderColor: colors.primary },

@@ -61,10 +61,11 @@ export function NewsFeedScreen(): ReactElement {
         />
       </View>
       <VirtualList
+        rowHeight={(item) => (item === items[0] ? 280 : 101)}
+        headerHeight={52}
         key={category}
         data={items}
         keyExtractor={(item) => item.id}
-        getItemType={(_, index) => (index === 0 ? 'featured' : 'row')}
         renderItem={({ item, index }) =>
           index === 0 ? (
             <FeaturedNewsCard item={item} />
@@ -77,8 +78,6 @@ export function NewsFeedScreen(): ReactElement {
             </ListGroupItem>
           )
         }
-        // By default a new first item would be inserted above the viewport, out of sight.
-        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={feed.loadMore}
         ListEmptyComponent={
           <QueryView query={feed}>{() => emptyState}</QueryView>
@@ -86,7 +85,6 @@ export function NewsFeedScreen(): ReactElement {
         ListFooterComponent={
           <PagedListFooter list={feed} offlineMessage={t('news.olderOnline')} />
         }
-        contentContainerStyle={screenStyles.listContent}
         {...pullToRefresh}
       />
     </Screen>

@@ -54,13 +54,12 @@ export function PartnerRequestsScreen({
         {isExpired ? <SessionExpiredNotice /> : <OfflineBanner query={query} />}
       </View>
       <VirtualList
+        rowHeight={120}
         {...pullToRefresh}
         data={requests}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <RequestCard request={item} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={isExpired ? null : placeholder}
-        contentContainerStyle={screenStyles.listContent}
       />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { TrackRow } from '../../components/player/TrackRow';
@@ -5,7 +6,6 @@ import {
   ListGroupItem,
   screenStyles,
   Sheet,
-  VirtualList,
   type SheetVisibilityProps,
 } from '../../components/ui';
 import { useQueue } from '../../hooks/usePlayer';
@@ -27,7 +27,7 @@ export function QueueSheet(
           height: Math.min(maxHeight, (tracks.length + 0.5) * ROW_HEIGHT),
         }}
       >
-        <VirtualList
+        <FlashList
           data={tracks}
           keyExtractor={(track) => track.id}
           initialScrollIndex={Math.max(0, currentIndex - 1)}

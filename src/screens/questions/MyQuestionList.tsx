@@ -9,7 +9,6 @@ import {
   Button,
   Card,
   ListSkeleton,
-  screenStyles,
   VirtualList,
 } from '../../components/ui';
 import { MAX_OPEN_QUESTION_COUNT } from '../../domain/questions/questionRules';
@@ -77,10 +76,11 @@ export function MyQuestionList({ userId }: { userId: string }): ReactElement {
 
   return (
     <VirtualList
+      rowHeight={120}
+      headerHeight={56}
       data={questions}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <MyQuestionRow question={item} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <QueryView
@@ -90,7 +90,6 @@ export function MyQuestionList({ userId }: { userId: string }): ReactElement {
           {() => <FirstQuestionPrompt />}
         </QueryView>
       }
-      contentContainerStyle={screenStyles.listContent}
       {...usePullToRefresh(query.refetch)}
     />
   );

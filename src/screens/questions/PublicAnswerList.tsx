@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { FlatListProps } from 'react-native';
-import { screenStyles, VirtualList } from '../../components/ui';
+import { VirtualList } from '../../components/ui';
 import type { PublicAnswer } from '../../services/queries/questionQueries';
 import { QuestionByline } from './QuestionByline';
 import { QuestionCard } from './QuestionCard';
@@ -13,6 +13,8 @@ export function PublicAnswerList(
   const navigation = useNavigation();
   return (
     <VirtualList
+      rowHeight={190}
+      headerHeight={152}
       key={String(props.extraData)}
       data={Array.from(props.data ?? [])}
       keyExtractor={({ id }) => id}
@@ -25,11 +27,8 @@ export function PublicAnswerList(
           onPress={() => navigation.navigate('PublicAnswer', { id: item.id })}
         />
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={screenStyles.listContent}
-      onEndReached={() => props.onEndReached?.({ distanceFromEnd: 0 })}
+      onEndReached={props.onEndReached}
       refreshing={props.refreshing}
       onRefresh={props.onRefresh}
       ListFooterComponent={props.ListFooterComponent}

@@ -40,6 +40,7 @@ export function QuizHistoryScreen({
         </View>
       )}
       <VirtualList
+        rowHeight={68}
         data={attempts}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
@@ -47,7 +48,6 @@ export function QuizHistoryScreen({
             <AttemptRow attempt={item} />
           </ListGroupItem>
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <EmptyState
             icon="trophy-outline"
@@ -59,7 +59,6 @@ export function QuizHistoryScreen({
             }}
           />
         }
-        contentContainerStyle={screenStyles.listContent}
       />
     </Screen>
   );

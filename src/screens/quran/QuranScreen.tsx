@@ -1,11 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import {
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryPlaceholder } from '../../components/QueryView';
 import {
@@ -16,10 +9,7 @@ import {
   screenStyles,
   SearchField,
 } from '../../components/ui';
-import {
-  createSurahSearch,
-  type SurahMatch,
-} from '../../domain/quran/searchSurahs';
+import { createSurahSearch } from '../../domain/quran/searchSurahs';
 import { useSurahs } from '../../hooks/useQuran';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { useStableArray } from '../../hooks/useStableArray';
@@ -35,7 +25,6 @@ function createSearch(surahs: SurahSummary[] = []) {
 export function QuranScreen(): ReactElement {
   const query = useSurahs();
   const { data: surahs } = query;
-  const listRef = useRef<FlashListRef<SurahMatch<SurahSummary>>>(null);
   const [searchText, setSearchText] = useState('');
   const getSearch = useSearchIndex(surahs, createSearch);
   const allMatches = useMemo(
@@ -45,8 +34,6 @@ export function QuranScreen(): ReactElement {
   const matches = useStableArray(
     searchText === '' ? allMatches : getSearch()(searchText),
   );
-
-  useLayoutEffect(() => listRef.current?.scrollToTop(), [searchText]);
 
   return (
     <Screen>
@@ -61,7 +48,6 @@ export function QuranScreen(): ReactElement {
       </View>
       {surahs ? (
         <SurahList
-          ref={listRef}
           surahs={surahs}
           matches={matches}
           isSearching={searchText !== ''}

@@ -7,7 +7,6 @@ import {
   NumberStar,
   Screen,
   ScreenHeader,
-  screenStyles,
   VirtualList,
 } from '../../components/ui';
 import { getRecitationPackId } from '../../domain/packs/packId';
@@ -21,6 +20,7 @@ export function RecitationDownloadsScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={t('packs.recitation.title')} />
       <VirtualList
+        rowHeight={68}
         data={surahs}
         keyExtractor={({ number }) => String(number)}
         renderItem={({ item: { number, transliteration }, index }) => (
@@ -46,7 +46,6 @@ export function RecitationDownloadsScreen(): ReactElement {
             )}
           </QueryView>
         }
-        contentContainerStyle={screenStyles.listContent}
       />
     </Screen>
   );

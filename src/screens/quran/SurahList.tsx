@@ -1,8 +1,7 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { memo, type ReactElement, type Ref } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NoResults } from '../../components/NoResults';
-import { screenStyles, VirtualList } from '../../components/ui';
+import { useSearchListProps, VirtualList } from '../../components/ui';
 import type { SurahMatch } from '../../domain/quran/searchSurahs';
 import type { SurahSummary } from '../../services/queries/quranQueries';
 import { spacing } from '../../theme';
@@ -11,25 +10,24 @@ import { SurahRow } from './SurahRow';
 import { TextPackOffer } from './TextPackOffer';
 
 interface SurahListProps {
-  ref: Ref<FlashListRef<SurahMatch<SurahSummary>>>;
   surahs: SurahSummary[];
   matches: SurahMatch<SurahSummary>[];
   isSearching: boolean;
 }
 
 export const SurahList = memo(function SurahList({
-  ref,
   surahs,
   matches,
   isSearching,
 }: SurahListProps): ReactElement {
+  const listProps = useSearchListProps(matches, {
+    data: matches,
+    rowHeight: 68,
+    headerHeight: isSearching ? 60 : 190,
+  });
   return (
     <VirtualList
-      ref={ref}
-      data={matches}
-      keyExtractor={({ surah }) => String(surah.number)}
-      isSearchResult={isSearching}
-      maintainVisibleContentPosition={{ disabled: true }}
+      {...listProps}
       renderItem={({ item, index }) => (
         <SurahRow
           {...item}
@@ -46,8 +44,6 @@ export const SurahList = memo(function SurahList({
         )
       }
       ListEmptyComponent={NoResults}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={screenStyles.listContent}
     />
   );
 });

@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -5,7 +6,6 @@ import {
   Button,
   Notice,
   screenStyles,
-  VirtualList,
 } from '../../components/ui';
 import { useLocalUri } from '../../hooks/useDownloads';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -23,6 +23,9 @@ interface SurahReaderProps {
   surah: Surah;
   initialVerse: number;
 }
+
+/** Each batch of the first render costs a layout pass, and three short verses fill the screen. */
+const BATCH_PROPS = { initialDrawBatchSize: 3 };
 
 function getVerseKey({ number }: Verse): string {
   return String(number);
@@ -67,8 +70,8 @@ export function SurahReader({
           />
         </View>
       ) : null}
-      <VirtualList
-        hasTallRows
+      <FlashList
+        overrideProps={BATCH_PROPS}
         {...scroll.listProps}
         data={surah.verses}
         keyExtractor={getVerseKey}

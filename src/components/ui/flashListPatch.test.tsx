@@ -1,10 +1,10 @@
+import { FlashList } from '@shopify/flash-list';
 import { act, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { VirtualList } from './VirtualList';
 
 function createList(data) {
   return (
-    <VirtualList data={data} renderItem={({ item }) => <Text>{item}</Text>} />
+    <FlashList data={data} renderItem={({ item }) => <Text>{item}</Text>} />
   );
 }
 
