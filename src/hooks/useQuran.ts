@@ -17,8 +17,12 @@ export function useSurahs(): QueryState<SurahSummary[]> {
   return useQuery(createSurahListQuery(useServices().api));
 }
 
+interface SurahState extends QueryState<Surah> {
+  isReadingFile: boolean;
+}
+
 /** Reads a pack's file, and asks the server only when that file is missing, outdated or unreadable. */
-export function useSurah(number: number): QueryState<Surah> {
+export function useSurah(number: number): SurahState {
   const { api, downloads } = useServices();
   const currentUrl = useSurahs().data?.[number - 1]?.textUrl;
   const areDownloadsLoaded = useDownloadsStore((state) => state.isLoaded);
@@ -44,6 +48,7 @@ export function useSurah(number: number): QueryState<Surah> {
     error: hasFile ? null : remote.error,
     dataUpdatedAt: preferred.dataUpdatedAt,
     refetch: preferred.refetch,
+    isReadingFile: downloaded.isLoading,
   };
 }
 

@@ -9,6 +9,7 @@ interface ParentProps {
   children: ReactNode;
 }
 
+/** `Screen` holds one. Heavy content that mounts later than its screen takes another. */
 export function FirstFrameProvider({ children }: ParentProps): ReactElement {
   return (
     <IsFirstFrameContext value={useIsFirstRender()}>

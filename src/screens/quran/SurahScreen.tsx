@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { QueryPlaceholder } from '../../components/QueryView';
 import {
   EmptyState,
+  FirstFrameProvider,
   ListSkeleton,
   Screen,
   ScreenBody,
@@ -63,14 +64,17 @@ function ExistingSurah({
         }
         action={<DisplayButton />}
       />
-      {surah ? (
+      {surah && (
         // A link that arrives while the screen is open changes only its parameters.
-        <SurahReader
-          key={`${number}:${verse}`}
-          surah={surah}
-          initialVerse={parseOrdinal(verse, surah.verseCount) ?? 1}
-        />
-      ) : (
+        <FirstFrameProvider key={`${number}:${verse}`}>
+          <SurahReader
+            surah={surah}
+            initialVerse={parseOrdinal(verse, surah.verseCount) ?? 1}
+          />
+        </FirstFrameProvider>
+      )}
+      {/* A file is read within a few frames, during which a skeleton would only flash. */}
+      {!surah && !query.isReadingFile && (
         <ScreenBody>
           <QueryPlaceholder
             query={query}
