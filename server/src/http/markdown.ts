@@ -21,7 +21,8 @@ export function createExcerpt(source: string, maxLength: number): string {
     .join('')
     .replace(/[^\S\u00a0]+/g, ' ')
     .trim();
-  const characters = [...text];
+  // A character takes at most two UTF-16 units.
+  const characters = [...text.slice(0, 2 * maxLength + 1)];
   if (characters.length <= maxLength) return text;
   const start = characters.slice(0, maxLength - 1).join('');
   return `${start.replace(/ [^ ]*$/, '')}…`;

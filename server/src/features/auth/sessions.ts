@@ -1,5 +1,6 @@
-import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
+import { prepareOnce } from '../../db/prepareOnce.js';
 import { DAY_MS } from '../../durations.js';
 import { createInvalidCredentialsError } from '../../http/errors.js';
 import { devices } from '../devices/tables.js';
@@ -26,21 +27,29 @@ export async function createSession(
   return token;
 }
 
-export async function findSessionUser(
-  db: Database,
-  token: string,
-): Promise<SessionUser | null> {
-  const [row] = await db
+const getSessionStatement = prepareOnce((db) =>
+  db
     .select({ user: users, sessionId: sessions.id })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
       and(
-        eq(sessions.tokenHash, hashToken(token)),
-        gt(sessions.expiresAt, new Date()),
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.expiresAt, sql.placeholder('now')),
         eq(users.isActive, true),
       ),
-    );
+    )
+    .prepare('find_session_user'),
+);
+
+export async function findSessionUser(
+  db: Database,
+  token: string,
+): Promise<SessionUser | null> {
+  const [row] = await getSessionStatement(db).execute({
+    tokenHash: hashToken(token),
+    now: new Date(),
+  });
   return row ? { ...row.user, sessionId: row.sessionId } : null;
 }
 

@@ -1,16 +1,24 @@
-import { and, eq, lt } from 'drizzle-orm';
+import { and, eq, lt, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
+import { prepareOnce } from '../../db/prepareOnce.js';
 import { hashToken } from '../auth/tokens.js';
 import { devices } from './tables.js';
+
+const getDeviceStatement = prepareOnce((db) =>
+  db
+    .select({ id: devices.id })
+    .from(devices)
+    .where(eq(devices.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_device_id'),
+);
 
 export async function findDeviceId(
   db: Database,
   deviceToken: string,
 ): Promise<string | null> {
-  const [device] = await db
-    .select({ id: devices.id })
-    .from(devices)
-    .where(eq(devices.tokenHash, hashToken(deviceToken)));
+  const [device] = await getDeviceStatement(db).execute({
+    tokenHash: hashToken(deviceToken),
+  });
   return device?.id ?? null;
 }
 

@@ -105,7 +105,8 @@ export async function listChanges(
   userId: string,
   cursor: number,
 ): Promise<z.input<typeof changePageSchema>> {
-  const { kind, key, value, changedAt, sequenceNumber } = memberRecords;
+  const { kind, key, value, sequenceNumber } = memberRecords;
+  const changedAt = sql<number>`round(date_part('epoch', ${memberRecords.changedAt}) * 1000)`;
   const rows = await db
     .select({ kind, key, value, changedAt, sequenceNumber })
     .from(memberRecords)
@@ -119,12 +120,7 @@ export async function listChanges(
     .limit(MAX_BATCH_SIZE);
   return {
     // The route's response schema checks that each value fits its kind.
-    items: rows.map(
-      (row) =>
-        ({ ...row, changedAt: row.changedAt.getTime() }) as z.input<
-          typeof memberRecordSchema
-        >,
-    ),
+    items: rows as z.input<typeof memberRecordSchema>[],
     cursor: rows.at(-1)?.sequenceNumber ?? cursor,
     hasMore: rows.length === MAX_BATCH_SIZE,
   };
