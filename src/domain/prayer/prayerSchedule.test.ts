@@ -1,5 +1,6 @@
 import { PARIS, TROMSO } from '../../../dev/testing/places';
 import { getDateInTimeZone } from '../time/timeZone';
+import { calculatePrayerTimes } from './calculatePrayerTimes';
 import {
   countMinutesUntil,
   getPrayerStatus,
@@ -84,4 +85,18 @@ it('lists 30 distinct dates across a change of the clocks', () => {
 
   expect(new Set(days.map((day) => day.date)).size).toBe(30);
   expect(days.at(-1).date).toBe('2027-04-25');
+});
+
+it('lists the times that each date has when it is calculated alone', () => {
+  const parameters = {
+    ...TROMSO,
+    method: 'france_uoif',
+    asrSchool: 'standard',
+  };
+
+  const days = listPrayerDays(parameters, '2027-05-05', 30);
+
+  expect(days.map(({ times }) => times)).toEqual(
+    days.map(({ date }) => calculatePrayerTimes({ ...parameters, date })),
+  );
 });
