@@ -22,16 +22,16 @@ function getIndexKey(_item: unknown, index: number): string {
 }
 
 /**
- * Props for a `VirtualList` that follows a search. When `searchKey` changes, the list returns to its
- * top and holds only the rows that fill the screen, until typing pauses.
+ * Props for a `VirtualList` that follows a search. When `searchKey`, the typed text with any filter,
+ * changes, the list returns to its top and holds only the rows that fill the screen, until typing pauses.
  */
 export function useSearchListProps<Item>(
-  searchKey: string | object,
+  searchKey: string,
   layout: RowLayout<Item>,
 ): SearchListProps<Item> {
   const ref = useRef<FlatList<Item>>(null);
   const visibleRowCount = useVisibleRowCount(layout);
-  const [settledKey, setSettledKey] = useState<typeof searchKey>();
+  const [settledKey, setSettledKey] = useState<string>();
 
   useLayoutEffect(() => {
     ref.current?.scrollToOffset({ offset: 0, animated: false });

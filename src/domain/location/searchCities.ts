@@ -66,8 +66,11 @@ export async function loadCityIndexes(
 
 function filterByWordStart(entries: IndexEntry[], text: string): IndexEntry[] {
   const [nameStart, wordStart] = [`${NAME_DELIMITER}${text}`, ` ${text}`];
+  // The first test rejects most keys in one scan.
   return entries.filter(
-    ({ key }) => key.includes(nameStart) || key.includes(wordStart),
+    ({ key }) =>
+      key.includes(text) &&
+      (key.includes(nameStart) || key.includes(wordStart)),
   );
 }
 
@@ -97,6 +100,19 @@ function getMatchRank(key: string, nameStart: string): number {
   return key.includes(nameStart) ? 1 : 2;
 }
 
+/** Three match ranks, each split into cities and towns, then into this country and the others. */
+const RANK_COUNT = 3 * 2 * 2;
+
+function getRank(
+  { place, key }: IndexEntry,
+  nameStart: string,
+  countryCode: string | null,
+): number {
+  const isTown = Number(place.postalCode !== undefined);
+  const isAbroad = Number(place.countryCode !== countryCode);
+  return getMatchRank(key, nameStart) * 4 + isTown * 2 + isAbroad;
+}
+
 function isSameTown(first: TablePlace, second: TablePlace): boolean {
   return (
     normalizeSearchText(first.placeName) ===
@@ -118,24 +134,18 @@ export async function searchCities(
     return [];
   }
   const nameStart = `${NAME_DELIMITER}${query}`;
-  const matches = (await loadCityIndexes(countryCode))
-    .flatMap((index) => findMatches(index, query))
-    .map(({ place, key }, order) => {
-      const rank = getMatchRank(key, nameStart);
-      const isAbroad = Number(place.countryCode !== countryCode);
-      const isTown = Number(place.postalCode !== undefined);
-      return { place, rank, isTown, isAbroad, order };
-    })
-    .sort(
-      (first, second) =>
-        first.rank - second.rank ||
-        first.isTown - second.isTown ||
-        first.isAbroad - second.isAbroad ||
-        first.order - second.order,
-    );
+  const placesByRank = Array.from(
+    { length: RANK_COUNT },
+    (): TablePlace[] => [],
+  );
+  for (const index of await loadCityIndexes(countryCode)) {
+    for (const entry of findMatches(index, query)) {
+      placesByRank[getRank(entry, nameStart, countryCode)]?.push(entry.place);
+    }
+  }
 
   const results: TablePlace[] = [];
-  for (const { place } of matches) {
+  for (const place of placesByRank.flat()) {
     if (results.length === MAX_RESULT_COUNT) {
       break;
     }

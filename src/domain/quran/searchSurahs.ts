@@ -60,7 +60,6 @@ export function createSurahSearch<Surah extends SearchableSurah>(
   surahs: Surah[],
 ): (query: string) => SurahMatch<Surah>[] {
   const entries = surahs.map((surah) => ({
-    // The same object for every query, so that an unchanged result can be recognized.
     match: { surah },
     keys: [surah.transliteration, surah.nameFr, surah.nameAr]
       .map(normalizeSearchText)

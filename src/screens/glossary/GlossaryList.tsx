@@ -1,17 +1,17 @@
-import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, type FlatListProps } from 'react-native';
 import { AppText, useSearchListProps, VirtualList } from '../../components/ui';
 import type { GlossaryRow } from '../../domain/glossary/glossaryIndex';
 import { spacing } from '../../theme';
 import { TermRow } from './TermRow';
 
-/** The terms under their initials, or the ranked results of a search. */
-export const GlossaryList = memo(function GlossaryList({
-  rows,
-}: {
-  rows: GlossaryRow[];
-}): ReactElement {
-  const listProps = useSearchListProps(rows, {
+/** The terms under their initials, or the ranked results of a search. `extraData` identifies the search. */
+export function GlossaryList({
+  data,
+  extraData,
+}: FlatListProps<GlossaryRow>): ReactElement {
+  const rows = data as GlossaryRow[];
+  const listProps = useSearchListProps(String(extraData), {
     data: rows,
     rowHeight: (row) => (typeof row === 'string' ? 40 : 130),
     headerHeight: 56,
@@ -41,7 +41,7 @@ export const GlossaryList = memo(function GlossaryList({
       keyboardDismissMode="on-drag"
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   initial: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },

@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import type { FlatListProps } from 'react-native';
 import { NoResults } from '../../components/NoResults';
 import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
 import {
@@ -15,19 +14,13 @@ import {
   listInitials,
   searchGlossary,
   sortTerms,
-  type GlossaryRow,
   type GlossaryTerm,
 } from '../../domain/glossary/glossaryIndex';
 import { useGlossary } from '../../hooks/useGlossary';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
-import { useStableArray } from '../../hooks/useStableArray';
 import { t } from '../../i18n';
 import { GlossaryList } from './GlossaryList';
 import { InitialChips } from './InitialChips';
-
-function ResultList({ data }: FlatListProps<GlossaryRow>): ReactElement {
-  return <GlossaryList rows={data as GlossaryRow[]} />;
-}
 
 function GlossarySearch({ terms }: { terms: GlossaryTerm[] }): ReactElement {
   const [query, setQuery] = useState('');
@@ -36,11 +29,9 @@ function GlossarySearch({ terms }: { terms: GlossaryTerm[] }): ReactElement {
   const entries = useMemo(() => sortTerms(terms), [terms]);
   const initials = useMemo(() => listInitials(entries), [entries]);
   const isSearching = query.trim() !== '';
-  const rows = useStableArray(
-    isSearching
-      ? searchGlossary(getIndex(), query)
-      : groupByInitial(entries, initial ? [initial] : initials),
-  );
+  const rows = isSearching
+    ? searchGlossary(getIndex(), query)
+    : groupByInitial(entries, initial ? [initial] : initials);
   return (
     <SearchResults
       controls={
@@ -60,7 +51,8 @@ function GlossarySearch({ terms }: { terms: GlossaryTerm[] }): ReactElement {
         </>
       }
       data={rows}
-      List={ResultList}
+      List={GlossaryList}
+      listProps={{ extraData: `${initial} ${query}` }}
       emptyState={
         <ScreenBody>
           <NoResults />

@@ -19,7 +19,11 @@ import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { GuideFilters, type GuideSelection } from './GuideFilters';
-import { estimateItemHeight, GuideListItem } from './GuideListItem';
+import {
+  estimateItemHeight,
+  GuideListItem,
+  listItemKeys,
+} from './GuideListItem';
 import {
   createGuideSearch,
   filterGuideItems,
@@ -53,6 +57,7 @@ export function GuideScreen(): ReactElement {
     JSON.stringify([searchText, selection]),
     { data: items, rowHeight: estimateItemHeight, headerHeight: 100 },
   );
+  const itemKeys = listItemKeys(listProps.data);
 
   function renderEmptyState(): ReactElement {
     if (allItems.length === 0) {
@@ -100,6 +105,7 @@ export function GuideScreen(): ReactElement {
       </View>
       <VirtualList
         {...listProps}
+        keyExtractor={(item, index) => itemKeys[index] ?? item.id}
         renderItem={({ item, index }) => (
           <GuideListItem
             item={item}

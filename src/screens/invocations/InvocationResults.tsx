@@ -41,12 +41,14 @@ const ResultRow = memo(function ResultRow({
   );
 });
 
-export const InvocationResults = memo(function InvocationResults({
+export function InvocationResults({
+  searchText,
   results,
 }: {
+  searchText: string;
   results: InvocationResult[];
 }): ReactElement {
-  const listProps = useSearchListProps(results, {
+  const listProps = useSearchListProps(searchText, {
     data: results,
     rowHeight: 68,
     headerHeight: 56,
@@ -64,4 +66,4 @@ export const InvocationResults = memo(function InvocationResults({
       ListEmptyComponent={NoResults}
     />
   );
-});
+}

@@ -10,7 +10,6 @@ import {
 import { createTextFilter } from '../../domain/text/createTextFilter';
 import { useOccasions } from '../../hooks/useInvocations';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
-import { useStableArray } from '../../hooks/useStableArray';
 import { t } from '../../i18n';
 import type { Occasion } from '../../services/queries/referenceQueries';
 import { InvocationResults } from './InvocationResults';
@@ -34,9 +33,9 @@ function createInvocationFilter(occasions: Occasion[] = []) {
 export function InvocationsScreen(): ReactElement {
   const query = useOccasions();
   const [searchText, setSearchText] = useState('');
+  const [hasBeenFocused, setHasBeenFocused] = useState(false);
   const getFilter = useSearchIndex(query.data, createInvocationFilter);
   const isSearching = searchText.trim() !== '';
-  const results = useStableArray(isSearching ? getFilter()(searchText) : []);
   const title = t('invocations.title');
   if (!query.data?.length) {
     return <ContentPlaceholder title={title} query={query} reason="empty" />;
@@ -49,13 +48,22 @@ export function InvocationsScreen(): ReactElement {
           label={t('invocations.search')}
           value={searchText}
           onChangeText={setSearchText}
+          onFocus={() => setHasBeenFocused(true)}
         />
       </View>
       {/* Hidden rather than unmounted, which would slow the first and the last keystroke. */}
       <View style={isSearching ? styles.hidden : screenStyles.fill}>
         <OccasionGroups occasions={query.data} />
       </View>
-      {isSearching && <InvocationResults results={results} />}
+      {/* Mounted while the keyboard opens, so that the first letter only updates its rows. */}
+      {(hasBeenFocused || isSearching) && (
+        <View style={isSearching ? screenStyles.fill : styles.hidden}>
+          <InvocationResults
+            searchText={searchText}
+            results={getFilter()(searchText)}
+          />
+        </View>
+      )}
     </Screen>
   );
 }

@@ -11,7 +11,6 @@ import { createTextFilter } from '../../domain/text/createTextFilter';
 import { useDivineNames } from '../../hooks/useDivineNames';
 import { usePlayback } from '../../hooks/usePlayer';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
-import { useStableArray } from '../../hooks/useStableArray';
 import { t } from '../../i18n';
 import type { DivineName } from '../../services/queries/referenceQueries';
 import { isActiveStatus } from '../../store/playerStores';
@@ -38,10 +37,6 @@ export function DivineNamesScreen(): ReactElement {
     track?.kind === 'name' && isActiveStatus(status) ? track.id : null,
   );
   const getFilter = useSearchIndex(names, createNameFilter);
-  const isSearching = searchText !== '';
-  const matches = useStableArray(
-    isSearching ? getFilter()(searchText) : (names ?? []),
-  );
   const title = t('names.title');
   if (!names?.length) {
     return <ContentPlaceholder title={title} query={query} reason="empty" />;
@@ -59,8 +54,8 @@ export function DivineNamesScreen(): ReactElement {
         <PlayAllButton names={names} playingId={playingId} />
       </View>
       <NameGrid
-        names={matches}
-        isSearching={isSearching}
+        names={searchText === '' ? names : getFilter()(searchText)}
+        searchText={searchText}
         playingId={playingId}
       />
     </Screen>

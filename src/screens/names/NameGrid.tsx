@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NoResults } from '../../components/NoResults';
 import { AppText, useSearchListProps, VirtualList } from '../../components/ui';
@@ -11,19 +11,18 @@ import { useFollowedRow } from './useFollowedRow';
 
 interface NameGridProps {
   names: DivineName[];
-  isSearching: boolean;
+  searchText: string;
   /** The name to highlight and keep in view. */
   playingId: string | null;
 }
 
-export const NameGrid = memo(function NameGrid({
+export function NameGrid({
   names,
-  isSearching,
+  searchText,
   playingId,
 }: NameGridProps): ReactElement {
-  const rows = useMemo(() => listPairs(names), [names]);
-  const listProps = useSearchListProps(rows, {
-    data: rows,
+  const listProps = useSearchListProps(searchText, {
+    data: listPairs(names),
     rowHeight: 185,
     headerHeight: 115,
   });
@@ -50,7 +49,7 @@ export const NameGrid = memo(function NameGrid({
       )}
       ListEmptyComponent={NoResults}
       ListFooterComponent={
-        isSearching ? null : (
+        searchText !== '' ? null : (
           <AppText
             variant="secondary"
             color="textSecondary"
@@ -63,7 +62,7 @@ export const NameGrid = memo(function NameGrid({
       }
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {

@@ -12,7 +12,6 @@ import {
 import { createSurahSearch } from '../../domain/quran/searchSurahs';
 import { useSurahs } from '../../hooks/useQuran';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
-import { useStableArray } from '../../hooks/useStableArray';
 import { t } from '../../i18n';
 import type { SurahSummary } from '../../services/queries/quranQueries';
 import { spacing } from '../../theme';
@@ -31,9 +30,7 @@ export function QuranScreen(): ReactElement {
     () => (surahs ?? []).map((surah) => ({ surah })),
     [surahs],
   );
-  const matches = useStableArray(
-    searchText === '' ? allMatches : getSearch()(searchText),
-  );
+  const matches = searchText === '' ? allMatches : getSearch()(searchText);
 
   return (
     <Screen>
@@ -47,11 +44,7 @@ export function QuranScreen(): ReactElement {
         />
       </View>
       {surahs ? (
-        <SurahList
-          surahs={surahs}
-          matches={matches}
-          isSearching={searchText !== ''}
-        />
+        <SurahList surahs={surahs} matches={matches} searchText={searchText} />
       ) : (
         <ScreenBody>
           <QueryPlaceholder

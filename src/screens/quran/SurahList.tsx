@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NoResults } from '../../components/NoResults';
 import { useSearchListProps, VirtualList } from '../../components/ui';
@@ -12,15 +12,16 @@ import { TextPackOffer } from './TextPackOffer';
 interface SurahListProps {
   surahs: SurahSummary[];
   matches: SurahMatch<SurahSummary>[];
-  isSearching: boolean;
+  searchText: string;
 }
 
-export const SurahList = memo(function SurahList({
+export function SurahList({
   surahs,
   matches,
-  isSearching,
+  searchText,
 }: SurahListProps): ReactElement {
-  const listProps = useSearchListProps(matches, {
+  const isSearching = searchText !== '';
+  const listProps = useSearchListProps(searchText, {
     data: matches,
     rowHeight: 68,
     headerHeight: isSearching ? 60 : 190,
@@ -46,7 +47,7 @@ export const SurahList = memo(function SurahList({
       ListEmptyComponent={NoResults}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
