@@ -1,12 +1,15 @@
-import type { ReactElement, Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 import { screenStyles } from './ScreenBody';
 import { useVisibleRowCount, type RowLayout } from './useVisibleRowCount';
 
-/** In viewports: the visible one, and two on each side. */
-const WINDOW_SIZE = 5;
+/** In viewports, centred on the visible one. A list that is never scrolled renders little ahead. */
+const WINDOW_SIZES = { beforeScroll: 3, afterScroll: 7 };
 
-type VirtualListProps<Item> = Omit<FlatListProps<Item>, 'data'> &
+type VirtualListProps<Item> = Omit<
+  FlatListProps<Item>,
+  'data' | 'onScrollBeginDrag'
+> &
   RowLayout<Item> & { ref?: Ref<FlatList<Item>> };
 
 /**
@@ -19,10 +22,12 @@ export function VirtualList<Item>({
   ...props
 }: VirtualListProps<Item>): ReactElement {
   const { data } = props;
+  const [phase, setPhase] = useState<keyof typeof WINDOW_SIZES>('beforeScroll');
   return (
     <FlatList
       initialNumToRender={useVisibleRowCount({ data, rowHeight, headerHeight })}
-      windowSize={WINDOW_SIZE}
+      windowSize={WINDOW_SIZES[phase]}
+      onScrollBeginDrag={() => setPhase('afterScroll')}
       onEndReachedThreshold={0.5}
       // Android's default, which React Native documents as able to lose content.
       removeClippedSubviews={false}
