@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -8,7 +9,6 @@ import {
   Screen,
   ScreenBody,
   ScreenHeader,
-  VirtualList,
 } from '../../components/ui';
 import { useSeries } from '../../hooks/useLessons';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -22,6 +22,9 @@ import { EpisodeMenu } from './EpisodeMenu';
 import { EpisodeRow } from './EpisodeRow';
 import { SeriesHero } from './SeriesHero';
 import { SeriesTopBar } from './SeriesTopBar';
+
+/** Each batch of the first render costs a layout pass, and the default batch is 2 rows. */
+const BATCH_PROPS = { initialDrawBatchSize: 10 };
 
 export function SeriesScreen({
   route,
@@ -54,9 +57,9 @@ export function SeriesScreen({
   return (
     <Screen isEdgeToEdge hasDarkTop>
       <SeriesTopBar series={series} requests={requests} isOpaque={isScrolled} />
-      <VirtualList
-        rowHeight={68}
-        headerHeight={290}
+      <FlashList
+        overrideProps={BATCH_PROPS}
+        maintainVisibleContentPosition={{ disabled: true }}
         data={series.episodes}
         keyExtractor={(episode) => episode.id}
         renderItem={({ item, index }) => (
