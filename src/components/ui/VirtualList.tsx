@@ -14,7 +14,7 @@ type VirtualListProps<Item> = Omit<
 
 /**
  * A screen's list, with the screen's padding. It fills the viewport in one render, where a
- * `FlashList` needs four. A list that jumps to a distant row, or has hundreds, is a `FlashList`.
+ * `FlashList` needs four. It does not recycle rows: docs/architecture.md says which lists do.
  */
 export function VirtualList<Item>({
   rowHeight,
