@@ -7,6 +7,6 @@ module.exports = {
   maxWorkers: 2,
   testTimeout: 60_000,
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify/flash-list|color))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify/flash-list|color|p-limit|yocto-queue))',
   ],
 };
