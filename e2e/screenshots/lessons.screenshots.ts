@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { Schemas } from '../../src/services/api/apiTypes';
+import type { Schemas } from '../../src/domain/api/schemas';
 import { captureScreen } from '../support/captureScreen';
 import type { Phone } from '../support/createPhone';
 import { expect, test } from '../support/fixtures';

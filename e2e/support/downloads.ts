@@ -1,5 +1,5 @@
 import type { Phone } from './createPhone';
-import type { Schemas } from '../../src/services/api/apiTypes';
+import type { Schemas } from '../../src/domain/api/schemas';
 
 type SeriesDetail = Schemas['LessonSeriesDetail'];
 

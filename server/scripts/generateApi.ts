@@ -21,5 +21,5 @@ const types =
   astToString(await generateTypes(document, { defaultNonNullable: false }));
 
 await writeOutput('openapi.json', `${document}\n`);
-await writeOutput('../src/services/api/schema.generated.ts', types);
+await writeOutput('../src/domain/api/schema.generated.ts', types);
 await writeOutput('admin/src/api/schema.generated.ts', types);

@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
   createArabicQuery,
   type ArabicContent,
-} from '../services/queries/referenceQueries';
+} from '../services/queries/arabicQueries';
 import { useServices } from './useServices';
 
 export function useArabicContent(): UseQueryResult<ArabicContent> {

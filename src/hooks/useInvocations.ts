@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
   createOccasionsQuery,
   type Occasion,
-} from '../services/queries/referenceQueries';
+} from '../services/queries/invocationQueries';
 import { useServices } from './useServices';
 
 export function useOccasions(): UseQueryResult<Occasion[]> {

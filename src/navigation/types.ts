@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { FunctionComponent } from 'react';
-import type { Schemas } from '../services/api/apiTypes';
+import type { Schemas } from '../domain/api/schemas';
 
 /** A parameter that a link carries arrives as a string. */
 export type ScreenParams = {

@@ -1,4 +1,4 @@
-import type { Schemas } from '../../../src/services/api/apiTypes';
+import type { Schemas } from '../../../src/domain/api/schemas';
 import type { FakeServer } from '../../memory/createFakeServer';
 import type { MemoryFileSystem } from '../../memory/createMemoryFileSystem';
 import { createRemoteFile } from '../downloads';

@@ -10,7 +10,7 @@ import { loadDemoNews } from './news/index.js';
 import { loadDemoPartners } from './partners.js';
 import { loadDemoQuestions } from './questions/index.js';
 import { loadDemoRecitation } from './recitation.js';
-import { loadDemoReferenceAudio } from './referenceAudio.js';
+import { loadDemoChimeAudio } from './chimeAudio.js';
 import { loadDemoUsers } from './users.js';
 
 /** Each loader runs once per database, in this order, after the production content. */
@@ -20,7 +20,7 @@ const demoLoaders: { key: string; load: ContentLoader }[] = [
   { key: 'lessons', load: loadDemoLessons },
   { key: 'guide', load: loadDemoGuideItems },
   { key: 'partners', load: loadDemoPartners },
-  { key: 'referenceAudio', load: loadDemoReferenceAudio },
+  { key: 'chimeAudio', load: loadDemoChimeAudio },
   { key: 'questions', load: loadDemoQuestions },
   { key: 'recitation', load: loadDemoRecitation },
 ];

@@ -15,7 +15,7 @@ function getHttpStatus(error: unknown): number {
     : 500;
 }
 
-function convertToApiError(error: unknown): ApiError {
+function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
 
   const sqlState = getSqlState(error);
@@ -50,7 +50,7 @@ function convertToApiError(error: unknown): ApiError {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
-    const apiError = convertToApiError(error);
+    const apiError = toApiError(error);
     const { status, code, message, fields } = apiError;
     if (status >= 500) logger.error({ err: error }, 'request failed');
     if (response.headersSent) {

@@ -1,4 +1,4 @@
-import { convertToAsciiDigits } from '../text/convertToAsciiDigits';
+import { toAsciiDigits } from '../text/toAsciiDigits';
 
 export const CODE_LENGTH = 6;
 export const MIN_PASSWORD_LENGTH = 8;
@@ -15,7 +15,7 @@ export function isEmailPlausible(email: string): boolean {
  * A pasted code replaces the typed digits, even when it comes inside a sentence.
  */
 export function extractCode(text: string, previousCode: string): string {
-  const asciiText = convertToAsciiDigits(text);
+  const asciiText = toAsciiDigits(text);
   const addedText = asciiText.startsWith(previousCode)
     ? asciiText.slice(previousCode.length)
     : asciiText;

@@ -1,15 +1,9 @@
+import type { Schemas } from '../api/schemas';
 import { toGregorianDate, toHijriDate } from '../hijri/hijriDate';
 import { countDaysBetween, type IsoDate } from '../time/isoDate';
 
 /** An event that recurs each Hijri year. */
-export interface CalendarEvent {
-  id: string;
-  hijriMonth: number;
-  hijriDay: number;
-  dayCount: number;
-  title: string;
-  description: string;
-}
+export type CalendarEvent = Schemas['CalendarEvent'];
 
 /** An event in one Hijri year, with its forecast Gregorian dates. */
 export interface EventOccurrence {

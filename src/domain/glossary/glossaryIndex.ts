@@ -1,14 +1,7 @@
+import type { Schemas } from '../api/schemas';
 import { normalizeSearchText } from '../text/normalizeSearchText';
 
-export interface GlossaryTerm {
-  id: string;
-  term: string;
-  termAr: string;
-  meaningFr: string;
-  /** Comma-separated. */
-  alternateSpellings: string;
-  definition: string;
-}
+export type GlossaryTerm = Schemas['GlossaryTerm'];
 
 export interface SortedTerm {
   term: GlossaryTerm;

@@ -1,4 +1,4 @@
-import { convertToAsciiDigits } from '../text/convertToAsciiDigits';
+import { toAsciiDigits } from '../text/toAsciiDigits';
 import type { TablePlace } from './place';
 import { parsePostalCode, type PostalCountryCode } from './postalCode';
 import { resolvePostalCode } from './resolvePostalCode';
@@ -41,7 +41,7 @@ export async function searchPlaces(
   if (input.trim().length < MIN_QUERY_LENGTH) {
     return { status: 'tooShort' };
   }
-  if (/\d/.test(convertToAsciiDigits(input))) {
+  if (/\d/.test(toAsciiDigits(input))) {
     return searchPostalCode(input, countryCode);
   }
   const places = await searchCities(input, countryCode);

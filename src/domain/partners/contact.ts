@@ -1,5 +1,5 @@
 import { isEmailPlausible } from '../account/credentials';
-import { convertToAsciiDigits } from '../text/convertToAsciiDigits';
+import { toAsciiDigits } from '../text/toAsciiDigits';
 
 const PHONE_CHARACTERS = /^\(?\+?[\d\s()./-]+$/;
 const MIN_DIGIT_COUNT = 8;
@@ -7,7 +7,7 @@ const MAX_DIGIT_COUNT = 17;
 
 /** Removes what a paste from the address book adds: direction marks and typographic hyphens. */
 export function normalizeContact(text: string): string {
-  return convertToAsciiDigits(text)
+  return toAsciiDigits(text)
     .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
     .replace(/[\u2010-\u2015]/g, '-')
     .replace(/\s+/g, ' ')

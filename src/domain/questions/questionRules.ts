@@ -1,13 +1,16 @@
-export const QUESTION_TOPICS = [
+import type { Schemas } from '../api/schemas';
+
+export type QuestionTopic = Schemas['QuestionTopic'];
+
+/** In display order. */
+export const QUESTION_TOPICS: readonly QuestionTopic[] = [
   'belief',
   'prayer',
   'fasting',
   'family',
   'finance',
   'other',
-] as const;
-
-export type QuestionTopic = (typeof QUESTION_TOPICS)[number];
+];
 
 export const MIN_QUESTION_LENGTH = 20;
 export const MAX_QUESTION_LENGTH = 1000;

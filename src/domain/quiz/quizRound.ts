@@ -1,14 +1,9 @@
+import type { Schemas } from '../api/schemas';
 import { shuffleItems, type RandomSource } from '../random/shuffle';
 
 export const QUESTIONS_PER_ROUND = 10;
 
-export interface QuizQuestion {
-  id: string;
-  prompt: string;
-  options: string[];
-  correctIndex: number;
-  explanation: string;
-}
+export type QuizQuestion = Schemas['QuizQuestion'];
 
 export interface QuizRound {
   questions: QuizQuestion[];

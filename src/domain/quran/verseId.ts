@@ -1,4 +1,4 @@
-import { convertToAsciiDigits } from '../text/convertToAsciiDigits';
+import { toAsciiDigits } from '../text/toAsciiDigits';
 
 export const SURAH_COUNT = 114;
 
@@ -19,7 +19,7 @@ export function parseVerseId(id: string): VersePosition | null {
 
 /** Parses typed text or a link parameter. Returns null unless it is an integer from 1 to `max`. */
 export function parseOrdinal(text: string, max: number): number | null {
-  const digits = convertToAsciiDigits(text).trim();
+  const digits = toAsciiDigits(text).trim();
   const value = Number(digits);
   return /^\d+$/.test(digits) && value >= 1 && value <= max ? value : null;
 }

@@ -1,4 +1,4 @@
-import { convertToAsciiDigits } from './convertToAsciiDigits';
+import { toAsciiDigits } from './toAsciiDigits';
 
 /** Latin accents, Arabic vowel and Quranic marks, and the tatweel. */
 const DIACRITICS =
@@ -42,7 +42,7 @@ const REPLACED_LETTERS = new RegExp(
  */
 export function normalizeSearchText(text: string): string {
   return (
-    convertToAsciiDigits(text)
+    toAsciiDigits(text)
       // NFKD would decompose the acute accent, typed as an apostrophe, into a space and a mark.
       .replace(/´/g, '')
       .normalize('NFKD')

@@ -1,4 +1,4 @@
-import { convertToAsciiDigits } from '../text/convertToAsciiDigits';
+import { toAsciiDigits } from '../text/toAsciiDigits';
 
 /** One third of the estate, rounded down. */
 export const MAX_TOTAL_BASIS_POINTS = 3333;
@@ -11,7 +11,7 @@ const SHARE_PATTERN = /^([-−–+]?)\s*(?=[.,٫]?\d)(\d*)(?:[.,٫](\d*))?\s*[%�
 
 /** Converts a typed percentage to basis points from its digits, so that no float is ever summed. */
 export function parseShare(text: string): number | ShareError {
-  const trimmedText = convertToAsciiDigits(text).trim();
+  const trimmedText = toAsciiDigits(text).trim();
   if (trimmedText === '') return 'shareMissing';
   const match = SHARE_PATTERN.exec(trimmedText);
   if (!match) return 'shareNotNumeric';

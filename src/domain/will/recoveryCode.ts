@@ -1,4 +1,4 @@
-import { convertToAsciiDigits } from '../text/convertToAsciiDigits';
+import { toAsciiDigits } from '../text/toAsciiDigits';
 
 /** Crockford's base 32, which has no I, L, O or U. */
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -14,7 +14,7 @@ export function encodeRecoveryCode(randomBytes: Uint8Array): string {
 
 /** Removes separators and case, and reads O as 0, and I and L as 1. */
 export function normalizeRecoveryCode(text: string): string {
-  return convertToAsciiDigits(text)
+  return toAsciiDigits(text)
     .toUpperCase()
     .replace(/[^0-9A-Z]/g, '')
     .replace(/O/g, '0')

@@ -1,5 +1,5 @@
 import { isExists } from 'date-fns/isExists';
-import { convertToAsciiDigits } from '../text/convertToAsciiDigits';
+import { toAsciiDigits } from '../text/toAsciiDigits';
 import type { IsoDate } from '../time/isoDate';
 
 const SEPARATED_DATE = /^(\d{1,2})[\s./-]+(\d{1,2})[\s./-]+(\d{4})$/;
@@ -8,7 +8,7 @@ const COMPACT_DATE = /^(\d{2})(\d{2})(\d{4})$/;
 
 /** Reads day, month and year, in that order. Returns null unless that day exists. */
 export function parseTypedDate(text: string): IsoDate | null {
-  const trimmedText = convertToAsciiDigits(text).trim();
+  const trimmedText = toAsciiDigits(text).trim();
   const match =
     SEPARATED_DATE.exec(trimmedText) ?? COMPACT_DATE.exec(trimmedText);
   if (!match) return null;

@@ -1,8 +1,8 @@
 import { createWill } from '../../../dev/testing/wills';
 import { MAX_TEXT_LENGTH, validateWillForm } from './validateWillForm';
-import { convertToContent, convertToForm } from './willForm';
+import { toWillContent, toWillForm } from './willForm';
 
-const form = convertToForm(createWill());
+const form = toWillForm(createWill());
 
 function validateShares(shares) {
   const bequests = shares.map((share) => ({ beneficiary: 'Un puits', share }));
@@ -40,7 +40,7 @@ it('refuses a share without a beneficiary', () => {
 it('drops a blank bequest row', () => {
   const bequests = [{ beneficiary: '', share: ' ' }];
 
-  expect(convertToContent({ ...form, bequests }).bequests).toEqual([]);
+  expect(toWillContent({ ...form, bequests }).bequests).toEqual([]);
 });
 
 it('refuses a text above the maximum length', () => {

@@ -19,7 +19,7 @@ export function isBlankRow(row: Record<string, string>): boolean {
   return Object.values(row).every((text) => text.trim() === '');
 }
 
-export function convertToForm(content: WillContent): WillForm {
+export function toWillForm(content: WillContent): WillForm {
   return {
     testatorName: content.testatorName,
     date: formatTypedDate(content.date),
@@ -42,7 +42,7 @@ export function createInitialForm(
   testatorName: string,
   date: IsoDate,
 ): WillForm {
-  return convertToForm({
+  return toWillForm({
     testatorName,
     date,
     place: '',
@@ -61,7 +61,7 @@ function requireShare(text: string): number {
 }
 
 /** Drops the blank rows of a form that `validateWillForm` accepts. */
-export function convertToContent(form: WillForm): WillContent {
+export function toWillContent(form: WillForm): WillContent {
   return {
     testatorName: form.testatorName.trim(),
     date: parseTypedDate(form.date),

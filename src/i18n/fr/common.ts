@@ -18,6 +18,20 @@ export const common = {
   comingSoon: 'Bientôt disponible',
   understood: 'Compris',
   availableOnline: 'Disponible en ligne',
+  content: {
+    listen: 'Écouter',
+    finish: 'Terminer',
+    previous: 'Précédent : {{label}}',
+    next: 'Suivant : {{label}}',
+    empty: {
+      title: 'Rien ici pour le moment',
+      message: 'Ce contenu n’est pas encore publié. Revenez bientôt.',
+    },
+    removed: {
+      title: 'Contenu introuvable',
+      message: 'Ce contenu n’est plus disponible.',
+    },
+  },
   noResults: {
     title: 'Aucun résultat',
     message: 'Essayez un autre mot ou un autre filtre.',

@@ -25,7 +25,6 @@ import { prayer } from './prayer';
 import { questions } from './questions';
 import { quiz } from './quiz';
 import { quran } from './quran';
-import { reference } from './reference';
 import { religion } from './religion';
 import { tabs } from './tabs';
 import { will } from './will';
@@ -58,7 +57,6 @@ export const fr = {
   questions,
   quiz,
   quran,
-  reference,
   religion,
   tabs,
   will,

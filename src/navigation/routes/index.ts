@@ -1,15 +1,19 @@
 import type { RouteDefinition } from '../types';
 import { accountRoutes } from './accountRoutes';
+import { arabicRoutes } from './arabicRoutes';
+import { glossaryRoutes } from './glossaryRoutes';
 import { guideRoutes } from './guideRoutes';
 import { informationRoutes } from './informationRoutes';
+import { invocationsRoutes } from './invocationsRoutes';
 import { lessonsRoutes } from './lessonsRoutes';
 import { moreRoutes } from './moreRoutes';
+import { namesRoutes } from './namesRoutes';
 import { newsRoutes } from './newsRoutes';
 import { partnersRoutes } from './partnersRoutes';
 import { prayerRoutes } from './prayerRoutes';
 import { questionsRoutes } from './questionsRoutes';
+import { quizRoutes } from './quizRoutes';
 import { quranRoutes } from './quranRoutes';
-import { referenceRoutes } from './referenceRoutes';
 import { willRoutes } from './willRoutes';
 
 export const routes: RouteDefinition[] = [
@@ -23,6 +27,10 @@ export const routes: RouteDefinition[] = [
   ...prayerRoutes,
   ...questionsRoutes,
   ...quranRoutes,
-  ...referenceRoutes,
+  ...invocationsRoutes,
+  ...namesRoutes,
+  ...glossaryRoutes,
+  ...arabicRoutes,
+  ...quizRoutes,
   ...willRoutes,
 ];

@@ -1,5 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
-import type { Schemas } from '../../services/api/apiTypes';
+import type { Schemas } from '../../domain/api/schemas';
 
 export type SignInStep =
   'signIn' | 'signUp' | 'verifyEmail' | 'requestReset' | 'confirmReset';

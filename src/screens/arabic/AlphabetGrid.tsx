@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/ui';
 import { t } from '../../i18n';
-import type { ArabicLetter } from '../../services/queries/referenceQueries';
+import type { ArabicLetter } from '../../services/queries/arabicQueries';
 import { GlyphGrid, GlyphTile } from './GlyphTile';
 
 export function AlphabetGrid({

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HeroCard } from '../../components/HeroCard';
 import { PlayButton } from '../../components/player/PlayButton';
-import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
-import { StepButtons } from '../../components/reference/StepButtons';
-import { WordSummary } from '../../components/reference/WordSummary';
+import { ContentPlaceholder } from '../../components/ContentPlaceholder';
+import { StepButtons } from '../../components/StepButtons';
+import { WordSummary } from '../../components/WordSummary';
 import {
   AppText,
   ArabicText,
@@ -24,7 +24,7 @@ import {
 import { useArabicContent } from '../../hooks/useArabic';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import type { ArabicLetter } from '../../services/queries/referenceQueries';
+import type { ArabicLetter } from '../../services/queries/arabicQueries';
 import { colors, heroGradients, spacing } from '../../theme';
 import { createLetterTrack } from './arabicTracks';
 import { GlyphGrid, GlyphTile } from './GlyphTile';
@@ -106,7 +106,9 @@ export function ArabicLetterScreen({
       />
       <ScreenBody key={letter.id}>
         <LetterHero letter={letter} />
-        {track && <PlayButton track={track} label={t('reference.listen')} />}
+        {track && (
+          <PlayButton track={track} label={t('common.content.listen')} />
+        )}
         <SectionHeader title={t('arabic.letter.forms')} />
         <GlyphGrid>
           {LETTER_POSITIONS.map((position) => (

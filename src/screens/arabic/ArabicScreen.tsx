@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
-import { getTintByIndex } from '../../components/reference/getTintByIndex';
+import { ContentPlaceholder } from '../../components/ContentPlaceholder';
+import { getTintByIndex } from '../../components/getTintByIndex';
 import {
   Cover,
   ListGroup,

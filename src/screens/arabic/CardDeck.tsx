@@ -25,7 +25,7 @@ import { t } from '../../i18n';
 import type {
   VocabularyList,
   VocabularyWord,
-} from '../../services/queries/referenceQueries';
+} from '../../services/queries/arabicQueries';
 import { spacing } from '../../theme';
 import { createWordTrack } from './arabicTracks';
 import { FlipCard } from './FlipCard';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
+import { ContentPlaceholder } from '../../components/ContentPlaceholder';
 import { createCardReview } from '../../domain/arabic/cardReview';
 import { useArabicContent } from '../../hooks/useArabic';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import type { VocabularyList } from '../../services/queries/referenceQueries';
+import type { VocabularyList } from '../../services/queries/arabicQueries';
 import { CardDeck } from './CardDeck';
 import { ReviewSummary } from './ReviewSummary';
 

@@ -10,7 +10,7 @@ import {
 } from '../../components/ui';
 import type { ReviewCard } from '../../domain/arabic/cardReview';
 import { t } from '../../i18n';
-import type { VocabularyWord } from '../../services/queries/referenceQueries';
+import type { VocabularyWord } from '../../services/queries/arabicQueries';
 import {
   ANIMATION_DURATION_MS,
   colors,

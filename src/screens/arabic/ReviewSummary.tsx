@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { RestartButtons } from '../../components/reference/RestartButtons';
+import { RestartButtons } from '../../components/RestartButtons';
 import {
   EmptyState,
   ListGroup,
@@ -11,7 +11,7 @@ import { t } from '../../i18n';
 import type {
   VocabularyList,
   VocabularyWord,
-} from '../../services/queries/referenceQueries';
+} from '../../services/queries/arabicQueries';
 import { WordRow } from './WordRow';
 
 interface ReviewSummaryProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { OnlineOnlyNotice } from '../../components/player/OnlineOnlyNotice';
-import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
+import { ContentPlaceholder } from '../../components/ContentPlaceholder';
 import {
   Button,
   ListGroupItem,

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlayButton } from '../../components/player/PlayButton';
-import { WordSummary } from '../../components/reference/WordSummary';
+import { WordSummary } from '../../components/WordSummary';
 import { DeferredButton, screenStyles } from '../../components/ui';
 import type {
   VocabularyList,
   VocabularyWord,
-} from '../../services/queries/referenceQueries';
+} from '../../services/queries/arabicQueries';
 import { spacing } from '../../theme';
 import { createWordTrack } from './arabicTracks';
 

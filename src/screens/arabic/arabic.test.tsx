@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   createArabicLetter,
   createVocabularyList,
-} from '../../../dev/testing/factories/reference';
+} from '../../../dev/testing/factories/arabic';
 import { pressButton } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 

@@ -8,7 +8,7 @@ import {
   createQuranHandlers,
   createSurah,
 } from '../../../dev/testing/factories/quran';
-import { createOccasion } from '../../../dev/testing/factories/reference';
+import { createOccasion } from '../../../dev/testing/factories/invocations';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { setBookmarked } from '../../store/memberRecords/accessors';
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createGlossaryTerm } from '../../../dev/testing/factories/reference';
+import { createGlossaryTerm } from '../../../dev/testing/factories/glossary';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 beforeEach(() => jest.useFakeTimers());

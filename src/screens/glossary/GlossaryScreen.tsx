@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { NoResults } from '../../components/NoResults';
-import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
+import { ContentPlaceholder } from '../../components/ContentPlaceholder';
 import {
   Screen,
   ScreenBody,

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { WordSummary } from '../../components/reference/WordSummary';
+import { WordSummary } from '../../components/WordSummary';
 import {
   AppText,
   ListGroupItem,

@@ -15,7 +15,7 @@ import { t } from '../../i18n';
 import type {
   Invocation,
   Occasion,
-} from '../../services/queries/referenceQueries';
+} from '../../services/queries/invocationQueries';
 import { spacing } from '../../theme';
 import { getOccasionTint } from './getOccasionTint';
 import { RepeatCounter } from './RepeatCounter';

@@ -11,7 +11,7 @@ import {
 import type {
   Invocation,
   Occasion,
-} from '../../services/queries/referenceQueries';
+} from '../../services/queries/invocationQueries';
 
 interface InvocationResult {
   occasion: Occasion;

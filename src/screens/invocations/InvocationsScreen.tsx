@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
+import { ContentPlaceholder } from '../../components/ContentPlaceholder';
 import {
   Screen,
   ScreenHeader,
@@ -11,7 +11,7 @@ import { createTextFilter } from '../../domain/text/createTextFilter';
 import { useOccasions } from '../../hooks/useInvocations';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { t } from '../../i18n';
-import type { Occasion } from '../../services/queries/referenceQueries';
+import type { Occasion } from '../../services/queries/invocationQueries';
 import { InvocationResults } from './InvocationResults';
 import { OccasionGroups } from './OccasionGroups';
 

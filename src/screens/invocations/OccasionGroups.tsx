@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, memo, type ReactElement } from 'react';
-import { TileGrid, TopicTile } from '../../components/reference/TopicTile';
+import { TileGrid, TopicTile } from '../../components/TopicTile';
 import {
   Icon,
   ListGroup,
@@ -11,7 +11,7 @@ import {
   useIsFirstRender,
 } from '../../components/ui';
 import { t } from '../../i18n';
-import type { Occasion } from '../../services/queries/referenceQueries';
+import type { Occasion } from '../../services/queries/invocationQueries';
 import { tints } from '../../theme';
 import { getOccasionTint } from './getOccasionTint';
 

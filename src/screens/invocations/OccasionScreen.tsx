@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
+import { ContentPlaceholder } from '../../components/ContentPlaceholder';
 import { Screen, ScreenHeader, screenStyles } from '../../components/ui';
 import { useOccasions } from '../../hooks/useInvocations';
 import { t } from '../../i18n';

@@ -1,4 +1,4 @@
-import type { Occasion } from '../../services/queries/referenceQueries';
+import type { Occasion } from '../../services/queries/invocationQueries';
 import type { TintName } from '../../theme';
 
 const GROUP_TINTS = {

@@ -2,7 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import {
   createInvocation,
   createOccasion,
-} from '../../../dev/testing/factories/reference';
+} from '../../../dev/testing/factories/invocations';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 beforeEach(() => jest.useFakeTimers());

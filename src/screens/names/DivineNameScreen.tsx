@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { HeroCard } from '../../components/HeroCard';
 import { PlayButton } from '../../components/player/PlayButton';
-import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
-import { StepButtons } from '../../components/reference/StepButtons';
+import { ContentPlaceholder } from '../../components/ContentPlaceholder';
+import { StepButtons } from '../../components/StepButtons';
 import {
   AppText,
   ArabicText,
@@ -75,7 +75,9 @@ export function DivineNameScreen({
             {name.meaningFr}
           </AppText>
         </HeroCard>
-        {track && <PlayButton track={track} label={t('reference.listen')} />}
+        {track && (
+          <PlayButton track={track} label={t('common.content.listen')} />
+        )}
         <Card style={styles.explanation}>
           <AppText role="heading" variant="label" color="goldText">
             {t('names.explanation')}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
+import { ContentPlaceholder } from '../../components/ContentPlaceholder';
 import {
   Screen,
   ScreenHeader,
@@ -12,7 +12,7 @@ import { useDivineNames } from '../../hooks/useDivineNames';
 import { usePlayback } from '../../hooks/usePlayer';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { t } from '../../i18n';
-import type { DivineName } from '../../services/queries/referenceQueries';
+import type { DivineName } from '../../services/queries/divineNameQueries';
 import { isActiveStatus } from '../../store/playerStores';
 import { NameGrid } from './NameGrid';
 import { PlayAllButton } from './PlayAllButton';

@@ -4,7 +4,7 @@ import { NoResults } from '../../components/NoResults';
 import { AppText, useSearchListProps, VirtualList } from '../../components/ui';
 import { listPairs } from '../../domain/arrays/listPairs';
 import { t } from '../../i18n';
-import type { DivineName } from '../../services/queries/referenceQueries';
+import type { DivineName } from '../../services/queries/divineNameQueries';
 import { spacing } from '../../theme';
 import { NameTile } from './NameTile';
 import { useFollowedRow } from './useFollowedRow';

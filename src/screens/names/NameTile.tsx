@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, ArabicText, Card, NumberStar } from '../../components/ui';
 import { t } from '../../i18n';
-import type { DivineName } from '../../services/queries/referenceQueries';
+import type { DivineName } from '../../services/queries/divineNameQueries';
 import { colors, spacing } from '../../theme';
 
 interface NameTileProps {

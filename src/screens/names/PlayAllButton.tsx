@@ -1,7 +1,7 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { PlayButton } from '../../components/player/PlayButton';
 import { t } from '../../i18n';
-import type { DivineName } from '../../services/queries/referenceQueries';
+import type { DivineName } from '../../services/queries/divineNameQueries';
 import { createNameTracks } from './createNameTracks';
 
 interface PlayAllButtonProps {

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createDivineName } from '../../../dev/testing/factories/reference';
+import { createDivineName } from '../../../dev/testing/factories/divineNames';
 import { pressButton } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
+import { ContentPlaceholder } from '../../components/ContentPlaceholder';
 import {
   advanceRound,
   answerQuestion,
@@ -11,7 +11,7 @@ import { useSaveQuizAttempt } from '../../hooks/useQuizAttempts';
 import { useQuizThemes } from '../../hooks/useQuizThemes';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import type { QuizTheme } from '../../services/queries/referenceQueries';
+import type { QuizTheme } from '../../services/queries/quizQueries';
 import { QuestionStep } from './QuestionStep';
 import { ResultStep } from './ResultStep';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ContentPlaceholder } from '../../components/reference/ContentPlaceholder';
-import { getTintByIndex } from '../../components/reference/getTintByIndex';
-import { TileGrid, TopicTile } from '../../components/reference/TopicTile';
+import { ContentPlaceholder } from '../../components/ContentPlaceholder';
+import { getTintByIndex } from '../../components/getTintByIndex';
+import { TileGrid, TopicTile } from '../../components/TopicTile';
 import {
   IconButton,
   ListGroup,

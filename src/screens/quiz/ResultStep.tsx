@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { HeroCard } from '../../components/HeroCard';
-import { RestartButtons } from '../../components/reference/RestartButtons';
+import { RestartButtons } from '../../components/RestartButtons';
 import {
   AppText,
   Screen,

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createQuizTheme } from '../../../dev/testing/factories/reference';
+import { createQuizTheme } from '../../../dev/testing/factories/quiz';
 import { pressButton } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TopicTile } from '../../components/reference/TopicTile';
+import { TopicTile } from '../../components/TopicTile';
 import {
   Card,
   ComingSoonRow,

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { LeaveConfirmation } from '../../components/LeaveConfirmation';
-import { convertToForm, createInitialForm } from '../../domain/will/willForm';
+import { toWillForm, createInitialForm } from '../../domain/will/willForm';
 import { useToday } from '../../hooks/usePrayerTimes';
 import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { useServices } from '../../hooks/useServices';
@@ -33,7 +33,7 @@ export function MemberWill({ user, codes }: MemberWillProps): ReactElement {
     userId: user.id,
     codes,
     savedForm: saved
-      ? convertToForm(saved.value)
+      ? toWillForm(saved.value)
       : createInitialForm(user.displayName, today),
     receivedChangeId: record.receivedChangeId,
   });

@@ -11,7 +11,7 @@ import {
   type WillSection,
   type WillStatus,
 } from '../../domain/will/will';
-import { convertToContent, isEmptyForm } from '../../domain/will/willForm';
+import { toWillContent, isEmptyForm } from '../../domain/will/willForm';
 import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { useToast } from '../../hooks/useToast';
 import { t } from '../../i18n';
@@ -76,7 +76,7 @@ export function WillEditor({
 
   function exportForm(): void {
     if (checkForm('draft'))
-      sharePdf({ ...convertToContent(form), status: 'draft' });
+      sharePdf({ ...toWillContent(form), status: 'draft' });
   }
 
   return (

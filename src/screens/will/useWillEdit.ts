@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { decryptValue } from '../../domain/will/envelope';
 import type { WillStatus } from '../../domain/will/will';
-import { convertToContent, type WillForm } from '../../domain/will/willForm';
+import { toWillContent, type WillForm } from '../../domain/will/willForm';
 import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { useServices } from '../../hooks/useServices';
 import type { WillEdit } from '../../services/will/createWillService';
@@ -67,7 +67,7 @@ export function useWillEdit({
       setEdit(isSaved ? null : { form: nextForm, baseChangeId });
     },
     async save(status) {
-      await will.save({ ...convertToContent(form), status }, baseChangeId);
+      await will.save({ ...toWillContent(form), status }, baseChangeId);
       // Text typed while the write was in progress remains an unsaved edit.
       setEdit((latestEdit) => (latestEdit === edit ? null : latestEdit));
     },

@@ -1,10 +1,7 @@
+import type { Schemas } from '../../domain/api/schemas';
 import { t } from '../../i18n';
 
-export interface ApiErrorBody {
-  code: string;
-  message: string;
-  fields?: Record<string, string>;
-}
+export type ApiErrorBody = Schemas['ApiError'];
 
 /** The server answered with an error. `body.message` is French, for the user. */
 export class ApiError extends Error {

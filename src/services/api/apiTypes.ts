@@ -1,6 +1,4 @@
-import type { components, paths } from './schema.generated';
-
-export type Schemas = components['schemas'];
+import type { paths } from '../../domain/api/schema.generated';
 
 export type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 

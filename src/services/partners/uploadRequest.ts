@@ -2,7 +2,7 @@ import { t } from '../../i18n';
 import type { OutboxItem } from '../../store/outboxStore';
 import type { SendOptions } from '../../sync/outbox/outboxTypes';
 import { ApiError } from '../api/ApiError';
-import type { Schemas } from '../api/apiTypes';
+import type { Schemas } from '../../domain/api/schemas';
 import type { CoreServices } from '../createCoreServices';
 import { findCopySize, type LocalAttachment } from './attachmentFiles';
 

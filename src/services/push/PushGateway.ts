@@ -1,4 +1,4 @@
-import type { Schemas } from '../api/apiTypes';
+import type { Schemas } from '../../domain/api/schemas';
 
 export type PushMessage = Schemas['PushMessage'];
 

@@ -1,5 +1,5 @@
 import { queryOptions } from '@tanstack/react-query';
-import type { Schemas } from '../api/apiTypes';
+import type { Schemas } from '../../domain/api/schemas';
 import type { ApiClient } from '../api/createApiClient';
 import { SHAPES } from '../api/shapes.generated';
 import { OFFLINE_KEY } from './createQueryClient';

@@ -1,6 +1,6 @@
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import { HOUR_MS } from '../../domain/time/isoDate';
-import type { Schemas } from '../api/apiTypes';
+import type { Schemas } from '../../domain/api/schemas';
 import type { ApiClient } from '../api/createApiClient';
 import { SHAPES } from '../api/shapes.generated';
 import { OFFLINE_KEY } from './createQueryClient';

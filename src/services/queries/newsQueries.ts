@@ -5,7 +5,7 @@ import {
 } from '@tanstack/react-query';
 import { mergePages } from '../../domain/news/mergePages';
 import type { NewsCategory } from '../../domain/news/pushTopics';
-import type { Schemas } from '../api/apiTypes';
+import type { Schemas } from '../../domain/api/schemas';
 import type { ApiClient } from '../api/createApiClient';
 import { SHAPES } from '../api/shapes.generated';
 import { OFFLINE_KEY } from './createQueryClient';

@@ -6,16 +6,14 @@ import {
   type PackId,
 } from '../../domain/packs/packId';
 import { t } from '../../i18n';
-import type { Schemas } from '../api/apiTypes';
+import type { Schemas } from '../../domain/api/schemas';
 import type { ApiClient } from '../api/createApiClient';
 import { SHAPES } from '../api/shapes.generated';
 import { OFFLINE_KEY } from './createQueryClient';
 import { createSurahListQuery } from './quranQueries';
-import {
-  createDivineNamesQuery,
-  createGlossaryQuery,
-  createOccasionsQuery,
-} from './referenceQueries';
+import { createDivineNamesQuery } from './divineNameQueries';
+import { createGlossaryQuery } from './glossaryQueries';
+import { createOccasionsQuery } from './invocationQueries';
 
 /** Stores the query that the pack's screens start from, unless it is already fresh. */
 function storeScreenQuery(

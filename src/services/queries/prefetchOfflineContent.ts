@@ -8,13 +8,11 @@ import { createLatestNewsQuery } from './newsQueries';
 import { createPartnersQuery } from './partnerQueries';
 import { createLatestAnswersQuery } from './questionQueries';
 import { createSurahListQuery } from './quranQueries';
-import {
-  createArabicQuery,
-  createDivineNamesQuery,
-  createGlossaryQuery,
-  createOccasionsQuery,
-  createQuizThemesQuery,
-} from './referenceQueries';
+import { createArabicQuery } from './arabicQueries';
+import { createDivineNamesQuery } from './divineNameQueries';
+import { createGlossaryQuery } from './glossaryQueries';
+import { createOccasionsQuery } from './invocationQueries';
+import { createQuizThemesQuery } from './quizQueries';
 
 /**
  * Fetches or revalidates the text that must be readable offline before its screen was ever opened.

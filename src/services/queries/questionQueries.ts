@@ -1,6 +1,6 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import type { QuestionTopic } from '../../domain/questions/questionRules';
-import type { Schemas } from '../api/apiTypes';
+import type { Schemas } from '../../domain/api/schemas';
 import type { ApiClient } from '../api/createApiClient';
 import { SHAPES } from '../api/shapes.generated';
 import { OFFLINE_KEY } from './createQueryClient';

@@ -1,6 +1,6 @@
 import { queryOptions, skipToken } from '@tanstack/react-query';
 import { matchesShape } from '../../domain/storage/matchesShape';
-import type { Schemas } from '../api/apiTypes';
+import type { Schemas } from '../../domain/api/schemas';
 import type { ApiClient } from '../api/createApiClient';
 import { SHAPES } from '../api/shapes.generated';
 import type { DownloadManager } from '../downloads/createDownloadManager';

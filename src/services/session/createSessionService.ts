@@ -6,7 +6,7 @@ import {
   type SessionStatus,
   type SessionStore,
 } from '../../store/sessionStore';
-import type { Schemas } from '../api/apiTypes';
+import type { Schemas } from '../../domain/api/schemas';
 import type { CoreServices } from '../createCoreServices';
 import { createEmitter } from '../createEmitter';
 import { createSessionToken } from './createSessionToken';

@@ -14,13 +14,13 @@ import {
   saveWill,
 } from '../../../dev/testing/wills';
 import { splitRecoveryCode } from '../../domain/will/recoveryCode';
-import { convertToForm } from '../../domain/will/willForm';
+import { toWillForm } from '../../domain/will/willForm';
 
 jest.useFakeTimers();
 
 const OFFLINE = { deviceState: { isOnline: false } };
 const EDIT = {
-  form: convertToForm(createWill({ debts: 'confidential' })),
+  form: toWillForm(createWill({ debts: 'confidential' })),
   baseChangeId: null,
 };
 let server;

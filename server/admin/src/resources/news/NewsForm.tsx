@@ -22,7 +22,7 @@ const STATUS_HINTS: Record<NewsRecord['status'], string> = {
   archived: 'Retirée de l’application, et conservée ici.',
 };
 
-function convertToIsoDateTime(localDateTime: string): string | null {
+function toIsoDateTime(localDateTime: string): string | null {
   return localDateTime ? new Date(localDateTime).toISOString() : null;
 }
 
@@ -40,7 +40,7 @@ function PublicationInputs(): ReactElement {
         <DateTimeInput
           source="publishedAt"
           label="Date et heure de publication"
-          parse={convertToIsoDateTime}
+          parse={toIsoDateTime}
           validate={required()}
           sx={{ maxWidth: 320, mt: 2 }}
         />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
-import { AppText, ArabicText } from '../ui';
+import { spacing } from '../theme';
+import { AppText, ArabicText } from './ui';
 
 interface WordSummaryProps {
   title: string;

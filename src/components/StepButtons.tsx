@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { t } from '../../i18n';
-import { colors, MIN_TOUCH_SIZE, spacing } from '../../theme';
-import { AppText, Card, Icon } from '../ui';
+import { t } from '../i18n';
+import { colors, MIN_TOUCH_SIZE, spacing } from '../theme';
+import { AppText, Card, Icon } from './ui';
 
 interface StepButtonsProps<Item> {
   previous: Item | undefined;
@@ -26,7 +26,7 @@ export function StepButtons<Item>({
       <View key={direction} style={styles.slot}>
         <Card
           isPadded={false}
-          label={t(`reference.${direction}`, { label })}
+          label={t(`common.content.${direction}`, { label })}
           onPress={() => onSelect(item)}
           style={[styles.button, isNext && styles.nextButton]}
         >

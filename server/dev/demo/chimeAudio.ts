@@ -9,7 +9,7 @@ import { storeRecording } from '../../src/features/media/recordings.js';
 import { getDemoMediaPath } from './media.js';
 
 /** Attaches one neutral chime to every invocation, name, letter and word. */
-export async function loadDemoReferenceAudio(context: Context): Promise<void> {
+export async function loadDemoChimeAudio(context: Context): Promise<void> {
   const chime = await storeRecording(context, getDemoMediaPath('chime.mp3'));
   for (const table of [
     invocations,

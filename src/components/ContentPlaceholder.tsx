@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import type { QueryState } from '../../hooks/QueryState';
-import { t } from '../../i18n';
-import { QueryView } from '../QueryView';
+import type { QueryState } from '../hooks/QueryState';
+import { t } from '../i18n';
+import { QueryView } from './QueryView';
 import {
   EmptyState,
   ListSkeleton,
   Screen,
   ScreenBody,
   ScreenHeader,
-} from '../ui';
+} from './ui';
 
 interface ContentPlaceholderProps {
   title: string;
@@ -34,8 +34,8 @@ export function ContentPlaceholder({
           {() => (
             <EmptyState
               icon="book-open-blank-variant-outline"
-              title={t(`reference.${reason}.title`)}
-              message={t(`reference.${reason}.message`)}
+              title={t(`common.content.${reason}.title`)}
+              message={t(`common.content.${reason}.message`)}
             />
           )}
         </QueryView>

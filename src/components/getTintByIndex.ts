@@ -1,4 +1,4 @@
-import type { TintName } from '../../theme';
+import type { TintName } from '../theme';
 
 const TINT_CYCLE = ['green', 'gold', 'blue', 'clay', 'plum'] as const;
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { t } from '../../i18n';
-import { Button, screenStyles } from '../ui';
+import { t } from '../i18n';
+import { Button, screenStyles } from './ui';
 
 interface RestartButtonsProps {
   restartLabel: string;
@@ -23,7 +23,7 @@ export function RestartButtons({
         style={screenStyles.fill}
       />
       <Button
-        label={t('reference.finish')}
+        label={t('common.content.finish')}
         onPress={() => navigation.goBack()}
         style={screenStyles.fill}
       />

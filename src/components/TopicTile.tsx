@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing, tints, type TintName } from '../../theme';
+import { colors, radii, spacing, tints, type TintName } from '../theme';
 import {
   AppText,
   Badge,
@@ -8,7 +8,7 @@ import {
   PatternBackground,
   Touchable,
   type IconName,
-} from '../ui';
+} from './ui';
 
 /** Lays `TopicTile` elements out in two columns. */
 export function TileGrid({ children }: { children: ReactNode }): ReactElement {
