@@ -1,6 +1,6 @@
 import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { editableColumns } from '../../db/columns.js';
-import { createSearchExpression, createSearchIndex } from '../../db/search.js';
+import { createSearchExpression } from '../../db/search.js';
 import { media } from '../media/tables.js';
 
 export const ARABIC_CACHE_TOPIC = 'arabic';
@@ -42,7 +42,4 @@ export const vocabularyWords = pgTable(
       createSearchExpression('text_ar', 'transliteration', 'meaning_fr'),
     ),
   },
-  (table) => [
-    createSearchIndex('vocabulary_words_search_index', table.searchText),
-  ],
 );

@@ -2,7 +2,6 @@ import { pgTable, text } from 'drizzle-orm/pg-core';
 import { editableColumns } from '../../db/columns.js';
 import {
   createSearchExpression,
-  createSearchIndex,
   createTextSortIndex,
 } from '../../db/search.js';
 
@@ -29,6 +28,5 @@ export const glossaryTerms = pgTable(
   },
   (table) => [
     createTextSortIndex('glossary_terms_term_index', table.term, table.id),
-    createSearchIndex('glossary_terms_search_index', table.searchText),
   ],
 );

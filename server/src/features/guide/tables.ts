@@ -7,7 +7,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { editableColumns } from '../../db/columns.js';
-import { createSearchExpression, createSearchIndex } from '../../db/search.js';
+import { createSearchExpression } from '../../db/search.js';
 import { media } from '../media/tables.js';
 import { GUIDE_TOPICS, GUIDE_TYPES } from './constants.js';
 
@@ -51,10 +51,9 @@ export const guideItems = pgTable(
     // An illustrated guide. The steps are saved with their item, under its version.
     steps: jsonb().$type<StoredStep[]>().notNull().default([]),
     searchText: text().generatedAlwaysAs(
-      createSearchExpression('title', 'body', 'text_fr'),
+      createSearchExpression('title', 'body', 'text_fr', 'text_ar'),
     ),
   },
-  (table) => [createSearchIndex('guide_items_search_index', table.searchText)],
 );
 
 export type GuideItemRow = typeof guideItems.$inferSelect;

@@ -1,6 +1,6 @@
 import { integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { editableColumns } from '../../db/columns.js';
-import { createSearchExpression, createSearchIndex } from '../../db/search.js';
+import { createSearchExpression } from '../../db/search.js';
 import { TOPIC_ICONS } from '../content/topicIcons.js';
 import { media } from '../media/tables.js';
 
@@ -40,10 +40,9 @@ export const invocations = pgTable(
     repeatCount: integer().notNull(),
     audioId: uuid().references(() => media.id),
     searchText: text().generatedAlwaysAs(
-      createSearchExpression('title', 'transliteration', 'text_fr'),
+      createSearchExpression('title', 'transliteration', 'text_fr', 'text_ar'),
     ),
   },
-  (table) => [createSearchIndex('invocations_search_index', table.searchText)],
 );
 
 export type InvocationRow = typeof invocations.$inferSelect;

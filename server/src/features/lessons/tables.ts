@@ -9,7 +9,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { editableColumns, timestampConfig } from '../../db/columns.js';
-import { createSearchExpression, createSearchIndex } from '../../db/search.js';
+import { createSearchExpression } from '../../db/search.js';
 import { media } from '../media/tables.js';
 
 export const LESSONS_CACHE_TOPIC = 'lessons';
@@ -70,7 +70,6 @@ export const lessons = pgTable(
       table.mediaId,
     ),
     index('lessons_position_index').on(table.position, table.id),
-    createSearchIndex('lessons_search_index', table.searchText),
   ],
 );
 

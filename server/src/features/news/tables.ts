@@ -10,7 +10,6 @@ import {
 import { editableColumns, timestampConfig } from '../../db/columns.js';
 import {
   createSearchExpression,
-  createSearchIndex,
   createTextSortIndex,
 } from '../../db/search.js';
 import { media } from '../media/tables.js';
@@ -63,7 +62,6 @@ export const newsItems = pgTable(
     ),
     index('news_items_date_index').on(table.publishedAt, table.id),
     createTextSortIndex('news_items_title_index', table.title, table.id),
-    createSearchIndex('news_items_search_index', table.searchText),
   ],
 );
 

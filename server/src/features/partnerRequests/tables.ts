@@ -10,7 +10,6 @@ import {
 import { timestampConfig } from '../../db/columns.js';
 import {
   createSearchExpression,
-  createSearchIndex,
   createTextSortIndex,
 } from '../../db/search.js';
 import { users } from '../auth/tables.js';
@@ -72,7 +71,6 @@ export const partnerRequests = pgTable(
       table.contactName,
       table.id,
     ),
-    createSearchIndex('partner_requests_search_index', table.searchText),
   ],
 );
 

@@ -30,15 +30,15 @@ export function createLexemes(
   };
 }
 
-/** Two `tsquery` values that require every word. In `prefixQuery`, the last word may be unfinished. */
-export function createSearchQueries(searchText: string): {
-  exactQuery: SQL;
-  prefixQuery: SQL;
-} {
+/** Two `tsquery` values that require every word, or null without a word. In `prefixQuery`, the last word may be unfinished. */
+export function createSearchQueries(
+  searchText: string,
+): { exactQuery: SQL; prefixQuery: SQL } | null {
   // Words hold only letters and digits, so none is a `tsquery` operator.
   const terms = splitWords(searchText)
     .slice(0, MAX_QUERY_WORD_COUNT)
     .join(' & ');
+  if (!terms) return null;
   return {
     exactQuery: sql`to_tsquery('french_unaccent', ${terms})`,
     prefixQuery: sql`to_tsquery('french_unaccent', ${`${terms}:*`})`,

@@ -2,10 +2,10 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { sortByIds } from '../../db/sortByIds.js';
 import { createExcerpt } from '../../http/markdown.js';
-import { createPage, PAGE_SIZE, type Page } from '../../http/paging.js';
+import { createPage, type Page } from '../../http/paging.js';
 import { createLexemes } from './lexemes.js';
 import type { PublicAnswer } from './schemas.js';
-import { findPublishedIds, type AnswerFilter } from './search.js';
+import { findPublishedIds, type AnswerQuery } from './search.js';
 import { publishedAnswers, questions, type QuestionRow } from './tables.js';
 
 const EXCERPT_LENGTH = 160;
@@ -36,7 +36,7 @@ export async function updatePublication(
   }
 }
 
-/** Returns the public ones among `ids`, in that order. Every public reply is read here. */
+/** Returns the public ones among `ids`, in that order. Every public response is read here. */
 export async function readPublicAnswers(
   db: Database,
   ids: string[],
@@ -68,9 +68,8 @@ export async function readPublicAnswers(
 
 export async function listPublicAnswers(
   db: Database,
-  { page, ...filter }: AnswerFilter & { page: number },
+  query: AnswerQuery,
 ): Promise<Page<PublicAnswer>> {
-  const ids = await findPublishedIds(db, filter, page * PAGE_SIZE + 1);
-  const idPage = createPage(ids.slice((page - 1) * PAGE_SIZE), page);
+  const idPage = createPage(await findPublishedIds(db, query), query.page);
   return { ...idPage, items: await readPublicAnswers(db, idPage.items) };
 }

@@ -9,7 +9,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { editableColumns, timestampConfig } from '../../db/columns.js';
-import { createSearchExpression, createSearchIndex } from '../../db/search.js';
+import { createSearchExpression } from '../../db/search.js';
 import { users } from '../auth/tables.js';
 
 export const questionTopic = pgEnum('question_topic', [
@@ -54,7 +54,7 @@ export const questions = pgTable(
     scholarTitle: text(),
     rejectionReason: text(),
     answeredAt: timestamp(timestampConfig),
-    searchText: text().generatedAlwaysAs(createSearchExpression('text')),
+    searchText: text().generatedAlwaysAs(createSearchExpression('text', 'published_text')),
     /** A scholar's search must not match the details that an editor removed. */
     scholarSearchText: text().generatedAlwaysAs(
       createSearchExpression('published_text', 'published_answer'),
@@ -74,11 +74,6 @@ export const questions = pgTable(
       table.scholarId,
       table.createdAt,
       table.id,
-    ),
-    createSearchIndex('questions_search_index', table.searchText),
-    createSearchIndex(
-      'questions_scholar_search_index',
-      table.scholarSearchText,
     ),
   ],
 );
@@ -105,13 +100,7 @@ export const publishedAnswers = pgTable(
       table.answeredAt,
       table.id,
     ),
-    // Writes are rare, and every search would scan the pending list of `fastupdate`.
-    index('published_answers_question_index')
-      .using('gin', table.questionLexemes)
-      .with({ fastupdate: 'off' }),
-    index('published_answers_search_index')
-      .using('gin', table.allLexemes)
-      .with({ fastupdate: 'off' }),
+    index('published_answers_search_index').using('gin', table.allLexemes),
   ],
 );
 

@@ -2,7 +2,6 @@ import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { editableColumns } from '../../db/columns.js';
 import {
   createSearchExpression,
-  createSearchIndex,
   createTextSortIndex,
 } from '../../db/search.js';
 import { TOPIC_ICONS } from '../content/topicIcons.js';
@@ -34,6 +33,5 @@ export const quizQuestions = pgTable(
   },
   (table) => [
     createTextSortIndex('quiz_questions_prompt_index', table.prompt, table.id),
-    createSearchIndex('quiz_questions_search_index', table.searchText),
   ],
 );
