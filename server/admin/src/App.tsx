@@ -7,15 +7,21 @@ import { LoginPage } from './auth/LoginPage';
 import { PasswordResetPage } from './auth/PasswordResetPage';
 import { authProvider } from './authProvider';
 import { dataProvider } from './api/dataProvider';
+import { getErrorCode } from './api/errors';
 import { i18nProvider } from './i18nProvider';
 import { AdminLayout } from './layout/AdminLayout';
 import { resources } from './resources';
 import { theme } from './theme';
 
+/** A refusal is final. A request that got no response is sent once more. */
+function shouldRetry(failureCount: number, error: Error): boolean {
+  return failureCount < 1 && getErrorCode(error) === undefined;
+}
+
 // By default, a request made offline waits with no message.
 const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { networkMode: 'always', retry: 1 },
+    queries: { networkMode: 'always', retry: shouldRetry },
     mutations: { networkMode: 'always' },
   },
 });

@@ -1,19 +1,26 @@
-import type { AuthProvider, HttpError } from 'react-admin';
-import { callApi } from './api/client';
+import type { AuthProvider } from 'react-admin';
+import { api, readData } from './api/client';
 import { clearSession, readSession, saveSession } from './api/session';
+import { fetchWithTimeout } from './api/sendRequest';
+import { getAuthorizationHeaders } from './api/sessionRenewal';
 import { resources } from './resources';
 
 export const authProvider: AuthProvider = {
   async login(credentials: { email: string; password: string }) {
     saveSession(
-      await callApi('post', '/staff/auth/signin', { body: credentials }),
+      await readData(api.POST('/staff/auth/signin', { body: credentials })),
     );
   },
 
   async logout() {
     if (!readSession()) return;
     // The browser forgets the token even when the server cannot revoke it.
-    await Promise.allSettled([callApi('post', '/staff/auth/signout')]);
+    await Promise.allSettled([
+      api.POST('/staff/auth/signout', {
+        headers: getAuthorizationHeaders(),
+        fetch: fetchWithTimeout,
+      }),
+    ]);
     clearSession();
   },
 
@@ -21,15 +28,16 @@ export const authProvider: AuthProvider = {
     if (!readSession()) throw new Error('ra.auth.auth_check_error');
   },
 
-  async checkError(error: HttpError) {
-    if (error.status !== 401) return;
-    clearSession();
-    throw new Error('ra.notification.logged_out');
-  },
+  // Signing out would discard the open form: `SessionRenewalDialog` handles an expired session.
+  async checkError() {},
 
   async getIdentity() {
     const user = readSession()?.user;
-    return { id: user?.id ?? '', fullName: user?.displayName };
+    return {
+      id: user?.id ?? '',
+      fullName: user?.displayName,
+      email: user?.email,
+    };
   },
 
   async getPermissions() {

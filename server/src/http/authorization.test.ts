@@ -73,10 +73,7 @@ const ROUTES_BY_ROLE = {
     'PUT /will',
     'DELETE /will',
   ],
-  staff: [
-    'POST /staff/auth/signout',
-    'GET /staff/guide-passage',
-  ],
+  staff: ['POST /staff/auth/signout', 'GET /staff/guide-passage'],
   scholar: [
     'GET /staff/assigned-questions',
     'GET /staff/assigned-questions/{id}',
@@ -196,7 +193,9 @@ const ROUTES_BY_ROLE = {
 };
 
 const ROLE_BY_ROUTE = new Map(
-  Object.entries(ROUTES_BY_ROLE).flatMap(([role, names]) => names.map((name) => [name, role])),
+  Object.entries(ROUTES_BY_ROLE).flatMap(([role, names]) =>
+    names.map((name) => [name, role]),
+  ),
 );
 
 /** Every user also sends a device token. */
@@ -242,7 +241,9 @@ it.each(CALLERS)(
         actual[name] = REFUSAL_CODES.includes(body?.code)
           ? 'refused'
           : 'allowed';
-      expected[name] = ALLOWED_CALLERS[ROLE_BY_ROUTE.get(name)]?.includes(caller)
+      expected[name] = ALLOWED_CALLERS[ROLE_BY_ROUTE.get(name)]?.includes(
+        caller,
+      )
         ? 'allowed'
         : 'refused';
     }

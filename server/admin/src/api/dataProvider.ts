@@ -1,6 +1,7 @@
+import { createQuerySerializer } from 'openapi-fetch';
 import type { DataProvider, GetListParams, Identifier } from 'react-admin';
-import { httpClient } from './client';
 import type { paths } from './schema.generated';
+import { requestJson } from './sendRequest';
 
 /** The names whose `/staff/{name}` route is a list. */
 export type ResourceName = {
@@ -15,19 +16,23 @@ function getRecordPath(resource: string, id: Identifier): string {
   return `/staff/${resource}/${encodeURIComponent(id)}`;
 }
 
-async function getList(
+const serializeQuery = createQuerySerializer();
+
+async function getList<Item>(
   resource: string,
   { pagination, sort, filter }: GetListParams,
 ) {
-  const { data } = await httpClient.get(`/staff/${resource}`, {
-    params: {
-      ...filter,
-      ...pagination,
-      sort: sort?.field,
-      order: sort?.order.toLowerCase(),
-    },
+  const query = serializeQuery({
+    ...filter,
+    ...pagination,
+    sort: sort?.field,
+    order: sort?.order.toLowerCase(),
   });
-  return { data: data.items, total: data.total };
+  const { items, total } = await requestJson<{ items: Item[]; total: number }>(
+    'GET',
+    `/staff/${resource}?${query}`,
+  );
+  return { data: items, total };
 }
 
 /** Speaks to the routes of the server's `registerCrudRoutes`. */
@@ -40,21 +45,26 @@ export const dataProvider: DataProvider = {
     }),
   getManyReference: (resource, { target, id, filter, ...params }) =>
     getList(resource, { ...params, filter: { ...filter, [target]: id } }),
-  getOne: (resource, { id }) => httpClient.get(getRecordPath(resource, id)),
-  create: (resource, { data }) => httpClient.post(`/staff/${resource}`, data),
+  getOne: async (resource, { id }) => ({
+    data: await requestJson('GET', getRecordPath(resource, id)),
+  }),
+  create: async (resource, { data }) => ({
+    data: await requestJson('POST', `/staff/${resource}`, data),
+  }),
   // `data` holds the version that the form was opened with.
-  update: (resource, { id, data }) =>
-    httpClient.put(getRecordPath(resource, id), data),
+  update: async (resource, { id, data }) => ({
+    data: await requestJson('PUT', getRecordPath(resource, id), data),
+  }),
   updateMany: () =>
     Promise.reject(
       new Error('updateMany is unsupported: an update needs a version'),
     ),
   async delete(resource, { id, previousData }) {
-    await httpClient.delete(getRecordPath(resource, id));
+    await requestJson('DELETE', getRecordPath(resource, id));
     return { data: previousData! };
   },
-  async deleteMany(resource, { ids }) {
-    for (const id of ids) await httpClient.delete(getRecordPath(resource, id));
-    return { data: ids };
-  },
+  deleteMany: () =>
+    Promise.reject(
+      new Error('deleteMany is unsupported: no list has bulk actions'),
+    ),
 };

@@ -1,7 +1,7 @@
 import { Button } from '@mui/material';
 import type { ReactElement } from 'react';
 import { useLocation } from 'react-admin';
-import { callApi } from '../api/client';
+import { api, readData } from '../api/client';
 import { AuthForm } from './AuthForm';
 import { AuthPage } from './AuthPage';
 import { NewPasswordInput } from './inputs';
@@ -11,9 +11,11 @@ export function InvitationPage(): ReactElement {
   const token = new URLSearchParams(useLocation().search).get('token') ?? '';
 
   async function acceptInvitation({ password }: { password: string }) {
-    const { email } = await callApi('post', '/staff/auth/invitation', {
-      body: { token, password },
-    });
+    const { email } = await readData(
+      api.POST('/staff/auth/invitation', {
+        body: { token, password },
+      }),
+    );
     await signInAndReload(email, password);
   }
 

@@ -1,9 +1,9 @@
 import { Button } from '@mui/material';
 import type { ReactElement } from 'react';
-import { PasswordInput, required, useLogin } from 'react-admin';
+import { useLogin } from 'react-admin';
 import { AuthForm } from './AuthForm';
 import { AuthPage } from './AuthPage';
-import { EmailInput } from './inputs';
+import { CurrentPasswordInput, EmailInput } from './inputs';
 
 export function LoginPage(): ReactElement {
   const login = useLogin();
@@ -11,12 +11,7 @@ export function LoginPage(): ReactElement {
     <AuthPage title="Oulfa" description="Espace de la rédaction et des savants">
       <AuthForm submitLabel="Se connecter" onSubmit={login}>
         <EmailInput />
-        <PasswordInput
-          source="password"
-          label="Mot de passe"
-          autoComplete="current-password"
-          validate={required()}
-        />
+        <CurrentPasswordInput />
       </AuthForm>
       <Button href="#/password-reset" fullWidth sx={{ mt: 1.5 }}>
         Mot de passe oublié&nbsp;?

@@ -1,7 +1,7 @@
 import { Button } from '@mui/material';
 import { useState, type ReactElement } from 'react';
 import { required, TextInput } from 'react-admin';
-import { callApi } from '../api/client';
+import { api } from '../api/client';
 import { AuthForm } from './AuthForm';
 import { AuthPage } from './AuthPage';
 import { EmailInput, NewPasswordInput } from './inputs';
@@ -14,7 +14,7 @@ interface ConfirmStepProps {
 
 function ConfirmStep({ email, onRestart }: ConfirmStepProps): ReactElement {
   async function confirmReset(values: { code: string; password: string }) {
-    await callApi('post', '/auth/password-reset/confirm', {
+    await api.POST('/auth/password-reset/confirm', {
       body: { ...values, email },
     });
     await signInAndReload(email, values.password);
@@ -46,7 +46,7 @@ export function PasswordResetPage(): ReactElement {
   const [email, setEmail] = useState<string | null>(null);
 
   async function requestCode(body: { email: string }) {
-    await callApi('post', '/auth/password-reset', { body });
+    await api.POST('/auth/password-reset', { body });
     setEmail(body.email);
   }
 

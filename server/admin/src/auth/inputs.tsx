@@ -14,6 +14,22 @@ export function EmailInput(): ReactElement {
   );
 }
 
+export function CurrentPasswordInput({
+  autoFocus,
+}: {
+  autoFocus?: boolean;
+}): ReactElement {
+  return (
+    <PasswordInput
+      source="password"
+      label="Mot de passe"
+      autoComplete="current-password"
+      autoFocus={autoFocus}
+      validate={required()}
+    />
+  );
+}
+
 export function NewPasswordInput(): ReactElement {
   return (
     <PasswordInput

@@ -1,7 +1,7 @@
 import { Alert, Box, Typography } from '@mui/material';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { callApi } from '../api/client';
+import { api, readData } from '../api/client';
 import { ARABIC_STYLE, colors } from '../theme';
 
 export function usePassage(
@@ -10,7 +10,9 @@ export function usePassage(
   return useQuery({
     queryKey: ['guide-passage', reference],
     queryFn: () =>
-      callApi('get', '/staff/guide-passage', { query: { reference } }),
+      readData(
+        api.GET('/staff/guide-passage', { params: { query: { reference } } }),
+      ),
     enabled: reference !== '',
     staleTime: Infinity,
     retry: false,

@@ -8,7 +8,7 @@ import {
   useRecordContext,
   useRefresh,
 } from 'react-admin';
-import { httpClient } from '../api/client';
+import { requestJson } from '../api/sendRequest';
 
 interface PositionFieldProps {
   /** The field that names a row in the labels of the controls. */
@@ -36,9 +36,9 @@ export function PositionField({
     // Until the list is fetched again, `index` is stale.
     if (isMoving || isFetching) return;
     setIsMoving(true);
-    await httpClient
-      .post(`/staff/${resource}/${id}/move`, { targetIndex })
-      .catch((error: Error) => notify(error.message, { type: 'error' }));
+    await requestJson('POST', `/staff/${resource}/${id}/move`, {
+      targetIndex,
+    }).catch((error: Error) => notify(error.message, { type: 'error' }));
     refresh();
     setIsMoving(false);
   }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Edit, useNotify, type EditProps, type HttpError } from 'react-admin';
-import { getErrorCode } from '../api/client';
+import { getErrorCode } from '../api/errors';
 import { FORM_PAGE_STYLE } from './ResourceForm';
 import { VersionConflictContext } from './VersionConflictAlert';
 

@@ -1,5 +1,6 @@
 import { useRef, useState, type InputHTMLAttributes } from 'react';
-import { uploadFile, type Schemas } from '../api/client';
+import type { Schemas } from '../api/client';
+import { uploadFile } from '../api/uploadFile';
 
 interface ImageUpload {
   /** The props of a hidden file input that uploads the chosen image. */

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { uploadFile, type Schemas } from '../api/client';
+import type { Schemas } from '../api/client';
+import { uploadFile } from '../api/uploadFile';
 
 export type Recording = Schemas['StaffRecording'];
 
@@ -44,12 +45,11 @@ export function useRecordingUpload(
     const { signal } = controllerRef.current;
     setErrorMessage(null);
     try {
-      const recording = await uploadFile(
-        '/staff/media/recordings',
-        file,
-        (fraction) => setProgress({ fileName: file.name, fraction }),
+      const recording = await uploadFile('/staff/media/recordings', file, {
+        onProgress: (fraction) =>
+          setProgress({ fileName: file.name, fraction }),
         signal,
-      );
+      });
       if (mediaType && recording.mediaType !== mediaType) {
         setErrorMessage(WRONG_TYPE_MESSAGES[mediaType]);
       } else {

@@ -1,6 +1,7 @@
 import { CssBaseline, Stack, Typography } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 import { AppBar, Layout, TitlePortal } from 'react-admin';
+import { SessionRenewalDialog } from '../auth/SessionRenewalDialog';
 import { colors } from '../theme';
 import { AdminMenu } from './AdminMenu';
 import { Logo } from './Logo';
@@ -41,6 +42,7 @@ export function AdminLayout({
     <Layout appBar={AdminAppBar} menu={AdminMenu} appBarAlwaysOn>
       <CssBaseline />
       {children}
+      <SessionRenewalDialog />
     </Layout>
   );
 }

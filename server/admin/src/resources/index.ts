@@ -1,10 +1,15 @@
+import { arabicLettersResource } from './arabic/letters';
+import { vocabularyResources } from './arabic/vocabulary';
 import { calendarResource } from './calendar';
+import { divineNamesResource } from './divineNames';
+import { glossaryResource } from './glossary';
 import { guideResource } from './guide';
+import { invocationResources } from './invocations';
 import { lessonSeriesResource, lessonsResource } from './lessons';
 import { newsResource } from './news';
 import { partnerRequestsResource, partnersResource } from './partners';
 import { assignedQuestionsResource, questionsResource } from './questions';
-import { referenceResources } from './reference';
+import { quizResources } from './quiz';
 import { procedureStepsResource } from './procedures';
 import type { AdminResource } from './resource';
 import { usersResource } from './users';
@@ -18,7 +23,12 @@ export const resources: AdminResource[] = [
   lessonsResource,
   calendarResource,
   usersResource,
-  ...referenceResources,
+  ...invocationResources,
+  divineNamesResource,
+  glossaryResource,
+  arabicLettersResource,
+  ...vocabularyResources,
+  ...quizResources,
   procedureStepsResource,
   travelCountriesResource,
   questionsResource,

@@ -26,20 +26,17 @@ export const vocabularyLists = pgTable('vocabulary_lists', {
   titleAr: text().notNull(),
 });
 
-export const vocabularyWords = pgTable(
-  'vocabulary_words',
-  {
-    ...editableColumns,
-    listId: uuid()
-      .notNull()
-      .references(() => vocabularyLists.id),
-    position: integer().notNull(),
-    textAr: text().notNull(),
-    transliteration: text().notNull(),
-    meaningFr: text().notNull(),
-    audioId: uuid().references(() => media.id),
-    searchText: text().generatedAlwaysAs(
-      createSearchExpression('text_ar', 'transliteration', 'meaning_fr'),
-    ),
-  },
-);
+export const vocabularyWords = pgTable('vocabulary_words', {
+  ...editableColumns,
+  listId: uuid()
+    .notNull()
+    .references(() => vocabularyLists.id),
+  position: integer().notNull(),
+  textAr: text().notNull(),
+  transliteration: text().notNull(),
+  meaningFr: text().notNull(),
+  audioId: uuid().references(() => media.id),
+  searchText: text().generatedAlwaysAs(
+    createSearchExpression('text_ar', 'transliteration', 'meaning_fr'),
+  ),
+});

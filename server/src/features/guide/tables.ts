@@ -31,29 +31,26 @@ export interface StoredStep extends StoredQuotation {
   transliteration: string | null;
 }
 
-export const guideItems = pgTable(
-  'guide_items',
-  {
-    ...editableColumns,
-    position: integer().notNull(),
-    type: guideType().notNull(),
-    topic: guideTopic().notNull(),
-    status: guideStatus().notNull().default('draft'),
-    title: text().notNull(),
-    body: text().notNull().default(''),
-    // A reminder
-    verseReference: text(),
-    textAr: text(),
-    textFr: text(),
-    source: text(),
-    // An audio or video item
-    mediaId: uuid().references(() => media.id),
-    // An illustrated guide. The steps are saved with their item, under its version.
-    steps: jsonb().$type<StoredStep[]>().notNull().default([]),
-    searchText: text().generatedAlwaysAs(
-      createSearchExpression('title', 'body', 'text_fr', 'text_ar'),
-    ),
-  },
-);
+export const guideItems = pgTable('guide_items', {
+  ...editableColumns,
+  position: integer().notNull(),
+  type: guideType().notNull(),
+  topic: guideTopic().notNull(),
+  status: guideStatus().notNull().default('draft'),
+  title: text().notNull(),
+  body: text().notNull().default(''),
+  // A reminder
+  verseReference: text(),
+  textAr: text(),
+  textFr: text(),
+  source: text(),
+  // An audio or video item
+  mediaId: uuid().references(() => media.id),
+  // An illustrated guide. The steps are saved with their item, under its version.
+  steps: jsonb().$type<StoredStep[]>().notNull().default([]),
+  searchText: text().generatedAlwaysAs(
+    createSearchExpression('title', 'body', 'text_fr', 'text_ar'),
+  ),
+});
 
 export type GuideItemRow = typeof guideItems.$inferSelect;

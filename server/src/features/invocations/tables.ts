@@ -22,27 +22,24 @@ export const occasions = pgTable('occasions', {
 });
 
 /** A row has either `verseReference`, or both `textAr` and `textFr`. */
-export const invocations = pgTable(
-  'invocations',
-  {
-    ...editableColumns,
-    occasionId: uuid()
-      .notNull()
-      .references(() => occasions.id),
-    position: integer().notNull(),
-    title: text().notNull(),
-    verseReference: text(),
-    textAr: text(),
-    textFr: text(),
-    transliteration: text().notNull(),
-    source: text().notNull(),
-    note: text(),
-    repeatCount: integer().notNull(),
-    audioId: uuid().references(() => media.id),
-    searchText: text().generatedAlwaysAs(
-      createSearchExpression('title', 'transliteration', 'text_fr', 'text_ar'),
-    ),
-  },
-);
+export const invocations = pgTable('invocations', {
+  ...editableColumns,
+  occasionId: uuid()
+    .notNull()
+    .references(() => occasions.id),
+  position: integer().notNull(),
+  title: text().notNull(),
+  verseReference: text(),
+  textAr: text(),
+  textFr: text(),
+  transliteration: text().notNull(),
+  source: text().notNull(),
+  note: text(),
+  repeatCount: integer().notNull(),
+  audioId: uuid().references(() => media.id),
+  searchText: text().generatedAlwaysAs(
+    createSearchExpression('title', 'transliteration', 'text_fr', 'text_ar'),
+  ),
+});
 
 export type InvocationRow = typeof invocations.$inferSelect;

@@ -54,7 +54,9 @@ export const questions = pgTable(
     scholarTitle: text(),
     rejectionReason: text(),
     answeredAt: timestamp(timestampConfig),
-    searchText: text().generatedAlwaysAs(createSearchExpression('text', 'published_text')),
+    searchText: text().generatedAlwaysAs(
+      createSearchExpression('text', 'published_text'),
+    ),
     /** A scholar's search must not match the details that an editor removed. */
     scholarSearchText: text().generatedAlwaysAs(
       createSearchExpression('published_text', 'published_answer'),

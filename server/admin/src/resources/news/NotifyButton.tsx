@@ -2,7 +2,7 @@ import NotifyIcon from '@mui/icons-material/NotificationsActiveOutlined';
 import { Button } from '@mui/material';
 import { useState, type ReactElement } from 'react';
 import { Confirm, useNotify, useRecordContext, useRefresh } from 'react-admin';
-import { callApi } from '../../api/client';
+import { api } from '../../api/client';
 import { NotificationChip } from '../../components/NotificationChip';
 import type { NewsRecord } from './labels';
 
@@ -19,7 +19,8 @@ export function NotifyButton(): ReactElement | null {
 
   const sendNotification = (): void => {
     setIsConfirming(false);
-    callApi('post', '/staff/news/{id}/notify', { params: { id: record.id } })
+    api
+      .POST('/staff/news/{id}/notify', { params: { path: { id: record.id } } })
       .then(
         () => notify('Notification envoyée'),
         (error: Error) => notify(error.message, { type: 'error' }),

@@ -2,7 +2,7 @@ import DownloadIcon from '@mui/icons-material/FileDownloadOutlined';
 import { Button } from '@mui/material';
 import { useState, type ReactElement } from 'react';
 import { useNotify } from 'react-admin';
-import { httpClient } from '../../api/client';
+import { api, readData } from '../../api/client';
 import { formatFileSize } from '../../components/formatQuantity';
 
 interface AttachmentButtonProps {
@@ -16,12 +16,14 @@ async function downloadAttachment(
   requestId: string,
   fileName: string,
 ): Promise<void> {
-  const { data } = await httpClient.get<Blob>(
-    `/staff/partner-requests/${requestId}/attachment`,
-    { responseType: 'blob', timeout: 0 },
+  const file = await readData(
+    api.GET('/staff/partner-requests/{id}/attachment', {
+      params: { path: { id: requestId } },
+      parseAs: 'blob',
+    }),
   );
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(data);
+  link.href = URL.createObjectURL(file);
   link.download = fileName;
   link.click();
   URL.revokeObjectURL(link.href);

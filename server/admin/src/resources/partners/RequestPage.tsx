@@ -8,7 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { Confirm, Show, useNotify, useRefresh } from 'react-admin';
-import { callApi } from '../../api/client';
+import { api } from '../../api/client';
 import { formatDateTime } from '../../components/formatDateTime';
 import { FORM_PAGE_STYLE } from '../../components/ResourceForm';
 import { StatusChip } from '../../components/StatusChip';
@@ -42,12 +42,14 @@ function RequestDetails({ request }: { request: RequestRecord }): ReactElement {
 
   const saveStatus = useCallback(
     (newStatus: 'seen' | 'closed') => {
-      callApi('put', '/staff/partner-requests/{id}/status', {
-        params: { id },
-        body: { status: newStatus },
-      }).then(refresh, (error: Error) =>
-        notify(error.message, { type: 'error' }),
-      );
+      api
+        .PUT('/staff/partner-requests/{id}/status', {
+          params: { path: { id } },
+          body: { status: newStatus },
+        })
+        .then(refresh, (error: Error) =>
+          notify(error.message, { type: 'error' }),
+        );
     },
     [id, notify, refresh],
   );

@@ -4,7 +4,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Confirm, useNotify, useRedirect } from 'react-admin';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { callApi } from '../../api/client';
+import { api } from '../../api/client';
 import { MarkdownInput } from '../../components/MarkdownInput';
 import type { AssignedQuestion } from './labels';
 import { LeaveConfirmation } from './LeaveConfirmation';
@@ -27,8 +27,8 @@ export function AnswerEditor({
   const [isConfirming, setIsConfirming] = useState(false);
   const send = useMutation({
     mutationFn: () =>
-      callApi('put', '/staff/assigned-questions/{id}/answer', {
-        params: { id },
+      api.PUT('/staff/assigned-questions/{id}/answer', {
+        params: { path: { id } },
         body: { answer, version },
       }),
     onSettled: () => setIsConfirming(false),

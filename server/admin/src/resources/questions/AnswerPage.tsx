@@ -1,10 +1,10 @@
 import BackIcon from '@mui/icons-material/ArrowBack';
 import { Alert, Box, Button, Card } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, type ReactElement } from 'react';
-import { Form, Loading, Title, useLogoutIfAccessDenied } from 'react-admin';
+import type { ReactElement } from 'react';
+import { Form, Loading, Title } from 'react-admin';
 import { Link, useParams } from 'react-router';
-import { callApi } from '../../api/client';
+import { api, readData } from '../../api/client';
 import { FORM_PAGE_STYLE } from '../../components/ResourceForm';
 import { AnswerEditor } from './AnswerEditor';
 import { QuestionPanel } from './QuestionPanel';
@@ -19,15 +19,13 @@ export function AnswerPage(): ReactElement {
   } = useQuery({
     queryKey: ['assigned-question', id],
     queryFn: () =>
-      callApi('get', '/staff/assigned-questions/{id}', { params: { id } }),
+      readData(
+        api.GET('/staff/assigned-questions/{id}', { params: { path: { id } } }),
+      ),
     staleTime: Infinity,
     gcTime: 0,
     retry: false,
   });
-  const logoutIfAccessDenied = useLogoutIfAccessDenied();
-  useEffect(() => {
-    if (error) void logoutIfAccessDenied(error);
-  }, [error, logoutIfAccessDenied]);
 
   return (
     <Box sx={FORM_PAGE_STYLE}>

@@ -9,7 +9,7 @@ import {
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useNotify } from 'react-admin';
-import { callApi } from '../../api/client';
+import { api } from '../../api/client';
 
 export function RejectButton({ id }: { id: string }): ReactElement {
   const notify = useNotify();
@@ -18,8 +18,8 @@ export function RejectButton({ id }: { id: string }): ReactElement {
   const [reason, setReason] = useState('');
   const { mutate, error, isPending } = useMutation({
     mutationFn: () =>
-      callApi('post', '/staff/questions/{id}/rejection', {
-        params: { id },
+      api.POST('/staff/questions/{id}/rejection', {
+        params: { path: { id } },
         body: { reason },
       }),
     onSuccess() {

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { callApi } from '../../api/client';
+import { api } from '../../api/client';
 import type { AssignedQuestion } from './labels';
 
 const AUTOSAVE_DELAY_MS = 1500;
@@ -22,8 +22,8 @@ export function useDraftAutosave(
     // A scope runs the saves in order, so that an old text never overwrites a newer one.
     scope: { id },
     mutationFn: (value: string) =>
-      callApi('put', '/staff/assigned-questions/{id}/draft', {
-        params: { id },
+      api.PUT('/staff/assigned-questions/{id}/draft', {
+        params: { path: { id } },
         body: { draft: value },
       }),
     onSuccess: (_question, value) => setSavedText(value),

@@ -2,7 +2,7 @@ import MailIcon from '@mui/icons-material/ForwardToInboxOutlined';
 import { Button } from '@mui/material';
 import type { ReactElement } from 'react';
 import { useNotify, useRecordContext } from 'react-admin';
-import { callApi } from '../../api/client';
+import { api } from '../../api/client';
 import type { StaffUser } from './labels';
 
 export function ResendInvitationButton(): ReactElement | null {
@@ -11,12 +11,14 @@ export function ResendInvitationButton(): ReactElement | null {
   if (!user?.isInvitationPending || !user.isActive) return null;
 
   const resendInvitation = (): Promise<void> =>
-    callApi('post', '/staff/users/{id}/invitation', {
-      params: { id: user.id },
-    }).then(
-      () => notify('Invitation renvoyée'),
-      (error: Error) => notify(error.message, { type: 'error' }),
-    );
+    api
+      .POST('/staff/users/{id}/invitation', {
+        params: { path: { id: user.id } },
+      })
+      .then(
+        () => notify('Invitation renvoyée'),
+        (error: Error) => notify(error.message, { type: 'error' }),
+      );
 
   return (
     <Button startIcon={<MailIcon />} onClick={() => void resendInvitation()}>

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { DataTable, required, SelectInput } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 import type { Schemas } from '../../api/client';
+import { IconInput } from '../../components/IconInput';
 import { RequiredInput } from '../../components/textInputs';
-import { createGroupResources } from './createGroupResources';
-import { IconInput } from './fields';
+import { createGroupResources } from '../createGroupResources';
 
 type QuestionRecord = Schemas['StaffQuizQuestion'];
 

@@ -8,12 +8,13 @@ import {
   TextInput,
 } from 'react-admin';
 import type { Schemas } from '../../api/client';
+import { AudioField, AudioInput } from '../../components/attachedAudio';
+import { IconInput } from '../../components/IconInput';
 import { createChoices } from '../../components/choices';
 import { InputRow } from '../../components/InputRow';
 import { PositionField } from '../../components/PositionField';
 import { ArabicInput, RequiredInput } from '../../components/textInputs';
-import { createGroupResources } from './createGroupResources';
-import { AudioField, AudioInput, IconInput } from './fields';
+import { createGroupResources } from '../createGroupResources';
 
 const GROUP_LABELS: Record<Schemas['OccasionGroup'], string> = {
   daily: 'Chaque jour',

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
-import { required, SelectInput, useFieldValue } from 'react-admin';
-import type { Schemas } from '../../api/client';
-import { createChoices } from '../../components/choices';
-import { RecordingInput } from '../../components/RecordingInput';
-import { StatusChip } from '../../components/StatusChip';
-import { ARABIC_STYLE } from '../../theme';
+import { required, SelectInput } from 'react-admin';
+import type { Schemas } from '../api/client';
+import { createChoices } from './choices';
 
 const ICON_LABELS: Record<Schemas['TopicIcon'], string> = {
   airplane: 'Avion',
@@ -39,25 +36,5 @@ export function IconInput(): ReactElement {
       choices={createChoices(ICON_LABELS)}
       validate={required()}
     />
-  );
-}
-
-export function AudioInput(): ReactElement {
-  return <RecordingInput source="audioId" label="Audio" mediaType="audio" />;
-}
-
-export function ArabicField({ source }: { source: string }): ReactElement {
-  return (
-    <span dir="rtl" lang="ar" style={{ ...ARABIC_STYLE, whiteSpace: 'nowrap' }}>
-      {useFieldValue({ source })}
-    </span>
-  );
-}
-
-export function AudioField(): ReactElement {
-  return useFieldValue({ source: 'audioId' }) ? (
-    <StatusChip label="Avec audio" tone="positive" />
-  ) : (
-    <StatusChip label="Sans audio" tone="neutral" />
   );
 }

@@ -1,12 +1,12 @@
 import GlossaryIcon from '@mui/icons-material/SortByAlpha';
 import { DataTable, SearchInput, TextInput } from 'react-admin';
+import { ArabicField } from '../../components/ArabicField';
 import { InputRow } from '../../components/InputRow';
 import { ResourceForm } from '../../components/ResourceForm';
 import { ResourceList } from '../../components/ResourceList';
 import { ArabicInput, RequiredInput } from '../../components/textInputs';
 import { createFormPages } from '../createFormPages';
 import type { AdminResource } from '../resource';
-import { ArabicField } from './fields';
 
 const form = (
   <ResourceForm>

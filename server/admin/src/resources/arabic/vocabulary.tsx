@@ -1,10 +1,11 @@
 import VocabularyIcon from '@mui/icons-material/StyleOutlined';
 import { DataTable } from 'react-admin';
+import { ArabicField } from '../../components/ArabicField';
+import { AudioField, AudioInput } from '../../components/attachedAudio';
 import { InputRow } from '../../components/InputRow';
 import { PositionField } from '../../components/PositionField';
 import { ArabicInput, RequiredInput } from '../../components/textInputs';
-import { createGroupResources } from './createGroupResources';
-import { ArabicField, AudioField, AudioInput } from './fields';
+import { createGroupResources } from '../createGroupResources';
 
 export const vocabularyResources = createGroupResources({
   icon: VocabularyIcon,

@@ -1,12 +1,13 @@
 import AlphabetIcon from '@mui/icons-material/TranslateOutlined';
 import { DataTable } from 'react-admin';
+import { ArabicField } from '../../components/ArabicField';
+import { AudioField, AudioInput } from '../../components/attachedAudio';
 import { InputRow } from '../../components/InputRow';
 import { ResourceEdit } from '../../components/ResourceEdit';
 import { ResourceForm } from '../../components/ResourceForm';
 import { ResourceList } from '../../components/ResourceList';
 import { ArabicInput, RequiredInput } from '../../components/textInputs';
 import type { AdminResource } from '../resource';
-import { ArabicField, AudioField, AudioInput } from './fields';
 
 export const arabicLettersResource: AdminResource = {
   name: 'arabic-letters',

@@ -12,12 +12,12 @@ import {
   type Identifier,
   type RedirectionSideEffect,
 } from 'react-admin';
-import { ChildTable } from '../../components/ChildTable';
-import { PositionField } from '../../components/PositionField';
-import { ResourceForm } from '../../components/ResourceForm';
-import { ResourceList } from '../../components/ResourceList';
-import { createFormPages } from '../createFormPages';
-import type { AdminResource } from '../resource';
+import { ChildTable } from '../components/ChildTable';
+import { PositionField } from '../components/PositionField';
+import { ResourceForm } from '../components/ResourceForm';
+import { ResourceList } from '../components/ResourceList';
+import { createFormPages } from './createFormPages';
+import type { AdminResource } from './resource';
 
 const POSITION_SORT = { field: 'position', order: 'ASC' } as const;
 

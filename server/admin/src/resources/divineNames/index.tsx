@@ -1,12 +1,13 @@
 import NamesIcon from '@mui/icons-material/AutoAwesomeOutlined';
 import { DataTable, SearchInput } from 'react-admin';
+import { ArabicField } from '../../components/ArabicField';
+import { AudioField, AudioInput } from '../../components/attachedAudio';
 import { InputRow } from '../../components/InputRow';
 import { ResourceEdit } from '../../components/ResourceEdit';
 import { ResourceForm } from '../../components/ResourceForm';
 import { ResourceList } from '../../components/ResourceList';
 import { ArabicInput, RequiredInput } from '../../components/textInputs';
 import type { AdminResource } from '../resource';
-import { ArabicField, AudioField, AudioInput } from './fields';
 
 export const divineNamesResource: AdminResource = {
   name: 'divine-names',

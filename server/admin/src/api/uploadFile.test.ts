@@ -1,6 +1,6 @@
 import { CanceledError, type InternalAxiosRequestConfig } from 'axios';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { httpClient, uploadFile } from './client';
+import { uploadClient, uploadFile } from './uploadFile';
 
 const IDLE_TIMEOUT_MS = 15_000;
 
@@ -19,8 +19,8 @@ afterEach(() => {
 async function startImageUpload() {
   let request: InternalAxiosRequestConfig | undefined;
   // On Node, axios defaults to a FormData class that refuses a File.
-  httpClient.defaults.env = { FormData };
-  httpClient.defaults.adapter = (config) =>
+  uploadClient.defaults.env = { FormData };
+  uploadClient.defaults.adapter = (config) =>
     new Promise((_resolve, reject) => {
       request = config;
       config.signal?.addEventListener?.('abort', () =>
