@@ -1,17 +1,16 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { RateCategory } from '../domain/player/playbackRules';
+import { isActiveStatus } from '../domain/player/playbackStatus';
 import {
   isSameTrack,
+  type Track,
   type TrackIdentity,
   type TrackKind,
 } from '../domain/player/track';
-import {
-  isActiveStatus,
-  type PlaybackState,
-  type QueueState,
-  type SleepTimer,
-} from '../store/playerStores';
+import type { PlaybackState } from '../store/playbackStore';
+import type { SleepTimer } from '../store/playerOptionsStore';
+import type { QueueState } from '../store/playerQueueStore';
 import { useLocalUri } from './useDownloads';
 import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
@@ -48,7 +47,7 @@ export function useTrackStatus(track: TrackIdentity): {
 }
 
 /** False offline, unless the file is downloaded. */
-export function useIsPlayable(mediaUrl: string): boolean {
+export function useIsPlayable({ mediaUrl }: Track): boolean {
   const isDownloaded = useLocalUri(mediaUrl) !== null;
   return useIsOnline() || isDownloaded;
 }

@@ -2,6 +2,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { getProgressRatio } from '../../domain/player/playbackRules';
+import { isProblemStatus } from '../../domain/player/playbackStatus';
 import {
   getNumberedTitle,
   isResumable,
@@ -12,7 +13,6 @@ import { usePlayback, useQueue } from '../../hooks/usePlayer';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { formatDuration } from '../../i18n/formatQuantity';
-import { isProblemStatus } from '../../store/playerStores';
 import { ANIMATION_DURATION_MS, colors, radii, spacing } from '../../theme';
 import {
   AppText,

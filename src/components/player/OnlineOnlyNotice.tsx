@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
+import type { Track } from '../../domain/player/track';
 import { useIsPlayable } from '../../hooks/usePlayer';
 import { t } from '../../i18n';
 import { Notice } from '../ui';
 
-/** Shown offline, when the file at `mediaUrl` is not downloaded. */
+/** Shown offline, when `track` is not downloaded. */
 export function OnlineOnlyNotice({
-  mediaUrl,
+  track,
 }: {
-  mediaUrl: string;
+  track: Track;
 }): ReactElement | null {
-  if (useIsPlayable(mediaUrl)) return null;
+  if (useIsPlayable(track)) return null;
   return (
     <Notice
       tone="warning"

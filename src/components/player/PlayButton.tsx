@@ -32,7 +32,7 @@ export function PlayButton({
   const { player } = useServices();
   const showToast = useToast();
   const { isPlaying } = useTrackStatus(track);
-  const isPlayable = useIsPlayable(track.mediaUrl);
+  const isPlayable = useIsPlayable(track);
 
   function play(): void {
     const tracks = getQueue();

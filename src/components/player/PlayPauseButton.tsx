@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { isActiveStatus } from '../../domain/player/playbackStatus';
 import { usePlayback } from '../../hooks/usePlayer';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
-import { isActiveStatus } from '../../store/playerStores';
 import { IconButton } from '../ui';
 
 type PlayPauseButtonProps = Omit<

@@ -29,7 +29,7 @@ export function TrackRow({
 }: TrackRowProps): ReactElement {
   const { isCurrent, isPlaying } = useTrackStatus(track);
   const { state, ratio, remainingSec } = useTrackProgress(track);
-  const isPlayable = useIsPlayable(track.mediaUrl);
+  const isPlayable = useIsPlayable(track);
   const downloadCaption = useDownloadCaption(
     track.download ? [track.download] : [],
   );

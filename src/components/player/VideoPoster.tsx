@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { PlaybackStatus } from '../../domain/player/playbackStatus';
 import type { Track } from '../../domain/player/track';
 import { useIsPlayable } from '../../hooks/usePlayer';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
 import { t } from '../../i18n';
-import type { PlaybackStatus } from '../../store/playerStores';
 import { colors, radii, spacing } from '../../theme';
 import { AppText, Cover, ProgressBar, Touchable } from '../ui';
 import { PROBLEM_ICONS } from './problemIcons';
@@ -25,7 +25,7 @@ export function VideoPoster({
 }: VideoPosterProps): ReactElement {
   const { width } = useWindowDimensions();
   const { state, ratio } = useTrackProgress(track);
-  const availability = useIsPlayable(track.mediaUrl) ? null : 'unavailable';
+  const availability = useIsPlayable(track) ? null : 'unavailable';
   const problem =
     status === 'waiting' || status === 'failed' ? status : availability;
   const action = t(problem ? `player.status.${problem}` : 'player.watch');

@@ -4,9 +4,10 @@ import type {
   ProgressTargetType,
 } from '../records/memberRecord';
 
-export type TrackKind = BookmarkTargetType | 'name' | 'letter' | 'word';
+export type TrackKind =
+  BookmarkTargetType | 'news' | 'name' | 'letter' | 'word' | 'step';
 
-const CLIP_KINDS: TrackKind[] = ['name', 'letter', 'word'];
+const CLIP_KINDS: TrackKind[] = ['name', 'letter', 'word', 'step'];
 
 export interface TrackIdentity {
   kind: TrackKind;
@@ -28,6 +29,9 @@ export interface Track extends TrackIdentity {
   collectionTitle: string;
   /** The path that the API returned. A downloaded copy takes precedence. */
   mediaUrl: string;
+  /** For a video, whose `mediaUrl` is its audio rendition or else the same file. */
+  videoUrl?: string;
+  posterUrl?: string | null;
   artwork: Artwork;
   author?: string;
   durationSec?: number;
@@ -66,5 +70,5 @@ export function getNumberedTitle({ title, ordinal }: Track): string {
 export function isBookmarkable(
   track: Track,
 ): track is Track & { kind: BookmarkTargetType } {
-  return !CLIP_KINDS.includes(track.kind);
+  return ['lesson', 'guide', 'verse', 'invocation'].includes(track.kind);
 }

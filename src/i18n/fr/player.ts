@@ -54,6 +54,8 @@ export const player = {
     name: 'Noms',
     letter: 'Lettres',
     word: 'Mots',
+    news: 'À suivre',
+    step: 'Étapes',
   },
   sleepTimer: {
     title: 'Minuterie',

@@ -26,7 +26,7 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import type { ArabicLetter } from '../../services/queries/arabicQueries';
 import { colors, heroGradients, spacing } from '../../theme';
-import { createLetterTrack } from './arabicTracks';
+import { createLetterTrack } from '../../services/tracks/arabicTracks';
 import { GlyphGrid, GlyphTile } from './GlyphTile';
 
 function LetterHero({ letter }: { letter: ArabicLetter }): ReactElement {

@@ -27,7 +27,7 @@ import type {
   VocabularyWord,
 } from '../../services/queries/arabicQueries';
 import { spacing } from '../../theme';
-import { createWordTrack } from './arabicTracks';
+import { createWordTrack } from '../../services/tracks/arabicTracks';
 import { FlipCard } from './FlipCard';
 
 const GRADE_BUTTONS = [

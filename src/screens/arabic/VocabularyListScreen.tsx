@@ -13,6 +13,7 @@ import {
 import { useArabicContent } from '../../hooks/useArabic';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
+import { createWordTrack } from '../../services/tracks/arabicTracks';
 import { WordRow } from './WordRow';
 
 export function VocabularyListScreen({
@@ -32,7 +33,9 @@ export function VocabularyListScreen({
   }
 
   const count = list.words.length;
-  const audioUrl = list.words.find((word) => word.audioUrl)?.audioUrl;
+  const [track] = list.words.flatMap(
+    (word) => createWordTrack(list, word) ?? [],
+  );
   return (
     <Screen
       footer={
@@ -48,9 +51,9 @@ export function VocabularyListScreen({
         title={list.title}
         subtitle={t('arabic.wordCount', { count })}
       />
-      {audioUrl && (
+      {track && (
         <View style={screenStyles.toolbar}>
-          <OnlineOnlyNotice mediaUrl={audioUrl} />
+          <OnlineOnlyNotice track={track} />
         </View>
       )}
       <VirtualList

@@ -8,7 +8,7 @@ import type {
   VocabularyWord,
 } from '../../services/queries/arabicQueries';
 import { spacing } from '../../theme';
-import { createWordTrack } from './arabicTracks';
+import { createWordTrack } from '../../services/tracks/arabicTracks';
 
 interface WordRowProps {
   list: VocabularyList;

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  formatGuideCaption,
-  getGuideArtwork,
-} from '../../components/guide/guidePresentation';
+import { formatGuideCaption } from '../../components/guide/guidePresentation';
+import { getGuideArtwork } from '../../domain/guide/getGuideArtwork';
 import type { BookmarkTarget } from '../../domain/records/memberRecord';
 import { useGuide } from '../../hooks/useGuide';
 import { useOccasions } from '../../hooks/useInvocations';
@@ -12,7 +10,7 @@ import {
   useSeriesList,
 } from '../../hooks/useLessons';
 import { t } from '../../i18n';
-import { getSeriesArtwork } from '../../services/lessons/lessonTracks';
+import { getSeriesArtwork } from '../../services/tracks/lessonTracks';
 import type { BookmarkDescription } from './BookmarkRow';
 
 type Lookup = (id: string) => BookmarkDescription | undefined;

@@ -1,13 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import {
-  formatGuideCaption,
-  getGuideArtwork,
-} from '../../components/guide/guidePresentation';
+import { formatGuideCaption } from '../../components/guide/guidePresentation';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
 import { PlayButton } from '../../components/player/PlayButton';
 import { DeferredButton, ListRow } from '../../components/ui';
+import { getGuideArtwork } from '../../domain/guide/getGuideArtwork';
 import type { GuideItem } from '../../services/queries/guideQueries';
-import { createGuideTrack } from './createGuideTrack';
+import { createGuideTrack } from '../../services/tracks/guideTracks';
 import { useOpenGuideItem } from './useOpenGuideItem';
 
 export const GuideRow = memo(function GuideRow({

@@ -10,7 +10,7 @@ import { ScreenBody } from '../../components/ui';
 import { t } from '../../i18n';
 import type { GuideRecording } from '../../services/queries/guideQueries';
 import { radii, spacing } from '../../theme';
-import { createGuideTrack } from './createGuideTrack';
+import { createGuideTrack } from '../../services/tracks/guideTracks';
 import { DetailTitle } from './DetailTitle';
 import { RelatedItems } from './RelatedItems';
 

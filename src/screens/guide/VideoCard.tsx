@@ -1,18 +1,16 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  formatGuideCaption,
-  getGuideArtwork,
-} from '../../components/guide/guidePresentation';
+import { formatGuideCaption } from '../../components/guide/guidePresentation';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
 import { TrackProgress } from '../../components/player/TrackProgress';
 import { AppText, Card } from '../../components/ui';
+import { getGuideArtwork } from '../../domain/guide/getGuideArtwork';
 import { useIsPlayable } from '../../hooks/usePlayer';
 import { t } from '../../i18n';
 import { formatTimecode } from '../../i18n/formatQuantity';
 import type { GuideRecording } from '../../services/queries/guideQueries';
 import { colors, radii, spacing } from '../../theme';
-import { createGuideTrack } from './createGuideTrack';
+import { createGuideTrack } from '../../services/tracks/guideTracks';
 import { useOpenGuideItem } from './useOpenGuideItem';
 
 export const VideoCard = memo(function VideoCard({
@@ -20,7 +18,8 @@ export const VideoCard = memo(function VideoCard({
 }: {
   video: GuideRecording;
 }): ReactElement {
-  const detail = useIsPlayable(video.mediaUrl)
+  const track = createGuideTrack(video);
+  const detail = useIsPlayable(track)
     ? t(`guide.topics.${video.topic}`)
     : t('common.availableOnline');
   return (
@@ -47,7 +46,7 @@ export const VideoCard = memo(function VideoCard({
         <AppText variant="secondary" color="textSecondary">
           {`${t('guide.types.video')} · ${detail}`}
         </AppText>
-        <TrackProgress track={createGuideTrack(video)} />
+        <TrackProgress track={track} />
       </View>
     </Card>
   );

@@ -16,8 +16,8 @@ import type {
   Invocation,
   Occasion,
 } from '../../services/queries/invocationQueries';
+import { createInvocationTrack } from '../../services/tracks/invocationTracks';
 import { spacing } from '../../theme';
-import { getOccasionTint } from './getOccasionTint';
 import { RepeatCounter } from './RepeatCounter';
 
 interface InvocationCardProps {
@@ -33,8 +33,9 @@ export function InvocationCard({
   ...counterProps
 }: InvocationCardProps): ReactElement {
   const shareText = useShareText();
-  const { id, title, textAr, transliteration, textFr, source, note, audioUrl } =
+  const { id, title, textAr, transliteration, textFr, source, note } =
     invocation;
+  const track = createInvocationTrack(occasion, invocation);
 
   function shareInvocation(): void {
     const parts = [title, textAr, transliteration, textFr, source];
@@ -52,20 +53,7 @@ export function InvocationCard({
         >
           {title}
         </AppText>
-        {audioUrl && (
-          <PlayButton
-            variant="plain"
-            track={{
-              kind: 'invocation',
-              id,
-              title,
-              collectionTitle: occasion.title,
-              mediaUrl: audioUrl,
-              artwork: { tint: getOccasionTint(occasion), icon: occasion.icon },
-              link: `oulfa://invocations/${occasion.id}/${id}`,
-            }}
-          />
-        )}
+        {track && <PlayButton variant="plain" track={track} />}
         <BookmarkButton
           targetType="invocation"
           targetId={id}
@@ -82,7 +70,7 @@ export function InvocationCard({
       <AppText color="goldText">{transliteration}</AppText>
       <AppText variant="reading">{textFr}</AppText>
       {note && <Notice message={note} />}
-      {audioUrl && <OnlineOnlyNotice mediaUrl={audioUrl} />}
+      {track && <OnlineOnlyNotice track={track} />}
       {invocation.repeatCount > 1 && (
         <RepeatCounter
           title={title}

@@ -13,7 +13,7 @@ import {
 import { t } from '../../i18n';
 import type { Occasion } from '../../services/queries/invocationQueries';
 import { tints } from '../../theme';
-import { getOccasionTint } from './getOccasionTint';
+import { getOccasionTint } from '../../domain/invocations/getOccasionTint';
 
 const GROUPS = ['daily', 'worship', 'life', 'hardship'] as const;
 /** The most groups that a phone shows without scrolling. */

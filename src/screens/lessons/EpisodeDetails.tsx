@@ -15,7 +15,7 @@ import type { SeriesEpisode } from '../../hooks/useLessons';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
 import { t } from '../../i18n';
 import { formatDuration } from '../../i18n/formatQuantity';
-import { createLessonTrack } from '../../services/lessons/lessonTracks';
+import { createLessonTrack } from '../../services/tracks/lessonTracks';
 import { radii, spacing } from '../../theme';
 import { EpisodePlayButton } from './EpisodePlayButton';
 import { EpisodeRow } from './EpisodeRow';

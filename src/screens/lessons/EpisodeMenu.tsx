@@ -10,7 +10,7 @@ import type { SeriesEpisode } from '../../hooks/useLessons';
 import { useServices } from '../../hooks/useServices';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
 import { t } from '../../i18n';
-import { createLessonTrack } from '../../services/lessons/lessonTracks';
+import { createLessonTrack } from '../../services/tracks/lessonTracks';
 
 export function EpisodeMenu({
   series,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { PlayButton } from '../../components/player/PlayButton';
 import type { SeriesEpisode } from '../../hooks/useLessons';
-import { createLessonTrack } from '../../services/lessons/lessonTracks';
+import { createLessonTrack } from '../../services/tracks/lessonTracks';
 import { usePlayEpisode } from './usePlayEpisode';
 
 export function EpisodePlayButton({

@@ -11,7 +11,7 @@ import {
 import type { SeriesEpisode } from '../../hooks/useLessons';
 import { t } from '../../i18n';
 import { formatDuration } from '../../i18n/formatQuantity';
-import { getSeriesArtwork } from '../../services/lessons/lessonTracks';
+import { getSeriesArtwork } from '../../services/tracks/lessonTracks';
 import { radii, spacing } from '../../theme';
 
 export const EpisodeResultRow = memo(function EpisodeResultRow({

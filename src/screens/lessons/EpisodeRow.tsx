@@ -5,7 +5,7 @@ import { TrackRow } from '../../components/player/TrackRow';
 import { DeferredButton, IconButton } from '../../components/ui';
 import type { SeriesEpisode } from '../../hooks/useLessons';
 import { t } from '../../i18n';
-import { createLessonTrack } from '../../services/lessons/lessonTracks';
+import { createLessonTrack } from '../../services/tracks/lessonTracks';
 import type { Lesson } from '../../services/queries/lessonsQueries';
 import { spacing } from '../../theme';
 import { usePlayEpisode } from './usePlayEpisode';

@@ -11,7 +11,7 @@ import {
 import { useSeries } from '../../hooks/useLessons';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import { createLessonTrack } from '../../services/lessons/lessonTracks';
+import { createLessonTrack } from '../../services/tracks/lessonTracks';
 import { EpisodeDetails } from './EpisodeDetails';
 
 export function EpisodeScreen({

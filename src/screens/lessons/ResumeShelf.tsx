@@ -17,7 +17,7 @@ import {
   type SeriesEpisode,
 } from '../../hooks/useLessons';
 import { t } from '../../i18n';
-import { createLessonTrack } from '../../services/lessons/lessonTracks';
+import { createLessonTrack } from '../../services/tracks/lessonTracks';
 import { spacing } from '../../theme';
 import { EpisodePlayButton } from './EpisodePlayButton';
 

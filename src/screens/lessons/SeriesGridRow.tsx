@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
 import { AppText, Skeleton, Touchable } from '../../components/ui';
 import { t } from '../../i18n';
-import { getSeriesArtwork } from '../../services/lessons/lessonTracks';
+import { getSeriesArtwork } from '../../services/tracks/lessonTracks';
 import type { LessonSeries } from '../../services/queries/lessonsQueries';
 import { radii, spacing } from '../../theme';
 

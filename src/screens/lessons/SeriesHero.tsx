@@ -10,7 +10,7 @@ import { formatDuration } from '../../i18n/formatQuantity';
 import {
   formatTeacher,
   getSeriesArtwork,
-} from '../../services/lessons/lessonTracks';
+} from '../../services/tracks/lessonTracks';
 import type { LessonSeriesDetail } from '../../services/queries/lessonsQueries';
 import { MIN_TOUCH_SIZE, playerGradients, radii, spacing } from '../../theme';
 import { EpisodePlayButton } from './EpisodePlayButton';

@@ -14,7 +14,7 @@ import { useSeries } from '../../hooks/useLessons';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import { createSeriesDownloads } from '../../services/lessons/lessonTracks';
+import { createSeriesDownloads } from '../../services/tracks/lessonTracks';
 import type { Lesson } from '../../services/queries/lessonsQueries';
 import { spacing } from '../../theme';
 import { DownloadFailureNotice } from '../../components/player/DownloadFailureNotice';

@@ -12,7 +12,7 @@ import { useSearchIndex } from '../../hooks/useSearchIndex';
 import {
   formatTeacher,
   getSeriesGroupId,
-} from '../../services/lessons/lessonTracks';
+} from '../../services/tracks/lessonTracks';
 import type {
   LessonSeries,
   LessonSeriesDetail,

@@ -4,15 +4,18 @@ import { useIsPlayable, useTrackStatus } from '../../hooks/usePlayer';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { t } from '../../i18n';
-import { createSeriesQueue } from '../../services/lessons/lessonTracks';
+import {
+  createLessonTrack,
+  createSeriesQueue,
+} from '../../services/tracks/lessonTracks';
 
 /** Plays audio in place, or opens the full player if it already plays. A video opens its screen. */
 export function usePlayEpisode({ series, episode }: SeriesEpisode): () => void {
   const { player } = useServices();
   const navigation = useNavigation();
   const showToast = useToast();
-  const { id, mediaType, mediaUrl } = episode;
-  const isPlayable = useIsPlayable(mediaUrl);
+  const { id, mediaType } = episode;
+  const isPlayable = useIsPlayable(createLessonTrack(series, episode));
   const { isPlaying } = useTrackStatus({ kind: 'lesson', id });
 
   return () => {

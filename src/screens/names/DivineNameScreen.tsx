@@ -16,7 +16,7 @@ import { useDivineNames } from '../../hooks/useDivineNames';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
-import { createNameTracks } from './createNameTracks';
+import { createNameTracks } from '../../services/tracks/nameTracks';
 
 export function DivineNameScreen({
   route,

@@ -7,13 +7,13 @@ import {
   screenStyles,
   SearchField,
 } from '../../components/ui';
+import { isActiveStatus } from '../../domain/player/playbackStatus';
 import { createTextFilter } from '../../domain/text/createTextFilter';
 import { useDivineNames } from '../../hooks/useDivineNames';
 import { usePlayback } from '../../hooks/usePlayer';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { t } from '../../i18n';
 import type { DivineName } from '../../services/queries/divineNameQueries';
-import { isActiveStatus } from '../../store/playerStores';
 import { NameGrid } from './NameGrid';
 import { PlayAllButton } from './PlayAllButton';
 

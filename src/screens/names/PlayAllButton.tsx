@@ -2,7 +2,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { PlayButton } from '../../components/player/PlayButton';
 import { t } from '../../i18n';
 import type { DivineName } from '../../services/queries/divineNameQueries';
-import { createNameTracks } from './createNameTracks';
+import { createNameTracks } from '../../services/tracks/nameTracks';
 
 interface PlayAllButtonProps {
   names: DivineName[];

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PROBLEM_ICONS } from '../../components/player/problemIcons';
 import { Notice } from '../../components/ui';
+import { isProblemStatus } from '../../domain/player/playbackStatus';
 import { usePlayback } from '../../hooks/usePlayer';
 import { t } from '../../i18n';
-import { isProblemStatus } from '../../store/playerStores';
 import { spacing } from '../../theme';
 
 /** Says why there is no sound. */

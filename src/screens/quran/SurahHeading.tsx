@@ -7,7 +7,7 @@ import type { Surah } from '../../services/queries/quranQueries';
 import { heroGradients, radii, spacing } from '../../theme';
 import type { Recitation } from './useRecitation';
 import { VerseText } from './VerseText';
-import { createVerseTrack } from './verseTracks';
+import { createVerseTrack } from '../../services/tracks/verseTracks';
 
 interface SurahHeadingProps {
   surah: Surah;

@@ -10,7 +10,7 @@ import { t } from '../../i18n';
 import type { Surah, Verse } from '../../services/queries/quranQueries';
 import { colors, radii, spacing } from '../../theme';
 import { VerseText } from './VerseText';
-import { createVerseTrack } from './verseTracks';
+import { createVerseTrack } from '../../services/tracks/verseTracks';
 
 interface VerseRowProps {
   surah: Surah;

@@ -3,7 +3,7 @@ import { formatVerseId, parseVerseId } from '../../domain/quran/verseId';
 import { useCurrentTrackId, useRepeatCount } from '../../hooks/usePlayer';
 import { useServices } from '../../hooks/useServices';
 import type { Surah } from '../../services/queries/quranQueries';
-import { createSurahTracks } from './verseTracks';
+import { createSurahTracks } from '../../services/tracks/verseTracks';
 
 export interface Recitation {
   /** The verse in the player, if it belongs to this surah. */

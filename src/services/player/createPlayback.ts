@@ -3,16 +3,18 @@ import {
   getResumePositionSec,
   getSavedPositionSec,
 } from '../../domain/player/playbackRules';
+import {
+  isActiveStatus,
+  type PlaybackStatus,
+} from '../../domain/player/playbackStatus';
 import { isResumable, type Track } from '../../domain/player/track';
 import type { MediaEvent, MediaPlayer } from '../../platform/audioPlayer';
 import type { MemberRecords } from '../../store/memberRecords/createMemberRecords';
+import type { RateStore } from '../../store/playbackRateStore';
 import {
   createPlaybackStore,
-  isActiveStatus,
-  type PlaybackStatus,
   type PlaybackStore,
-  type RateStore,
-} from '../../store/playerStores';
+} from '../../store/playbackStore';
 import type { CoreServices } from '../createCoreServices';
 import type { DownloadManager } from '../downloads/createDownloadManager';
 import { createMediaController } from './createMediaController';

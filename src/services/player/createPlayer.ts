@@ -1,5 +1,9 @@
 import type { StoreApi } from 'zustand';
 import {
+  isActiveStatus,
+  isProblemStatus,
+} from '../../domain/player/playbackStatus';
+import {
   isSameTrack,
   isSingleClip,
   type Track,
@@ -7,17 +11,16 @@ import {
 import { MINUTE_MS } from '../../domain/time/isoDate';
 import { t } from '../../i18n';
 import type { RemoteCommand } from '../../platform/audioPlayer';
+import { createRateStore, type RateStore } from '../../store/playbackRateStore';
+import type { PlaybackStore } from '../../store/playbackStore';
 import {
   createPlayerOptionsStore,
-  createQueueStore,
-  createRateStore,
-  isActiveStatus,
-  isProblemStatus,
-  type PlaybackStore,
   type PlayerOptions,
+} from '../../store/playerOptionsStore';
+import {
+  createQueueStore,
   type QueueState,
-  type RateStore,
-} from '../../store/playerStores';
+} from '../../store/playerQueueStore';
 import { showToast } from '../../store/toastStore';
 import { createPlayback, type PlaybackDependencies } from './createPlayback';
 import { createVideoPlayer, type VideoPlayer } from './createVideoPlayer';

@@ -5,7 +5,7 @@ import type {
   MediaSource,
 } from '../../platform/audioPlayer';
 import type { WebViewHandle } from '../../platform/webView';
-import type { PlaybackStore } from '../../store/playerStores';
+import type { PlaybackStore } from '../../store/playbackStore';
 import { createEmitter } from '../createEmitter';
 import { createPlayback, type PlaybackDependencies } from './createPlayback';
 import type { VideoCommand, VideoPageMessage } from './videoPage';

@@ -1,6 +1,6 @@
 import type { Track } from '../../domain/player/track';
 import { t } from '../../i18n';
-import type { DivineName } from '../../services/queries/divineNameQueries';
+import type { DivineName } from '../queries/divineNameQueries';
 
 /** One track for each of `names` that has audio. */
 export function createNameTracks(names: DivineName[]): Track[] {

@@ -1,7 +1,7 @@
 import type { Track } from '../../domain/player/track';
 import { formatVerseId } from '../../domain/quran/verseId';
 import { t } from '../../i18n';
-import type { Surah, Verse } from '../../services/queries/quranQueries';
+import type { Surah, Verse } from '../queries/quranQueries';
 
 /** Null for a verse that has no recording. */
 export function createVerseTrack(surah: Surah, verse: Verse): Track | null {

@@ -1,8 +1,8 @@
-import { getGuideArtwork } from '../../components/guide/guidePresentation';
 import type { DownloadRequest } from '../../domain/downloads/download';
+import { getGuideArtwork } from '../../domain/guide/getGuideArtwork';
 import type { Track } from '../../domain/player/track';
 import { t } from '../../i18n';
-import type { GuideRecording } from '../../services/queries/guideQueries';
+import type { GuideRecording } from '../queries/guideQueries';
 
 export function createGuideTrack(
   item: GuideRecording,

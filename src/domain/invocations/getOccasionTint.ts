@@ -1,5 +1,7 @@
-import type { Occasion } from '../../services/queries/invocationQueries';
 import type { TintName } from '../../theme';
+import type { Schemas } from '../api/schemas';
+
+type Occasion = Schemas['Occasion'];
 
 const GROUP_TINTS = {
   daily: 'green',

@@ -4,7 +4,7 @@ import type {
   ArabicLetter,
   VocabularyList,
   VocabularyWord,
-} from '../../services/queries/arabicQueries';
+} from '../queries/arabicQueries';
 
 export function createLetterTrack(letter: ArabicLetter): Track | null {
   if (letter.audioUrl === null) return null;
