@@ -14,7 +14,6 @@ import { colors, MIN_TOUCH_SIZE } from '../../theme';
 import { DownloadButton } from '../DownloadButton';
 import { RemoveDownloadSheet } from '../RemoveDownloadSheet';
 import {
-  DeferredButton,
   Icon,
   IconButton,
   ListRow,
@@ -89,19 +88,15 @@ function AvailablePackRow({
         action={
           <View style={styles.actions}>
             {status !== 'downloaded' && (
-              <DeferredButton>
                 <DownloadButton requests={[request]} title={title} />
-              </DeferredButton>
             )}
             {isRemovable && (
-              <DeferredButton>
                 <IconButton
                   icon="trash-can-outline"
                   variant="plain"
                   label={t('downloads.actions.remove', { title })}
                   onPress={() => setIsRemovalVisible(true)}
                 />
-              </DeferredButton>
             )}
           </View>
         }

@@ -10,7 +10,6 @@ import { MINUTE_MS } from '../../domain/time/isoDate';
 import { useClockValue } from '../../hooks/useClockValue';
 import type { Coordinates } from '../../platform/geolocation';
 import { colors } from '../../theme';
-import { AfterFirstFrame } from '../ui';
 
 const WIDTH = 340;
 const HALO_RADIUS = 17;
@@ -27,7 +26,7 @@ interface SunArcProps {
   height: number;
 }
 
-function SunDrawing({
+export function SunArc({
   day,
   coordinates,
   lastPassedTime,
@@ -59,7 +58,7 @@ function SunDrawing({
 
   const horizonY = scalePoint({ x: 0, y: path.horizonY }).cy;
   return (
-    <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${height}`}>
+<View aria-hidden style={{ aspectRatio: WIDTH / height }}><Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${height}`}>
       <Line
         x1={8}
         x2={WIDTH - 8}
@@ -109,16 +108,6 @@ function SunDrawing({
         r={isSunUp ? 9 : 6}
         fill={colors.goldOnDark}
       />
-    </Svg>
-  );
-}
-
-export function SunArc(props: SunArcProps): ReactElement {
-  return (
-    <View aria-hidden style={{ aspectRatio: WIDTH / props.height }}>
-      <AfterFirstFrame>
-        <SunDrawing {...props} />
-      </AfterFirstFrame>
-    </View>
+    </Svg></View>
   );
 }

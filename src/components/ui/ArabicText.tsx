@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Text, useWindowDimensions, type TextProps } from 'react-native';
 import { colors, fonts, type ColorName } from '../../theme';
 
 interface ArabicTextProps extends TextProps {
@@ -12,6 +12,11 @@ interface ArabicTextProps extends TextProps {
 
 const LINE_HEIGHT_RATIOS = { arabic: 1.9, quran: 2.3 };
 
+/** In em. Stacked marks reach outside the line box, and a phone clips text at its view's bounds. */
+const PADDING_RATIOS = { arabic: 0.2, quran: 0.4 };
+
+const MAX_FONT_SCALE = 1.5;
+
 export function ArabicText({
   size = 24,
   script = 'arabic',
@@ -20,16 +25,22 @@ export function ArabicText({
   style,
   ...props
 }: ArabicTextProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const scale = props.allowFontScaling === false ? 1 : Math.min(fontScale, MAX_FONT_SCALE);
+  const padding = Math.ceil(size * scale * PADDING_RATIOS[script]);
   return (
     <Text
       accessibilityLanguage="ar"
-      maxFontSizeMultiplier={1.5}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         {
           fontFamily: fonts[script],
           fontSize: size,
           lineHeight: Math.round(size * LINE_HEIGHT_RATIOS[script]),
+          padding,
+          // The text stays aligned with its neighbours.
+          marginHorizontal: -padding,
           color: colors[color],
           textAlign: align,
           writingDirection: 'rtl',

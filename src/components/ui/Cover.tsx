@@ -2,13 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { colors, radii, tints, type TintName } from '../../theme';
 import { ArabicText } from './ArabicText';
-import { AfterFirstFrame } from './firstFrame';
 import { Icon, type IconName } from './Icon';
 import { PatternBackground } from './PatternBackground';
 import { Star } from './Star';
-import { ThumbnailBackground } from './ThumbnailBackground';
-
-const MAX_THUMBNAIL_SIZE = 80;
 
 interface CoverProps {
   tint: TintName;
@@ -48,7 +44,6 @@ export function Cover({
   ) : (
     icon && <Icon name={icon} size={starSize * 0.4} color={colors.goldOnDark} />
   );
-  const isThumbnail = width === height && height <= MAX_THUMBNAIL_SIZE;
   return (
     <View
       aria-hidden
@@ -57,15 +52,7 @@ export function Cover({
         { width, height, borderRadius: radius, backgroundColor: gradient[0] },
       ]}
     >
-      {isThumbnail ? (
-        <>
-          <AfterFirstFrame>
-            <ThumbnailBackground size={height} starColor={gradient[1]} />
-          </AfterFirstFrame>
-          {symbol}
-        </>
-      ) : (
-        <>
+      
           <PatternBackground
             gradient={gradient}
             tileSize={Math.min(64, Math.round(height / 3))}
@@ -74,8 +61,7 @@ export function Cover({
           <Star size={starSize} fill={gradient[1]} stroke={colors.gold}>
             {symbol}
           </Star>
-        </>
-      )}
+        
       {children}
     </View>
   );

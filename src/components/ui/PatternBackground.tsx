@@ -9,7 +9,6 @@ import Svg, {
   Stop,
 } from 'react-native-svg';
 import { colors, type Gradient } from '../../theme';
-import { AfterFirstFrame } from './firstFrame';
 import { createTilePath } from './starGeometry';
 
 interface PatternBackgroundProps {
@@ -18,7 +17,8 @@ interface PatternBackgroundProps {
   patternOpacity?: number;
 }
 
-const PatternDrawing = memo(function PatternDrawing({
+/** Fills its parent with a gradient and the star pattern. The parent clips it. */
+export const PatternBackground = memo(function PatternBackground({
   gradient: [startColor, endColor],
   tileSize = 48,
   patternOpacity = 0.08,
@@ -52,18 +52,6 @@ const PatternDrawing = memo(function PatternDrawing({
     </View>
   );
 });
-
-/** Fills its parent with a gradient and the star pattern. The parent clips it. */
-export function PatternBackground(props: PatternBackgroundProps): ReactElement {
-  const [backgroundColor] = props.gradient;
-  return (
-    <AfterFirstFrame
-      placeholder={<View style={[styles.background, { backgroundColor }]} />}
-    >
-      <PatternDrawing {...props} />
-    </AfterFirstFrame>
-  );
-}
 
 const styles = StyleSheet.create({
   background: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },

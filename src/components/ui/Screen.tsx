@@ -9,7 +9,6 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../theme';
-import { FirstFrameProvider } from './firstFrame';
 
 interface ScreenProps {
   children: ReactNode;
@@ -53,13 +52,11 @@ export function Screen({
     // An edge-to-edge Android window does not resize for the keyboard, so both systems need the padding.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <FocusedStatusBar isOnDark={hasDarkTop} />
-      <FirstFrameProvider>
         {background}
         <View style={[styles.content, padding]}>
           {children}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
-      </FirstFrameProvider>
     </KeyboardAvoidingView>
   );
 }

@@ -1,7 +1,6 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { AfterFirstFrame } from './firstFrame';
 import { createStarPath } from './starGeometry';
 
 const STAR_PATH = createStarPath(50, 50, 48);
@@ -13,13 +12,11 @@ interface StarProps {
   children?: ReactNode;
 }
 
-const StarShape = memo(function StarShape({
-  size,
-  fill = 'none',
-  stroke,
-}: Omit<StarProps, 'children'>): ReactElement {
+/** Oulfa's eight-point star, with `children` centred on it. */
+export function Star({ size, fill = 'none', stroke, children }: StarProps): ReactElement {
   return (
-    <Svg
+    <View style={[styles.star, { width: size, height: size }]}>
+        <Svg
       width={size}
       height={size}
       viewBox="0 0 100 100"
@@ -32,17 +29,6 @@ const StarShape = memo(function StarShape({
         strokeWidth={100 / size}
       />
     </Svg>
-  );
-});
-
-/** Oulfa's eight-point star, with `children` centred on it. */
-export function Star({ children, ...shapeProps }: StarProps): ReactElement {
-  const { size } = shapeProps;
-  return (
-    <View style={[styles.star, { width: size, height: size }]}>
-      <AfterFirstFrame>
-        <StarShape {...shapeProps} />
-      </AfterFirstFrame>
       {children}
     </View>
   );

@@ -1,36 +1,37 @@
-import { useState, type ReactElement, type Ref } from 'react';
-import { FlatList, type FlatListProps } from 'react-native';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { useLayoutEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { screenStyles } from './ScreenBody';
-import { useVisibleRowCount, type RowLayout } from './useVisibleRowCount';
 
-/** In viewports, centred on the visible one. A list that is never scrolled renders little ahead. */
-const WINDOW_SIZES = { beforeScroll: 3, afterScroll: 7 };
+/** FlashList's default would leave a row that is added at the top above the viewport. */
+const NO_SCROLL_ANCHOR = { disabled: true };
 
-type VirtualListProps<Item> = Omit<
-  FlatListProps<Item>,
-  'data' | 'onScrollBeginDrag'
-> &
-  RowLayout<Item> & { ref?: Ref<FlatList<Item>> };
+interface VirtualListProps<Item> extends FlashListProps<Item> {
+  ref?: RefObject<FlashListRef<Item> | null>;
+  /** The list returns to its top when this changes, as for a new search or filter. */
+  scrollResetKey?: string;
+}
 
-/**
- * A screen's list, with the screen's padding. It fills the viewport in one render, where a
- * `FlashList` needs four. It does not recycle rows: docs/architecture.md says which lists do.
- */
+/** A screen's list, with the screen's padding. A row's component is recycled for other items, with its state. */
 export function VirtualList<Item>({
-  rowHeight,
-  headerHeight,
+  ref,
+  scrollResetKey,
   ...props
 }: VirtualListProps<Item>): ReactElement {
-  const { data } = props;
-  const [phase, setPhase] = useState<keyof typeof WINDOW_SIZES>('beforeScroll');
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? ownRef;
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [listRef, scrollResetKey]);
+
   return (
-    <FlatList
-      initialNumToRender={useVisibleRowCount({ data, rowHeight, headerHeight })}
-      windowSize={WINDOW_SIZES[phase]}
-      onScrollBeginDrag={() => setPhase('afterScroll')}
+    <FlashList
+      ref={listRef}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       onEndReachedThreshold={0.5}
-      // Android's default, which React Native documents as able to lose content.
-      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={screenStyles.listContent}
       {...props}

@@ -57,8 +57,6 @@ export function VocabularyListScreen({
         </View>
       )}
       <VirtualList
-        rowHeight={68}
-        headerHeight={75}
         data={list.words}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlayButton } from '../../components/player/PlayButton';
 import { WordSummary } from '../../components/WordSummary';
-import { DeferredButton, screenStyles } from '../../components/ui';
+import { screenStyles } from '../../components/ui';
 import type {
   VocabularyList,
   VocabularyWord,
@@ -27,9 +27,7 @@ export function WordRow({ list, word }: WordRowProps): ReactElement {
         />
       </View>
       {track && (
-        <DeferredButton>
           <PlayButton track={track} variant="plain" />
-        </DeferredButton>
       )}
     </View>
   );

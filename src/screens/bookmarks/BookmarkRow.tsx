@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { BookmarkButton } from '../../components/BookmarkButton';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
-import { DeferredButton, ListRow } from '../../components/ui';
+import { ListRow } from '../../components/ui';
 import type { Artwork } from '../../domain/player/track';
 import type { BookmarkTarget } from '../../domain/records/memberRecord';
 import { radii } from '../../theme';
@@ -34,13 +34,11 @@ export function BookmarkRow({
         <ArtworkCover artwork={artwork} height={52} radius={radii.field} />
       }
       action={
-        <DeferredButton>
           <BookmarkButton
             targetType={targetType}
             targetId={targetId}
             title={title}
           />
-        </DeferredButton>
       }
       onPress={open}
     />

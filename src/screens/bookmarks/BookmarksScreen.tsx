@@ -62,8 +62,7 @@ export function BookmarksScreen({
         </View>
       )}
       <VirtualList
-        rowHeight={80}
-        key={filterType}
+        scrollResetKey={filterType}
         data={bookmarks}
         keyExtractor={getBookmarkKey}
         renderItem={({ item, index }) => (

@@ -13,8 +13,7 @@ import {
   ScreenHeader,
   SectionHeader,
   Sheet,
-  useIsFirstRender,
-} from '../../components/ui';
+  } from '../../components/ui';
 import { listUpcomingOccurrences } from '../../domain/calendar/eventOccurrences';
 import { getMonthStart } from '../../domain/calendar/monthGrid';
 import type { IsoDate } from '../../domain/time/isoDate';
@@ -25,9 +24,6 @@ import { MonthCard } from './MonthCard';
 import { OccurrenceRow } from './OccurrenceRow';
 import { SelectedDay } from './SelectedDay';
 
-/** The most upcoming events that a phone shows under the month without scrolling. */
-const VISIBLE_EVENT_COUNT = 3;
-
 export function CalendarScreen(): ReactElement {
   const query = useCalendarEvents();
   const today = useToday();
@@ -35,7 +31,6 @@ export function CalendarScreen(): ReactElement {
   const [monthStart, setMonthStart] = useState(getMonthStart(today));
   const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
   const [isOffsetVisible, setIsOffsetVisible] = useState(false);
-  const rowLimit = useIsFirstRender() ? VISIBLE_EVENT_COUNT : undefined;
 
   function showMonth(date: IsoDate): void {
     setMonthStart(getMonthStart(date));
@@ -98,7 +93,6 @@ export function CalendarScreen(): ReactElement {
             ) : (
               <ListGroup>
                 {listUpcomingOccurrences(events, today, offsetDays)
-                  .slice(0, rowLimit)
                   .map((occurrence) => (
                     <OccurrenceRow
                       key={occurrence.event.id}

@@ -87,9 +87,8 @@ export function DownloadsScreen({
     <Screen>
       <ScreenHeader title={t('downloads.title')} action={<RemoveAllButton />} />
       <VirtualList
-        rowHeight={72}
-        headerHeight={600}
         data={rows}
+getItemType={(row) => row.type}
         renderItem={renderRow}
         keyExtractor={(row) => `${row.type}:${row.id}`}
         ListHeaderComponent={

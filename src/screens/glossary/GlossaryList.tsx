@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type FlatListProps } from 'react-native';
-import { AppText, useSearchListProps, VirtualList } from '../../components/ui';
+import { AppText, VirtualList } from '../../components/ui';
 import type { GlossaryRow } from '../../domain/glossary/glossaryIndex';
 import { spacing } from '../../theme';
 import { TermRow } from './TermRow';
@@ -11,15 +11,13 @@ export function GlossaryList({
   extraData,
 }: FlatListProps<GlossaryRow>): ReactElement {
   const rows = data as GlossaryRow[];
-  const listProps = useSearchListProps(String(extraData), {
-    data: rows,
-    rowHeight: (row) => (typeof row === 'string' ? 40 : 130),
-    headerHeight: 56,
-  });
 
   return (
     <VirtualList
-      {...listProps}
+      data={rows}
+scrollResetKey={String(extraData)}
+keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+getItemType={(row) => typeof row}
       renderItem={({ item, index }) =>
         typeof item === 'string' ? (
           <AppText

@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { NoResults } from '../../components/NoResults';
 import { ContentPlaceholder } from '../../components/ContentPlaceholder';
 import {
+  FilterChips,
   Screen,
   ScreenBody,
   ScreenHeader,
@@ -17,20 +18,18 @@ import {
   type GlossaryTerm,
 } from '../../domain/glossary/glossaryIndex';
 import { useGlossary } from '../../hooks/useGlossary';
-import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { t } from '../../i18n';
 import { GlossaryList } from './GlossaryList';
-import { InitialChips } from './InitialChips';
 
 function GlossarySearch({ terms }: { terms: GlossaryTerm[] }): ReactElement {
   const [query, setQuery] = useState('');
   const [initial, setInitial] = useState<string>();
-  const getIndex = useSearchIndex(terms, buildGlossaryIndex);
+  const index = useMemo(() => buildGlossaryIndex(terms), [terms]);
   const entries = useMemo(() => sortTerms(terms), [terms]);
   const initials = useMemo(() => listInitials(entries), [entries]);
   const isSearching = query.trim() !== '';
   const rows = isSearching
-    ? searchGlossary(getIndex(), query)
+    ? searchGlossary(index, query)
     : groupByInitial(entries, initial ? [initial] : initials);
   return (
     <SearchResults
@@ -42,8 +41,7 @@ function GlossarySearch({ terms }: { terms: GlossaryTerm[] }): ReactElement {
             onChangeText={setQuery}
           />
           {!isSearching && (
-            <InitialChips
-              initials={initials}
+            <FilterChips label={t('glossary.index')} options={[{ value: undefined, label: t('common.all') }, ...initials.map((value) => ({ value, label: value }))]}
               value={initial}
               onChange={setInitial}
             />

@@ -18,20 +18,6 @@ function isShownAsRow(item: GuideItem | undefined): boolean {
   return item?.type === 'audio' || item?.type === 'illustrated';
 }
 
-export function estimateItemHeight(item: GuideItem): number {
-  return isShownAsRow(item) ? 85 : 230;
-}
-
-/** Numbers the items of each appearance, so that a keystroke updates the mounted cards and rows. */
-export function listItemKeys(items: readonly GuideItem[]): string[] {
-  const counts: Record<string, number> = {};
-  return items.map((item) => {
-    const appearance = isShownAsRow(item) ? 'row' : item.type;
-    counts[appearance] = (counts[appearance] ?? 0) + 1;
-    return `${appearance}:${counts[appearance]}`;
-  });
-}
-
 /** A reminder or a video has a card of its own. Adjacent rows of the other types share one. */
 export const GuideListItem = memo(function GuideListItem({
   item,

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { formatGuideCaption } from '../../components/guide/guidePresentation';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
 import { PlayButton } from '../../components/player/PlayButton';
-import { DeferredButton, ListRow } from '../../components/ui';
+import { ListRow } from '../../components/ui';
 import { getGuideArtwork } from '../../domain/guide/getGuideArtwork';
 import type { GuideItem } from '../../services/queries/guideQueries';
 import { createGuideTrack } from '../../services/tracks/guideTracks';
@@ -20,9 +20,7 @@ export const GuideRow = memo(function GuideRow({
       leading={<ArtworkCover artwork={getGuideArtwork(item)} height={60} />}
       action={
         item.type === 'audio' && (
-          <DeferredButton>
             <PlayButton track={createGuideTrack(item)} />
-          </DeferredButton>
         )
       }
       onPress={useOpenGuideItem(item.id)}

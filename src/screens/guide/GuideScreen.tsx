@@ -9,21 +9,15 @@ import {
   screenStyles,
   SearchHeader,
   Skeleton,
-  useSearchListProps,
   VirtualList,
 } from '../../components/ui';
 import { useBookmarks } from '../../hooks/useBookmarks';
 import { useGuide } from '../../hooks/useGuide';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { GuideFilters, type GuideSelection } from './GuideFilters';
-import {
-  estimateItemHeight,
-  GuideListItem,
-  listItemKeys,
-} from './GuideListItem';
+import { GuideListItem } from './GuideListItem';
 import {
   createGuideSearch,
   filterGuideItems,
@@ -41,9 +35,9 @@ export function GuideScreen(): ReactElement {
   const { type, topic, isBookmarkedOnly = false } = selection;
 
   const allItems = useMemo(() => guide.data ?? [], [guide.data]);
-  const getSearch = useSearchIndex(allItems, createGuideSearch);
+  const searchItems = useMemo(() => createGuideSearch(allItems), [allItems]);
   const dailyReminder = getDailyReminder(allItems, openedAt);
-  const foundItems = searchText ? getSearch()(searchText) : allItems;
+  const foundItems = searchText ? searchItems(searchText) : allItems;
   const matches = filterGuideItems(foundItems, {
     type,
     topic,
@@ -52,12 +46,6 @@ export function GuideScreen(): ReactElement {
       : undefined,
   });
   const items = searchText ? matches : orderGuideItems(matches, dailyReminder);
-
-  const listProps = useSearchListProps(
-    JSON.stringify([searchText, selection]),
-    { data: items, rowHeight: estimateItemHeight, headerHeight: 100 },
-  );
-  const itemKeys = listItemKeys(listProps.data);
 
   function renderEmptyState(): ReactElement {
     if (allItems.length === 0) {
@@ -104,8 +92,10 @@ export function GuideScreen(): ReactElement {
         />
       </View>
       <VirtualList
-        {...listProps}
-        keyExtractor={(item, index) => itemKeys[index] ?? item.id}
+        data={items}
+scrollResetKey={JSON.stringify([searchText, selection])}
+keyExtractor={({ id }) => id}
+getItemType={(item) => item.type}
         renderItem={({ item, index }) => (
           <GuideListItem
             item={item}

@@ -9,8 +9,7 @@ import {
   ListRow,
   ScreenBody,
   SectionHeader,
-  useIsFirstRender,
-} from '../../components/ui';
+  } from '../../components/ui';
 import { usePrefetchImages } from '../../hooks/useCachedImage';
 import { t } from '../../i18n';
 import type { IllustratedGuide } from '../../services/queries/guideQueries';
@@ -19,9 +18,6 @@ import { DetailTitle } from './DetailTitle';
 import { RelatedItems } from './RelatedItems';
 import { STEP_ASPECT_RATIO, StepImage } from './StepImage';
 
-/** The most steps that a phone shows under the introduction without scrolling. */
-const VISIBLE_STEP_COUNT = 3;
-
 export function IllustratedDetail({
   guide,
 }: {
@@ -29,8 +25,6 @@ export function IllustratedDetail({
 }): ReactElement {
   const navigation = useNavigation();
   const { id, steps, body } = guide;
-  const isFirstRender = useIsFirstRender();
-  const stepLimit = isFirstRender ? VISIBLE_STEP_COUNT : undefined;
   // Opening a guide once makes all of its steps readable offline.
   usePrefetchImages(useMemo(() => steps.map((step) => step.imageUrl), [steps]));
 
@@ -50,7 +44,7 @@ export function IllustratedDetail({
       <MarkdownText text={body} />
       <SectionHeader title={t('guide.steps.title')} />
       <ListGroup>
-        {steps.slice(0, stepLimit).map(({ title, thumbnailUrl }, index) => (
+        {steps.map(({ title, thumbnailUrl }, index) => (
           <ListRow
             key={index}
             title={`${index + 1}. ${title}`}
@@ -65,7 +59,7 @@ export function IllustratedDetail({
           />
         ))}
       </ListGroup>
-      {!isFirstRender && <RelatedItems item={guide} />}
+      <RelatedItems item={guide} />
     </ScreenBody>
   );
 }

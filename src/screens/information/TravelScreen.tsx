@@ -10,7 +10,6 @@ import {
   ScreenHeader,
   screenStyles,
   SearchField,
-  useSearchListProps,
   VirtualList,
 } from '../../components/ui';
 import { normalizeSearchText } from '../../domain/text/normalizeSearchText';
@@ -28,11 +27,6 @@ export function TravelScreen({
   const countries = (query.data ?? []).filter(({ name, nameAr }) =>
     normalizeSearchText(`${name} ${nameAr ?? ''}`).includes(searchTerm),
   );
-  const listProps = useSearchListProps(searchTerm, {
-    data: countries,
-    rowHeight: 89,
-    headerHeight: 56,
-  });
 
   return (
     <Screen>
@@ -45,7 +39,9 @@ export function TravelScreen({
         />
       </View>
       <VirtualList
-        {...listProps}
+        data={countries}
+scrollResetKey={searchTerm}
+keyExtractor={({ code }) => code}
         renderItem={({ item, index }) => (
           <ListGroupItem
             isFirst={index === 0}

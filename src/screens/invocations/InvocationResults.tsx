@@ -4,7 +4,6 @@ import { NoResults } from '../../components/NoResults';
 import {
   ListGroupItem,
   ListRow,
-  useSearchListProps,
   VirtualList,
   type GroupPosition,
 } from '../../components/ui';
@@ -48,14 +47,11 @@ export function InvocationResults({
   searchText: string;
   results: InvocationResult[];
 }): ReactElement {
-  const listProps = useSearchListProps(searchText, {
-    data: results,
-    rowHeight: 68,
-    headerHeight: 56,
-  });
   return (
     <VirtualList
-      {...listProps}
+      data={results}
+scrollResetKey={searchText}
+keyExtractor={({ invocation }) => invocation.id}
       renderItem={({ item, index }) => (
         <ResultRow
           {...item}

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { ContentPlaceholder } from '../../components/ContentPlaceholder';
 import {
   Screen,
@@ -9,7 +9,6 @@ import {
 } from '../../components/ui';
 import { createTextFilter } from '../../domain/text/createTextFilter';
 import { useOccasions } from '../../hooks/useInvocations';
-import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { t } from '../../i18n';
 import type { Occasion } from '../../services/queries/invocationQueries';
 import { InvocationResults } from './InvocationResults';
@@ -33,8 +32,7 @@ function createInvocationFilter(occasions: Occasion[] = []) {
 export function InvocationsScreen(): ReactElement {
   const query = useOccasions();
   const [searchText, setSearchText] = useState('');
-  const [hasBeenFocused, setHasBeenFocused] = useState(false);
-  const getFilter = useSearchIndex(query.data, createInvocationFilter);
+  const filterInvocations = useMemo(() => createInvocationFilter(query.data), [query.data]);
   const isSearching = searchText.trim() !== '';
   const title = t('invocations.title');
   if (!query.data?.length) {
@@ -48,24 +46,9 @@ export function InvocationsScreen(): ReactElement {
           label={t('invocations.search')}
           value={searchText}
           onChangeText={setSearchText}
-          onFocus={() => setHasBeenFocused(true)}
         />
       </View>
-      {/* Hidden rather than unmounted, which would slow the first and the last keystroke. */}
-      <View style={isSearching ? styles.hidden : screenStyles.fill}>
-        <OccasionGroups occasions={query.data} />
-      </View>
-      {/* Mounted while the keyboard opens, so that the first letter only updates its rows. */}
-      {(hasBeenFocused || isSearching) && (
-        <View style={isSearching ? screenStyles.fill : styles.hidden}>
-          <InvocationResults
-            searchText={searchText}
-            results={getFilter()(searchText)}
-          />
-        </View>
-      )}
-    </Screen>
+      {isSearching ? <InvocationResults searchText={searchText} results={filterInvocations(searchText)} /> : <OccasionGroups occasions={query.data} />}
+</Screen>
   );
 }
-
-const styles = StyleSheet.create({ hidden: { display: 'none' } });

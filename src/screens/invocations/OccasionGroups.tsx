@@ -8,24 +8,19 @@ import {
   ScreenBody,
   SectionHeader,
   Star,
-  useIsFirstRender,
-} from '../../components/ui';
+  } from '../../components/ui';
 import { t } from '../../i18n';
 import type { Occasion } from '../../services/queries/invocationQueries';
 import { tints } from '../../theme';
 import { getOccasionTint } from '../../domain/invocations/getOccasionTint';
 
 const GROUPS = ['daily', 'worship', 'life', 'hardship'] as const;
-/** The most groups that a phone shows without scrolling. */
-const VISIBLE_GROUP_COUNT = 2;
-
 export const OccasionGroups = memo(function OccasionGroups({
   occasions,
 }: {
   occasions: Occasion[];
 }): ReactElement {
   const navigation = useNavigation();
-  const groupLimit = useIsFirstRender() ? VISIBLE_GROUP_COUNT : undefined;
 
   function getEntryProps({ id, title, invocations }: Occasion) {
     return {
@@ -63,7 +58,7 @@ export const OccasionGroups = memo(function OccasionGroups({
 
   return (
     <ScreenBody>
-      {GROUPS.slice(0, groupLimit).map((group) => {
+      {GROUPS.map((group) => {
         const members = occasions.filter(
           (occasion) => occasion.group === group,
         );

@@ -2,7 +2,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DownloadButton } from '../../components/DownloadButton';
 import { TrackRow } from '../../components/player/TrackRow';
-import { DeferredButton, IconButton } from '../../components/ui';
+import { IconButton } from '../../components/ui';
 import type { SeriesEpisode } from '../../hooks/useLessons';
 import { t } from '../../i18n';
 import { createLessonTrack } from '../../services/tracks/lessonTracks';
@@ -32,19 +32,15 @@ export const EpisodeRow = memo(function EpisodeRow({
       onPress={usePlayEpisode({ series, episode })}
       actions={
         <>
-          <DeferredButton>
             <DownloadButton requests={[track.download]} title={title} />
-          </DeferredButton>
           {onOpenMenu && (
             <View style={styles.menu}>
-              <DeferredButton>
                 <IconButton
                   icon="dots-vertical"
                   variant="plain"
                   label={t('lessons.menu.open', { title })}
                   onPress={() => onOpenMenu(episode)}
                 />
-              </DeferredButton>
             </View>
           )}
         </>

@@ -1,5 +1,6 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { NoResults } from '../../components/NoResults';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
@@ -8,7 +9,6 @@ import {
   FilterChips,
   Screen,
   SearchHeader,
-  useSearchListProps,
   VirtualList,
 } from '../../components/ui';
 import { useSeriesList } from '../../hooks/useLessons';
@@ -22,7 +22,6 @@ import {
   SERIES_FILTERS,
   useLessonSearch,
   type LessonRow,
-  type LessonSearch,
   type SeriesFilter,
 } from './useLessonSearch';
 
@@ -46,19 +45,12 @@ const SeriesFilterChips = memo(function SeriesFilterChips(
   );
 });
 
-function estimateRowHeight(row: LessonRow): number {
-  return Array.isArray(row) ? 210 : 76;
+function getRowKey(row: LessonRow): string {
+  return Array.isArray(row) ? row[0].id : row.episode.id;
 }
 
 export function LessonsScreen(): ReactElement {
-  return <LessonBrowser searchLessons={useLessonSearch()} />;
-}
-
-function LessonBrowser({
-  searchLessons,
-}: {
-  searchLessons: LessonSearch;
-}): ReactElement {
+  const searchLessons = useLessonSearch();
   const seriesList = useSeriesList();
   const pullToRefresh = usePullToRefresh(seriesList.refetch);
   const [filter, setFilter] = useState<SeriesFilter>('all');
@@ -67,11 +59,6 @@ function LessonBrowser({
     () => searchLessons(filter, searchText),
     [filter, searchLessons, searchText],
   );
-  const listProps = useSearchListProps(searchText, {
-    data: rows,
-    rowHeight: estimateRowHeight,
-    headerHeight: 56,
-  });
 
   function renderRow({
     item,
@@ -121,7 +108,10 @@ function LessonBrowser({
         onSearchTextChange={setSearchText}
       />
       <VirtualList
-        {...listProps}
+        data={rows}
+scrollResetKey={searchText}
+keyExtractor={getRowKey}
+getItemType={(row) => (Array.isArray(row) ? 'series' : 'episode')}
         renderItem={renderRow}
         keyboardDismissMode="on-drag"
         ListHeaderComponent={

@@ -23,9 +23,6 @@ import { EpisodeRow } from './EpisodeRow';
 import { SeriesHero } from './SeriesHero';
 import { SeriesTopBar } from './SeriesTopBar';
 
-/** Each batch of the first render costs a layout pass, and the default batch is 2 rows. */
-const BATCH_PROPS = { initialDrawBatchSize: 10 };
-
 export function SeriesScreen({
   route,
 }: ScreenProps<'LessonSeries'>): ReactElement {
@@ -58,7 +55,6 @@ export function SeriesScreen({
     <Screen isEdgeToEdge hasDarkTop>
       <SeriesTopBar series={series} requests={requests} isOpaque={isScrolled} />
       <FlashList
-        overrideProps={BATCH_PROPS}
         maintainVisibleContentPosition={{ disabled: true }}
         data={series.episodes}
         keyExtractor={(episode) => episode.id}

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { listPairs, type Pair } from '../../domain/arrays/listPairs';
 import { createTextFilter } from '../../domain/text/createTextFilter';
 import { normalizeSearchText } from '../../domain/text/normalizeSearchText';
@@ -8,7 +8,6 @@ import {
   useSeriesList,
   type SeriesEpisode,
 } from '../../hooks/useLessons';
-import { useSearchIndex } from '../../hooks/useSearchIndex';
 import {
   formatTeacher,
   getSeriesGroupId,
@@ -41,18 +40,17 @@ function createEpisodeSearch(allSeries: LessonSeriesDetail[]) {
 }
 
 /** Returns the matching series, two per row, then during a search the matching episodes. */
-export type LessonSearch = (
+type LessonSearch = (
   filter: SeriesFilter,
   searchText: string,
 ) => LessonRow[];
 
-/** Observes one query per series: call it above the component that renders at each keystroke. */
 export function useLessonSearch(): LessonSearch {
   const { data: seriesList } = useSeriesList();
   const seriesDetails = useAllSeriesDetails();
   const downloads = useCompletedDownloads();
-  const getSeriesSearch = useSearchIndex(seriesList, createSeriesSearch);
-  const getEpisodeSearch = useSearchIndex(seriesDetails, createEpisodeSearch);
+  const searchSeries = useMemo(() => createSeriesSearch(seriesList), [seriesList]);
+  const searchEpisodes = useMemo(() => createEpisodeSearch(seriesDetails), [seriesDetails]);
 
   return useCallback(
     (filter, searchText) => {
@@ -64,9 +62,9 @@ export function useLessonSearch(): LessonSearch {
           : filter === 'all' || filter === series.teacherRole;
 
       const foundSeries = isSearching
-        ? getSeriesSearch()(searchText)
+        ? searchSeries(searchText)
         : seriesList;
-      const foundEpisodes = isSearching ? getEpisodeSearch()(searchText) : [];
+      const foundEpisodes = isSearching ? searchEpisodes(searchText) : [];
       const matchingSeries = (foundSeries ?? []).filter(matchesFilter);
       const matchingEpisodes = foundEpisodes.filter(({ series }) =>
         matchesFilter(series),
@@ -74,6 +72,6 @@ export function useLessonSearch(): LessonSearch {
 
       return [...listPairs(matchingSeries), ...matchingEpisodes];
     },
-    [downloads, getEpisodeSearch, getSeriesSearch, seriesList],
+    [downloads, searchEpisodes, searchSeries, seriesList],
   );
 }

@@ -18,7 +18,6 @@ export function LicensesScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={t('about.software')} />
       <VirtualList
-        rowHeight={55}
         data={licenses}
         keyExtractor={({ name }) => name}
         renderItem={({ item, index }) => (

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ContentPlaceholder } from '../../components/ContentPlaceholder';
 import {
@@ -11,7 +11,6 @@ import { isActiveStatus } from '../../domain/player/playbackStatus';
 import { createTextFilter } from '../../domain/text/createTextFilter';
 import { useDivineNames } from '../../hooks/useDivineNames';
 import { usePlayback } from '../../hooks/usePlayer';
-import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { t } from '../../i18n';
 import type { DivineName } from '../../services/queries/divineNameQueries';
 import { NameGrid } from './NameGrid';
@@ -36,7 +35,7 @@ export function DivineNamesScreen(): ReactElement {
   const playingId = usePlayback(({ track, status }) =>
     track?.kind === 'name' && isActiveStatus(status) ? track.id : null,
   );
-  const getFilter = useSearchIndex(names, createNameFilter);
+  const filterNames = useMemo(() => createNameFilter(names), [names]);
   const title = t('names.title');
   if (!names?.length) {
     return <ContentPlaceholder title={title} query={query} reason="empty" />;
@@ -54,7 +53,7 @@ export function DivineNamesScreen(): ReactElement {
         <PlayAllButton names={names} playingId={playingId} />
       </View>
       <NameGrid
-        names={searchText === '' ? names : getFilter()(searchText)}
+        names={searchText === '' ? names : filterNames(searchText)}
         searchText={searchText}
         playingId={playingId}
       />

@@ -1,13 +1,13 @@
-import type { ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NoResults } from '../../components/NoResults';
-import { AppText, useSearchListProps, VirtualList } from '../../components/ui';
-import { listPairs } from '../../domain/arrays/listPairs';
+import { AppText, useReducedMotion, VirtualList } from '../../components/ui';
+import { listPairs, type Pair } from '../../domain/arrays/listPairs';
 import { t } from '../../i18n';
 import type { DivineName } from '../../services/queries/divineNameQueries';
 import { spacing } from '../../theme';
 import { NameTile } from './NameTile';
-import { useFollowedRow } from './useFollowedRow';
 
 interface NameGridProps {
   names: DivineName[];
@@ -21,17 +21,14 @@ export function NameGrid({
   searchText,
   playingId,
 }: NameGridProps): ReactElement {
-  const listProps = useSearchListProps(searchText, {
-    data: listPairs(names),
-    rowHeight: 185,
-    headerHeight: 115,
-  });
-  const followProps = useFollowedRow(
-    listProps.ref,
-    listProps.data.findIndex((row) =>
-      row.some((name) => name?.id === playingId),
-    ),
-  );
+  const listRef = useRef<FlashListRef<Pair<DivineName>>>(null);
+  const animated = !useReducedMotion();
+  const rows = listPairs(names);
+  const playingIndex = rows.findIndex((row) => row.some((name) => name?.id === playingId));
+  useEffect(() => {
+    if (playingIndex === -1) return;
+    void listRef.current?.scrollToIndex({ index: playingIndex, viewPosition: 0.5, animated });
+  }, [animated, playingIndex]);
 
   function renderTile(name: DivineName): ReactElement {
     return <NameTile name={name} isPlaying={name.id === playingId} />;
@@ -39,8 +36,10 @@ export function NameGrid({
 
   return (
     <VirtualList
-      {...listProps}
-      {...followProps}
+      ref={listRef}
+data={rows}
+scrollResetKey={searchText}
+keyExtractor={([left]) => left.id}
       renderItem={({ item: [left, right] }) => (
         <View style={styles.row}>
           {renderTile(left)}

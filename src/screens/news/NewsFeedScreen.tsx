@@ -61,9 +61,8 @@ export function NewsFeedScreen(): ReactElement {
         />
       </View>
       <VirtualList
-        rowHeight={(item) => (item === items[0] ? 280 : 101)}
-        headerHeight={52}
-        key={category}
+        scrollResetKey={category}
+getItemType={(_item, index) => (index === 0 ? 'featured' : 'row')}
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item, index }) =>

@@ -54,7 +54,6 @@ export function PartnerRequestsScreen({
         {isExpired ? <SessionExpiredNotice /> : <OfflineBanner query={query} />}
       </View>
       <VirtualList
-        rowHeight={120}
         {...pullToRefresh}
         data={requests}
         keyExtractor={({ id }) => id}

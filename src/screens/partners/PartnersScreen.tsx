@@ -8,8 +8,7 @@ import {
   ListSkeleton,
   Screen,
   ScreenBody,
-  useIsFirstRender,
-} from '../../components/ui';
+  } from '../../components/ui';
 import { usePartnerRequests, usePartners } from '../../hooks/usePartners';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { t } from '../../i18n';
@@ -18,14 +17,10 @@ import { PartnerCover } from './PartnerCover';
 import { RequestsCard } from './RequestsCard';
 
 const COVER_SIZE = 64;
-/** The most partners that a phone shows without scrolling. */
-const VISIBLE_PARTNER_COUNT = 7;
-
 export function PartnersScreen(): ReactElement {
   const navigation = useNavigation();
   const query = usePartners();
   const { requests, query: requestsQuery } = usePartnerRequests();
-  const rowLimit = useIsFirstRender() ? VISIBLE_PARTNER_COUNT : undefined;
   const pullToRefresh = usePullToRefresh(() =>
     Promise.all([query.refetch(), requestsQuery.refetch()]),
   );
@@ -50,7 +45,6 @@ export function PartnersScreen(): ReactElement {
               />
             ) : (
               partners
-                .slice(0, rowLimit)
                 .map((partner) => (
                   <LinkCard
                     key={partner.id}

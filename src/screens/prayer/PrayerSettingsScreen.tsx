@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { HijriOffsetSetting } from '../../components/prayer/HijriOffsetSetting';
 import {
-  AfterFirstFrame,
   ChoiceRow,
   ListGroup,
   ListRow,
@@ -74,11 +73,9 @@ export function PrayerSettingsScreen({
           </ListGroup>
         </View>
         <ReminderSettings />
-        <AfterFirstFrame>
           <CorrectionSettings />
           <SectionHeader title={t('calendar.offset.title')} />
           <HijriOffsetSetting />
-        </AfterFirstFrame>
       </ScreenBody>
     </Screen>
   );

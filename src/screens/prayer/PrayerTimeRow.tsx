@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   ArabicText,
-  DeferredButton,
   Icon,
   Touchable,
 } from '../../components/ui';
@@ -87,7 +86,6 @@ export function PrayerTimeRow({
           {text}
         </AppText>
       </View>
-      <DeferredButton>
         <Touchable
           role="switch"
           aria-label={t('prayer.settings.reminderSwitch', { name })}
@@ -100,7 +98,6 @@ export function PrayerTimeRow({
             color={reminder.isOn ? colors.primary : colors.borderStrong}
           />
         </Touchable>
-      </DeferredButton>
     </View>
   );
 }

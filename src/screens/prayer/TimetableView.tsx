@@ -3,8 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   ListGroupItem,
   screenStyles,
-  useIsFirstRender,
-} from '../../components/ui';
+  } from '../../components/ui';
 import type { PrayerParameters } from '../../domain/prayer/calculatePrayerTimes';
 import {
   listPrayerDays,
@@ -15,9 +14,6 @@ import { colors, spacing } from '../../theme';
 import { PrayerNotes } from './PrayerNotes';
 import { TimetableHeader, TimetableRow } from './TimetableRow';
 
-/** The most days that a phone shows without scrolling. */
-const VISIBLE_DAY_COUNT = 13;
-
 interface TimetableViewProps {
   parameters: PrayerParameters;
   startDate: IsoDate;
@@ -27,10 +23,9 @@ export function TimetableView({
   parameters,
   startDate,
 }: TimetableViewProps): ReactElement {
-  const dayCount = useIsFirstRender() ? VISIBLE_DAY_COUNT : TIMETABLE_DAY_COUNT;
   const days = useMemo(
-    () => listPrayerDays(parameters, startDate, dayCount),
-    [dayCount, parameters, startDate],
+    () => listPrayerDays(parameters, startDate, TIMETABLE_DAY_COUNT),
+    [parameters, startDate],
   );
   return (
     <ScrollView

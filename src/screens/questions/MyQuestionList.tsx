@@ -76,8 +76,6 @@ export function MyQuestionList({ userId }: { userId: string }): ReactElement {
 
   return (
     <VirtualList
-      rowHeight={120}
-      headerHeight={56}
       data={questions}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <MyQuestionRow question={item} />}

@@ -13,9 +13,7 @@ export function PublicAnswerList(
   const navigation = useNavigation();
   return (
     <VirtualList
-      rowHeight={190}
-      headerHeight={152}
-      key={String(props.extraData)}
+      scrollResetKey={String(props.extraData)}
       data={Array.from(props.data ?? [])}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
@@ -28,7 +26,7 @@ export function PublicAnswerList(
         />
       )}
       keyboardDismissMode="on-drag"
-      onEndReached={props.onEndReached}
+      onEndReached={() => props.onEndReached?.({ distanceFromEnd: 0 })}
       refreshing={props.refreshing}
       onRefresh={props.onRefresh}
       ListFooterComponent={props.ListFooterComponent}

@@ -40,7 +40,6 @@ export function QuizHistoryScreen({
         </View>
       )}
       <VirtualList
-        rowHeight={68}
         data={attempts}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (

@@ -11,26 +11,20 @@ import {
 } from '../../components/ui';
 import { createSurahSearch } from '../../domain/quran/searchSurahs';
 import { useSurahs } from '../../hooks/useQuran';
-import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { t } from '../../i18n';
-import type { SurahSummary } from '../../services/queries/quranQueries';
 import { spacing } from '../../theme';
 import { SurahList } from './SurahList';
-
-function createSearch(surahs: SurahSummary[] = []) {
-  return createSurahSearch(surahs);
-}
 
 export function QuranScreen(): ReactElement {
   const query = useSurahs();
   const { data: surahs } = query;
   const [searchText, setSearchText] = useState('');
-  const getSearch = useSearchIndex(surahs, createSearch);
+  const searchSurahs = useMemo(() => createSurahSearch(surahs ?? []), [surahs]);
   const allMatches = useMemo(
     () => (surahs ?? []).map((surah) => ({ surah })),
     [surahs],
   );
-  const matches = searchText === '' ? allMatches : getSearch()(searchText);
+  const matches = searchText === '' ? allMatches : searchSurahs(searchText);
 
   return (
     <Screen>

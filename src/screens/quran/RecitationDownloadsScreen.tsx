@@ -20,7 +20,6 @@ export function RecitationDownloadsScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={t('packs.recitation.title')} />
       <VirtualList
-        rowHeight={68}
         data={surahs}
         keyExtractor={({ number }) => String(number)}
         renderItem={({ item: { number, transliteration }, index }) => (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NoResults } from '../../components/NoResults';
-import { useSearchListProps, VirtualList } from '../../components/ui';
+import { VirtualList } from '../../components/ui';
 import type { SurahMatch } from '../../domain/quran/searchSurahs';
 import type { SurahSummary } from '../../services/queries/quranQueries';
 import { spacing } from '../../theme';
@@ -21,14 +21,11 @@ export function SurahList({
   searchText,
 }: SurahListProps): ReactElement {
   const isSearching = searchText !== '';
-  const listProps = useSearchListProps(searchText, {
-    data: matches,
-    rowHeight: 68,
-    headerHeight: isSearching ? 60 : 190,
-  });
   return (
     <VirtualList
-      {...listProps}
+      data={matches}
+scrollResetKey={searchText}
+keyExtractor={({ surah, verse }) => `${surah.number}:${verse}`}
       renderItem={({ item, index }) => (
         <SurahRow
           {...item}

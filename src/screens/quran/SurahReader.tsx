@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
-  AfterFirstFrame,
   Button,
   Notice,
   screenStyles,
@@ -23,9 +22,6 @@ interface SurahReaderProps {
   surah: Surah;
   initialVerse: number;
 }
-
-/** Each batch of the first render costs a layout pass, and three short verses fill the screen. */
-const BATCH_PROPS = { initialDrawBatchSize: 3 };
 
 function getVerseKey({ number }: Verse): string {
   return String(number);
@@ -71,7 +67,6 @@ export function SurahReader({
         </View>
       ) : null}
       <FlashList
-        overrideProps={BATCH_PROPS}
         {...scroll.listProps}
         data={surah.verses}
         keyExtractor={getVerseKey}
@@ -79,11 +74,8 @@ export function SurahReader({
         ListHeaderComponent={
           <SurahHeading surah={surah} recitation={recitation} />
         }
-        // A list mounts its footer at once, however far below the viewport it is.
         ListFooterComponent={
-          <AfterFirstFrame>
             <SurahFooter surah={surah} />
-          </AfterFirstFrame>
         }
         contentContainerStyle={[screenStyles.listContent, styles.list]}
       />

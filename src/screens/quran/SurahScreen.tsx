@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { QueryPlaceholder } from '../../components/QueryView';
 import {
   EmptyState,
-  FirstFrameProvider,
   ListSkeleton,
   Screen,
   ScreenBody,
@@ -65,13 +64,12 @@ function ExistingSurah({
         action={<DisplayButton />}
       />
       {surah && (
-        // A link that arrives while the screen is open changes only its parameters.
-        <FirstFrameProvider key={`${number}:${verse}`}>
           <SurahReader
+// A link that arrives while the screen is open changes only its parameters.
+key={`${number}:${verse}`}
             surah={surah}
             initialVerse={parseOrdinal(verse, surah.verseCount) ?? 1}
           />
-        </FirstFrameProvider>
       )}
       {/* A file is read within a few frames, during which a skeleton would only flash. */}
       {!surah && !query.isReadingFile && (

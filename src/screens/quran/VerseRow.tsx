@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BookmarkButton } from '../../components/BookmarkButton';
 import { PlayButton } from '../../components/player/PlayButton';
-import { DeferredButton, IconButton, NumberStar } from '../../components/ui';
+import { IconButton, NumberStar } from '../../components/ui';
 import { formatVerseId } from '../../domain/quran/verseId';
 import { useTrackStatus } from '../../hooks/usePlayer';
 import { useShareText } from '../../hooks/useShareText';
@@ -49,7 +49,6 @@ export const VerseRow = memo(function VerseRow({
             <NumberStar number={number} />
           </View>
           <View style={styles.spacer} />
-          <DeferredButton>
             {track && (
               <PlayButton
                 track={track}
@@ -65,7 +64,6 @@ export const VerseRow = memo(function VerseRow({
               label={t('quran.shareVerse', { number })}
               onPress={shareVerse}
             />
-          </DeferredButton>
         </View>
         <VerseText textAr={textAr} textFr={textFr} />
       </View>

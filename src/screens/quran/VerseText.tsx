@@ -6,9 +6,6 @@ import { textVariants } from '../../theme';
 
 const ARABIC_FONT_SIZE = 26;
 
-/** Stacked marks reach outside the first and last lines, and a phone clips text at its padding box. */
-const MARK_PADDING_RATIO = 0.3;
-
 /** A pause mark follows a space, where a line must not break. */
 const SPACE_BEFORE_PAUSE_MARK = / (?=[\u06d6-\u06dc\u06e9])/g;
 
@@ -27,7 +24,6 @@ export function VerseText({
   const scale = useQuranReader((state) => state.textScalePercent) / 100;
   const hasTranslation = useQuranReader((state) => state.isTranslationVisible);
   const arabicSize = Math.round(ARABIC_FONT_SIZE * scale);
-  const markPadding = Math.round(arabicSize * MARK_PADDING_RATIO);
   // The French grows half as fast, so that its lines keep several words.
   const frenchScale = (1 + scale) / 2;
   const { fontSize, lineHeight } = textVariants.reading;
@@ -37,7 +33,6 @@ export function VerseText({
         script="quran"
         size={arabicSize}
         align={align}
-        style={{ padding: markPadding, marginHorizontal: -markPadding }}
       >
         {textAr.replace(SPACE_BEFORE_PAUSE_MARK, '\u00a0')}
       </ArabicText>

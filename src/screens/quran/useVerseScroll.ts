@@ -11,7 +11,7 @@ import {
   useState,
   type RefObject,
 } from 'react';
-import { useIsFirstRender, useReducedMotion } from '../../components/ui';
+import { useReducedMotion } from '../../components/ui';
 import { useQuranReader } from '../../hooks/useQuran';
 import { useServices } from '../../hooks/useServices';
 import type { Verse } from '../../services/queries/quranQueries';
@@ -48,7 +48,6 @@ export function useVerseScroll({
   const { quranReaderStore } = useServices();
   const isAnimated = !useReducedMotion();
   const isFocused = useIsFocused();
-  const isFirstRender = useIsFirstRender();
   const listRef = useRef<FlashListRef<Verse>>(null);
   const targetIndex = useRef<number | null>(null);
   const [visible, setVisible] = useState({
@@ -102,13 +101,12 @@ export function useVerseScroll({
   useEffect(() => handleLayoutChange(), [layoutKey]);
 
   useEffect(() => {
-    // A reader that another screen covers may still be following the recitation. The surah list
-    // shows this position, and rendering it again would delay the reader's first frame.
-    if (!isFocused || isFirstRender) return;
+    // A reader that another screen covers may still be following the recitation.
+    if (!isFocused) return;
     quranReaderStore.setState({
       lastPosition: { surah: surahNumber, verse: visible.first },
     });
-  }, [quranReaderStore, isFocused, isFirstRender, surahNumber, visible.first]);
+  }, [quranReaderStore, isFocused, surahNumber, visible.first]);
 
   function updateVisibleVerses(info: { viewableItems: ViewToken<Verse>[] }) {
     const numbers = info.viewableItems.map(({ item }) => item.number);
