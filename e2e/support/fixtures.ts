@@ -2,6 +2,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 import { phoneOptions } from './browserOptions';
 import { emulateSafeArea } from './captureScreen';
 import { createPhone, type Phone } from './createPhone';
+import { preventDoubleTaps } from './preventDoubleTaps';
 import { startBackend, type Backend } from './startBackend';
 
 export { expect };
@@ -44,6 +45,7 @@ export const test = base.extend<TestFixtures, { backend: Backend }>({
   phone: async ({ page, backend, watchErrors }, provide) => {
     watchErrors(page);
     await emulateSafeArea(page);
+    await preventDoubleTaps(page);
     await provide(createPhone(page, backend.previewUrl));
   },
   addPhone: async ({ browser, backend, watchErrors }, provide) => {
@@ -52,6 +54,7 @@ export const test = base.extend<TestFixtures, { backend: Backend }>({
       const page = await browser.newPage(phoneOptions);
       pages.push(page);
       watchErrors(page);
+      await preventDoubleTaps(page);
       return createPhone(page, backend.previewUrl);
     });
     await Promise.all(pages.map((page) => page.close()));

@@ -13,12 +13,7 @@ import { OfflineError } from '../../services/api/ApiError';
 import { colors, MIN_TOUCH_SIZE } from '../../theme';
 import { DownloadButton } from '../DownloadButton';
 import { RemoveDownloadSheet } from '../RemoveDownloadSheet';
-import {
-  Icon,
-  IconButton,
-  ListRow,
-  type IconName,
-} from '../ui';
+import { Icon, IconButton, ListRow, type IconName } from '../ui';
 
 interface PackRowProps {
   id: PackId;
@@ -88,15 +83,15 @@ function AvailablePackRow({
         action={
           <View style={styles.actions}>
             {status !== 'downloaded' && (
-                <DownloadButton requests={[request]} title={title} />
+              <DownloadButton requests={[request]} title={title} />
             )}
             {isRemovable && (
-                <IconButton
-                  icon="trash-can-outline"
-                  variant="plain"
-                  label={t('downloads.actions.remove', { title })}
-                  onPress={() => setIsRemovalVisible(true)}
-                />
+              <IconButton
+                icon="trash-can-outline"
+                variant="plain"
+                label={t('downloads.actions.remove', { title })}
+                onPress={() => setIsRemovalVisible(true)}
+              />
             )}
           </View>
         }

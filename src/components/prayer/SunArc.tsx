@@ -58,56 +58,58 @@ export function SunArc({
 
   const horizonY = scalePoint({ x: 0, y: path.horizonY }).cy;
   return (
-<View aria-hidden style={{ aspectRatio: WIDTH / height }}><Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${height}`}>
-      <Line
-        x1={8}
-        x2={WIDTH - 8}
-        y1={horizonY}
-        y2={horizonY}
-        stroke={colors.onDark}
-        strokeOpacity={0.25}
-      />
-      <Polyline
-        points={formatPoints([
-          sun,
-          ...path.points.filter(({ x }) => x >= sun.x),
-        ])}
-        fill="none"
-        stroke={colors.onDark}
-        strokeOpacity={0.5}
-        strokeWidth={1.5}
-        strokeDasharray="3 4"
-      />
-      <Polyline
-        points={formatPoints([
-          ...path.points.filter(({ x }) => x <= sun.x),
-          sun,
-        ])}
-        fill="none"
-        stroke={colors.gold}
-        strokeWidth={2.5}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-      {listOccurrences([day]).map(({ prayer, time }) => (
-        <Circle
-          key={prayer}
-          {...scalePoint(path.getPoint(time.getTime()))}
-          r={4}
-          fill={time > lastPassedTime ? colors.onDark : colors.gold}
+    <View aria-hidden style={{ aspectRatio: WIDTH / height }}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${height}`}>
+        <Line
+          x1={8}
+          x2={WIDTH - 8}
+          y1={horizonY}
+          y2={horizonY}
+          stroke={colors.onDark}
+          strokeOpacity={0.25}
         />
-      ))}
-      <Circle
-        {...scalePoint(sun)}
-        r={isSunUp ? HALO_RADIUS : 11}
-        fill={colors.goldOnDark}
-        fillOpacity={0.22}
-      />
-      <Circle
-        {...scalePoint(sun)}
-        r={isSunUp ? 9 : 6}
-        fill={colors.goldOnDark}
-      />
-    </Svg></View>
+        <Polyline
+          points={formatPoints([
+            sun,
+            ...path.points.filter(({ x }) => x >= sun.x),
+          ])}
+          fill="none"
+          stroke={colors.onDark}
+          strokeOpacity={0.5}
+          strokeWidth={1.5}
+          strokeDasharray="3 4"
+        />
+        <Polyline
+          points={formatPoints([
+            ...path.points.filter(({ x }) => x <= sun.x),
+            sun,
+          ])}
+          fill="none"
+          stroke={colors.gold}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+        {listOccurrences([day]).map(({ prayer, time }) => (
+          <Circle
+            key={prayer}
+            {...scalePoint(path.getPoint(time.getTime()))}
+            r={4}
+            fill={time > lastPassedTime ? colors.onDark : colors.gold}
+          />
+        ))}
+        <Circle
+          {...scalePoint(sun)}
+          r={isSunUp ? HALO_RADIUS : 11}
+          fill={colors.goldOnDark}
+          fillOpacity={0.22}
+        />
+        <Circle
+          {...scalePoint(sun)}
+          r={isSunUp ? 9 : 6}
+          fill={colors.goldOnDark}
+        />
+      </Svg>
+    </View>
   );
 }

@@ -26,7 +26,8 @@ export function ArabicText({
   ...props
 }: ArabicTextProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const scale = props.allowFontScaling === false ? 1 : Math.min(fontScale, MAX_FONT_SCALE);
+  const scale =
+    props.allowFontScaling === false ? 1 : Math.min(fontScale, MAX_FONT_SCALE);
   const padding = Math.ceil(size * scale * PADDING_RATIOS[script]);
   return (
     <Text

@@ -52,16 +52,15 @@ export function Cover({
         { width, height, borderRadius: radius, backgroundColor: gradient[0] },
       ]}
     >
-      
-          <PatternBackground
-            gradient={gradient}
-            tileSize={Math.min(64, Math.round(height / 3))}
-            patternOpacity={0.14}
-          />
-          <Star size={starSize} fill={gradient[1]} stroke={colors.gold}>
-            {symbol}
-          </Star>
-        
+      <PatternBackground
+        gradient={gradient}
+        tileSize={Math.min(64, Math.round(height / 3))}
+        patternOpacity={0.14}
+      />
+      <Star size={starSize} fill={gradient[1]} stroke={colors.gold}>
+        {symbol}
+      </Star>
+
       {children}
     </View>
   );

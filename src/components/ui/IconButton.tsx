@@ -25,6 +25,7 @@ interface IconButtonProps {
   size?: number;
   iconSize?: number;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -36,12 +37,14 @@ export function IconButton({
   size = MIN_TOUCH_SIZE,
   iconSize = size / 2,
   isDisabled = false,
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   const { fill, border } = VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[
         styles.button,

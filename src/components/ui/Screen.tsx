@@ -52,11 +52,11 @@ export function Screen({
     // An edge-to-edge Android window does not resize for the keyboard, so both systems need the padding.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <FocusedStatusBar isOnDark={hasDarkTop} />
-        {background}
-        <View style={[styles.content, padding]}>
-          {children}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
+      {background}
+      <View style={[styles.content, padding]}>
+        {children}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
     </KeyboardAvoidingView>
   );
 }

@@ -1,7 +1,6 @@
 import { useId, useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  Pressable,
   ScrollView,
   StyleSheet,
   View,
@@ -12,6 +11,7 @@ import { t } from '../../i18n';
 import { ANIMATION_DURATION_MS, colors, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { PresentedSheet, useCanPresent } from './sheetPresentation';
+import { Touchable } from './Touchable';
 import { useReducedMotion } from './useReducedMotion';
 
 export interface SheetVisibilityProps {
@@ -62,8 +62,7 @@ function SheetModal({
       backdropTransitionOutTiming={1}
       backdropOpacity={1}
       customBackdrop={
-        <Pressable
-          role="button"
+        <Touchable
           aria-label={t('common.close')}
           onPress={onClose}
           style={styles.backdrop}

@@ -13,22 +13,27 @@ interface StarProps {
 }
 
 /** Oulfa's eight-point star, with `children` centred on it. */
-export function Star({ size, fill = 'none', stroke, children }: StarProps): ReactElement {
+export function Star({
+  size,
+  fill = 'none',
+  stroke,
+  children,
+}: StarProps): ReactElement {
   return (
     <View style={[styles.star, { width: size, height: size }]}>
-        <Svg
-      width={size}
-      height={size}
-      viewBox="0 0 100 100"
-      style={StyleSheet.absoluteFill}
-    >
-      <Path
-        d={STAR_PATH}
-        fill={fill}
-        stroke={stroke}
-        strokeWidth={100 / size}
-      />
-    </Svg>
+      <Svg
+        width={size}
+        height={size}
+        viewBox="0 0 100 100"
+        style={StyleSheet.absoluteFill}
+      >
+        <Path
+          d={STAR_PATH}
+          fill={fill}
+          stroke={stroke}
+          strokeWidth={100 / size}
+        />
+      </Svg>
       {children}
     </View>
   );

@@ -28,6 +28,7 @@ export function Stepper({
       <IconButton
         icon="minus"
         color="primary"
+        isRepeatable
         label={t('common.decrease', { label })}
         isDisabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
@@ -43,6 +44,7 @@ export function Stepper({
       <IconButton
         icon="plus"
         color="primary"
+        isRepeatable
         label={t('common.increase', { label })}
         isDisabled={value >= max}
         onPress={() => onChange(Math.min(max, value + step))}

@@ -3,7 +3,12 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, type ReactElement, type RefObject } from 'react';
+import {
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import { screenStyles } from './ScreenBody';
 
 /** FlashList's default would leave a row that is added at the top above the viewport. */

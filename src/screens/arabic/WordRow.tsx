@@ -26,9 +26,7 @@ export function WordRow({ list, word }: WordRowProps): ReactElement {
           textAr={word.textAr}
         />
       </View>
-      {track && (
-          <PlayButton track={track} variant="plain" />
-      )}
+      {track && <PlayButton track={track} variant="plain" />}
     </View>
   );
 }

@@ -34,11 +34,11 @@ export function BookmarkRow({
         <ArtworkCover artwork={artwork} height={52} radius={radii.field} />
       }
       action={
-          <BookmarkButton
-            targetType={targetType}
-            targetId={targetId}
-            title={title}
-          />
+        <BookmarkButton
+          targetType={targetType}
+          targetId={targetId}
+          title={title}
+        />
       }
       onPress={open}
     />

@@ -13,7 +13,7 @@ import {
   ScreenHeader,
   SectionHeader,
   Sheet,
-  } from '../../components/ui';
+} from '../../components/ui';
 import { listUpcomingOccurrences } from '../../domain/calendar/eventOccurrences';
 import { getMonthStart } from '../../domain/calendar/monthGrid';
 import type { IsoDate } from '../../domain/time/isoDate';
@@ -92,14 +92,15 @@ export function CalendarScreen(): ReactElement {
               />
             ) : (
               <ListGroup>
-                {listUpcomingOccurrences(events, today, offsetDays)
-                  .map((occurrence) => (
+                {listUpcomingOccurrences(events, today, offsetDays).map(
+                  (occurrence) => (
                     <OccurrenceRow
                       key={occurrence.event.id}
                       occurrence={occurrence}
                       today={today}
                     />
-                  ))}
+                  ),
+                )}
               </ListGroup>
             )
           }

@@ -54,6 +54,7 @@ export function MonthCard({
       <View style={styles.header}>
         <IconButton
           icon="chevron-left"
+          isRepeatable
           variant="plain"
           color="text"
           label={t('calendar.previousMonth')}
@@ -69,6 +70,7 @@ export function MonthCard({
         </View>
         <IconButton
           icon="chevron-right"
+          isRepeatable
           variant="plain"
           color="text"
           label={t('calendar.nextMonth')}

@@ -88,7 +88,7 @@ export function DownloadsScreen({
       <ScreenHeader title={t('downloads.title')} action={<RemoveAllButton />} />
       <VirtualList
         data={rows}
-getItemType={(row) => row.type}
+        getItemType={(row) => row.type}
         renderItem={renderRow}
         keyExtractor={(row) => `${row.type}:${row.id}`}
         ListHeaderComponent={

@@ -15,9 +15,9 @@ export function GlossaryList({
   return (
     <VirtualList
       data={rows}
-scrollResetKey={String(extraData)}
-keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
-getItemType={(row) => typeof row}
+      scrollResetKey={String(extraData)}
+      keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+      getItemType={(row) => typeof row}
       renderItem={({ item, index }) =>
         typeof item === 'string' ? (
           <AppText

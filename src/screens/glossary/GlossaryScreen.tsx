@@ -41,7 +41,12 @@ function GlossarySearch({ terms }: { terms: GlossaryTerm[] }): ReactElement {
             onChangeText={setQuery}
           />
           {!isSearching && (
-            <FilterChips label={t('glossary.index')} options={[{ value: undefined, label: t('common.all') }, ...initials.map((value) => ({ value, label: value }))]}
+            <FilterChips
+              label={t('glossary.index')}
+              options={[
+                { value: undefined, label: t('common.all') },
+                ...initials.map((value) => ({ value, label: value })),
+              ]}
               value={initial}
               onChange={setInitial}
             />

@@ -19,9 +19,7 @@ export const GuideRow = memo(function GuideRow({
       subtitle={formatGuideCaption(item)}
       leading={<ArtworkCover artwork={getGuideArtwork(item)} height={60} />}
       action={
-        item.type === 'audio' && (
-            <PlayButton track={createGuideTrack(item)} />
-        )
+        item.type === 'audio' && <PlayButton track={createGuideTrack(item)} />
       }
       onPress={useOpenGuideItem(item.id)}
     />

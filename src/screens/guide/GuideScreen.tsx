@@ -93,9 +93,9 @@ export function GuideScreen(): ReactElement {
       </View>
       <VirtualList
         data={items}
-scrollResetKey={JSON.stringify([searchText, selection])}
-keyExtractor={({ id }) => id}
-getItemType={(item) => item.type}
+        scrollResetKey={JSON.stringify([searchText, selection])}
+        keyExtractor={({ id }) => id}
+        getItemType={(item) => item.type}
         renderItem={({ item, index }) => (
           <GuideListItem
             item={item}

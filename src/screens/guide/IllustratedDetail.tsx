@@ -9,7 +9,7 @@ import {
   ListRow,
   ScreenBody,
   SectionHeader,
-  } from '../../components/ui';
+} from '../../components/ui';
 import { usePrefetchImages } from '../../hooks/useCachedImage';
 import { t } from '../../i18n';
 import type { IllustratedGuide } from '../../services/queries/guideQueries';

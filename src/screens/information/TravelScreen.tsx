@@ -40,8 +40,8 @@ export function TravelScreen({
       </View>
       <VirtualList
         data={countries}
-scrollResetKey={searchTerm}
-keyExtractor={({ code }) => code}
+        scrollResetKey={searchTerm}
+        keyExtractor={({ code }) => code}
         renderItem={({ item, index }) => (
           <ListGroupItem
             isFirst={index === 0}

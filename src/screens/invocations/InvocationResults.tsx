@@ -50,8 +50,8 @@ export function InvocationResults({
   return (
     <VirtualList
       data={results}
-scrollResetKey={searchText}
-keyExtractor={({ invocation }) => invocation.id}
+      scrollResetKey={searchText}
+      keyExtractor={({ invocation }) => invocation.id}
       renderItem={({ item, index }) => (
         <ResultRow
           {...item}

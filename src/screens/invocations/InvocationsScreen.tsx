@@ -32,7 +32,10 @@ function createInvocationFilter(occasions: Occasion[] = []) {
 export function InvocationsScreen(): ReactElement {
   const query = useOccasions();
   const [searchText, setSearchText] = useState('');
-  const filterInvocations = useMemo(() => createInvocationFilter(query.data), [query.data]);
+  const filterInvocations = useMemo(
+    () => createInvocationFilter(query.data),
+    [query.data],
+  );
   const isSearching = searchText.trim() !== '';
   const title = t('invocations.title');
   if (!query.data?.length) {
@@ -48,7 +51,14 @@ export function InvocationsScreen(): ReactElement {
           onChangeText={setSearchText}
         />
       </View>
-      {isSearching ? <InvocationResults searchText={searchText} results={filterInvocations(searchText)} /> : <OccasionGroups occasions={query.data} />}
-</Screen>
+      {isSearching ? (
+        <InvocationResults
+          searchText={searchText}
+          results={filterInvocations(searchText)}
+        />
+      ) : (
+        <OccasionGroups occasions={query.data} />
+      )}
+    </Screen>
   );
 }

@@ -8,7 +8,7 @@ import {
   ScreenBody,
   SectionHeader,
   Star,
-  } from '../../components/ui';
+} from '../../components/ui';
 import { t } from '../../i18n';
 import type { Occasion } from '../../services/queries/invocationQueries';
 import { tints } from '../../theme';

@@ -23,6 +23,7 @@ export function RepeatCounter({
     <View style={styles.counter}>
       <Touchable
         aria-label={t('invocations.counter.label', { title, count, total })}
+        isRepeatable
         disabled={isDone}
         onPress={() => onCountChange(count + 1)}
         style={[styles.button, isDone && styles.doneButton]}

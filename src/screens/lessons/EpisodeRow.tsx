@@ -32,15 +32,15 @@ export const EpisodeRow = memo(function EpisodeRow({
       onPress={usePlayEpisode({ series, episode })}
       actions={
         <>
-            <DownloadButton requests={[track.download]} title={title} />
+          <DownloadButton requests={[track.download]} title={title} />
           {onOpenMenu && (
             <View style={styles.menu}>
-                <IconButton
-                  icon="dots-vertical"
-                  variant="plain"
-                  label={t('lessons.menu.open', { title })}
-                  onPress={() => onOpenMenu(episode)}
-                />
+              <IconButton
+                icon="dots-vertical"
+                variant="plain"
+                label={t('lessons.menu.open', { title })}
+                onPress={() => onOpenMenu(episode)}
+              />
             </View>
           )}
         </>

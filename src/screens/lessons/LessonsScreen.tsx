@@ -109,9 +109,9 @@ export function LessonsScreen(): ReactElement {
       />
       <VirtualList
         data={rows}
-scrollResetKey={searchText}
-keyExtractor={getRowKey}
-getItemType={(row) => (Array.isArray(row) ? 'series' : 'episode')}
+        scrollResetKey={searchText}
+        keyExtractor={getRowKey}
+        getItemType={(row) => (Array.isArray(row) ? 'series' : 'episode')}
         renderItem={renderRow}
         keyboardDismissMode="on-drag"
         ListHeaderComponent={

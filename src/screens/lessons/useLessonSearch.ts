@@ -40,17 +40,20 @@ function createEpisodeSearch(allSeries: LessonSeriesDetail[]) {
 }
 
 /** Returns the matching series, two per row, then during a search the matching episodes. */
-type LessonSearch = (
-  filter: SeriesFilter,
-  searchText: string,
-) => LessonRow[];
+type LessonSearch = (filter: SeriesFilter, searchText: string) => LessonRow[];
 
 export function useLessonSearch(): LessonSearch {
   const { data: seriesList } = useSeriesList();
   const seriesDetails = useAllSeriesDetails();
   const downloads = useCompletedDownloads();
-  const searchSeries = useMemo(() => createSeriesSearch(seriesList), [seriesList]);
-  const searchEpisodes = useMemo(() => createEpisodeSearch(seriesDetails), [seriesDetails]);
+  const searchSeries = useMemo(
+    () => createSeriesSearch(seriesList),
+    [seriesList],
+  );
+  const searchEpisodes = useMemo(
+    () => createEpisodeSearch(seriesDetails),
+    [seriesDetails],
+  );
 
   return useCallback(
     (filter, searchText) => {
@@ -61,9 +64,7 @@ export function useLessonSearch(): LessonSearch {
           ? groupIds.has(getSeriesGroupId(series.id))
           : filter === 'all' || filter === series.teacherRole;
 
-      const foundSeries = isSearching
-        ? searchSeries(searchText)
-        : seriesList;
+      const foundSeries = isSearching ? searchSeries(searchText) : seriesList;
       const foundEpisodes = isSearching ? searchEpisodes(searchText) : [];
       const matchingSeries = (foundSeries ?? []).filter(matchesFilter);
       const matchingEpisodes = foundEpisodes.filter(({ series }) =>

@@ -24,10 +24,16 @@ export function NameGrid({
   const listRef = useRef<FlashListRef<Pair<DivineName>>>(null);
   const animated = !useReducedMotion();
   const rows = listPairs(names);
-  const playingIndex = rows.findIndex((row) => row.some((name) => name?.id === playingId));
+  const playingIndex = rows.findIndex((row) =>
+    row.some((name) => name?.id === playingId),
+  );
   useEffect(() => {
     if (playingIndex === -1) return;
-    void listRef.current?.scrollToIndex({ index: playingIndex, viewPosition: 0.5, animated });
+    void listRef.current?.scrollToIndex({
+      index: playingIndex,
+      viewPosition: 0.5,
+      animated,
+    });
   }, [animated, playingIndex]);
 
   function renderTile(name: DivineName): ReactElement {
@@ -37,9 +43,9 @@ export function NameGrid({
   return (
     <VirtualList
       ref={listRef}
-data={rows}
-scrollResetKey={searchText}
-keyExtractor={([left]) => left.id}
+      data={rows}
+      scrollResetKey={searchText}
+      keyExtractor={([left]) => left.id}
       renderItem={({ item: [left, right] }) => (
         <View style={styles.row}>
           {renderTile(left)}

@@ -62,7 +62,7 @@ export function NewsFeedScreen(): ReactElement {
       </View>
       <VirtualList
         scrollResetKey={category}
-getItemType={(_item, index) => (index === 0 ? 'featured' : 'row')}
+        getItemType={(_item, index) => (index === 0 ? 'featured' : 'row')}
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item, index }) =>

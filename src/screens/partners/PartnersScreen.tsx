@@ -8,7 +8,7 @@ import {
   ListSkeleton,
   Screen,
   ScreenBody,
-  } from '../../components/ui';
+} from '../../components/ui';
 import { usePartnerRequests, usePartners } from '../../hooks/usePartners';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { t } from '../../i18n';
@@ -44,20 +44,17 @@ export function PartnersScreen(): ReactElement {
                 message={t('partners.empty.message')}
               />
             ) : (
-              partners
-                .map((partner) => (
-                  <LinkCard
-                    key={partner.id}
-                    leading={
-                      <PartnerCover partner={partner} size={COVER_SIZE} />
-                    }
-                    title={partner.name}
-                    subtitle={partner.summary}
-                    onPress={() =>
-                      navigation.navigate('Partner', { id: partner.id })
-                    }
-                  />
-                ))
+              partners.map((partner) => (
+                <LinkCard
+                  key={partner.id}
+                  leading={<PartnerCover partner={partner} size={COVER_SIZE} />}
+                  title={partner.name}
+                  subtitle={partner.summary}
+                  onPress={() =>
+                    navigation.navigate('Partner', { id: partner.id })
+                  }
+                />
+              ))
             )
           }
         </QueryView>

@@ -10,7 +10,12 @@ import {
   SKIP_FORWARD_SEC,
 } from '../../platform/audioPlayer';
 
-const BUTTON_PROPS = { variant: 'plain', color: 'onDark', size: 48 } as const;
+const BUTTON_PROPS = {
+  variant: 'plain',
+  color: 'onDark',
+  size: 48,
+  isRepeatable: true,
+} as const;
 
 export function TransportControls(): ReactElement {
   const { player } = useServices();

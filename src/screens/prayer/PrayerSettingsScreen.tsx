@@ -73,9 +73,9 @@ export function PrayerSettingsScreen({
           </ListGroup>
         </View>
         <ReminderSettings />
-          <CorrectionSettings />
-          <SectionHeader title={t('calendar.offset.title')} />
-          <HijriOffsetSetting />
+        <CorrectionSettings />
+        <SectionHeader title={t('calendar.offset.title')} />
+        <HijriOffsetSetting />
       </ScreenBody>
     </Screen>
   );

@@ -1,11 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  AppText,
-  ArabicText,
-  Icon,
-  Touchable,
-} from '../../components/ui';
+import { AppText, ArabicText, Icon, Touchable } from '../../components/ui';
 import type { PrayerName } from '../../domain/prayer/prayer';
 import {
   isAfterMidnight,
@@ -86,18 +81,18 @@ export function PrayerTimeRow({
           {text}
         </AppText>
       </View>
-        <Touchable
-          role="switch"
-          aria-label={t('prayer.settings.reminderSwitch', { name })}
-          aria-checked={reminder.isOn}
-          onPress={() => reminder.onChange(!reminder.isOn)}
-          style={styles.bell}
-        >
-          <Icon
-            name={reminder.isOn ? 'bell-ring' : 'bell-off-outline'}
-            color={reminder.isOn ? colors.primary : colors.borderStrong}
-          />
-        </Touchable>
+      <Touchable
+        role="switch"
+        aria-label={t('prayer.settings.reminderSwitch', { name })}
+        aria-checked={reminder.isOn}
+        onPress={() => reminder.onChange(!reminder.isOn)}
+        style={styles.bell}
+      >
+        <Icon
+          name={reminder.isOn ? 'bell-ring' : 'bell-off-outline'}
+          color={reminder.isOn ? colors.primary : colors.borderStrong}
+        />
+      </Touchable>
     </View>
   );
 }

@@ -1,9 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import {
-  ListGroupItem,
-  screenStyles,
-  } from '../../components/ui';
+import { ListGroupItem, screenStyles } from '../../components/ui';
 import type { PrayerParameters } from '../../domain/prayer/calculatePrayerTimes';
 import {
   listPrayerDays,

@@ -24,8 +24,8 @@ export function SurahList({
   return (
     <VirtualList
       data={matches}
-scrollResetKey={searchText}
-keyExtractor={({ surah, verse }) => `${surah.number}:${verse}`}
+      scrollResetKey={searchText}
+      keyExtractor={({ surah, verse }) => `${surah.number}:${verse}`}
       renderItem={({ item, index }) => (
         <SurahRow
           {...item}

@@ -1,11 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  Notice,
-  screenStyles,
-} from '../../components/ui';
+import { Button, Notice, screenStyles } from '../../components/ui';
 import { useLocalUri } from '../../hooks/useDownloads';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { t } from '../../i18n';
@@ -74,9 +70,7 @@ export function SurahReader({
         ListHeaderComponent={
           <SurahHeading surah={surah} recitation={recitation} />
         }
-        ListFooterComponent={
-            <SurahFooter surah={surah} />
-        }
+        ListFooterComponent={<SurahFooter surah={surah} />}
         contentContainerStyle={[screenStyles.listContent, styles.list]}
       />
       {scroll.isRecitedVerseHidden && (

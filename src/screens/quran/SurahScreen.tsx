@@ -64,12 +64,12 @@ function ExistingSurah({
         action={<DisplayButton />}
       />
       {surah && (
-          <SurahReader
-// A link that arrives while the screen is open changes only its parameters.
-key={`${number}:${verse}`}
-            surah={surah}
-            initialVerse={parseOrdinal(verse, surah.verseCount) ?? 1}
-          />
+        <SurahReader
+          // A link that arrives while the screen is open changes only its parameters.
+          key={`${number}:${verse}`}
+          surah={surah}
+          initialVerse={parseOrdinal(verse, surah.verseCount) ?? 1}
+        />
       )}
       {/* A file is read within a few frames, during which a skeleton would only flash. */}
       {!surah && !query.isReadingFile && (

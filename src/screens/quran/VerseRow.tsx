@@ -49,21 +49,21 @@ export const VerseRow = memo(function VerseRow({
             <NumberStar number={number} />
           </View>
           <View style={styles.spacer} />
-            {track && (
-              <PlayButton
-                track={track}
-                variant="plain"
-                onPlay={() => onPlay(number)}
-              />
-            )}
-            <BookmarkButton targetType="verse" targetId={id} title={title} />
-            <IconButton
-              icon="share-variant-outline"
+          {track && (
+            <PlayButton
+              track={track}
               variant="plain"
-              iconSize={20}
-              label={t('quran.shareVerse', { number })}
-              onPress={shareVerse}
+              onPlay={() => onPlay(number)}
             />
+          )}
+          <BookmarkButton targetType="verse" targetId={id} title={title} />
+          <IconButton
+            icon="share-variant-outline"
+            variant="plain"
+            iconSize={20}
+            label={t('quran.shareVerse', { number })}
+            onPress={shareVerse}
+          />
         </View>
         <VerseText textAr={textAr} textFr={textFr} />
       </View>

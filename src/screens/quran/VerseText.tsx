@@ -29,11 +29,7 @@ export function VerseText({
   const { fontSize, lineHeight } = textVariants.reading;
   return (
     <View>
-      <ArabicText
-        script="quran"
-        size={arabicSize}
-        align={align}
-      >
+      <ArabicText script="quran" size={arabicSize} align={align}>
         {textAr.replace(SPACE_BEFORE_PAUSE_MARK, '\u00a0')}
       </ArabicText>
       {hasTranslation && textFr ? (

@@ -1,0 +1,27 @@
+import type { GestureResponderEvent } from 'react-native';
+
+/** From one release to the next: 300 ms between the taps, and the second tap's own duration. */
+const DOUBLE_TAP_INTERVAL_MS = 400;
+/** In points. Smaller than the distance between the centres of two controls. */
+const DOUBLE_TAP_RADIUS = 24;
+
+export interface Tap {
+  x: number;
+  y: number;
+  timeMs: number;
+}
+
+/** Null for a keyboard or a screen reader, which activate a control without a position. */
+export function toTap(event: GestureResponderEvent | undefined): Tap | null {
+  if (!event?.nativeEvent.pageX && !event?.nativeEvent.pageY) return null;
+  const { pageX, pageY, timestamp } = event.nativeEvent;
+  // The touch's own time, since rendering the next screen delays the second handler.
+  return { x: pageX, y: pageY, timeMs: timestamp ?? event.timeStamp };
+}
+
+export function isDoubleTap(previous: Tap, tap: Tap): boolean {
+  return (
+    Math.abs(tap.timeMs - previous.timeMs) < DOUBLE_TAP_INTERVAL_MS &&
+    Math.hypot(tap.x - previous.x, tap.y - previous.y) < DOUBLE_TAP_RADIUS
+  );
+}
