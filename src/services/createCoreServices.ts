@@ -2,7 +2,6 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { AxiosAdapter } from 'axios';
 import { t } from '../i18n';
 import type { PlatformAdapters } from '../platform/PlatformAdapters';
-import { listBackupKeys } from '../store/backups';
 import {
   createConnectionStore,
   type ConnectionStore,
@@ -58,12 +57,6 @@ export function createCoreServices(
 
   const storeContext: StoreContext = {
     storage: adapters.storage,
-    backupKeys: listBackupKeys(adapters.storage, 'store:').catch(
-      (error: unknown) => {
-        reportError(error);
-        return [];
-      },
-    ),
     trackLoading: (loaded) =>
       void loadingPromises.push(loaded.catch(reportError)),
     onReadError: reportError,

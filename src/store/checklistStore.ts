@@ -16,7 +16,9 @@ export function createChecklistStore(context: StoreContext): ChecklistStore {
     name: 'checklists',
     version: 1,
     initialState: { checkedKeys: {} },
-    isValid: (state) => Object.values(state.checkedKeys).every(Array.isArray),
+    validators: {
+      checkedKeys: (keys) => Object.values(keys).every(Array.isArray),
+    },
   });
 }
 

@@ -4,7 +4,6 @@ import { createPersistedStore } from './createPersistedStore';
 function createNotesStore(storage, options = {}) {
   const context = {
     storage,
-    backupKeys: Promise.resolve([]),
     onReadError: jest.fn(),
     onWriteError: jest.fn(),
     trackLoading: jest.fn(),
@@ -71,6 +70,24 @@ describe.each([
     const backupKey = keys.find((key) => key.startsWith('backup:store:notes'));
     expect(await storage.getItem(backupKey)).toBe(serialized);
   });
+});
+
+it.each([
+  [7, 'notes must be of type array, received number'],
+  [['secret'], 'notes has an invalid value'],
+])('names the field when notes is %j', async (notes, reason) => {
+  const storage = createMemoryStorage({
+    'store:notes': JSON.stringify({ version: 2, state: { notes } }),
+  });
+
+  const { store, context } = createNotesStore(storage, {
+    validators: { notes: (value) => value.length === 0 },
+  });
+  await store.loaded;
+
+  expect(context.onReadError).toHaveBeenCalledWith(
+    new Error(`store:notes was backed up as unreadable: ${reason}`),
+  );
 });
 
 it('does not overwrite an entry that it failed to read', async () => {

@@ -1,12 +1,11 @@
+import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand';
 import { getTypeName } from '../domain/storage/hasFields';
 import type { KeyValueStorage } from '../platform/keyValueStorage';
-import { getOriginalKey, moveFromBackup, moveToBackup } from './backups';
+import { moveToBackup } from './backups';
 
 export interface StoreContext {
   storage: KeyValueStorage;
-  /** The stores' backups, newest first. They are listed once at launch, for all stores. */
-  backupKeys: Promise<string[]>;
   onReadError: (error: unknown) => void;
   onWriteError: (error: unknown) => void;
   /** Makes the app wait for `loaded` before it renders or runs a refresh task. */
@@ -19,10 +18,10 @@ interface PersistedStoreOptions<State> {
   version: number;
   initialState: State;
   migrate?: (storedState: unknown, storedVersion: number) => State;
-  /** Checks what the comparison with the types of `initialState` cannot: nullable and nested fields. */
-  isValid?: (state: State) => boolean;
-  /** False for a state that is only correct together with that of other stores. */
-  isRestorable?: boolean;
+  /** By field, what the comparison with the types of `initialState` cannot check: nullable and nested values. */
+  validators?: NoInfer<{
+    [Field in keyof State]?: (value: State[Field]) => boolean;
+  }>;
 }
 
 export interface PersistedStore<State> extends StoreApi<State> {
@@ -32,61 +31,44 @@ export interface PersistedStore<State> extends StoreApi<State> {
   flush(): Promise<void>;
 }
 
-interface StoredEntry<State> {
-  /** The format that the entry was written in. `state` is in the current one. */
-  version: number;
-  state: State;
+/** Its message names a version or a field and never quotes stored text, so it can be reported. */
+class FormatError extends Error {}
+
+function validateState<State extends object>(
+  state: State,
+  { initialState, validators }: PersistedStoreOptions<State>,
+): void {
+  for (const field of Object.keys(initialState) as (keyof State & string)[]) {
+    const expectedType = getTypeName(initialState[field]);
+    const type = getTypeName(state[field]);
+    if (expectedType !== 'null' && type !== expectedType) {
+      throw new FormatError(
+        `${field} must be of type ${expectedType}, received ${type}`,
+      );
+    }
+    if (validators?.[field]?.(state[field]) === false) {
+      throw new FormatError(`${field} has an invalid value`);
+    }
+  }
 }
 
-function parseEntry<State extends object>(
+function parseState<State extends object>(
   serialized: string,
-  { version, initialState, migrate, isValid }: PersistedStoreOptions<State>,
-): StoredEntry<State> {
-  const stored = JSON.parse(serialized) as StoredEntry<State>;
+  options: PersistedStoreOptions<State>,
+): State {
+  const { version, migrate } = options;
+  const stored = JSON.parse(serialized) as { version: number; state: State };
   const canMigrate = migrate && stored.version < version;
   if (stored.version !== version && !canMigrate) {
-    throw new Error(`version must be ${version}, received ${stored.version}`);
+    throw new FormatError(
+      `version must be ${version}, received ${stored.version}`,
+    );
   }
   const state = canMigrate
     ? migrate(stored.state, stored.version)
     : stored.state;
-  const hasExpectedTypes = Object.entries(initialState).every(
-    ([key, initialValue]) =>
-      initialValue === null ||
-      getTypeName(state[key as keyof State]) === getTypeName(initialValue),
-  );
-  if (!hasExpectedTypes || isValid?.(state) === false) {
-    throw new Error('state does not have the expected shape');
-  }
-  return { version: stored.version, state };
-}
-
-/** Null when the entry is unreadable. The error is dropped because it can quote stored user text. */
-function tryParseEntry<State extends object>(
-  serialized: string,
-  options: PersistedStoreOptions<State>,
-): StoredEntry<State> | null {
-  try {
-    return parseEntry(serialized, options);
-  } catch {
-    return null;
-  }
-}
-
-/**
- * True when `entry` holds nothing that the user made. An initial state in the format of `backup`
- * is not replaced: it was written after the update, so the user may have chosen it.
- */
-function isReplaceable<State>(
-  entry: StoredEntry<State> | null,
-  backup: StoredEntry<State>,
-  initialState: State,
-): boolean {
-  if (!entry) return true;
-  return (
-    entry.version < backup.version &&
-    JSON.stringify(entry.state) === JSON.stringify(initialState)
-  );
+  validateState(state, options);
+  return state;
 }
 
 /**
@@ -94,46 +76,30 @@ function isReplaceable<State>(
  * because it overwrites unreadable data and cannot tell a caller that a write has finished.
  */
 export function createPersistedStore<State extends object>(
-  {
-    storage,
-    backupKeys,
-    onReadError,
-    onWriteError,
-    trackLoading,
-  }: StoreContext,
+  { storage, onReadError, onWriteError, trackLoading }: StoreContext,
   options: PersistedStoreOptions<State>,
 ): PersistedStore<State> {
   const store = createStore<State>(() => options.initialState);
   const key = `store:${options.name}`;
+  const runInOrder = pLimit(1);
   let savedState: State | undefined;
   let isWritable = false;
 
-  /** Puts the latest backup in place of `entry`, if it is readable and that loses nothing. */
-  async function restoreBackup(
-    entry: StoredEntry<State> | null,
-  ): Promise<void> {
-    const backupKey = (await backupKeys).find(
-      (candidate) => getOriginalKey(candidate) === key,
-    );
-    if (!backupKey) return;
-    const serialized = (await storage.getItem(backupKey)) ?? '';
-    const backup = tryParseEntry(serialized, options);
-    if (!backup || !isReplaceable(entry, backup, options.initialState)) return;
-    savedState = backup.state;
-    await moveFromBackup(storage, backupKey, serialized);
+  async function parseOrBackUp(serialized: string): Promise<State | undefined> {
+    try {
+      return parseState(serialized, options);
+    } catch (error) {
+      await moveToBackup(storage, key, serialized);
+      const reason =
+        error instanceof FormatError ? error.message : 'malformed entry';
+      onReadError(new Error(`${key} was backed up as unreadable: ${reason}`));
+      return undefined;
+    }
   }
 
   async function loadState(): Promise<void> {
     const serialized = await storage.getItem(key);
-    const entry =
-      serialized === null ? null : tryParseEntry(serialized, options);
-    savedState = entry?.state;
-    if (serialized !== null && !entry) {
-      await moveToBackup(storage, key, serialized);
-      onReadError(new Error(`${key} is unreadable and was backed up`));
-    } else if (options.isRestorable !== false) {
-      await restoreBackup(entry).catch(onReadError);
-    }
+    if (serialized !== null) savedState = await parseOrBackUp(serialized);
     isWritable = true;
     if (savedState) store.setState(savedState, true);
   }
@@ -151,13 +117,8 @@ export function createPersistedStore<State extends object>(
     savedState = state;
   }
 
-  const loaded = loadState().catch(onReadError);
-  let lastWrite = loaded;
-
-  function flush(): Promise<void> {
-    lastWrite = lastWrite.then(writeState, writeState);
-    return lastWrite;
-  }
+  const loaded = runInOrder(loadState).catch(onReadError);
+  const flush = (): Promise<void> => runInOrder(writeState);
 
   trackLoading(loaded);
   store.subscribe(() => void flush().catch(onWriteError));

@@ -18,7 +18,8 @@ export function createDeviceStore(context: StoreContext): DeviceStore {
     name: 'device',
     version: 1,
     initialState: { id: uuid.v4(), pushCursor: null },
-    isValid: ({ pushCursor }) =>
-      pushCursor === null || Number.isInteger(pushCursor),
+    validators: {
+      pushCursor: (cursor) => cursor === null || Number.isInteger(cursor),
+    },
   });
 }

@@ -31,21 +31,19 @@ export interface OutboxItem<Payload = unknown> {
 
 export type OutboxStore = PersistedStore<{ items: OutboxItem[] }>;
 
+function isValidItem(item: OutboxItem): boolean {
+  return (
+    hasFields(item, { id: 'string', ownerId: 'string', createdAt: 'string' }) &&
+    Boolean(item.payload)
+  );
+}
+
 export function createOutboxStore(context: StoreContext): OutboxStore {
   return createPersistedStore(context, {
     name: 'outbox',
     version: 1,
     initialState: { items: [] as OutboxItem[] },
-    isValid: ({ items }) =>
-      items.every(
-        (item) =>
-          hasFields(item, {
-            id: 'string',
-            ownerId: 'string',
-
-            createdAt: 'string',
-          }) && Boolean(item.payload),
-      ),
+    validators: { items: (items) => items.every(isValidItem) },
   });
 }
 

@@ -30,6 +30,6 @@ export function createQueueStore(
     name: 'playerQueue',
     version: 1,
     initialState: { tracks: [], currentIndex: 0 },
-    isValid: ({ tracks }) => tracks.every(isValidTrack),
+    validators: { tracks: (tracks) => tracks.every(isValidTrack) },
   });
 }

@@ -2,7 +2,6 @@ import { CALCULATION_METHODS } from '../domain/prayer/calculationMethod';
 import { PRAYER_NAMES, type PrayerName } from '../domain/prayer/prayer';
 import {
   DEFAULT_PRAYER_SETTINGS,
-  getMethod,
   type PrayerSettings,
 } from '../domain/prayer/prayerSettings';
 import { isValidPlace } from '../domain/location/place';
@@ -14,16 +13,6 @@ import {
 
 export type PrayerSettingsStore = PersistedStore<PrayerSettings>;
 
-function isValidSettings(settings: PrayerSettings): boolean {
-  return (
-    (settings.place === null || isValidPlace(settings.place)) &&
-    CALCULATION_METHODS.includes(getMethod(settings)) &&
-    PRAYER_NAMES.every((prayer) =>
-      Number.isInteger(settings.corrections[prayer]),
-    )
-  );
-}
-
 export function createPrayerSettingsStore(
   context: StoreContext,
 ): PrayerSettingsStore {
@@ -31,7 +20,13 @@ export function createPrayerSettingsStore(
     name: 'prayerSettings',
     version: 1,
     initialState: DEFAULT_PRAYER_SETTINGS,
-    isValid: isValidSettings,
+    validators: {
+      place: (place) => place === null || isValidPlace(place),
+      chosenMethod: (method) =>
+        method === null || CALCULATION_METHODS.includes(method),
+      corrections: (corrections) =>
+        PRAYER_NAMES.every((prayer) => Number.isInteger(corrections[prayer])),
+    },
   });
 }
 

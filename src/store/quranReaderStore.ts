@@ -24,8 +24,10 @@ export function createQuranReaderStore(
       textScalePercent: 100,
       isTranslationVisible: true,
     },
-    isValid: ({ lastPosition }) =>
-      lastPosition === null ||
-      hasFields(lastPosition, { surah: 'number', verse: 'number' }),
+    validators: {
+      lastPosition: (lastPosition) =>
+        lastPosition === null ||
+        hasFields(lastPosition, { surah: 'number', verse: 'number' }),
+    },
   });
 }

@@ -40,14 +40,16 @@ export function createSessionStore(context: StoreContext): SessionStore {
       isDeviceLinked: false,
       pendingRemovals: {},
     },
-    isValid: ({ user }) =>
-      user === null ||
-      hasFields(user, {
-        id: 'string',
-        email: 'string',
-        displayName: 'string',
-        createdAt: 'string',
-      }),
+    validators: {
+      user: (user) =>
+        user === null ||
+        hasFields(user, {
+          id: 'string',
+          email: 'string',
+          displayName: 'string',
+          createdAt: 'string',
+        }),
+    },
   });
 }
 

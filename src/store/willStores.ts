@@ -25,7 +25,9 @@ function createMemberStore<Value>(
     name,
     version: 1,
     initialState: { byUserId: {} as Record<string, Value | undefined> },
-    isValid: ({ byUserId }) => Object.values(byUserId).every(isValidValue),
+    validators: {
+      byUserId: (values) => Object.values(values).every(isValidValue),
+    },
   });
 }
 

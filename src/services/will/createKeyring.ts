@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand';
 import {
   encodeRecoveryCode,
@@ -30,14 +31,8 @@ export function createKeyring({
   secureRandom,
 }: PlatformAdapters): Keyring {
   const store: Keyring['store'] = createStore(() => ({}));
-  let lastTask: Promise<unknown> = Promise.resolve();
-
-  /** Two concurrent read-modify-writes would drop a code. */
-  function runInOrder<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = lastTask.then(task, task);
-    lastTask = result;
-    return result;
-  }
+  // Two concurrent read-modify-writes would drop a code.
+  const runInOrder = pLimit(1);
 
   async function readCodes(userId: string): Promise<string[]> {
     const loadedCodes = store.getState()[userId];

@@ -68,9 +68,9 @@ export function createMemberRecords(context: StoreContext): MemberRecords {
     name: 'syncCursors',
     version: 1,
     initialState: { cursors: {} as Record<string, number> },
-    isValid: ({ cursors }) => Object.values(cursors).every(Number.isInteger),
-    // A restored cursor would skip the records of a shard that was not restored.
-    isRestorable: false,
+    validators: {
+      cursors: (cursors) => Object.values(cursors).every(Number.isInteger),
+    },
   });
   const shards = createRecordShards({
     ...context,

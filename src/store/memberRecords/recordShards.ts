@@ -50,7 +50,9 @@ export function createRecordShards(context: StoreContext): RecordShards {
       name: `memberRecords:${index}`,
       version: 1,
       initialState: { records: {} as Record<string, MemberRecord> },
-      isValid: ({ records }) => Object.values(records).every(isValidRecord),
+      validators: {
+        records: (records) => Object.values(records).every(isValidRecord),
+      },
     }),
   );
 
