@@ -9,7 +9,7 @@ import type { AddRoute } from './route.js';
 import { idParamsSchema } from './schemas.js';
 
 /** Rows are ordered by `position`, then by `id`. Positions may have gaps. */
-type OrderedTable = PgTable & { id: PgColumn; position: PgColumn };
+export type OrderedTable = PgTable & { id: PgColumn; position: PgColumn };
 
 interface MoveResource {
   /** Such as `/staff/lessons`. */
@@ -18,6 +18,18 @@ interface MoveResource {
   /** Rows that share this column's value form one list. Without it, the table is one list. */
   parentColumn?: PgColumn;
   cacheTopics: string[];
+}
+
+/** Numbers the rows from 1, in the order of `ids`. */
+export async function writePositions(
+  transaction: Database,
+  table: OrderedTable,
+  ids: string[],
+): Promise<void> {
+  await transaction.execute(sql`
+    update ${table} set position = ordered.position
+    from unnest(${sql.param(ids)}::uuid[]) with ordinality as ordered (id, position)
+    where ${table.id} = ordered.id`);
 }
 
 /** Registers `POST {path}/{id}/move`. It leaves versions unchanged, so open forms still save. */
@@ -54,10 +66,7 @@ export function registerMoveRoute(
           (listedId) => listedId !== id,
         );
         ids.splice(body.targetIndex, 0, id);
-        await transaction.execute(sql`
-          update ${table} set position = ordered.position
-          from unnest(${sql.param(ids)}::uuid[]) with ordinality as ordered (id, position)
-          where ${table.id} = ordered.id`);
+        await writePositions(transaction, table, ids);
         await invalidateCache(transaction, cacheTopics);
       }),
   });

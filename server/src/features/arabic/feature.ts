@@ -1,9 +1,6 @@
 import letters from '../../../content/arabic-letters.json' with { type: 'json' };
 import lists from '../../../content/vocabulary.json' with { type: 'json' };
-import {
-  insertNewItemGroups,
-  insertNewItems,
-} from '../content/insertNewItems.js';
+import { loadItemGroups, loadItems } from '../content/loadItems.js';
 import type { Feature } from '../feature.js';
 import { registerArabicRoutes } from './routes.js';
 import {
@@ -29,14 +26,15 @@ const vocabularyTargets = {
     table: vocabularyWords,
     namespace: 'vocabularyWord',
     schema: wordInputSchema,
+    listColumn: vocabularyWords.listId,
   },
 };
 
 export const arabicFeature: Feature = {
   registerRoutes: registerArabicRoutes,
   async loadContent({ db }) {
-    await insertNewItems(db, letterTarget, letters);
-    await insertNewItemGroups(db, vocabularyTargets, lists, (list, listId) =>
+    await loadItems(db, letterTarget, letters);
+    await loadItemGroups(db, vocabularyTargets, lists, (list, listId) =>
       list.words.map((word) => ({ ...word, listId })),
     );
   },

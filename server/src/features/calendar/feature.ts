@@ -1,5 +1,5 @@
 import events from '../../../content/calendar-events.json' with { type: 'json' };
-import { insertNewItems } from '../content/insertNewItems.js';
+import { loadItems } from '../content/loadItems.js';
 import type { Feature } from '../feature.js';
 import { registerCalendarRoutes } from './routes.js';
 import { calendarEventInputSchema } from './schemas.js';
@@ -8,7 +8,7 @@ import { calendarEvents } from './tables.js';
 export const calendarFeature: Feature = {
   registerRoutes: registerCalendarRoutes,
   loadContent: ({ db }) =>
-    insertNewItems(
+    loadItems(
       db,
       {
         table: calendarEvents,

@@ -13,6 +13,17 @@ export function getContentId(namespace: string, key: string): string {
   );
 }
 
+/** Throws when two items have the same key. */
+export function listLedgerKeys(
+  namespace: string,
+  items: readonly { key: string }[],
+): string[] {
+  const keys = items.map(({ key }) => `${namespace}/${key}`);
+  const duplicate = keys.find((key, index) => keys.indexOf(key) !== index);
+  if (duplicate) throw new Error(`content key ${duplicate} is not unique`);
+  return keys;
+}
+
 /**
  * Records the keys of `items` in the ledger, and returns the items that were
  * never loaded, each with its row id. The caller inserts them in the same transaction.
@@ -22,12 +33,8 @@ export async function claimNewItems<Item extends { key: string }>(
   namespace: string,
   items: readonly Item[],
 ): Promise<(Item & { id: string })[]> {
-  const keys = items.map(({ key }) => `${namespace}/${key}`);
+  const keys = listLedgerKeys(namespace, items);
   if (keys.length === 0) return [];
-  if (new Set(keys).size < keys.length) {
-    const duplicate = keys.find((key, index) => keys.indexOf(key) !== index);
-    throw new Error(`content key ${duplicate} is not unique`);
-  }
   const claimedRows = await transaction
     .insert(contentKeys)
     .values(keys.map((key) => ({ key })))

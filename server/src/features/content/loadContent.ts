@@ -1,4 +1,7 @@
+import { and, eq, gte, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import type { Database } from '../../db/database.js';
+import { acquireAdvisoryLock } from '../../db/locks.js';
 import { invalidateCache } from '../../http/responseCache.js';
 import { collectRoutes, features } from '../index.js';
 import { queueMediaCleanup } from '../media/usage.js';
@@ -13,18 +16,56 @@ export async function runLoaders(
 ): Promise<void> {
   const topics = collectRoutes().flatMap(({ cacheTopics = [] }) => cacheTopics);
   await context.db.transaction(async (transaction) => {
+    await acquireAdvisoryLock(transaction, 'content');
     for (const load of loaders) await load({ ...context, db: transaction });
     await queueMediaCleanup(transaction);
     await invalidateCache(transaction, [...new Set(topics)]);
   });
 }
 
-/** Loads the production content of every feature, and returns the number of new items. */
-export async function loadContent(context: Context): Promise<number> {
-  const previousCount = await context.db.$count(contentKeys);
-  await runLoaders(
-    context,
-    features.flatMap((feature) => feature.loadContent ?? []),
-  );
-  return (await context.db.$count(contentKeys)) - previousCount;
+export interface ContentReport {
+  newItemCount: number;
+  correctedKeys: string[];
+  /** The items whose shipped text was not applied, because an editor changed them. */
+  skippedKeys: string[];
+}
+
+async function listKeys(db: Database, condition: SQL): Promise<string[]> {
+  const rows = await db
+    .select({ key: contentKeys.key })
+    .from(contentKeys)
+    .where(condition)
+    .orderBy(contentKeys.key);
+  return rows.map(({ key }) => key);
+}
+
+async function allowOverwrite(db: Database, key: string): Promise<void> {
+  const { rowCount } = await db
+    .update(contentKeys)
+    .set({ shouldOverwrite: true })
+    .where(
+      and(eq(contentKeys.key, key), eq(contentKeys.isCorrectionSkipped, true)),
+    );
+  if (!rowCount) throw new Error(`${key} has no skipped correction`);
+}
+
+/** Loads the production content of every feature. `overwrittenKeys` are skipped items to correct all the same. */
+export async function loadContent(
+  context: Context,
+  overwrittenKeys: string[] = [],
+): Promise<ContentReport> {
+  const { db } = context;
+  const startedAt = new Date();
+  const previousCount = await db.$count(contentKeys);
+  await runLoaders(context, [
+    async ({ db: transaction }) => {
+      for (const key of overwrittenKeys) await allowOverwrite(transaction, key);
+    },
+    ...features.flatMap((feature) => feature.loadContent ?? []),
+  ]);
+  return {
+    newItemCount: (await db.$count(contentKeys)) - previousCount,
+    correctedKeys: await listKeys(db, gte(contentKeys.correctedAt, startedAt)),
+    skippedKeys: await listKeys(db, eq(contentKeys.isCorrectionSkipped, true)),
+  };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import names from '../../../content/divine-names.json' with { type: 'json' };
-import { insertNewItems } from '../content/insertNewItems.js';
+import { loadItems } from '../content/loadItems.js';
 import type { Feature } from '../feature.js';
 import { registerDivineNameRoutes } from './routes.js';
 import { divineNameInputSchema } from './schemas.js';
@@ -9,7 +9,7 @@ import { divineNames } from './tables.js';
 export const divineNamesFeature: Feature = {
   registerRoutes: registerDivineNameRoutes,
   loadContent: ({ db }) =>
-    insertNewItems(
+    loadItems(
       db,
       {
         table: divineNames,

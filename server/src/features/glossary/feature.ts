@@ -1,5 +1,5 @@
 import terms from '../../../content/glossary.json' with { type: 'json' };
-import { insertNewItems } from '../content/insertNewItems.js';
+import { loadItems } from '../content/loadItems.js';
 import type { Feature } from '../feature.js';
 import { registerGlossaryRoutes } from './routes.js';
 import { glossaryTermInputSchema } from './schemas.js';
@@ -8,7 +8,7 @@ import { glossaryTerms } from './tables.js';
 export const glossaryFeature: Feature = {
   registerRoutes: registerGlossaryRoutes,
   loadContent: ({ db }) =>
-    insertNewItems(
+    loadItems(
       db,
       {
         table: glossaryTerms,

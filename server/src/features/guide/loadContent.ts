@@ -1,16 +1,20 @@
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { z } from 'zod';
 import { illustratedGuides, reminders } from '../../../content/guide/index.js';
-import type { IllustratedGuideContent } from '../../../content/guide/types.js';
+import type {
+  IllustratedGuideContent,
+  StepContent,
+} from '../../../content/guide/types.js';
 import type { Context } from '../../context.js';
 import type { Database } from '../../db/database.js';
 import { serverDirectory } from '../../paths.js';
-import { claimNewItems } from '../content/ledger.js';
+import { loadItems } from '../content/loadItems.js';
 import { encodeImage, storeEncodedImage } from '../media/images.js';
 import { createItemValues } from './queries.js';
 import { guideItemInputSchema } from './staffSchemas.js';
 import { guideItems } from './tables.js';
-
-const NAMESPACE = 'guideItem';
+import { validateGuideItem } from './validation.js';
 
 /** Validates `items` as the back office's form is, and publishes them in order at the top of the list. */
 export async function publishGuideItems(
@@ -24,12 +28,25 @@ export async function publishGuideItems(
   }
 }
 
-async function storeDrawings(context: Context, guide: IllustratedGuideContent) {
+/** The SVG text is part of the item, so that a corrected drawing is a correction of its guide. */
+async function readDrawings(guide: IllustratedGuideContent) {
   const directory = path.join(serverDirectory, 'content/guide', guide.key);
-  const encodedSteps = await Promise.all(
+  const steps = await Promise.all(
     guide.steps.map(async (step) => ({
       ...step,
-      image: await encodeImage(path.join(directory, `${step.drawing}.svg`)),
+      svg: await readFile(path.join(directory, `${step.drawing}.svg`), 'utf8'),
+    })),
+  );
+  return { ...guide, type: 'illustrated', steps };
+}
+
+type ShippedStep = StepContent & { svg: string };
+
+async function storeDrawings(context: Context, shippedSteps: ShippedStep[]) {
+  const encodedSteps = await Promise.all(
+    shippedSteps.map(async (step) => ({
+      ...step,
+      image: await encodeImage(Buffer.from(step.svg)),
     })),
   );
   const steps = [];
@@ -40,20 +57,17 @@ async function storeDrawings(context: Context, guide: IllustratedGuideContent) {
   return steps;
 }
 
-export async function loadReminders({ db }: Context): Promise<void> {
-  const newReminders = await claimNewItems(db, NAMESPACE, reminders);
-  await publishGuideItems(
-    db,
-    newReminders.map((reminder) => ({ ...reminder, type: 'reminder' })),
-  );
-}
-
-export async function loadIllustratedGuides(context: Context): Promise<void> {
+export async function loadGuideItems(context: Context): Promise<void> {
   const { db } = context;
-  const items = [];
-  for (const guide of await claimNewItems(db, NAMESPACE, illustratedGuides)) {
-    const steps = await storeDrawings(context, guide);
-    items.push({ ...guide, type: 'illustrated', steps });
-  }
-  await publishGuideItems(db, items);
+  const schema = z
+    .custom<{ steps?: ShippedStep[] }>()
+    .transform(async (item) => {
+      const steps = await storeDrawings(context, item.steps ?? []);
+      const input = { ...item, steps, status: 'published' };
+      return validateGuideItem(db, guideItemInputSchema.parse(input));
+    });
+  await loadItems(db, { table: guideItems, namespace: 'guideItem', schema }, [
+    ...(await Promise.all(illustratedGuides.map(readDrawings))),
+    ...reminders.map((reminder) => ({ ...reminder, type: 'reminder' })),
+  ]);
 }

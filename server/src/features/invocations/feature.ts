@@ -1,5 +1,5 @@
 import content from '../../../content/invocations.json' with { type: 'json' };
-import { insertNewItemGroups } from '../content/insertNewItems.js';
+import { loadItemGroups } from '../content/loadItems.js';
 import type { Feature } from '../feature.js';
 import { registerInvocationRoutes } from './routes.js';
 import { invocationInputSchema, occasionInputSchema } from './schemas.js';
@@ -15,13 +15,14 @@ const contentTargets = {
     table: invocations,
     namespace: 'invocation',
     schema: invocationInputSchema,
+    listColumn: invocations.occasionId,
   },
 };
 
 export const invocationsFeature: Feature = {
   registerRoutes: registerInvocationRoutes,
   loadContent: ({ db }) =>
-    insertNewItemGroups(db, contentTargets, content, (occasion, occasionId) =>
+    loadItemGroups(db, contentTargets, content, (occasion, occasionId) =>
       occasion.invocations.map((invocation) => ({ ...invocation, occasionId })),
     ),
   mediaColumns: [invocations.audioId],

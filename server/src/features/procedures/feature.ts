@@ -1,5 +1,5 @@
 import steps from '../../../content/procedures.json' with { type: 'json' };
-import { insertNewItems } from '../content/insertNewItems.js';
+import { loadItems } from '../content/loadItems.js';
 import type { Feature } from '../feature.js';
 import { registerProcedureRoutes } from './routes.js';
 import { procedureStepInputSchema } from './schemas.js';
@@ -8,12 +8,13 @@ import { procedureSteps } from './tables.js';
 export const proceduresFeature: Feature = {
   registerRoutes: registerProcedureRoutes,
   loadContent: ({ db }) =>
-    insertNewItems(
+    loadItems(
       db,
       {
         table: procedureSteps,
         namespace: 'procedureStep',
         schema: procedureStepInputSchema,
+        listColumn: procedureSteps.countryCode,
       },
       steps,
     ),

@@ -1,5 +1,5 @@
 import themes from '../../../content/quiz.json' with { type: 'json' };
-import { insertNewItemGroups } from '../content/insertNewItems.js';
+import { loadItemGroups } from '../content/loadItems.js';
 import type { Feature } from '../feature.js';
 import { registerQuizRoutes } from './routes.js';
 import { questionInputSchema, themeInputSchema } from './schemas.js';
@@ -21,7 +21,7 @@ const contentTargets = {
 export const quizFeature: Feature = {
   registerRoutes: registerQuizRoutes,
   loadContent: ({ db }) =>
-    insertNewItemGroups(db, contentTargets, themes, (theme, themeId) =>
+    loadItemGroups(db, contentTargets, themes, (theme, themeId) =>
       theme.questions.map((question) => ({ ...question, themeId })),
     ),
 };

@@ -1,6 +1,6 @@
 import countries from '../../../content/travel.json' with { type: 'json' };
 import { dateTimeInputSchema } from '../../http/schemas.js';
-import { insertNewItems } from '../content/insertNewItems.js';
+import { loadItems } from '../content/loadItems.js';
 import type { Feature } from '../feature.js';
 import { registerTravelRoutes } from './routes.js';
 import { travelCountryInputSchema } from './schemas.js';
@@ -9,7 +9,7 @@ import { travelCountries } from './tables.js';
 export const travelFeature: Feature = {
   registerRoutes: registerTravelRoutes,
   loadContent: ({ db }) =>
-    insertNewItems(
+    loadItems(
       db,
       {
         table: travelCountries,
