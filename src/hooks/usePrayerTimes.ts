@@ -15,6 +15,7 @@ import {
 import type { IsoDate } from '../domain/time/isoDate';
 import { getDateInTimeZone, getDeviceTimeZone } from '../domain/time/timeZone';
 import { useClockValue } from './useClockValue';
+import { useHijriCalendar } from './useHijriCalendar';
 import { useServices } from './useServices';
 
 export function usePrayerSettings<Value>(
@@ -25,7 +26,12 @@ export function usePrayerSettings<Value>(
 
 /** Null until a place is set. The object changes only when a setting that moves the times does. */
 export function usePrayerParameters(): PrayerParameters | null {
-  return usePrayerSettings(useShallow(getPrayerParameters));
+  const parameters = usePrayerSettings(useShallow(getPrayerParameters));
+  const calendar = useHijriCalendar();
+  return useMemo(
+    () => parameters && { ...parameters, ...calendar },
+    [parameters, calendar],
+  );
 }
 
 /** The calendar day at the chosen place, or on the device until there is one. */

@@ -15,6 +15,7 @@ import { createDeviceService, type DeviceService } from './createDeviceService';
 import { createDownloadManager } from './downloads/createDownloadManager';
 import { createPartnerRequestService } from './partners/createPartnerRequestService';
 import { createPlayer } from './player/createPlayer';
+import { createHijriCalendarStore } from './createHijriCalendarStore';
 import { createLocationService } from './createLocationService';
 import { createImageCache } from './images/createImageCache';
 import { stopPlayerOnUserChange } from './player/stopPlayerOnUserChange';
@@ -62,6 +63,8 @@ export function createServices(
 
   const downloads = createDownloadManager(core);
   const prayerSettingsStore = createPrayerSettingsStore(core.storeContext);
+  const hijriCalendarStore = createHijriCalendarStore(prayerSettingsStore);
+  const reminders = createReminderService(core, prayerSettingsStore);
 
   const player = createPlayer({ core, downloads, memberRecords });
   stopPlayerOnUserChange(player, session.store);
@@ -71,8 +74,9 @@ export function createServices(
     checklistStore: createChecklistStore(core.storeContext),
     downloads,
     prayerSettingsStore,
+    hijriCalendarStore,
     location: createLocationService(core, prayerSettingsStore),
-    reminders: createReminderService(core, prayerSettingsStore),
+    reminders,
     device,
     imageCache: createImageCache(core),
     memberRecords,

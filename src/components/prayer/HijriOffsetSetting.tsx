@@ -3,6 +3,7 @@ import {
   MAX_HIJRI_OFFSET_DAYS,
   toHijriDate,
 } from '../../domain/hijri/hijriDate';
+import { useHijriCalendar } from '../../hooks/useHijriCalendar';
 import { usePrayerSettings, useToday } from '../../hooks/usePrayerTimes';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
@@ -15,6 +16,7 @@ import { StepperRow } from './StepperRow';
 export function HijriOffsetSetting(): ReactElement {
   const { prayerSettingsStore } = useServices();
   const offsetDays = usePrayerSettings((settings) => settings.hijriOffsetDays);
+  const calendar = useHijriCalendar();
   const today = useToday();
   return (
     <>
@@ -24,7 +26,7 @@ export function HijriOffsetSetting(): ReactElement {
       <ListGroup>
         <StepperRow
           label={t('calendar.offset.label')}
-          subtitle={formatHijriDate(toHijriDate(today, offsetDays))}
+          subtitle={formatHijriDate(toHijriDate(today, calendar))}
           value={offsetDays}
           valueText={t('calendar.offset.days', {
             days: formatSignedNumber(offsetDays),

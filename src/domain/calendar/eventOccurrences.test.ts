@@ -10,7 +10,9 @@ it.each([
 ])(
   'with an offset of %i, Ramadan 1448 runs from %s to %s',
   (offsetDays, startDate, endDate) => {
-    expect(getOccurrence(RAMADAN, 1448, offsetDays)).toMatchObject({
+    expect(
+      getOccurrence(RAMADAN, 1448, { hijriOffsetDays: offsetDays }),
+    ).toMatchObject({
       startDate,
       endDate,
     });
@@ -19,7 +21,7 @@ it.each([
 
 it('ends an event on the 29th in a month of 29 days', () => {
   expect(
-    getOccurrence(createCalendarEvent('Chaabane', 8, 21, 10), 1448, 0).endDate,
+    getOccurrence(createCalendarEvent('Chaabane', 8, 21, 10), 1448, {}).endDate,
   ).toBe('2027-02-07');
 });
 
@@ -27,7 +29,7 @@ it('lists an event of the next Hijri year after those of this year', () => {
   const occurrences = listUpcomingOccurrences(
     [ASHURA, RAMADAN],
     '2027-01-10',
-    0,
+    {},
   );
 
   expect(occurrences).toMatchObject([
@@ -40,7 +42,7 @@ it.each([
   ['2027-03-09', 1448],
   ['2027-03-10', 1449],
 ])('on %s, the upcoming Ramadan is that of %i', (date, hijriYear) => {
-  expect(listUpcomingOccurrences([RAMADAN], date, 0)).toMatchObject([
+  expect(listUpcomingOccurrences([RAMADAN], date, {})).toMatchObject([
     { hijriYear },
   ]);
 });

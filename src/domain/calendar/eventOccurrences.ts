@@ -1,5 +1,9 @@
 import type { Schemas } from '../api/schemas';
-import { toGregorianDate, toHijriDate } from '../hijri/hijriDate';
+import {
+  toGregorianDate,
+  toHijriDate,
+  type HijriCalendar,
+} from '../hijri/hijriDate';
 import { countDaysBetween, type IsoDate } from '../time/isoDate';
 
 /** An event that recurs each Hijri year. */
@@ -17,12 +21,12 @@ export interface EventOccurrence {
 export function getOccurrence(
   event: CalendarEvent,
   hijriYear: number,
-  offsetDays: number,
+  calendar: HijriCalendar,
 ): EventOccurrence {
   const getDate = (day: number): IsoDate =>
     toGregorianDate(
       { year: hijriYear, month: event.hijriMonth, day },
-      offsetDays,
+      calendar,
     );
   return {
     event,
@@ -36,15 +40,15 @@ export function getOccurrence(
 export function listUpcomingOccurrences(
   events: CalendarEvent[],
   date: IsoDate,
-  offsetDays: number,
+  calendar: HijriCalendar,
 ): EventOccurrence[] {
-  const { year } = toHijriDate(date, offsetDays);
+  const { year } = toHijriDate(date, calendar);
   return events
     .map((event) => {
-      const occurrence = getOccurrence(event, year, offsetDays);
+      const occurrence = getOccurrence(event, year, calendar);
       return occurrence.endDate >= date
         ? occurrence
-        : getOccurrence(event, year + 1, offsetDays);
+        : getOccurrence(event, year + 1, calendar);
     })
     .sort((first, second) =>
       countDaysBetween(second.startDate, first.startDate),

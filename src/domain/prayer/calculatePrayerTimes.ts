@@ -1,4 +1,4 @@
-import { RAMADAN_MONTH, toHijriDate } from '../hijri/hijriDate';
+import { isRamadan, type HijriCalendar } from '../hijri/hijriDate';
 import { areValidCoordinates } from '../location/place';
 import {
   addDays,
@@ -16,12 +16,11 @@ import {
 import { METHOD_PARAMETERS } from './calculationMethod';
 import type { PrayerName, PrayerTime, PrayerTimes } from './prayer';
 
-export interface PrayerParameters extends SolarInput {
+/** The Hijri calendar places Ramadan, and with it the longer Isha interval of Umm al-Qura. */
+export interface PrayerParameters extends SolarInput, HijriCalendar {
   timeZone: string;
   /** Minutes added to each time, to match a mosque's timetable. */
   corrections?: Partial<Record<PrayerName, number>>;
-  /** Moves Ramadan, and with it the longer Isha interval of Umm al-Qura. */
-  hijriOffsetDays?: number;
 }
 
 export interface PrayerTimesInput extends PrayerParameters {
@@ -88,19 +87,18 @@ function getMaghrib({ sunset }: SolarEvents): RawTime | null {
 function getIsha(
   day: SolarEvents,
   nextDay: SolarEvents,
-  { date, method, hijriOffsetDays = 0 }: PrayerTimesInput,
+  input: PrayerTimesInput,
 ): RawTime | null {
-  const { isha } = METHOD_PARAMETERS[method];
+  const { isha } = METHOD_PARAMETERS[input.method];
   if ('angle' in isha) {
     return (
       toExactTime(day.dusk) ?? estimateTwilight(day.sunset, nextDay.sunrise)
     );
   }
   const maghrib = getMaghrib(day);
-  const intervalMinutes =
-    toHijriDate(date, hijriOffsetDays).month === RAMADAN_MONTH
-      ? isha.ramadanIntervalMinutes
-      : isha.intervalMinutes;
+  const intervalMinutes = isRamadan(input.date, input)
+    ? isha.ramadanIntervalMinutes
+    : isha.intervalMinutes;
   return maghrib && toExactTime(maghrib.timeMs + intervalMinutes * MINUTE_MS);
 }
 

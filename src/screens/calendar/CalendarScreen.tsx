@@ -18,7 +18,8 @@ import { listUpcomingOccurrences } from '../../domain/calendar/eventOccurrences'
 import { getMonthStart } from '../../domain/calendar/monthGrid';
 import type { IsoDate } from '../../domain/time/isoDate';
 import { useCalendarEvents } from '../../hooks/useCalendarEvents';
-import { usePrayerSettings, useToday } from '../../hooks/usePrayerTimes';
+import { useHijriCalendar } from '../../hooks/useHijriCalendar';
+import { useToday } from '../../hooks/usePrayerTimes';
 import { t } from '../../i18n';
 import { MonthCard } from './MonthCard';
 import { OccurrenceRow } from './OccurrenceRow';
@@ -27,7 +28,7 @@ import { SelectedDay } from './SelectedDay';
 export function CalendarScreen(): ReactElement {
   const query = useCalendarEvents();
   const today = useToday();
-  const offsetDays = usePrayerSettings((settings) => settings.hijriOffsetDays);
+  const calendar = useHijriCalendar();
   const [monthStart, setMonthStart] = useState(getMonthStart(today));
   const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
   const [isOffsetVisible, setIsOffsetVisible] = useState(false);
@@ -55,7 +56,7 @@ export function CalendarScreen(): ReactElement {
           today={today}
           selectedDate={selectedDate ?? today}
           events={query.data ?? []}
-          offsetDays={offsetDays}
+          calendar={calendar}
           onMonthChange={showMonth}
           onSelectDate={setSelectedDate}
         />
@@ -72,7 +73,7 @@ export function CalendarScreen(): ReactElement {
             date={selectedDate}
             today={today}
             events={query.data}
-            offsetDays={offsetDays}
+            calendar={calendar}
           />
         )}
         <SectionHeader title={t('calendar.upcoming')} />
@@ -92,7 +93,7 @@ export function CalendarScreen(): ReactElement {
               />
             ) : (
               <ListGroup>
-                {listUpcomingOccurrences(events, today, offsetDays).map(
+                {listUpcomingOccurrences(events, today, calendar).map(
                   (occurrence) => (
                     <OccurrenceRow
                       key={occurrence.event.id}

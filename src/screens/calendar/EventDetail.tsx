@@ -16,7 +16,8 @@ import {
   getOccurrence,
   type CalendarEvent,
 } from '../../domain/calendar/eventOccurrences';
-import { usePrayerSettings, useToday } from '../../hooks/usePrayerTimes';
+import { useHijriCalendar } from '../../hooks/useHijriCalendar';
+import { useToday } from '../../hooks/usePrayerTimes';
 import { t } from '../../i18n';
 import { formatDayHeading } from '../../i18n/formatDay';
 import { colors, heroGradients, spacing } from '../../theme';
@@ -38,8 +39,8 @@ export function EventDetail({
   hijriYear,
 }: EventDetailProps): ReactElement {
   const today = useToday();
-  const offsetDays = usePrayerSettings((settings) => settings.hijriOffsetDays);
-  const occurrence = getOccurrence(event, hijriYear, offsetDays);
+  const calendar = useHijriCalendar();
+  const occurrence = getOccurrence(event, hijriYear, calendar);
   return (
     <>
       <HeroCard gradient={heroGradients.night}>
@@ -54,7 +55,7 @@ export function EventDetail({
           {event.title}
         </AppText>
         <AppText variant="label" color="goldOnDark" align="center">
-          {formatHijriDates(occurrence, offsetDays)}
+          {formatHijriDates(occurrence, calendar)}
         </AppText>
         <AppText
           variant="secondary"
@@ -79,7 +80,7 @@ export function EventDetail({
             <ListRow
               key={year}
               title={formatDayHeading(
-                getOccurrence(event, year, offsetDays).startDate,
+                getOccurrence(event, year, calendar).startDate,
               )}
               value={String(year)}
             />

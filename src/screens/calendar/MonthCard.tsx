@@ -11,7 +11,7 @@ import {
   getMonthEnd,
   listMonthWeeks,
 } from '../../domain/calendar/monthGrid';
-import { toHijriDate } from '../../domain/hijri/hijriDate';
+import { toHijriDate, type HijriCalendar } from '../../domain/hijri/hijriDate';
 import type { IsoDate } from '../../domain/time/isoDate';
 import { t } from '../../i18n';
 import { formatDayHeading, formatHijriMonth } from '../../i18n/formatDay';
@@ -23,15 +23,15 @@ interface MonthCardProps {
   today: IsoDate;
   selectedDate: IsoDate | null;
   events: CalendarEvent[];
-  offsetDays: number;
+  calendar: HijriCalendar;
   onMonthChange: (monthStart: IsoDate) => void;
   onSelectDate: (date: IsoDate) => void;
 }
 
 /** "Chaabane – Ramadan 1448": the Hijri months at both ends of a Gregorian month. */
-function formatHijriSpan(monthStart: IsoDate, offsetDays: number): string {
-  const start = toHijriDate(monthStart, offsetDays);
-  const end = toHijriDate(getMonthEnd(monthStart), offsetDays);
+function formatHijriSpan(monthStart: IsoDate, calendar: HijriCalendar): string {
+  const start = toHijriDate(monthStart, calendar);
+  const end = toHijriDate(getMonthEnd(monthStart), calendar);
   const endText = `${formatHijriMonth(end.month)} ${end.year}`;
   if (start.month === end.month) return endText;
   const startYear = start.year === end.year ? '' : ` ${start.year}`;
@@ -43,11 +43,11 @@ export function MonthCard({
   today,
   selectedDate,
   events,
-  offsetDays,
+  calendar,
   onMonthChange,
   onSelectDate,
 }: MonthCardProps): ReactElement {
-  const occurrences = listUpcomingOccurrences(events, monthStart, offsetDays);
+  const occurrences = listUpcomingOccurrences(events, monthStart, calendar);
   const title = formatDayHeading(monthStart, 'LLLL yyyy');
   return (
     <Card isPadded={false} style={styles.card}>
@@ -65,7 +65,7 @@ export function MonthCard({
             {title}
           </AppText>
           <AppText variant="caption" color="goldText" align="center">
-            {formatHijriSpan(monthStart, offsetDays)}
+            {formatHijriSpan(monthStart, calendar)}
           </AppText>
         </View>
         <IconButton
@@ -100,7 +100,7 @@ export function MonthCard({
                 <DayCell
                   key={date}
                   date={date}
-                  hijriDate={toHijriDate(date, offsetDays)}
+                  hijriDate={toHijriDate(date, calendar)}
                   occurrences={filterOccurrencesOn(occurrences, date)}
                   isToday={date === today}
                   isSelected={date === selectedDate}

@@ -5,7 +5,7 @@ import {
   listUpcomingOccurrences,
   type CalendarEvent,
 } from '../../domain/calendar/eventOccurrences';
-import { toHijriDate } from '../../domain/hijri/hijriDate';
+import { toHijriDate, type HijriCalendar } from '../../domain/hijri/hijriDate';
 import type { IsoDate } from '../../domain/time/isoDate';
 import { t } from '../../i18n';
 import { formatDayHeading, formatHijriDate } from '../../i18n/formatDay';
@@ -16,17 +16,17 @@ interface SelectedDayProps {
   today: IsoDate;
   /** Undefined while the events are unknown. */
   events: CalendarEvent[] | undefined;
-  offsetDays: number;
+  calendar: HijriCalendar;
 }
 
 export function SelectedDay({
   date,
   today,
   events,
-  offsetDays,
+  calendar,
 }: SelectedDayProps): ReactElement {
   const occurrences = filterOccurrencesOn(
-    listUpcomingOccurrences(events ?? [], date, offsetDays),
+    listUpcomingOccurrences(events ?? [], date, calendar),
     date,
   );
   return (
@@ -35,7 +35,7 @@ export function SelectedDay({
       <ListGroup>
         <ListRow
           icon="moon-waning-crescent"
-          title={formatHijriDate(toHijriDate(date, offsetDays))}
+          title={formatHijriDate(toHijriDate(date, calendar))}
           subtitle={
             events && occurrences.length === 0
               ? t('calendar.noEventOnDay')

@@ -1,5 +1,5 @@
 import type { EventOccurrence } from '../../domain/calendar/eventOccurrences';
-import { toHijriDate } from '../../domain/hijri/hijriDate';
+import { toHijriDate, type HijriCalendar } from '../../domain/hijri/hijriDate';
 import { countDaysBetween, type IsoDate } from '../../domain/time/isoDate';
 import { t } from '../../i18n';
 import { formatDay, formatHijriDate } from '../../i18n/formatDay';
@@ -43,9 +43,9 @@ export function formatExpectedDates({
 /** "1 Chawwal 1448" or "Du 21 au 30 Ramadan 1448". */
 export function formatHijriDates(
   { event, startDate, endDate }: EventOccurrence,
-  offsetDays: number,
+  calendar: HijriCalendar,
 ): string {
-  const end = formatHijriDate(toHijriDate(endDate, offsetDays));
+  const end = formatHijriDate(toHijriDate(endDate, calendar));
   return startDate === endDate
     ? end
     : t('calendar.event.hijriRange', { startDay: event.hijriDay, end });

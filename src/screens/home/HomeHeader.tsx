@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppLogo, AppText, Chip, Touchable } from '../../components/ui';
 import { toHijriDate } from '../../domain/hijri/hijriDate';
+import { useHijriCalendar } from '../../hooks/useHijriCalendar';
 import { usePrayerSettings, useToday } from '../../hooks/usePrayerTimes';
 import { t } from '../../i18n';
 import { formatDayHeading, formatHijriDate } from '../../i18n/formatDay';
@@ -16,9 +17,9 @@ export function HomeHeader(): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const place = usePrayerSettings((settings) => settings.place);
-  const offsetDays = usePrayerSettings((settings) => settings.hijriOffsetDays);
+  const calendar = useHijriCalendar();
   const { width } = useWindowDimensions();
-  const hijriDate = formatHijriDate(toHijriDate(today, offsetDays));
+  const hijriDate = formatHijriDate(toHijriDate(today, calendar));
   const isTight =
     width < NARROW_SCREEN_WIDTH || hijriDate.length > MAX_TITLE_LENGTH;
   return (

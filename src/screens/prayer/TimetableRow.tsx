@@ -53,11 +53,12 @@ interface TimetableRowProps {
 
 export function TimetableRow({
   day: { date, times },
-  parameters: { timeZone, hijriOffsetDays = 0 },
+  parameters,
   isToday,
 }: TimetableRowProps): ReactElement {
   const fontSize = useCellFontSize();
-  const hijriDate = toHijriDate(date, hijriOffsetDays);
+  const { timeZone } = parameters;
+  const hijriDate = toHijriDate(date, parameters);
   const localNoon = toLocalNoon(date);
   const color = isToday ? 'onDark' : 'text';
   const cells = PRAYER_NAMES.map((prayer) => ({

@@ -7,11 +7,16 @@ import {
   getPrayerParameters,
   type PrayerSettings,
 } from '../../domain/prayer/prayerSettings';
-import { MINUTE_MS } from '../../domain/time/isoDate';
-import { formatTimeInTimeZone } from '../../domain/time/timeZone';
+import { listPrayerDays } from '../../domain/prayer/prayerSchedule';
+import { addDays, MINUTE_MS } from '../../domain/time/isoDate';
+import {
+  formatTimeInTimeZone,
+  getDateInTimeZone,
+} from '../../domain/time/timeZone';
 import { t } from '../../i18n';
 import { formatPlaceName } from '../../i18n/formatPrayer';
 import type { LocalNotification } from '../../platform/notifications';
+import type { ReminderSource } from './ReminderSource';
 
 export const REMINDER_ID_PREFIX = 'prayer-';
 
@@ -71,7 +76,7 @@ function createExpiryNotice(
   };
 }
 
-export function createReminderNotifications(
+function createPrayerNotifications(
   settings: PrayerSettings,
   now: Date,
 ): ScheduledNotification[] {
@@ -86,4 +91,37 @@ export function createReminderNotifications(
     ),
     createExpiryNotice(lastReminder),
   ];
+}
+
+const MAX_SCHEDULED_COUNT = 50;
+
+export function createReminderNotifications(
+  settings: PrayerSettings,
+  sources: ReminderSource[],
+  now: Date,
+): ScheduledNotification[] {
+  const parameters = getPrayerParameters(settings);
+  const prayerDays = parameters
+    ? listPrayerDays(
+        parameters,
+        addDays(getDateInTimeZone(now, parameters.timeZone), -1),
+        9,
+      )
+    : [];
+  const optional = sources
+    .flatMap((source) => source.listReminders({ now, prayerDays }))
+    .filter(({ time }) => time > now)
+    .sort((first, second) => first.time.getTime() - second.time.getTime())
+    .map(({ id, time, ...content }): ScheduledNotification => ({
+      time,
+      notification: {
+        ...content,
+        id: REMINDER_ID_PREFIX + id,
+        channel: 'prayer',
+      },
+    }));
+  return [...createPrayerNotifications(settings, now), ...optional].slice(
+    0,
+    MAX_SCHEDULED_COUNT,
+  );
 }

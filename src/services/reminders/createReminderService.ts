@@ -4,10 +4,13 @@ import {
   createReminderNotifications,
   REMINDER_ID_PREFIX,
 } from './createReminderNotifications';
+import type { ReminderSource } from './ReminderSource';
 
 export interface ReminderService {
   /** Replaces the scheduled reminders with those of the current settings. Reports its own errors. */
   reschedule(): Promise<void>;
+  /** Call it before the app starts. */
+  addSource(source: ReminderSource): void;
 }
 
 export function createReminderService(
@@ -16,13 +19,14 @@ export function createReminderService(
 ): ReminderService {
   let lastRun = store.loaded;
   let isRunQueued = false;
+  const sources: ReminderSource[] = [];
 
   async function replaceReminders(): Promise<void> {
     const { display } = await notifications.getPermissions();
     const scheduledIds = await notifications.getScheduledIds();
     const reminders =
       display === 'granted'
-        ? createReminderNotifications(store.getState(), new Date())
+        ? createReminderNotifications(store.getState(), sources, new Date())
         : [];
     const plannedIds = new Set(
       reminders.map(({ notification }) => notification.id),
@@ -60,5 +64,12 @@ export function createReminderService(
     if (trigger !== 'reconnect') await reschedule();
   });
 
-  return { reschedule };
+  function addSource(source: ReminderSource): void {
+    sources.push(source);
+    lifecycle.addForegroundService(() =>
+      source.subscribe(() => void reschedule()),
+    );
+  }
+
+  return { reschedule, addSource };
 }

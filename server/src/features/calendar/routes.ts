@@ -8,9 +8,9 @@ import {
   endsWithinMonth,
   staffCalendarEventSchema,
 } from './schemas.js';
-import { calendarEvents } from './tables.js';
+import { CALENDAR_CACHE_TOPIC, calendarEvents } from './tables.js';
 
-const cacheTopics = ['calendar'];
+const cacheTopics = [CALENDAR_CACHE_TOPIC];
 
 export function registerCalendarRoutes(addRoute: AddRoute): void {
   addRoute({

@@ -1,6 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { integer, pgTable, text } from 'drizzle-orm/pg-core';
-import { editableColumns } from '../../db/columns.js';
+import {
+  date,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+} from 'drizzle-orm/pg-core';
+import { editableColumns, timestampConfig } from '../../db/columns.js';
+
+export const CALENDAR_CACHE_TOPIC = 'calendar';
 
 /** An event that recurs each Hijri year. The app converts it to Gregorian dates. */
 export const calendarEvents = pgTable('calendar_events', {
@@ -15,3 +24,18 @@ export const calendarEvents = pgTable('calendar_events', {
   /** Markdown, without images. */
   description: text().notNull(),
 });
+
+/** The first day of a Hijri month, as an editor announced it. */
+export const monthAnnouncements = pgTable(
+  'month_announcements',
+  {
+    year: integer().notNull(),
+    month: integer().notNull(),
+    startDate: date().notNull(),
+    /** When `startDate` was notified. A correction resets it. */
+    notifiedAt: timestamp(timestampConfig),
+  },
+  (table) => [primaryKey({ columns: [table.year, table.month] })],
+);
+
+export type MonthAnnouncementRow = typeof monthAnnouncements.$inferSelect;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { NumberInput, required, SelectInput, TextInput } from 'react-admin';
 import { MarkdownInput } from '../../components/MarkdownInput';
 import { ResourceForm } from '../../components/ResourceForm';
-import { HIJRI_MONTH_NAMES } from './hijriMonths';
+import { HIJRI_MONTH_NAMES } from '../../../../src/features/calendar/hijriMonthNames';
 
 const MONTH_CHOICES = HIJRI_MONTH_NAMES.map((name, index) => ({
   id: index + 1,

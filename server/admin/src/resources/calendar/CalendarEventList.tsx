@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { DataTable, SearchInput } from 'react-admin';
 import type { Schemas } from '../../api/client';
 import { ResourceList } from '../../components/ResourceList';
-import { HIJRI_MONTH_NAMES } from './hijriMonths';
+import { getHijriMonthName } from '../../../../src/features/calendar/hijriMonthNames';
 
 const Column = DataTable.Col<Schemas['StaffCalendarEvent']>;
 
@@ -22,7 +22,7 @@ export function CalendarEventList(): ReactElement {
           source="dayOrder"
           label="Date hégirienne"
           render={({ hijriDay, hijriMonth }) =>
-            `${hijriDay} ${HIJRI_MONTH_NAMES[hijriMonth - 1]}`
+            `${hijriDay} ${getHijriMonthName(hijriMonth)}`
           }
         />
         <Column

@@ -12,3 +12,10 @@ export const HIJRI_MONTH_NAMES = [
   'Dhou al-Qi’da',
   'Dhou al-Hijja',
 ];
+
+export const RAMADAN_MONTH = 9;
+export const SHAWWAL_MONTH = 10;
+
+export function getHijriMonthName(month: number): string {
+  return HIJRI_MONTH_NAMES[month - 1] ?? '';
+}
