@@ -39,6 +39,8 @@ function createGuideRecording(type: GuideRecording['type']): GuideRecording {
     mimeType: `${type}/mp4`,
     sizeBytes: 1000,
     durationSec: 372,
+    posterUrl: null,
+    audioRendition: null,
   };
 }
 

@@ -37,6 +37,8 @@ export function createSeries(
       mimeType: 'audio/mpeg',
       sizeBytes: 1000,
       durationSec: 1800,
+      posterUrl: null,
+      audioRendition: null,
       ...overrides,
     };
   });

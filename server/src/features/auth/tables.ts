@@ -24,6 +24,10 @@ export const users = pgTable(
     role: userRole().notNull().default('member'),
     scholarTitle: text(),
     isActive: boolean().notNull().default(true),
+    /** Whether an editor is mailed when work arrives. */
+    receivesWorkMail: boolean().notNull().default(true),
+    /** The arrival time of the newest work that an editor was mailed about. */
+    workMailCursor: timestamp(timestampConfig),
   },
   (table) => [index('users_role_index').on(table.role)],
 );

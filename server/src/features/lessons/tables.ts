@@ -40,7 +40,7 @@ export const lessonSeries = pgTable('lesson_series', {
   status: lessonStatus().notNull().default('draft'),
 });
 
-/** An episode. The app sees it once both it and its series are published. */
+/** An episode. The app sees it once it has a file, and both it and its series are published. */
 export const lessons = pgTable(
   'lessons',
   {
@@ -51,9 +51,10 @@ export const lessons = pgTable(
     position: integer().notNull(),
     title: text().notNull(),
     notes: text().notNull().default(''),
-    mediaId: uuid()
-      .notNull()
-      .references(() => media.id),
+    /** The file that the app plays. Null while the first one is being converted. */
+    mediaId: uuid().references(() => media.id),
+    /** The upload that replaces `mediaId` once it is converted. */
+    pendingMediaId: uuid(),
     status: lessonStatus().notNull().default('draft'),
     shouldNotify: boolean().notNull().default(false),
     notifiedAt: timestamp(timestampConfig),

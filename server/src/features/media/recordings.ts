@@ -9,11 +9,13 @@ import { createValidationError } from '../../http/errors.js';
 import { createMedia, getMediaUrl, type MediaContext } from './storage.js';
 import { media, type Media } from './tables.js';
 
-const FORMATS = {
+export const FORMATS = {
   mp3: { kind: 'audio', fileName: 'audio.mp3', contentType: 'audio/mpeg' },
   m4a: { kind: 'audio', fileName: 'audio.m4a', contentType: 'audio/mp4' },
   mp4: { kind: 'video', fileName: 'video.mp4', contentType: 'video/mp4' },
 } as const;
+
+export const POSTER_FILE_NAME = 'poster.jpg';
 
 const MP4_EXTENSIONS = ['mp4', 'm4a', 'm4b', 'm4v'];
 
@@ -24,6 +26,11 @@ export const recordingSchema = z.object({
   mimeType: z.string(),
   sizeBytes: z.int(),
   durationSec: z.int(),
+  posterUrl: z.string().nullable().describe('A frame of a video, as JPEG.'),
+  audioRendition: z
+    .object({ mediaUrl: z.string(), mimeType: z.string(), sizeBytes: z.int() })
+    .nullable()
+    .describe('The sound of a video, on the same timeline.'),
 });
 
 export type Recording = z.infer<typeof recordingSchema>;
@@ -32,12 +39,23 @@ export function toRecording(row: Media): Recording {
   if (row.kind === 'image' || row.durationSec === null) {
     throw new Error(`media ${row.id} of kind ${row.kind} is not a recording`);
   }
+  const { id, hasPoster, audioSizeBytes } = row;
   return {
     mediaType: row.kind,
     mediaUrl: getMediaUrl(row),
     mimeType: row.contentType,
     sizeBytes: row.sizeBytes,
     durationSec: row.durationSec,
+    posterUrl: hasPoster
+      ? getMediaUrl({ id, fileName: POSTER_FILE_NAME })
+      : null,
+    audioRendition: audioSizeBytes
+      ? {
+          mediaUrl: getMediaUrl({ id, ...FORMATS.m4a }),
+          mimeType: FORMATS.m4a.contentType,
+          sizeBytes: audioSizeBytes,
+        }
+      : null,
   };
 }
 

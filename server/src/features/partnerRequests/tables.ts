@@ -56,6 +56,9 @@ export const partnerRequests = pgTable(
     status: partnerRequestStatus().notNull().default('sent'),
     createdAt: timestamp(timestampConfig).notNull().defaultNow(),
     mailedAt: timestamp(timestampConfig),
+    /** Why the partner's mail has not left. Only `unreachable` is retried automatically. */
+    mailFailure: text({ enum: ['refused', 'unreachable'] }),
+    mailFailedAt: timestamp(timestampConfig),
     closedAt: timestamp(timestampConfig),
     searchText: text().generatedAlwaysAs(
       createSearchExpression('contact_name', 'contact', 'message'),

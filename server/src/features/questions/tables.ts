@@ -45,6 +45,7 @@ export const questions = pgTable(
     /** What the scholar and the public read. An editor removes personal details from it. */
     publishedText: text().notNull(),
     scholarId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    assignedAt: timestamp(timestampConfig),
     /** Only the assigned scholar reads it. */
     draft: text(),
     answer: text(),
