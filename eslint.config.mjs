@@ -21,7 +21,7 @@ const LAYERS = [
 ];
 
 const NATIVE_ONLY_MODULES = [
-  '@notifee/*',
+  'react-native-notify-kit',
   '@react-native-async-storage/*',
   '@react-native-community/netinfo',
   '@react-native-documents/*',

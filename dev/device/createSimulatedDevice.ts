@@ -17,8 +17,12 @@ export interface DeviceState {
   notificationPermission: NotificationPermissions['display'];
   notificationPromptAnswer: 'granted' | 'denied';
   canScheduleExactly: boolean;
+  blockedChannels: NotificationPermissions['blockedChannels'];
   shownNotifications: LocalNotification[];
-  scheduledNotifications: (LocalNotification & { timestamp: number })[];
+  scheduledNotifications: (LocalNotification & {
+    timestamp: number;
+    isExact: boolean;
+  })[];
   /** The link of the notification that launches the app. */
   launchLink: string | null;
   /** An `oulfa://` URL that the system holds until the app listens. */
@@ -44,6 +48,7 @@ const DEFAULT_DEVICE_STATE: DeviceState = {
   notificationPermission: 'undetermined',
   notificationPromptAnswer: 'granted',
   canScheduleExactly: true,
+  blockedChannels: [],
   shownNotifications: [],
   scheduledNotifications: [],
   launchLink: null,

@@ -1,81 +1,52 @@
 import notifee, {
   AlarmType,
-  AndroidImportance,
   AndroidNotificationSetting,
-  AndroidStyle,
   AuthorizationStatus,
   EventType,
   TriggerType,
   type Event,
   type Notification,
-} from '@notifee/react-native';
+} from 'react-native-notify-kit';
 import { Linking, Platform } from 'react-native';
-import { t } from '../../i18n';
-import { colors } from '../../theme';
 import type { ErrorReporter } from '../errorReporter';
 import type { KeyValueStorage } from '../keyValueStorage';
-import type {
-  LocalNotification,
-  NotificationChannel,
-  NotificationPermissions,
-  Notifications,
+import {
+  NOTIFICATION_CHANNELS,
+  type LocalNotification,
+  type NotificationChannel,
+  type NotificationPermissions,
+  type Notifications,
 } from '../notifications';
+import {
+  IOS_ALARM_CATEGORY,
+  toAndroidChannel,
+  toNativeNotification,
+} from './notificationContent';
 import { createPressDispatcher } from './pressDispatcher';
 
 const PERMISSION_REQUESTED_KEY = 'notifications.permissionRequested';
 /** Android 13 introduced the runtime notification permission. */
 const RUNTIME_PERMISSION_API_LEVEL = 33;
 
-const CHANNEL_IMPORTANCE: Record<NotificationChannel, AndroidImportance> = {
-  prayer: AndroidImportance.HIGH,
-  news: AndroidImportance.DEFAULT,
-};
+/** iOS keeps the 64 nearest notifications. Notifee documents a limit of 50 on Android. */
+const MAX_SCHEDULED_COUNT = Platform.OS === 'ios' ? 64 : 50;
 
-/** On Android, Notifee parses the title and the body as HTML. */
-function escapeText(text: string): string {
-  if (Platform.OS !== 'android') return text;
-  return text.replace(/&/g, '&amp;').replace(/</g, '&lt;');
+/** Also creates the Android channel, without which the notification is dropped, and the iOS alarm's action. */
+async function prepareNotification(
+  notification: LocalNotification,
+): Promise<Notification> {
+  await notifee.createChannel(toAndroidChannel(notification.channel));
+  if (notification.channel === 'prayerAlarm') {
+    await notifee.setNotificationCategories([IOS_ALARM_CATEGORY]);
+  }
+  return toNativeNotification(notification);
 }
 
-/** Also creates the Android channel, without which the notification is dropped. */
-async function prepareNotification({
-  id,
-  channel,
-  title,
-  body,
-  link,
-}: LocalNotification): Promise<Notification> {
-  const importance = CHANNEL_IMPORTANCE[channel];
-  await notifee.createChannel({
-    id: channel,
-    name: t(`notificationChannels.${channel}.name`),
-    description: t(`notificationChannels.${channel}.description`),
-    importance,
-    sound: 'default',
-  });
-
-  return {
-    id,
-    title: escapeText(title),
-    body: escapeText(body),
-    // An id can be reused, so it does not identify a tap by itself.
-    data: { link, pressId: `${id}:${Date.now()}` },
-    android: {
-      channelId: channel,
-      importance,
-      sound: 'default',
-      smallIcon: 'ic_notification',
-      color: colors.primary,
-      showTimestamp: true,
-      // Notifee rejects a big-text style with empty text.
-      ...(body && {
-        style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) },
-      }),
-      // Without a press action, a tap does not open the app.
-      pressAction: { id: 'default' },
-    },
-    ios: { sound: 'default', threadId: channel },
-  };
+async function listBlockedChannels(): Promise<NotificationChannel[]> {
+  const channels = await notifee.getChannels();
+  return NOTIFICATION_CHANNELS.filter((channel) =>
+    channels.some(({ id, blocked }) => id === channel && blocked),
+  );
 }
 
 export function createNativeNotifications(
@@ -118,10 +89,13 @@ export function createNativeNotifications(
       display: await getDisplayPermission(settings.authorizationStatus),
       canScheduleExactly:
         settings.android.alarm !== AndroidNotificationSetting.DISABLED,
+      blockedChannels: await listBlockedChannels(),
     };
   }
 
   return {
+    maxScheduledCount: MAX_SCHEDULED_COUNT,
+
     getPermissions,
 
     async requestPermission() {
@@ -130,11 +104,11 @@ export function createNativeNotifications(
       return getPermissions();
     },
 
-    // Notifee's function does nothing on iOS.
-    openNotificationSettings: () =>
+    // The library's function does nothing on iOS.
+    openNotificationSettings: (channel) =>
       Platform.OS === 'ios'
         ? Linking.openSettings()
-        : notifee.openNotificationSettings(),
+        : notifee.openNotificationSettings(channel),
 
     openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
 
@@ -145,23 +119,30 @@ export function createNativeNotifications(
     },
 
     async schedule(notification, time) {
-      // Notifee silently drops an exact trigger that lacks the alarm permission.
-      const { canScheduleExactly } = await getPermissions();
       await notifee.createTriggerNotification(
         await prepareNotification(notification),
         {
           type: TriggerType.TIMESTAMP,
           timestamp: time.getTime(),
+          // Without the alarm permission, the library falls back to an inexact alarm.
           alarmManager: {
-            type: canScheduleExactly
-              ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
-              : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
+            type:
+              notification.channel === 'prayerAlarm'
+                ? AlarmType.SET_ALARM_CLOCK
+                : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE,
           },
         },
       );
     },
 
-    getScheduledIds: () => notifee.getTriggerNotificationIds(),
+    async listScheduled() {
+      const scheduled = await notifee.getTriggerNotifications();
+      return scheduled.flatMap(({ notification: { id }, trigger }) =>
+        id && trigger.type === TriggerType.TIMESTAMP
+          ? [{ id, time: new Date(trigger.timestamp) }]
+          : [],
+      );
+    },
 
     cancelScheduled: (ids) => notifee.cancelTriggerNotifications(ids),
 

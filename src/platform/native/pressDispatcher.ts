@@ -6,7 +6,7 @@ export interface PressDispatcher {
 }
 
 /**
- * Notifee can report one tap twice (as an event and as the initial
+ * The library can report one tap twice (as an event and as the initial
  * notification), and before the navigator has subscribed. This delivers each
  * tap once, and holds the latest one until there is a listener.
  */

@@ -23,7 +23,9 @@ export function createReminderService(
 
   async function replaceReminders(): Promise<void> {
     const { display } = await notifications.getPermissions();
-    const scheduledIds = await notifications.getScheduledIds();
+    const scheduledIds = (await notifications.listScheduled()).map(
+      ({ id }) => id,
+    );
     const reminders =
       display === 'granted'
         ? createReminderNotifications(store.getState(), sources, new Date())
