@@ -20,6 +20,8 @@ const INVALID_STATES = {
   checklists: { checkedKeys: { 'travel:MA': 1 } },
   device: { id: 'id', pushCursor: 'last' },
   downloadSettings: { isWifiOnly: 'yes' },
+  invocations: { countsByOccasion: { id: {} } },
+  procedureSettings: { countryCode: 33 },
   'memberRecords:0': { records: { key: null } },
   outbox: { items: [null] },
   playbackRates: { speech: null, recitation: 1 },

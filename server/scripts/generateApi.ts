@@ -4,6 +4,10 @@ import generateTypes, { astToString, COMMENT_HEADER } from 'openapi-typescript';
 import { collectRoutes } from '../src/features/index.js';
 import { createOpenApiDocument } from '../src/http/openApi.js';
 import { serverDirectory } from '../src/paths.js';
+import {
+  createContentIdsModule,
+  createProcedureStepsModule,
+} from './createAppContent.js';
 
 async function writeOutput(relativePath: string, text: string): Promise<void> {
   const filePath = path.join(serverDirectory, relativePath);
@@ -23,3 +27,11 @@ const types =
 await writeOutput('openapi.json', `${document}\n`);
 await writeOutput('../src/domain/api/schema.generated.ts', types);
 await writeOutput('admin/src/api/schema.generated.ts', types);
+await writeOutput(
+  '../src/domain/content/contentIds.generated.ts',
+  createContentIdsModule(),
+);
+await writeOutput(
+  '../src/domain/content/procedureSteps.generated.ts',
+  createProcedureStepsModule(),
+);

@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { BUNDLED_PROCEDURE_STEPS } from '../domain/content/procedureSteps.generated';
 import {
   createProceduresQuery,
   createTravelQuery,
@@ -7,8 +8,10 @@ import {
 } from '../services/queries/informationQueries';
 import { useServices } from './useServices';
 
-export function useProcedureSteps(): UseQueryResult<ProcedureStep[]> {
-  return useQuery(createProceduresQuery(useServices().api));
+/** The server's steps or, until they have been received once, those that ship in the app. */
+export function useProcedureSteps(): ProcedureStep[] {
+  const { data } = useQuery(createProceduresQuery(useServices().api));
+  return data ?? BUNDLED_PROCEDURE_STEPS;
 }
 
 export function useTravelCountries(): UseQueryResult<TravelCountry[]> {

@@ -1,5 +1,7 @@
 import type { PlatformAdapters } from '../platform/PlatformAdapters';
 import { createChecklistStore } from '../store/checklistStore';
+import { createInvocationStore } from '../store/invocationStore';
+import { createProcedureSettingsStore } from '../store/procedureSettingsStore';
 import { isTopicEnabled } from '../store/memberRecords/accessors';
 import { createMemberRecords } from '../store/memberRecords/createMemberRecords';
 import { createQuranReaderStore } from '../store/quranReaderStore';
@@ -78,6 +80,8 @@ export function createServices(
     location: createLocationService(core, prayerSettingsStore),
     reminders,
     device,
+    invocationStore: createInvocationStore(core.storeContext),
+    procedureSettingsStore: createProcedureSettingsStore(core.storeContext),
     imageCache: createImageCache(core),
     memberRecords,
     outbox,

@@ -7,6 +7,7 @@ export function createPartner(overrides: Partial<Partner> = {}): Partner {
   return {
     id: 'partner-1',
     kind: 'translation',
+    countryCode: 'FR',
     name: 'Traduction',
     summary: 'Documents français et arabes',
     description: 'Envoyez votre document.',

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { QueryView } from '../../components/QueryView';
+import { useStore } from 'zustand';
 import {
   EmptyState,
-  ListSkeleton,
   Screen,
   ScreenBody,
   ScreenHeader,
@@ -20,14 +19,15 @@ import { ResetChecklistButton } from './ResetChecklistButton';
 const COUNTRY_CODES = ['FR', 'BE', 'CH'] as const;
 
 export function DeathProceduresScreen(): ReactElement {
-  const { place } = useServices().prayerSettingsStore.getState();
-  const [countryCode, setCountryCode] = useState(
-    COUNTRY_CODES.find((code) => code === place?.countryCode) ?? 'FR',
-  );
+  const { prayerSettingsStore, procedureSettingsStore } = useServices();
+  const preferredCode =
+    useStore(procedureSettingsStore, (state) => state.countryCode) ??
+    prayerSettingsStore.getState().place?.countryCode;
+  const countryCode =
+    COUNTRY_CODES.find((code) => code === preferredCode) ?? 'FR';
   // Undefined follows the first step that is not done; null is all collapsed.
   const [selectedId, setSelectedId] = useState<string | null>();
-  const query = useProcedureSteps();
-  const steps = (query.data ?? []).filter(
+  const steps = useProcedureSteps().filter(
     (step) => step.countryCode === countryCode,
   );
   const checklist = useChecklist(
@@ -80,23 +80,18 @@ export function DeathProceduresScreen(): ReactElement {
           }))}
           value={countryCode}
           onChange={(code) => {
-            setCountryCode(code);
+            procedureSettingsStore.setState({ countryCode: code });
             setSelectedId(undefined);
           }}
         />
+        {stepCards}
         {steps.length === 0 && (
-          <CallButton number={t('information.death.emergencyNumber')} />
+          <>
+            <CallButton number={t('information.death.emergencyNumber')} />
+            <EmptyState icon="leaf" title={t('information.death.empty')} />
+          </>
         )}
-        <QueryView query={query} skeleton={<ListSkeleton coverSize={32} />}>
-          {() =>
-            steps.length > 0 ? (
-              stepCards
-            ) : (
-              <EmptyState icon="leaf" title={t('information.death.empty')} />
-            )
-          }
-        </QueryView>
-        <FuneralPartnerButton />
+        <FuneralPartnerButton countryCode={countryCode} />
       </ScreenBody>
     </Screen>
   );

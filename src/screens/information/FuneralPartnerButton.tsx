@@ -3,11 +3,19 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/ui';
 import { usePartners } from '../../hooks/usePartners';
 import { t } from '../../i18n';
+import type { ProcedureCountryCode } from '../../store/procedureSettingsStore';
 
-/** Opens the first funeral partner. Shows nothing while there is none. */
-export function FuneralPartnerButton(): ReactElement | null {
+/** Opens the first funeral partner of the country. Shows nothing while there is none. */
+export function FuneralPartnerButton({
+  countryCode,
+}: {
+  countryCode: ProcedureCountryCode;
+}): ReactElement | null {
   const navigation = useNavigation();
-  const partner = usePartners().data?.find(({ kind }) => kind === 'funeral');
+  const partner = usePartners().data?.find(
+    (candidate) =>
+      candidate.kind === 'funeral' && candidate.countryCode === countryCode,
+  );
   if (!partner) return null;
   return (
     <Button

@@ -11,6 +11,7 @@ import { useTravelCountries } from '../../hooks/useInformation';
 import { t } from '../../i18n';
 import { formatDate } from '../../i18n/formatDate';
 import type { ScreenProps } from '../../navigation/types';
+import { getDocumentKey } from './getDocumentKey';
 import { ResetChecklistButton } from './ResetChecklistButton';
 import { TravelFormalities } from './TravelFormalities';
 
@@ -21,7 +22,7 @@ export function TravelCountryScreen({
   const country = query.data?.find(({ code }) => code === params.code);
   const checklist = useChecklist(
     `travel:${params.code}`,
-    country?.documents.map(({ title }) => title) ?? [],
+    country?.documents.map(getDocumentKey) ?? [],
   );
   return (
     <Screen>

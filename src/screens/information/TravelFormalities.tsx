@@ -19,6 +19,7 @@ import { t } from '../../i18n';
 import type { TravelCountry } from '../../services/queries/informationQueries';
 import { colors, spacing } from '../../theme';
 import { CountryCover } from './CountryCover';
+import { getDocumentKey } from './getDocumentKey';
 
 interface TravelFormalitiesProps {
   country: TravelCountry;
@@ -59,16 +60,19 @@ export function TravelFormalities({
         </AppText>
       </View>
       <ListGroup>
-        {documents.map(({ title, note }) => (
-          <ChoiceRow
-            key={title}
-            role="checkbox"
-            title={title}
-            subtitle={note ?? undefined}
-            isChecked={checklist.isChecked(title)}
-            onPress={() => checklist.toggleItem(title)}
-          />
-        ))}
+        {documents.map((document) => {
+          const key = getDocumentKey(document);
+          return (
+            <ChoiceRow
+              key={key}
+              role="checkbox"
+              title={document.title}
+              subtitle={document.note ?? undefined}
+              isChecked={checklist.isChecked(key)}
+              onPress={() => checklist.toggleItem(key)}
+            />
+          );
+        })}
       </ListGroup>
 
       {notes !== null && (
@@ -78,7 +82,9 @@ export function TravelFormalities({
         </>
       )}
 
-      <SectionHeader title={t('information.travel.links')} />
+      {links.length > 0 && (
+        <SectionHeader title={t('information.travel.links')} />
+      )}
       <Notice tone="warning" message={t('information.travel.disclaimer')} />
       {links.length > 0 && (
         <ListGroup>

@@ -1,5 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { createMemoryStorage } from '../../../dev/memory/createMemoryStorage';
+import { createPartner } from '../../../dev/testing/factories/partners';
+import { pressButton, pressControl } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { t } from '../../i18n';
 
 function createStep(countryCode, title, overrides = {}) {
   const id = `${countryCode} ${title}`;
@@ -23,7 +27,7 @@ function createCountry(code, name) {
     summary: 'Sans visa',
     passports: 'Passeport français',
     notes: null,
-    documents: [{ title: 'Passeport', note: null }],
+    documents: [{ key: 'Passeport', title: 'Passeport', note: null }],
     links: [],
     updatedAt: '2027-01-10T12:00:00Z',
   };
@@ -71,7 +75,9 @@ describe('death procedures', () => {
   it('opens the next step when one is done', async () => {
     await renderApp({ screen: 'DeathProcedures', handlers });
 
-    await userEvent.press(await screen.findByText('C’est fait'));
+    await screen.findByText('Texte FR Secours');
+
+    await userEvent.press(screen.getByText('C’est fait'));
 
     expect(screen.getByText('Texte FR Certificat')).toBeOnTheScreen();
   });
@@ -79,7 +85,9 @@ describe('death procedures', () => {
   it('opens a text message for an SMS number', async () => {
     const { device } = await renderApp({ screen: 'DeathProcedures', handlers });
 
-    await userEvent.press(await screen.findByText('Écrire au 114 par SMS'));
+    await screen.findByText('Texte FR Secours');
+
+    await userEvent.press(screen.getByText('Écrire au 114 par SMS'));
 
     expect(device.getState().openedUrls).toEqual(['sms:114']);
   });
@@ -92,9 +100,50 @@ describe('death procedures', () => {
     expect(device.getState().openedUrls).toEqual(['tel:112']);
   });
 
+  it('shows the shipped steps on a first launch offline', async () => {
+    await renderApp({
+      screen: 'DeathProcedures',
+      deviceState: { isOnline: false },
+    });
+
+    expect(await screen.findByText('La toilette rituelle')).toBeOnTheScreen();
+  });
+
+  it('remembers the chosen country after a restart', async () => {
+    const options = { screen: 'DeathProcedures', handlers };
+    const { adapters } = await renderApp(options);
+    await pressControl('tab', 'Belgique');
+    screen.unmount();
+
+    await renderApp({ ...options, adapters: { storage: adapters.storage } });
+
+    expect(await screen.findByText('Texte BE Secours')).toBeOnTheScreen();
+  });
+
+  it('opens the funeral partner of the chosen country', async () => {
+    const items = ['FR', 'BE'].map((countryCode) =>
+      createPartner({
+        id: countryCode,
+        kind: 'funeral',
+        countryCode,
+        description: `Pompes funèbres ${countryCode}`,
+      }),
+    );
+    await renderApp({
+      screen: 'DeathProcedures',
+      handlers: { ...handlers, 'GET /partners': { items } },
+    });
+    await pressControl('tab', 'Belgique');
+
+    await pressButton(t('partners.contactFuneralPartner'));
+
+    expect(await screen.findByText('Pompes funèbres BE')).toBeOnTheScreen();
+  });
+
   it('unchecks every step after a confirmed reset', async () => {
     await renderApp({ screen: 'DeathProcedures', handlers });
-    await userEvent.press(await screen.findByText('C’est fait'));
+    await screen.findByText('Texte FR Secours');
+    await userEvent.press(screen.getByText('C’est fait'));
 
     await userEvent.press(screen.getByLabelText('Tout décocher'));
     await userEvent.press(await screen.findByText('Décocher'));
@@ -112,6 +161,38 @@ describe('travel', () => {
 
     expect(screen.getByText('Égypte')).toBeOnTheScreen();
     expect(screen.queryByText('Maroc')).toBeNull();
+  });
+
+  it('keeps the check of version 1.0 on a document renamed since', async () => {
+    const state = { checkedKeys: { 'travel:MA': ['Passeport'] } };
+    const country = {
+      ...createCountry('MA', 'Maroc'),
+      documents: [{ key: 'Passeport', title: 'Passeport valide', note: null }],
+    };
+
+    await renderApp({
+      screen: 'TravelCountry',
+      params: { code: 'MA' },
+      handlers: { 'GET /travel': { items: [country] } },
+      adapters: {
+        storage: createMemoryStorage({
+          'store:checklists': JSON.stringify({ version: 1, state }),
+        }),
+      },
+    });
+
+    expect(await screen.findByRole('checkbox')).toBeChecked();
+  });
+
+  it('has no heading for official sources without a link', async () => {
+    await renderApp({
+      screen: 'TravelCountry',
+      params: { code: 'MA' },
+      handlers,
+    });
+    await screen.findByText('Passeport');
+
+    expect(screen.queryByText('Sources officielles')).toBeNull();
   });
 
   it('keeps a checked document after a restart', async () => {

@@ -7,12 +7,14 @@ import {
   emailSchema,
   httpsUrlSchema,
 } from '../../http/schemas.js';
+import { procedureCountrySchema } from '../procedures/schemas.js';
 import { partnerKind } from './tables.js';
 
 export const partnerKindSchema = z.enum(partnerKind.enumValues);
 
 const partnerFields = {
   kind: partnerKindSchema,
+  countryCode: procedureCountrySchema,
   name: z.string(),
   summary: z.string(),
   description: z.string(),
@@ -28,6 +30,7 @@ export const partnerSchema = z
 
 export const partnerInputSchema = z.object({
   kind: partnerKindSchema,
+  countryCode: procedureCountrySchema.default('FR'),
   name: createTextSchema(80),
   summary: createTextSchema(80),
   description: createTextSchema(2000),

@@ -9,6 +9,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { editableColumns } from '../../db/columns.js';
 import { media } from '../media/tables.js';
+import { procedureCountry } from '../procedures/tables.js';
 
 export const PARTNERS_CACHE_TOPIC = 'partners';
 
@@ -24,6 +25,8 @@ export const partners = pgTable('partners', {
   ...editableColumns,
   position: integer().notNull(),
   kind: partnerKind().notNull(),
+  /** The country whose death procedures lead to this partner, when `kind` is `funeral`. */
+  countryCode: procedureCountry().notNull().default('FR'),
   name: text().notNull(),
   summary: text().notNull(),
   description: text().notNull(),

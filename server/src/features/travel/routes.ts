@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { registerCrudRoutes } from '../../http/crud.js';
 import { createValidationError } from '../../http/errors.js';
 import type { AddRoute } from '../../http/route.js';
+import { addDocumentKeys, assignDocumentKeys } from './documentKeys.js';
 import {
   staffTravelCountrySchema,
   travelCountryInputSchema,
@@ -26,7 +27,10 @@ export function registerTravelRoutes(addRoute: AddRoute): void {
         .from(travelCountries)
         .orderBy(sql`unaccent(${travelCountries.name})`);
       return {
-        items: rows.map((row) => ({ ...row, updatedAt: row.revisedAt })),
+        items: rows.map((row) => ({
+          ...addDocumentKeys(row),
+          updatedAt: row.revisedAt,
+        })),
       };
     },
   });
@@ -38,6 +42,7 @@ export function registerTravelRoutes(addRoute: AddRoute): void {
     recordSchema: staffTravelCountrySchema,
     searchColumns: [travelCountries.name],
     cacheTopics,
+    toRecords: async (_db, rows) => rows.map(addDocumentKeys),
     async beforeSave(transaction, input, previous) {
       const isCodeTaken =
         input.code !== previous?.code &&
@@ -48,7 +53,11 @@ export function registerTravelRoutes(addRoute: AddRoute): void {
       if (isCodeTaken) {
         throw createValidationError({ code: 'Ce pays a déjà sa fiche.' });
       }
-      return { ...input, revisedAt: new Date() };
+      const documents = assignDocumentKeys(
+        input.documents,
+        previous?.documents ?? [],
+      );
+      return { ...input, documents, revisedAt: new Date() };
     },
   });
 }

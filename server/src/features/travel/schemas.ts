@@ -14,7 +14,11 @@ const countryFields = {
   passports: z.string(),
   notes: z.string().nullable(),
   documents: z.array(
-    z.object({ title: z.string(), note: z.string().nullable() }),
+    z.object({
+      key: z.string().describe('Identifies the document when it is renamed.'),
+      title: z.string(),
+      note: z.string().nullable(),
+    }),
   ),
   links: z.array(z.object({ label: z.string(), url: z.string() })),
 };
@@ -24,6 +28,7 @@ export const travelCountrySchema = z
   .meta({ id: 'TravelCountry' });
 
 const documentSchema = z.object({
+  key: createOptionalTextSchema(120).optional(),
   title: createTextSchema(120),
   note: createOptionalTextSchema(500),
 });
@@ -48,7 +53,6 @@ export const travelCountryInputSchema = z.object({
     .array(documentSchema)
     .min(1, 'Ajoutez au moins un document.')
     .max(30)
-    // The app stores a checked item under its title.
     .refine(
       (items) => new Set(items.map(({ title }) => title)).size === items.length,
       'Deux documents portent le même titre.',

@@ -3,6 +3,13 @@ import { editableColumns, timestampConfig } from '../../db/columns.js';
 
 export const TRAVEL_CACHE_TOPIC = 'travel';
 
+export interface StoredDocument {
+  /** Absent until the document's first save from the back office. See `getDocumentKey`. */
+  key?: string | null;
+  title: string;
+  note: string | null;
+}
+
 export const travelCountries = pgTable('travel_countries', {
   ...editableColumns,
   code: text().notNull().unique(),
@@ -11,9 +18,7 @@ export const travelCountries = pgTable('travel_countries', {
   summary: text().notNull(),
   passports: text().notNull(),
   notes: text(),
-  documents: jsonb()
-    .$type<{ title: string; note: string | null }[]>()
-    .notNull(),
+  documents: jsonb().$type<StoredDocument[]>().notNull(),
   links: jsonb().$type<{ label: string; url: string }[]>().notNull(),
   /** The date of the text. For loaded content it is earlier than `updatedAt`, the date of the row. */
   revisedAt: timestamp(timestampConfig).notNull(),

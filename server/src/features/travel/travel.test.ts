@@ -61,3 +61,34 @@ it('sorts the staff list without regard to accents', async () => {
 
   expect(body.items[2].name).toBe('Égypte');
 });
+
+async function listMoroccanDocuments() {
+  return (await listCountries()).find(({ code }) => code === 'MA').documents;
+}
+
+it('keys a loaded document by its title', async () => {
+  expect(await listMoroccanDocuments()).toMatchObject([{ key: 'Passeport' }]);
+});
+
+it('keeps the key of a renamed document', async () => {
+  const [passport] = await listMoroccanDocuments();
+
+  await updateMorocco({
+    documents: [{ ...passport, title: 'Passeport valide' }],
+  });
+
+  expect(await listMoroccanDocuments()).toMatchObject([
+    { key: passport.key, title: 'Passeport valide' },
+  ]);
+});
+
+it('gives another key to a new document that takes a former title', async () => {
+  const [passport] = await listMoroccanDocuments();
+
+  await updateMorocco({
+    documents: [{ ...passport, title: 'Visa' }, { title: passport.title }],
+  });
+
+  const [renamed, added] = await listMoroccanDocuments();
+  expect(added.key).not.toBe(renamed.key);
+});

@@ -1,10 +1,25 @@
 import type { ReactElement } from 'react';
 import { BooleanInput, required, SelectInput, TextInput } from 'react-admin';
+import { useWatch } from 'react-hook-form';
 import { createChoices } from '../../components/choices';
 import { ImageUploadInput } from '../../components/ImageUploadInput';
 import { InputRow } from '../../components/InputRow';
 import { ResourceForm } from '../../components/ResourceForm';
+import { COUNTRY_LABELS } from '../procedures/labels';
 import { KIND_LABELS } from './labels';
+
+function CountryInput(): ReactElement | null {
+  if (useWatch({ name: 'kind' }) !== 'funeral') return null;
+  return (
+    <SelectInput
+      source="countryCode"
+      label="Pays"
+      helperText="Les démarches de ce pays mènent à ce partenaire."
+      choices={createChoices(COUNTRY_LABELS)}
+      validate={required()}
+    />
+  );
+}
 
 export function PartnerForm(): ReactElement {
   return (
@@ -17,6 +32,7 @@ export function PartnerForm(): ReactElement {
           choices={createChoices(KIND_LABELS)}
           validate={required()}
         />
+        <CountryInput />
       </InputRow>
       <TextInput
         source="summary"

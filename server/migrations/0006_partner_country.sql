@@ -1,0 +1,1 @@
+ALTER TABLE "partners" ADD COLUMN "country_code" "procedure_country" DEFAULT 'FR' NOT NULL;

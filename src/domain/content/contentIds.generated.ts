@@ -1,0 +1,25 @@
+// Generated from server/content by `npm run generate:api`.
+
+export const CONTENT_IDS = {
+  "occasion": {
+    "morning": "6ba39696-2e85-8be1-80d1-a12c8b0feb5e",
+    "evening": "b8c4cf9c-e19d-826e-8630-bd81e0070de0",
+    "fasting": "76b845b0-4ecb-82fa-8a87-c5f42128a4d6",
+    "eid": "5e5750cf-0736-80cb-8852-05d8d277428a"
+  },
+  "invocation": {
+    "fasting-breaking": "80bb391b-0a67-863d-8aff-ed99854bbf28",
+    "fasting-laylat-al-qadr": "9ed1c32f-8f25-8528-8131-d4593e1bdab7"
+  },
+  "procedureStep": {
+    "fr-prayer": "c4a34da6-eba5-80f1-873f-fa407d615bd5",
+    "be-prayer": "251bbd65-1462-81a5-84d2-bfc4cccea101",
+    "ch-prayer": "3dd9601a-c838-8c76-8719-fcb66ea7a229"
+  },
+  "guideItem": {
+    "ablutions": "ae8d8046-1f70-81ad-8019-7d211ce0f481",
+    "prayer": "f1e0b03f-85b4-8a69-851d-39009b5c7367",
+    "dry-ablution": "cd3d65d9-69e5-8dd2-8abc-d7aa33a3c5d4",
+    "umrah": "ede875b1-6ab9-8135-868c-2df698b8467b"
+  }
+} as const;
