@@ -1,6 +1,6 @@
 import { arabicLettersResource } from './arabic/letters';
 import { vocabularyResources } from './arabic/vocabulary';
-import { calendarResource } from './calendar';
+import { calendarResource, hijriMonthsResource } from './calendar';
 import { divineNamesResource } from './divineNames';
 import { glossaryResource } from './glossary';
 import { guideResource } from './guide';
@@ -18,6 +18,7 @@ import { travelCountriesResource } from './travel';
 /** In menu order. A user lands on the first resource that their role may open. */
 export const resources: AdminResource[] = [
   newsResource,
+  hijriMonthsResource,
   guideResource,
   lessonSeriesResource,
   lessonsResource,

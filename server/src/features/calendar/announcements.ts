@@ -5,6 +5,7 @@ import { ApiError, createValidationError } from '../../http/errors.js';
 import { invalidateCache } from '../../http/responseCache.js';
 import { sendPushMessage } from '../push/messages.js';
 import { pushMessages } from '../push/tables.js';
+import { formatDay } from './formatDay.js';
 import { getHijriMonthName, SHAWWAL_MONTH } from './hijriMonthNames.js';
 import {
   findAnnouncement,
@@ -17,13 +18,6 @@ import {
   monthAnnouncements,
   type MonthAnnouncementRow,
 } from './tables.js';
-
-const dayFormat = new Intl.DateTimeFormat('fr-FR', {
-  weekday: 'long',
-  day: 'numeric',
-  month: 'long',
-  timeZone: 'UTC',
-});
 
 export function listAnnouncements(
   db: Database,
@@ -46,7 +40,7 @@ function notifyAnnouncement(
 ): Promise<void> {
   const { year, month, startDate } = announcement;
   const name = getHijriMonthName(month);
-  const day = dayFormat.format(new Date(startDate)).replace(' 1 ', ' 1er ');
+  const day = formatDay(startDate);
   const title =
     month === SHAWWAL_MONTH
       ? `Aïd al-Fitr le ${day}`

@@ -97,6 +97,7 @@ function describeMonth(
     name: getHijriMonthName(month),
     startDate: startDate.toString(),
     isAnnounced: announcement !== undefined,
+    nightOfDoubt: nightOfDoubt.toString(),
     isDue:
       !announcement &&
       [RAMADAN_MONTH, SHAWWAL_MONTH].includes(month) &&

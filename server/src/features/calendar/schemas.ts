@@ -67,6 +67,8 @@ export const staffHijriMonthSchema = z
     /** The first day that phones show: the announced one, or else the forecast. */
     startDate: z.iso.date(),
     isAnnounced: z.boolean(),
+    /** The 29th of the previous month. */
+    nightOfDoubt: z.iso.date(),
     /** True from the night of doubt, while the month is not announced. */
     isDue: z.boolean(),
     possibleDates: z.array(z.iso.date()),
