@@ -107,7 +107,7 @@ test.describe('on a phone in Toronto', () => {
     await phone.pressButton('Choisir ma ville');
     await searchPlace(page, 'France', '75001');
     await phone.pressButton('Voir les horaires');
-    expect(await readPrayerTimes(page)).toContain('Fajr, 06:28');
+    expect(await readPrayerTimes(page)).toContain('Fajr, 06:24');
     await phone.pressButton('Retour');
 
     await expect(page.getByText('Dimanche 28 mars 2027')).toBeVisible();

@@ -54,14 +54,16 @@ export function createSimulatedAdapters(
     },
     geolocation: {
       async requestPermission() {
+        if (!device.getState().isLocationEnabled) return 'unavailable';
         device.setState((state) => ({
           locationPromptCount: state.locationPromptCount + 1,
         }));
-        return device.getState().isLocationGranted;
+        return device.getState().isLocationGranted ? 'granted' : 'denied';
       },
       openSettings: () => recordOpenedUrl('settings:location'),
       async getCurrentPosition() {
-        const { isLocationGranted, position } = device.getState();
+        const { isLocationEnabled, isLocationGranted, position } = device.getState();
+        if (!isLocationEnabled) return 'unavailable';
         return isLocationGranted ? (position ?? 'unavailable') : 'denied';
       },
     },

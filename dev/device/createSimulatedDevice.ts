@@ -10,6 +10,8 @@ import { createEmitter, type Emitter } from '../../src/services/createEmitter';
 export interface DeviceState {
   isOnline: boolean;
   isUnmetered: boolean;
+  /** The system's Location Services switch. */
+  isLocationEnabled: boolean;
   isLocationGranted: boolean;
   /** Null when the receiver has no fix. */
   position: Coordinates | null;
@@ -42,6 +44,7 @@ const BRUSSELS = { latitude: 50.8467, longitude: 4.3525 };
 const DEFAULT_DEVICE_STATE: DeviceState = {
   isOnline: true,
   isUnmetered: true,
+  isLocationEnabled: true,
   isLocationGranted: true,
   position: BRUSSELS,
   locationPromptCount: 0,

@@ -52,6 +52,11 @@ export function DeviceControls({
         onChange={(isUnmetered) => device.setState({ isUnmetered })}
       />
       <Toggle
+        label="Location Services on"
+        isOn={state.isLocationEnabled}
+        onChange={(isLocationEnabled) => device.setState({ isLocationEnabled })}
+      />
+      <Toggle
         label="Location granted"
         isOn={state.isLocationGranted}
         onChange={(isLocationGranted) => device.setState({ isLocationGranted })}

@@ -1,4 +1,6 @@
 import type { Place } from '../../src/domain/location/place';
+import { applyPlaceSettingsChanges, type PlaceSettingsChanges } from '../../src/domain/prayer/placeSettings';
+import type { PrayerSettings } from '../../src/domain/prayer/prayerSettings';
 
 function createPlace(
   placeName: string,
@@ -45,3 +47,11 @@ export const TROMSO = createPlace(
   18.9553,
   'Europe/Oslo',
 );
+
+/** The stored settings of a user who is at `place` and made `changes` there. */
+export function createSettingsAt(
+  place: Place,
+  changes: PlaceSettingsChanges,
+): Pick<PrayerSettings, 'place' | 'placeSettings'> {
+  return { place, placeSettings: applyPlaceSettingsChanges([], place, changes) };
+}

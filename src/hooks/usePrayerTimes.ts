@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { isRamadan } from '../domain/hijri/hijriDate';
 import type { PrayerParameters } from '../domain/prayer/calculatePrayerTimes';
 import {
   getLastPassedTime,
@@ -40,6 +41,10 @@ export function useToday(): IsoDate {
   return useClockValue((now) =>
     getDateInTimeZone(now, timeZone ?? getDeviceTimeZone()),
   );
+}
+
+export function useIsRamadan(): boolean {
+  return isRamadan(useToday(), useHijriCalendar());
 }
 
 /** Renders the caller when one of the six times passes and at midnight, not each minute. */

@@ -1,17 +1,20 @@
 import type { Place } from '../domain/location/place';
 import type { Region } from '../domain/location/tableFormat';
 import {
-  METHOD_PARAMETERS,
-  type CalculationMethod,
+  getIntervalMinutes,
+  getMethodRules,
+  type IshaRule,
+  type MethodChoice,
+  type MinuteOffsets,
 } from '../domain/prayer/calculationMethod';
 import type { PrayerParameters } from '../domain/prayer/calculatePrayerTimes';
-import type { PrayerName, PrayerTime } from '../domain/prayer/prayer';
+import { PRAYER_NAMES, type PrayerName, type PrayerTime } from '../domain/prayer/prayer';
 import { formatTimeInTimeZone } from '../domain/time/timeZone';
 import { formatDecimal } from './formatQuantity';
 import { t } from './index';
 
 /** The French preposition "de" joined to a name: "de Gand", "d’Arlon", "du Caire" or "des Lilas". */
-function prefixWithDe(name: string): string {
+export function prefixWithDe(name: string): string {
   if (/^[AEIOU]/.test(name.normalize('NFD'))) return `d’${name}`;
   return `de ${name}`.replace(/^de Le /, 'du ').replace(/^de Les /, 'des ');
 }
@@ -55,27 +58,42 @@ export function formatPrayerTime(
   return getPrayerTimeTexts(prayerTime, timeZone).text;
 }
 
+/** "18°", "18° à 14,5°" for a seasonal angle, or "90 min" for an interval. */
+export function formatTwilightRule(rule: IshaRule, isInRamadan = false): string {
+  if ('intervalMinutes' in rule) {
+    return t('common.time.minutes', { minutes: getIntervalMinutes(rule, isInRamadan) });
+  }
+  return 'angle' in rule
+    ? `${formatDecimal(rule.angle)}°`
+    : t('prayer.seasonalAngle', {
+        winter: formatDecimal(rule.winterAngle),
+        summer: formatDecimal(rule.summerAngle),
+      });
+}
+
 /** "18° / 17°", or "18,5° / 90 min" for a method with an Isha interval. */
-export function formatMethodAngles(method: CalculationMethod): string {
-  const { fajrAngle, isha } = METHOD_PARAMETERS[method];
-  const ishaText =
-    'angle' in isha
-      ? `${formatDecimal(isha.angle)}°`
-      : t('common.time.minutes', { minutes: isha.intervalMinutes });
-  return `${formatDecimal(fajrAngle)}°\u00a0/\u00a0${ishaText}`;
+export function formatMethodAngles(choice: MethodChoice, isInRamadan: boolean): string {
+  const { fajr, isha } = getMethodRules(choice);
+  return `${formatTwilightRule(fajr)}\u00a0/\u00a0${formatTwilightRule(isha, isInRamadan)}`;
+}
+
+/** "Fajr −4, Dhuhr +4", or an empty string if no time moves. */
+export function formatMinuteOffsets(offsets: MinuteOffsets): string {
+  return PRAYER_NAMES.flatMap((prayer) => {
+    const minutes = offsets[prayer];
+    return minutes ? `${formatShortPrayerName(prayer)}\u00a0${formatSignedNumber(minutes)}` : [];
+  }).join(', ');
 }
 
 /** "Ligue islamique mondiale (18° / 17°) · Asr standard". */
-export function formatCalculationSummary({
-  method,
-  asrSchool,
-  corrections = {},
-}: PrayerParameters): string {
-  const isCorrected = Object.values(corrections).some(
-    (minutes) => minutes !== 0,
-  );
+export function formatCalculationSummary(
+  parameters: PrayerParameters,
+  isInRamadan: boolean,
+): string {
+  const { method, asrSchool, corrections = {} } = parameters;
+  const isCorrected = Object.values(corrections).some((minutes) => minutes !== 0);
   return [
-    `${t(`prayer.methods.${method}.name`)} (${formatMethodAngles(method)})`,
+    `${t(`prayer.methods.${method}.name`)} (${formatMethodAngles(parameters, isInRamadan)})`,
     t(`prayer.asrSchools.${asrSchool}.summary`),
     ...(isCorrected ? [t('prayer.corrected')] : []),
   ].join(' · ');

@@ -1,7 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 import { createTestServices } from '../../dev/testing/createTestServices';
 import { BRUSSELS, MAKKAH, PARIS } from '../../dev/testing/places';
-import { getMethod } from '../domain/prayer/prayerSettings';
+import { getPrayerParameters } from '../domain/prayer/prayerSettings';
+import { changePlaceSettings } from '../store/prayerSettingsStore';
 import { getDeviceTimeZone } from '../domain/time/timeZone';
 
 const DEGREES_PER_KM = 1 / 111.2;
@@ -146,20 +147,84 @@ it('does not replace a city that was chosen while the fix was pending', async ()
   });
 });
 
-it.each([
-  [null, 'umm_al_qura'],
-  ['france_uoif', 'france_uoif'],
-])(
-  'with the chosen method %s, a move to Makkah gives %s',
-  async (chosenMethod, expected) => {
+it('does not store Location Services being off as a refusal', async () => {
+  const { device, location } = await launchLocationService({ isLocationEnabled: false });
+  expect(await location.locate()).toBe('unavailable');
+
+  device.setState({ isLocationEnabled: true });
+  await location.locate();
+
+  expect(device.getState().locationPromptCount).toBe(1);
+});
+
+it('asks iOS again after a stored refusal, since iOS never prompts twice', async () => {
+  const { device, location, store } = await launchLocationService(
+    {},
+    { deviceInfo: { platform: 'ios', appVersion: '1.0.0', buildNumber: '1' } },
+  );
+  store.setState({ locationPermission: 'denied' });
+
+  await location.locate();
+
+  expect(device.getState().locationPromptCount).toBe(1);
+});
+
+it('reports a failed update until a position is read', async () => {
+  const { device, location } = await launchLocationService({ position: null });
+  await location.locate();
+  expect(location.store.getState().failure).toBe('unavailable');
+
+  device.setState({ position: PARIS });
+  await location.locate();
+
+  expect(location.store.getState().failure).toBeNull();
+});
+
+describe('the settings made in Paris', () => {
+  const changes = { method: 'paris_mosque', corrections: { fajr: 2 }, fridayTime: '13:30' };
+
+  async function visit(...places) {
     const { location, store } = await launchLocationService();
-    store.setState({ place: PARIS, chosenMethod });
+    location.selectPlace(PARIS);
+    changePlaceSettings(store, changes);
+    places.forEach(location.selectPlace);
+    return getPrayerParameters(store.getState());
+  }
 
-    location.selectPlace(MAKKAH);
+  it('give way to the local default in Makkah', async () => {
+    expect(await visit(MAKKAH)).toMatchObject({ method: 'umm_al_qura', fridayTime: null });
+  });
 
-    expect(getMethod(store.getState())).toBe(expected);
-  },
-);
+  it('apply again on return', async () => {
+    expect(await visit(MAKKAH, PARIS)).toMatchObject(changes);
+  });
+
+  it('apply 30 km away', async () => {
+    const suburb = { ...PARIS, latitude: PARIS.latitude + 30 * DEGREES_PER_KM };
+
+    expect(await visit(suburb)).toMatchObject(changes);
+  });
+});
+
+describe('the recent places', () => {
+  it('list each earlier place once, the latest first', async () => {
+    const { location, store } = await launchLocationService();
+
+    [PARIS, BRUSSELS, PARIS, MAKKAH].forEach(location.selectPlace);
+
+    expect(store.getState().recentPlaces).toEqual([PARIS, BRUSSELS]);
+  });
+
+  it('leave out the positions of a journey', async () => {
+    const { device, location, store } = await launchLocationService();
+    await location.locate();
+
+    moveNorth(device, 20);
+    await location.locate();
+
+    expect(store.getState().recentPlaces).toEqual([]);
+  });
+});
 
 it('starts without a place when the stored one has an unknown zone', async () => {
   const firstRun = await launchLocationService();

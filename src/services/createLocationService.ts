@@ -1,23 +1,27 @@
+import { createStore, type StoreApi } from 'zustand';
 import { createGpsPlace, hasMovedAway } from '../domain/location/gpsPlace';
 import type { Place } from '../domain/location/place';
 import type { LocationPermission } from '../domain/prayer/prayerSettings';
 import { getDeviceTimeZone } from '../domain/time/timeZone';
-import type { Coordinates } from '../platform/geolocation';
-import type { PrayerSettingsStore } from '../store/prayerSettingsStore';
+import type { Coordinates, LocationFailure } from '../platform/geolocation';
+import { setPlace, type PrayerSettingsStore } from '../store/prayerSettingsStore';
 import type { CoreServices } from './createCoreServices';
 
-export type LocateResult = 'located' | 'denied' | 'unavailable';
+export type LocateResult = 'located' | LocationFailure;
 
 export interface LocationService {
+  /** Why the latest reading of the position failed; null after a success or a choice of place. */
+  store: StoreApi<{ failure: LocationFailure | null }>;
   /** Switches to the GPS position. Shows the system prompt unless it was refused before. */
   locate(): Promise<LocateResult>;
   selectPlace(place: Place): void;
 }
 
 export function createLocationService(
-  { adapters: { geolocation }, lifecycle }: CoreServices,
+  { adapters: { deviceInfo, geolocation }, lifecycle }: CoreServices,
   store: PrayerSettingsStore,
 ): LocationService {
+  const failureStore: LocationService['store'] = createStore(() => ({ failure: null }));
   let selectionCount = 0;
 
   function setPermission(locationPermission: LocationPermission): void {
@@ -46,14 +50,18 @@ export function createLocationService(
     ) {
       setPermission('revoked');
     }
-    if (typeof position === 'string') return position;
+    if (typeof position === 'string') {
+      failureStore.setState({ failure: position });
+      return position;
+    }
+    failureStore.setState({ failure: null });
     setPermission('granted');
     const timeZone = getDeviceTimeZone();
     if (isCurrentPlace(position, timeZone)) return 'located';
     const place = await createGpsPlace(position, timeZone);
     // A fix can take many seconds, and must not replace a city that was chosen meanwhile.
     if (selectionCount === initialSelectionCount) {
-      store.setState({ place, locationSource: 'gps' });
+      setPlace(store, place, 'gps');
     }
     return 'located';
   }
@@ -65,21 +73,23 @@ export function createLocationService(
   });
 
   return {
+    store: failureStore,
     async locate() {
       const initialSelectionCount = selectionCount;
-      // After a refusal, the position is still read, in case the system settings now allow it.
-      if (
-        store.getState().locationPermission !== 'denied' &&
-        !(await geolocation.requestPermission())
-      ) {
-        setPermission('denied');
-        return 'denied';
-      }
+      // Android would prompt again after a refusal. iOS never does, and a refusal that version 1.0
+      // stored there may only mean that Location Services were off.
+      const canRequest =
+        store.getState().locationPermission !== 'denied' || deviceInfo.platform === 'ios';
+      // Without a request, the position is still read, in case the system settings now allow it.
+      const permission = canRequest ? await geolocation.requestPermission() : 'granted';
+      if (permission === 'denied') setPermission('denied');
+      if (permission !== 'granted') return permission;
       return updatePlace(initialSelectionCount);
     },
     selectPlace(place) {
       selectionCount += 1;
-      store.setState({ place, locationSource: 'postal' });
+      failureStore.setState({ failure: null });
+      setPlace(store, place, 'postal');
     },
   };
 }

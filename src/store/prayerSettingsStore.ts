@@ -1,31 +1,45 @@
+import { isValidPlace, type Place } from '../domain/location/place';
+import { updateRecentPlaces } from '../domain/location/recentPlaces';
 import { CALCULATION_METHODS } from '../domain/prayer/calculationMethod';
-import { PRAYER_NAMES, type PrayerName } from '../domain/prayer/prayer';
+import { HIGH_LATITUDE_RULES } from '../domain/prayer/highLatitudeRule';
 import {
-  DEFAULT_PRAYER_SETTINGS,
-  type PrayerSettings,
-} from '../domain/prayer/prayerSettings';
-import { isValidPlace } from '../domain/location/place';
+  applyPlaceSettingsChanges,
+  type PlaceSettings,
+  type PlaceSettingsChanges,
+} from '../domain/prayer/placeSettings';
+import type { PrayerName } from '../domain/prayer/prayer';
+import { DEFAULT_PRAYER_SETTINGS, type PrayerSettings } from '../domain/prayer/prayerSettings';
 import {
   createPersistedStore,
   type PersistedStore,
   type StoreContext,
 } from './createPersistedStore';
+import { migratePrayerSettings } from './migratePrayerSettings';
 
 export type PrayerSettingsStore = PersistedStore<PrayerSettings>;
+
+function isValidPlaceSettings(settings: PlaceSettings): boolean {
+  return (
+    isValidPlace(settings.place) &&
+    CALCULATION_METHODS.includes(settings.method) &&
+    (settings.method !== 'custom' || settings.customRules !== undefined) &&
+    HIGH_LATITUDE_RULES.includes(settings.highLatitudeRule) &&
+    Object.values(settings.corrections).every(Number.isInteger)
+  );
+}
 
 export function createPrayerSettingsStore(
   context: StoreContext,
 ): PrayerSettingsStore {
   return createPersistedStore(context, {
     name: 'prayerSettings',
-    version: 1,
+    version: 2,
     initialState: DEFAULT_PRAYER_SETTINGS,
+    migrate: migratePrayerSettings,
     validators: {
       place: (place) => place === null || isValidPlace(place),
-      chosenMethod: (method) =>
-        method === null || CALCULATION_METHODS.includes(method),
-      corrections: (corrections) =>
-        PRAYER_NAMES.every((prayer) => Number.isInteger(corrections[prayer])),
+      recentPlaces: (places) => places.every(isValidPlace),
+      placeSettings: (entries) => entries.every(isValidPlaceSettings),
     },
   });
 }
@@ -40,12 +54,26 @@ export function setReminderEnabled(
   }));
 }
 
-export function setCorrection(
+export function setPlace(
   store: PrayerSettingsStore,
-  prayer: PrayerName,
-  minutes: number,
+  place: Place,
+  locationSource: PrayerSettings['locationSource'],
 ): void {
-  store.setState(({ corrections }) => ({
-    corrections: { ...corrections, [prayer]: minutes },
-  }));
+  const previous = store.getState();
+  // The successive positions of a journey would push out the places that the user chose.
+  const isGpsUpdate = locationSource === 'gps' && previous.locationSource === 'gps';
+  const recentPlaces = updateRecentPlaces(previous.recentPlaces, isGpsUpdate ? null : previous.place, place);
+  store.setState({ place, locationSource, recentPlaces });
+}
+
+/** Changes the settings that hold around the current place. Does nothing until a place is set. */
+export function changePlaceSettings(
+  store: PrayerSettingsStore,
+  changes: PlaceSettingsChanges,
+): void {
+  const { place, placeSettings } = store.getState();
+  if (!place) return;
+  store.setState({
+    placeSettings: applyPlaceSettingsChanges(placeSettings, place, changes),
+  });
 }

@@ -28,7 +28,7 @@ export function PrayerCard({
   children,
 }: PrayerCardProps): ReactElement {
   const { width } = useWindowDimensions();
-  const { today, nextPrayer, nextPrayerDay, period, lastPassedTime } = status;
+  const { nextPrayer, nextPrayerDay, pendingSunrise, period, lastPassedTime } = status;
   return (
     <View style={styles.card}>
       <PatternBackground gradient={heroGradients[period]} />
@@ -47,11 +47,7 @@ export function PrayerCard({
           color="onDarkSecondary"
           maxFontSizeMultiplier={1.2}
         >
-          {t(
-            nextPrayer.date > today.date
-              ? 'prayer.card.nextTomorrow'
-              : 'prayer.card.next',
-          )}
+          {t(`prayer.card.next.${status.nextPrayerRelativeDay}`)}
         </AppText>
         <AppText
           variant="largeTitle"
@@ -70,10 +66,10 @@ export function PrayerCard({
           </AppText>
         </AppText>
         <PrayerCountdown time={nextPrayer.time} />
-        {period === 'dawn' && today.times.sunrise && (
+        {pendingSunrise && (
           <AppText variant="secondary" color="onDarkSecondary">
             {t('prayer.card.sunrise', {
-              time: formatPrayerTime(today.times.sunrise, parameters.timeZone),
+              time: formatPrayerTime(pendingSunrise, parameters.timeZone),
             })}
           </AppText>
         )}

@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { addDays, MINUTE_MS, toLocalNoon } from '../time/isoDate';
 import { getDateInTimeZone } from '../time/timeZone';
 import { calculatePrayerTimes } from './calculatePrayerTimes';
-import { CALCULATION_METHODS } from './calculationMethod';
+import { PUBLISHED_METHODS } from './calculationMethod';
+import { HIGH_LATITUDE_RULES } from './highLatitudeRule';
 import { PRAYER_NAMES } from './prayer';
 import { listOccurrences, listPrayerDays } from './prayerSchedule';
 
@@ -29,7 +30,8 @@ function createInput(maxLatitude, maxCorrection = 0) {
         .map((dayCount) => addDays('2026-01-01', dayCount)),
       latitude: createDegrees(maxLatitude),
       longitude: createDegrees(180),
-      method: fc.constantFrom(...CALCULATION_METHODS),
+      method: fc.constantFrom(...PUBLISHED_METHODS),
+      highLatitudeRule: fc.constantFrom(...HIGH_LATITUDE_RULES),
       asrSchool: fc.constantFrom('standard', 'hanafi'),
       corrections: fc.record(
         Object.fromEntries(PRAYER_NAMES.map((prayer) => [prayer, correction])),
@@ -80,7 +82,7 @@ it('gives all six times below 63° of latitude', () => {
 it('agrees with adhan within three minutes below 45° of latitude', () => {
   const mwlInput = createInput(45)
     .filter(({ longitude }) => Math.abs(longitude) < 180)
-    .map((input) => ({ ...input, method: 'mwl', asrSchool: 'standard' }));
+    .map((input) => ({ ...input, method: 'mwl', highLatitudeRule: 'seventh_fallback', asrSchool: 'standard' }));
   fc.assert(
     fc.property(mwlInput, (input) => {
       const expected = new adhan.PrayerTimes(

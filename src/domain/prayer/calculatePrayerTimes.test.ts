@@ -31,7 +31,7 @@ function listAvailable(times) {
 
 describe('twilight', () => {
   it.each([
-    ['france_uoif', '2027-06-21 04:03', '2027-06-21 23:41'],
+    ['france_uoif', '2027-06-21 03:59', '2027-06-21 23:45'],
     ['isna', '2027-06-21 03:22', '2027-06-22 00:23'],
   ])('uses the true %s angles in Paris on 21 June', (method, fajr, isha) => {
     const times = calculateTimesAt(PARIS, '2027-06-21', method);
@@ -161,6 +161,10 @@ describe('settings', () => {
 
   it.each([
     ['FR', 'france_uoif'],
+    ['MA', 'morocco'],
+    ['DZ', 'algeria'],
+    ['TN', 'tunisia'],
+    ['TR', 'turkey'],
     ['SA', 'umm_al_qura'],
     ['EG', 'egypt'],
     ['US', 'isna'],

@@ -13,28 +13,24 @@ import {
   type SolarEvents,
   type SolarInput,
 } from './calculateSolarEvents';
-import { METHOD_PARAMETERS } from './calculationMethod';
+import { getIntervalMinutes, getMethodRules, type MinuteOffsets } from './calculationMethod';
+import { applyHighLatitudeRule, DEFAULT_HIGH_LATITUDE_RULE, toExactTime, type HighLatitudeRule, type RawTime } from './highLatitudeRule';
 import type { PrayerName, PrayerTime, PrayerTimes } from './prayer';
 
 /** The Hijri calendar places Ramadan, and with it the longer Isha interval of Umm al-Qura. */
 export interface PrayerParameters extends SolarInput, HijriCalendar {
   timeZone: string;
-  /** Minutes added to each time, to match a mosque's timetable. */
-  corrections?: Partial<Record<PrayerName, number>>;
+  /** Added on top of the method's margins, to match a mosque's timetable. */
+  corrections?: MinuteOffsets;
+  highLatitudeRule?: HighLatitudeRule;
+  /** When the mosque holds the Friday prayer, as `HH:mm`. */
+  fridayTime?: string | null;
 }
 
 export interface PrayerTimesInput extends PrayerParameters {
   /** The calendar day in `timeZone`. */
   date: IsoDate;
 }
-
-/** A time in epoch milliseconds, before rounding and correction. */
-interface RawTime {
-  timeMs: number;
-  isEstimated: boolean;
-}
-
-const NIGHT_FRACTION = 1 / 7;
 
 function validateCoordinates({ latitude, longitude }: SolarInput): void {
   if (!areValidCoordinates({ latitude, longitude })) {
@@ -56,26 +52,12 @@ function getTransitUtcDate({
   return addDays(date, countDaysBetween(localDate, date));
 }
 
-function toExactTime(timeMs: number | null): RawTime | null {
-  return timeMs === null ? null : { timeMs, isEstimated: false };
-}
-
-/** Returns the time one seventh of the night away from `edge`, toward `oppositeEdge`. */
-function estimateTwilight(
-  edge: number | null,
-  oppositeEdge: number | null,
+function getFajr(
+  day: SolarEvents,
+  previousDay: SolarEvents,
+  { highLatitudeRule = DEFAULT_HIGH_LATITUDE_RULE }: PrayerTimesInput,
 ): RawTime | null {
-  if (edge === null || oppositeEdge === null) {
-    return null;
-  }
-  const timeMs = edge + (oppositeEdge - edge) * NIGHT_FRACTION;
-  return { timeMs, isEstimated: true };
-}
-
-function getFajr(day: SolarEvents, previousDay: SolarEvents): RawTime | null {
-  return (
-    toExactTime(day.dawn) ?? estimateTwilight(day.sunrise, previousDay.sunset)
-  );
+  return applyHighLatitudeRule(highLatitudeRule, day.dawn, day.sunrise, previousDay.sunset);
 }
 
 function getMaghrib({ sunset }: SolarEvents): RawTime | null {
@@ -89,16 +71,13 @@ function getIsha(
   nextDay: SolarEvents,
   input: PrayerTimesInput,
 ): RawTime | null {
-  const { isha } = METHOD_PARAMETERS[input.method];
-  if ('angle' in isha) {
-    return (
-      toExactTime(day.dusk) ?? estimateTwilight(day.sunset, nextDay.sunrise)
-    );
+  const { date, highLatitudeRule = DEFAULT_HIGH_LATITUDE_RULE } = input;
+  const { isha } = getMethodRules(input);
+  if (!('intervalMinutes' in isha)) {
+    return day.dusk && applyHighLatitudeRule(highLatitudeRule, day.dusk, day.sunset, nextDay.sunrise);
   }
   const maghrib = getMaghrib(day);
-  const intervalMinutes = isRamadan(input.date, input)
-    ? isha.ramadanIntervalMinutes
-    : isha.intervalMinutes;
+  const intervalMinutes = getIntervalMinutes(isha, isRamadan(date, input));
   return maghrib && toExactTime(maghrib.timeMs + intervalMinutes * MINUTE_MS);
 }
 
@@ -119,6 +98,7 @@ function calculateDayTimes(
   input: PrayerTimesInput,
   getSolarEvents: (utcDate: IsoDate) => SolarEvents,
 ): PrayerTimes {
+  const { margins } = getMethodRules(input);
   const utcDate = getTransitUtcDate(input);
   const previousDay = getSolarEvents(addDays(utcDate, -1));
   const day = getSolarEvents(utcDate);
@@ -133,6 +113,7 @@ function calculateDayTimes(
     }
     const minutes =
       Math.round(rawTime.timeMs / MINUTE_MS) +
+      (margins[prayer] ?? 0) +
       (input.corrections?.[prayer] ?? 0);
     return {
       time: new Date(minutes * MINUTE_MS),
@@ -141,7 +122,7 @@ function calculateDayTimes(
   }
 
   const previousMaghrib = roundAndCorrect('maghrib', getMaghrib(previousDay));
-  const nextFajr = roundAndCorrect('fajr', getFajr(nextDay, day));
+  const nextFajr = roundAndCorrect('fajr', getFajr(nextDay, day, input));
   const nextSunrise = roundAndCorrect('sunrise', toExactTime(nextDay.sunrise));
 
   // When two times conflict, the one that is checked later is dropped.
@@ -157,7 +138,7 @@ function calculateDayTimes(
     [dhuhr],
   );
   const fajr = keepInOrder(
-    roundAndCorrect('fajr', getFajr(day, previousDay)),
+    roundAndCorrect('fajr', getFajr(day, previousDay, input)),
     [previousMaghrib],
     [sunrise, dhuhr],
   );

@@ -5,29 +5,31 @@ import {
   Rounding,
 } from 'adhan';
 import { HOUR_MS, toLocalNoon, type IsoDate } from '../time/isoDate';
-import { METHOD_PARAMETERS, type CalculationMethod } from './calculationMethod';
+import { getMethodRules, getTwilightAngle, type AngleRule, type MethodChoice } from './calculationMethod';
+import type { Twilight } from './highLatitudeRule';
 import type { AsrSchool } from './prayer';
 import {
   calculateShadowAltitude,
   calculateSunAltitude,
+  calculateSunDeclination,
   findAltitudeCrossing,
 } from './sunAltitude';
 
-export interface SolarInput {
+export interface SolarInput extends MethodChoice {
   latitude: number;
   longitude: number;
-  method: CalculationMethod;
   asrSchool: AsrSchool;
 }
 
 /** Unrounded epoch milliseconds; null when the sun does not reach the event's altitude. */
 export interface SolarEvents {
-  dawn: number | null;
+  dawn: Twilight;
   sunrise: number | null;
   transit: number;
   asr: number | null;
   sunset: number | null;
-  dusk: number | null;
+  /** Null when Isha follows Maghrib by a fixed interval. */
+  dusk: Twilight | null;
 }
 
 const HALF_DAY_MS = 12 * HOUR_MS;
@@ -63,19 +65,28 @@ export function calculateSolarEvents(
   const findSetting = (altitude: number): number | null =>
     findAltitudeCrossing(altitude, transit, transit + HALF_DAY_MS, input);
 
-  const { fajrAngle, isha } = METHOD_PARAMETERS[input.method];
+  function findTwilight(
+    rule: AngleRule,
+    findCrossing: (altitude: number) => number | null,
+  ): Twilight {
+    const declination = calculateSunDeclination(transit) * Math.sign(input.latitude);
+    const angle = getTwilightAngle(rule, declination);
+    return { angle, crossingMs: findCrossing(-angle) };
+  }
+
+  const { fajr, isha } = getMethodRules(input);
   const noonAltitude = calculateSunAltitude(transit, input);
   const asrAltitude = calculateShadowAltitude(
     noonAltitude,
     SHADOW_FACTORS[input.asrSchool],
   );
   return {
-    dawn: findRising(-fajrAngle),
+    dawn: findTwilight(fajr, findRising),
     sunrise: findRising(HORIZON_ALTITUDE),
     transit,
     // Asr is defined by a shadow, which does not exist while the sun stays below the horizon.
     asr: noonAltitude > 0 ? findSetting(asrAltitude) : null,
     sunset: findSetting(HORIZON_ALTITUDE),
-    dusk: 'angle' in isha ? findSetting(-isha.angle) : null,
+    dusk: 'intervalMinutes' in isha ? null : findTwilight(isha, findSetting),
   };
 }

@@ -10,11 +10,16 @@ export const PRAYER_NAMES = [
 
 export type PrayerName = (typeof PRAYER_NAMES)[number];
 
+/** The five prayers: sunrise only ends the time of Fajr. */
+export const DAILY_PRAYERS = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
+
+export type DailyPrayer = (typeof DAILY_PRAYERS)[number];
+
 export type AsrSchool = 'standard' | 'hanafi';
 
 export interface PrayerTime {
   time: Date;
-  /** True when the twilight angle is not reached and one seventh of the night replaces it. */
+  /** True when a high-latitude rule replaces the twilight angle with a fraction of the night. */
   isEstimated: boolean;
 }
 

@@ -1,4 +1,4 @@
-import { PARIS, TROMSO } from '../../../dev/testing/places';
+import { BRUSSELS, PARIS, TROMSO } from '../../../dev/testing/places';
 import { getDateInTimeZone } from '../time/timeZone';
 import { calculatePrayerTimes } from './calculatePrayerTimes';
 import {
@@ -38,7 +38,7 @@ describe('the next prayer', () => {
     expect(nextPrayer).toMatchObject({
       prayer: 'fajr',
       date: '2027-01-11',
-      time: new Date('2027-01-11T07:25+01:00'),
+      time: new Date('2027-01-11T07:21+01:00'),
     });
   });
 
@@ -47,8 +47,8 @@ describe('the next prayer', () => {
 
     const { nextPrayer } = getStatus(PARIS, 'france_uoif', now);
 
-    expect(nextPrayer.time).toEqual(new Date('2027-03-28T06:28+02:00'));
-    expect(countMinutesUntil(nextPrayer.time, new Date(now))).toBe(6 * 60 + 28);
+    expect(nextPrayer.time).toEqual(new Date('2027-03-28T06:24+02:00'));
+    expect(countMinutesUntil(nextPrayer.time, new Date(now))).toBe(6 * 60 + 24);
   });
 
   it('is Dhuhr, not sunrise, after Fajr', () => {
@@ -99,4 +99,32 @@ it('lists the times that each date has when it is calculated alone', () => {
   expect(days.map(({ times }) => times)).toEqual(
     days.map(({ date }) => calculatePrayerTimes({ ...parameters, date })),
   );
+});
+
+it('keeps today’s times, and marks the pending Isha as yesterday’s', () => {
+  const status = getStatus(BRUSSELS, 'mwl', '2027-07-18T00:10+02:00');
+
+  expect(status.today.times.fajr.time).toEqual(new Date('2027-07-18T02:26+02:00'));
+  expect(status.nextPrayerRelativeDay).toBe('yesterday');
+});
+
+it.each([
+  ['06:00', undefined],
+  ['07:30', 'sunrise'],
+  ['09:00', undefined],
+])('has at %s the pending sunrise %s', (time, expected) => {
+  const { pendingSunrise } = getStatus(PARIS, 'mwl', `2027-01-10T${time}+01:00`);
+
+  expect(pendingSunrise?.prayer).toBe(expected);
+});
+
+it('gives the Friday prayer on Fridays only, at the same clock time in summer', () => {
+  const parameters = { ...PARIS, method: 'mwl', asrSchool: 'standard', fridayTime: '13:30' };
+
+  const days = listPrayerDays(parameters, '2027-03-25', 9);
+
+  expect(days.flatMap((day) => day.fridayPrayer ?? [])).toEqual([
+    new Date('2027-03-26T13:30+01:00'),
+    new Date('2027-04-02T13:30+02:00'),
+  ]);
 });

@@ -1,5 +1,7 @@
-import { addDays, listDates, MINUTE_MS, type IsoDate } from '../time/isoDate';
-import { getDateInTimeZone } from '../time/timeZone';
+import { isFriday } from 'date-fns/isFriday';
+import { toMinuteOfDay } from '../time/clockTime';
+import { addDays, listDates, MINUTE_MS, toLocalNoon, type IsoDate } from '../time/isoDate';
+import { formatTimeInTimeZone, getDateInTimeZone } from '../time/timeZone';
 import {
   createPrayerCalculator,
   type PrayerParameters,
@@ -14,6 +16,8 @@ import {
 export interface PrayerDay {
   date: IsoDate;
   times: PrayerTimes;
+  /** Null on the other days, and until the user has entered its time. */
+  fridayPrayer: Date | null;
 }
 
 export interface PrayerOccurrence extends PrayerTime {
@@ -29,6 +33,8 @@ export type SurroundingDays = [
   ...nextDays: PrayerDay[],
 ];
 
+export type RelativeDay = 'yesterday' | 'today' | 'tomorrow';
+
 export type DayPeriod = 'dawn' | 'day' | 'dusk' | 'night';
 
 /** What the screens show between two consecutive times. */
@@ -37,8 +43,12 @@ export interface PrayerStatus {
   today: PrayerDay;
   /** The next of the five prayers; sunrise is not one. */
   nextPrayer: PrayerOccurrence;
-  /** The day that `nextPrayer` belongs to: yesterday, today or tomorrow. */
+  /** The day that `nextPrayer` belongs to. A list of times shows `today` instead. */
   nextPrayerDay: PrayerDay;
+  /** `yesterday` is an Isha that falls after midnight. */
+  nextPrayerRelativeDay: RelativeDay;
+  /** Today's sunrise, while it is the next of the six times. */
+  pendingSunrise: PrayerOccurrence | null;
   period: DayPeriod;
   lastPassedTime: Date;
 }
@@ -54,16 +64,27 @@ const PERIOD_AFTER: Record<PrayerName, DayPeriod> = {
   isha: 'night',
 };
 
+function getFridayPrayer(
+  date: IsoDate,
+  { dhuhr }: PrayerTimes,
+  { fridayTime, timeZone }: PrayerParameters,
+): Date | null {
+  if (!fridayTime || !dhuhr || !isFriday(toLocalNoon(date))) return null;
+  const minutesAfterDhuhr =
+    toMinuteOfDay(fridayTime) - toMinuteOfDay(formatTimeInTimeZone(dhuhr.time, timeZone));
+  return new Date(dhuhr.time.getTime() + minutesAfterDhuhr * MINUTE_MS);
+}
+
 export function listPrayerDays(
   parameters: PrayerParameters,
   startDate: IsoDate,
   dayCount: number,
 ): PrayerDay[] {
   const calculateTimes = createPrayerCalculator(parameters);
-  return listDates(startDate, dayCount).map((date) => ({
-    date,
-    times: calculateTimes(date),
-  }));
+  return listDates(startDate, dayCount).map((date) => {
+    const times = calculateTimes(date);
+    return { date, times, fridayPrayer: getFridayPrayer(date, times, parameters) };
+  });
 }
 
 /** Returns the available times of `days`, in chronological order. */
@@ -89,6 +110,11 @@ export function getLastPassedTime(days: SurroundingDays, now: Date): Date {
   return passed.at(-1)?.time ?? new Date(0);
 }
 
+function getRelativeDay(date: IsoDate, today: IsoDate): RelativeDay {
+  if (date === today) return 'today';
+  return date < today ? 'yesterday' : 'tomorrow';
+}
+
 export function getPrayerStatus(
   days: SurroundingDays,
   now: Date,
@@ -102,6 +128,7 @@ export function getPrayerStatus(
   const nextPrayer = occurrences.find(
     ({ prayer, time }) => prayer !== 'sunrise' && time > now,
   );
+  const nextTime = occurrences.find(({ time }) => time > now);
   if (!nextPrayer) {
     throw new Error(
       `days must extend past now, received ${today.date} and ${now.toISOString()}`,
@@ -111,6 +138,8 @@ export function getPrayerStatus(
     today,
     nextPrayer,
     nextPrayerDay: days.find((day) => day.date === nextPrayer.date) ?? today,
+    nextPrayerRelativeDay: getRelativeDay(nextPrayer.date, today.date),
+    pendingSunrise: nextTime?.prayer === 'sunrise' ? nextTime : null,
     period: lastPassed ? PERIOD_AFTER[lastPassed.prayer] : 'night',
     lastPassedTime,
   };

@@ -1,8 +1,12 @@
 import type { Place } from '../location/place';
 import type { PrayerParameters } from './calculatePrayerTimes';
-import { getDefaultMethod, type CalculationMethod } from './calculationMethod';
+import {
+  findPlaceSettings,
+  getPlaceSettings,
+  type PlaceSettings,
+} from './placeSettings';
 import type { ReminderPreferences } from './planReminders';
-import type { AsrSchool, PrayerName } from './prayer';
+import type { AsrSchool } from './prayer';
 
 /**
  * `denied` is a refusal at the prompt, which the app never shows again.
@@ -13,23 +17,26 @@ export type LocationPermission =
 
 export interface PrayerSettings extends ReminderPreferences {
   place: Place | null;
+  /** The places before `place`, the latest first. */
+  recentPlaces: Place[];
   /** `postal` also stands for a city chosen by name. */
   locationSource: 'gps' | 'postal';
   locationPermission: LocationPermission;
-  /** Null until the user chooses a method; the method then stops following the country. */
-  chosenMethod: CalculationMethod | null;
+  /** One entry for each area where the user changed something, the latest first. */
+  placeSettings: PlaceSettings[];
   asrSchool: AsrSchool;
-  corrections: Record<PrayerName, number>;
+  isMosqueOfferDismissed: boolean;
   hijriOffsetDays: number;
 }
 
 export const DEFAULT_PRAYER_SETTINGS: PrayerSettings = {
   place: null,
+  recentPlaces: [],
   locationSource: 'postal',
   locationPermission: 'undetermined',
-  chosenMethod: null,
+  placeSettings: [],
   asrSchool: 'standard',
-  corrections: { fajr: 0, sunrise: 0, dhuhr: 0, asr: 0, maghrib: 0, isha: 0 },
+  isMosqueOfferDismissed: false,
   hijriOffsetDays: 0,
   notify: {
     fajr: true,
@@ -42,27 +49,33 @@ export const DEFAULT_PRAYER_SETTINGS: PrayerSettings = {
   reminderLeadMinutes: 0,
 };
 
-export function getMethod({
-  chosenMethod,
-  place,
-}: Pick<PrayerSettings, 'chosenMethod' | 'place'>): CalculationMethod {
-  return chosenMethod ?? getDefaultMethod(place?.countryCode ?? '');
-}
-
 /** Returns null until a place is set. */
 export function getPrayerParameters(
   settings: PrayerSettings,
 ): PrayerParameters | null {
-  const { place, asrSchool, corrections, hijriOffsetDays } = settings;
-  return (
-    place && {
-      latitude: place.latitude,
-      longitude: place.longitude,
-      timeZone: place.timeZone,
-      method: getMethod(settings),
-      asrSchool,
-      corrections,
-      hijriOffsetDays,
-    }
-  );
+  const { place, placeSettings, asrSchool, hijriOffsetDays } = settings;
+  if (!place) return null;
+  const { method, customRules, highLatitudeRule, corrections, fridayTime } =
+    getPlaceSettings(placeSettings, place);
+  return {
+    latitude: place.latitude,
+    longitude: place.longitude,
+    timeZone: place.timeZone,
+    method,
+    customRules,
+    highLatitudeRule,
+    corrections,
+    fridayTime,
+    asrSchool,
+    hijriOffsetDays,
+  };
+}
+
+/** Returns the place of the user's latest settings, when none of them holds at the current place. */
+export function findDistantSettingsPlace({
+  place,
+  placeSettings,
+}: PrayerSettings): Place | null {
+  if (!place || findPlaceSettings(placeSettings, place)) return null;
+  return placeSettings[0]?.place ?? null;
 }

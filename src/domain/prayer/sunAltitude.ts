@@ -10,14 +10,10 @@ const sin = (degrees: number): number => Math.sin(degrees * RADIANS_PER_DEGREE);
 const cos = (degrees: number): number => Math.cos(degrees * RADIANS_PER_DEGREE);
 
 /**
- * Returns the geometric altitude of the sun's centre in degrees, within 0.01°.
- * Meeus, Astronomical Algorithms, chapters 12, 13 and 25.
+ * Returns the sun's direction as a unit vector in equatorial coordinates, `days` after J2000.
+ * Meeus, Astronomical Algorithms, chapter 25.
  */
-export function calculateSunAltitude(
-  timeMs: number,
-  { latitude, longitude }: Coordinates,
-): number {
-  const days = (timeMs - J2000_MS) / DAY_MS;
+function calculateSunDirection(days: number): { x: number; y: number; z: number } {
   const centuries = days / DAYS_PER_CENTURY;
   const meanLongitude = 280.46646 + 36_000.76983 * centuries;
   const meanAnomaly = 357.52911 + 35_999.05029 * centuries;
@@ -29,12 +25,27 @@ export function calculateSunAltitude(
   const eclipticLongitude = meanLongitude + equationOfCentre + aberration;
   const lunarNode = 125.04 - 1934.136 * centuries;
   const obliquity = 23.439291 - 0.013004 * centuries + 0.00256 * cos(lunarNode);
-  const siderealTime = 280.46061837 + 360.98564736629 * days + longitude;
+  return {
+    x: cos(eclipticLongitude),
+    y: sin(eclipticLongitude) * cos(obliquity),
+    z: sin(eclipticLongitude) * sin(obliquity),
+  };
+}
 
-  // The sun's direction in equatorial coordinates, projected on the observer's zenith.
-  const x = cos(eclipticLongitude);
-  const y = sin(eclipticLongitude) * cos(obliquity);
-  const z = sin(eclipticLongitude) * sin(obliquity);
+/** Returns the sun's declination in degrees. */
+export function calculateSunDeclination(timeMs: number): number {
+  const { z } = calculateSunDirection((timeMs - J2000_MS) / DAY_MS);
+  return Math.asin(z) / RADIANS_PER_DEGREE;
+}
+
+/** Returns the geometric altitude of the sun's centre in degrees, within 0.01°. Meeus, chapters 12 and 13. */
+export function calculateSunAltitude(
+  timeMs: number,
+  { latitude, longitude }: Coordinates,
+): number {
+  const days = (timeMs - J2000_MS) / DAY_MS;
+  const { x, y, z } = calculateSunDirection(days);
+  const siderealTime = 280.46061837 + 360.98564736629 * days + longitude;
   const altitudeSine =
     cos(latitude) * (x * cos(siderealTime) + y * sin(siderealTime)) +
     sin(latitude) * z;

@@ -1,4 +1,4 @@
-import { formatTimeInTimeZone, getDateInTimeZone } from './timeZone';
+import { formatTimeInTimeZone, getDateInTimeZone, parseFormattedDate } from './timeZone';
 
 describe.each([
   ['2027-03-27T23:30Z', 'Europe/Paris', '2027-03-28', '00:30'],
@@ -15,4 +15,15 @@ describe.each([
       expectedTime,
     );
   });
+});
+
+it.each([
+  ['01/10/2027, 19:42', '19:42'],
+  ['01/10/2027, 24:05', '00:05'],
+  ['01/10/2027, 07:42 PM', '19:42'],
+  ['01/10/2027, 7:42\u202fAM', '07:42'],
+  ['01/10/2027, 12:05 AM', '00:05'],
+  ['01/10/2027 at 12:51 p.m.', '12:51'],
+])('reads the formatted date "%s" as %s', (text, time) => {
+  expect(parseFormattedDate(text)).toEqual({ date: '2027-01-10', time });
 });

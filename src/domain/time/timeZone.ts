@@ -1,5 +1,10 @@
 import type { IsoDate } from './isoDate';
 
+interface ZonedFields {
+  date: IsoDate;
+  time: string;
+}
+
 // `formatToParts` is unreliable on iOS, so every zone conversion parses the output of `format`.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
@@ -19,18 +24,24 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
-function getZonedFields(
-  instant: Date,
-  timeZone: string,
-): { date: IsoDate; time: string } {
-  const [month, day, year, hour, minute] = getFormatter(timeZone)
-    .format(instant)
-    .split(/\D+/);
-  // With `hour12: false`, some engines write the first hour of the day as 24.
+/**
+ * Reads "01/10/2027, 19:42". Despite `hour12: false`, an iPhone that is set to 12-hour time can
+ * write "07:42 PM", and some engines write the first hour of the day as 24.
+ */
+export function parseFormattedDate(text: string): ZonedFields {
+  const [month, day, year, hourText, minute] = text.split(/\D+/);
+  const dayPeriod = /([ap])\.?m/i.exec(text)?.[1]?.toLowerCase();
+  const hour = dayPeriod
+    ? (Number(hourText) % 12) + (dayPeriod === 'p' ? 12 : 0)
+    : Number(hourText) % 24;
   return {
     date: `${year}-${month}-${day}`,
-    time: `${hour === '24' ? '00' : hour}:${minute}`,
+    time: `${String(hour).padStart(2, '0')}:${minute}`,
   };
+}
+
+function getZonedFields(instant: Date, timeZone: string): ZonedFields {
+  return parseFormattedDate(getFormatter(timeZone).format(instant));
 }
 
 export function getDateInTimeZone(instant: Date, timeZone: string): IsoDate {

@@ -19,8 +19,11 @@ export const prayer = {
   },
   views: { label: 'Période', today: 'Aujourd’hui', month: '30 jours' },
   card: {
-    next: 'Prochaine prière',
-    nextTomorrow: 'Prochaine prière · demain',
+    next: {
+      yesterday: 'Prochaine prière · Isha d’hier',
+      today: 'Prochaine prière',
+      tomorrow: 'Prochaine prière · demain',
+    },
     countdown: 'dans {{duration}}',
     hoursAndMinutes: '{{hours}} h {{minutes}} min',
     sunrise: 'Lever du soleil à {{time}}',
@@ -34,6 +37,7 @@ export const prayer = {
   notes: {
     estimated:
       '* Heure estimée : le soleil ne descend pas assez bas cette nuit-là. Fajr ou Isha est alors placé à un septième de la nuit.',
+    capped: '* Heure estimée : la nuit est courte, et Fajr ou Isha suit la règle « {{rule}} ».',
     unavailable:
       'Une heure indisponible n’existe pas ce jour-là à cette latitude, ou sortirait de l’ordre des prières. Suivez alors l’avis de votre mosquée.',
     afterMidnight:
@@ -46,12 +50,33 @@ export const prayer = {
     shareTitle: 'Horaires de prière · {{place}}',
     shareFooter: 'Calculé avec Oulfa',
   },
+  seasonalAngle: '{{winter}}° à {{summer}}°',
   methods: {
-    mwl: { name: 'Ligue islamique mondiale', region: 'Europe et monde' },
     france_uoif: { name: 'Musulmans de France (UOIF)', region: 'France' },
+    paris_mosque: { name: 'Grande Mosquée de Paris', region: 'Selon la saison' },
+    mwl: { name: 'Ligue islamique mondiale', region: 'Europe et monde' },
     isna: { name: 'Amérique du Nord (ISNA)', region: 'Canada et États-Unis' },
+    morocco: { name: 'Ministère des Habous', region: 'Maroc' },
+    algeria: { name: 'Affaires religieuses d’Algérie', region: 'Algérie' },
+    tunisia: { name: 'Affaires religieuses de Tunisie', region: 'Tunisie' },
+    turkey: { name: 'Diyanet', region: 'Turquie' },
     egypt: { name: 'Autorité égyptienne', region: 'Égypte et Afrique' },
     umm_al_qura: { name: 'Umm al-Qura', region: 'Arabie saoudite' },
+    custom: { name: 'Règle personnalisée', region: 'Vos angles, ou un délai fixe pour Isha' },
+  },
+  highLatitudeRules: {
+    seventh_fallback: {
+      name: 'Un septième, à défaut',
+      description: 'L’angle exact tant qu’il est atteint, puis un septième de la nuit. L’heure change alors d’un coup.',
+    },
+    seventh_cap: {
+      name: 'Un septième au plus',
+      description: 'Fajr et Isha restent à un septième de la nuit au plus du lever et du coucher. Sans saut d’heure.',
+    },
+    angle_based: {
+      name: 'Selon l’angle',
+      description: 'Un soixantième de la nuit au plus par degré. Sans saut d’heure, et plus proche de l’angle exact.',
+    },
   },
   asrSchools: {
     standard: {
@@ -65,7 +90,15 @@ export const prayer = {
       summary: 'Asr hanafite',
     },
   },
-  place: { near: 'près {{ofPlace}}' },
+  place: {
+    near: 'près {{ofPlace}}',
+    distantSettings: 'Loin {{ofPlace}}, Oulfa suit la méthode locale : {{method}}. Vos réglages reviendront à votre retour.',
+    gpsFailures: {
+      denied: 'Oulfa n’a plus accès à votre position. Ces horaires sont ceux {{ofPlace}}.',
+      unavailable: 'Votre position n’a pas pu être mise à jour. Ces horaires sont ceux {{ofPlace}}.',
+    },
+    change: 'Vérifier le lieu',
+  },
   location: {
     title: 'Lieu de prière',
     heading: 'Où priez-vous ?',
@@ -85,6 +118,7 @@ export const prayer = {
     query: 'Code postal ou ville',
     cityQuery: 'Ville',
     results: 'Lieux trouvés',
+    recent: 'Lieux récents',
     region: '{{countryName}} · heure {{ofCity}}',
     confirm: 'Voir les horaires',
     useGps: 'Utiliser ma position',
@@ -118,13 +152,24 @@ export const prayer = {
       gpsDenied: 'Dernière position connue : la localisation est désactivée',
       postal: 'Code postal ou ville',
     },
+    calculation: 'Calcul',
     method: 'Méthode de calcul',
+    margins: 'Marges de cette méthode, en minutes : {{margins}}.',
+    scope: 'La méthode et les ajustements valent autour {{ofPlace}}.',
+    custom: {
+      fajrAngle: 'Angle de Fajr',
+      ishaAngle: 'Angle d’Isha',
+      seasonal: 'Selon la saison',
+      hasInterval: 'Isha à délai fixe',
+      interval: 'Délai après Maghrib',
+    },
+    highLatitudeRule: 'Nuits courtes d’été',
     asr: 'Heure de l’Asr',
     reminders: 'Rappels',
     reminderSwitch: 'Rappel : {{name}}',
     lead: 'Me prévenir avant',
     onTime: 'À l’heure',
-    corrections: 'Ajuster à ma mosquée',
+    corrections: 'Ajuster à la minute',
     correctionsHint: 'Avancez ou retardez chaque heure, jusqu’à 30 minutes.',
     resetCorrections: 'Réinitialiser',
     inexactAlarms:

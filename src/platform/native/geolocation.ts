@@ -16,7 +16,8 @@ export function createNativeGeolocation(): Geolocation {
           : await PermissionsAndroid.request(
               PermissionsAndroid.PERMISSIONS.ACCESS_COARSE_LOCATION,
             );
-      return result === 'granted';
+      if (result === 'disabled') return 'unavailable';
+      return result === 'granted' ? 'granted' : 'denied';
     },
 
     openSettings: () => Linking.openSettings(),

@@ -19,7 +19,7 @@ export function HomePrayerCard({
 }): ReactElement {
   const navigation = useNavigation();
   const status = usePrayerStatus(parameters);
-  const { times } = status.nextPrayerDay;
+  const { times } = status.today;
   return (
     <Touchable
       accessibilityHint={t('prayer.card.openTimes')}
@@ -28,7 +28,7 @@ export function HomePrayerCard({
       <PrayerCard parameters={parameters} status={status}>
         <View style={styles.times}>
           {FIVE_PRAYERS.map((prayer) => {
-            const isNext = prayer === status.nextPrayer.prayer;
+            const isNext = prayer === status.nextPrayer.prayer && status.nextPrayerRelativeDay === 'today';
             return (
               <View
                 key={prayer}

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { StepperRow } from '../../components/prayer/StepperRow';
 import { AppText, ListGroup, SectionHeader } from '../../components/ui';
 import { calculatePrayerTimes } from '../../domain/prayer/calculatePrayerTimes';
+import type { MinuteOffsets } from '../../domain/prayer/calculationMethod';
 import {
   MAX_CORRECTION_MINUTES,
   PRAYER_NAMES,
+  type PrayerName,
 } from '../../domain/prayer/prayer';
-import { DEFAULT_PRAYER_SETTINGS } from '../../domain/prayer/prayerSettings';
 import {
   usePrayerParameters,
-  usePrayerSettings,
   useToday,
 } from '../../hooks/usePrayerTimes';
 import { useServices } from '../../hooks/useServices';
@@ -18,23 +18,24 @@ import {
   getPrayerTimeTexts,
   formatSignedNumber,
 } from '../../i18n/formatPrayer';
-import { setCorrection } from '../../store/prayerSettingsStore';
+import { changePlaceSettings } from '../../store/prayerSettingsStore';
 
 /** Each row shows today's resulting time, to compare with the mosque's timetable. */
-export function CorrectionSettings(): ReactElement {
+export function CorrectionSettings(): ReactElement | null {
   const { prayerSettingsStore } = useServices();
-  const corrections = usePrayerSettings((settings) => settings.corrections);
   const parameters = usePrayerParameters();
   const date = useToday();
-  const times = parameters && calculatePrayerTimes({ ...parameters, date });
+  if (!parameters) return null;
+  const { corrections = {}, timeZone } = parameters;
+  const times = calculatePrayerTimes({ ...parameters, date });
+  const getCorrection = (prayer: PrayerName): number => corrections[prayer] ?? 0;
+  const setCorrections = (changed: MinuteOffsets): void =>
+    changePlaceSettings(prayerSettingsStore, { corrections: changed });
   const resetAction = {
     label: t('prayer.settings.resetCorrections'),
-    onPress: () =>
-      prayerSettingsStore.setState({
-        corrections: DEFAULT_PRAYER_SETTINGS.corrections,
-      }),
+    onPress: () => setCorrections({}),
   };
-  const isCorrected = PRAYER_NAMES.some((prayer) => corrections[prayer] !== 0);
+  const isCorrected = PRAYER_NAMES.some((prayer) => getCorrection(prayer) !== 0);
   return (
     <>
       <SectionHeader
@@ -49,20 +50,13 @@ export function CorrectionSettings(): ReactElement {
           <StepperRow
             key={prayer}
             label={t(`prayer.names.${prayer}`)}
-            subtitle={
-              times
-                ? getPrayerTimeTexts(times[prayer], parameters.timeZone)
-                    .description
-                : undefined
-            }
-            value={corrections[prayer]}
-            valueText={t('common.time.minutes', {
-              minutes: formatSignedNumber(corrections[prayer]),
-            })}
+            subtitle={getPrayerTimeTexts(times[prayer], timeZone).description}
+            value={getCorrection(prayer)}
+            valueText={t('common.time.minutes', { minutes: formatSignedNumber(getCorrection(prayer)) })}
             min={-MAX_CORRECTION_MINUTES}
             max={MAX_CORRECTION_MINUTES}
             onChange={(minutes) =>
-              setCorrection(prayerSettingsStore, prayer, minutes)
+              setCorrections({ ...corrections, [prayer]: minutes })
             }
           />
         ))}

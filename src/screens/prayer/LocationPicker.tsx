@@ -7,20 +7,23 @@ import {
   ScreenBody,
   TextField,
 } from '../../components/ui';
-import type { TablePlace } from '../../domain/location/place';
+import type { Place, TablePlace } from '../../domain/location/place';
 import { guessPostalCountry } from '../../domain/location/postalCode';
-import { getMethod } from '../../domain/prayer/prayerSettings';
+import { PUBLISHED_METHODS, type CalculationMethod } from '../../domain/prayer/calculationMethod';
+import { getPlaceSettings } from '../../domain/prayer/placeSettings';
 import { getDeviceTimeZone } from '../../domain/time/timeZone';
 import { usePlaceSearch, usePreloadPlaces } from '../../hooks/usePlaceSearch';
 import { usePrayerSettings } from '../../hooks/usePrayerTimes';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
+import { changePlaceSettings } from '../../store/prayerSettingsStore';
 import { spacing } from '../../theme';
 import { CountryField } from './CountryField';
 import { GpsButton } from './GpsButton';
 import { LocationIntro } from './LocationIntro';
 import { MethodRow } from './MethodRow';
 import { PlaceResults } from './PlaceResults';
+import { RecentPlaces } from './RecentPlaces';
 import { SearchFailureNotice } from './SearchFailureNotice';
 
 const MAX_INPUT_LENGTH = 60;
@@ -42,7 +45,7 @@ export function LocationPicker({
   );
   const [input, setInput] = useState('');
   const [pressedPlace, setPressedPlace] = useState<TablePlace>();
-  const [chosenMethod, setChosenMethod] = useState(settings.chosenMethod);
+  const [chosenMethod, setChosenMethod] = useState<CalculationMethod>();
 
   const {
     data: result,
@@ -61,10 +64,15 @@ export function LocationPicker({
     setPressedPlace(place);
   }, []);
 
-  function confirmPlace(place: TablePlace): void {
-    prayerSettingsStore.setState({ chosenMethod });
-    location.selectPlace(place);
+  /** Runs once the place is set, since a method belongs to a place. */
+  function finishPicking(): void {
+    if (chosenMethod) changePlaceSettings(prayerSettingsStore, { method: chosenMethod });
     onDone?.();
+  }
+
+  function confirmPlace(place: Place): void {
+    location.selectPlace(place);
+    finishPicking();
   }
 
   return (
@@ -111,7 +119,8 @@ export function LocationPicker({
         <>
           <ListGroup>
             <MethodRow
-              method={getMethod({ chosenMethod, place: selectedPlace })}
+              choice={chosenMethod ? { method: chosenMethod } : getPlaceSettings(settings.placeSettings, selectedPlace)}
+              methods={PUBLISHED_METHODS}
               onChange={setChosenMethod}
             />
           </ListGroup>
@@ -122,7 +131,8 @@ export function LocationPicker({
           />
         </>
       )}
-      <GpsButton shouldLocateOnOpen={shouldLocateOnOpen} onLocated={onDone} />
+      <GpsButton shouldLocateOnOpen={shouldLocateOnOpen} onLocated={finishPicking} />
+      <RecentPlaces places={settings.recentPlaces} onSelect={confirmPlace} />
     </ScreenBody>
   );
 }

@@ -3,6 +3,7 @@ import { AppText, Notice } from '../../components/ui';
 import type { PrayerParameters } from '../../domain/prayer/calculatePrayerTimes';
 import type { PrayerDay } from '../../domain/prayer/prayerSchedule';
 import { isOnDeviceTime } from '../../domain/time/timeZone';
+import { useIsRamadan } from '../../hooks/usePrayerTimes';
 import { t } from '../../i18n';
 import { formatCalculationSummary } from '../../i18n/formatPrayer';
 import { listPrayerNotes } from './listPrayerNotes';
@@ -17,12 +18,13 @@ export function PrayerNotes({
   parameters,
   days,
 }: PrayerNotesProps): ReactElement {
+  const isInRamadan = useIsRamadan();
   return (
     <>
       <AppText variant="caption" color="textSecondary" align="center">
-        {formatCalculationSummary(parameters)}
+        {formatCalculationSummary(parameters, isInRamadan)}
       </AppText>
-      {listPrayerNotes(days, parameters.timeZone).map((note) => (
+      {listPrayerNotes(days, parameters).map((note) => (
         <Notice
           key={note}
           tone="warning"

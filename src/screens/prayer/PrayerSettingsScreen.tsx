@@ -10,14 +10,14 @@ import {
   ScreenHeader,
   SectionHeader,
 } from '../../components/ui';
-import { getMethod } from '../../domain/prayer/prayerSettings';
+import { getPlaceSettings } from '../../domain/prayer/placeSettings';
 import { usePrayerSettings } from '../../hooks/usePrayerTimes';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { formatPlaceLabel } from '../../i18n/formatPrayer';
 import type { ScreenProps } from '../../navigation/types';
 import { CorrectionSettings } from './CorrectionSettings';
-import { MethodRow } from './MethodRow';
+import { MethodSettings } from './MethodSettings';
 import { ReminderSettings } from './ReminderSettings';
 
 const ASR_SCHOOLS = ['standard', 'hanafi'] as const;
@@ -28,6 +28,7 @@ export function PrayerSettingsScreen({
   const { prayerSettingsStore } = useServices();
   const settings = usePrayerSettings((state) => state);
   const { place, locationSource, locationPermission } = settings;
+  const placeSettings = place && getPlaceSettings(settings.placeSettings, place);
   const isGpsRevoked =
     locationSource === 'gps' && locationPermission !== 'granted';
   return (
@@ -50,13 +51,8 @@ export function PrayerSettingsScreen({
             )}
             onPress={() => navigation.navigate('PrayerLocation')}
           />
-          <MethodRow
-            method={getMethod(settings)}
-            onChange={(chosenMethod) =>
-              prayerSettingsStore.setState({ chosenMethod })
-            }
-          />
         </ListGroup>
+        {placeSettings && <MethodSettings settings={placeSettings} />}
         <SectionHeader title={t('prayer.settings.asr')} />
         <View role="radiogroup" aria-label={t('prayer.settings.asr')}>
           <ListGroup>

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton, pressControl } from '../../../dev/testing/formActions';
-import { BRUSSELS, PARIS, TROMSO } from '../../../dev/testing/places';
+import { BRUSSELS, createSettingsAt, PARIS, TROMSO } from '../../../dev/testing/places';
 import { renderPrayerApp } from '../../../dev/testing/renderPrayerApp';
 
 const GRANTED = { notificationPermission: 'granted' };
@@ -109,7 +109,7 @@ describe('today', () => {
   it('says that Isha falls after midnight', async () => {
     await renderScreen({
       now: '2027-06-21T12:00+02:00',
-      settings: { place: PARIS, chosenMethod: 'isna' },
+      settings: createSettingsAt(PARIS, { method: 'isna' }),
     });
 
     expect(await screen.findByText('Après minuit')).toBeOnTheScreen();
@@ -171,7 +171,7 @@ describe('30 days', () => {
 
     expect(screen.getAllByLabelText(/ 2027, .* Isha /)).toHaveLength(30);
     expect(
-      screen.getByLabelText(/^Dimanche 28 mars 2027, .* Fajr 06:28/),
+      screen.getByLabelText(/^Dimanche 28 mars 2027, .* Fajr 06:24/),
     ).toBeOnTheScreen();
   });
 
@@ -183,14 +183,14 @@ describe('30 days', () => {
 
     const [{ message }] = device.getState().sharedItems;
     expect(message).toMatch(/^Horaires de prière · Paris\nMusulmans de France/);
-    expect(message).toContain('lun. 11/01  07:25');
+    expect(message).toContain('lun. 11/01  07:21');
     expect(message.match(/\d\d\/\d\d/g)).toHaveLength(30);
   });
 });
 
 describe('settings', () => {
   it.each([
-    ['Augmenter\u00a0: Maghrib', { corrections: { maghrib: 1, isha: 0 } }],
+    ['Augmenter\u00a0: Maghrib', { placeSettings: [{ corrections: { maghrib: 1 } }] }],
     ['Augmenter\u00a0: Me prévenir avant', { reminderLeadMinutes: 5 }],
     ['Diminuer\u00a0: Décalage', { hijriOffsetDays: -1 }],
   ])('stores the change of "%s"', async (buttonName, expected) => {
@@ -207,6 +207,6 @@ describe('settings', () => {
     await pressButton(/Méthode de calcul/);
     await pressControl('radio', /Autorité égyptienne/);
 
-    expect(services.prayerSettingsStore.getState().chosenMethod).toBe('egypt');
+    expect(services.prayerSettingsStore.getState().placeSettings[0].method).toBe('egypt');
   });
 });

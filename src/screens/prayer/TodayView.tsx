@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { PlaceNotices } from '../../components/prayer/PlaceNotices';
 import { PrayerCard } from '../../components/prayer/PrayerCard';
 import { Card, ScreenBody } from '../../components/ui';
 import type { PrayerParameters } from '../../domain/prayer/calculatePrayerTimes';
@@ -29,6 +30,7 @@ export function TodayView({
   return (
     <ScreenBody>
       <PrayerCard parameters={parameters} status={status} />
+      <PlaceNotices />
       <ReminderNotices />
       <Card isPadded={false} style={styles.list}>
         {PRAYER_NAMES.map((prayer) => (

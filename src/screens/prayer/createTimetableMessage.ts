@@ -36,12 +36,12 @@ export function createTimetableMessage(
   );
   const lines = [
     title,
-    formatCalculationSummary(parameters),
+    formatCalculationSummary(parameters, false),
     '',
     PRAYER_NAMES.map(formatShortPrayerName).join(' · '),
     ...dayLines,
     '',
-    ...listPrayerNotes(days, parameters.timeZone),
+    ...listPrayerNotes(days, parameters),
     t('prayer.timetable.shareFooter'),
   ];
   return { title, message: lines.join('\n') };

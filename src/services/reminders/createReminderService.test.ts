@@ -1,5 +1,5 @@
 import { createTestServices } from '../../../dev/testing/createTestServices';
-import { BRUSSELS, PARIS, TROMSO } from '../../../dev/testing/places';
+import { BRUSSELS, createSettingsAt, PARIS, TROMSO } from '../../../dev/testing/places';
 import { DAY_MS } from '../../domain/time/isoDate';
 import { setReminderEnabled } from '../../store/prayerSettingsStore';
 
@@ -82,7 +82,7 @@ it('says that a time is estimated', async () => {
 it('keeps the reminder of an Isha after midnight', async () => {
   const { reschedule, findScheduled } = await launchReminderService({
     now: '2027-06-21T20:00+02:00',
-    settings: { chosenMethod: 'mwl' },
+    settings: createSettingsAt(PARIS, { method: 'mwl' }),
   });
   await reschedule();
 

@@ -1,0 +1,72 @@
+import {
+  getDefaultMethod,
+  METHOD_RULES,
+  type PublishedMethod,
+} from '../domain/prayer/calculationMethod';
+import { applyPlaceSettingsChanges } from '../domain/prayer/placeSettings';
+import { PRAYER_NAMES, type PrayerName } from '../domain/prayer/prayer';
+import type { PrayerSettings } from '../domain/prayer/prayerSettings';
+
+/** Version 1 had one method and one set of corrections for every place, and no margins. */
+interface Version1Settings extends Omit<
+  PrayerSettings,
+  'recentPlaces' | 'placeSettings' | 'isMosqueOfferDismissed'
+> {
+  chosenMethod: PublishedMethod | null;
+  corrections: Record<PrayerName, number>;
+}
+
+const VERSION_1_METHODS: PublishedMethod[] = [
+  'mwl',
+  'france_uoif',
+  'isna',
+  'egypt',
+  'umm_al_qura',
+];
+
+function getVersion1DefaultMethod(countryCode: string): PublishedMethod {
+  const method = getDefaultMethod(countryCode);
+  return VERSION_1_METHODS.includes(method) ? method : 'mwl';
+}
+
+/**
+ * A corrected time must not move, so its correction loses the method's margin, and the method that
+ * it corrected is kept even where the country's default has changed.
+ */
+function toVersion2({
+  chosenMethod,
+  corrections,
+  ...settings
+}: Version1Settings): PrayerSettings {
+  const migrated = {
+    ...settings,
+    recentPlaces: [],
+    placeSettings: [],
+    isMosqueOfferDismissed: false,
+  };
+  const { place } = settings;
+  const correctedPrayers = PRAYER_NAMES.filter(
+    (prayer) => corrections[prayer] !== 0,
+  );
+  if (!place || (!chosenMethod && correctedPrayers.length === 0)) {
+    return migrated;
+  }
+  const method = chosenMethod ?? getVersion1DefaultMethod(place.countryCode);
+  const { margins } = METHOD_RULES[method];
+  return {
+    ...migrated,
+    placeSettings: applyPlaceSettingsChanges([], place, {
+      method,
+      corrections: Object.fromEntries(
+        correctedPrayers.map((prayer) => [
+          prayer,
+          corrections[prayer] - (margins[prayer] ?? 0),
+        ]),
+      ),
+    }),
+  };
+}
+
+export function migratePrayerSettings(storedState: unknown): PrayerSettings {
+  return toVersion2(storedState as Version1Settings);
+}
