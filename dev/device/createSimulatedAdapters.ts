@@ -62,7 +62,8 @@ export function createSimulatedAdapters(
       },
       openSettings: () => recordOpenedUrl('settings:location'),
       async getCurrentPosition() {
-        const { isLocationEnabled, isLocationGranted, position } = device.getState();
+        const { isLocationEnabled, isLocationGranted, position } =
+          device.getState();
         if (!isLocationEnabled) return 'unavailable';
         return isLocationGranted ? (position ?? 'unavailable') : 'denied';
       },

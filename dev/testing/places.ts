@@ -1,5 +1,8 @@
 import type { Place } from '../../src/domain/location/place';
-import { applyPlaceSettingsChanges, type PlaceSettingsChanges } from '../../src/domain/prayer/placeSettings';
+import {
+  applyPlaceSettingsChanges,
+  type PlaceSettingsChanges,
+} from '../../src/domain/prayer/placeSettings';
 import type { PrayerSettings } from '../../src/domain/prayer/prayerSettings';
 
 function createPlace(
@@ -53,5 +56,8 @@ export function createSettingsAt(
   place: Place,
   changes: PlaceSettingsChanges,
 ): Pick<PrayerSettings, 'place' | 'placeSettings'> {
-  return { place, placeSettings: applyPlaceSettingsChanges([], place, changes) };
+  return {
+    place,
+    placeSettings: applyPlaceSettingsChanges([], place, changes),
+  };
 }

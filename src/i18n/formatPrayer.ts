@@ -8,7 +8,11 @@ import {
   type MinuteOffsets,
 } from '../domain/prayer/calculationMethod';
 import type { PrayerParameters } from '../domain/prayer/calculatePrayerTimes';
-import { PRAYER_NAMES, type PrayerName, type PrayerTime } from '../domain/prayer/prayer';
+import {
+  PRAYER_NAMES,
+  type PrayerName,
+  type PrayerTime,
+} from '../domain/prayer/prayer';
 import { formatTimeInTimeZone } from '../domain/time/timeZone';
 import { formatDecimal } from './formatQuantity';
 import { t } from './index';
@@ -59,9 +63,14 @@ export function formatPrayerTime(
 }
 
 /** "18°", "18° à 14,5°" for a seasonal angle, or "90 min" for an interval. */
-export function formatTwilightRule(rule: IshaRule, isInRamadan = false): string {
+export function formatTwilightRule(
+  rule: IshaRule,
+  isInRamadan = false,
+): string {
   if ('intervalMinutes' in rule) {
-    return t('common.time.minutes', { minutes: getIntervalMinutes(rule, isInRamadan) });
+    return t('common.time.minutes', {
+      minutes: getIntervalMinutes(rule, isInRamadan),
+    });
   }
   return 'angle' in rule
     ? `${formatDecimal(rule.angle)}°`
@@ -72,7 +81,10 @@ export function formatTwilightRule(rule: IshaRule, isInRamadan = false): string 
 }
 
 /** "18° / 17°", or "18,5° / 90 min" for a method with an Isha interval. */
-export function formatMethodAngles(choice: MethodChoice, isInRamadan: boolean): string {
+export function formatMethodAngles(
+  choice: MethodChoice,
+  isInRamadan: boolean,
+): string {
   const { fajr, isha } = getMethodRules(choice);
   return `${formatTwilightRule(fajr)}\u00a0/\u00a0${formatTwilightRule(isha, isInRamadan)}`;
 }
@@ -81,7 +93,9 @@ export function formatMethodAngles(choice: MethodChoice, isInRamadan: boolean): 
 export function formatMinuteOffsets(offsets: MinuteOffsets): string {
   return PRAYER_NAMES.flatMap((prayer) => {
     const minutes = offsets[prayer];
-    return minutes ? `${formatShortPrayerName(prayer)}\u00a0${formatSignedNumber(minutes)}` : [];
+    return minutes
+      ? `${formatShortPrayerName(prayer)}\u00a0${formatSignedNumber(minutes)}`
+      : [];
   }).join(', ');
 }
 
@@ -91,7 +105,9 @@ export function formatCalculationSummary(
   isInRamadan: boolean,
 ): string {
   const { method, asrSchool, corrections = {} } = parameters;
-  const isCorrected = Object.values(corrections).some((minutes) => minutes !== 0);
+  const isCorrected = Object.values(corrections).some(
+    (minutes) => minutes !== 0,
+  );
   return [
     `${t(`prayer.methods.${method}.name`)} (${formatMethodAngles(parameters, isInRamadan)})`,
     t(`prayer.asrSchools.${asrSchool}.summary`),

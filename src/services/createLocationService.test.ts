@@ -148,7 +148,9 @@ it('does not replace a city that was chosen while the fix was pending', async ()
 });
 
 it('does not store Location Services being off as a refusal', async () => {
-  const { device, location } = await launchLocationService({ isLocationEnabled: false });
+  const { device, location } = await launchLocationService({
+    isLocationEnabled: false,
+  });
   expect(await location.locate()).toBe('unavailable');
 
   device.setState({ isLocationEnabled: true });
@@ -181,7 +183,11 @@ it('reports a failed update until a position is read', async () => {
 });
 
 describe('the settings made in Paris', () => {
-  const changes = { method: 'paris_mosque', corrections: { fajr: 2 }, fridayTime: '13:30' };
+  const changes = {
+    method: 'paris_mosque',
+    corrections: { fajr: 2 },
+    fridayTime: '13:30',
+  };
 
   async function visit(...places) {
     const { location, store } = await launchLocationService();
@@ -192,7 +198,10 @@ describe('the settings made in Paris', () => {
   }
 
   it('give way to the local default in Makkah', async () => {
-    expect(await visit(MAKKAH)).toMatchObject({ method: 'umm_al_qura', fridayTime: null });
+    expect(await visit(MAKKAH)).toMatchObject({
+      method: 'umm_al_qura',
+      fridayTime: null,
+    });
   });
 
   it('apply again on return', async () => {

@@ -4,7 +4,10 @@ import type { Place } from '../domain/location/place';
 import type { LocationPermission } from '../domain/prayer/prayerSettings';
 import { getDeviceTimeZone } from '../domain/time/timeZone';
 import type { Coordinates, LocationFailure } from '../platform/geolocation';
-import { setPlace, type PrayerSettingsStore } from '../store/prayerSettingsStore';
+import {
+  setPlace,
+  type PrayerSettingsStore,
+} from '../store/prayerSettingsStore';
 import type { CoreServices } from './createCoreServices';
 
 export type LocateResult = 'located' | LocationFailure;
@@ -21,7 +24,9 @@ export function createLocationService(
   { adapters: { deviceInfo, geolocation }, lifecycle }: CoreServices,
   store: PrayerSettingsStore,
 ): LocationService {
-  const failureStore: LocationService['store'] = createStore(() => ({ failure: null }));
+  const failureStore: LocationService['store'] = createStore(() => ({
+    failure: null,
+  }));
   let selectionCount = 0;
 
   function setPermission(locationPermission: LocationPermission): void {
@@ -79,9 +84,12 @@ export function createLocationService(
       // Android would prompt again after a refusal. iOS never does, and a refusal that version 1.0
       // stored there may only mean that Location Services were off.
       const canRequest =
-        store.getState().locationPermission !== 'denied' || deviceInfo.platform === 'ios';
+        store.getState().locationPermission !== 'denied' ||
+        deviceInfo.platform === 'ios';
       // Without a request, the position is still read, in case the system settings now allow it.
-      const permission = canRequest ? await geolocation.requestPermission() : 'granted';
+      const permission = canRequest
+        ? await geolocation.requestPermission()
+        : 'granted';
       if (permission === 'denied') setPermission('denied');
       if (permission !== 'granted') return permission;
       return updatePlace(initialSelectionCount);

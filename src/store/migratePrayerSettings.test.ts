@@ -20,9 +20,24 @@ function migrateVersion1({ corrections, ...settings }) {
     locationPermission: 'undetermined',
     chosenMethod: null,
     asrSchool: 'standard',
-    corrections: { fajr: 0, sunrise: 0, dhuhr: 0, asr: 0, maghrib: 0, isha: 0, ...corrections },
+    corrections: {
+      fajr: 0,
+      sunrise: 0,
+      dhuhr: 0,
+      asr: 0,
+      maghrib: 0,
+      isha: 0,
+      ...corrections,
+    },
     hijriOffsetDays: 0,
-    notify: { fajr: true, sunrise: false, dhuhr: true, asr: true, maghrib: true, isha: true },
+    notify: {
+      fajr: true,
+      sunrise: false,
+      dhuhr: true,
+      asr: true,
+      maghrib: true,
+      isha: true,
+    },
     reminderLeadMinutes: 0,
     ...settings,
   };
@@ -30,7 +45,10 @@ function migrateVersion1({ corrections, ...settings }) {
 }
 
 function getFajr(settings) {
-  const { fajr } = calculatePrayerTimes({ ...getPrayerParameters(settings), date: '2027-01-11' });
+  const { fajr } = calculatePrayerTimes({
+    ...getPrayerParameters(settings),
+    date: '2027-01-11',
+  });
   return formatTimeInTimeZone(fajr.time, settings.place.timeZone);
 }
 
@@ -44,7 +62,9 @@ it.each([
 });
 
 it('gives the margin to a time that was not corrected', () => {
-  expect(getFajr(migrateVersion1({ corrections: { maghrib: 3 } }))).toBe('07:21');
+  expect(getFajr(migrateVersion1({ corrections: { maghrib: 3 } }))).toBe(
+    '07:21',
+  );
 });
 
 it.each([

@@ -8,7 +8,10 @@ import {
   type PlaceSettingsChanges,
 } from '../domain/prayer/placeSettings';
 import type { PrayerName } from '../domain/prayer/prayer';
-import { DEFAULT_PRAYER_SETTINGS, type PrayerSettings } from '../domain/prayer/prayerSettings';
+import {
+  DEFAULT_PRAYER_SETTINGS,
+  type PrayerSettings,
+} from '../domain/prayer/prayerSettings';
 import {
   createPersistedStore,
   type PersistedStore,
@@ -61,8 +64,13 @@ export function setPlace(
 ): void {
   const previous = store.getState();
   // The successive positions of a journey would push out the places that the user chose.
-  const isGpsUpdate = locationSource === 'gps' && previous.locationSource === 'gps';
-  const recentPlaces = updateRecentPlaces(previous.recentPlaces, isGpsUpdate ? null : previous.place, place);
+  const isGpsUpdate =
+    locationSource === 'gps' && previous.locationSource === 'gps';
+  const recentPlaces = updateRecentPlaces(
+    previous.recentPlaces,
+    isGpsUpdate ? null : previous.place,
+    place,
+  );
   store.setState({ place, locationSource, recentPlaces });
 }
 

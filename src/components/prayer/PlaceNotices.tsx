@@ -13,9 +13,14 @@ import { Notice } from '../ui';
 export function PlaceNotices(): ReactElement | null {
   const navigation = useNavigation();
   const place = usePrayerSettings((settings) => settings.place);
-  const isGps = usePrayerSettings((settings) => settings.locationSource === 'gps');
+  const isGps = usePrayerSettings(
+    (settings) => settings.locationSource === 'gps',
+  );
   const distantPlace = usePrayerSettings(findDistantSettingsPlace);
-  const failure = useStore(useServices().location.store, (state) => state.failure);
+  const failure = useStore(
+    useServices().location.store,
+    (state) => state.failure,
+  );
   if (!place) return null;
   return (
     <>
@@ -23,7 +28,9 @@ export function PlaceNotices(): ReactElement | null {
         <Notice
           tone="warning"
           icon="crosshairs-question"
-          message={t(`prayer.place.gpsFailures.${failure}`, { ofPlace: prefixWithDe(place.placeName) })}
+          message={t(`prayer.place.gpsFailures.${failure}`, {
+            ofPlace: prefixWithDe(place.placeName),
+          })}
           action={{
             label: t('prayer.place.change'),
             onPress: () => navigation.navigate('PrayerLocation'),
@@ -35,7 +42,9 @@ export function PlaceNotices(): ReactElement | null {
           icon="map-marker-distance"
           message={t('prayer.place.distantSettings', {
             ofPlace: prefixWithDe(distantPlace.placeName),
-            method: t(`prayer.methods.${getDefaultMethod(place.countryCode)}.name`),
+            method: t(
+              `prayer.methods.${getDefaultMethod(place.countryCode)}.name`,
+            ),
           })}
         />
       )}

@@ -28,7 +28,8 @@ export function PrayerCard({
   children,
 }: PrayerCardProps): ReactElement {
   const { width } = useWindowDimensions();
-  const { nextPrayer, nextPrayerDay, pendingSunrise, period, lastPassedTime } = status;
+  const { nextPrayer, nextPrayerDay, pendingSunrise, period, lastPassedTime } =
+    status;
   return (
     <View style={styles.card}>
       <PatternBackground gradient={heroGradients[period]} />

@@ -82,7 +82,12 @@ it('gives all six times below 63° of latitude', () => {
 it('agrees with adhan within three minutes below 45° of latitude', () => {
   const mwlInput = createInput(45)
     .filter(({ longitude }) => Math.abs(longitude) < 180)
-    .map((input) => ({ ...input, method: 'mwl', highLatitudeRule: 'seventh_fallback', asrSchool: 'standard' }));
+    .map((input) => ({
+      ...input,
+      method: 'mwl',
+      highLatitudeRule: 'seventh_fallback',
+      asrSchool: 'standard',
+    }));
   fc.assert(
     fc.property(mwlInput, (input) => {
       const expected = new adhan.PrayerTimes(

@@ -13,8 +13,18 @@ import {
   type SolarEvents,
   type SolarInput,
 } from './calculateSolarEvents';
-import { getIntervalMinutes, getMethodRules, type MinuteOffsets } from './calculationMethod';
-import { applyHighLatitudeRule, DEFAULT_HIGH_LATITUDE_RULE, toExactTime, type HighLatitudeRule, type RawTime } from './highLatitudeRule';
+import {
+  getIntervalMinutes,
+  getMethodRules,
+  type MinuteOffsets,
+} from './calculationMethod';
+import {
+  applyHighLatitudeRule,
+  DEFAULT_HIGH_LATITUDE_RULE,
+  toExactTime,
+  type HighLatitudeRule,
+  type RawTime,
+} from './highLatitudeRule';
 import type { PrayerName, PrayerTime, PrayerTimes } from './prayer';
 
 /** The Hijri calendar places Ramadan, and with it the longer Isha interval of Umm al-Qura. */
@@ -57,7 +67,12 @@ function getFajr(
   previousDay: SolarEvents,
   { highLatitudeRule = DEFAULT_HIGH_LATITUDE_RULE }: PrayerTimesInput,
 ): RawTime | null {
-  return applyHighLatitudeRule(highLatitudeRule, day.dawn, day.sunrise, previousDay.sunset);
+  return applyHighLatitudeRule(
+    highLatitudeRule,
+    day.dawn,
+    day.sunrise,
+    previousDay.sunset,
+  );
 }
 
 function getMaghrib({ sunset }: SolarEvents): RawTime | null {
@@ -74,7 +89,15 @@ function getIsha(
   const { date, highLatitudeRule = DEFAULT_HIGH_LATITUDE_RULE } = input;
   const { isha } = getMethodRules(input);
   if (!('intervalMinutes' in isha)) {
-    return day.dusk && applyHighLatitudeRule(highLatitudeRule, day.dusk, day.sunset, nextDay.sunrise);
+    return (
+      day.dusk &&
+      applyHighLatitudeRule(
+        highLatitudeRule,
+        day.dusk,
+        day.sunset,
+        nextDay.sunrise,
+      )
+    );
   }
   const maghrib = getMaghrib(day);
   const intervalMinutes = getIntervalMinutes(isha, isRamadan(date, input));

@@ -5,7 +5,12 @@ import {
   Rounding,
 } from 'adhan';
 import { HOUR_MS, toLocalNoon, type IsoDate } from '../time/isoDate';
-import { getMethodRules, getTwilightAngle, type AngleRule, type MethodChoice } from './calculationMethod';
+import {
+  getMethodRules,
+  getTwilightAngle,
+  type AngleRule,
+  type MethodChoice,
+} from './calculationMethod';
 import type { Twilight } from './highLatitudeRule';
 import type { AsrSchool } from './prayer';
 import {
@@ -69,7 +74,8 @@ export function calculateSolarEvents(
     rule: AngleRule,
     findCrossing: (altitude: number) => number | null,
   ): Twilight {
-    const declination = calculateSunDeclination(transit) * Math.sign(input.latitude);
+    const declination =
+      calculateSunDeclination(transit) * Math.sign(input.latitude);
     const angle = getTwilightAngle(rule, declination);
     return { angle, crossingMs: findCrossing(-angle) };
   }

@@ -72,7 +72,13 @@ export function applyPlaceSettingsChanges(
 }
 
 /** The `custom` method starts from the angles of the method that it replaces. */
-export function getMethodChanges(current: MethodChoice, method: CalculationMethod): MethodChoice {
+export function getMethodChanges(
+  current: MethodChoice,
+  method: CalculationMethod,
+): MethodChoice {
   const { fajr, isha } = getMethodRules(current);
-  return { method, customRules: method === 'custom' ? { fajr, isha } : undefined };
+  return {
+    method,
+    customRules: method === 'custom' ? { fajr, isha } : undefined,
+  };
 }

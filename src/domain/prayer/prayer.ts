@@ -11,7 +11,13 @@ export const PRAYER_NAMES = [
 export type PrayerName = (typeof PRAYER_NAMES)[number];
 
 /** The five prayers: sunrise only ends the time of Fajr. */
-export const DAILY_PRAYERS = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
+export const DAILY_PRAYERS = [
+  'fajr',
+  'dhuhr',
+  'asr',
+  'maghrib',
+  'isha',
+] as const;
 
 export type DailyPrayer = (typeof DAILY_PRAYERS)[number];
 

@@ -104,7 +104,9 @@ it('lists the times that each date has when it is calculated alone', () => {
 it('keeps today’s times, and marks the pending Isha as yesterday’s', () => {
   const status = getStatus(BRUSSELS, 'mwl', '2027-07-18T00:10+02:00');
 
-  expect(status.today.times.fajr.time).toEqual(new Date('2027-07-18T02:26+02:00'));
+  expect(status.today.times.fajr.time).toEqual(
+    new Date('2027-07-18T02:01+02:00'),
+  );
   expect(status.nextPrayerRelativeDay).toBe('yesterday');
 });
 
@@ -113,13 +115,22 @@ it.each([
   ['07:30', 'sunrise'],
   ['09:00', undefined],
 ])('has at %s the pending sunrise %s', (time, expected) => {
-  const { pendingSunrise } = getStatus(PARIS, 'mwl', `2027-01-10T${time}+01:00`);
+  const { pendingSunrise } = getStatus(
+    PARIS,
+    'mwl',
+    `2027-01-10T${time}+01:00`,
+  );
 
   expect(pendingSunrise?.prayer).toBe(expected);
 });
 
 it('gives the Friday prayer on Fridays only, at the same clock time in summer', () => {
-  const parameters = { ...PARIS, method: 'mwl', asrSchool: 'standard', fridayTime: '13:30' };
+  const parameters = {
+    ...PARIS,
+    method: 'mwl',
+    asrSchool: 'standard',
+    fridayTime: '13:30',
+  };
 
   const days = listPrayerDays(parameters, '2027-03-25', 9);
 

@@ -1,6 +1,12 @@
 import { isFriday } from 'date-fns/isFriday';
 import { toMinuteOfDay } from '../time/clockTime';
-import { addDays, listDates, MINUTE_MS, toLocalNoon, type IsoDate } from '../time/isoDate';
+import {
+  addDays,
+  listDates,
+  MINUTE_MS,
+  toLocalNoon,
+  type IsoDate,
+} from '../time/isoDate';
 import { formatTimeInTimeZone, getDateInTimeZone } from '../time/timeZone';
 import {
   createPrayerCalculator,
@@ -71,7 +77,8 @@ function getFridayPrayer(
 ): Date | null {
   if (!fridayTime || !dhuhr || !isFriday(toLocalNoon(date))) return null;
   const minutesAfterDhuhr =
-    toMinuteOfDay(fridayTime) - toMinuteOfDay(formatTimeInTimeZone(dhuhr.time, timeZone));
+    toMinuteOfDay(fridayTime) -
+    toMinuteOfDay(formatTimeInTimeZone(dhuhr.time, timeZone));
   return new Date(dhuhr.time.getTime() + minutesAfterDhuhr * MINUTE_MS);
 }
 
@@ -83,7 +90,11 @@ export function listPrayerDays(
   const calculateTimes = createPrayerCalculator(parameters);
   return listDates(startDate, dayCount).map((date) => {
     const times = calculateTimes(date);
-    return { date, times, fridayPrayer: getFridayPrayer(date, times, parameters) };
+    return {
+      date,
+      times,
+      fridayPrayer: getFridayPrayer(date, times, parameters),
+    };
   });
 }
 

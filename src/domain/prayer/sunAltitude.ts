@@ -13,7 +13,11 @@ const cos = (degrees: number): number => Math.cos(degrees * RADIANS_PER_DEGREE);
  * Returns the sun's direction as a unit vector in equatorial coordinates, `days` after J2000.
  * Meeus, Astronomical Algorithms, chapter 25.
  */
-function calculateSunDirection(days: number): { x: number; y: number; z: number } {
+function calculateSunDirection(days: number): {
+  x: number;
+  y: number;
+  z: number;
+} {
   const centuries = days / DAYS_PER_CENTURY;
   const meanLongitude = 280.46646 + 36_000.76983 * centuries;
   const meanAnomaly = 357.52911 + 35_999.05029 * centuries;

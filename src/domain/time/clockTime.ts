@@ -1,11 +1,11 @@
-import { convertToAsciiDigits } from '../text/convertToAsciiDigits';
+import { toAsciiDigits } from '../text/toAsciiDigits';
 
 /** "6:48", "6h48", "6.48", "6 h 48", "648" or "0648"; then "13h" for a whole hour. */
 const CLOCK_TIME_PATTERN = /^(\d{1,2})\s*(?:[h:.,;\s]?\s*(\d{2})|h)$/;
 
 /** Returns a typed time as `HH:mm`, or null if it is not a time of day. */
 export function parseClockTime(input: string): string | null {
-  const text = convertToAsciiDigits(input).trim().toLowerCase();
+  const text = toAsciiDigits(input).trim().toLowerCase();
   const [, hour, minute = '00'] = CLOCK_TIME_PATTERN.exec(text) ?? [];
   if (hour === undefined || Number(hour) > 23 || Number(minute) > 59) {
     return null;

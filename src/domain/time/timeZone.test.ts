@@ -1,4 +1,8 @@
-import { formatTimeInTimeZone, getDateInTimeZone, parseFormattedDate } from './timeZone';
+import {
+  formatTimeInTimeZone,
+  getDateInTimeZone,
+  parseFormattedDate,
+} from './timeZone';
 
 describe.each([
   ['2027-03-27T23:30Z', 'Europe/Paris', '2027-03-28', '00:30'],

@@ -37,7 +37,8 @@ export const prayer = {
   notes: {
     estimated:
       '* Heure estimée : le soleil ne descend pas assez bas cette nuit-là. Fajr ou Isha est alors placé à un septième de la nuit.',
-    capped: '* Heure estimée : la nuit est courte, et Fajr ou Isha suit la règle « {{rule}} ».',
+    capped:
+      '* Heure estimée : la nuit est courte, et Fajr ou Isha suit la règle « {{rule}} ».',
     unavailable:
       'Une heure indisponible n’existe pas ce jour-là à cette latitude, ou sortirait de l’ordre des prières. Suivez alors l’avis de votre mosquée.',
     afterMidnight:
@@ -53,7 +54,10 @@ export const prayer = {
   seasonalAngle: '{{winter}}° à {{summer}}°',
   methods: {
     france_uoif: { name: 'Musulmans de France (UOIF)', region: 'France' },
-    paris_mosque: { name: 'Grande Mosquée de Paris', region: 'Selon la saison' },
+    paris_mosque: {
+      name: 'Grande Mosquée de Paris',
+      region: 'Selon la saison',
+    },
     mwl: { name: 'Ligue islamique mondiale', region: 'Europe et monde' },
     isna: { name: 'Amérique du Nord (ISNA)', region: 'Canada et États-Unis' },
     morocco: { name: 'Ministère des Habous', region: 'Maroc' },
@@ -62,20 +66,26 @@ export const prayer = {
     turkey: { name: 'Diyanet', region: 'Turquie' },
     egypt: { name: 'Autorité égyptienne', region: 'Égypte et Afrique' },
     umm_al_qura: { name: 'Umm al-Qura', region: 'Arabie saoudite' },
-    custom: { name: 'Règle personnalisée', region: 'Vos angles, ou un délai fixe pour Isha' },
+    custom: {
+      name: 'Règle personnalisée',
+      region: 'Vos angles, ou un délai fixe pour Isha',
+    },
   },
   highLatitudeRules: {
     seventh_fallback: {
       name: 'Un septième, à défaut',
-      description: 'L’angle exact tant qu’il est atteint, puis un septième de la nuit. L’heure change alors d’un coup.',
+      description:
+        'L’angle exact tant qu’il est atteint, puis un septième de la nuit. L’heure change alors d’un coup.',
     },
     seventh_cap: {
       name: 'Un septième au plus',
-      description: 'Fajr et Isha restent à un septième de la nuit au plus du lever et du coucher. Sans saut d’heure.',
+      description:
+        'Fajr et Isha restent à un septième de la nuit au plus du lever et du coucher. Sans saut d’heure.',
     },
     angle_based: {
       name: 'Selon l’angle',
-      description: 'Un soixantième de la nuit au plus par degré. Sans saut d’heure, et plus proche de l’angle exact.',
+      description:
+        'Un soixantième de la nuit au plus par degré. Sans saut d’heure, et plus proche de l’angle exact.',
     },
   },
   asrSchools: {
@@ -92,10 +102,13 @@ export const prayer = {
   },
   place: {
     near: 'près {{ofPlace}}',
-    distantSettings: 'Loin {{ofPlace}}, Oulfa suit la méthode locale : {{method}}. Vos réglages reviendront à votre retour.',
+    distantSettings:
+      'Loin {{ofPlace}}, Oulfa suit la méthode locale : {{method}}. Vos réglages reviendront à votre retour.',
     gpsFailures: {
-      denied: 'Oulfa n’a plus accès à votre position. Ces horaires sont ceux {{ofPlace}}.',
-      unavailable: 'Votre position n’a pas pu être mise à jour. Ces horaires sont ceux {{ofPlace}}.',
+      denied:
+        'Oulfa n’a plus accès à votre position. Ces horaires sont ceux {{ofPlace}}.',
+      unavailable:
+        'Votre position n’a pas pu être mise à jour. Ces horaires sont ceux {{ofPlace}}.',
     },
     change: 'Vérifier le lieu',
   },

@@ -28,7 +28,9 @@ export function HomePrayerCard({
       <PrayerCard parameters={parameters} status={status}>
         <View style={styles.times}>
           {FIVE_PRAYERS.map((prayer) => {
-            const isNext = prayer === status.nextPrayer.prayer && status.nextPrayerRelativeDay === 'today';
+            const isNext =
+              prayer === status.nextPrayer.prayer &&
+              status.nextPrayerRelativeDay === 'today';
             return (
               <View
                 key={prayer}

@@ -55,8 +55,8 @@ it('shows the next prayer and its countdown without a network', async () => {
     { deviceState: { isOnline: false } },
   );
 
-  expect(screen.getByText('Fajr 06:28')).toBeOnTheScreen();
-  expect(screen.getByRole('timer')).toHaveTextContent('dans 6 h 28 min');
+  expect(screen.getByText('Fajr 06:24')).toBeOnTheScreen();
+  expect(screen.getByRole('timer')).toHaveTextContent('dans 6 h 24 min');
 });
 
 it('explains an estimated time', async () => {
@@ -76,12 +76,12 @@ it('renders only the countdown on a tick', async () => {
     (props) => !propsBeforeTick.has(props),
   );
   expect(renderedProps.map((props) => props.children)).toEqual([
-    'dans 23\u00a0min',
+    'dans 19\u00a0min',
   ]);
 });
 
 it('moves to the following prayer when the countdown ends', async () => {
-  await renderHome('2027-01-11T07:24+01:00');
+  await renderHome('2027-01-11T07:20+01:00');
 
   await advanceClock(MINUTE_MS);
 
@@ -102,7 +102,7 @@ it('catches up when the app resumes days later', async () => {
   jest.setSystemTime(new Date('2027-03-27T23:00+01:00'));
   await resumeApp();
 
-  expect(screen.getByText('Fajr 06:28')).toBeOnTheScreen();
+  expect(screen.getByText('Fajr 06:24')).toBeOnTheScreen();
 });
 
 it.each([

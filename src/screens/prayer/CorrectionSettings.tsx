@@ -8,10 +8,7 @@ import {
   PRAYER_NAMES,
   type PrayerName,
 } from '../../domain/prayer/prayer';
-import {
-  usePrayerParameters,
-  useToday,
-} from '../../hooks/usePrayerTimes';
+import { usePrayerParameters, useToday } from '../../hooks/usePrayerTimes';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import {
@@ -28,14 +25,17 @@ export function CorrectionSettings(): ReactElement | null {
   if (!parameters) return null;
   const { corrections = {}, timeZone } = parameters;
   const times = calculatePrayerTimes({ ...parameters, date });
-  const getCorrection = (prayer: PrayerName): number => corrections[prayer] ?? 0;
+  const getCorrection = (prayer: PrayerName): number =>
+    corrections[prayer] ?? 0;
   const setCorrections = (changed: MinuteOffsets): void =>
     changePlaceSettings(prayerSettingsStore, { corrections: changed });
   const resetAction = {
     label: t('prayer.settings.resetCorrections'),
     onPress: () => setCorrections({}),
   };
-  const isCorrected = PRAYER_NAMES.some((prayer) => getCorrection(prayer) !== 0);
+  const isCorrected = PRAYER_NAMES.some(
+    (prayer) => getCorrection(prayer) !== 0,
+  );
   return (
     <>
       <SectionHeader
@@ -52,7 +52,9 @@ export function CorrectionSettings(): ReactElement | null {
             label={t(`prayer.names.${prayer}`)}
             subtitle={getPrayerTimeTexts(times[prayer], timeZone).description}
             value={getCorrection(prayer)}
-            valueText={t('common.time.minutes', { minutes: formatSignedNumber(getCorrection(prayer)) })}
+            valueText={t('common.time.minutes', {
+              minutes: formatSignedNumber(getCorrection(prayer)),
+            })}
             min={-MAX_CORRECTION_MINUTES}
             max={MAX_CORRECTION_MINUTES}
             onChange={(minutes) =>

@@ -27,7 +27,9 @@ function AngleRow({ label, rule, onChange }: AngleRowProps): ReactElement {
     <StepperRow
       {...ANGLE_RANGE}
       label={label}
-      subtitle={'angle' in rule ? undefined : t('prayer.settings.custom.seasonal')}
+      subtitle={
+        'angle' in rule ? undefined : t('prayer.settings.custom.seasonal')
+      }
       value={angle}
       valueText={formatTwilightRule(rule)}
       onChange={(value) => onChange({ angle: value })}
@@ -54,7 +56,9 @@ export function CustomRuleSettings({
       <SwitchRow
         title={t('prayer.settings.custom.hasInterval')}
         isOn={'intervalMinutes' in isha}
-        onChange={(isOn) => onChange({ fajr, isha: isOn ? INITIAL_INTERVAL : INITIAL_ISHA_ANGLE })}
+        onChange={(isOn) =>
+          onChange({ fajr, isha: isOn ? INITIAL_INTERVAL : INITIAL_ISHA_ANGLE })
+        }
       />
       {'intervalMinutes' in isha ? (
         <StepperRow
@@ -62,7 +66,9 @@ export function CustomRuleSettings({
           label={t('prayer.settings.custom.interval')}
           value={isha.intervalMinutes}
           valueText={formatTwilightRule(isha)}
-          onChange={(intervalMinutes) => onChange({ fajr, isha: { intervalMinutes } })}
+          onChange={(intervalMinutes) =>
+            onChange({ fajr, isha: { intervalMinutes } })
+          }
         />
       ) : (
         <AngleRow

@@ -1,6 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { Icon, ListRow, OptionSheet, type SheetVisibilityProps } from '../../components/ui';
-import { HIGH_LATITUDE_RULES, type HighLatitudeRule } from '../../domain/prayer/highLatitudeRule';
+import {
+  Icon,
+  ListRow,
+  OptionSheet,
+  type SheetVisibilityProps,
+} from '../../components/ui';
+import {
+  HIGH_LATITUDE_RULES,
+  type HighLatitudeRule,
+} from '../../domain/prayer/highLatitudeRule';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { changePlaceSettings } from '../../store/prayerSettingsStore';
@@ -21,12 +29,18 @@ export function HighLatitudeRuleSheet({
         description: t(`prayer.highLatitudeRules.${value}.description`),
       }))}
       value={rule}
-      onChange={(highLatitudeRule) => changePlaceSettings(prayerSettingsStore, { highLatitudeRule })}
+      onChange={(highLatitudeRule) =>
+        changePlaceSettings(prayerSettingsStore, { highLatitudeRule })
+      }
     />
   );
 }
 
-export function HighLatitudeRuleRow({ rule }: { rule: HighLatitudeRule }): ReactElement {
+export function HighLatitudeRuleRow({
+  rule,
+}: {
+  rule: HighLatitudeRule;
+}): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
@@ -37,7 +51,11 @@ export function HighLatitudeRuleRow({ rule }: { rule: HighLatitudeRule }): React
         accessory={<Icon name="chevron-down" color={colors.textSecondary} />}
         onPress={() => setIsSheetVisible(true)}
       />
-      <HighLatitudeRuleSheet rule={rule} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+      <HighLatitudeRuleSheet
+        rule={rule}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </>
   );
 }

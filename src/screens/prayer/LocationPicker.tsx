@@ -9,7 +9,10 @@ import {
 } from '../../components/ui';
 import type { Place, TablePlace } from '../../domain/location/place';
 import { guessPostalCountry } from '../../domain/location/postalCode';
-import { PUBLISHED_METHODS, type CalculationMethod } from '../../domain/prayer/calculationMethod';
+import {
+  PUBLISHED_METHODS,
+  type CalculationMethod,
+} from '../../domain/prayer/calculationMethod';
 import { getPlaceSettings } from '../../domain/prayer/placeSettings';
 import { getDeviceTimeZone } from '../../domain/time/timeZone';
 import { usePlaceSearch, usePreloadPlaces } from '../../hooks/usePlaceSearch';
@@ -66,7 +69,8 @@ export function LocationPicker({
 
   /** Runs once the place is set, since a method belongs to a place. */
   function finishPicking(): void {
-    if (chosenMethod) changePlaceSettings(prayerSettingsStore, { method: chosenMethod });
+    if (chosenMethod)
+      changePlaceSettings(prayerSettingsStore, { method: chosenMethod });
     onDone?.();
   }
 
@@ -119,7 +123,11 @@ export function LocationPicker({
         <>
           <ListGroup>
             <MethodRow
-              choice={chosenMethod ? { method: chosenMethod } : getPlaceSettings(settings.placeSettings, selectedPlace)}
+              choice={
+                chosenMethod
+                  ? { method: chosenMethod }
+                  : getPlaceSettings(settings.placeSettings, selectedPlace)
+              }
               methods={PUBLISHED_METHODS}
               onChange={setChosenMethod}
             />
@@ -131,7 +139,10 @@ export function LocationPicker({
           />
         </>
       )}
-      <GpsButton shouldLocateOnOpen={shouldLocateOnOpen} onLocated={finishPicking} />
+      <GpsButton
+        shouldLocateOnOpen={shouldLocateOnOpen}
+        onLocated={finishPicking}
+      />
       <RecentPlaces places={settings.recentPlaces} onSelect={confirmPlace} />
     </ScreenBody>
   );

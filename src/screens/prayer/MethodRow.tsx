@@ -15,7 +15,11 @@ interface MethodRowProps {
   onChange: (method: CalculationMethod) => void;
 }
 
-export function MethodRow({ choice, methods, onChange }: MethodRowProps): ReactElement {
+export function MethodRow({
+  choice,
+  methods,
+  onChange,
+}: MethodRowProps): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const isInRamadan = useIsRamadan();
 

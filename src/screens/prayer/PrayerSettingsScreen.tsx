@@ -28,7 +28,8 @@ export function PrayerSettingsScreen({
   const { prayerSettingsStore } = useServices();
   const settings = usePrayerSettings((state) => state);
   const { place, locationSource, locationPermission } = settings;
-  const placeSettings = place && getPlaceSettings(settings.placeSettings, place);
+  const placeSettings =
+    place && getPlaceSettings(settings.placeSettings, place);
   const isGpsRevoked =
     locationSource === 'gps' && locationPermission !== 'granted';
   return (

@@ -1,6 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton, pressControl } from '../../../dev/testing/formActions';
-import { BRUSSELS, createSettingsAt, PARIS, TROMSO } from '../../../dev/testing/places';
+import {
+  BRUSSELS,
+  createSettingsAt,
+  PARIS,
+  TROMSO,
+} from '../../../dev/testing/places';
 import { renderPrayerApp } from '../../../dev/testing/renderPrayerApp';
 
 const GRANTED = { notificationPermission: 'granted' };
@@ -190,7 +195,10 @@ describe('30 days', () => {
 
 describe('settings', () => {
   it.each([
-    ['Augmenter\u00a0: Maghrib', { placeSettings: [{ corrections: { maghrib: 1 } }] }],
+    [
+      'Augmenter\u00a0: Maghrib',
+      { placeSettings: [{ corrections: { maghrib: 1 } }] },
+    ],
     ['Augmenter\u00a0: Me prévenir avant', { reminderLeadMinutes: 5 }],
     ['Diminuer\u00a0: Décalage', { hijriOffsetDays: -1 }],
   ])('stores the change of "%s"', async (buttonName, expected) => {
@@ -207,6 +215,8 @@ describe('settings', () => {
     await pressButton(/Méthode de calcul/);
     await pressControl('radio', /Autorité égyptienne/);
 
-    expect(services.prayerSettingsStore.getState().placeSettings[0].method).toBe('egypt');
+    expect(
+      services.prayerSettingsStore.getState().placeSettings[0].method,
+    ).toBe('egypt');
   });
 });

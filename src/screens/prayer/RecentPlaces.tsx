@@ -9,7 +9,10 @@ interface RecentPlacesProps {
   onSelect: (place: Place) => void;
 }
 
-export function RecentPlaces({ places, onSelect }: RecentPlacesProps): ReactElement | null {
+export function RecentPlaces({
+  places,
+  onSelect,
+}: RecentPlacesProps): ReactElement | null {
   if (places.length === 0) return null;
   return (
     <>

@@ -8,11 +8,20 @@ import {
 import { t } from '../../i18n';
 
 /** Returns the explanation of each mark that appears in `days`. */
-export function listPrayerNotes(days: PrayerDay[], { timeZone, highLatitudeRule = DEFAULT_HIGH_LATITUDE_RULE }: PrayerParameters): string[] {
+export function listPrayerNotes(
+  days: PrayerDay[],
+  { timeZone, highLatitudeRule = DEFAULT_HIGH_LATITUDE_RULE }: PrayerParameters,
+): string[] {
   const occurrences = listOccurrences(days);
   const notes = [];
   if (occurrences.some(({ isEstimated }) => isEstimated)) {
-    notes.push(highLatitudeRule === 'seventh_fallback' ? t('prayer.notes.estimated') : t('prayer.notes.capped', { rule: t(`prayer.highLatitudeRules.${highLatitudeRule}.name`) }));
+    notes.push(
+      highLatitudeRule === 'seventh_fallback'
+        ? t('prayer.notes.estimated')
+        : t('prayer.notes.capped', {
+            rule: t(`prayer.highLatitudeRules.${highLatitudeRule}.name`),
+          }),
+    );
   }
   if (days.some(({ times }) => Object.values(times).includes(null))) {
     notes.push(t('prayer.notes.unavailable'));

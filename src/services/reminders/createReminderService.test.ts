@@ -1,5 +1,10 @@
 import { createTestServices } from '../../../dev/testing/createTestServices';
-import { BRUSSELS, createSettingsAt, PARIS, TROMSO } from '../../../dev/testing/places';
+import {
+  BRUSSELS,
+  createSettingsAt,
+  PARIS,
+  TROMSO,
+} from '../../../dev/testing/places';
 import { DAY_MS } from '../../domain/time/isoDate';
 import { setReminderEnabled } from '../../store/prayerSettingsStore';
 
@@ -47,9 +52,9 @@ it('gives a reminder the time, the place and a link to the prayer times', async 
 
   expect(findScheduled('prayer-2027-01-11-fajr')).toMatchObject({
     title: 'Fajr\u00a0: c’est l’heure de la prière',
-    body: '07:25 · Paris',
+    body: '07:21 · Paris',
     link: 'oulfa://prayer-times',
-    timestamp: Date.parse('2027-01-11T07:25+01:00'),
+    timestamp: Date.parse('2027-01-11T07:21+01:00'),
   });
 });
 
@@ -62,7 +67,7 @@ it('triggers a reminder early by the lead', async () => {
 
   expect(findScheduled('prayer-2027-01-11-fajr')).toMatchObject({
     title: 'Fajr dans 15\u00a0min',
-    timestamp: Date.parse('2027-01-11T07:10+01:00'),
+    timestamp: Date.parse('2027-01-11T07:06+01:00'),
   });
 });
 
