@@ -7,7 +7,7 @@ import { resolveArgumentPath } from './resolveArgumentPath.js';
 import { runCommand } from './runCommand.js';
 
 const USAGE = `Usage: npm run audio:import -- quran|names DIRECTORY
-  quran  one file per verse: SSSAAA.mp3, or 1.mp3 to 6236.mp3
+  quran  one file per verse: 002255.mp3, 2-255.mp3, 002/255.mp3, or 1.mp3 to 6236.mp3
   names  one file per name, starting with its number: 1.mp3 to 99.mp3`;
 
 const PROGRESS_STEP_PERCENT = 5;

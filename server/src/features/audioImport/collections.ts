@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import {
@@ -6,7 +7,8 @@ import {
 } from '../divineNames/tables.js';
 import { media, type Media } from '../media/tables.js';
 import { getVerseId } from '../quran/quranText.js';
-import { QURAN_CACHE_TOPIC, SURAH_COUNT, verses } from '../quran/tables.js';
+import { QURAN_CACHE_TOPIC, verses } from '../quran/tables.js';
+import { identifyVerseFiles } from './identifyVerseFiles.js';
 
 /** A verse or a name that can have a recording. */
 export interface AudioTarget {
@@ -20,14 +22,15 @@ export interface AudioCollection {
   cacheTopic: string;
   /** In the order of the collection. */
   listTargets(db: Database): Promise<AudioTarget[]>;
-  /** `baseName` has no directory and no extension. */
-  findTargetId(baseName: string, targets: AudioTarget[]): string | undefined;
-  /** Throws when the directory as a whole would be misread. */
-  validateLayout?(baseNames: string[]): void;
+  /**
+   * Returns the target id of each path that it recognizes, or null for a file to skip.
+   * Throws when the files as a whole could be misread.
+   */
+  identifyFiles(filePaths: string[]): Map<string, string | null>;
 }
 
-const SURAH_AND_VERSE_NAME = /^(\d{3})(\d{3})$/;
-const SEQUENCE_NAME = /^\d{1,4}$/;
+/** The number that starts a name, or else its only number. */
+const NAME_NUMBER = /^(\d+)|^\D*(\d+)\D*$/;
 
 const recitation: AudioCollection = {
   cacheTopic: QURAN_CACHE_TOPIC,
@@ -49,22 +52,7 @@ const recitation: AudioCollection = {
     }));
   },
 
-  findTargetId(baseName, targets) {
-    if (SEQUENCE_NAME.test(baseName)) return targets[Number(baseName) - 1]?.id;
-    const [, surah, number] = SURAH_AND_VERSE_NAME.exec(baseName) ?? [];
-    return (
-      surah && getVerseId({ surah: Number(surah), number: Number(number) })
-    );
-  },
-
-  validateLayout(baseNames) {
-    const numbers = baseNames.filter((name) => SEQUENCE_NAME.test(name));
-    if (numbers.length > 0 && numbers.every((name) => +name <= SURAH_COUNT)) {
-      throw new Error(
-        `The numbered files stop at ${SURAH_COUNT} or below, so they may be whole surahs. Give one file per verse, named SSSAAA.mp3 or 1.mp3 to 6236.mp3.`,
-      );
-    }
-  },
+  identifyFiles: identifyVerseFiles,
 };
 
 const names: AudioCollection = {
@@ -88,7 +76,13 @@ const names: AudioCollection = {
     }));
   },
 
-  findTargetId: (baseName) => /^0*(\d+)/.exec(baseName)?.[1],
+  identifyFiles: (filePaths) =>
+    new Map(
+      filePaths.flatMap((filePath) => {
+        const match = NAME_NUMBER.exec(path.parse(filePath).name.trim());
+        return match ? [[filePath, String(Number(match[1] ?? match[2]))]] : [];
+      }),
+    ),
 };
 
 export const AUDIO_COLLECTIONS = { quran: recitation, names };

@@ -53,6 +53,7 @@ beforeEach(async () => {
 it.each([
   ['002255.mp3', 2, 255],
   ['002/002255.MP3', 2, 255],
+  ['002/255.mp3', 2, 255],
   ['262.mp3', 2, 255],
   ['0262.mp3', 2, 255],
   ['6236.mp3', 114, 6],
@@ -61,6 +62,17 @@ it.each([
 
   const response = await server.request.get(await getAudioUrl(surah, number));
   expect(response.body).toEqual(MP3);
+});
+
+it('gives a surah the recording of 1:1 as its basmala, also in its pack', async () => {
+  await importFiles({ '001001.mp3': MP3, '002001.mp3': MP3 });
+  const audioUrl = await getAudioUrl(1, 1);
+
+  const surah = await server.request.get('/quran/surahs/2');
+  const pack = await server.request.get('/packs/quran_audio_surah_2');
+
+  expect(surah.body.basmalaAudioUrl).toBe(audioUrl);
+  expect(pack.body.audioFiles).toMatchObject([{ url: audioUrl }, {}]);
 });
 
 it('skips basmala, hidden and non-audio files without a warning', async () => {

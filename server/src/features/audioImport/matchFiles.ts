@@ -3,18 +3,12 @@ import path from 'node:path';
 import type { AudioCollection, AudioTarget } from './collections.js';
 
 const AUDIO_FILE_NAME = /^[^.].*\.(mp3|m4a)$/i;
-/** `SSS000.mp3` holds the basmala, which is not a verse. */
-const BASMALA_NAME = /^(?!000)\d{3}000$/;
 
 interface MatchedFiles {
   /** Paths relative to the directory. */
   pathsByTargetId: Map<string, string>;
   /** Audio files whose name designates no target. */
   unrecognizedPaths: string[];
-}
-
-function getBaseName(filePath: string): string {
-  return path.parse(filePath).name.trim();
 }
 
 /** Searches `directory` and its subdirectories. Throws when two files name one target. */
@@ -25,15 +19,18 @@ export async function matchFiles(
 ): Promise<MatchedFiles> {
   const filePaths = (await readdir(directory, { recursive: true }))
     .filter((filePath) => AUDIO_FILE_NAME.test(path.basename(filePath)))
-    .filter((filePath) => !BASMALA_NAME.test(getBaseName(filePath)))
     .sort();
-  collection.validateLayout?.(filePaths.map(getBaseName));
+  // The name of `directory` itself may be a surah's number.
+  const idsByFullPath = collection.identifyFiles(
+    filePaths.map((filePath) => path.join(directory, filePath)),
+  );
 
   const targetIds = new Set(targets.map(({ id }) => id));
   const pathsByTargetId = new Map<string, string>();
   const unrecognizedPaths: string[] = [];
   for (const filePath of filePaths) {
-    const id = collection.findTargetId(getBaseName(filePath), targets);
+    const id = idsByFullPath.get(path.join(directory, filePath));
+    if (id === null) continue;
     if (id === undefined || !targetIds.has(id)) {
       unrecognizedPaths.push(filePath);
     } else if (pathsByTargetId.has(id)) {
