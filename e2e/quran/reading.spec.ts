@@ -15,7 +15,7 @@ test('acceptance 9: surah 2 reads offline from the text pack, and its audio is a
 
   await phone.openTab('Religion');
   await phone.pressButton('Coran');
-  await phone.pressButton('Al-Baqarah');
+  await phone.pressButton('Al-Baqara');
 
   await expect(
     page.getByText('Récitation · Disponible en ligne'),
@@ -93,7 +93,7 @@ test('a downloaded recitation plays offline, and the list follows it', async ({
   await phone.launch();
   await phone.openLink('quran/2/255');
   await phone.pressButton('Garder hors ligne');
-  await downloadPack(phone, 'Récitation · Al-Baqarah');
+  await downloadPack(phone, 'Récitation · Al-Baqara');
   await page.keyboard.press('Escape');
   await phone.setState({ isOnline: false });
 

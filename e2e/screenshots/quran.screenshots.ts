@@ -18,7 +18,7 @@ test('Surah list', async ({ phone, page }) => {
   await phone.pressButton('Effacer la recherche');
   await captureScreen(page, 'quran/list-resume');
   await phone.setState({ isOnline: false });
-  await phone.pressButton('Al-Baqarah');
+  await phone.pressButton('Al-Baqara');
   await captureScreen(page, 'quran/reader-offline-without-pack');
   await phone.openLink('quran/115');
   await captureScreen(page, 'quran/unknown-surah');
@@ -82,6 +82,6 @@ test('Packs', async ({ phone, page }) => {
   await downloadPack(phone, 'Invocations');
   await captureScreen(page, 'quran/downloads', { isMain: true });
   await phone.pressButton('Récitation du Coran');
-  await downloadPack(phone, 'Al-Baqarah');
+  await downloadPack(phone, 'Al-Baqara');
   await captureScreen(page, 'quran/recitation-downloads');
 });

@@ -13,6 +13,7 @@ export function createSurah(
     number: verse,
     textAr: `نص ${number} ${verse}`,
     textFr: `Traduction ${number}:${verse}`,
+    transliteration: `Phonétique ${number}:${verse}`,
     audioUrl: createRemoteFile(`${number}-${verse}`).url,
   }));
   return {
@@ -24,6 +25,7 @@ export function createSurah(
     verseCount: verses.length,
     translator: 'Traducteur',
     basmala: 'بسملة',
+    basmalaAudioUrl: null,
     verses,
     ...overrides,
   };

@@ -25,7 +25,10 @@ it.each<[string, NameFormat]>([
   ['2-255', (surah, verse) => `${surah}-${verse}`],
   ['2.255', (surah, verse) => `${surah}.${verse}`],
   ['S002A255', (surah, verse) => `S${pad(surah)}A${pad(verse)}`],
-  ['Sourate 2 - Verset 255', (surah, verse) => `Sourate ${surah} - Verset ${verse}`],
+  [
+    'Sourate 2 - Verset 255',
+    (surah, verse) => `Sourate ${surah} - Verset ${verse}`,
+  ],
   ['002/255', (surah, verse) => `${pad(surah)}/${pad(verse)}`],
   ['2 - Nom/Verset 255', (surah, verse) => `${surah} - Nom/Verset ${verse}`],
   ['surah_2/255', (surah, verse) => `surah_${surah}/${verse}`],

@@ -76,7 +76,7 @@ async function findPackFiles(
   return (
     surah && {
       textFiles: [describeSurahFile(surah)],
-      audioFiles: listAudioFiles(surah.verses),
+      audioFiles: listAudioFiles(surah.recordings),
     }
   );
 }

@@ -13,7 +13,7 @@ export interface QuranPassage {
 }
 
 const REFERENCE_PATTERN = /^(\d{1,3}):(\d{1,3})(?:-(\d{1,3}))?$/;
-const FINAL_PUNCTUATION = /[.,;:!?…]$/;
+const FINAL_PUNCTUATION = /[.,;:!?…](\s»)?$/;
 
 export function findVerseRange(reference: string): Verse[] | undefined {
   const match = REFERENCE_PATTERN.exec(reference);
@@ -28,15 +28,16 @@ export function findVerseRange(reference: string): Verse[] | undefined {
   return isInRange ? verses.slice(firstNumber - 1, lastNumber) : undefined;
 }
 
-/** quran-json drops the final punctuation of each verse, closing guillemets included. */
+/** A passage may start or stop inside a sentence or a quotation. */
 function joinTranslations(texts: string[]): string {
-  const text = texts.reduce((joined, next) => {
-    if (FINAL_PUNCTUATION.test(joined)) return `${joined} ${next}`;
-    return joined + (/^\p{Ll}/u.test(next) ? ', ' : '. ') + next;
-  });
-  if (FINAL_PUNCTUATION.test(text)) return text;
-  const hasOpenQuotation = text.lastIndexOf('«') > text.lastIndexOf('»');
-  return hasOpenQuotation ? `${text}\u00a0».` : `${text}.`;
+  const joinedText = texts.join(' ').replace(/\s?[,;:]$/, '');
+  const text = FINAL_PUNCTUATION.test(joinedText)
+    ? joinedText
+    : `${joinedText}.`;
+  const openedText = /^[^«]*»/.test(text) ? `«\u00a0${text}` : text;
+  return /«[^»]*$/.test(openedText)
+    ? openedText.replace(/((?<!\.)\.)?$/, '\u00a0»$1')
+    : openedText;
 }
 
 /** Looks up `surah:verse` or `surah:first-last`; returns undefined when no such verses exist. */

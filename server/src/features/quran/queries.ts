@@ -16,8 +16,14 @@ import { surahs, verses } from './tables.js';
 const SURAHS_WITHOUT_BASMALA_HEADER = [1, 9];
 
 export type SurahWithAudio = Omit<Surah, 'verses'> & {
+  /** The basmala, if the surah has one, then the verses. */
+  recordings: AttachedAudio[];
   verses: (Surah['verses'][number] & AttachedAudio)[];
 };
+
+function hasAudio(surahVerses: AttachedAudio[]): boolean {
+  return surahVerses.some(({ audio }) => audio !== null);
+}
 
 /** Reads the surah `number`, or every surah without it. */
 export async function readSurahs(
@@ -37,18 +43,31 @@ export async function readSurahs(
     .where(isFiltered ? eq(verses.surah, number) : undefined)
     .orderBy(verses.surah, verses.number);
   const [firstVerse] = await db
-    .select({ textAr: verses.textAr })
+    .select({ row: verses, audio: audioColumns })
     .from(verses)
+    .leftJoin(media, eq(media.id, verses.audioId))
     .where(and(eq(verses.surah, 1), eq(verses.number, 1)));
 
   const versesBySurah = groupRows(verseRows, ({ row }) => row.surah);
-  return surahRows.map((surah) => ({
-    ...surah,
-    basmala: SURAHS_WITHOUT_BASMALA_HEADER.includes(surah.number)
-      ? null
-      : (firstVerse?.textAr ?? null),
-    verses: (versesBySurah.get(surah.number) ?? []).map(attachAudio),
-  }));
+  return surahRows.map((surah) => {
+    const basmala =
+      firstVerse && !SURAHS_WITHOUT_BASMALA_HEADER.includes(surah.number)
+        ? attachAudio(firstVerse)
+        : null;
+    const surahVerses = (versesBySurah.get(surah.number) ?? []).map(
+      attachAudio,
+    );
+    return {
+      ...surah,
+      basmala: basmala?.textAr ?? null,
+      basmalaAudioUrl: basmala?.audioUrl ?? null,
+      verses: surahVerses,
+      recordings:
+        basmala && hasAudio(surahVerses)
+          ? [basmala, ...surahVerses]
+          : surahVerses,
+    };
+  });
 }
 
 export function describeSurahFile(surah: Surah): PackFile {
@@ -63,7 +82,7 @@ export async function listSurahSummaries(
 ): Promise<SurahSummary[]> {
   return (await readSurahs(db)).map((surah) => ({
     ...surah,
-    hasAudio: surah.verses.some(({ audio }) => audio !== null),
+    hasAudio: hasAudio(surah.verses),
     textUrl: describeSurahFile(surah).url,
   }));
 }

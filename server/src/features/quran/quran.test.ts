@@ -7,6 +7,7 @@ import { parseTranslation } from './parseTranslation.js';
 import { createPassageReader } from './queries.js';
 import { listVerses } from './quranText.js';
 import { replaceTranslation } from './replaceTranslation.js';
+import { surahs, verses } from './tables.js';
 
 const server = setUpTestServer({ keepsData: true });
 
@@ -38,6 +39,7 @@ describe('the bundled text', () => {
         number,
         textAr,
         textFr,
+        transliteration: expect.stringMatching(/\w/),
         audioUrl: null,
       })),
     );
@@ -52,6 +54,23 @@ describe('the bundled text', () => {
 
   it.each([1, 9])('gives surah %i no basmala header', async (number) => {
     expect((await getSurah(number)).basmala).toBeNull();
+  });
+
+  it('is corrected by the next content load', async () => {
+    await server.db
+      .update(verses)
+      .set({ textFr: 'Ancien', transliteration: '' });
+    await server.db.update(surahs).set({ transliteration: 'Ancien' });
+
+    await loadQuran(server);
+
+    server.clearCache();
+    const surah = await getSurah(112);
+    expect(surah.transliteration).toBe('Al-Ikhlas');
+    expect(surah.verses[0]).toMatchObject({
+      textFr: listVerses(112)[0].textFr,
+      transliteration: 'Qul huwa llāhu aḥad',
+    });
   });
 
   it.each(['0', '115', '1.5', 'deux'])('has no surah %s', async (number) => {
@@ -98,6 +117,7 @@ describe('an imported translation', () => {
   it('survives another content load', async () => {
     await loadQuran(server);
 
+    server.clearCache();
     expect((await getSurah(1)).verses[0].textFr).toBe('Verset 1 traduit.');
   });
 

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { correctSurahNames, correctTranslation } from './errata.js';
 
 export interface Surah {
   number: number;
@@ -78,21 +79,31 @@ function readQuranData(): QuranData {
       surah,
       number: ayah,
       textAr: text,
-      textFr: applyFrenchTypography(frenchVerse.translation),
+      textFr: applyFrenchTypography(
+        correctTranslation({
+          surah,
+          number: ayah,
+          textFr: frenchVerse.translation,
+        }),
+      ),
     });
   }
 
-  const surahs = frenchSurahs.map((record) => ({
-    number: record.id,
-    nameAr: record.name,
-    // quran-json omits the capital of this one proper name.
-    nameFr: applyFrenchTypography(
-      record.translation.replace("'imran", "'Imran"),
-    ),
-    transliteration: applyFrenchTypography(record.transliteration),
-    revelationType: record.type,
-    verseCount: record.verses.length,
-  }));
+  const surahs = frenchSurahs.map((record) => {
+    const { nameAr, nameFr, transliteration } = correctSurahNames(record.id, {
+      nameAr: record.name,
+      nameFr: record.translation,
+      transliteration: record.transliteration,
+    });
+    return {
+      number: record.id,
+      nameAr,
+      nameFr: applyFrenchTypography(nameFr),
+      transliteration: applyFrenchTypography(transliteration),
+      revelationType: record.type,
+      verseCount: record.verses.length,
+    };
+  });
   return { surahs, versesBySurah };
 }
 

@@ -20,7 +20,9 @@ export async function replaceTranslation(
         `The database holds ${rowCount} of ${translation.size} verses: run npm run content:load.`,
       );
     }
-    await transaction.update(surahs).set({ translator });
+    await transaction
+      .update(surahs)
+      .set({ translator, isTranslationImported: true });
     await invalidateCache(transaction, [QURAN_CACHE_TOPIC]);
   });
 }

@@ -1,4 +1,5 @@
 import {
+  boolean,
   index,
   integer,
   pgTable,
@@ -22,6 +23,8 @@ export const surahs = pgTable('surahs', {
   verseCount: integer().notNull(),
   /** Credited under the French text. */
   translator: text(),
+  /** Set by `translation:import`, so that `content:load` leaves the French alone. */
+  isTranslationImported: boolean().notNull().default(false),
 });
 
 export const verses = pgTable(
@@ -33,6 +36,8 @@ export const verses = pgTable(
     number: integer().notNull(),
     textAr: text().notNull(),
     textFr: text().notNull(),
+    /** Empty between the migration that adds it and the next `content:load`. */
+    transliteration: text().notNull().default(''),
     audioId: uuid().references(() => media.id),
   },
   (table) => [
