@@ -21,10 +21,17 @@ test('a double tap on the last answer’s button leaves the quiz result in view'
   // Explicit times, so that a slow machine does not turn it into two separate taps.
   const startSec = Date.now() / 1000;
   for (const timestamp of [startSec, startSec + 0.25]) {
-    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [position], timestamp });
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp: timestamp + 0.05 });
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [position],
+      timestamp,
+    });
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp: timestamp + 0.05,
+    });
   }
-
 
   await expect(page.getByRole('button', { name: 'Terminer' })).toBeVisible();
 });

@@ -13,7 +13,9 @@ export async function preventDoubleTaps(page: Page): Promise<void> {
     addEventListener(
       'click',
       ({ x, y, pointerType, target }) => {
- const isOnControl = (target as Element).closest('button, [tabindex="0"]');
+        const isOnControl = (target as Element).closest(
+          'button, [tabindex="0"]',
+        );
         if (pointerType !== 'mouse' || !isOnControl) return;
         const cover = document.createElement('div');
         cover.style.cssText = `position: fixed; z-index: 100000; left: ${x - radius}px; top: ${y - radius}px; width: ${2 * radius}px; height: ${2 * radius}px`;

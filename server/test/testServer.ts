@@ -10,11 +10,13 @@ import {
   generateDatabaseUrl,
 } from '../dev/databases.js';
 import { createContext, type Context } from '../src/context.js';
+import { migrateDatabase } from '../src/db/migrate.js';
 import { collectJobs } from '../src/features/index.js';
 import { getPublicMediaDirectory } from '../src/features/media/storage.js';
 import { startHttpServer, type HttpServer } from '../src/httpServer.js';
 import { createTaskList, getWorkerOptions } from '../src/jobs/worker.js';
 import { createTestConfig } from './config.js';
+import { createReleasedDatabase } from './release/releasedDatabase.js';
 
 /** Its fields are set in `beforeAll`: read them inside tests and hooks. */
 export interface TestServer extends Context {
@@ -29,6 +31,8 @@ export interface TestServer extends Context {
 interface TestServerOptions {
   /** Keeps rows between tests, for a file that loads content once. */
   keepsData?: boolean;
+  /** Starts from the database of version 1.0.0, and migrates it. Implies `keepsData`. */
+  isUpgraded?: boolean;
   /** Returns configuration variables to override. */
   getEnvironment?(): NodeJS.ProcessEnv;
 }
@@ -56,7 +60,9 @@ export function setUpTestServer(options: TestServerOptions = {}): TestServer {
 
   beforeAll(async () => {
     const databaseUrl = generateDatabaseUrl('oulfa_test');
-    await createDatabaseIfMissing(databaseUrl, inject('templateDatabaseUrl'));
+    if (options.isUpgraded) await createReleasedDatabase(databaseUrl);
+    else
+      await createDatabaseIfMissing(databaseUrl, inject('templateDatabaseUrl'));
     const context = await createContext(
       createTestConfig({
         DATABASE_URL: databaseUrl,
@@ -64,6 +70,7 @@ export function setUpTestServer(options: TestServerOptions = {}): TestServer {
         ...options.getEnvironment?.(),
       }),
     );
+    if (options.isUpgraded) await migrateDatabase(context);
     httpServer = await startHttpServer(context);
     const url = `http://127.0.0.1:${httpServer.port}`;
     Object.assign(server, {
@@ -80,7 +87,7 @@ export function setUpTestServer(options: TestServerOptions = {}): TestServer {
   });
 
   beforeEach(async () => {
-    if (!options.keepsData) await deleteAllData(server);
+    if (!options.keepsData && !options.isUpgraded) await deleteAllData(server);
     server.clearCache();
   });
 
