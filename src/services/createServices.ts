@@ -18,6 +18,7 @@ import { createDownloadManager } from './downloads/createDownloadManager';
 import { createPartnerRequestService } from './partners/createPartnerRequestService';
 import { createPlayer } from './player/createPlayer';
 import { createHijriCalendarStore } from './createHijriCalendarStore';
+import { createPdfSharing } from './createPdfSharing';
 import { createLocationService } from './createLocationService';
 import { createImageCache } from './images/createImageCache';
 import { stopPlayerOnUserChange } from './player/stopPlayerOnUserChange';
@@ -64,6 +65,7 @@ export function createServices(
   });
 
   const downloads = createDownloadManager(core);
+  const pdfSharing = createPdfSharing(core);
   const prayerSettingsStore = createPrayerSettingsStore(core.storeContext);
   const hijriCalendarStore = createHijriCalendarStore(prayerSettingsStore);
   const reminders = createReminderService(core, prayerSettingsStore);
@@ -95,8 +97,9 @@ export function createServices(
     quranReaderStore: createQuranReaderStore(core.storeContext),
     recordSync,
     session,
+    pdfSharing,
     player,
     pushGateway,
-    will: createWillService(core, session),
+    will: createWillService(core, session, pdfSharing),
   };
 }

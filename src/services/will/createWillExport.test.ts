@@ -1,6 +1,6 @@
 import { launchServices } from '../../../dev/testing/launchServices';
 import { createWill } from '../../../dev/testing/wills';
-import { ANDROID_REMOVAL_DELAY_MS } from './createWillExport';
+import { ANDROID_REMOVAL_DELAY_MS } from '../createPdfSharing';
 import { renderWillHtml } from './renderWillHtml';
 
 jest.useFakeTimers();

@@ -29,6 +29,7 @@ import {
 } from '../../store/willStores';
 import { createWillSync } from '../../sync/createWillSync';
 import type { CoreServices } from '../createCoreServices';
+import type { PdfSharing } from '../createPdfSharing';
 import type { SessionService } from '../session/createSessionService';
 import { createKeyring, type Keyring } from './createKeyring';
 import { createWillExport, type WillExport } from './createWillExport';
@@ -65,11 +66,12 @@ export interface WillService {
 export function createWillService(
   core: CoreServices,
   session: SessionService,
+  pdfSharing: PdfSharing,
 ): WillService {
   const { store, autosaveStore } = createWillStores(core.storeContext);
   const keyring = createKeyring(core.adapters);
   const sync = createWillSync(core, session, { store, keyring });
-  const willExport = createWillExport(core);
+  const willExport = createWillExport(pdfSharing);
 
   function encrypt(value: unknown, code: string): Envelope {
     const nonce = core.adapters.secureRandom.generateBytes(NONCE_BYTE_COUNT);

@@ -1,3 +1,4 @@
+import { escapeHtml } from '../../domain/text/escapeHtml';
 import { formatShare } from '../../domain/will/bequestShare';
 import {
   WITNESS_COUNT,
@@ -33,10 +34,6 @@ td { padding: 4pt 0; vertical-align: top; }
 `;
 
 const BLANK_FIELD = '…'.repeat(9);
-
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, (symbol) => `&#${symbol.charCodeAt(0)};`);
-}
 
 /** `bdi` keeps an Arabic name from reordering the French around it. */
 function renderField(text: string): string {
