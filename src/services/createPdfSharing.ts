@@ -29,7 +29,11 @@ export function createPdfSharing({
     return pdfPrinter.removeFiles();
   }
 
-  async function sharePdf({ html, fileName, title }: PdfDocument): Promise<void> {
+  async function sharePdf({
+    html,
+    fileName,
+    title,
+  }: PdfDocument): Promise<void> {
     await removeFiles();
     isFileInUse = true;
     try {

@@ -8,7 +8,10 @@ export interface WillExport {
   removeFiles(): Promise<void>;
 }
 
-export function createWillExport({ sharePdf, removeFiles }: PdfSharing): WillExport {
+export function createWillExport({
+  sharePdf,
+  removeFiles,
+}: PdfSharing): WillExport {
   return {
     sharePdf: (will) =>
       sharePdf({
