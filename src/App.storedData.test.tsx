@@ -17,6 +17,7 @@ import { listBackupKeys } from './store/backups';
 
 /** For each persisted store, a state of the current version that the app cannot use. */
 const INVALID_STATES = {
+  accountStatus: { missingUserIds: {}, deletions: { id: {} } },
   checklists: { checkedKeys: { 'travel:MA': 1 } },
   device: { id: 'id', pushCursor: 'last' },
   downloadSettings: { isWifiOnly: 'yes' },

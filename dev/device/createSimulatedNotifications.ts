@@ -73,6 +73,13 @@ export function createSimulatedNotifications(
       openSettings(`settings:${channel ?? 'notifications'}`),
     openExactAlarmSettings: () => openSettings('settings:exact-alarms'),
     display: async (notification) => showNotification(device, notification),
+    async cancelDisplayed(linkPrefix) {
+      device.setState((state) => ({
+        shownNotifications: state.shownNotifications.filter(
+          ({ link }) => !link.startsWith(linkPrefix),
+        ),
+      }));
+    },
     async schedule(notification, time) {
       if (time.getTime() <= Date.now()) {
         throw new Error(
@@ -97,12 +104,10 @@ export function createSimulatedNotifications(
       });
     },
     listScheduled: async () =>
-      device
-        .getState()
-        .scheduledNotifications.map(({ id, timestamp }) => ({
-          id,
-          time: new Date(timestamp),
-        })),
+      device.getState().scheduledNotifications.map(({ id, timestamp }) => ({
+        id,
+        time: new Date(timestamp),
+      })),
     async cancelScheduled(ids) {
       device.setState((state) => ({
         scheduledNotifications: state.scheduledNotifications.filter(

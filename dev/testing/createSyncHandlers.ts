@@ -1,3 +1,4 @@
+import uuid from 'react-native-uuid';
 import type {
   RecordChange,
   RecordKind,
@@ -8,9 +9,10 @@ import {
   type FakeServer,
 } from '../memory/createFakeServer';
 
-/** The server's merge rules in memory. Give the same handlers to several devices to share accounts. */
+/** The server's merge rules in memory. Give the same handlers to several devices to share accounts. New handlers are an emptied server. */
 export function createSyncHandlers(pageSize = 500): FakeServer['handlers'] {
   const accounts = new Map<unknown, (RecordChange & { sequence: number })[]>();
+  const epoch = uuid.v4();
   let lastSequence = 0;
 
   function createPushHandler(kind: RecordKind) {
@@ -38,6 +40,7 @@ export function createSyncHandlers(pageSize = 500): FakeServer['handlers'] {
     'PUT /progress': createPushHandler('progress'),
     'PUT /attempts': createPushHandler('attempt'),
     'PUT /notification-preferences': createPushHandler('preference'),
+    'PUT /answer-reads': createPushHandler('answerRead'),
     'GET /sync': ({ headers, query }: FakeRequest) => {
       const page = (accounts.get(headers.Authorization) ?? [])
         .filter(({ sequence }) => sequence > Number(query.cursor))
@@ -45,6 +48,7 @@ export function createSyncHandlers(pageSize = 500): FakeServer['handlers'] {
       return {
         items: page.map(({ sequence, ...change }) => change),
         cursor: page.at(-1)?.sequence ?? query.cursor,
+        epoch,
         hasMore: page.length === pageSize,
       };
     },

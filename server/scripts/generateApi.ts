@@ -1,5 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { inspect } from 'node:util';
 import generateTypes, { astToString, COMMENT_HEADER } from 'openapi-typescript';
 import { collectRoutes } from '../src/features/index.js';
 import { createOpenApiDocument } from '../src/http/openApi.js';
@@ -8,6 +9,7 @@ import {
   createContentIdsModule,
   createProcedureStepsModule,
 } from './createAppContent.js';
+import * as sharedRules from '../src/sharedRules.js';
 
 async function writeOutput(relativePath: string, text: string): Promise<void> {
   const filePath = path.join(serverDirectory, relativePath);
@@ -24,6 +26,13 @@ const types =
   COMMENT_HEADER +
   astToString(await generateTypes(document, { defaultNonNullable: false }));
 
+const rules = Object.entries(sharedRules).map(
+  ([name, value]) => `export const ${name} = ${inspect(value)};\n`,
+);
+await writeOutput(
+  '../src/domain/api/rules.generated.ts',
+  `// Generated from server/src/sharedRules.ts.\n${rules.join('')}`,
+);
 await writeOutput('openapi.json', `${document}\n`);
 await writeOutput('../src/domain/api/schema.generated.ts', types);
 await writeOutput('admin/src/api/schema.generated.ts', types);

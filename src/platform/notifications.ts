@@ -38,6 +38,8 @@ export interface Notifications {
   openNotificationSettings(channel?: NotificationChannel): Promise<void>;
   openExactAlarmSettings(): Promise<void>;
   display(notification: LocalNotification): Promise<void>;
+  /** Removes from the notification center those whose link starts with `linkPrefix`. */
+  cancelDisplayed(linkPrefix: string): Promise<void>;
   /** Exact when the system allows it, and otherwise late by up to an hour. Rejects if `time` is past. */
   schedule(notification: LocalNotification, time: Date): Promise<void>;
   /** The notifications that are not delivered yet, including the late ones. */

@@ -27,23 +27,23 @@ export function createDeviceService(
   async function postDevice(): Promise<string> {
     await store.flush();
     deviceToken = await adapters.secureStorage.getItem(getTokenKey());
-    const reply = await api.post('/devices', {
+    const response = await api.post('/devices', {
       body: {
         id: store.getState().id,
         platform: adapters.deviceInfo.platform,
         pushToken: await getPushToken(),
       },
     });
-    await adapters.secureStorage.setItem(getTokenKey(), reply.deviceToken);
-    deviceToken = reply.deviceToken;
-    return reply.deviceToken;
+    await adapters.secureStorage.setItem(getTokenKey(), response.deviceToken);
+    deviceToken = response.deviceToken;
+    return response.deviceToken;
   }
 
   async function registerDevice(): Promise<string> {
     try {
       return await postDevice();
     } catch (error) {
-      // The server knows the id but this device lacks its token: a lost reply or a restored backup.
+      // The server knows the id but this device lacks its token: a lost response or a restored backup.
       if (!hasStatus(error, 409)) throw error;
       store.setState({ id: uuid.v4() });
       return postDevice();

@@ -1,3 +1,4 @@
+import type { Schemas } from '../domain/api/schemas';
 import { VISITOR_ID } from '../domain/records/memberRecord';
 import { hasFields } from '../domain/storage/hasFields';
 import {
@@ -6,15 +7,10 @@ import {
   type StoreContext,
 } from './createPersistedStore';
 
-export interface SessionUser {
-  id: string;
-  email: string;
-  displayName: string;
-  role: 'member' | 'editor' | 'scholar';
-  createdAt: string;
-}
+export type SessionUser = Schemas['User'];
 
-export type SessionEndReason = 'signOut' | 'accountDeletion';
+/** `expiredSignOut` is a sign-out without a valid session: the server may lack what the device had sent. */
+export type SessionEndReason = 'signOut' | 'expiredSignOut' | 'accountDeletion';
 
 export interface SessionState {
   user: SessionUser | null;

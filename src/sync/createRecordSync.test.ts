@@ -208,17 +208,73 @@ it('syncs the other kinds when the server refuses one', async () => {
   expect(listValues(await launchSignedIn(), 'progress')).toEqual([PROGRESS]);
 });
 
-it('stores nothing from a reply that arrives after sign-out', async () => {
+it('stores nothing from a response that arrives after sign-out', async () => {
   const phone = await launchSignedIn();
-  const reply = createDeferred();
-  phone.server.handlers['GET /sync'] = () => reply.promise;
+  const response = createDeferred();
+  phone.server.handlers['GET /sync'] = () => response.promise;
   const syncRun = syncDevices(phone);
   await flushPromises();
 
   await phone.services.session.signOut();
   const item = { kind: 'progress', key: 'a', value: PROGRESS, changedAt: 1 };
-  reply.resolve({ items: [item], cursor: 1, hasMore: false });
+  response.resolve({ items: [item], cursor: 1, hasMore: false });
   await syncRun;
 
   expect(phone.services.memberRecords.store.getState().collections).toEqual({});
+});
+
+it('sends again what two devices hold after a restore', async () => {
+  const [phone, tablet] = [await launchSignedIn(), await launchSignedIn()];
+  ['1:1', '1:2', '1:3'].forEach((targetId) => setBookmark(phone, targetId));
+  await syncDevices(phone, tablet);
+  setBookmark(phone, '1:3', false);
+  await syncDevices(phone);
+  handlers = createSyncHandlers(2);
+  for (const { server } of [phone, tablet])
+    Object.assign(server.handlers, handlers);
+
+  setBookmark(tablet, '2:1');
+  await syncDevices(tablet, phone, tablet);
+
+  expect(listBookmarks(phone)).toEqual(['1:1', '1:2', '2:1']);
+  expect(listBookmarks(tablet)).toEqual(['1:1', '1:2', '2:1']);
+});
+
+it('reads from the start with the cursor of version 1.0, which skipped the later kinds', async () => {
+  const previous = await launchSignedIn();
+  const state = { cursors: { 'member-1': 40 } };
+  await previous.adapters.storage.setItem(
+    'store:syncCursors',
+    JSON.stringify({ version: 1, state }),
+  );
+  const phone = await launchServices(getRestartOptions(previous));
+
+  await syncDevices(phone);
+
+  expect(
+    listRequests(phone, 'GET /sync').map(({ query }) => query.cursor),
+  ).toEqual([40, 0]);
+});
+
+describe('a muted topic', () => {
+  async function signOutWithMutedTopic() {
+    const phone = await launchSignedIn();
+    setTopicEnabled(phone.services.memberRecords, 'alms', false);
+    await phone.services.session.signOut();
+    return phone;
+  }
+
+  it('stays muted after a sign-out', async () => {
+    const { services } = await signOutWithMutedTopic();
+
+    expect(isTopicEnabled(services.memberRecords, 'alms')).toBe(false);
+  });
+
+  it('does not move to the account of the next member', async () => {
+    const phone = await signOutWithMutedTopic();
+
+    await signInMember(phone, OTHER_MEMBER);
+
+    expect(isTopicEnabled(phone.services.memberRecords, 'alms')).toBe(true);
+  });
 });

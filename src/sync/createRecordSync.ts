@@ -15,7 +15,11 @@ const ENDPOINTS = {
   attempt: { path: '/attempts', delayMs: 1_000 },
   preference: { path: '/notification-preferences', delayMs: 1_000 },
   progress: { path: '/progress', delayMs: 30_000 },
-} as const;
+  answerRead: { path: '/answer-reads', delayMs: 1_000 },
+} as const satisfies Record<RecordKind, object>;
+
+/** The server lists only these, so an installed app never receives a kind that was added later. */
+const KINDS = Object.keys(ENDPOINTS).join();
 
 type RecordPath = (typeof ENDPOINTS)[RecordKind]['path'];
 
@@ -61,25 +65,33 @@ export function createRecordSync(
     }
   }
 
+  /** Returns false when the cursor belongs to another epoch or to other kinds, and the sync has to start again. */
   async function pullChanges(
     userId: string,
     signal: AbortSignal,
-  ): Promise<void> {
+  ): Promise<boolean> {
     let hasMore = true;
     while (hasMore) {
-      const query = { cursor: records.getCursor(userId) };
+      const query = { cursor: records.getCursor(userId), kinds: KINDS };
       const page = await api.get('/sync', { query, signal });
+      const scope = `${page.epoch}/${KINDS}`;
+      if (scope !== records.getScope(userId)) {
+        await records.restartSync(userId, scope);
+        return false;
+      }
       await records.applyRemoteChanges(userId, page.items, page.cursor);
       hasMore = page.hasMore;
     }
+    return true;
   }
 
-  const task = createRetryingTask(core, async () => {
+  const task: RetryingTask = createRetryingTask(core, async () => {
     if (session.getStatus() !== 'signedIn') return;
     const userId = session.getOwnerId();
     const signal = session.getSignal();
     await pushChanges(userId, signal);
-    await pullChanges(userId, signal);
+    const isComplete = await pullChanges(userId, signal);
+    if (!isComplete) void task.run();
   });
 
   async function followSession(): Promise<void> {
@@ -107,6 +119,7 @@ export function createRecordSync(
   session.addMemberData({
     hasUnsentData: (userId) => records.listUnsynced(userId).length > 0,
     removeData: records.removeOwner,
+    copyData: records.copyRecords,
   });
 
   return task;

@@ -14,6 +14,8 @@ const ROUTES_BY_ROLE = {
   visitor: [
     'GET /account-deletion',
     'POST /account-deletion',
+    'PUT /accounts/{id}/deletion',
+    'GET /accounts/{id}/status',
     'GET /arabic',
     'GET /attachments/{token}',
     'POST /auth/password-reset',
@@ -53,6 +55,7 @@ const ROUTES_BY_ROLE = {
     'PUT /devices/session',
     'POST /partner-requests',
     'GET /partner-requests',
+    'DELETE /partner-requests/{id}',
     'GET /push/messages',
   ],
   member: [
@@ -60,6 +63,7 @@ const ROUTES_BY_ROLE = {
     'PATCH /account',
     'DELETE /account',
     'PUT /account/password',
+    'PUT /answer-reads',
     'PUT /attempts',
     'POST /auth/signout',
     'PUT /bookmarks',

@@ -11,12 +11,17 @@ export class ApiError extends Error {
   }
 }
 
+function formatDelay(delaySec: number): string {
+  const minutes = Math.ceil(delaySec / 60);
+  return minutes > 90 ? `${Math.ceil(minutes / 60)} h` : `${minutes} min`;
+}
+
 export class RateLimitError extends ApiError {
   constructor(readonly retryAfterSec: number) {
     super(
       429,
       'rate_limited',
-      `Trop de tentatives. Réessayez dans ${Math.ceil(retryAfterSec / 60)} min.`,
+      `Trop de tentatives. Réessayez dans ${formatDelay(retryAfterSec)}.`,
     );
   }
 }

@@ -1,16 +1,20 @@
 import type { z } from 'zod';
-import { createTextSchema } from './schemas.js';
+import { PHONE_PATTERN, TYPOGRAPHIC_HYPHENS } from '../sharedRules.js';
+import { createTextSchema, removeInvisibleMarks } from './schemas.js';
 
-const MAX_DIGIT_COUNT = 17;
-
-/** A phone number with any of the usual separators. It is stored as it was typed. */
+/** A phone number with any of the usual separators. It is stored as it was seen. */
 export function createPhoneSchema(minDigitCount: number): z.ZodString {
-  return createTextSchema(40).refine((value) => {
-    const digitCount = value.replace(/\D/g, '').length;
-    return (
-      /^\(?\+?[\d\s()./-]+$/.test(value) &&
-      digitCount >= minDigitCount &&
-      digitCount <= MAX_DIGIT_COUNT
+  return createTextSchema(60)
+    .overwrite((value) =>
+      removeInvisibleMarks(value)
+        .replace(TYPOGRAPHIC_HYPHENS, '-')
+        .replace(/\s+/g, ' ')
+        .trim(),
+    )
+    .refine(
+      (value) =>
+        PHONE_PATTERN.test(value) &&
+        value.replace(/\D/g, '').length >= minDigitCount,
+      'Ce numéro de téléphone est incorrect.',
     );
-  }, 'Ce numéro de téléphone est incorrect.');
 }

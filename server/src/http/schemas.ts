@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { EMAIL_PATTERN, INVISIBLE_MARKS } from '../sharedRules.js';
 
 /** PostgreSQL rejects NUL in text, and unpaired surrogates in JSON. */
 function isStorableText(value: string): boolean {
@@ -27,12 +28,22 @@ export function createOptionalTextSchema(
     .transform((value) => value || null);
 }
 
+export function removeInvisibleMarks(text: string): string {
+  return text.replace(INVISIBLE_MARKS, '');
+}
+
 export const emailSchema = z
   .string()
+  .overwrite(removeInvisibleMarks)
   .trim()
   .toLowerCase()
   .max(254)
-  .check(z.email('Cette adresse e-mail est incorrecte.'));
+  .check(
+    z.email({
+      pattern: EMAIL_PATTERN,
+      error: 'Cette adresse e-mail est incorrecte.',
+    }),
+  );
 
 export const httpsUrlSchema = createTextSchema(500).check(
   z.url({

@@ -1,36 +1,19 @@
-export type BookmarkTargetType = 'verse' | 'invocation' | 'guide' | 'lesson';
+import type { Schemas } from '../api/schemas';
 
-export interface BookmarkTarget {
-  targetType: BookmarkTargetType;
-  /** A verse is identified by its reference, such as `2:255`. */
-  targetId: string;
-}
-
-export type ProgressTargetType = 'lesson' | 'guide';
-
-export interface PlaybackPosition {
-  targetType: ProgressTargetType;
-  targetId: string;
-  positionSec: number;
-  durationSec: number;
-  isFinished: boolean;
-}
-
-export interface QuizResult {
-  theme: string;
-  score: number;
-  /** ISO 8601. */
-  takenAt: string;
-}
-
-export interface RecordValues {
-  bookmark: BookmarkTarget;
-  progress: PlaybackPosition;
-  attempt: QuizResult;
-  preference: { isEnabled: boolean };
-}
+export type RecordValues = {
+  [Change in Schemas['MemberRecord'] as Change['kind']]: NonNullable<
+    Change['value']
+  >;
+};
 
 export type RecordKind = keyof RecordValues;
+
+/** A verse's `targetId` is its reference, such as `2:255`. */
+export type BookmarkTarget = RecordValues['bookmark'];
+export type BookmarkTargetType = BookmarkTarget['targetType'];
+export type PlaybackPosition = RecordValues['progress'];
+export type ProgressTargetType = PlaybackPosition['targetType'];
+export type QuizResult = RecordValues['attempt'];
 
 export interface RecordChange<Kind extends RecordKind = RecordKind> {
   kind: Kind;

@@ -66,6 +66,12 @@ export const account = {
     action: 'Se reconnecter',
     later: 'Plus tard',
   },
+  missing: {
+    title: 'Recréez votre compte',
+    message:
+      'Une panne du serveur a effacé votre compte. Créez-le de nouveau avec la même adresse : ce téléphone lui rendra votre testament, vos favoris et vos questions.',
+    action: 'Recréer mon compte',
+  },
   memberSince: 'Membre depuis {{date}}',
   roles: { editor: 'Rédaction', scholar: 'Savant' },
   sync: {
@@ -106,6 +112,8 @@ export const account = {
     passwordHint: 'Confirmez avec votre mot de passe.',
     submit: 'Supprimer définitivement',
     staffNote: 'Un compte de l’équipe se désactive depuis l’espace de gestion.',
+    unconfirmed:
+      'Le serveur n’a pas répondu, et la suppression n’est pas confirmée. Réessayez : si elle a eu lieu, ce téléphone effacera vos données.',
     done: 'Votre compte est supprimé.',
   },
 } as const;

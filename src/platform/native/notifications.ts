@@ -118,6 +118,16 @@ export function createNativeNotifications(
       );
     },
 
+    async cancelDisplayed(linkPrefix) {
+      const displayed = await notifee.getDisplayedNotifications();
+      const ids = displayed.flatMap(({ id, notification: { data } }) =>
+        id && typeof data?.link === 'string' && data.link.startsWith(linkPrefix)
+          ? [id]
+          : [],
+      );
+      if (ids.length > 0) await notifee.cancelDisplayedNotifications(ids);
+    },
+
     async schedule(notification, time) {
       await notifee.createTriggerNotification(
         await prepareNotification(notification),

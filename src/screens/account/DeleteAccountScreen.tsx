@@ -12,6 +12,7 @@ import {
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
+import { OfflineError } from '../../services/api/ApiError';
 import { PasswordField } from './fields';
 import { SubmitButton } from './SubmitButton';
 import { useCloseWithToast } from './useCloseWithToast';
@@ -31,8 +32,13 @@ export function DeleteAccountScreen(): ReactElement {
     form,
     { password: 'password' },
     async ({ password }) => {
-      await session.deleteAccount(password);
-      closeWithToast(t('account.deletion.done'));
+      try {
+        await session.deleteAccount(password);
+        closeWithToast(t('account.deletion.done'));
+      } catch (error) {
+        if (!(error instanceof OfflineError)) throw error;
+        form.setError('root', { message: t('account.deletion.unconfirmed') });
+      }
     },
   );
   return (

@@ -68,10 +68,12 @@ export function SignInScreen({
     setStep(nextStep);
   }
 
-  const completeSignIn: StepProps['completeSignIn'] = async (reply) => {
-    await session.startSession(reply);
+  const completeSignIn: StepProps['completeSignIn'] = async (response) => {
+    await session.startSession(response);
     isCompleteRef.current = true;
-    closeWithToast(t('account.signIn.done', { name: reply.user.displayName }));
+    closeWithToast(
+      t('account.signIn.done', { name: response.user.displayName }),
+    );
   };
 
   usePreventRemove(previousStep !== undefined, ({ data }) => {

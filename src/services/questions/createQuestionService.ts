@@ -73,6 +73,9 @@ export function createQuestionService(
   session.addMemberData({
     hasUnsentData: () => false,
     async removeData(_userId, reason) {
+      await core.adapters.notifications.cancelDisplayed(
+        'oulfa://questions/mine/',
+      );
       if (reason === 'accountDeletion') await resetPublicAnswers();
     },
   });

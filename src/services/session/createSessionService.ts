@@ -1,3 +1,6 @@
+import pLimit from 'p-limit';
+import { t } from '../../i18n';
+import type { AccountStatusStore } from '../../store/accountStatusStore';
 import {
   createSessionStore,
   getOwnerId,
@@ -5,10 +8,15 @@ import {
   type SessionEndReason,
   type SessionStatus,
   type SessionStore,
+  type SessionUser,
 } from '../../store/sessionStore';
+import { showToast } from '../../store/toastStore';
+import { createRetryingTask } from '../../sync/createRetryingTask';
+import { hasStatus, isRetryableError } from '../api/ApiError';
 import type { Schemas } from '../../domain/api/schemas';
 import type { CoreServices } from '../createCoreServices';
 import { createEmitter } from '../createEmitter';
+import { createAccountStatus } from './createAccountStatus';
 import { createSessionToken } from './createSessionToken';
 import { removeUserBackups } from './removeUserBackups';
 import { removeUserQueries } from './removeUserQueries';
@@ -19,10 +27,13 @@ export interface MemberData {
   hasUnsentData(userId: string): boolean;
   /** Must be idempotent: it runs again at the next launch until every feature has succeeded. */
   removeData(userId: string, reason: SessionEndReason): Promise<void>;
+  /** Gives the data of an account that a restore lost to the one that replaces it. Must be idempotent. */
+  copyData?(fromUserId: string, toUserId: string): Promise<void>;
 }
 
 export interface SessionService {
   store: SessionStore;
+  accountStatusStore: AccountStatusStore;
   getStatus(): SessionStatus;
   /** The user's id, also while the session is expired, or `VISITOR_ID`. */
   getOwnerId(): string;
@@ -43,10 +54,11 @@ export function createSessionService(core: CoreServices): SessionService {
   const { api, lifecycle, reportError } = core;
   const store = createSessionStore(core.storeContext);
   const token = createSessionToken(core, store);
+  const accountStatus = createAccountStatus(core);
   const changes = createEmitter();
   const memberData: MemberData[] = [];
   let controller = new AbortController();
-  let removal = Promise.resolve();
+  const runRemoval = pLimit(1);
 
   function announceChange(): void {
     controller.abort();
@@ -73,8 +85,7 @@ export function createSessionService(core: CoreServices): SessionService {
   }
 
   function queueRemoval(): Promise<void> {
-    removal = removal.then(removePendingData).catch(reportError);
-    return removal;
+    return runRemoval(removePendingData).catch(reportError);
   }
 
   async function endSession(reason: SessionEndReason): Promise<void> {
@@ -96,11 +107,68 @@ export function createSessionService(core: CoreServices): SessionService {
     store.setState({ user: await api.get('/account') });
   }
 
+  /** A deleted account's session is refused like an expired one, so the device asks which it is. */
+  async function checkExpiredAccount(): Promise<void> {
+    const { user, isExpired } = store.getState();
+    if (!user || !isExpired) return;
+    const status = await accountStatus.fetchStatus(user);
+    if (status !== 'deleted' || store.getState().user?.id !== user.id) return;
+    await endSession('accountDeletion');
+    showToast(core.toastStore, t('account.deletion.done'));
+  }
+
+  /** An address has a new id after its account was deleted, or lost in a restore. Only a lost one keeps its data. */
+  async function replacePreviousAccount({
+    id,
+    email,
+  }: SessionUser): Promise<void> {
+    const { user } = store.getState();
+    const previousId =
+      user?.email === email
+        ? user.id
+        : accountStatus.store.getState().missingUserIds[email];
+    if (previousId && previousId !== id) {
+      const status = await accountStatus.fetchStatus({ id: previousId, email });
+      if (status !== 'deleted') {
+        for (const data of memberData) await data.copyData?.(previousId, id);
+      }
+      store.setState(({ pendingRemovals }) => ({
+        pendingRemovals: {
+          ...pendingRemovals,
+          [previousId]: 'accountDeletion',
+        },
+      }));
+    }
+    accountStatus.clearMissingAccount(email);
+  }
+
+  async function deleteAccount(password: string): Promise<void> {
+    const { user } = store.getState();
+    if (!user) return;
+    const fetchStatus = () =>
+      accountStatus.fetchStatus(user).catch(reportError);
+    try {
+      await api.delete('/account', { body: { password } });
+      // Obtains the token that repeats the deletion after a restore.
+      void fetchStatus();
+    } catch (error) {
+      // This request or an earlier one may have succeeded, with its response lost.
+      const isUncertain = isRetryableError(error) || hasStatus(error, 401);
+      if (!isUncertain || (await fetchStatus()) !== 'deleted') throw error;
+    }
+    await endSession('accountDeletion');
+  }
+
+  const expiryCheck = createRetryingTask(core, checkExpiredAccount);
+  store.subscribe(({ isExpired }, previous) => {
+    if (isExpired && !previous.isExpired) void expiryCheck.run();
+  });
   lifecycle.addRefreshTask(queueRemoval);
   lifecycle.addRefreshTask(refreshUser);
 
   return {
     store,
+    accountStatusStore: accountStatus.store,
     getStatus: () => getSessionStatus(store.getState()),
     getOwnerId: () => getOwnerId(store.getState()),
     getSignal: () => controller.signal,
@@ -108,25 +176,19 @@ export function createSessionService(core: CoreServices): SessionService {
     addMemberData: (data) => void memberData.push(data),
     hasUnsentData() {
       const { user } = store.getState();
-      return !!user && memberData.some((data) => data.hasUnsentData(user.id));
+      if (!user) return false;
+      const isMissing =
+        user.email in accountStatus.store.getState().missingUserIds;
+      return (
+        isMissing || memberData.some((data) => data.hasUnsentData(user.id))
+      );
     },
     async startSession(session) {
-      await Promise.all([core.waitUntilLoaded(), removal]);
+      await core.waitUntilLoaded();
+      await queueRemoval();
+      await replacePreviousAccount(session.user);
       await token.save(session.token);
       clearPendingRemoval(session.user.id);
-      const { user: previous, pendingRemovals } = store.getState();
-      // An address has a new id only after its account was deleted, here from another device.
-      if (
-        previous?.email === session.user.email &&
-        previous.id !== session.user.id
-      ) {
-        store.setState({
-          pendingRemovals: {
-            ...pendingRemovals,
-            [previous.id]: 'accountDeletion',
-          },
-        });
-      }
       store.setState({ user: session.user, isExpired: false });
       announceChange();
       await store.flush();
@@ -135,7 +197,9 @@ export function createSessionService(core: CoreServices): SessionService {
     async signOut() {
       await token.load();
       const authorization = token.getAuthorization();
-      const ended = endSession('signOut');
+      const ended = endSession(
+        store.getState().isExpired ? 'expiredSignOut' : 'signOut',
+      );
       if (authorization) {
         const headers = { Authorization: authorization };
         api.post('/auth/signout', { headers }).catch(reportError);
@@ -146,9 +210,6 @@ export function createSessionService(core: CoreServices): SessionService {
       const user = await api.patch('/account', { body: { displayName } });
       store.setState({ user });
     },
-    async deleteAccount(password) {
-      await api.delete('/account', { body: { password } });
-      await endSession('accountDeletion');
-    },
+    deleteAccount,
   };
 }

@@ -4,6 +4,7 @@ import type { SessionEndReason } from '../../store/sessionStore';
 
 /** An unreadable entry cannot be split by owner, so the backups of these stores are removed whole. */
 const MEMBER_STORE_NAMES = [
+  'drafts',
   'memberRecords',
   'outbox',
   'playerQueue',

@@ -21,7 +21,7 @@ export function setUpDeviceLink(
     const signal = session.getSignal();
     const deviceToken = await device.register();
     if (linked?.signal === signal && linked.deviceToken === deviceToken) return;
-    // Set before the request, whose reply may be lost.
+    // Set before the request, whose response may be lost.
     session.store.setState({ isDeviceLinked: true });
     await core.api.put('/devices/session', { signal });
     session.store.setState({ isDeviceLinked: isSignedIn });

@@ -9,10 +9,7 @@ import {
   type RecordKind,
   type RecordValues,
 } from '../../domain/records/memberRecord';
-import {
-  createPersistedStore,
-  type StoreContext,
-} from '../createPersistedStore';
+import type { StoreContext } from '../createPersistedStore';
 import {
   selectCollection,
   selectOwnerRecords,
@@ -21,13 +18,14 @@ import {
   type RecordCollections,
 } from './recordCollections';
 import { createRecordShards } from './recordShards';
+import { createSyncCursorStore } from './syncCursorStore';
 
 interface MemberRecordsState {
   ownerId: string;
   collections: RecordCollections;
 }
 
-/** Bookmarks, playback progress, quiz attempts and notification preferences. */
+/** The records that a member's devices share, such as bookmarks and playback progress. */
 export interface MemberRecords {
   store: StoreApi<MemberRecordsState>;
   /** Only `writeRecord` may be called before this resolves. */
@@ -42,13 +40,18 @@ export interface MemberRecords {
     value: RecordValues[Kind] | null,
   ): void;
   onWrite(listener: (kind: RecordKind) => void): void;
-  /** Selects whose records are read and written. A member takes over the visitor's records. */
+  /** Selects whose records are read and written. The visitor's records move to a member. */
   setOwner(ownerId: string): void;
+  /** After a sign-out, the visitor keeps the notification preferences. */
   removeOwner(ownerId: string): Promise<void>;
+  copyRecords(fromOwnerId: string, toOwnerId: string): Promise<void>;
   listUnsynced(ownerId: string): MemberRecord[];
   /** Skips a record that has changed since `listUnsynced` returned it. */
   markSynced(records: MemberRecord[]): void;
   getCursor(ownerId: string): number;
+  getScope(ownerId: string): string | undefined;
+  /** Marks every record as unsynced and rewinds the cursor. */
+  restartSync(ownerId: string, scope: string): Promise<void>;
   applyRemoteChanges(
     ownerId: string,
     changes: RecordChange[],
@@ -64,14 +67,7 @@ export function createMemberRecords(context: StoreContext): MemberRecords {
     ownerId: VISITOR_ID,
     collections: {},
   }));
-  const cursorStore = createPersistedStore(context, {
-    name: 'syncCursors',
-    version: 1,
-    initialState: { cursors: {} as Record<string, number> },
-    validators: {
-      cursors: (cursors) => Object.values(cursors).every(Number.isInteger),
-    },
-  });
+  const cursorStore = createSyncCursorStore(context);
   const shards = createRecordShards({
     ...context,
     onReadError: (error) => {
@@ -124,6 +120,36 @@ export function createMemberRecords(context: StoreContext): MemberRecords {
     cursorStore.setState({ cursors });
   }
 
+  function resetCursor(ownerId: string, scope?: string): Promise<void> {
+    const { [ownerId]: _, ...scopes } = cursorStore.getState().scopes;
+    setCursor(ownerId, 0);
+    cursorStore.setState({
+      scopes: scope ? { ...scopes, [ownerId]: scope } : scopes,
+    });
+    return cursorStore.flush();
+  }
+
+  /** The copies of `records` that would replace an older record of `ownerId`. */
+  function toLaterCopies(
+    records: MemberRecord[],
+    ownerId: string,
+  ): MemberRecord[] {
+    return records
+      .filter((record) => isLaterChange(record, findRecord(ownerId, record)))
+      .map((record) => ({ ...record, ownerId, isSynced: false }));
+  }
+
+  /** The copies count as synced, so that they do not move to the next member's account. */
+  function copyPreferencesToVisitor(records: MemberRecord[]): void {
+    const preferences = records.filter(({ kind }) => kind === 'preference');
+    updateRecords(
+      toLaterCopies(preferences, VISITOR_ID).map((record) => ({
+        ...record,
+        isSynced: true,
+      })),
+    );
+  }
+
   const writeRecord: MemberRecords['writeRecord'] = (kind, key, value) => {
     if (!isLoaded) {
       void loaded.then(() => writeRecord(kind, key, value));
@@ -143,6 +169,20 @@ export function createMemberRecords(context: StoreContext): MemberRecords {
     writeRecord,
     onWrite: (listener) => void writeListeners.push(listener),
     getCursor,
+    getScope: (ownerId) => cursorStore.getState().scopes[ownerId],
+    async restartSync(ownerId, scope) {
+      updateRecords(
+        listRecords(ownerId).map((record) => ({ ...record, isSynced: false })),
+      );
+      // The scope is stored last: if the process dies before, the restart runs again.
+      await shards.flush();
+      if (store.getState().ownerId === ownerId)
+        await resetCursor(ownerId, scope);
+    },
+    async copyRecords(fromOwnerId, toOwnerId) {
+      updateRecords(toLaterCopies(listRecords(fromOwnerId), toOwnerId));
+      await shards.flush();
+    },
     getCollection(kind) {
       const { collections, ownerId } = store.getState();
       return selectCollection(collections, ownerId, kind);
@@ -151,21 +191,20 @@ export function createMemberRecords(context: StoreContext): MemberRecords {
       if (ownerId !== VISITOR_ID) {
         const visitorRecords = listRecords(VISITOR_ID);
         // A visitor never saw the account's records, so a visitor's tombstone must not delete one.
-        const mergedRecords = visitorRecords
-          .filter((record) => record.value !== null)
-          .filter((record) =>
-            isLaterChange(record, findRecord(ownerId, record)),
-          )
-          .map((record) => ({ ...record, ownerId }));
-        updateRecords(mergedRecords, visitorRecords);
+        const ownRecords = visitorRecords.filter(
+          ({ value, isSynced }) => value !== null && !isSynced,
+        );
+        updateRecords(toLaterCopies(ownRecords, ownerId), visitorRecords);
       }
       store.setState({ ownerId });
     },
     async removeOwner(ownerId) {
       // A cursor that outlived its records would skip them at the next sign-in.
-      setCursor(ownerId, 0);
-      await cursorStore.flush();
-      updateRecords([], listRecords(ownerId));
+      await resetCursor(ownerId);
+      const records = listRecords(ownerId);
+      if (store.getState().ownerId === VISITOR_ID)
+        copyPreferencesToVisitor(records);
+      updateRecords([], records);
       await shards.flush();
     },
     listUnsynced: (ownerId) =>

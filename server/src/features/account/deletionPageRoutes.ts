@@ -5,15 +5,11 @@ import type { AddRoute } from '../../http/route.js';
 import { emailSchema } from '../../http/schemas.js';
 import { parseInput } from '../../http/validation.js';
 import { requestCodeMail } from '../auth/codeMail.js';
-import {
-  CODE_ATTEMPT_LIMIT,
-  createInvalidCodeError,
-  redeemCode,
-} from '../auth/codes.js';
+import { createInvalidCodeError, redeemCode } from '../auth/codes.js';
 import { codeSchema } from '../auth/schemas.js';
 import { findUserByEmail } from '../auth/users.js';
 import type { Feature } from '../feature.js';
-import { consumeRateLimit } from '../rateLimits/rateLimit.js';
+import { getClient, type Client } from '../rateLimits/client.js';
 import { deleteAccount } from './deleteAccount.js';
 import {
   renderCodePage,
@@ -30,21 +26,22 @@ type DeletionForm = z.output<typeof formSchema>;
 async function submitForm(
   { db, pool }: Context,
   form: DeletionForm,
-  ipAddress: string | undefined,
+  client: Client,
   features: Feature[],
 ): Promise<string> {
   const email = parseInput(emailSchema, form.email);
   const recipient = { email, purpose: 'account_deletion' } as const;
   if (form.code === undefined) {
-    await requestCodeMail({ db, pool }, recipient, ipAddress);
+    await requestCodeMail({ db, pool }, recipient, client);
     return renderCodePage({ email });
   }
 
   const code = parseInput(codeSchema, form.code);
-  await consumeRateLimit(pool, CODE_ATTEMPT_LIMIT, ipAddress);
-  await redeemCode(db, recipient, code, async (transaction) => {
+  const attempt = { ...recipient, code, client };
+  await redeemCode({ db, pool }, attempt, async (transaction, isRepeat) => {
     const user = await findUserByEmail(transaction, email);
-    if (user?.role !== 'member') throw createInvalidCodeError();
+    if (isRepeat && !user) return;
+    if (isRepeat || user?.role !== 'member') throw createInvalidCodeError();
     await deleteAccount(transaction, user, features);
   });
   return renderDeletedPage();
@@ -79,7 +76,9 @@ export function registerDeletionPageRoutes(
     async handle({ body, request, response, ...context }) {
       response.set('Cache-Control', 'no-store');
       try {
-        response.send(await submitForm(context, body, request.ip, features));
+        response.send(
+          await submitForm(context, body, getClient(request), features),
+        );
       } catch (error) {
         if (!(error instanceof ApiError)) throw error;
         const state = { email: body.email, errorMessage: error.message };

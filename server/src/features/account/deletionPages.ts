@@ -80,6 +80,6 @@ export function renderDeletedPage(): string {
     bodyHtml: `
       <h1>Votre compte est supprimé</h1>
       <p>Votre testament, vos questions, vos favoris et vos demandes sont effacés de nos serveurs.</p>
-      <p>Si Oulfa est encore sur un téléphone, déconnectez-vous dans l’application, ou désinstallez-la, pour en retirer la copie.</p>`,
+      <p>Si Oulfa est encore sur un téléphone, l’application à jour en efface la copie à sa prochaine connexion.</p>`,
   });
 }

@@ -147,3 +147,10 @@ describe('account deletion', () => {
     expect(rows).toEqual([]);
   });
 });
+
+it('accepts a password change that is repeated after a lost response', async () => {
+  const member = await createSignedInUser(server, 'member');
+  await changePassword(member);
+
+  await changePassword(member).expect(204);
+});

@@ -58,7 +58,8 @@ export function registerAccountRoutes(
       newPassword: newPasswordSchema,
     }),
     async handle({ db, pool, caller: { user }, body }) {
-      await confirmPassword(pool, user, body.password);
+      // After a lost response, the new password is already the current one.
+      await confirmPassword(pool, user, [body.password, body.newPassword]);
       await db.transaction((transaction) =>
         setPassword(transaction, user.id, body.newPassword, user.sessionId),
       );
@@ -79,7 +80,7 @@ export function registerAccountRoutes(
           'Un compte de l’équipe ne se supprime pas depuis l’application.',
         );
       }
-      await confirmPassword(pool, user, body.password);
+      await confirmPassword(pool, user, [body.password]);
       await deleteAccount(db, user, features);
     },
   });

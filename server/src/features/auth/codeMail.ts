@@ -2,7 +2,16 @@ import type { Context } from '../../context.js';
 import { addJob, type Job } from '../../jobs/job.js';
 import type { MailContent } from '../../mail/renderMail.js';
 import { sendMail } from '../../mail/sendMail.js';
-import { consumeRateLimit, type RateLimit } from '../rateLimits/rateLimit.js';
+import {
+  listClientCounters,
+  type Client,
+  type ClientLimits,
+} from '../rateLimits/client.js';
+import {
+  consumeRateLimits,
+  type RateLimit,
+  type RateLimitCounter,
+} from '../rateLimits/rateLimit.js';
 import {
   CODE_LIFETIME_MINUTES,
   issueCode,
@@ -12,16 +21,17 @@ import { findUserByEmail } from './users.js';
 
 const HOUR_SEC = 60 * 60;
 
-/** High, because a whole congregation can sign up from one address. */
-const IP_ADDRESS_LIMIT: RateLimit = {
-  name: 'codeMailByIpAddress',
-  maxAttempts: 300,
+const CLIENT_LIMITS: ClientLimits = {
+  name: 'codeMail',
   windowSec: HOUR_SEC,
+  maxByDevice: 20,
+  maxByIpAddress: 3000,
 };
 
+/** The daily limit comes first, so that a refusal names the longer delay. */
 const RECIPIENT_LIMITS: RateLimit[] = [
-  { name: 'codeMailByHour', maxAttempts: 5, windowSec: HOUR_SEC },
   { name: 'codeMailByDay', maxAttempts: 15, windowSec: 24 * HOUR_SEC },
+  { name: 'codeMailByHour', maxAttempts: 5, windowSec: HOUR_SEC },
 ];
 
 const CODE_NOTE = `Ce code est valable ${CODE_LIFETIME_MINUTES} minutes. Ne le communiquez à personne. Si vous n’avez rien demandé, ignorez ce message.`;
@@ -80,12 +90,12 @@ export const sendCodeMailJob: Job<CodeRecipient> = {
 export async function requestCodeMail(
   { db, pool }: Pick<Context, 'db' | 'pool'>,
   recipient: CodeRecipient,
-  ipAddress: string | undefined,
+  client: Client,
 ): Promise<void> {
   const key = `${recipient.purpose}:${recipient.email}`;
-  await consumeRateLimit(pool, IP_ADDRESS_LIMIT, ipAddress);
-  for (const limit of RECIPIENT_LIMITS) {
-    await consumeRateLimit(pool, limit, key);
-  }
+  await consumeRateLimits(pool, [
+    ...RECIPIENT_LIMITS.map((limit): RateLimitCounter => [limit, key]),
+    ...listClientCounters(CLIENT_LIMITS, client),
+  ]);
   await addJob(db, sendCodeMailJob, recipient, { key });
 }

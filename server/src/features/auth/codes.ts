@@ -1,20 +1,27 @@
 import { randomInt } from 'node:crypto';
 import { and, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context.js';
 import type { Database } from '../../db/database.js';
 import { MINUTE_MS } from '../../durations.js';
 import { ApiError } from '../../http/errors.js';
-import type { RateLimit } from '../rateLimits/rateLimit.js';
+import {
+  listClientCounters,
+  type Client,
+  type ClientLimits,
+} from '../rateLimits/client.js';
+import { consumeRateLimits } from '../rateLimits/rateLimit.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import { emailCodes, type CodePurpose } from './tables.js';
 
 export const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
 
-/** Each code has its own limit of attempts. This one bounds the hashing that one address can cause. */
-export const CODE_ATTEMPT_LIMIT: RateLimit = {
-  name: 'codeAttemptByIpAddress',
-  maxAttempts: 300,
+/** Each code has its own limit of attempts. These bound the hashing that one client can cause. */
+const ATTEMPT_LIMITS: ClientLimits = {
+  name: 'codeAttempt',
   windowSec: 15 * 60,
+  maxByDevice: 50,
+  maxByIpAddress: 5000,
 };
 
 export interface CodeRecipient {
@@ -41,6 +48,7 @@ export async function issueCode(
   const values = {
     codeHash: await hashPassword(code),
     attemptCount: 0,
+    isRedeemed: false,
     expiresAt: new Date(Date.now() + CODE_LIFETIME_MINUTES * MINUTE_MS),
   };
   await db
@@ -53,13 +61,22 @@ export async function issueCode(
   return code;
 }
 
-/** Runs `action` in the transaction that consumes a valid `code`. Every refusal is the same 400. */
+interface CodeAttempt extends CodeRecipient {
+  code: string;
+  client: Client;
+}
+
+/**
+ * Runs `action` in the transaction that redeems a valid `code`. Every refusal is the same 400.
+ * `isRepeat` is true for a code that was already redeemed, as after a lost response: `action`
+ * must then change nothing.
+ */
 export async function redeemCode<Result>(
-  db: Database,
-  recipient: CodeRecipient,
-  code: string,
-  action: (transaction: Database) => Promise<Result>,
+  { db, pool }: Pick<Context, 'db' | 'pool'>,
+  { code, client, ...recipient }: CodeAttempt,
+  action: (transaction: Database, isRepeat: boolean) => Promise<Result>,
 ): Promise<Result> {
+  await consumeRateLimits(pool, listClientCounters(ATTEMPT_LIMITS, client));
   // The attempt is committed before the comparison, so concurrent guesses cannot exceed the limit.
   const [row] = await db
     .update(emailCodes)
@@ -77,11 +94,15 @@ export async function redeemCode<Result>(
 
   return db.transaction(async (transaction) => {
     const { rowCount } = await transaction
-      .delete(emailCodes)
+      .update(emailCodes)
+      .set({ isRedeemed: true, attemptCount: 0 })
       .where(
-        and(matchRecipient(recipient), eq(emailCodes.codeHash, row.codeHash)),
+        and(
+          matchRecipient(recipient),
+          eq(emailCodes.codeHash, row.codeHash),
+          eq(emailCodes.isRedeemed, false),
+        ),
       );
-    if (!rowCount) throw createInvalidCodeError();
-    return action(transaction);
+    return action(transaction, rowCount === 0);
   });
 }

@@ -4,7 +4,12 @@ import {
   createValidationError,
 } from '../../http/errors.js';
 import {
-  consumeRateLimit,
+  listClientCounters,
+  type Client,
+  type ClientLimits,
+} from '../rateLimits/client.js';
+import {
+  consumeRateLimits,
   resetRateLimit,
   type RateLimit,
 } from '../rateLimits/rateLimit.js';
@@ -18,27 +23,29 @@ const ACCOUNT_LIMIT: RateLimit = {
   windowSec: 15 * 60,
 };
 
-/** High, because a whole congregation can share one address. */
-const IP_ADDRESS_LIMIT: RateLimit = {
-  name: 'signInByIpAddress',
-  maxAttempts: 300,
+const CLIENT_LIMITS: ClientLimits = {
+  name: 'signIn',
   windowSec: 15 * 60,
+  maxByDevice: 50,
+  maxByIpAddress: 5000,
 };
 
 interface SignInAttempt {
   email: string;
   password: string;
-  ipAddress: string | undefined;
+  client: Client;
 }
 
 /** Returns the active user with these credentials. Every refusal is the same 401. */
 export async function verifyCredentials(
   { db, pool }: Pick<Context, 'db' | 'pool'>,
-  { email, password, ipAddress }: SignInAttempt,
+  { email, password, client }: SignInAttempt,
   allowedRoles: User['role'][],
 ): Promise<User> {
-  await consumeRateLimit(pool, IP_ADDRESS_LIMIT, ipAddress);
-  await consumeRateLimit(pool, ACCOUNT_LIMIT, email);
+  await consumeRateLimits(pool, [
+    [ACCOUNT_LIMIT, email],
+    ...listClientCounters(CLIENT_LIMITS, client),
+  ]);
 
   const user = await findUserByEmail(db, email);
   const isPasswordValid = await verifyPassword(user?.passwordHash, password);
@@ -60,15 +67,17 @@ export function resetSignInLimit(
   return resetRateLimit(pool, ACCOUNT_LIMIT, email);
 }
 
-/** Checks a signed-in user's password. It refuses with 400, because the session is still valid. */
+/** Checks that one of `passwords` is a signed-in user's. It refuses with 400, because the session is still valid. */
 export async function confirmPassword(
   pool: Context['pool'],
   user: User,
-  password: string,
+  passwords: string[],
 ): Promise<void> {
-  await consumeRateLimit(pool, ACCOUNT_LIMIT, user.id);
-  if (!(await verifyPassword(user.passwordHash, password))) {
-    throw createValidationError({ password: 'Mot de passe incorrect.' });
+  await consumeRateLimits(pool, [[ACCOUNT_LIMIT, user.id]]);
+  for (const password of passwords) {
+    if (await verifyPassword(user.passwordHash, password)) {
+      return resetRateLimit(pool, ACCOUNT_LIMIT, user.id);
+    }
   }
-  await resetRateLimit(pool, ACCOUNT_LIMIT, user.id);
+  throw createValidationError({ password: 'Mot de passe incorrect.' });
 }

@@ -1,14 +1,12 @@
 import { z } from 'zod';
+import type { Database } from '../../db/database.js';
 import type { AddRoute } from '../../http/route.js';
 import { emailSchema } from '../../http/schemas.js';
-import { consumeRateLimit } from '../rateLimits/rateLimit.js';
+import { getClient } from '../rateLimits/client.js';
 import { requestCodeMail } from './codeMail.js';
-import {
-  CODE_ATTEMPT_LIMIT,
-  createInvalidCodeError,
-  redeemCode,
-} from './codes.js';
+import { createInvalidCodeError, redeemCode } from './codes.js';
 import { resetSignInLimit, verifyCredentials } from './credentials.js';
+import { verifyPassword } from './passwords.js';
 import {
   codeSchema,
   credentialsSchema,
@@ -17,7 +15,7 @@ import {
   sessionSchema,
 } from './schemas.js';
 import { revokeSession, startSession } from './sessions.js';
-import { userRole } from './tables.js';
+import { userRole, type User } from './tables.js';
 import { createUser, findUserByEmail, setPassword } from './users.js';
 
 const signUpSchema = z.object({
@@ -25,6 +23,18 @@ const signUpSchema = z.object({
   email: emailSchema,
   password: newPasswordSchema,
 });
+
+/** A redeemed code signs in again only with the password that it set, so it grants nothing more than a sign-in. */
+async function requireRepeatingUser(
+  db: Database,
+  { email, password }: { email: string; password: string },
+): Promise<User> {
+  const user = await findUserByEmail(db, email);
+  if (user?.isActive && (await verifyPassword(user.passwordHash, password))) {
+    return user;
+  }
+  throw createInvalidCodeError();
+}
 
 export function registerAuthRoutes(addRoute: AddRoute): void {
   // Only the verification stores a name and a password, so an unverified sign-up reserves nothing.
@@ -35,7 +45,11 @@ export function registerAuthRoutes(addRoute: AddRoute): void {
     role: 'visitor',
     body: signUpSchema,
     handle: ({ db, pool, body: { email }, request }) =>
-      requestCodeMail({ db, pool }, { email, purpose: 'sign_up' }, request.ip),
+      requestCodeMail(
+        { db, pool },
+        { email, purpose: 'sign_up' },
+        getClient(request),
+      ),
   });
 
   addRoute({
@@ -47,13 +61,16 @@ export function registerAuthRoutes(addRoute: AddRoute): void {
     response: sessionSchema,
     status: 201,
     async handle({ db, pool, body: { code, ...account }, request }) {
-      await consumeRateLimit(pool, CODE_ATTEMPT_LIMIT, request.ip);
-      const recipient = { email: account.email, purpose: 'sign_up' } as const;
       const user = await redeemCode(
-        db,
-        recipient,
-        code,
-        async (transaction) => {
+        { db, pool },
+        {
+          email: account.email,
+          purpose: 'sign_up',
+          code,
+          client: getClient(request),
+        },
+        async (transaction, isRepeat) => {
+          if (isRepeat) return requireRepeatingUser(transaction, account);
           if (await findUserByEmail(transaction, account.email)) {
             throw createInvalidCodeError();
           }
@@ -74,7 +91,7 @@ export function registerAuthRoutes(addRoute: AddRoute): void {
     async handle({ db, pool, body, request }) {
       const user = await verifyCredentials(
         { db, pool },
-        { ...body, ipAddress: request.ip },
+        { ...body, client: getClient(request) },
         userRole.enumValues,
       );
       return startSession(db, user);
@@ -99,7 +116,7 @@ export function registerAuthRoutes(addRoute: AddRoute): void {
       requestCodeMail(
         { db, pool },
         { email, purpose: 'password_reset' },
-        request.ip,
+        getClient(request),
       ),
   });
 
@@ -116,13 +133,12 @@ export function registerAuthRoutes(addRoute: AddRoute): void {
     }),
     response: sessionSchema,
     async handle({ db, pool, body: { email, code, password }, request }) {
-      await consumeRateLimit(pool, CODE_ATTEMPT_LIMIT, request.ip);
-      const recipient = { email, purpose: 'password_reset' } as const;
       const user = await redeemCode(
-        db,
-        recipient,
-        code,
-        async (transaction) => {
+        { db, pool },
+        { email, purpose: 'password_reset', code, client: getClient(request) },
+        async (transaction, isRepeat) => {
+          if (isRepeat)
+            return requireRepeatingUser(transaction, { email, password });
           const current = await findUserByEmail(transaction, email);
           if (!current?.isActive) throw createInvalidCodeError();
           return setPassword(transaction, current.id, password);

@@ -1,4 +1,5 @@
 import type { AddRoute } from '../../http/route.js';
+import { getClient } from '../rateLimits/client.js';
 import { verifyCredentials } from './credentials.js';
 import { credentialsSchema, sessionSchema } from './schemas.js';
 import { revokeSession, startSession } from './sessions.js';
@@ -14,7 +15,7 @@ export function registerStaffAuthRoutes(addRoute: AddRoute): void {
     async handle({ db, pool, body, request }) {
       const user = await verifyCredentials(
         { db, pool },
-        { ...body, ipAddress: request.ip },
+        { ...body, client: getClient(request) },
         ['editor', 'scholar'],
       );
       return startSession(db, user);

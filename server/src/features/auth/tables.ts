@@ -28,6 +28,8 @@ export const users = pgTable(
     receivesWorkMail: boolean().notNull().default(true),
     /** The arrival time of the newest work that an editor was mailed about. */
     workMailCursor: timestamp(timestampConfig),
+    /** Disclosed only once the account is deleted. It lets a phone repeat the deletion after a restore. */
+    deletionToken: uuid().notNull().defaultRandom(),
   },
   (table) => [index('users_role_index').on(table.role)],
 );
@@ -60,6 +62,7 @@ export const emailCodes = pgTable(
     purpose: codePurpose().notNull(),
     codeHash: text().notNull(),
     attemptCount: integer().notNull().default(0),
+    isRedeemed: boolean().notNull().default(false),
     expiresAt: timestamp(timestampConfig).notNull(),
   },
   (table) => [primaryKey({ columns: [table.email, table.purpose] })],

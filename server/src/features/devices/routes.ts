@@ -5,14 +5,14 @@ import { ApiError } from '../../http/errors.js';
 import type { AddRoute } from '../../http/route.js';
 import { createOptionalTextSchema } from '../../http/schemas.js';
 import { generateToken, hashToken } from '../auth/tokens.js';
-import { consumeRateLimit, type RateLimit } from '../rateLimits/rateLimit.js';
+import { consumeRateLimits, type RateLimit } from '../rateLimits/rateLimit.js';
 import { linkDevice } from './linkDevice.js';
 import { devicePlatform, devices } from './tables.js';
 
 /** High, because a mobile carrier puts many phones behind one address. */
 const REGISTRATION_LIMIT: RateLimit = {
   name: 'deviceRegistration',
-  maxAttempts: 2000,
+  maxAttempts: 10_000,
   windowSec: 60 * 60,
 };
 
@@ -44,7 +44,7 @@ export function registerDeviceRoutes(addRoute: AddRoute): void {
         if (rowCount) return { deviceToken: currentToken };
       }
 
-      await consumeRateLimit(pool, REGISTRATION_LIMIT, request.ip);
+      await consumeRateLimits(pool, [[REGISTRATION_LIMIT, request.ip]]);
       const deviceToken = generateToken();
       const { rowCount } = await db
         .insert(devices)

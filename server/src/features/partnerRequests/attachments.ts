@@ -13,8 +13,6 @@ import {
 } from '../media/images.js';
 import type { Attachment } from './tables.js';
 
-export const MAX_ATTACHMENT_BYTES = 10 * MEBIBYTE;
-
 const EXTENSIONS = ['pdf', 'jpg', 'png'];
 const MAX_BASE_NAME_LENGTH = 80;
 

@@ -8,7 +8,11 @@ import {
   getGracePeriodCutoff,
 } from '../media/staleFiles.js';
 import { deleteAttachment, getAttachmentDirectory } from './attachments.js';
-import { partnerRequests, type Attachment } from './tables.js';
+import {
+  partnerRequests,
+  withdrawnPartnerRequests,
+  type Attachment,
+} from './tables.js';
 
 const RETENTION_MS = 90 * DAY_MS;
 
@@ -26,7 +30,7 @@ export const deleteAttachmentsJob: Job<{ storageKeys: string[] }> = {
 };
 
 /** The files go after the commit, so a rollback loses none. */
-async function deleteRequests(
+export async function deleteRequests(
   transaction: Database,
   condition: SQL,
 ): Promise<void> {
@@ -51,12 +55,13 @@ export const deleteClosedRequestsJob: Job = {
   name: 'deleteClosedPartnerRequests',
   schedule: '10 3 * * *',
   run: ({ db }) =>
-    db.transaction((transaction) =>
-      deleteRequests(
-        transaction,
-        lt(partnerRequests.closedAt, new Date(Date.now() - RETENTION_MS)),
-      ),
-    ),
+    db.transaction(async (transaction) => {
+      const cutoff = new Date(Date.now() - RETENTION_MS);
+      await deleteRequests(transaction, lt(partnerRequests.closedAt, cutoff));
+      await transaction
+        .delete(withdrawnPartnerRequests)
+        .where(lt(withdrawnPartnerRequests.withdrawnAt, cutoff));
+    }),
 };
 
 /** Deletes the files that a crash left without a row. */

@@ -4,17 +4,13 @@ import { DAY_MS } from '../../durations.js';
 import type { Job } from '../../jobs/job.js';
 import type { MailContent } from '../../mail/renderMail.js';
 import { sendMail } from '../../mail/sendMail.js';
+import { DIRECTION_LABELS } from '../../sharedRules.js';
 import { generateToken, hashToken } from '../auth/tokens.js';
 import { listRequests, type RequestWithPartner } from './queries.js';
 import { isEmailAddress } from './schemas.js';
 import { partnerRequests } from './tables.js';
 
 export const LINK_LIFETIME_DAYS = 7;
-
-const DIRECTION_LABELS = {
-  fr_ar: 'Du français vers l’arabe',
-  ar_fr: 'De l’arabe vers le français',
-};
 
 async function issueAttachmentLink(
   { db, config }: Context,

@@ -3,8 +3,8 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createDevice, createSignedInUser } from '../../../test/factories.js';
 import { createPartner, postRequest } from '../../../test/partners.js';
 import { setUpTestServer } from '../../../test/testServer.js';
-import { consumeRateLimit } from '../rateLimits/rateLimit.js';
-import { DEVICE_LIMIT, IP_ADDRESS_LIMIT } from './submitRequest.js';
+import { consumeRateLimits } from '../rateLimits/rateLimit.js';
+import { ACCOUNT_LIMIT, DEVICE_LIMIT } from './submitRequest.js';
 import { partnerRequests } from './tables.js';
 
 const server = setUpTestServer();
@@ -33,7 +33,7 @@ async function signInOnDevice(member, { headers } = device) {
 
 async function exhaustRateLimit(limit, key) {
   for (let count = 0; count < limit.maxAttempts; count += 1) {
-    await consumeRateLimit(server.pool, limit, key);
+    await consumeRateLimits(server.pool, [[limit, key]]);
   }
 }
 
@@ -53,6 +53,7 @@ describe('validation', () => {
   it.each([
     ['contact', '06 12'],
     ['contact', 'amina@'],
+    ['contact', 'a@example.org.'],
     ['contactName', ' '],
     ['message', ''],
     ['message', 'a'.repeat(2001)],
@@ -60,6 +61,14 @@ describe('validation', () => {
     const { body } = await sendRequest({ [field]: value }).expect(400);
 
     expect(Object.keys(body.fields)).toEqual([field]);
+  });
+
+  it('removes the direction marks of a pasted number', async () => {
+    const { body } = await sendRequest({
+      contact: '\u202a06 12 34 56 78\u202c',
+    }).expect(201);
+
+    expect(body.contact).toBe('06 12 34 56 78');
   });
 
   it('counts a CRLF line break as one character', async () => {
@@ -110,9 +119,19 @@ describe('repeats and rate limits', () => {
   });
 
   it('limits the requests of one IP address', async () => {
-    await exhaustRateLimit(IP_ADDRESS_LIMIT, '127.0.0.1');
+    await sendRequest();
+    await server.pool.query(
+      `update rate_limits set points = 2000 where key like 'partnerRequestByIpAddress%'`,
+    );
 
     await sendRequest().expect(429);
+  });
+
+  it('limits the requests of one account', async () => {
+    const member = await createSignedInUser(server, 'member');
+    await exhaustRateLimit(ACCOUNT_LIMIT, member.id);
+
+    await sendRequest({}, await signInOnDevice(member)).expect(429);
   });
 
   it('accepts a repeat once the limit is reached', async () => {

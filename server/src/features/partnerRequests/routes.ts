@@ -2,13 +2,16 @@ import { and, eq, gt } from 'drizzle-orm';
 import { z } from 'zod';
 import { renderHtmlPage } from '../../http/htmlPage.js';
 import type { AddRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../http/schemas.js';
+import { MAX_ATTACHMENT_BYTES } from '../../sharedRules.js';
 import { hashToken } from '../auth/tokens.js';
-import { MAX_ATTACHMENT_BYTES, sendAttachment } from './attachments.js';
+import { sendAttachment } from './attachments.js';
 import { LINK_LIFETIME_DAYS } from './partnerMail.js';
 import { listRequests, matchSender } from './queries.js';
 import { partnerRequestSchema, requestInputSchema } from './schemas.js';
 import { submitRequest } from './submitRequest.js';
 import { partnerRequests } from './tables.js';
+import { withdrawRequest } from './withdrawRequest.js';
 
 const EXPIRED_LINK_PAGE = renderHtmlPage({
   title: 'Lien expiré',
@@ -47,6 +50,17 @@ export function registerRequestRoutes(addRoute: AddRoute): void {
     handle: async ({ db, caller }) => ({
       items: await listRequests(db, matchSender(caller)),
     }),
+  });
+
+  addRoute({
+    method: 'delete',
+    path: '/partner-requests/{id}',
+    summary: 'Withdraw a request that the server may or may not have received',
+    role: 'device',
+    params: idParamsSchema,
+    response: z.object({ wasMailed: z.boolean() }),
+    handle: ({ db, pool, caller, params }) =>
+      withdrawRequest({ db, pool }, caller, params.id),
   });
 
   addRoute({

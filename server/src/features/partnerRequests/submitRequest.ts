@@ -6,7 +6,7 @@ import { ApiError, createValidationError } from '../../http/errors.js';
 import type { UploadedFile } from '../../http/uploads.js';
 import { addJob } from '../../jobs/job.js';
 import { partners, type PartnerRow } from '../partners/tables.js';
-import { consumeRateLimit, type RateLimit } from '../rateLimits/rateLimit.js';
+import { consumeRateLimits, type RateLimit } from '../rateLimits/rateLimit.js';
 import { deleteAttachment, storeAttachment } from './attachments.js';
 import { sendPartnerMailJob } from './partnerMail.js';
 import {
@@ -17,6 +17,7 @@ import {
 } from './queries.js';
 import type { RequestInput } from './schemas.js';
 import { partnerRequests } from './tables.js';
+import { lockRequestId } from './withdrawRequest.js';
 
 export const DEVICE_LIMIT: RateLimit = {
   name: 'partnerRequestByDevice',
@@ -24,10 +25,16 @@ export const DEVICE_LIMIT: RateLimit = {
   windowSec: 60 * 60,
 };
 
-/** Higher, because a congregation can share one address. */
-export const IP_ADDRESS_LIMIT: RateLimit = {
+export const ACCOUNT_LIMIT: RateLimit = {
+  name: 'partnerRequestByAccount',
+  maxAttempts: 20,
+  windowSec: 60 * 60,
+};
+
+/** A far ceiling, because a congregation can share one address. */
+const IP_ADDRESS_LIMIT: RateLimit = {
   name: 'partnerRequestByIpAddress',
-  maxAttempts: 60,
+  maxAttempts: 2000,
   windowSec: 60 * 60,
 };
 
@@ -53,18 +60,20 @@ async function requirePublishedPartner(
   return partner;
 }
 
-/** Returns false when a concurrent attempt has inserted the same id. */
+/** Returns false when a concurrent attempt has inserted the same id, or the sender has withdrawn it. */
 function insertRequest(
   db: Database,
   values: typeof partnerRequests.$inferInsert,
 ): Promise<boolean> {
   return db.transaction(async (transaction) => {
+    if (await lockRequestId(transaction, values.id)) return false;
     const [row] = await transaction
       .insert(partnerRequests)
       .values(values)
       .onConflictDoNothing()
       .returning();
     if (!row) return false;
+    if (row.mailedAt) return true;
     await addJob(transaction, sendPartnerMailJob, { requestId: row.id });
     return true;
   });
@@ -74,7 +83,7 @@ async function createRequest(
   { db, pool, config }: Context,
   { caller, input, file, ipAddress }: Submission,
 ): Promise<void> {
-  const { fileName, translationDirection, ...fields } = input;
+  const { fileName, firstSentAt, translationDirection, ...fields } = input;
   const partner = await requirePublishedPartner(db, input.partnerId);
   const isTranslation = partner.kind === 'translation';
   if (isTranslation && !translationDirection) {
@@ -82,19 +91,24 @@ async function createRequest(
       translationDirection: 'Choisissez le sens de la traduction.',
     });
   }
-  await consumeRateLimit(pool, DEVICE_LIMIT, caller.deviceId);
-  await consumeRateLimit(pool, IP_ADDRESS_LIMIT, ipAddress);
+  await consumeRateLimits(pool, [
+    [DEVICE_LIMIT, caller.deviceId],
+    [ACCOUNT_LIMIT, caller.user?.id],
+    [IP_ADDRESS_LIMIT, ipAddress],
+  ]);
 
   const attachment =
     file &&
     (await storeAttachment(config, file.path, fileName ?? file.originalname));
-  // The file is kept on an error, which may be a lost COMMIT reply. A daily job deletes orphans.
+  // The file is kept on an error, which may be a lost COMMIT response. A daily job deletes orphans.
   const isInserted = await insertRequest(db, {
     ...fields,
     translationDirection: isTranslation ? translationDirection : null,
     attachment,
     deviceId: caller.deviceId,
     userId: caller.user?.id,
+    createdAt: firstSentAt,
+    mailedAt: firstSentAt,
   });
   if (attachment && !isInserted) {
     await deleteAttachment(config, attachment.storageKey);
@@ -117,7 +131,11 @@ export async function submitRequest(
   }
   const [request] = await listRequests(db, and(hasId, matchSender(caller)));
   if (!request) {
-    throw new ApiError(409, 'duplicate', 'Cette demande a déjà été envoyée.');
+    throw new ApiError(
+      409,
+      'duplicate',
+      'Cette demande a déjà été envoyée ou retirée.',
+    );
   }
   return request;
 }

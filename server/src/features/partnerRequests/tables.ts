@@ -1,4 +1,5 @@
 import {
+  boolean,
   index,
   jsonb,
   pgEnum,
@@ -76,5 +77,13 @@ export const partnerRequests = pgTable(
     ),
   ],
 );
+
+/** The ids that their senders withdrew. A submission that arrives later is refused. */
+export const withdrawnPartnerRequests = pgTable('withdrawn_partner_requests', {
+  id: uuid().primaryKey(),
+  /** The partner had been mailed. Stored, so that a repeated withdrawal gets the same response. */
+  wasMailed: boolean().notNull(),
+  withdrawnAt: timestamp(timestampConfig).notNull().defaultNow(),
+});
 
 export type PartnerRequestRow = typeof partnerRequests.$inferSelect;

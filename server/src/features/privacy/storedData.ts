@@ -24,10 +24,17 @@ export const STORED_DATA: StoredData[] = [
       'jusqu’à la suppression du compte. Une connexion expire après un an (7 jours pour l’équipe). L’adresse d’une inscription non confirmée est effacée sous deux heures, ou sous une semaine si l’e-mail n’a pas pu partir.',
   },
   {
+    tableNames: ['deleted_accounts', 'withdrawn_partner_requests'],
+    title: 'La trace d’une suppression',
+    description:
+      'D’un compte supprimé ou d’une demande retirée, il ne reste que des identifiants tirés au hasard, sans nom ni adresse. Ils permettent à vos autres téléphones d’effacer leur copie, et empêchent un envoi tardif.',
+    retention: 'sans limite pour un compte, 90 jours pour une demande.',
+  },
+  {
     tableNames: ['member_records', 'sync_counters'],
     title: 'Vos favoris, votre progression et vos quiz',
     description:
-      'Avec un compte, ils sont synchronisés entre vos appareils, comme vos préférences de notification. Un élément retiré laisse sa référence et la date du retrait, pour que vos autres appareils le retirent aussi.',
+      'Avec un compte, ils sont synchronisés entre vos appareils, comme vos préférences de notification et les réponses que vous avez lues. Un élément retiré laisse sa référence et la date du retrait, pour que vos autres appareils le retirent aussi.',
     retention: 'jusqu’à la suppression du compte.',
   },
   {

@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull, max, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, max, or, sql, type SQL } from 'drizzle-orm';
 import { getOnlyRow, type Database } from '../../db/database.js';
 import { acquireAdvisoryLock } from '../../db/locks.js';
 import { sendNotification } from '../../db/notifications.js';
@@ -12,6 +12,17 @@ export function getRetentionCutoff(): Date {
   return new Date(Date.now() - RETENTION_MS);
 }
 
+/**
+ * Raises the next id to the number of seconds since 2026. A restore rewinds the sequence, and an
+ * id at or below a phone's cursor would never be shown. An `integer` holds this until 2094.
+ */
+async function advanceIdSequence(transaction: Database): Promise<void> {
+  await transaction.execute(sql`
+    select setval('push_messages_id_seq', greatest(
+      last_value, extract(epoch from clock_timestamp() - '2026-01-01Z')::integer
+    )) from push_messages_id_seq`);
+}
+
 /** Sends a message to every device, or to those of `userId`, when `transaction` commits. */
 export async function sendPushMessage(
   transaction: Database,
@@ -19,6 +30,7 @@ export async function sendPushMessage(
 ): Promise<void> {
   // Held until the commit, so that ids become visible in order and a cursor skips none.
   await acquireAdvisoryLock(transaction, 'push_messages');
+  await advanceIdSequence(transaction);
   await transaction.insert(pushMessages).values(message);
   await sendNotification(transaction, 'push_message_added');
 }

@@ -168,3 +168,38 @@ describe('withdrawing', () => {
     },
   );
 });
+
+describe('withdrawing a question whose response was lost', () => {
+  function withdrawUnconfirmed({ id }) {
+    return withdraw({ id }).query({ topic: 'prayer' });
+  }
+
+  it('erases the question that had arrived', async () => {
+    const input = createQuestionInput({ isPublic: true });
+    await ask(input);
+
+    const { body } = await withdrawUnconfirmed(input).expect(200);
+
+    expect(body).toMatchObject({
+      status: 'withdrawn',
+      text: '',
+      isPublic: false,
+    });
+  });
+
+  it('voids the submission that arrives later', async () => {
+    const input = createQuestionInput();
+    await withdrawUnconfirmed(input).expect(200);
+
+    const { body } = await ask(input);
+
+    expect(body).toMatchObject({ status: 'withdrawn', text: '' });
+  });
+
+  it('does not reach the question of another member', async () => {
+    const input = createQuestionInput();
+    await ask(input, await createSignedInUser(server, 'member'));
+
+    await withdrawUnconfirmed(input).expect(404);
+  });
+});

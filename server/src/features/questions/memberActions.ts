@@ -8,6 +8,13 @@ import { questions, type QuestionRow } from './tables.js';
 
 const MAX_OPEN_QUESTION_COUNT = 3;
 
+const WITHDRAWN_VALUES = {
+  status: 'withdrawn',
+  text: '',
+  publishedText: '',
+  isPublic: false,
+} as const;
+
 /** A repeat of `input.id` by the same member returns the stored question. */
 export function askQuestion(
   db: Database,
@@ -49,6 +56,20 @@ export function askQuestion(
   });
 }
 
+/** Stores an unknown id as withdrawn, so that a submission that is still in flight creates nothing. */
+export function reserveWithdrawnId(
+  db: Database,
+  values: Pick<QuestionRow, 'id' | 'userId' | 'topic'>,
+): Promise<void> {
+  return db.transaction(async (transaction) => {
+    await lockUser(transaction, values.userId);
+    await transaction
+      .insert(questions)
+      .values({ ...values, ...WITHDRAWN_VALUES })
+      .onConflictDoNothing();
+  });
+}
+
 /** The row stays without its text, so that a late repeat of the submission recreates nothing. */
 export function withdrawQuestion(
   db: Database,
@@ -64,12 +85,7 @@ export function withdrawQuestion(
         'Cette question est déjà prise en charge\u00a0: elle ne peut plus être supprimée.',
       );
     }
-    return {
-      status: 'withdrawn',
-      text: '',
-      publishedText: '',
-      isPublic: false,
-    };
+    return WITHDRAWN_VALUES;
   });
 }
 

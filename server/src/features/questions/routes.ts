@@ -1,5 +1,6 @@
 import { desc, eq } from 'drizzle-orm';
 import { z } from 'zod';
+import type { Context } from '../../context.js';
 import { pickColumns } from '../../db/columns.js';
 import { requireRow } from '../../http/errors.js';
 import { createPageSchema } from '../../http/paging.js';
@@ -9,9 +10,10 @@ import {
   idParamsSchema,
   pageNumberSchema,
 } from '../../http/schemas.js';
-import { consumeRateLimit, type RateLimit } from '../rateLimits/rateLimit.js';
+import { consumeRateLimits, type RateLimit } from '../rateLimits/rateLimit.js';
 import {
   askQuestion,
+  reserveWithdrawnId,
   revokeConsent,
   withdrawQuestion,
 } from './memberActions.js';
@@ -30,6 +32,16 @@ const ASK_LIMIT: RateLimit = {
   maxAttempts: 30,
   windowSec: 60 * 60,
 };
+
+/** A repeat of a stored id is not counted. */
+async function consumeAskLimit(
+  { db, pool }: Pick<Context, 'db' | 'pool'>,
+  userId: string,
+  questionId: string,
+): Promise<void> {
+  if (await db.$count(questions, eq(questions.id, questionId))) return;
+  await consumeRateLimits(pool, [[ASK_LIMIT, userId]]);
+}
 
 /** No `cacheTopics`: another process could serve a revoked answer until its invalidation arrived. */
 export function registerPublicAnswerRoutes(addRoute: AddRoute): void {
@@ -86,7 +98,7 @@ export function registerMemberQuestionRoutes(addRoute: AddRoute): void {
     response: questionSchema,
     status: 201,
     async handle({ db, pool, caller, body }) {
-      await consumeRateLimit(pool, ASK_LIMIT, caller.user.id);
+      await consumeAskLimit({ db, pool }, caller.user.id, body.id);
       return askQuestion(db, caller.user.id, body);
     },
   });
@@ -94,12 +106,20 @@ export function registerMemberQuestionRoutes(addRoute: AddRoute): void {
   addRoute({
     method: 'delete',
     path: '/questions/{id}',
-    summary: 'Withdraw a pending question and erase its text',
+    summary:
+      'Withdraw a pending question and erase its text. With `topic`, also one that has not arrived yet',
     role: 'member',
     params: idParamsSchema,
+    query: z.object({ topic: questionTopicSchema.optional() }),
     response: questionSchema,
-    handle: ({ db, caller, params }) =>
-      withdrawQuestion(db, caller.user.id, params.id),
+    async handle({ db, pool, caller, params: { id }, query: { topic } }) {
+      const userId = caller.user.id;
+      if (topic) {
+        await consumeAskLimit({ db, pool }, userId, id);
+        await reserveWithdrawnId(db, { id, userId, topic });
+      }
+      return withdrawQuestion(db, userId, id);
+    },
   });
 
   addRoute({

@@ -24,19 +24,29 @@ function createLimiter(pool: pg.Pool, limit: RateLimit): RateLimiterPostgres {
   });
 }
 
+/** A limit and the key that it is counted for. Without a key, the limit does not apply. */
+export type RateLimitCounter = [limit: RateLimit, key: string | undefined];
+
 /**
- * Counts one attempt by `key` across all processes, and throws 429 beyond the limit.
- * It takes its own connection: call it before opening a transaction.
+ * Counts one attempt on every counter, across all processes. If one is exhausted, it counts none
+ * and throws 429. It takes its own connections: call it before opening a transaction.
  */
-export async function consumeRateLimit(
+export async function consumeRateLimits(
   pool: pg.Pool,
-  limit: RateLimit,
-  key = '',
+  counters: RateLimitCounter[],
 ): Promise<void> {
+  const consumed: { limiter: RateLimiterPostgres; keyHash: string }[] = [];
   try {
-    await createLimiter(pool, limit).consume(hashToken(key));
+    for (const [limit, key] of counters) {
+      if (key === undefined) continue;
+      const limiter = createLimiter(pool, limit);
+      const keyHash = hashToken(key);
+      consumed.push({ limiter, keyHash });
+      await limiter.consume(keyHash);
+    }
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) throw rejection;
+    for (const { limiter, keyHash } of consumed) await limiter.reward(keyHash);
     throw new RateLimitError(Math.ceil(rejection.msBeforeNext / 1000) || 1);
   }
 }

@@ -1,11 +1,14 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import { getOnlyRow, type Database } from '../../db/database.js';
-import { ApiError } from '../../http/errors.js';
+import { databaseEpoch } from '../../db/epoch.js';
+import { ApiError, createUnauthenticatedError } from '../../http/errors.js';
+import { users } from '../auth/tables.js';
 import {
   MAX_BATCH_SIZE,
   type memberRecordSchema,
   type changePageSchema,
+  type changeQuerySchema,
 } from './schemas.js';
 import { memberRecords, syncCounters, type RecordKind } from './tables.js';
 
@@ -103,8 +106,20 @@ export async function saveChanges(
 export async function listChanges(
   db: Database,
   userId: string,
-  cursor: number,
+  query: z.output<typeof changeQuerySchema>,
 ): Promise<z.input<typeof changePageSchema>> {
+  const [state] = await db
+    .select({
+      epoch: databaseEpoch,
+      lastNumber: syncCounters.lastSequenceNumber,
+    })
+    .from(users)
+    .leftJoin(syncCounters, eq(syncCounters.userId, users.id))
+    .where(eq(users.id, userId));
+  if (!state) throw createUnauthenticatedError();
+  // A cursor past the counter predates a restore, and comes from an app that does not read `epoch`.
+  const cursor = query.cursor > (state.lastNumber ?? 0) ? 0 : query.cursor;
+
   const { kind, key, value, sequenceNumber } = memberRecords;
   const changedAt = sql<number>`round(date_part('epoch', ${memberRecords.changedAt}) * 1000)`;
   const rows = await db
@@ -114,6 +129,7 @@ export async function listChanges(
       and(
         eq(memberRecords.userId, userId),
         gt(memberRecords.sequenceNumber, cursor),
+        inArray(memberRecords.kind, query.kinds),
       ),
     )
     .orderBy(memberRecords.sequenceNumber)
@@ -123,5 +139,6 @@ export async function listChanges(
     items: rows as z.input<typeof memberRecordSchema>[],
     cursor: rows.at(-1)?.sequenceNumber ?? cursor,
     hasMore: rows.length === MAX_BATCH_SIZE,
+    epoch: state.epoch,
   };
 }

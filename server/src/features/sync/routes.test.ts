@@ -27,11 +27,11 @@ function push(items, path = '/bookmarks') {
 }
 
 async function pull(cursor = 0, { headers } = member) {
-  const reply = await server.request
+  const response = await server.request
     .get('/sync')
     .query({ cursor })
     .set(headers);
-  return reply.body;
+  return response.body;
 }
 
 it.each([
@@ -158,4 +158,39 @@ it('refuses a record beyond the member’s limit', async () => {
   );
 
   await push([createBookmark('1:1')]).expect(409);
+});
+
+it.each([
+  [undefined, ['bookmark']],
+  ['bookmark,answerRead,future', ['bookmark', 'answerRead']],
+])('lists for the kinds %s only %j', async (kinds, expected) => {
+  await push([createBookmark('1:1')]);
+  await push(
+    [{ key: 'a', value: { digest: 'b' }, changedAt: 1 }],
+    '/answer-reads',
+  );
+
+  const { body } = await server.request
+    .get('/sync')
+    .query({ kinds })
+    .set(member.headers);
+
+  expect(body.items.map(({ kind }) => kind)).toEqual(expected);
+});
+
+it('starts again for a cursor that is past the counter', async () => {
+  await push([createBookmark('1:1')]);
+
+  expect(await pull(40)).toMatchObject({
+    items: [{ key: 'verse:1:1' }],
+    cursor: 1,
+  });
+});
+
+it('keeps its epoch across writes', async () => {
+  const { epoch } = await pull();
+
+  await push([createBookmark('1:1')]);
+
+  expect(await pull()).toMatchObject({ epoch });
 });

@@ -2,7 +2,12 @@ import { z } from 'zod';
 import type { AddRoute } from '../../http/route.js';
 import { lockUser } from '../auth/users.js';
 import { listChanges, saveChanges } from './queries.js';
-import { changePageSchema, CHANGE_SCHEMAS, MAX_BATCH_SIZE } from './schemas.js';
+import {
+  changePageSchema,
+  changeQuerySchema,
+  CHANGE_SCHEMAS,
+  MAX_BATCH_SIZE,
+} from './schemas.js';
 import { recordKind, type RecordKind } from './tables.js';
 
 const PATHS: Record<RecordKind, string> = {
@@ -10,6 +15,7 @@ const PATHS: Record<RecordKind, string> = {
   progress: '/progress',
   attempt: '/attempts',
   preference: '/notification-preferences',
+  answerRead: '/answer-reads',
 };
 
 export function registerSyncRoutes(addRoute: AddRoute): void {
@@ -33,11 +39,10 @@ export function registerSyncRoutes(addRoute: AddRoute): void {
   addRoute({
     method: 'get',
     path: '/sync',
-    summary: 'List the records of every kind that were written after a cursor',
+    summary: 'List the records that were written after a cursor',
     role: 'member',
-    query: z.object({ cursor: z.coerce.number().int().min(0).default(0) }),
+    query: changeQuerySchema,
     response: changePageSchema,
-    handle: ({ db, caller, query }) =>
-      listChanges(db, caller.user.id, query.cursor),
+    handle: ({ db, caller, query }) => listChanges(db, caller.user.id, query),
   });
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema } from '../../http/schemas.js';
+import { recordKind } from './tables.js';
 
 export const MAX_BATCH_SIZE = 500;
 
@@ -29,6 +30,9 @@ const attemptSchema = z.object({
 
 const preferenceSchema = z.object({ isEnabled: z.boolean() });
 
+/** Its key is a question's id. `digest` identifies the answer or the refusal that was read. */
+const answerReadSchema = z.object({ digest: createTextSchema(100) });
+
 function createChangeSchema<Value extends z.ZodObject>(valueSchema: Value) {
   return z.object({
     key: createTextSchema(120),
@@ -42,6 +46,7 @@ export const CHANGE_SCHEMAS = {
   progress: createChangeSchema(progressSchema),
   attempt: createChangeSchema(attemptSchema),
   preference: createChangeSchema(preferenceSchema),
+  answerRead: createChangeSchema(answerReadSchema),
 };
 
 export const memberRecordSchema = z
@@ -50,11 +55,28 @@ export const memberRecordSchema = z
     CHANGE_SCHEMAS.progress.extend({ kind: z.literal('progress') }),
     CHANGE_SCHEMAS.attempt.extend({ kind: z.literal('attempt') }),
     CHANGE_SCHEMAS.preference.extend({ kind: z.literal('preference') }),
+    CHANGE_SCHEMAS.answerRead.extend({ kind: z.literal('answerRead') }),
   ])
   .meta({ id: 'MemberRecord' });
+
+export const changeQuerySchema = z.object({
+  cursor: z.coerce.number().int().min(0).default(0),
+  /** The default is what version 1.0 of the app reads, which sends no list. It must never grow. */
+  kinds: createTextSchema(500)
+    .default('bookmark,progress,attempt,preference')
+    .describe('The comma-separated kinds that the app can read')
+    .transform((list) =>
+      recordKind.enumValues.filter((kind) => list.split(',').includes(kind)),
+    ),
+});
 
 export const changePageSchema = z.object({
   items: z.array(memberRecordSchema),
   cursor: z.int(),
   hasMore: z.boolean(),
+  epoch: z
+    .string()
+    .describe(
+      'When it changes, the server may have lost records: send them all again, and read from cursor 0',
+    ),
 });

@@ -17,6 +17,7 @@ export const recordKind = pgEnum('record_kind', [
   'progress',
   'attempt',
   'preference',
+  'answerRead',
 ]);
 
 export const memberRecords = pgTable(

@@ -1,25 +1,35 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { ApiError } from '../../http/errors.js';
 import type { StoredWill, WillChange } from './schemas.js';
 import { wills } from './tables.js';
+
+const MAX_PREVIOUS_CHANGE_COUNT = 100;
 
 export async function getWill(
   db: Database,
   userId: string,
 ): Promise<StoredWill> {
   const [row] = await db.select().from(wills).where(eq(wills.userId, userId));
-  return row ?? { revision: 0, changeId: null, envelope: null };
+  return (
+    row ?? {
+      revision: 0,
+      changeId: null,
+      previousChangeIds: [],
+      envelope: null,
+    }
+  );
 }
 
-/** Writes the next revision only if `baseRevision` is the current one. A repeated `changeId` returns its first result. */
+/** Writes the next revision only if the base is the current one. A repeated `changeId` returns its first result. */
 export async function applyChange(
   db: Database,
   userId: string,
-  { baseRevision, changeId, envelope }: WillChange,
+  { baseRevision, baseChangeId, changeId, envelope }: WillChange,
 ): Promise<{ revision: number }> {
   const revision = baseRevision + 1;
   const values = { revision, changeId, envelope, updatedAt: new Date() };
+  const previousChangeIds = sql`(${wills.previousChangeIds} || ${wills.changeId})[cardinality(${wills.previousChangeIds}) + 2 - ${MAX_PREVIOUS_CHANGE_COUNT}::integer:]`;
   const { rowCount } =
     baseRevision === 0
       ? await db
@@ -28,9 +38,13 @@ export async function applyChange(
           .onConflictDoNothing()
       : await db
           .update(wills)
-          .set(values)
+          .set({ ...values, previousChangeIds })
           .where(
-            and(eq(wills.userId, userId), eq(wills.revision, baseRevision)),
+            and(
+              eq(wills.userId, userId),
+              eq(wills.revision, baseRevision),
+              baseChangeId ? eq(wills.changeId, baseChangeId) : undefined,
+            ),
           );
   if (rowCount === 1) return { revision };
 

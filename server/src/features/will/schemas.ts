@@ -24,6 +24,8 @@ export const changeSchema = z.object({
     .int()
     .min(0)
     .max(MAX_REVISION - 1),
+  /** That revision's change. After a restore, the same number can name another one. */
+  baseChangeId: z.uuid().optional(),
 });
 
 export const revisionSchema = z.object({ revision: z.int() });
@@ -32,6 +34,7 @@ export const storedWillSchema = z
   .object({
     revision: z.int(),
     changeId: z.uuid().nullable(),
+    previousChangeIds: z.array(z.uuid()),
     envelope: z.union([envelopeSchema, z.null()]),
   })
   .meta({ id: 'StoredWill' });

@@ -10,6 +10,8 @@ export const wills = pgTable('wills', {
   revision: integer().notNull(),
   /** The client-generated id of the write that made this revision. */
   changeId: uuid().notNull(),
+  /** The ids of the latest earlier revisions, oldest first. A phone finds a restore by them. */
+  previousChangeIds: uuid().array().notNull().default([]),
   /** Null is a tombstone: the row stays so that a stale draft conflicts with the deletion. */
   envelope: jsonb().$type<WillEnvelope>(),
   updatedAt: timestamp(timestampConfig).notNull(),

@@ -8,17 +8,13 @@ import {
   type ReactNode,
 } from 'react';
 import { Confirm, Show, useNotify, useRefresh } from 'react-admin';
+import { DIRECTION_LABELS } from '../../../../src/sharedRules';
 import { api } from '../../api/client';
 import { formatDateTime } from '../../components/formatDateTime';
 import { FORM_PAGE_STYLE } from '../../components/ResourceForm';
 import { StatusChip } from '../../components/StatusChip';
 import { AttachmentButton } from './AttachmentButton';
-import {
-  DIRECTION_LABELS,
-  STATUS_LABELS,
-  STATUS_TONES,
-  type RequestRecord,
-} from './labels';
+import { STATUS_LABELS, STATUS_TONES, type RequestRecord } from './labels';
 
 function Detail(props: { label: string; children: ReactNode }): ReactElement {
   return (

@@ -22,8 +22,3 @@ export const STATUS_TONES: Record<
   RequestRecord['status'],
   StatusChipProps['tone']
 > = { sent: 'pending', seen: 'positive', closed: 'neutral' };
-
-export const DIRECTION_LABELS = {
-  fr_ar: 'Du français vers l’arabe',
-  ar_fr: 'De l’arabe vers le français',
-};
