@@ -1,6 +1,7 @@
 import { illustratedGuides } from '../content/guide/index.js';
 import occasions from '../content/invocations.json' with { type: 'json' };
 import steps from '../content/procedures.json' with { type: 'json' };
+import { HIJRI_MONTH_NAMES } from '../src/features/calendar/hijriMonthNames.js';
 import { getContentId } from '../src/features/content/ledger.js';
 
 /** The ids of `keys`, which are the same in every database. */
@@ -22,8 +23,7 @@ function formatExport(name: string, value: unknown, suffix: string): string {
   return `export const ${name} = ${JSON.stringify(value, null, 2)} ${suffix};\n`;
 }
 
-const HEADER =
-  '// Generated from server/content by `npm run generate:api`.\n\n';
+const HEADER = '// Generated from the server by `npm run generate:api`.\n\n';
 
 /** The module that lets the app open given items without searching for them. */
 export function createContentIdsModule(): string {
@@ -69,4 +69,11 @@ export function createProcedureStepsModule(): string {
       "satisfies components['schemas']['ProcedureStep'][]",
     ),
   ].join('');
+}
+
+/** The module that spells the months in the app as the back office and the notifications do. */
+export function createHijriMonthNamesModule(): string {
+  return (
+    HEADER + formatExport('HIJRI_MONTH_NAMES', HIJRI_MONTH_NAMES, 'as const')
+  );
 }

@@ -7,6 +7,7 @@ import { createOpenApiDocument } from '../src/http/openApi.js';
 import { serverDirectory } from '../src/paths.js';
 import {
   createContentIdsModule,
+  createHijriMonthNamesModule,
   createProcedureStepsModule,
 } from './createAppContent.js';
 import * as sharedRules from '../src/sharedRules.js';
@@ -43,4 +44,8 @@ await writeOutput(
 await writeOutput(
   '../src/domain/content/procedureSteps.generated.ts',
   createProcedureStepsModule(),
+);
+await writeOutput(
+  '../src/i18n/fr/hijriMonthNames.generated.ts',
+  createHijriMonthNamesModule(),
 );

@@ -5,11 +5,7 @@ import { t } from '../i18n';
 import { Notice } from './ui';
 
 /** Asks for the permission, or leads to the system's settings once it was refused. */
-export function NotificationPermissionNotice({
-  onRequested,
-}: {
-  onRequested?: () => void;
-}): ReactElement | null {
+export function NotificationPermissionNotice(): ReactElement | null {
   const { adapters, reportError } = useServices();
   const { permissions, requestPermission } = useNotificationPermissions();
   if (!permissions || permissions.display === 'granted') return null;
@@ -19,7 +15,7 @@ export function NotificationPermissionNotice({
       message={t('notifications.permission.undetermined')}
       action={{
         label: t('notifications.permission.request'),
-        onPress: () => void requestPermission().then(onRequested),
+        onPress: () => void requestPermission(),
       }}
     />
   ) : (

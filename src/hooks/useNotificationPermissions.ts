@@ -11,7 +11,7 @@ interface NotificationPermissionsState {
 
 /** Read again on each return to the app, since the user changes them in the system's settings. */
 export function useNotificationPermissions(): NotificationPermissionsState {
-  const { adapters, queryClient, reportError } = useServices();
+  const { adapters, queryClient, reminders, reportError } = useServices();
   const { data } = useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => adapters.notifications.getPermissions(),
@@ -20,7 +20,7 @@ export function useNotificationPermissions(): NotificationPermissionsState {
   return {
     permissions: data,
     requestPermission: () =>
-      adapters.notifications.requestPermission().then((permissions) => {
+      reminders.requestPermissions().then((permissions) => {
         queryClient.setQueryData(QUERY_KEY, permissions);
       }, reportError),
   };

@@ -12,6 +12,7 @@ import {
   type ReactElement,
 } from 'react';
 import { SessionExpiredSheet } from '../components/account/SessionExpiredSheet';
+import { ExactAlarmSheet } from '../components/prayer/ExactAlarmSheet';
 import { useReducedMotion } from '../components/ui';
 import { useServices } from '../hooks/useServices';
 import { navigationTheme } from '../theme/libraryThemes';
@@ -128,6 +129,7 @@ export function RootNavigator({
         ]}
       />
       <SessionExpiredSheet />
+      <ExactAlarmSheet />
     </NavigationContainer>
   );
 }

@@ -9,7 +9,7 @@ export function createHijriCalendarStore(
   settingsStore: PrayerSettingsStore,
 ): HijriCalendarStore {
   const store = createStore<Required<HijriCalendar>>(() => ({
-    hijriOffsetDays: 0,
+    hijriOffsetDays: null,
     monthAnnouncements: [],
   }));
   settingsStore.subscribe(({ hijriOffsetDays }) => {

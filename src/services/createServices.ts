@@ -68,7 +68,11 @@ export function createServices(
   const pdfSharing = createPdfSharing(core);
   const prayerSettingsStore = createPrayerSettingsStore(core.storeContext);
   const hijriCalendarStore = createHijriCalendarStore(prayerSettingsStore);
-  const reminders = createReminderService(core, prayerSettingsStore);
+  const reminders = createReminderService(
+    core,
+    prayerSettingsStore,
+    hijriCalendarStore,
+  );
 
   const player = createPlayer({ core, downloads, memberRecords });
   stopPlayerOnUserChange(player, session.store);

@@ -84,3 +84,19 @@ it('migrates the settings of a user without a place', () => {
     asrSchool: 'hanafi',
   });
 });
+
+it('turns the one lead into an earlier alert of each enabled reminder', () => {
+  const { reminders } = migrateVersion1({ reminderLeadMinutes: 15 });
+
+  expect(reminders).toMatchObject({
+    fajr: { mode: 'ring', leadMinutes: 15, isLeadRamadanOnly: false },
+    sunrise: { mode: 'none' },
+  });
+});
+
+it.each([
+  [0, null],
+  [-1, -1],
+])('migrates a Hijri offset of %i to %s', (hijriOffsetDays, expected) => {
+  expect(migrateVersion1({ hijriOffsetDays }).hijriOffsetDays).toBe(expected);
+});

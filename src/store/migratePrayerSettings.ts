@@ -6,14 +6,17 @@ import {
 import { applyPlaceSettingsChanges } from '../domain/prayer/placeSettings';
 import { PRAYER_NAMES, type PrayerName } from '../domain/prayer/prayer';
 import type { PrayerSettings } from '../domain/prayer/prayerSettings';
+import { createReminderSettings } from '../domain/reminders/reminderSettings';
 
 /** Version 1 had one method and one set of corrections for every place, and no margins. */
 interface Version1Settings extends Omit<
   PrayerSettings,
-  'recentPlaces' | 'placeSettings' | 'isMosqueOfferDismissed'
+  'recentPlaces' | 'placeSettings' | 'isMosqueOfferDismissed' | 'reminders'
 > {
   chosenMethod: PublishedMethod | null;
   corrections: Record<PrayerName, number>;
+  notify: Record<PrayerName, boolean>;
+  reminderLeadMinutes: number;
 }
 
 const VERSION_1_METHODS: PublishedMethod[] = [
@@ -36,6 +39,8 @@ function getVersion1DefaultMethod(countryCode: string): PublishedMethod {
 function toVersion2({
   chosenMethod,
   corrections,
+  notify,
+  reminderLeadMinutes,
   ...settings
 }: Version1Settings): PrayerSettings {
   const migrated = {
@@ -43,6 +48,12 @@ function toVersion2({
     recentPlaces: [],
     placeSettings: [],
     isMosqueOfferDismissed: false,
+    // 0 was the default, and not a choice against the announcements.
+    hijriOffsetDays: settings.hijriOffsetDays || null,
+    reminders: createReminderSettings(
+      (prayer) => notify[prayer],
+      reminderLeadMinutes,
+    ),
   };
   const { place } = settings;
   const correctedPrayers = PRAYER_NAMES.filter(

@@ -13,6 +13,10 @@ import {
   type PrayerSettings,
 } from '../domain/prayer/prayerSettings';
 import {
+  areValidReminderSettings,
+  type ReminderSetting,
+} from '../domain/reminders/reminderSettings';
+import {
   createPersistedStore,
   type PersistedStore,
   type StoreContext,
@@ -43,17 +47,19 @@ export function createPrayerSettingsStore(
       place: (place) => place === null || isValidPlace(place),
       recentPlaces: (places) => places.every(isValidPlace),
       placeSettings: (entries) => entries.every(isValidPlaceSettings),
+      hijriOffsetDays: (days) => days === null || Number.isInteger(days),
+      reminders: areValidReminderSettings,
     },
   });
 }
 
-export function setReminderEnabled(
+export function updateReminder(
   store: PrayerSettingsStore,
   prayer: PrayerName,
-  isEnabled: boolean,
+  changes: Partial<ReminderSetting>,
 ): void {
-  store.setState(({ notify }) => ({
-    notify: { ...notify, [prayer]: isEnabled },
+  store.setState(({ reminders }) => ({
+    reminders: { ...reminders, [prayer]: { ...reminders[prayer], ...changes } },
   }));
 }
 

@@ -1,29 +1,41 @@
 import type { ReactElement } from 'react';
+import { getEquivalentOffset } from '../../domain/hijri/announcedMonths';
 import {
   MAX_HIJRI_OFFSET_DAYS,
   toHijriDate,
 } from '../../domain/hijri/hijriDate';
 import { useHijriCalendar } from '../../hooks/useHijriCalendar';
-import { usePrayerSettings, useToday } from '../../hooks/usePrayerTimes';
+import { useToday } from '../../hooks/usePrayerTimes';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { formatHijriDate } from '../../i18n/formatDay';
 import { formatSignedNumber } from '../../i18n/formatPrayer';
-import { AppText, ListGroup } from '../ui';
+import { AppText, ListGroup, SwitchRow } from '../ui';
+import { OffsetConflictNotice } from './OffsetConflictNotice';
 import { StepperRow } from './StepperRow';
 
 /** The one offset that Home, the prayer times and the calendar share. */
 export function HijriOffsetSetting(): ReactElement {
   const { prayerSettingsStore } = useServices();
-  const offsetDays = usePrayerSettings((settings) => settings.hijriOffsetDays);
   const calendar = useHijriCalendar();
   const today = useToday();
+  const offsetDays = getEquivalentOffset(today, calendar);
+
+  function setOffset(hijriOffsetDays: number | null): void {
+    prayerSettingsStore.setState({ hijriOffsetDays });
+  }
+
   return (
     <>
       <AppText variant="secondary" color="textSecondary">
         {t('calendar.offset.hint')}
       </AppText>
       <ListGroup>
+        <SwitchRow
+          title={t('calendar.offset.followAnnouncements')}
+          isOn={calendar.hijriOffsetDays === null}
+          onChange={(isOn) => setOffset(isOn ? null : offsetDays)}
+        />
         <StepperRow
           label={t('calendar.offset.label')}
           subtitle={formatHijriDate(toHijriDate(today, calendar))}
@@ -33,11 +45,10 @@ export function HijriOffsetSetting(): ReactElement {
           })}
           min={-MAX_HIJRI_OFFSET_DAYS}
           max={MAX_HIJRI_OFFSET_DAYS}
-          onChange={(hijriOffsetDays) =>
-            prayerSettingsStore.setState({ hijriOffsetDays })
-          }
+          onChange={setOffset}
         />
       </ListGroup>
+      <OffsetConflictNotice />
     </>
   );
 }

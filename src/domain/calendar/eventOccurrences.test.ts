@@ -46,3 +46,24 @@ it.each([
     { hijriYear },
   ]);
 });
+
+it('dates an event of the 30th on the 29th in a month of 29 days', () => {
+  expect(
+    getOccurrence(createCalendarEvent('Veille', 8, 30), 1448, {}),
+  ).toMatchObject({
+    hijriDay: 29,
+    startDate: '2027-02-07',
+  });
+});
+
+it('confirms the start of an announced Ramadan, and not its end', () => {
+  const monthAnnouncements = [
+    { year: 1448, month: 9, startDate: '2027-02-09' },
+  ];
+
+  expect(getOccurrence(RAMADAN, 1448, { monthAnnouncements })).toMatchObject({
+    startDate: '2027-02-09',
+    isStartConfirmed: true,
+    isEndConfirmed: false,
+  });
+});

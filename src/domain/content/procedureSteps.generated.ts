@@ -1,4 +1,4 @@
-// Generated from server/content by `npm run generate:api`.
+// Generated from the server by `npm run generate:api`.
 
 import type { components } from '../api/schema.generated';
 

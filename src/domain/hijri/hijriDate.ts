@@ -22,8 +22,9 @@ export interface HijriDate extends HijriMonth {
 
 /** What moves dates away from the civil tabular calendar. */
 export interface HijriCalendar {
-  /** The user's offset, which advances the Hijri date. Unless it is 0, announcements are ignored. */
-  hijriOffsetDays?: number;
+  /** The user's offset, which advances the Hijri date. With one, even 0, announcements are ignored. */
+  hijriOffsetDays?: number | null;
+  /** The earliest first. */
   monthAnnouncements?: MonthAnnouncement[];
 }
 
@@ -54,7 +55,7 @@ function listAppliedAnnouncements({
   hijriOffsetDays,
   monthAnnouncements = [],
 }: HijriCalendar): MonthAnnouncement[] {
-  return hijriOffsetDays ? [] : monthAnnouncements;
+  return typeof hijriOffsetDays === 'number' ? [] : monthAnnouncements;
 }
 
 /**

@@ -33,4 +33,3 @@ export interface PrayerTime {
 export type PrayerTimes = Record<PrayerName, PrayerTime | null>;
 
 export const MAX_CORRECTION_MINUTES = 30;
-export const MAX_REMINDER_LEAD_MINUTES = 30;

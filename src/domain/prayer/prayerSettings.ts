@@ -1,11 +1,14 @@
 import type { Place } from '../location/place';
+import {
+  DEFAULT_REMINDER_SETTINGS,
+  type ReminderSettings,
+} from '../reminders/reminderSettings';
 import type { PrayerParameters } from './calculatePrayerTimes';
 import {
   findPlaceSettings,
   getPlaceSettings,
   type PlaceSettings,
 } from './placeSettings';
-import type { ReminderPreferences } from './planReminders';
 import type { AsrSchool } from './prayer';
 
 /**
@@ -15,7 +18,7 @@ import type { AsrSchool } from './prayer';
 export type LocationPermission =
   'undetermined' | 'granted' | 'denied' | 'revoked';
 
-export interface PrayerSettings extends ReminderPreferences {
+export interface PrayerSettings {
   place: Place | null;
   /** The places before `place`, the latest first. */
   recentPlaces: Place[];
@@ -26,7 +29,9 @@ export interface PrayerSettings extends ReminderPreferences {
   placeSettings: PlaceSettings[];
   asrSchool: AsrSchool;
   isMosqueOfferDismissed: boolean;
-  hijriOffsetDays: number;
+  /** Null follows the editors' announcements. */
+  hijriOffsetDays: number | null;
+  reminders: ReminderSettings;
 }
 
 export const DEFAULT_PRAYER_SETTINGS: PrayerSettings = {
@@ -37,16 +42,8 @@ export const DEFAULT_PRAYER_SETTINGS: PrayerSettings = {
   placeSettings: [],
   asrSchool: 'standard',
   isMosqueOfferDismissed: false,
-  hijriOffsetDays: 0,
-  notify: {
-    fajr: true,
-    sunrise: false,
-    dhuhr: true,
-    asr: true,
-    maghrib: true,
-    isha: true,
-  },
-  reminderLeadMinutes: 0,
+  hijriOffsetDays: null,
+  reminders: DEFAULT_REMINDER_SETTINGS,
 };
 
 /** Returns null until a place is set. */

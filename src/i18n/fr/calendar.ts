@@ -1,20 +1,9 @@
+import { HIJRI_MONTH_NAMES } from './hijriMonthNames.generated';
+
 export const calendar = {
   title: 'Calendrier',
   hijriMonths: {
-    long: [
-      'Mouharram',
-      'Safar',
-      'Rabi al-Awwal',
-      'Rabi ath-Thani',
-      'Joumada al-Oula',
-      'Joumada ath-Thania',
-      'Rajab',
-      'Chaabane',
-      'Ramadan',
-      'Chawwal',
-      'Dhou al-Qi’da',
-      'Dhou al-Hijja',
-    ],
+    long: HIJRI_MONTH_NAMES,
     short: [
       'mouh.',
       'safar',
@@ -37,7 +26,13 @@ export const calendar = {
   upcoming: 'À venir',
   noEventOnDay: 'Aucun événement ce jour-là.',
   forecast:
-    'Ces dates sont des prévisions : le début de chaque mois dépend de l’observation de la lune.',
+    'Ces dates sont des prévisions tant que le mois n’est pas annoncé : son début dépend de l’observation de la lune.',
+  status: { confirmed: 'Confirmé', forecast: 'Prévision' },
+  nightOfDoubt: {
+    title: 'Nuit du doute',
+    pending: 'Le 1er {{month}} est annoncé ce soir-là.',
+    announced: 'Le 1er {{month}} est confirmé : {{date}}.',
+  },
   timing: {
     ongoing: 'en cours',
     today: 'aujourd’hui',
@@ -52,6 +47,9 @@ export const calendar = {
   },
   event: {
     title: 'Événement',
+    confirmedOn: 'Confirmé : le {{date}}',
+    confirmedBetween: 'Confirmé : du {{start}} au {{end}}',
+    confirmedStart: 'Début confirmé le {{start}}, fin prévue le {{end}}',
     expectedOn: 'Prévu le {{date}}',
     expectedBetween: 'Prévu du {{start}} au {{end}}',
     hijriRange: 'Du {{startDay}} au {{end}}',
@@ -67,6 +65,10 @@ export const calendar = {
     done: 'Terminé',
     label: 'Décalage',
     days: '{{days}} j',
-    hint: 'Décalez la date de deux jours au plus pour suivre l’annonce de votre mosquée.',
+    hint: 'Oulfa annonce le début des mois. Si votre mosquée retient un autre jour, décalez la date de deux jours au plus.',
+    followAnnouncements: 'Suivre les annonces d’Oulfa',
+    followAnnouncement: 'Suivre l’annonce',
+    conflict:
+      'Le 1er {{month}} est annoncé pour le {{announcedDate}}. Votre décalage le place le {{ownDate}}.',
   },
 } as const;

@@ -26,6 +26,7 @@ import { questions } from './questions';
 import { quiz } from './quiz';
 import { quran } from './quran';
 import { religion } from './religion';
+import { reminders } from './reminders';
 import { tabs } from './tabs';
 import { will } from './will';
 
@@ -58,6 +59,7 @@ export const fr = {
   quiz,
   quran,
   religion,
+  reminders,
   tabs,
   will,
 } as const;

@@ -178,23 +178,8 @@ export const prayer = {
     },
     highLatitudeRule: 'Nuits courtes d’été',
     asr: 'Heure de l’Asr',
-    reminders: 'Rappels',
-    reminderSwitch: 'Rappel : {{name}}',
-    lead: 'Me prévenir avant',
-    onTime: 'À l’heure',
     corrections: 'Ajuster à la minute',
     correctionsHint: 'Avancez ou retardez chaque heure, jusqu’à 30 minutes.',
     resetCorrections: 'Réinitialiser',
-    inexactAlarms:
-      'Sans l’autorisation « Alarmes et rappels », vos rappels peuvent arriver en retard.',
-    allowExactAlarms: 'Autoriser les alarmes',
-  },
-  reminder: {
-    titleNow: '{{name}} : c’est l’heure de la prière',
-    titleBefore: '{{name}} dans {{minutes}} min',
-    body: '{{time}} · {{place}}',
-    bodyEstimated: '{{time}} (heure estimée) · {{place}}',
-    expiryTitle: 'Vos rappels de prière s’arrêtent',
-    expiryBody: 'Ouvrez Oulfa pour programmer les sept prochains jours.',
   },
 } as const;

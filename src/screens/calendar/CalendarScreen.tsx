@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { HijriOffsetSetting } from '../../components/prayer/HijriOffsetSetting';
+import { OffsetConflictNotice } from '../../components/prayer/OffsetConflictNotice';
 import { QueryView } from '../../components/QueryView';
 import {
   Button,
@@ -51,6 +52,7 @@ export function CalendarScreen(): ReactElement {
         }
       />
       <ScreenBody>
+        <OffsetConflictNotice />
         <MonthCard
           monthStart={monthStart}
           today={today}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Touchable } from '../../components/ui';
+import { AppText, Icon, Touchable } from '../../components/ui';
 import type { EventOccurrence } from '../../domain/calendar/eventOccurrences';
 import type { HijriDate } from '../../domain/hijri/hijriDate';
 import { toLocalNoon, type IsoDate } from '../../domain/time/isoDate';
@@ -15,16 +15,18 @@ interface DayCellProps {
   hijriDate: HijriDate;
   /** The events that cover this day. */
   occurrences: EventOccurrence[];
+  isNightOfDoubt: boolean;
   isToday: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
-/** A tint marks each day of an event, and a dot its first day. */
+/** A tint marks each day of an event, a dot its first day, and a crescent the night of doubt. */
 export function DayCell({
   date,
   hijriDate,
   occurrences,
+  isNightOfDoubt,
   isToday,
   isSelected,
   onPress,
@@ -34,6 +36,7 @@ export function DayCell({
     formatDayHeading(date),
     formatHijriDate(hijriDate),
     ...(isToday ? [t('calendar.timing.today')] : []),
+    ...(isNightOfDoubt ? [t('calendar.nightOfDoubt.title')] : []),
     ...occurrences.map(({ event }) => event.title),
   ].join(', ');
   return (
@@ -68,6 +71,15 @@ export function DayCell({
       {hasEventStart && (
         <View style={[styles.dot, isSelected && styles.selectedDot]} />
       )}
+      {isNightOfDoubt && (
+        <View style={styles.crescent}>
+          <Icon
+            name="moon-waning-crescent"
+            size={11}
+            color={isSelected ? colors.goldOnDark : colors.goldText}
+          />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -98,5 +110,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },
+  crescent: { position: 'absolute', top: 1, right: 0 },
   selectedDot: { backgroundColor: colors.goldOnDark },
 });

@@ -22,7 +22,7 @@ import { t } from '../../i18n';
 import { formatDayHeading } from '../../i18n/formatDay';
 import { colors, heroGradients, spacing } from '../../theme';
 import {
-  formatExpectedDates,
+  formatGregorianDates,
   formatHijriDates,
   formatTiming,
 } from './formatOccurrence';
@@ -63,13 +63,17 @@ export function EventDetail({
           align="center"
           style={styles.dates}
         >
-          {formatExpectedDates(occurrence)}
+          {formatGregorianDates(occurrence)}
         </AppText>
         <Badge tone="gold" label={formatTiming(occurrence, today)} />
       </HeroCard>
       <Notice
         icon="weather-night"
-        message={`${t('calendar.forecast')} ${t('calendar.event.eveNote')}`}
+        message={
+          occurrence.isStartConfirmed
+            ? t('calendar.event.eveNote')
+            : `${t('calendar.forecast')} ${t('calendar.event.eveNote')}`
+        }
       />
       <MarkdownText text={event.description} />
       <SectionHeader title={t('calendar.event.nextYears')} />

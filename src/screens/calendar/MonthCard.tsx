@@ -11,6 +11,7 @@ import {
   getMonthEnd,
   listMonthWeeks,
 } from '../../domain/calendar/monthGrid';
+import { findSoughtMonth } from '../../domain/hijri/announcedMonths';
 import { toHijriDate, type HijriCalendar } from '../../domain/hijri/hijriDate';
 import type { IsoDate } from '../../domain/time/isoDate';
 import { t } from '../../i18n';
@@ -102,6 +103,7 @@ export function MonthCard({
                   date={date}
                   hijriDate={toHijriDate(date, calendar)}
                   occurrences={filterOccurrencesOn(occurrences, date)}
+                  isNightOfDoubt={findSoughtMonth(date, calendar) !== null}
                   isToday={date === today}
                   isSelected={date === selectedDate}
                   onPress={() => onSelectDate(date)}

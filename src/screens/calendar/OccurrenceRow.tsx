@@ -6,6 +6,7 @@ import type { EventOccurrence } from '../../domain/calendar/eventOccurrences';
 import type { IsoDate } from '../../domain/time/isoDate';
 import { formatDay, formatHijriMonth } from '../../i18n/formatDay';
 import { colors, radii, spacing } from '../../theme';
+import { DateStatusBadge } from './DateStatusBadge';
 import { formatTiming } from './formatOccurrence';
 
 interface OccurrenceRowProps {
@@ -18,7 +19,7 @@ export function OccurrenceRow({
   today,
 }: OccurrenceRowProps): ReactElement {
   const navigation = useNavigation();
-  const { event, hijriYear, startDate } = occurrence;
+  const { event, hijriYear, hijriDay, startDate } = occurrence;
   return (
     <ListRow
       leading={
@@ -42,7 +43,12 @@ export function OccurrenceRow({
         </View>
       }
       title={event.title}
-      subtitle={`${event.hijriDay} ${formatHijriMonth(event.hijriMonth)} · ${formatTiming(occurrence, today)}`}
+      subtitle={`${hijriDay} ${formatHijriMonth(event.hijriMonth)} · ${formatTiming(occurrence, today)}`}
+      accessory={
+        occurrence.isStartConfirmed ? (
+          <DateStatusBadge isConfirmed />
+        ) : undefined
+      }
       onPress={() =>
         navigation.navigate('CalendarEvent', { id: event.id, hijriYear })
       }

@@ -5,10 +5,23 @@ import {
   listUpcomingOccurrences,
   type CalendarEvent,
 } from '../../domain/calendar/eventOccurrences';
-import { toHijriDate, type HijriCalendar } from '../../domain/hijri/hijriDate';
+import { findSoughtMonth } from '../../domain/hijri/announcedMonths';
+import {
+  isMonthConfirmed,
+  toGregorianDate,
+  toHijriDate,
+  type HijriCalendar,
+  type HijriMonth,
+} from '../../domain/hijri/hijriDate';
 import type { IsoDate } from '../../domain/time/isoDate';
 import { t } from '../../i18n';
-import { formatDayHeading, formatHijriDate } from '../../i18n/formatDay';
+import {
+  formatDay,
+  formatDayHeading,
+  formatHijriDate,
+  formatHijriMonth,
+} from '../../i18n/formatDay';
+import { DateStatusBadge } from './DateStatusBadge';
 import { OccurrenceRow } from './OccurrenceRow';
 
 interface SelectedDayProps {
@@ -17,6 +30,20 @@ interface SelectedDayProps {
   /** Undefined while the events are unknown. */
   events: CalendarEvent[] | undefined;
   calendar: HijriCalendar;
+}
+
+function describeSoughtMonth(
+  month: HijriMonth,
+  calendar: HijriCalendar,
+): string {
+  const name = formatHijriMonth(month.month);
+  const startDate = toGregorianDate({ ...month, day: 1 }, calendar);
+  return isMonthConfirmed(month, calendar)
+    ? t('calendar.nightOfDoubt.announced', {
+        month: name,
+        date: formatDay(startDate, 'EEEE do MMMM'),
+      })
+    : t('calendar.nightOfDoubt.pending', { month: name });
 }
 
 export function SelectedDay({
@@ -29,19 +56,33 @@ export function SelectedDay({
     listUpcomingOccurrences(events ?? [], date, calendar),
     date,
   );
+  const hijriDate = toHijriDate(date, calendar);
+  const soughtMonth = findSoughtMonth(date, calendar);
   return (
     <>
       <SectionHeader title={formatDayHeading(date, 'EEEE do MMMM')} />
       <ListGroup>
         <ListRow
           icon="moon-waning-crescent"
-          title={formatHijriDate(toHijriDate(date, calendar))}
+          title={formatHijriDate(hijriDate)}
+          accessory={
+            <DateStatusBadge
+              isConfirmed={isMonthConfirmed(hijriDate, calendar)}
+            />
+          }
           subtitle={
-            events && occurrences.length === 0
+            events && occurrences.length === 0 && !soughtMonth
               ? t('calendar.noEventOnDay')
               : undefined
           }
         />
+        {soughtMonth && (
+          <ListRow
+            icon="telescope"
+            title={t('calendar.nightOfDoubt.title')}
+            subtitle={describeSoughtMonth(soughtMonth, calendar)}
+          />
+        )}
         {occurrences.map((occurrence) => (
           <OccurrenceRow
             key={occurrence.event.id}

@@ -26,27 +26,34 @@ export function formatTiming(
   );
 }
 
-/** "Prévu le mercredi 10 mars 2027" or "Prévu du lundi 8 février au mardi 9 mars 2027". */
-export function formatExpectedDates({
+/** "Prévu le mercredi 10 mars 2027" or "Confirmé : du lundi 8 février au mardi 9 mars 2027". */
+export function formatGregorianDates({
   startDate,
   endDate,
+  isStartConfirmed,
+  isEndConfirmed,
 }: EventOccurrence): string {
+  const start = formatDay(startDate, 'EEEE do MMMM');
   const end = formatDay(endDate, 'EEEE do MMMM yyyy');
-  return startDate === endDate
-    ? t('calendar.event.expectedOn', { date: end })
-    : t('calendar.event.expectedBetween', {
-        start: formatDay(startDate, 'EEEE do MMMM'),
-        end,
-      });
+  if (startDate === endDate) {
+    return isStartConfirmed
+      ? t('calendar.event.confirmedOn', { date: end })
+      : t('calendar.event.expectedOn', { date: end });
+  }
+  if (!isStartConfirmed)
+    return t('calendar.event.expectedBetween', { start, end });
+  return isEndConfirmed
+    ? t('calendar.event.confirmedBetween', { start, end })
+    : t('calendar.event.confirmedStart', { start, end });
 }
 
 /** "1 Chawwal 1448" or "Du 21 au 30 Ramadan 1448". */
 export function formatHijriDates(
-  { event, startDate, endDate }: EventOccurrence,
+  { hijriDay, startDate, endDate }: EventOccurrence,
   calendar: HijriCalendar,
 ): string {
   const end = formatHijriDate(toHijriDate(endDate, calendar));
   return startDate === endDate
     ? end
-    : t('calendar.event.hijriRange', { startDay: event.hijriDay, end });
+    : t('calendar.event.hijriRange', { startDay: hijriDay, end });
 }

@@ -18,7 +18,7 @@ import { formatPlaceLabel } from '../../i18n/formatPrayer';
 import type { ScreenProps } from '../../navigation/types';
 import { CorrectionSettings } from './CorrectionSettings';
 import { MethodSettings } from './MethodSettings';
-import { ReminderSettings } from './ReminderSettings';
+import { ReminderSettings } from './reminders/ReminderSettings';
 
 const ASR_SCHOOLS = ['standard', 'hanafi'] as const;
 

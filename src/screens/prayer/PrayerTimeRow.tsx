@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, ArabicText, Icon, Touchable } from '../../components/ui';
+import { AppText, ArabicText, Icon } from '../../components/ui';
 import type { PrayerName } from '../../domain/prayer/prayer';
 import {
   isAfterMidnight,
@@ -8,9 +8,9 @@ import {
 } from '../../domain/prayer/prayerSchedule';
 import { t } from '../../i18n';
 import { getPrayerTimeTexts } from '../../i18n/formatPrayer';
-import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 import { PRAYER_ICONS } from './prayerIcons';
-import { useReminderToggle } from './useReminderToggle';
+import { ReminderBell } from './reminders/ReminderBell';
 
 const POSITION_COLORS = {
   past: 'textSecondary',
@@ -33,7 +33,6 @@ export function PrayerTimeRow({
   timeZone,
   position,
 }: PrayerTimeRowProps): ReactElement {
-  const reminder = useReminderToggle(prayer);
   const name = t(`prayer.names.${prayer}`);
   const prayerTime = day.times[prayer];
   const { text, description } = getPrayerTimeTexts(prayerTime, timeZone);
@@ -81,18 +80,7 @@ export function PrayerTimeRow({
           {text}
         </AppText>
       </View>
-      <Touchable
-        role="switch"
-        aria-label={t('prayer.settings.reminderSwitch', { name })}
-        aria-checked={reminder.isOn}
-        onPress={() => reminder.onChange(!reminder.isOn)}
-        style={styles.bell}
-      >
-        <Icon
-          name={reminder.isOn ? 'bell-ring' : 'bell-off-outline'}
-          color={reminder.isOn ? colors.primary : colors.borderStrong}
-        />
-      </Touchable>
+      <ReminderBell prayer={prayer} />
     </View>
   );
 }
@@ -115,10 +103,4 @@ const styles = StyleSheet.create({
   },
   names: { flex: 1, paddingLeft: spacing.xs, paddingVertical: spacing.xs },
   time: { minWidth: 54 },
-  bell: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

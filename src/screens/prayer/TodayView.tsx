@@ -9,7 +9,7 @@ import type { PrayerStatus } from '../../domain/prayer/prayerSchedule';
 import { usePrayerStatus } from '../../hooks/usePrayerTimes';
 import { PrayerNotes } from './PrayerNotes';
 import { PrayerTimeRow, type RowPosition } from './PrayerTimeRow';
-import { ReminderNotices } from './ReminderNotices';
+import { ReminderNotices } from './reminders/ReminderNotices';
 
 function getRowPosition(
   prayer: PrayerName,

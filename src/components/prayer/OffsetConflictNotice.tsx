@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { findOffsetConflict } from '../../domain/hijri/announcedMonths';
+import { useHijriCalendar } from '../../hooks/useHijriCalendar';
+import { useToday } from '../../hooks/usePrayerTimes';
+import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
+import { formatDay, formatHijriMonth } from '../../i18n/formatDay';
+import { Notice } from '../ui';
+
+const DAY_PATTERN = 'EEEE do MMMM';
+
+/** Tells a user whose own offset contradicts the announced month. */
+export function OffsetConflictNotice(): ReactElement | null {
+  const { prayerSettingsStore } = useServices();
+  const conflict = findOffsetConflict(useToday(), useHijriCalendar());
+  if (!conflict) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="moon-waning-crescent"
+      message={t('calendar.offset.conflict', {
+        month: formatHijriMonth(conflict.announcement.month),
+        announcedDate: formatDay(conflict.announcement.startDate, DAY_PATTERN),
+        ownDate: formatDay(conflict.ownStartDate, DAY_PATTERN),
+      })}
+      action={{
+        label: t('calendar.offset.followAnnouncement'),
+        onPress: () => prayerSettingsStore.setState({ hijriOffsetDays: null }),
+      }}
+    />
+  );
+}
