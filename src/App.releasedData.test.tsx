@@ -48,7 +48,7 @@ describe('a phone that version 1.0.0 wrote, offline', () => {
     ['the corrected Fajr', 'prayer-times', '07:16'],
     ['the corrected Maghrib', 'prayer-times', '17:19'],
     ['the session', 'account', 'membre@oulfa.test'],
-    ['a synced bookmark', 'bookmarks', 'Tout commence par l’intention'],
+    ['a synced bookmark', 'bookmarks', 'La patience au quotidien'],
     ['an unsynced bookmark', 'bookmarks', /verset 4|112:4/i],
     ['the progress', `lessons/${SERIES_ID}`, '1 sur 3 terminé'],
     ['the quiz history', 'quiz', /7\/10/],

@@ -41,6 +41,11 @@ export function createErrorReply(
   return new FakeReply(status, { code, message });
 }
 
+/** The ETag of a response, which `GET /manifest` lists while the response is current. */
+export function getFakeVersion(route: string, body: unknown): string {
+  return `${route} ${JSON.stringify(body)}`;
+}
+
 export function createNetworkError(): AxiosError {
   return new AxiosError('Network Error', AxiosError.ERR_NETWORK);
 }
@@ -68,7 +73,8 @@ export function createFakeServer(
       typeof handler === 'function' ? await handler(request) : handler;
     const { status, body } =
       result instanceof FakeReply ? result : new FakeReply(200, result);
-    return { status, statusText: '', headers: {}, config, data: body };
+    const headers = { etag: getFakeVersion(route, body) };
+    return { status, statusText: '', headers, config, data: body };
   };
   return { adapter, requests, handlers };
 }

@@ -40,6 +40,8 @@ export function createTestServices(options: TestOptions = {}): TestServices {
   const adapters = { ...createMemoryAdapters(device), ...options.adapters };
   const server = createFakeServer(device, {
     'POST /devices': { deviceToken: 'device-token' },
+    // It lists no version, so a revalidation fetches every stored query.
+    'GET /manifest': { versions: [] },
     ...options.handlers,
   });
   const services = createServices(adapters, {

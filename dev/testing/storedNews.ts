@@ -3,7 +3,7 @@ const QUERY_HASH = JSON.stringify(QUERY_KEY);
 
 export const NEWS_STORAGE_KEY = `query-${QUERY_HASH}`;
 
-/** The stored entry of the latest news. `overrides` replaces fields of its envelope. */
+/** The stored entry of the latest news, as 1.0.0 wrote it. `overrides` replaces fields of its envelope. */
 export function serializeNewsQuery(data: unknown, overrides = {}): string {
   return JSON.stringify({
     buster: '1',

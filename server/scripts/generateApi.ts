@@ -18,11 +18,16 @@ async function writeOutput(relativePath: string, text: string): Promise<void> {
   await writeFile(filePath, text);
 }
 
-const document = JSON.stringify(
-  createOpenApiDocument(collectRoutes()),
-  null,
-  2,
-);
+/** The values of each named enum, against which the app checks what a newer server sends. */
+function renderEnumValues(schemas: Record<string, object> = {}): string {
+  const lines = Object.entries(schemas).flatMap(([name, schema]) =>
+    'enum' in schema ? [`    ${name}: ${JSON.stringify(schema.enum)},`] : [],
+  );
+  return `export const ENUM_VALUES = {\n${lines.join('\n')}\n} as const;\n`;
+}
+
+const openApi = createOpenApiDocument(collectRoutes());
+const document = JSON.stringify(openApi, null, 2);
 const types =
   COMMENT_HEADER +
   astToString(await generateTypes(document, { defaultNonNullable: false }));
@@ -35,7 +40,10 @@ await writeOutput(
   `// Generated from server/src/sharedRules.ts.\n${rules.join('')}`,
 );
 await writeOutput('openapi.json', `${document}\n`);
-await writeOutput('../src/domain/api/schema.generated.ts', types);
+await writeOutput(
+  '../src/domain/api/schema.generated.ts',
+  types + renderEnumValues(openApi.components?.schemas),
+);
 await writeOutput('admin/src/api/schema.generated.ts', types);
 await writeOutput(
   '../src/domain/content/contentIds.generated.ts',

@@ -1,7 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { QueryState } from '../hooks/QueryState';
 import { t } from '../i18n';
-import { getErrorMessage, OfflineError } from '../services/api/ApiError';
+import {
+  getErrorMessage,
+  isWithdrawnError,
+  OfflineError,
+} from '../services/api/ApiError';
 import { EmptyState, ListSkeleton } from './ui';
 
 interface QueryPlaceholderProps {
@@ -10,13 +14,23 @@ interface QueryPlaceholderProps {
   isCompact?: boolean;
 }
 
-/** What a query shows while it has no data: a skeleton, or the cause of the failure with a retry. */
+/** What a query shows while it has no data: a skeleton, the notice that it was withdrawn, or the failure with a retry. */
 export function QueryPlaceholder({
   query: { error, refetch },
   skeleton = <ListSkeleton />,
   isCompact,
 }: QueryPlaceholderProps): ReactElement {
   if (!error) return skeleton;
+  if (isWithdrawnError(error)) {
+    return (
+      <EmptyState
+        isCompact={isCompact}
+        icon="archive-outline"
+        title={t('common.content.removed.title')}
+        message={t('common.content.removed.message')}
+      />
+    );
+  }
   const isOffline = error instanceof OfflineError;
   return (
     <EmptyState

@@ -6,7 +6,6 @@ import {
 import { useMemo } from 'react';
 import type { SavedPosition } from '../domain/player/playbackRules';
 import {
-  createBulkSeriesQuery,
   createSeriesListQuery,
   createSeriesQuery,
   type Lesson,
@@ -40,7 +39,7 @@ export function useAllSeriesDetails(): LessonSeriesDetail[] {
   const { api } = useServices();
   const { data = [] } = useSeriesList();
   return useQueries({
-    queries: data.map(({ id }) => createBulkSeriesQuery(api, id)),
+    queries: data.map(({ id }) => createSeriesQuery(api, id)),
     combine: collectSeries,
   });
 }

@@ -40,9 +40,11 @@ export function useMyQuestions(
   userId: string,
 ): QueryState<MyQuestion[]> & { isFetching: boolean } {
   const { api, questions } = useServices();
-  const { data, error, dataUpdatedAt, isFetching, refetch } = useQuery(
-    createMyQuestionsQuery(api, userId),
-  );
+  const { data, error, dataUpdatedAt, isFetching, refetch } = useQuery({
+    ...createMyQuestionsQuery(api, userId),
+    // No push message announces an assignment.
+    refetchOnMount: 'always',
+  });
   const unsent = useOutboxEntries(questions.queue)
     .filter((entry) => !data?.some(({ id }) => id === entry.id))
     .map(toMyQuestion);

@@ -5,7 +5,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { mergePages } from '../domain/news/mergePages';
-import type { NewsCategory } from '../domain/news/pushTopics';
+import type { NewsCategory } from '../domain/news/newsCategories';
 import { hasStatus } from '../services/api/ApiError';
 import {
   createLatestNewsQuery,

@@ -15,7 +15,12 @@ import {
 import { hasStatus, isRetryableError } from './api/ApiError';
 import { createApiClient, type ApiClient } from './api/createApiClient';
 import { createLifecycle, type Lifecycle } from './createLifecycle';
+import {
+  createContentSync,
+  type ContentSync,
+} from './queries/createContentSync';
 import { createQueryClient } from './queries/createQueryClient';
+import { createQueryStorage } from './queries/createQueryStorage';
 
 export interface CoreConfig {
   apiUrl: string;
@@ -28,6 +33,7 @@ export interface CoreServices {
   adapters: PlatformAdapters;
   api: ApiClient;
   queryClient: QueryClient;
+  content: ContentSync;
   lifecycle: Lifecycle;
   storeContext: StoreContext;
   connectionStore: ConnectionStore;
@@ -66,10 +72,15 @@ export function createCoreServices(
     },
   };
 
+  const api = createApiClient(config.apiUrl, config.httpAdapter);
+  const storage = createQueryStorage(adapters.storage, reportError);
+  const queryClient = createQueryClient(storage, reportError);
+
   return {
     adapters,
-    api: createApiClient(config.apiUrl, config.httpAdapter),
-    queryClient: createQueryClient(storeContext),
+    api,
+    queryClient,
+    content: createContentSync({ api, queryClient, storage, reportError }),
     lifecycle: createLifecycle({
       adapters,
       connectionStore,

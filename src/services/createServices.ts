@@ -47,10 +47,9 @@ export function createServices(
   { createPushGateway = createSocketPushGateway, ...config }: ServicesConfig,
 ) {
   const core = createCoreServices(adapters, config);
-  setUpContentRefresh(core);
-
   const device = createDeviceService(core, () => pushGateway.register());
   const pushGateway: PushGateway = createPushGateway(core, device);
+  setUpContentRefresh(core, device);
 
   const session = createSessionService(core);
   setUpDeviceLink(core, session, device);

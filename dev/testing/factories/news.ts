@@ -2,6 +2,7 @@ import type { NewsItem } from '../../../src/services/queries/newsQueries';
 import type { FakeRequest } from '../../memory/createFakeServer';
 
 const PAGE_SIZE = 20;
+const LATEST_ITEM_COUNT = 50;
 
 export function createNewsItem(overrides: Partial<NewsItem> = {}): NewsItem {
   return {
@@ -31,7 +32,10 @@ export function createNewsItems(count: number): NewsItem[] {
 export function createNewsHandler(
   allItems: NewsItem[],
 ): (request: FakeRequest) => object {
-  return ({ query: { category, before, page = 1 } }) => {
+  return ({ query: { category, before, page = 1, scope } }) => {
+    if (scope === 'latest') {
+      return { items: allItems.slice(0, LATEST_ITEM_COUNT), nextPage: null };
+    }
     const items = allItems.filter(
       (item) => !category || item.category === category,
     );

@@ -13,6 +13,7 @@ import { healthFeature } from './health/feature.js';
 import { invocationsFeature } from './invocations/feature.js';
 import { jobQueueFeature } from './jobQueue/feature.js';
 import { lessonsFeature } from './lessons/feature.js';
+import { createManifestFeature } from './manifest/feature.js';
 import { mediaFeature } from './media/feature.js';
 import { createMediaCleanupJob } from './media/unusedMedia.js';
 import { newsFeature } from './news/feature.js';
@@ -50,6 +51,7 @@ export const features: Feature[] = [
   questionsFeature,
   partnersFeature,
   partnerRequestsFeature,
+  createManifestFeature(collectRoutes),
   healthFeature,
   devicesFeature,
   pushFeature,

@@ -35,6 +35,7 @@ const ROUTES_BY_ROLE = {
     'GET /lessons',
     'GET /lessons/{id}',
     'GET /media/{id}/{fileName}',
+    'GET /manifest',
     'GET /news',
     'GET /news/{id}',
     'GET /packs/{id}',

@@ -51,7 +51,7 @@ interface ListOptions<Key> {
   searchColumns: PgColumn[];
   /** Restricts the rows that the caller may list. */
   where?: SQL;
-  /** The columns to read, for a table with large columns that the reply omits. Defaults to all. */
+  /** The columns to read, for a table with large columns that the response omits. Defaults to all. */
   keys?: Key[];
 }
 

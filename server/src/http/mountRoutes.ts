@@ -9,9 +9,14 @@ import express, {
 import type { Context } from '../context.js';
 import type { NotificationListener } from '../db/notifications.js';
 import { authorizeCaller } from './caller.js';
-import { createNotFoundError } from './errors.js';
-import { sendCachedResponse, type ResponseCache } from './responseCache.js';
+import {
+  computeEtag,
+  getResponseKey,
+  sendCachedResponse,
+  type ResponseCache,
+} from './responseCache.js';
 import type { Route } from './route.js';
+import { parseRouteInput, runHandler } from './routeInput.js';
 import { createUploadParser, deleteUploadedFile } from './uploads.js';
 import { parseInput } from './validation.js';
 
@@ -25,17 +30,10 @@ export interface HttpDependencies {
   cache: ResponseCache;
 }
 
-/** A parameter without a value, as in `?category=`, counts as absent. */
-function readQuery(request: Request): object {
-  return Object.fromEntries(
-    Object.entries(request.query).filter(([, value]) => value !== ''),
-  );
-}
-
 /** Returns a function that authorizes, parses, runs the handler and filters its result. */
 function createRouteRunner(
   route: Route,
-  context: Context,
+  { context, cache }: HttpDependencies,
 ): (request: Request, response: Response) => Promise<unknown> {
   const createParser = route.isFormBody ? express.urlencoded : express.json;
   const parseBody = route.upload
@@ -47,25 +45,21 @@ function createRouteRunner(
   return async (request, response) => {
     // Authorization comes first, so that a refused body is never stored.
     const caller = await authorizeCaller(context.db, request, route.role);
-    const params = route.params?.safeParse(request.params);
-    if (params?.error) throw createNotFoundError();
-    const query = route.query
-      ? parseInput(route.query, readQuery(request))
-      : {};
+    const { params, query } = parseRouteInput(route, request);
     if (route.body ?? route.upload) await parseBody(request, response);
 
     try {
-      const result = await route.handle({
+      return await runHandler(route, {
         ...context,
+        cache,
         caller,
-        params: params?.data ?? {},
+        params,
         query,
         body: route.body && parseInput(route.body, request.body ?? {}),
         file: request.file,
         request,
         response,
       });
-      return route.response?.parse(result);
     } finally {
       await deleteUploadedFile(request);
     }
@@ -74,10 +68,15 @@ function createRouteRunner(
 
 function createHandlers(
   route: Route,
-  { context, listener, cache }: HttpDependencies,
+  dependencies: HttpDependencies,
 ): RequestHandler[] {
-  const runRoute = createRouteRunner(route, context);
+  const { listener, cache } = dependencies;
   const { cacheTopics } = route;
+  const runRoute = createRouteRunner(route, dependencies);
+
+  function getKey(request: Request): string {
+    return getResponseKey(route.path, parseRouteInput(route, request));
+  }
 
   if (cacheTopics) {
     if (route.method !== 'get' || route.role !== 'visitor') {
@@ -85,7 +84,7 @@ function createHandlers(
     }
     return [
       async (request, response) => {
-        const entry = await cache.get(request.url, cacheTopics, () =>
+        const entry = await cache.get(getKey(request), cacheTopics, () =>
           runRoute(request, response),
         );
         sendCachedResponse(request, response, entry);
@@ -102,6 +101,12 @@ function createHandlers(
       // Applies the write's cache invalidations before the client can read again.
       if (route.method !== 'get') await listener.flush();
       response.set('Cache-Control', 'no-store');
+      if (route.isStored) {
+        response.set(
+          'ETag',
+          computeEtag(getKey(request), JSON.stringify(result)),
+        );
+      }
       if (route.response) response.status(route.status ?? 200).json(result);
       else response.status(204).end();
     },

@@ -40,7 +40,9 @@ function describeSecurity({ role }: Route): RouteConfig['security'] {
   return role === 'device' ? [{ deviceToken: [] }] : [{ sessionToken: [] }];
 }
 
-export function createOpenApiDocument(routes: Route[]): object {
+export function createOpenApiDocument(
+  routes: Route[],
+): ReturnType<OpenApiGeneratorV31['generateDocument']> {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'sessionToken', {
     type: 'http',

@@ -21,9 +21,9 @@ export interface CachedResponse {
 }
 
 export interface ResponseCache {
-  /** Returns the entry of `url`. Concurrent misses share one call of `load`. */
+  /** Returns the entry of `responseKey`. Concurrent misses share one call of `load`. */
   get(
-    url: string,
+    responseKey: string,
     topics: string[],
     load: () => Promise<unknown>,
   ): Promise<CachedResponse>;
@@ -40,12 +40,32 @@ export async function invalidateCache(
   }
 }
 
-async function serializeResponse(value: unknown): Promise<CachedResponse> {
+/** Identifies a response by its route and parsed input, so that an undeclared parameter changes nothing. */
+export function getResponseKey(
+  routePath: string,
+  { params, query }: { params: object; query: object },
+): string {
+  return JSON.stringify([routePath, params, query]);
+}
+
+/** Depends on the content alone, so it stays valid across processes, upgrades and database restores. */
+export function computeEtag(
+  responseKey: string,
+  body: string | Buffer,
+): string {
+  const hash = createHash('sha1').update(responseKey).update(body);
+  return `W/"${hash.digest('base64url')}"`;
+}
+
+async function serializeResponse(
+  responseKey: string,
+  value: unknown,
+): Promise<CachedResponse> {
   const body = Buffer.from(JSON.stringify(value));
   return {
     body,
     gzipBody: await compressWithGzip(body),
-    etag: `W/"${createHash('sha1').update(body).digest('base64url')}"`,
+    etag: computeEtag(responseKey, body),
   };
 }
 
@@ -77,15 +97,18 @@ export function createResponseCache(
 
   return {
     clear,
-    async get(url, topics, load) {
-      if (!listener.isConnected()) return serializeResponse(await load());
+    async get(responseKey, topics, load) {
+      if (!listener.isConnected())
+        return serializeResponse(responseKey, await load());
 
       const generations = topics.map((topic) => topicGenerations.get(topic));
-      const key = `${cacheGeneration} ${generations.join()} ${url}`;
+      const key = `${cacheGeneration} ${generations.join()} ${responseKey}`;
       const existing = entries.get(key) ?? pendingLoads.get(key);
       if (existing) return existing;
 
-      const pendingLoad = load().then(serializeResponse);
+      const pendingLoad = load().then((value) =>
+        serializeResponse(responseKey, value),
+      );
       pendingLoads.set(key, pendingLoad);
       try {
         const entry = await pendingLoad;

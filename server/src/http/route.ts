@@ -1,7 +1,9 @@
 import type { Request, Response } from 'express';
 import type { z } from 'zod';
 import type { Context } from '../context.js';
+import type { Database } from '../db/database.js';
 import type { Callers, RouteRole } from './caller.js';
+import type { ResponseCache } from './responseCache.js';
 import type { UploadedFile } from './uploads.js';
 
 /** The context of the process, plus the validated request. */
@@ -12,8 +14,15 @@ export interface RouteInput<Caller, Params, Query, Body> extends Context {
   body: Body;
   /** The `file` part of an upload. It is deleted after the handler unless the handler moves it. */
   file: UploadedFile | undefined;
+  cache: ResponseCache;
   request: Request;
   response: Response;
+}
+
+/** The path and query parameters of a request, before validation. */
+export interface RawInput {
+  params?: object;
+  query?: object;
 }
 
 export interface Route<
@@ -39,14 +48,18 @@ export interface Route<
   maxBodyBytes?: number;
   /** Makes the body multipart, with one `file` part streamed to disk. */
   upload?: { maxBytes: number };
-  /** The JSON reply. Undeclared fields are removed. Without it, the reply is 204. */
+  /** The JSON response. Undeclared fields are removed. Without it, the response is 204. */
   response?: Result;
-  /** Status of the JSON reply. Defaults to 200. */
+  /** Status of the JSON response. Defaults to 200. */
   status?: number;
-  /** Media type of a reply that is not JSON, which the handler writes to `response`. */
+  /** Media type of a response that is not JSON, which the handler writes to `response`. */
   produces?: string;
-  /** Caches the JSON reply of a visitor GET by URL, until one of these topics is invalidated. */
+  /** Caches the JSON response of a visitor GET by its parsed input, until one of these topics is invalidated. */
   cacheTopics?: string[];
+  /** The app stores this GET's response, so `GET /manifest` lists its version. */
+  isStored?: boolean;
+  /** The inputs whose responses the app stores. Defaults to the one without parameters. */
+  listStoredInputs?(db: Database): Promise<RawInput[]>;
   handle(
     input: RouteInput<
       Callers[Role],

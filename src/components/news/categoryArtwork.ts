@@ -1,4 +1,4 @@
-import type { NewsCategory } from '../../domain/news/pushTopics';
+import type { NewsCategory } from '../../domain/news/newsCategories';
 import type { TintName } from '../../theme';
 import type { IconName } from '../ui';
 

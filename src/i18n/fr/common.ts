@@ -28,7 +28,7 @@ export const common = {
       message: 'Ce contenu n’est pas encore publié. Revenez bientôt.',
     },
     removed: {
-      title: 'Contenu introuvable',
+      title: 'Contenu retiré',
       message: 'Ce contenu n’est plus disponible.',
     },
   },

@@ -11,7 +11,6 @@ import { useTravelCountries } from '../../hooks/useInformation';
 import { t } from '../../i18n';
 import { formatDate } from '../../i18n/formatDate';
 import type { ScreenProps } from '../../navigation/types';
-import { getDocumentKey } from './getDocumentKey';
 import { ResetChecklistButton } from './ResetChecklistButton';
 import { TravelFormalities } from './TravelFormalities';
 
@@ -22,7 +21,7 @@ export function TravelCountryScreen({
   const country = query.data?.find(({ code }) => code === params.code);
   const checklist = useChecklist(
     `travel:${params.code}`,
-    country?.documents.map(getDocumentKey) ?? [],
+    country?.documents.map(({ key }) => key) ?? [],
   );
   return (
     <Screen>

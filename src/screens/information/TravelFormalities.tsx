@@ -19,7 +19,6 @@ import { t } from '../../i18n';
 import type { TravelCountry } from '../../services/queries/informationQueries';
 import { colors, spacing } from '../../theme';
 import { CountryCover } from './CountryCover';
-import { getDocumentKey } from './getDocumentKey';
 
 interface TravelFormalitiesProps {
   country: TravelCountry;
@@ -60,19 +59,16 @@ export function TravelFormalities({
         </AppText>
       </View>
       <ListGroup>
-        {documents.map((document) => {
-          const key = getDocumentKey(document);
-          return (
-            <ChoiceRow
-              key={key}
-              role="checkbox"
-              title={document.title}
-              subtitle={document.note ?? undefined}
-              isChecked={checklist.isChecked(key)}
-              onPress={() => checklist.toggleItem(key)}
-            />
-          );
-        })}
+        {documents.map(({ key, title, note }) => (
+          <ChoiceRow
+            key={key}
+            role="checkbox"
+            title={title}
+            subtitle={note ?? undefined}
+            isChecked={checklist.isChecked(key)}
+            onPress={() => checklist.toggleItem(key)}
+          />
+        ))}
       </ListGroup>
 
       {notes !== null && (

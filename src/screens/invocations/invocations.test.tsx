@@ -91,5 +91,5 @@ it('says when a linked occasion no longer exists', async () => {
     handlers: { 'GET /invocations': { items: [createOccasion()] } },
   });
 
-  expect(await screen.findByText('Contenu introuvable')).toBeOnTheScreen();
+  expect(await screen.findByText('Contenu retiré')).toBeOnTheScreen();
 });

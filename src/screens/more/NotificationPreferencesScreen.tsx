@@ -13,7 +13,8 @@ import {
   SwitchRow,
   type IconName,
 } from '../../components/ui';
-import { NEWS_CATEGORIES, type PushTopic } from '../../domain/news/pushTopics';
+import { NEWS_CATEGORIES } from '../../domain/news/newsCategories';
+import type { PushTopic } from '../../domain/push/pushTopic';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';

@@ -16,7 +16,7 @@ import {
 import {
   NEWS_CATEGORIES,
   type NewsCategory,
-} from '../../domain/news/pushTopics';
+} from '../../domain/news/newsCategories';
 import { useNewsFeed } from '../../hooks/useNews';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { t } from '../../i18n';

@@ -25,6 +25,11 @@ export function hasStatus(error: unknown, status: number): error is ApiError {
   return error instanceof ApiError && error.status === status;
 }
 
+/** True when the server no longer publishes the item. */
+export function isWithdrawnError(error: unknown): boolean {
+  return hasStatus(error, 404);
+}
+
 /** True when the same request may succeed later. */
 export function isRetryableError(error: unknown): boolean {
   if (error instanceof ApiError) {

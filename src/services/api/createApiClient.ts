@@ -26,7 +26,17 @@ type RequestFunction<M extends Method> = <P extends PathWith<M>>(
     TransportOptions & { body?: RequestBody<M, P> },
 ) => Promise<ResponseBody<M, P>>;
 
+export interface VersionedResponse<Body> {
+  body: Body;
+  /** The ETag, or null if a proxy removed it. */
+  version: string | null;
+}
+
 export type ApiClient = { [M in Method]: RequestFunction<M> } & {
+  getVersioned<P extends PathWith<'get'>>(
+    path: P,
+    options?: RequestParameters<'get', P>,
+  ): Promise<VersionedResponse<ResponseBody<'get', P>>>;
   /** For interceptors that handle credentials. They see every response, whatever its status. */
   http: AxiosInstance;
   /** Turns a path from the server, such as a media URL, into an absolute URL. */
@@ -69,32 +79,48 @@ export function createApiClient(
     validateStatus: null,
   });
 
+  async function sendRequest(
+    method: Method,
+    pathTemplate: string,
+    { path = {}, query, body, ...transport }: UntypedOptions = {},
+  ): Promise<AxiosResponse<unknown>> {
+    const url = pathTemplate.replace(/{(\w+)}/g, (_, name: string) =>
+      encodeURIComponent(String(path[name])),
+    );
+    const response = await http
+      .request<unknown>({
+        ...transport,
+        method,
+        url,
+        params: query,
+        data: body,
+      })
+      .catch(convertTransportError);
+    return checkResponse(response);
+  }
+
   function createRequestFunction<M extends Method>(
     method: M,
   ): RequestFunction<M> {
-    async function sendRequest(
-      pathTemplate: string,
-      { path = {}, query, body, ...transport }: UntypedOptions = {},
-    ): Promise<unknown> {
-      const url = pathTemplate.replace(/{(\w+)}/g, (_, name: string) =>
-        encodeURIComponent(String(path[name])),
-      );
-      const response = await http
-        .request<unknown>({
-          ...transport,
-          method,
-          url,
-          params: query,
-          data: body,
-        })
-        .catch(convertTransportError);
-      return checkResponse(response).data;
-    }
-    return sendRequest as RequestFunction<M>;
+    const requestBody = async (path: string, options?: UntypedOptions) =>
+      (await sendRequest(method, path, options)).data;
+    return requestBody as RequestFunction<M>;
+  }
+
+  async function getVersioned(
+    path: string,
+    options?: UntypedOptions,
+  ): Promise<VersionedResponse<unknown>> {
+    const { data, headers } = await sendRequest('get', path, options);
+    return {
+      body: data,
+      version: (headers.etag as string | undefined) ?? null,
+    };
   }
 
   return {
     get: createRequestFunction('get'),
+    getVersioned: getVersioned as ApiClient['getVersioned'],
     post: createRequestFunction('post'),
     put: createRequestFunction('put'),
     patch: createRequestFunction('patch'),

@@ -1,21 +1,15 @@
-import { queryOptions } from '@tanstack/react-query';
+import { isKnownValue, toKnownValue } from '../../domain/api/knownValues';
 import { VISITOR_ID } from '../../domain/records/memberRecord';
 import type { OutboxItem } from '../../store/outboxStore';
 import type { Outbox } from '../../sync/outbox/createOutbox';
 import { OfflineError } from '../api/ApiError';
-import { SHAPES } from '../api/shapes.generated';
 import type { CoreServices } from '../createCoreServices';
 import type { DeviceService } from '../createDeviceService';
-import { OFFLINE_KEY } from '../queries/createQueryClient';
-import { updateStoredQuery } from '../queries/storedQueries';
+import { createStoredQuery } from '../queries/createStoredQuery';
 import type { SessionService } from '../session/createSessionService';
 import { removeUserQueries } from '../session/removeUserQueries';
 import { removeUnusedCopies } from './attachmentFiles';
-import {
-  uploadRequest,
-  type PartnerRequest,
-  type RequestDraft,
-} from './uploadRequest';
+import { uploadRequest, type RequestDraft } from './uploadRequest';
 
 interface Dependencies {
   core: CoreServices;
@@ -30,16 +24,15 @@ export function createPartnerRequestService({
   session,
   outbox,
 }: Dependencies) {
-  const { api, adapters, lifecycle, queryClient, reportError } = core;
+  const { api, adapters, content, lifecycle, queryClient, reportError } = core;
 
   /** The requests that the server holds for `ownerId`, a user id or `VISITOR_ID`. */
   function createSentQuery(ownerId: string) {
-    return queryOptions({
-      queryKey: [OFFLINE_KEY, 'partnerRequests', ownerId],
-      meta: { shape: { items: SHAPES.PartnerRequest } },
-      async queryFn() {
+    return createStoredQuery({
+      key: ['partnerRequests', ownerId],
+      async request() {
         await device.register();
-        const { items } = await api.get('/partner-requests');
+        const response = await api.getVersioned('/partner-requests');
         // Without a bearer token the server lists the visitor's requests.
         if (
           session.getOwnerId() !== ownerId ||
@@ -47,8 +40,20 @@ export function createPartnerRequestService({
         ) {
           throw new OfflineError('The listed requests belong to another owner');
         }
-        return items;
+        return response;
       },
+      select: ({ items }) => items,
+      normalize: (requests) =>
+        requests
+          .filter(({ partner }) => isKnownValue('PartnerKind', partner.kind))
+          .map((request) => ({
+            ...request,
+            status: toKnownValue(
+              'PartnerRequestStatus',
+              request.status,
+              'sent',
+            ),
+          })),
     });
   }
 
@@ -60,15 +65,16 @@ export function createPartnerRequestService({
       const signal = session.getSignal();
       await device.register();
       const request = await uploadRequest(core, item, options);
-      await updateStoredQuery<PartnerRequest[]>(
-        core,
-        query,
-        (requests = []) => [
-          request,
-          ...requests.filter(({ id }) => id !== request.id),
-        ],
-        signal,
-      ).catch(reportError);
+      await content
+        .update(
+          query,
+          (requests = []) => [
+            request,
+            ...requests.filter(({ id }) => id !== request.id),
+          ],
+          signal,
+        )
+        .catch(reportError);
       if (!signal.aborted) void queryClient.invalidateQueries({ queryKey });
     },
     async cleanUp({ payload: { attachment } }) {
@@ -95,6 +101,11 @@ export function createPartnerRequestService({
       .catch(reportError);
   }
 
+  content.addQueries(() =>
+    session.getStatus() === 'expired'
+      ? []
+      : [createSentQuery(session.getOwnerId())],
+  );
   lifecycle.addRefreshTask(async (trigger) => {
     if (trigger === 'launch') await removeUnusedAttachments();
   });

@@ -1,4 +1,4 @@
-import type { PushTopic } from '../../domain/news/pushTopics';
+import type { PushTopic } from '../../domain/push/pushTopic';
 import type { CoreServices } from '../createCoreServices';
 import { refreshNews } from '../queries/newsQueries';
 import type { PushGateway, PushMessage } from './PushGateway';

@@ -1,8 +1,6 @@
-import { queryOptions } from '@tanstack/react-query';
 import type { Schemas } from '../../domain/api/schemas';
 import type { ApiClient } from '../api/createApiClient';
-import { SHAPES } from '../api/shapes.generated';
-import { OFFLINE_KEY } from './createQueryClient';
+import { createStoredQuery } from './createStoredQuery';
 
 export type ArabicContent = Schemas['ArabicContent'];
 export type ArabicLetter = Schemas['ArabicLetter'];
@@ -10,9 +8,9 @@ export type VocabularyList = Schemas['VocabularyList'];
 export type VocabularyWord = Schemas['VocabularyWord'];
 
 export function createArabicQuery(api: ApiClient) {
-  return queryOptions({
-    queryKey: [OFFLINE_KEY, 'arabic'],
-    meta: { shape: SHAPES.ArabicContent },
-    queryFn: () => api.get('/arabic'),
+  return createStoredQuery({
+    key: ['arabic'],
+    request: () => api.getVersioned('/arabic'),
+    select: (body) => body,
   });
 }

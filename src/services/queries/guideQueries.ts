@@ -1,8 +1,8 @@
-import { queryOptions } from '@tanstack/react-query';
+import { isKnownValue } from '../../domain/api/knownValues';
 import type { Schemas } from '../../domain/api/schemas';
 import type { ApiClient } from '../api/createApiClient';
-import { SHAPES } from '../api/shapes.generated';
-import { OFFLINE_KEY } from './createQueryClient';
+import { addRenditionFields } from './addRenditionFields';
+import { createStoredQuery } from './createStoredQuery';
 
 export type GuideItem = Schemas['GuideItem'];
 export type GuideTopic = Schemas['GuideTopic'];
@@ -14,9 +14,22 @@ export type GuideQuotation = Schemas['GuideQuotation'];
 
 /** Every item in full, so that search and the details work offline. */
 export function createGuideQuery(api: ApiClient) {
-  return queryOptions({
-    queryKey: [OFFLINE_KEY, 'guide'],
-    meta: { shape: { items: SHAPES.GuideItem } },
-    queryFn: async () => (await api.get('/guide')).items,
+  return createStoredQuery({
+    key: ['guide'],
+    request: () => api.getVersioned('/guide'),
+    select: ({ items }) => items,
+    migrations: [
+      (items: GuideItem[]) =>
+        items.map((item) =>
+          item.type === 'audio' || item.type === 'video'
+            ? addRenditionFields(item)
+            : item,
+        ),
+    ],
+    normalize: (items) =>
+      items.filter(
+        ({ type, topic }) =>
+          isKnownValue('GuideType', type) && isKnownValue('GuideTopic', topic),
+      ),
   });
 }

@@ -1,16 +1,21 @@
-import { queryOptions } from '@tanstack/react-query';
+import { toKnownValue } from '../../domain/api/knownValues';
 import type { Schemas } from '../../domain/api/schemas';
 import type { ApiClient } from '../api/createApiClient';
-import { SHAPES } from '../api/shapes.generated';
-import { OFFLINE_KEY } from './createQueryClient';
+import { createStoredQuery } from './createStoredQuery';
 
 export type Occasion = Schemas['Occasion'];
 export type Invocation = Schemas['Invocation'];
 
 export function createOccasionsQuery(api: ApiClient) {
-  return queryOptions({
-    queryKey: [OFFLINE_KEY, 'invocations'],
-    meta: { shape: { items: SHAPES.Occasion } },
-    queryFn: async () => (await api.get('/invocations')).items,
+  return createStoredQuery({
+    key: ['invocations'],
+    request: () => api.getVersioned('/invocations'),
+    select: ({ items }) => items,
+    normalize: (occasions) =>
+      occasions.map((occasion) => ({
+        ...occasion,
+        group: toKnownValue('OccasionGroup', occasion.group, 'life'),
+        icon: toKnownValue('TopicIcon', occasion.icon, 'hand-heart-outline'),
+      })),
   });
 }

@@ -1,42 +1,66 @@
-import { queryOptions, type QueryClient } from '@tanstack/react-query';
-import { HOUR_MS } from '../../domain/time/isoDate';
+import { isKnownValue, toKnownValue } from '../../domain/api/knownValues';
 import type { Schemas } from '../../domain/api/schemas';
 import type { ApiClient } from '../api/createApiClient';
-import { SHAPES } from '../api/shapes.generated';
-import { OFFLINE_KEY } from './createQueryClient';
+import type { CoreServices } from '../createCoreServices';
+import { addRenditionFields } from './addRenditionFields';
+import {
+  createStoredQuery,
+  type StoredQueryOptions,
+} from './createStoredQuery';
 
 export type LessonSeries = Schemas['LessonSeries'];
 export type LessonSeriesDetail = Schemas['LessonSeriesDetail'];
 export type Lesson = Schemas['Lesson'];
 
+function normalizeSeries<Series extends LessonSeries>(series: Series): Series {
+  return {
+    ...series,
+    tint: toKnownValue('Tint', series.tint, 'green'),
+    teacherRole: toKnownValue('TeacherRole', series.teacherRole, 'student'),
+  };
+}
+
 export function createSeriesListQuery(api: ApiClient) {
-  return queryOptions({
-    queryKey: [OFFLINE_KEY, 'lessons'],
-    meta: { shape: { items: SHAPES.LessonSeries } },
-    queryFn: async () => (await api.get('/lessons')).items,
+  return createStoredQuery({
+    key: ['lessons'],
+    request: () => api.getVersioned('/lessons'),
+    select: ({ items }) => items,
+    normalize: (seriesList) => seriesList.map(normalizeSeries),
   });
 }
 
 export function createSeriesQuery(api: ApiClient, id: string) {
-  return queryOptions({
-    queryKey: [OFFLINE_KEY, 'lessons', id],
-    meta: { shape: SHAPES.LessonSeriesDetail },
-    queryFn: () => api.get('/lessons/{id}', { path: { id } }),
+  return createStoredQuery({
+    key: ['lessons', id],
+    request: () => api.getVersioned('/lessons/{id}', { path: { id } }),
+    select: (body) => body,
+    migrations: [
+      (series: LessonSeriesDetail) => ({
+        ...series,
+        episodes: series.episodes.map(addRenditionFields),
+      }),
+    ],
+    normalize: (series) => ({
+      ...normalizeSeries(series),
+      episodes: series.episodes.filter(({ mediaType }) =>
+        isKnownValue('MediaType', mediaType),
+      ),
+    }),
   });
 }
 
-/** For reading every series at once, which must not cost one request per series each minute. */
-export function createBulkSeriesQuery(api: ApiClient, id: string) {
-  return { ...createSeriesQuery(api, id), staleTime: 6 * HOUR_MS };
-}
-
-export async function prefetchLessons(
-  queryClient: QueryClient,
-  api: ApiClient,
-): Promise<void> {
-  const listQuery = createSeriesListQuery(api);
-  await queryClient.prefetchQuery(listQuery);
-  for (const { id } of queryClient.getQueryData(listQuery.queryKey) ?? []) {
-    await queryClient.prefetchQuery(createBulkSeriesQuery(api, id));
-  }
+/** The listed series, and those that are only stored: fetching a withdrawn one removes its copy. */
+export async function listSeriesQueries({
+  api,
+  content,
+}: Pick<CoreServices, 'api' | 'content'>): Promise<StoredQueryOptions[]> {
+  const listedSeries = await content.restore(createSeriesListQuery(api));
+  const storedIds = (await content.listStoredKeys()).flatMap(([, name, id]) =>
+    name === 'lessons' && id ? [id] : [],
+  );
+  const ids = new Set([
+    ...storedIds,
+    ...(listedSeries ?? []).map(({ id }) => id),
+  ]);
+  return [...ids].map((id) => createSeriesQuery(api, id));
 }

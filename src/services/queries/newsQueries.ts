@@ -3,37 +3,40 @@ import {
   queryOptions,
   type QueryClient,
 } from '@tanstack/react-query';
-import { mergePages } from '../../domain/news/mergePages';
-import type { NewsCategory } from '../../domain/news/pushTopics';
+import { toKnownValue } from '../../domain/api/knownValues';
+import type { NewsCategory } from '../../domain/news/newsCategories';
 import type { Schemas } from '../../domain/api/schemas';
 import type { ApiClient } from '../api/createApiClient';
-import { SHAPES } from '../api/shapes.generated';
-import { OFFLINE_KEY } from './createQueryClient';
+import { createStoredQuery, OFFLINE_KEY } from './createStoredQuery';
 
 export type NewsItem = Schemas['NewsItem'];
 
-const OFFLINE_ITEM_COUNT = 50;
-const OFFLINE_PAGES = [1, 2, 3];
+export function normalizeNewsItem(item: NewsItem): NewsItem {
+  return {
+    ...item,
+    category: toKnownValue('NewsCategory', item.category, 'general'),
+  };
+}
 
 /** The newest items, bodies included: Home's list, and the feed while the server is unreachable. */
 export function createLatestNewsQuery(api: ApiClient) {
-  return queryOptions({
-    queryKey: [OFFLINE_KEY, 'news'],
-    meta: { shape: { items: SHAPES.NewsItem } },
-    queryFn: async () => {
-      const pages = await Promise.all(
-        OFFLINE_PAGES.map((page) => api.get('/news', { query: { page } })),
-      );
-      return mergePages(pages).slice(0, OFFLINE_ITEM_COUNT);
-    },
+  return createStoredQuery({
+    key: ['news'],
+    request: () => api.getVersioned('/news', { query: { scope: 'latest' } }),
+    select: ({ items }) => items,
+    normalize: (items) => items.map(normalizeNewsItem),
   });
 }
 
 export function createNewsFeedQuery(api: ApiClient, category?: NewsCategory) {
   return infiniteQueryOptions({
     queryKey: ['news', 'feed', category],
-    queryFn: ({ pageParam }) =>
-      api.get('/news', { query: { ...pageParam, category } }),
+    async queryFn({ pageParam }) {
+      const page = await api.get('/news', {
+        query: { ...pageParam, category },
+      });
+      return { ...page, items: page.items.map(normalizeNewsItem) };
+    },
     initialPageParam: { page: 1 } as { page: number; before?: string },
     getNextPageParam: ({ items, nextPage }) =>
       nextPage === null ? null : { page: nextPage, before: items.at(-1)?.id },
@@ -43,7 +46,8 @@ export function createNewsFeedQuery(api: ApiClient, category?: NewsCategory) {
 export function createNewsItemQuery(api: ApiClient, id: string) {
   return queryOptions({
     queryKey: ['news', 'item', id],
-    queryFn: () => api.get('/news/{id}', { path: { id } }),
+    queryFn: () =>
+      api.get('/news/{id}', { path: { id } }).then(normalizeNewsItem),
   });
 }
 

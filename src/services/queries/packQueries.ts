@@ -8,14 +8,13 @@ import {
 import { t } from '../../i18n';
 import type { Schemas } from '../../domain/api/schemas';
 import type { ApiClient } from '../api/createApiClient';
-import { SHAPES } from '../api/shapes.generated';
-import { OFFLINE_KEY } from './createQueryClient';
+import { createStoredQuery } from './createStoredQuery';
 import { createSurahListQuery } from './quranQueries';
 import { createDivineNamesQuery } from './divineNameQueries';
 import { createGlossaryQuery } from './glossaryQueries';
 import { createOccasionsQuery } from './invocationQueries';
 
-/** Stores the query that the pack's screens start from, unless it is already fresh. */
+/** Stores the query that the pack's screens start from, unless it is already stored. */
 function storeScreenQuery(
   queryClient: QueryClient,
   api: ApiClient,
@@ -23,28 +22,35 @@ function storeScreenQuery(
 ): Promise<unknown> {
   switch (id) {
     case 'invocations':
-      return queryClient.fetchQuery(createOccasionsQuery(api));
+      return queryClient.ensureQueryData(createOccasionsQuery(api));
     case 'names':
-      return queryClient.fetchQuery(createDivineNamesQuery(api));
+      return queryClient.ensureQueryData(createDivineNamesQuery(api));
     case 'glossary':
-      return queryClient.fetchQuery(createGlossaryQuery(api));
+      return queryClient.ensureQueryData(createGlossaryQuery(api));
     default:
-      return queryClient.fetchQuery(createSurahListQuery(api));
+      return queryClient.ensureQueryData(createSurahListQuery(api));
   }
 }
 
-/** A pack is offered only once its screens can open offline. */
+/** A pack is offered only once its screens can open offline. Only the main packs are stored. */
 export function createPackQuery(api: ApiClient, id: PackId) {
+  async function request(client: QueryClient) {
+    const [response] = await Promise.all([
+      api.getVersioned('/packs/{id}', { path: { id } }),
+      storeScreenQuery(client, api, id),
+    ]);
+    return response;
+  }
+  if (isMainPackId(id)) {
+    return createStoredQuery({
+      key: ['pack', id],
+      request,
+      select: (pack) => pack,
+    });
+  }
   return queryOptions({
-    queryKey: isMainPackId(id) ? [OFFLINE_KEY, 'pack', id] : ['pack', id],
-    meta: { shape: SHAPES.Pack },
-    async queryFn({ client }) {
-      const [pack] = await Promise.all([
-        api.get('/packs/{id}', { path: { id } }),
-        storeScreenQuery(client, api, id),
-      ]);
-      return pack;
-    },
+    queryKey: ['pack', id],
+    queryFn: async ({ client }) => (await request(client)).body,
   });
 }
 

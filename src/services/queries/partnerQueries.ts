@@ -1,15 +1,24 @@
-import { queryOptions } from '@tanstack/react-query';
+import { isKnownValue } from '../../domain/api/knownValues';
 import type { Schemas } from '../../domain/api/schemas';
 import type { ApiClient } from '../api/createApiClient';
-import { SHAPES } from '../api/shapes.generated';
-import { OFFLINE_KEY } from './createQueryClient';
+import { createStoredQuery } from './createStoredQuery';
 
 export type Partner = Schemas['Partner'];
 
 export function createPartnersQuery(api: ApiClient) {
-  return queryOptions({
-    queryKey: [OFFLINE_KEY, 'partners'],
-    meta: { shape: { items: SHAPES.Partner } },
-    queryFn: async () => (await api.get('/partners')).items,
+  return createStoredQuery({
+    key: ['partners'],
+    request: () => api.getVersioned('/partners'),
+    select: ({ items }) => items,
+    migrations: [
+      (partners: Partner[]) =>
+        partners.map((partner) => ({ ...partner, countryCode: 'FR' })),
+    ],
+    normalize: (partners) =>
+      partners.filter(
+        ({ kind, countryCode }) =>
+          isKnownValue('PartnerKind', kind) &&
+          isKnownValue('ProcedureCountry', countryCode),
+      ),
   });
 }

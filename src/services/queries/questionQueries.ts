@@ -1,9 +1,9 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import type { QuestionTopic } from '../../domain/questions/questionRules';
+import { toKnownValue } from '../../domain/api/knownValues';
 import type { Schemas } from '../../domain/api/schemas';
 import type { ApiClient } from '../api/createApiClient';
-import { SHAPES } from '../api/shapes.generated';
-import { OFFLINE_KEY } from './createQueryClient';
+import { createStoredQuery } from './createStoredQuery';
 
 export type Question = Schemas['Question'];
 export type PublicAnswer = Schemas['PublicAnswer'];
@@ -16,12 +16,23 @@ export interface AnswerFilter {
   searchText: string;
 }
 
+function normalizeQuestion<Item extends Question | PublicAnswer>(
+  item: Item,
+): Item {
+  return {
+    ...item,
+    topic: toKnownValue('QuestionTopic', item.topic, 'other'),
+    status: toKnownValue('QuestionStatus', item.status, 'pending'),
+  };
+}
+
 /** The first page, answers included, for reading offline. */
 export function createLatestAnswersQuery(api: ApiClient) {
-  return queryOptions({
-    queryKey: [OFFLINE_KEY, 'questions', PUBLIC_ANSWERS_KEY],
-    meta: { shape: { items: SHAPES.PublicAnswer } },
-    queryFn: async () => (await api.get('/questions/public')).items,
+  return createStoredQuery({
+    key: ['questions', PUBLIC_ANSWERS_KEY],
+    request: () => api.getVersioned('/questions/public'),
+    select: ({ items }) => items,
+    normalize: (answers) => answers.map(normalizeQuestion),
   });
 }
 
@@ -29,11 +40,13 @@ export function createAnswerListQuery(api: ApiClient, filter: AnswerFilter) {
   const { topic, searchText } = filter;
   return infiniteQueryOptions({
     queryKey: ['questions', PUBLIC_ANSWERS_KEY, 'list', filter],
-    queryFn: ({ pageParam, signal }) =>
-      api.get('/questions/public', {
+    async queryFn({ pageParam, signal }) {
+      const page = await api.get('/questions/public', {
         query: { page: pageParam, topic, q: searchText || undefined },
         signal,
-      }),
+      });
+      return { ...page, items: page.items.map(normalizeQuestion) };
+    },
     initialPageParam: 1,
     getNextPageParam: ({ nextPage }) => nextPage,
     // An asker may revoke an answer at any time.
@@ -44,17 +57,19 @@ export function createAnswerListQuery(api: ApiClient, filter: AnswerFilter) {
 export function createAnswerQuery(api: ApiClient, id: string) {
   return queryOptions({
     queryKey: ['questions', PUBLIC_ANSWERS_KEY, 'item', id],
-    queryFn: () => api.get('/questions/public/{id}', { path: { id } }),
+    queryFn: () =>
+      api
+        .get('/questions/public/{id}', { path: { id } })
+        .then(normalizeQuestion),
     staleTime: 0,
   });
 }
 
 export function createMyQuestionsQuery(api: ApiClient, userId: string) {
-  return queryOptions({
-    queryKey: [OFFLINE_KEY, 'questions', 'mine', userId],
-    meta: { shape: { items: SHAPES.Question } },
-    queryFn: async () => (await api.get('/questions')).items,
-    // No push announces an assignment.
-    staleTime: 0,
+  return createStoredQuery({
+    key: ['questions', 'mine', userId],
+    request: () => api.getVersioned('/questions'),
+    select: ({ items }) => items,
+    normalize: (questions) => questions.map(normalizeQuestion),
   });
 }

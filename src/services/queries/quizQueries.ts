@@ -1,15 +1,19 @@
-import { queryOptions } from '@tanstack/react-query';
+import { toKnownValue } from '../../domain/api/knownValues';
 import type { Schemas } from '../../domain/api/schemas';
 import type { ApiClient } from '../api/createApiClient';
-import { SHAPES } from '../api/shapes.generated';
-import { OFFLINE_KEY } from './createQueryClient';
+import { createStoredQuery } from './createStoredQuery';
 
 export type QuizTheme = Schemas['QuizTheme'];
 
 export function createQuizThemesQuery(api: ApiClient) {
-  return queryOptions({
-    queryKey: [OFFLINE_KEY, 'quiz'],
-    meta: { shape: { items: SHAPES.QuizTheme } },
-    queryFn: async () => (await api.get('/quiz')).items,
+  return createStoredQuery({
+    key: ['quiz'],
+    request: () => api.getVersioned('/quiz'),
+    select: ({ items }) => items,
+    normalize: (themes) =>
+      themes.map((theme) => ({
+        ...theme,
+        icon: toKnownValue('TopicIcon', theme.icon, 'star-four-points-outline'),
+      })),
   });
 }

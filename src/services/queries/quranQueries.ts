@@ -1,20 +1,18 @@
 import { queryOptions, skipToken } from '@tanstack/react-query';
-import { matchesShape } from '../../domain/storage/matchesShape';
 import type { Schemas } from '../../domain/api/schemas';
 import type { ApiClient } from '../api/createApiClient';
-import { SHAPES } from '../api/shapes.generated';
 import type { DownloadManager } from '../downloads/createDownloadManager';
-import { OFFLINE_KEY } from './createQueryClient';
+import { createStoredQuery } from './createStoredQuery';
 
 export type SurahSummary = Schemas['SurahSummary'];
 export type Surah = Schemas['Surah'];
 export type Verse = Schemas['Verse'];
 
 export function createSurahListQuery(api: ApiClient) {
-  return queryOptions({
-    queryKey: [OFFLINE_KEY, 'surahs'],
-    meta: { shape: { items: SHAPES.SurahSummary } },
-    queryFn: async () => (await api.get('/quran/surahs')).items,
+  return createStoredQuery({
+    key: ['surahs'],
+    request: () => api.getVersioned('/quran/surahs'),
+    select: ({ items }) => items,
   });
 }
 
@@ -35,8 +33,10 @@ export function createDownloadedSurahQuery(
     const text = await downloads.readText(fileUrl);
     if (text === null) throw new Error(`No downloaded file for ${fileUrl}`);
     const surah = JSON.parse(text) as Surah;
-    if (!matchesShape(surah, SHAPES.Surah)) {
-      throw new Error(`The downloaded file for ${fileUrl} is not a surah`);
+    if (!surah.verses.every(({ textAr }) => textAr)) {
+      throw new Error(
+        `The downloaded file for ${fileUrl} has a verse without textAr`,
+      );
     }
     return surah;
   }

@@ -7,10 +7,6 @@ import {
   PUBLIC_ANSWERS_KEY,
   type Question,
 } from '../queries/questionQueries';
-import {
-  removeStoredQueries,
-  updateStoredQuery,
-} from '../queries/storedQueries';
 import type { SessionService } from '../session/createSessionService';
 
 export type QuestionPayload = Pick<Question, 'topic' | 'text' | 'isPublic'>;
@@ -32,7 +28,7 @@ export function createQuestionService(
   session: SessionService,
   outbox: Outbox,
 ): QuestionService {
-  const { api, queryClient, lifecycle, reportError } = core;
+  const { api, content, queryClient, reportError } = core;
 
   /** Stores the reply of `request`, then reloads the list, which a refusal also shows to be stale. */
   async function applyWrite(request: () => Promise<Question>): Promise<void> {
@@ -41,12 +37,13 @@ export function createQuestionService(
     const signal = session.getSignal();
     try {
       const question = await request();
-      await updateStoredQuery<Question[]>(
-        core,
-        query,
-        (questions = []) => mergeQuestion(questions, question),
-        signal,
-      ).catch(reportError);
+      await content
+        .update(
+          query,
+          (questions = []) => mergeQuestion(questions, question),
+          signal,
+        )
+        .catch(reportError);
     } finally {
       if (!signal.aborted) void queryClient.invalidateQueries({ queryKey });
     }
@@ -54,22 +51,20 @@ export function createQuestionService(
 
   /** Drops this phone's copies of the public answers, one of which may have become private. */
   async function resetPublicAnswers(): Promise<void> {
-    await removeStoredQueries(core, PUBLIC_ANSWERS_KEY);
+    await content.remove(PUBLIC_ANSWERS_KEY);
     void queryClient.resetQueries({
       predicate: ({ queryKey }) => queryKey.includes(PUBLIC_ANSWERS_KEY),
     });
     void queryClient.prefetchQuery(createLatestAnswersQuery(api));
   }
 
-  /** Keeps the list readable offline, where it also gives the count of open questions. */
-  async function refreshMyQuestions(): Promise<void> {
-    if (session.getStatus() !== 'signedIn') return;
-    const query = createMyQuestionsQuery(api, session.getOwnerId());
-    await queryClient.prefetchQuery(query);
-  }
-
-  lifecycle.addRefreshTask(refreshMyQuestions);
-  session.onChange(() => void refreshMyQuestions());
+  // Keeps the list readable offline, where it also gives the count of open questions.
+  content.addQueries(() =>
+    session.getStatus() === 'signedIn'
+      ? [createMyQuestionsQuery(api, session.getOwnerId())]
+      : [],
+  );
+  session.onChange(() => void content.revalidate());
   session.addMemberData({
     hasUnsentData: () => false,
     async removeData(_userId, reason) {

@@ -14,7 +14,7 @@ import {
   signInMember,
 } from '../../../dev/testing/members';
 import { OfflineError } from '../api/ApiError';
-import { OFFLINE_KEY } from '../queries/createQueryClient';
+import { createStoredQuery } from '../queries/createStoredQuery';
 
 const AUTHORIZATION = 'Bearer token-member-1';
 
@@ -154,19 +154,19 @@ describe('sign-out', () => {
     const app = await launchSignedIn();
     const { memberRecords, queryClient, session } = app.services;
     memberRecords.writeRecord('preference', 'alms', { isEnabled: false });
-    const queryKey = [OFFLINE_KEY, 'private', MEMBER.id];
-    await queryClient.fetchQuery({
-      queryKey,
-      meta: { shape: 'string' },
-      queryFn: () => 'private',
+    const query = createStoredQuery({
+      key: ['private', MEMBER.id],
+      request: async () => ({ body: ['private'], version: null }),
+      select: (body) => body,
     });
+    await queryClient.fetchQuery(query);
     await flushPromises();
 
     await session.signOut();
     await flushPromises();
 
     expect(await readStorage(app)).not.toContain(MEMBER.id);
-    expect(queryClient.getQueryData(queryKey)).toBeUndefined();
+    expect(queryClient.getQueryData(query.queryKey)).toBeUndefined();
     expect(await app.adapters.secureStorage.getItem('sessionToken')).toBeNull();
   });
 

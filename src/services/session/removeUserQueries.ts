@@ -1,5 +1,4 @@
 import type { CoreServices } from '../createCoreServices';
-import { removeStoredQueries } from '../queries/storedQueries';
 
 /** Removes the queries whose key holds `userId`, from memory and from storage. */
 export async function removeUserQueries(
@@ -9,5 +8,5 @@ export async function removeUserQueries(
   core.queryClient.removeQueries({
     predicate: ({ queryKey }) => queryKey.includes(userId),
   });
-  await removeStoredQueries(core, userId);
+  await core.content.remove(userId);
 }

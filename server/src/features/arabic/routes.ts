@@ -29,6 +29,7 @@ export function registerArabicRoutes(addRoute: AddRoute): void {
     path: '/arabic',
     summary: 'Read the alphabet and the vocabulary lists',
     role: 'visitor',
+    isStored: true,
     response: arabicContentSchema,
     cacheTopics,
     handle: ({ db }) => getArabicContent(db),

@@ -18,6 +18,7 @@ export function registerCalendarRoutes(addRoute: AddRoute): void {
     path: '/calendar-events',
     summary: 'List the events of the Hijri year',
     role: 'visitor',
+    isStored: true,
     response: z.object({ items: z.array(calendarEventSchema) }),
     cacheTopics,
     handle: async ({ db }) => ({

@@ -19,6 +19,7 @@ export function registerDivineNameRoutes(addRoute: AddRoute): void {
     path: '/divine-names',
     summary: 'List the 99 names by number',
     role: 'visitor',
+    isStored: true,
     response: z.object({ items: z.array(divineNameSchema) }),
     cacheTopics,
     handle: async ({ db }) => ({ items: await listDivineNames(db) }),

@@ -17,6 +17,7 @@ export function registerGlossaryRoutes(addRoute: AddRoute): void {
     path: '/glossary',
     summary: 'List the glossary terms',
     role: 'visitor',
+    isStored: true,
     response: z.object({ items: z.array(glossaryTermSchema) }),
     cacheTopics,
     handle: async ({ db }) => ({ items: await listGlossaryTerms(db) }),

@@ -25,6 +25,7 @@ export function registerGuideRoutes(addRoute: AddRoute): void {
     path: '/guide',
     summary: 'List the published guide items, in order and in full',
     role: 'visitor',
+    isStored: true,
     response: z.object({ items: z.array(guideItemSchema) }),
     cacheTopics: [...cacheTopics, QURAN_CACHE_TOPIC],
     handle: async ({ db }) => ({ items: await listPublishedGuideItems(db) }),

@@ -21,6 +21,7 @@ export function registerInvocationRoutes(addRoute: AddRoute): void {
     path: '/invocations',
     summary: 'List the occasions with their invocations',
     role: 'visitor',
+    isStored: true,
     response: z.object({ items: z.array(occasionSchema) }),
     cacheTopics: [...cacheTopics, QURAN_CACHE_TOPIC],
     handle: async ({ db }) => ({ items: await listOccasions(db) }),

@@ -12,6 +12,7 @@ export function registerLessonRoutes(addRoute: AddRoute): void {
     path: '/lessons',
     summary: 'List the published series that have a published episode',
     role: 'visitor',
+    isStored: true,
     response: z.object({ items: z.array(lessonSeriesSchema) }),
     cacheTopics: [LESSONS_CACHE_TOPIC],
     handle: async ({ db }) => ({ items: await listPublishedSeries(db) }),
@@ -22,6 +23,9 @@ export function registerLessonRoutes(addRoute: AddRoute): void {
     path: '/lessons/{id}',
     summary: 'Read a series with its published episodes, in order',
     role: 'visitor',
+    isStored: true,
+    listStoredInputs: async (db) =>
+      (await listPublishedSeries(db)).map(({ id }) => ({ params: { id } })),
     params: idParamsSchema,
     response: lessonSeriesDetailSchema,
     cacheTopics: [LESSONS_CACHE_TOPIC],

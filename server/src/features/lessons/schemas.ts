@@ -13,7 +13,7 @@ export const teacherRoleSchema = z
 
 export const lessonStatusSchema = z.enum(lessonStatus.enumValues);
 
-const coverTintSchema = z.enum(coverTint.enumValues);
+const coverTintSchema = z.enum(coverTint.enumValues).meta({ id: 'Tint' });
 
 const seriesFields = {
   title: z.string(),

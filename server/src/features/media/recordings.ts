@@ -21,7 +21,7 @@ const MP4_EXTENSIONS = ['mp4', 'm4a', 'm4b', 'm4v'];
 
 /** An audio or video file, with what the app needs to verify its download. */
 export const recordingSchema = z.object({
-  mediaType: z.enum(['audio', 'video']),
+  mediaType: z.enum(['audio', 'video']).meta({ id: 'MediaType' }),
   mediaUrl: z.string(),
   mimeType: z.string(),
   sizeBytes: z.int(),

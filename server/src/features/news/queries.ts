@@ -11,7 +11,10 @@ interface NewsFilter {
   before?: string;
 }
 
+const LATEST_ITEM_COUNT = 50;
+
 const isPublished = eq(newsItems.status, 'published');
+const newestFirst = [desc(newsItems.publishedAt), desc(newsItems.id)];
 
 function toNewsItem(row: NewsRow): NewsItem {
   return {
@@ -41,7 +44,6 @@ export async function listPublishedNews(
   const afterCursor = before
     ? await findCursorCondition(db, before)
     : undefined;
-  const newestFirst = [desc(newsItems.publishedAt), desc(newsItems.id)];
   // Selecting only ids lets the feed index skip the earlier pages without reading their rows.
   const pageIds = db
     .select({ id: newsItems.id })
@@ -62,6 +64,16 @@ export async function listPublishedNews(
     .where(inArray(newsItems.id, pageIds))
     .orderBy(...newestFirst);
   return createPage(rows.map(toNewsItem), page);
+}
+
+export async function listLatestNews(db: Database): Promise<Page<NewsItem>> {
+  const rows = await db
+    .select()
+    .from(newsItems)
+    .where(isPublished)
+    .orderBy(...newestFirst)
+    .limit(LATEST_ITEM_COUNT);
+  return { items: rows.map(toNewsItem), nextPage: null };
 }
 
 export async function findPublishedNewsItem(

@@ -114,6 +114,22 @@ describe('GET /news', () => {
     await server.request.get(`/news?${query}`).expect(400);
   });
 
+  it('serves the cached page when the URL has an undeclared parameter', async () => {
+    await server.request.get('/news');
+    await server.db
+      .insert(newsItems)
+      .values({
+        category: 'alms',
+        title: 'Sans invalidation',
+        body: 'Texte',
+        status: 'published',
+      });
+
+    const { body } = await server.request.get('/news?anything=1&page=1');
+
+    expect(body.items).toEqual([]);
+  });
+
   it('answers 304 to a matching ETag', async () => {
     const { headers } = await server.request.get('/news');
 

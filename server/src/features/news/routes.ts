@@ -3,7 +3,11 @@ import { createNotFoundError } from '../../http/errors.js';
 import { createPageSchema } from '../../http/paging.js';
 import type { AddRoute } from '../../http/route.js';
 import { idParamsSchema, pageNumberSchema } from '../../http/schemas.js';
-import { findPublishedNewsItem, listPublishedNews } from './queries.js';
+import {
+  findPublishedNewsItem,
+  listLatestNews,
+  listPublishedNews,
+} from './queries.js';
 import { newsCategorySchema, newsItemSchema } from './schemas.js';
 import { renderSharePage, renderUnavailablePage } from './sharePage.js';
 import { NEWS_CACHE_TOPIC } from './tables.js';
@@ -15,14 +19,23 @@ export function registerNewsRoutes(addRoute: AddRoute): void {
     summary:
       'List published news, newest first. With `before`, the page starts after that item',
     role: 'visitor',
+    isStored: true,
+    listStoredInputs: async () => [{ query: { scope: 'latest' } }],
     query: z.object({
       page: pageNumberSchema,
       category: newsCategorySchema.optional(),
       before: z.uuid().optional(),
+      scope: z
+        .literal('latest')
+        .optional()
+        .describe(
+          'One page of the items that the app stores. It overrides the other parameters.',
+        ),
     }),
     response: createPageSchema(newsItemSchema),
     cacheTopics: [NEWS_CACHE_TOPIC],
-    handle: ({ db, query }) => listPublishedNews(db, query),
+    handle: ({ db, query }) =>
+      query.scope ? listLatestNews(db) : listPublishedNews(db, query),
   });
 
   addRoute({

@@ -7,6 +7,8 @@ import { INVOCATIONS_CACHE_TOPIC } from '../invocations/tables.js';
 import { QURAN_CACHE_TOPIC } from '../quran/tables.js';
 import { findPack, packSchema } from './queries.js';
 
+const MAIN_PACK_IDS = ['quran_text', 'invocations', 'names', 'glossary'];
+
 export const packsFeature: Feature = {
   registerRoutes(addRoute) {
     addRoute({
@@ -14,6 +16,9 @@ export const packsFeature: Feature = {
       path: '/packs/{id}',
       summary: 'List the files of a download pack',
       role: 'visitor',
+      isStored: true,
+      listStoredInputs: async () =>
+        MAIN_PACK_IDS.map((id) => ({ params: { id } })),
       params: z.object({
         id: z
           .string()

@@ -46,6 +46,7 @@ export function registerRequestRoutes(addRoute: AddRoute): void {
     summary:
       'List the requests of the member, or of the visitor on this device',
     role: 'device',
+    isStored: true,
     response: z.object({ items: z.array(partnerRequestSchema) }),
     handle: async ({ db, caller }) => ({
       items: await listRequests(db, matchSender(caller)),

@@ -15,7 +15,9 @@ import {
 import { partnerKindSchema } from '../partners/schemas.js';
 import { partnerRequestStatus, translationDirection } from './tables.js';
 
-export const requestStatusSchema = z.enum(partnerRequestStatus.enumValues);
+export const requestStatusSchema = z
+  .enum(partnerRequestStatus.enumValues)
+  .meta({ id: 'PartnerRequestStatus' });
 
 const directionSchema = z.enum(translationDirection.enumValues);
 const phoneSchema = createPhoneSchema(MIN_CONTACT_DIGIT_COUNT);

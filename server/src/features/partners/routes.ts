@@ -21,6 +21,7 @@ export function registerPartnerRoutes(addRoute: AddRoute): void {
     path: '/partners',
     summary: 'List the published partners',
     role: 'visitor',
+    isStored: true,
     response: z.object({ items: z.array(partnerSchema) }),
     cacheTopics,
     async handle({ db }) {

@@ -10,7 +10,9 @@ import {
 import { procedureCountrySchema } from '../procedures/schemas.js';
 import { partnerKind } from './tables.js';
 
-export const partnerKindSchema = z.enum(partnerKind.enumValues);
+export const partnerKindSchema = z
+  .enum(partnerKind.enumValues)
+  .meta({ id: 'PartnerKind' });
 
 const partnerFields = {
   kind: partnerKindSchema,

@@ -18,6 +18,7 @@ export function registerProcedureRoutes(addRoute: AddRoute): void {
     path: '/procedures',
     summary: 'List the steps to follow after a death, for every country',
     role: 'visitor',
+    isStored: true,
     response: z.object({ items: z.array(procedureStepSchema) }),
     cacheTopics,
     async handle({ db }) {

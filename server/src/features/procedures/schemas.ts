@@ -10,7 +10,9 @@ import { procedureCountry } from './tables.js';
 /** Emergency numbers can be as short as "15". */
 const phoneSchema = createPhoneSchema(2);
 
-export const procedureCountrySchema = z.enum(procedureCountry.enumValues);
+export const procedureCountrySchema = z
+  .enum(procedureCountry.enumValues)
+  .meta({ id: 'ProcedureCountry' });
 
 const stepFields = {
   countryCode: procedureCountrySchema,

@@ -51,6 +51,7 @@ export function registerPublicAnswerRoutes(addRoute: AddRoute): void {
     summary:
       'List public answers, newest first. With `q`, matches in the question come first',
     role: 'visitor',
+    isStored: true,
     query: z.object({
       page: pageNumberSchema,
       topic: questionTopicSchema.optional(),
@@ -78,6 +79,7 @@ export function registerMemberQuestionRoutes(addRoute: AddRoute): void {
     path: '/questions',
     summary: 'List the questions of the member, newest first',
     role: 'member',
+    isStored: true,
     response: z.object({ items: z.array(questionSchema) }),
     handle: async ({ db, caller }) => ({
       items: await db

@@ -21,6 +21,7 @@ export function registerQuizRoutes(addRoute: AddRoute): void {
     summary:
       'List the themes that have 10 questions or more, with their questions',
     role: 'visitor',
+    isStored: true,
     response: z.object({ items: z.array(themeSchema) }),
     cacheTopics,
     handle: async ({ db }) => ({ items: await listPlayableThemes(db) }),

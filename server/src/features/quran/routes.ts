@@ -13,6 +13,7 @@ export function registerQuranRoutes(addRoute: AddRoute): void {
     path: '/quran/surahs',
     summary: 'List the 114 surahs',
     role: 'visitor',
+    isStored: true,
     response: z.object({ items: z.array(surahSummarySchema) }),
     cacheTopics,
     handle: async ({ db }) => ({ items: await listSurahSummaries(db) }),

@@ -19,6 +19,7 @@ export function registerTravelRoutes(addRoute: AddRoute): void {
     path: '/travel',
     summary: 'List the travel formalities of each country',
     role: 'visitor',
+    isStored: true,
     response: z.object({ items: z.array(travelCountrySchema) }),
     cacheTopics,
     async handle({ db }) {

@@ -1,0 +1,3 @@
+import type { Schemas } from '../api/schemas';
+
+export type PushTopic = Schemas['PushMessage']['topic'];
