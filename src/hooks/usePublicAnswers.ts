@@ -7,7 +7,8 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { mergePages } from '../domain/news/mergePages';
-import { createTextFilter } from '../domain/text/createTextFilter';
+import { getAnswerFields } from '../domain/search/searchFields';
+import { searchItems } from '../domain/search/searchItems';
 import { hasStatus } from '../services/api/ApiError';
 import {
   createAnswerListQuery,
@@ -29,10 +30,11 @@ function filterAnswers(
   answers: PublicAnswer[],
   { topic, searchText }: AnswerFilter,
 ): PublicAnswer[] {
-  return createTextFilter(
+  return searchItems(
     answers.filter((answer) => !topic || answer.topic === topic),
-    ({ text, answer }) => [text, answer],
-  )(searchText);
+    getAnswerFields,
+    searchText,
+  );
 }
 
 /** The paged results. When the server is unreachable, the stored first page is searched instead. */

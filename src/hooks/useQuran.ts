@@ -52,6 +52,29 @@ export function useSurah(number: number): SurahState {
   };
 }
 
+/** Every surah of the text pack, or undefined while they are read. An unreadable file is left out. */
+export function useDownloadedSurahs(): Surah[] | undefined {
+  const { downloads } = useServices();
+  const pack = useDownloadsStore(
+    ({ records }) => records.quran_text?.completed?.request,
+  );
+  const urls = pack?.files.map(({ url }) => url) ?? [];
+  return useQuery({
+    queryKey: ['downloadedSurahs', urls],
+    async queryFn({ client }) {
+      const results = await Promise.allSettled(
+        urls.map((url) =>
+          client.fetchQuery(createDownloadedSurahQuery(downloads, url)),
+        ),
+      );
+      return results.flatMap((result) =>
+        result.status === 'fulfilled' ? result.value : [],
+      );
+    },
+    staleTime: Infinity,
+  }).data;
+}
+
 /** Returns a function that reads a surah's downloaded file ahead of its screen. It makes no request. */
 export function usePreloadSurah(): (surah: SurahSummary) => void {
   const { downloads, queryClient } = useServices();

@@ -45,7 +45,7 @@ export type ScreenParams = {
   Occasion: { id: string; invocationId?: string };
   DivineNames: undefined;
   DivineName: { number: string };
-  Glossary: undefined;
+  Glossary: { searchText: string } | undefined;
   Arabic: undefined;
   ArabicLetter: { position: string };
   VocabularyList: { id: string };
@@ -53,6 +53,9 @@ export type ScreenParams = {
   Quiz: undefined;
   QuizRound: { themeId: string };
   QuizHistory: undefined;
+
+  // Search
+  Search: undefined;
 
   // Questions
   Questions: { tab?: 'public' | 'mine' } | undefined;

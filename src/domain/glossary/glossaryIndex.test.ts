@@ -1,35 +1,40 @@
-import { buildGlossaryIndex, searchGlossary } from './glossaryIndex';
+import { getTermFields } from '../search/searchFields';
+import { searchItems } from '../search/searchItems';
+import { sortTerms } from './glossaryIndex';
 
-const entries = buildGlossaryIndex(
-  [
-    ['Wuḍūʾ', 'وُضُوء', 'Ablutions', 'woudou, oudou', 'La purification.'],
-    ['Ghusl', 'غُسْل', 'Grandes ablutions', '', 'Le lavage du corps.'],
-    ['ʿUmra', 'عُمْرَة', 'Petit pèlerinage', 'omra', 'La visite rituelle.'],
-    ['Ḥadath', 'حَدَث', 'Impureté', '', 'Il se lève par les ablutions.'],
-  ].map(
-    ([
-      term = '',
-      termAr = '',
-      meaningFr = '',
-      alternateSpellings = '',
-      definition = '',
-    ]) => ({
-      id: term,
-      term,
-      termAr,
-      meaningFr,
-      alternateSpellings,
-      definition,
-    }),
-  ),
+const terms = [
+  ['Wuḍūʾ', 'وُضُوء', 'Ablutions', 'woudou, oudou', 'La purification.'],
+  ['Ghusl', 'غُسْل', 'Grandes ablutions', '', 'Le lavage du corps.'],
+  ['ʿUmra', 'عُمْرَة', 'Petit pèlerinage', 'omra', 'La visite rituelle.'],
+  ['Ḥadath', 'حَدَث', 'Impureté', '', 'Il se lève par les ablutions.'],
+].map(
+  ([
+    term = '',
+    termAr = '',
+    meaningFr = '',
+    alternateSpellings = '',
+    definition = '',
+  ]) => ({
+    id: term,
+    term,
+    termAr,
+    meaningFr,
+    alternateSpellings,
+    definition,
+  }),
 );
 
 function findTerms(query: string) {
-  return searchGlossary(entries, query).map(({ term }) => term);
+  return searchItems(terms, getTermFields, query).map(({ term }) => term);
 }
 
 it('indexes terms by their first letter without transliteration marks', () => {
-  expect(entries.map(({ initial }) => initial)).toEqual(['G', 'H', 'U', 'W']);
+  expect(sortTerms(terms).map(({ initial }) => initial)).toEqual([
+    'G',
+    'H',
+    'U',
+    'W',
+  ]);
 });
 
 it.each([

@@ -8,7 +8,11 @@ const surahs = [
   [21, 'Al-Anbya', 'Les prophètes', 'الأنبياء', 112],
   [24, 'An-Nur', 'La lumière', 'النور', 64],
   [36, 'Ya-Sin', 'Ya-Sin', 'يس', 83],
+  [47, 'Muhammad', 'Muhammad', 'محمد', 38],
+  [67, 'Al-Mulk', 'La royauté', 'الملك', 30],
+  [78, 'An-Naba', 'La nouvelle', 'النبإ', 40],
   [91, 'Ash-Shams', 'Le soleil', 'الشمس', 15],
+  [93, 'Ad-Duha', 'Le jour montant', 'الضحى', 11],
   [110, 'An-Nasr', 'Le secours', 'النصر', 3],
   [114, 'An-Nas', 'Les humains', 'الناس', 6],
 ].map(([number, transliteration, nameFr, nameAr, verseCount]) => ({
@@ -37,6 +41,13 @@ it.each([
   ['Youssouf', 12],
   ['anbiya', 21],
   ['nour', 24],
+  ['Youssef', 12],
+  ['Yacine', 36],
+  ['Mohamed', 47],
+  ['Doha', 93],
+  ['fati7a', 1],
+  ['sourate de la vache', 2],
+  ['tabarak', 67],
   ['yassine', 36],
   ['ach-chams', 91],
   ['البقره', 2],
@@ -52,17 +63,35 @@ it('puts the same name before a longer one', () => {
   ]);
 });
 
-it.each(['2:255', '2 255', '2.255', '2, verset 255'])(
-  'reads "%s" as a verse',
-  (query) => {
-    expect(searchSurahs(query)).toEqual([{ surah: surahs[1], verse: 255 }]);
-  },
-);
+it.each([
+  '2:255',
+  '2 255',
+  '2.255',
+  '2, verset 255',
+  'baqara 255',
+  'baqara255',
+  'Al-Bakara verset 255',
+  'ayat al kursi',
+  'ayatoul koursi',
+  'le verset du trône',
+  'آية الكرسي',
+])('reads "%s" as a verse', (query) => {
+  expect(searchSurahs(query)).toEqual([{ surah: surahs[1], verse: 255 }]);
+});
 
-it.each(['0', '115', '2:287', '2:0', 'xyz'])(
+it.each(['0', '115', '2:287', '2:0', 'baqara 287', 'juz 31', 'xyz'])(
   'finds nothing for "%s"',
   (query) => {
     expect(searchSurahs(query)).toEqual([]);
+  },
+);
+
+it.each(['juz 30', 'djouz 30', 'jouz’ 30', 'juz30', 'hizb 59', 'page 582'])(
+  'reads "%s" as the start of an-Naba',
+  (query) => {
+    expect(searchSurahs(query)).toMatchObject([
+      { surah: { number: 78 }, verse: 1 },
+    ]);
   },
 );
 

@@ -1,4 +1,8 @@
-import { normalizeSearchText } from '../text/normalizeSearchText';
+import { normalizeQuery } from '../search/queryWords';
+import { rankItems, type SearchMatch } from '../search/searchItems';
+import { parseSearchQuery } from '../search/searchQuery';
+import { getDivisionCount, getDivisionStart, type Division } from './divisions';
+import { KNOWN_PASSAGES } from './knownPassages';
 
 interface SearchableSurah {
   number: number;
@@ -10,86 +14,109 @@ interface SearchableSurah {
 
 export interface SurahMatch<Surah> {
   surah: Surah;
-  /** Set when the query is a reference such as `2:255`. */
+  /** Set when the query names a verse, such as `2:255`, or the start of a division, such as `juz 30`. */
   verse?: number;
 }
 
-const SURAH_WORD = /^(sourate|sourat|surate|surah|surat|sura|سوره) /;
-const REFERENCE = /^(\d+)(?: (?:verset |v )?(\d+))?$/;
-const ARTICLE = /^(?:[ae](?:l|[dnrstz]|[sc]h|dh) |les? |la |ال)(?=.)/;
+/** Above the score of any name. */
+const REFERENCE_SCORE = 2000;
 
-/** French and English spell the same Arabic sounds differently: Youssouf is Yusuf. */
-const SPELLING_RULES: [RegExp, string][] = [
-  [/ /g, ''],
-  [/ou|oo/g, 'u'],
-  [/ee/g, 'i'],
-  [/ch/g, 'sh'],
-  [/dj/g, 'j'],
-  [/q/g, 'k'],
-  [/iy/g, 'y'],
-  [/(.)\1+/g, '$1'],
-  [/(..)[eh]$/, '$1'],
+const SURAH_WORD =
+  /^(?:(?:la|le) )?(?:s(?:ou|u|o)ra(?:te?|h)?|coran|quran|سوره) (?:(?:de la|de|du|des|n°?|no|numero) )?/;
+const VERSE_NUMBER = /^(.+?) (?:(?:verset|v|aya[ht]?|ايه) ?)?(\d+)$/;
+
+const DIVISION_PATTERNS: [Division, RegExp][] = [
+  ['juz', /^(?:d?j(?:ou|u|o)z+[ae2]?|جزء|الجزء) ?(\d+)$/],
+  ['hizb', /^(?:hi[zs]b|حزب|الحزب) ?(\d+)$/],
+  ['page', /^(?:page|p|صفحه) ?(\d+)$/],
 ];
 
-function simplifySpelling(text: string): string {
-  return SPELLING_RULES.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text,
+function rankByName<Surah extends SearchableSurah>(
+  surahs: Surah[],
+  text: string,
+): SearchMatch<SurahMatch<Surah>>[] {
+  const query = parseSearchQuery(text);
+  if (!query) return [];
+  const namedSurahs = rankItems(
+    surahs,
+    ({ transliteration, nameFr, nameAr }) => ({
+      names: [transliteration, nameFr, nameAr],
+    }),
+    query,
+  ).map(({ item, score }) => ({ item: { surah: item }, score }));
+  const passages = rankItems(
+    KNOWN_PASSAGES,
+    ({ names }) => ({ names }),
+    query,
+  ).flatMap(({ item, score }) =>
+    findPassage(surahs, item.surah, item.verse).map((match) => ({
+      item: match,
+      score,
+    })),
+  );
+  const otherPassages = passages.filter(
+    ({ item }) =>
+      item.verse ||
+      !namedSurahs.some((named) => named.item.surah === item.surah),
+  );
+  return [...namedSurahs, ...otherPassages].sort(
+    (first, second) => second.score - first.score,
   );
 }
 
-/** The keys of a normalized name, with and without its article. */
-function createKeys(text: string): string[] {
-  return [text, text.replace(ARTICLE, '')].map(simplifySpelling);
+function findPassage<Surah extends SearchableSurah>(
+  surahs: Surah[],
+  surahNumber: number,
+  verse?: number,
+): SurahMatch<Surah>[] {
+  const surah = surahs.find(({ number }) => number === surahNumber);
+  if (!surah) return [];
+  if (verse === undefined) return [{ surah }];
+  return verse >= 1 && verse <= surah.verseCount ? [{ surah, verse }] : [];
 }
 
-/** 0 for the same name, 1 for its start, 2 for a part of it, and -1 for no match. */
-function rankKeys(nameKeys: string[], queryKeys: string[]): number {
-  const comparisons = [
-    (name: string, query: string) => name === query,
-    (name: string, query: string) => name.startsWith(query),
-    (name: string, query: string) => name.includes(query),
-  ];
-  return comparisons.findIndex((compare) =>
-    nameKeys.some((name) => queryKeys.some((query) => compare(name, query))),
-  );
+/** Null if `text` is not a reference with a number. */
+function findReference<Surah extends SearchableSurah>(
+  surahs: Surah[],
+  text: string,
+): SurahMatch<Surah>[] | null {
+  if (/^\d+$/.test(text)) return findPassage(surahs, Number(text));
+
+  for (const [division, pattern] of DIVISION_PATTERNS) {
+    const digits = pattern.exec(text)?.[1];
+    if (!digits) continue;
+    const number = Number(digits);
+    if (number < 1 || number > getDivisionCount(division)) return [];
+    const { surah, verse } = getDivisionStart(division, number);
+    return findPassage(surahs, surah, verse);
+  }
+
+  const [, surahText, verse] = VERSE_NUMBER.exec(text) ?? [];
+  if (!surahText) return null;
+  const [best] = rankSurahs(surahs, surahText);
+  return best
+    ? findPassage(surahs, best.item.surah.number, Number(verse))
+    : null;
 }
 
-/** Indexes `surahs` once, and returns a search by number, reference or any of the three names. */
+/** Matches a number, a reference, a division, a name of a surah or a well-known name of a verse. */
+export function rankSurahs<Surah extends SearchableSurah>(
+  surahs: Surah[],
+  text: string,
+): SearchMatch<SurahMatch<Surah>>[] {
+  const normalizedText = normalizeQuery(text).replace(SURAH_WORD, '');
+  const references = findReference(surahs, normalizedText);
+  if (references)
+    return references.map((item) => ({ item, score: REFERENCE_SCORE }));
+  return rankByName(surahs, normalizedText);
+}
+
+/** The search lists every surah for a blank query. */
 export function createSurahSearch<Surah extends SearchableSurah>(
   surahs: Surah[],
 ): (query: string) => SurahMatch<Surah>[] {
-  const entries = surahs.map((surah) => ({
-    match: { surah },
-    keys: [surah.transliteration, surah.nameFr, surah.nameAr]
-      .map(normalizeSearchText)
-      .flatMap(createKeys),
-  }));
-
-  function findByReference(number: number, verse?: number) {
-    const surah = surahs.find((candidate) => candidate.number === number);
-    if (!surah) return [];
-    if (verse === undefined) return [{ surah }];
-    return verse >= 1 && verse <= surah.verseCount ? [{ surah, verse }] : [];
-  }
-
-  return (query) => {
-    const text = normalizeSearchText(query).replace(SURAH_WORD, '');
-    if (text === '') return entries.map(({ match }) => match);
-    const [, number, verse] = REFERENCE.exec(text) ?? [];
-    if (number) {
-      return findByReference(Number(number), verse ? Number(verse) : undefined);
-    }
-
-    const queryKeys = createKeys(text);
-    return entries
-      .map(({ match, keys }) => ({ match, rank: rankKeys(keys, queryKeys) }))
-      .filter(({ rank }) => rank >= 0)
-      .sort(
-        (first, second) =>
-          first.rank - second.rank ||
-          first.match.surah.number - second.match.surah.number,
-      )
-      .map(({ match }) => match);
-  };
+  return (query) =>
+    query.trim() === ''
+      ? surahs.map((surah) => ({ surah }))
+      : rankSurahs(surahs, query).map(({ item }) => item);
 }

@@ -26,6 +26,7 @@ import { questions } from './questions';
 import { quiz } from './quiz';
 import { quran } from './quran';
 import { religion } from './religion';
+import { search } from './search';
 import { reminders } from './reminders';
 import { tabs } from './tabs';
 import { will } from './will';
@@ -59,6 +60,7 @@ export const fr = {
   quiz,
   quran,
   religion,
+  search,
   reminders,
   tabs,
   will,

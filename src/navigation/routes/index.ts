@@ -14,6 +14,7 @@ import { prayerRoutes } from './prayerRoutes';
 import { questionsRoutes } from './questionsRoutes';
 import { quizRoutes } from './quizRoutes';
 import { quranRoutes } from './quranRoutes';
+import { searchRoutes } from './searchRoutes';
 import { willRoutes } from './willRoutes';
 
 export const routes: RouteDefinition[] = [
@@ -32,5 +33,6 @@ export const routes: RouteDefinition[] = [
   ...glossaryRoutes,
   ...arabicRoutes,
   ...quizRoutes,
+  ...searchRoutes,
   ...willRoutes,
 ];

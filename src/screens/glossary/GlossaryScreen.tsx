@@ -10,26 +10,33 @@ import {
   SearchResults,
 } from '../../components/ui';
 import {
-  buildGlossaryIndex,
   groupByInitial,
   listInitials,
-  searchGlossary,
   sortTerms,
   type GlossaryTerm,
 } from '../../domain/glossary/glossaryIndex';
+import { getTermFields } from '../../domain/search/searchFields';
 import { useGlossary } from '../../hooks/useGlossary';
+import { useSearch } from '../../hooks/useSearch';
 import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
 import { GlossaryList } from './GlossaryList';
 
-function GlossarySearch({ terms }: { terms: GlossaryTerm[] }): ReactElement {
-  const [query, setQuery] = useState('');
+function GlossarySearch({
+  terms,
+  initialText = '',
+}: {
+  terms: GlossaryTerm[];
+  initialText?: string;
+}): ReactElement {
+  const [query, setQuery] = useState(initialText);
   const [initial, setInitial] = useState<string>();
-  const index = useMemo(() => buildGlossaryIndex(terms), [terms]);
+  const foundTerms = useSearch(terms, getTermFields, query);
   const entries = useMemo(() => sortTerms(terms), [terms]);
   const initials = useMemo(() => listInitials(entries), [entries]);
   const isSearching = query.trim() !== '';
   const rows = isSearching
-    ? searchGlossary(index, query)
+    ? foundTerms
     : groupByInitial(entries, initial ? [initial] : initials);
   return (
     <SearchResults
@@ -65,7 +72,9 @@ function GlossarySearch({ terms }: { terms: GlossaryTerm[] }): ReactElement {
   );
 }
 
-export function GlossaryScreen(): ReactElement {
+export function GlossaryScreen({
+  route,
+}: ScreenProps<'Glossary'>): ReactElement {
   const query = useGlossary();
   const title = t('glossary.title');
   if (!query.data?.length) {
@@ -77,7 +86,10 @@ export function GlossaryScreen(): ReactElement {
         title={title}
         subtitle={t('glossary.count', { count: query.data.length })}
       />
-      <GlossarySearch terms={query.data} />
+      <GlossarySearch
+        terms={query.data}
+        initialText={route.params?.searchText}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
@@ -11,15 +11,16 @@ import {
   Skeleton,
   VirtualList,
 } from '../../components/ui';
+import { getGuideItemFields } from '../../domain/search/searchFields';
 import { useBookmarks } from '../../hooks/useBookmarks';
 import { useGuide } from '../../hooks/useGuide';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useSearch } from '../../hooks/useSearch';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { GuideFilters, type GuideSelection } from './GuideFilters';
 import { GuideListItem } from './GuideListItem';
 import {
-  createGuideSearch,
   filterGuideItems,
   getDailyReminder,
   orderGuideItems,
@@ -34,10 +35,9 @@ export function GuideScreen(): ReactElement {
   const [openedAt] = useState(() => new Date());
   const { type, topic, isBookmarkedOnly = false } = selection;
 
-  const allItems = useMemo(() => guide.data ?? [], [guide.data]);
-  const searchItems = useMemo(() => createGuideSearch(allItems), [allItems]);
+  const allItems = guide.data ?? [];
   const dailyReminder = getDailyReminder(allItems, openedAt);
-  const foundItems = searchText ? searchItems(searchText) : allItems;
+  const foundItems = useSearch(guide.data, getGuideItemFields, searchText);
   const matches = filterGuideItems(foundItems, {
     type,
     topic,

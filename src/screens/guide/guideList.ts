@@ -1,9 +1,6 @@
-import { createTextFilter } from '../../domain/text/createTextFilter';
 import { DAY_MS } from '../../domain/time/isoDate';
-import { t } from '../../i18n';
 import type {
   GuideItem,
-  GuideQuotation,
   GuideTopic,
 } from '../../services/queries/guideQueries';
 
@@ -19,39 +16,6 @@ export interface GuideFilter {
   topic?: GuideTopic;
   /** Keeps only these items. */
   ids?: ReadonlySet<string>;
-}
-
-function listQuotationTexts(quotation: GuideQuotation | null): string[] {
-  return quotation ? [quotation.textAr, quotation.textFr] : [];
-}
-
-function listTypeTexts(item: GuideItem): string[] {
-  if (item.type === 'reminder') {
-    return [...listQuotationTexts(item.quotation), item.source];
-  }
-  if (item.type !== 'illustrated') return [];
-  return item.steps.flatMap((step) => [
-    step.title,
-    step.caption,
-    step.transliteration ?? '',
-    ...listQuotationTexts(step.quotation),
-  ]);
-}
-
-/** The search lists the items whose title holds every word before the other matches. */
-export function createGuideSearch(
-  items: GuideItem[],
-): (searchText: string) => GuideItem[] {
-  const searchTitles = createTextFilter(items, ({ title }) => [title]);
-  const searchTexts = createTextFilter(items, (item) => [
-    item.title,
-    t(`guide.topics.${item.topic}`),
-    item.body,
-    ...listTypeTexts(item),
-  ]);
-  return (searchText) => [
-    ...new Set([...searchTitles(searchText), ...searchTexts(searchText)]),
-  ];
 }
 
 export function filterGuideItems(

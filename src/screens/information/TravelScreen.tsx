@@ -12,8 +12,9 @@ import {
   SearchField,
   VirtualList,
 } from '../../components/ui';
-import { normalizeSearchText } from '../../domain/text/normalizeSearchText';
+import { getCountryFields } from '../../domain/search/searchFields';
 import { useTravelCountries } from '../../hooks/useInformation';
+import { useSearch } from '../../hooks/useSearch';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { CountryCover } from './CountryCover';
@@ -23,10 +24,7 @@ export function TravelScreen({
 }: ScreenProps<'Travel'>): ReactElement {
   const [searchText, setSearchText] = useState('');
   const query = useTravelCountries();
-  const searchTerm = normalizeSearchText(searchText);
-  const countries = (query.data ?? []).filter(({ name, nameAr }) =>
-    normalizeSearchText(`${name} ${nameAr ?? ''}`).includes(searchTerm),
-  );
+  const countries = useSearch(query.data, getCountryFields, searchText);
 
   return (
     <Screen>
@@ -40,7 +38,7 @@ export function TravelScreen({
       </View>
       <VirtualList
         data={countries}
-        scrollResetKey={searchTerm}
+        scrollResetKey={searchText}
         keyExtractor={({ code }) => code}
         renderItem={({ item, index }) => (
           <ListGroupItem

@@ -7,21 +7,13 @@ import {
   VirtualList,
   type GroupPosition,
 } from '../../components/ui';
-import type {
-  Invocation,
-  Occasion,
-} from '../../services/queries/invocationQueries';
-
-interface InvocationResult {
-  occasion: Occasion;
-  invocation: Invocation;
-}
+import type { OccasionInvocation } from '../../domain/search/searchFields';
 
 const ResultRow = memo(function ResultRow({
   occasion,
   invocation,
   ...position
-}: InvocationResult & GroupPosition): ReactElement {
+}: OccasionInvocation & GroupPosition): ReactElement {
   const navigation = useNavigation();
   return (
     <ListGroupItem {...position}>
@@ -45,7 +37,7 @@ export function InvocationResults({
   results,
 }: {
   searchText: string;
-  results: InvocationResult[];
+  results: OccasionInvocation[];
 }): ReactElement {
   return (
     <VirtualList

@@ -7,35 +7,24 @@ import {
   screenStyles,
   SearchField,
 } from '../../components/ui';
-import { createTextFilter } from '../../domain/text/createTextFilter';
+import {
+  getInvocationFields,
+  listInvocations,
+} from '../../domain/search/searchFields';
 import { useOccasions } from '../../hooks/useInvocations';
+import { useSearch } from '../../hooks/useSearch';
 import { t } from '../../i18n';
-import type { Occasion } from '../../services/queries/invocationQueries';
 import { InvocationResults } from './InvocationResults';
 import { OccasionGroups } from './OccasionGroups';
-
-function createInvocationFilter(occasions: Occasion[] = []) {
-  return createTextFilter(
-    occasions.flatMap((occasion) =>
-      occasion.invocations.map((invocation) => ({ occasion, invocation })),
-    ),
-    ({ occasion, invocation: { title, textAr, transliteration, textFr } }) => [
-      occasion.title,
-      title,
-      textAr,
-      transliteration,
-      textFr,
-    ],
-  );
-}
 
 export function InvocationsScreen(): ReactElement {
   const query = useOccasions();
   const [searchText, setSearchText] = useState('');
-  const filterInvocations = useMemo(
-    () => createInvocationFilter(query.data),
+  const invocations = useMemo(
+    () => listInvocations(query.data ?? []),
     [query.data],
   );
+  const results = useSearch(invocations, getInvocationFields, searchText);
   const isSearching = searchText.trim() !== '';
   const title = t('invocations.title');
   if (!query.data?.length) {
@@ -52,10 +41,7 @@ export function InvocationsScreen(): ReactElement {
         />
       </View>
       {isSearching ? (
-        <InvocationResults
-          searchText={searchText}
-          results={filterInvocations(searchText)}
-        />
+        <InvocationResults searchText={searchText} results={results} />
       ) : (
         <OccasionGroups occasions={query.data} />
       )}

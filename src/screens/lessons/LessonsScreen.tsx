@@ -1,5 +1,5 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NoResults } from '../../components/NoResults';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -50,15 +50,11 @@ function getRowKey(row: LessonRow): string {
 }
 
 export function LessonsScreen(): ReactElement {
-  const searchLessons = useLessonSearch();
   const seriesList = useSeriesList();
   const pullToRefresh = usePullToRefresh(seriesList.refetch);
   const [filter, setFilter] = useState<SeriesFilter>('all');
   const [searchText, setSearchText] = useState('');
-  const rows = useMemo(
-    () => searchLessons(filter, searchText),
-    [filter, searchLessons, searchText],
-  );
+  const rows = useLessonSearch(filter, searchText);
 
   function renderRow({
     item,

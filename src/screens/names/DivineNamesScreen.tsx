@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ContentPlaceholder } from '../../components/ContentPlaceholder';
 import {
@@ -8,25 +8,13 @@ import {
   SearchField,
 } from '../../components/ui';
 import { isActiveStatus } from '../../domain/player/playbackStatus';
-import { createTextFilter } from '../../domain/text/createTextFilter';
+import { getDivineNameFields } from '../../domain/search/searchFields';
 import { useDivineNames } from '../../hooks/useDivineNames';
 import { usePlayback } from '../../hooks/usePlayer';
+import { useSearch } from '../../hooks/useSearch';
 import { t } from '../../i18n';
-import type { DivineName } from '../../services/queries/divineNameQueries';
 import { NameGrid } from './NameGrid';
 import { PlayAllButton } from './PlayAllButton';
-
-function createNameFilter(names: DivineName[] = []) {
-  return createTextFilter(
-    names,
-    ({ number, textAr, transliteration, meaningFr }) => [
-      String(number),
-      textAr,
-      transliteration,
-      meaningFr,
-    ],
-  );
-}
 
 export function DivineNamesScreen(): ReactElement {
   const query = useDivineNames();
@@ -35,7 +23,7 @@ export function DivineNamesScreen(): ReactElement {
   const playingId = usePlayback(({ track, status }) =>
     track?.kind === 'name' && isActiveStatus(status) ? track.id : null,
   );
-  const filterNames = useMemo(() => createNameFilter(names), [names]);
+  const foundNames = useSearch(names, getDivineNameFields, searchText);
   const title = t('names.title');
   if (!names?.length) {
     return <ContentPlaceholder title={title} query={query} reason="empty" />;
@@ -53,7 +41,7 @@ export function DivineNamesScreen(): ReactElement {
         <PlayAllButton names={names} playingId={playingId} />
       </View>
       <NameGrid
-        names={searchText === '' ? names : filterNames(searchText)}
+        names={foundNames}
         searchText={searchText}
         playingId={playingId}
       />
