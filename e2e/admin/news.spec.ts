@@ -136,6 +136,7 @@ test('the preview keeps HTML, unsafe links and outside images as text', async ({
 
 test('the list combines a search and a filter', async ({ openBackOffice }) => {
   const page = await openBackOffice();
+  await page.getByRole('menuitem', { name: 'Actualités' }).click();
 
   await page.getByPlaceholder('Rechercher').fill('ablutions');
   await expect(page.getByRole('row')).toHaveCount(3);

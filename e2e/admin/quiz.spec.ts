@@ -1,4 +1,5 @@
 import { expect, selectOption, test } from '../support/backOffice';
+import { createStaffApi } from '../support/createStaffApi';
 
 test('an editor corrects a repeated option, then saves a quiz question', async ({
   openBackOffice,
@@ -27,5 +28,42 @@ test('an editor corrects a repeated option, then saves a quiz question', async (
 
   await expect(page.getByRole('row', { name: /de fêtes/ })).toContainText(
     'Deux',
+  );
+});
+
+test('deleting a theme’s tenth question says that the theme will disappear', async ({
+  openBackOffice,
+  backend,
+}) => {
+  const api = await createStaffApi(backend.apiUrl);
+  const theme = {
+    title: 'Dix questions',
+    description: 'Juste assez.',
+    icon: 'mosque',
+  };
+  const { id: themeId } = await (
+    await api.post('/staff/quiz-themes', { data: theme })
+  ).json();
+  const data = {
+    themeId,
+    prompt: 'Combien',
+    options: ['1', '2', '3', '4'],
+    correctIndex: 0,
+    explanation: 'Une.',
+  };
+  const [response] = await Promise.all(
+    Array.from({ length: 10 }, () =>
+      api.post('/staff/quiz-questions', { data }),
+    ),
+  );
+  const page = await openBackOffice();
+  await page.goto(
+    `${backend.apiUrl}/admin/#/quiz-questions/${(await response.json()).id}`,
+  );
+
+  await page.getByRole('button', { name: 'Supprimer' }).click();
+
+  await expect(page.getByRole('dialog')).toContainText(
+    '« Dix questions » ne paraîtra plus dans l’application',
   );
 });

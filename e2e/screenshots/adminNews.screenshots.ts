@@ -12,6 +12,7 @@ test('back office: sign-in', async ({ openBackOffice }) => {
 
 test('back office: news list', async ({ openBackOffice }) => {
   const page = await openBackOffice();
+  await page.getByRole('menuitem', { name: 'Actualités' }).click();
   await expect(page.getByText('Collecte d’hiver')).toBeVisible();
   await captureScreen(page, 'admin/news-list');
   await page.getByRole('button', { name: 'Notifier' }).first().click();
@@ -28,6 +29,7 @@ test('back office: news list', async ({ openBackOffice }) => {
 
 test('back office: news form', async ({ openBackOffice, backend }) => {
   const page = await openBackOffice();
+  await page.getByRole('menuitem', { name: 'Actualités' }).click();
   const saveButton = page.getByRole('button', { name: 'Enregistrer' });
   await page.getByText('Se préparer au Ramadan').click();
   await expect(saveButton).toBeVisible();

@@ -9,6 +9,7 @@ export async function postQuestion(
   backend: Backend,
   member: Member,
   text: string,
+  { isPublic = false } = {},
 ): Promise<string> {
   const id = randomUUID();
   const response = await fetch(`${backend.apiUrl}/questions`, {
@@ -17,7 +18,7 @@ export async function postQuestion(
       'Content-Type': 'application/json',
       Authorization: `Bearer ${member.token}`,
     },
-    body: JSON.stringify({ id, topic: 'prayer', text }),
+    body: JSON.stringify({ id, topic: 'prayer', text, isPublic }),
   });
   expect(response.status).toBe(201);
   return id;

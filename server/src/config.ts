@@ -37,6 +37,7 @@ const variablesSchema = z.object({
     ),
   MAIL_FROM: z.string().includes('@'),
   MEDIA_DIRECTORY: z.string().min(1),
+  MEDIA_RESERVE_MB: z.coerce.number().int().min(1).default(100),
   OPERATOR_NAME: z.string().trim().min(1),
   OPERATOR_EMAIL: z.email(),
   OPERATOR_ADDRESS: z.string().trim().optional(),
@@ -76,6 +77,8 @@ export interface Config {
   mailFrom: string;
   /** Absolute path. */
   mediaDirectory: string;
+  /** The free space that uploads leave on the media disk. */
+  mediaReserveBytes: number;
   operator: Operator;
   trustedProxyCount: number;
   logLevel: string;
@@ -103,6 +106,7 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     mediaDirectory: path.resolve(data.MEDIA_DIRECTORY),
+    mediaReserveBytes: data.MEDIA_RESERVE_MB * 1e6,
     operator: {
       name: data.OPERATOR_NAME,
       email: data.OPERATOR_EMAIL,

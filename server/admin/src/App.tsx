@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Admin, CustomRoutes, Resource } from 'react-admin';
 import { Route } from 'react-router';
@@ -8,6 +8,8 @@ import { PasswordResetPage } from './auth/PasswordResetPage';
 import { authProvider } from './authProvider';
 import { dataProvider } from './api/dataProvider';
 import { getErrorCode } from './api/errors';
+import { DashboardPage } from './dashboard/DashboardPage';
+import { WAITING_WORK_KEY } from './dashboard/useWaitingWork';
 import { i18nProvider } from './i18nProvider';
 import { AdminLayout } from './layout/AdminLayout';
 import { resources } from './resources';
@@ -20,6 +22,12 @@ function shouldRetry(failureCount: number, error: Error): boolean {
 
 // By default, a request made offline waits with no message.
 const queryClient = new QueryClient({
+  // Any write may change the counts in the menu.
+  mutationCache: new MutationCache({
+    onSuccess(): void {
+      void queryClient.invalidateQueries({ queryKey: WAITING_WORK_KEY });
+    },
+  }),
   defaultOptions: {
     queries: { networkMode: 'always', retry: shouldRetry },
     mutations: { networkMode: 'always' },
@@ -34,6 +42,7 @@ export function App(): ReactElement {
       dataProvider={dataProvider}
       i18nProvider={i18nProvider}
       queryClient={queryClient}
+      dashboard={DashboardPage}
       layout={AdminLayout}
       loginPage={LoginPage}
       theme={theme}

@@ -14,10 +14,12 @@ export const colors = {
   darkSurface: '#16302A',
   gold: '#D8BA61',
   goldTint: '#F7EFD2',
+  goldBorder: '#EBDCA4',
   goldText: '#7A5F2A',
   goldOnDark: '#F5E6B0',
   error: '#B3392F',
   errorTint: '#FBEAE7',
+  errorBorder: '#F0C9C2',
 };
 
 /** Only the Latin subsets of Readex Pro are loaded: its Arabic lacks the Quranic marks. */

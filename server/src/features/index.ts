@@ -4,6 +4,7 @@ import { arabicFeature } from './arabic/feature.js';
 import { createAccountFeature } from './account/feature.js';
 import { authFeature } from './auth/feature.js';
 import { calendarFeature } from './calendar/feature.js';
+import { dashboardFeature } from './dashboard/feature.js';
 import { devicesFeature } from './devices/feature.js';
 import { divineNamesFeature } from './divineNames/feature.js';
 import type { Feature } from './feature.js';
@@ -58,6 +59,7 @@ export const features: Feature[] = [
   authFeature,
   createAccountFeature(() => features),
   staffFeature,
+  dashboardFeature,
   syncFeature,
   willFeature,
   rateLimitsFeature,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createNewsItem, createSignedInUser } from '../../test/factories.js';
 import { setUpTestServer } from '../../test/testServer.js';
+import { pushMessages } from '../features/push/tables.js';
 
 const server = setUpTestServer();
 const input = { category: 'alms', title: 'Collecte', body: 'Samedi.' };
@@ -126,7 +127,65 @@ describe('create', () => {
   });
 });
 
+describe('a repeated creation', () => {
+  const publication = {
+    ...input,
+    id: randomUUID(),
+    status: 'published',
+    shouldNotify: true,
+  };
+
+  it('publishes and notifies once, also when both attempts are concurrent', async () => {
+    const responses = await Promise.all([
+      send('post', '', publication),
+      send('post', '', publication),
+    ]);
+
+    expect(responses.map(({ status }) => status)).toEqual([201, 201]);
+    expect(await listTitles({})).toEqual(['Collecte']);
+    expect(await server.db.$count(pushMessages)).toBe(1);
+  });
+
+  it('keeps the text of the last attempt', async () => {
+    await send('post', '', publication);
+
+    await send('post', '', { ...publication, title: 'Corrigé' }).expect(201);
+
+    expect(await listTitles({})).toEqual(['Corrigé']);
+  });
+
+  it('does not undo a later edit', async () => {
+    await send('post', '', publication);
+    await send('put', `/${publication.id}`, { title: 'Relu', version: 1 });
+
+    await send('post', '', publication).expect(409);
+
+    expect(await listTitles({})).toEqual(['Relu']);
+  });
+});
+
 describe('update', () => {
+  it('keeps the fields that are not sent, those with a default included', async () => {
+    const { id, body } = await createNewsItem(server, { status: 'published' });
+
+    const response = await send('put', `/${id}`, { title: 'Revu', version: 1 });
+
+    expect(response.body).toMatchObject({
+      title: 'Revu',
+      body,
+      status: 'published',
+    });
+  });
+
+  it('reports no conflict for the repeat of a save', async () => {
+    const { id } = await createNewsItem(server);
+    await send('put', `/${id}`, { title: 'Revu', version: 1 });
+
+    const response = await send('put', `/${id}`, { title: 'Revu', version: 1 });
+
+    expect(response.body).toMatchObject({ title: 'Revu', version: 2 });
+  });
+
   it('increments the version', async () => {
     const { id } = await createNewsItem(server);
 
@@ -154,7 +213,9 @@ describe('update', () => {
     const { id } = await createNewsItem(server);
 
     const responses = await Promise.all(
-      [1, 2, 3].map(() => send('put', `/${id}`, { ...input, version: 1 })),
+      ['A', 'B', 'C'].map((title) =>
+        send('put', `/${id}`, { title, version: 1 }),
+      ),
     );
 
     expect(responses.map(({ status }) => status).sort()).toEqual([

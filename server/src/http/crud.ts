@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { getOnlyRow, type Database } from '../db/database.js';
+import { acquireAdvisoryLock } from '../db/locks.js';
 import {
   requireLinkedMedia,
   trackMediaChange,
@@ -11,7 +13,13 @@ import {
   listStaffRows,
   staffListQuerySchema,
 } from './crudList.js';
-import { ApiError, requireRow } from './errors.js';
+import { requireRow } from './errors.js';
+import {
+  applyChanges,
+  clientIdSchema,
+  createAlreadyCreatedError,
+  createChangesSchema,
+} from './recordChanges.js';
 import { invalidateCache } from './responseCache.js';
 import type { AddRoute } from './route.js';
 import { idParamsSchema } from './schemas.js';
@@ -62,14 +70,6 @@ export interface CrudResource<
   beforeDelete?(transaction: Database, row: Row<Table>): Promise<void>;
 }
 
-export function createVersionConflictError(): ApiError {
-  return new ApiError(
-    409,
-    'version_conflict',
-    'Cet élément a été modifié depuis que vous l’avez ouvert.',
-  );
-}
-
 /** Registers the editor's list, read, create, update and delete routes of a table. */
 export function registerCrudRoutes<
   Table extends EditableTable,
@@ -106,6 +106,7 @@ export function registerCrudRoutes<
     transaction: Database,
     input: z.output<Input>,
     previous: Row<Table> | null,
+    identity: { id: string; version: number },
   ) {
     await requireLinkedMedia(transaction, input);
     const values =
@@ -113,20 +114,19 @@ export function registerCrudRoutes<
     const statement = previous
       ? transaction
           .update(table)
-          .set({
-            ...values,
-            version: Number(previous.version) + 1,
-            updatedAt: new Date(),
-          })
-          .where(eq(table.id, previous.id))
+          .set({ ...values, ...identity, updatedAt: new Date() })
+          .where(eq(table.id, identity.id))
           .returning()
-      : transaction.insert(table).values(values).returning();
+      : transaction
+          .insert(table)
+          .values({ ...values, ...identity })
+          .returning();
     const row = getOnlyRow(await statement);
     await resource.afterSave?.(transaction, row, input);
     await trackMediaChange(transaction, [previous, row, input]);
     await invalidateForRows(transaction, previous ? [previous, row] : [row]);
     // Read again, because afterSave may have changed the row.
-    const savedRows = await selectRow(transaction, String(row.id));
+    const savedRows = await selectRow(transaction, identity.id);
     return toRecord(transaction, getOnlyRow(savedRows));
   }
 
@@ -159,26 +159,49 @@ export function registerCrudRoutes<
     path,
     summary: 'Create a record',
     role: 'editor',
-    body: inputSchema,
+    body: (inputSchema as z.ZodObject).safeExtend({ id: clientIdSchema }),
     response: recordSchema,
     status: 201,
-    handle: ({ db, body }) =>
-      db.transaction((transaction) => saveRow(transaction, body, null)),
+    handle: ({ db, body: { id: clientId, ...input } }) =>
+      db.transaction(async (transaction) => {
+        const id = (clientId as string | undefined) ?? randomUUID();
+        await acquireAdvisoryLock(transaction, id);
+        const [previous = null] = await selectRow(transaction, id).for(
+          'update',
+        );
+        if (previous && previous.version !== 1)
+          throw createAlreadyCreatedError();
+        return saveRow(transaction, input as z.output<Input>, previous, {
+          id,
+          version: 1,
+        });
+      }),
   });
 
   addRoute({
     ...itemRoute,
     method: 'put',
-    summary: 'Replace a record. A stale version answers 409',
-    body: (inputSchema as z.ZodObject).safeExtend({ version: z.int() }),
+    summary: 'Update the fields that are sent. A stale version answers 409',
+    body: createChangesSchema(inputSchema),
     response: recordSchema,
-    handle: ({ db, params, body: { version, ...input } }) =>
+    handle: ({ db, params: { id }, request }) =>
       db.transaction(async (transaction) => {
         const previous = requireRow(
-          await selectRow(transaction, params.id).for('update'),
+          await selectRow(transaction, id).for('update'),
         );
-        if (previous.version !== version) throw createVersionConflictError();
-        return saveRow(transaction, input as z.output<Input>, previous);
+        const record = await toRecord(transaction, previous);
+        const version = Number(previous.version);
+        // The parsed body holds the defaults of the omitted fields, so the raw one is applied.
+        const input = applyChanges(
+          inputSchema,
+          { ...record, version },
+          request.body as { version: number },
+        );
+        if (!input) return record;
+        return saveRow(transaction, input, previous, {
+          id,
+          version: version + 1,
+        });
       }),
   });
 

@@ -6,6 +6,7 @@ import {
   NUMERIC_VALUE_OUT_OF_RANGE,
   UNIQUE_VIOLATION,
 } from '../db/errors.js';
+import { isDiskFullError } from './diskSpace.js';
 import { ApiError, createNotFoundError, RateLimitError } from './errors.js';
 
 /** Reads the status that Express, its body parser and its file sender put on their errors. */
@@ -17,6 +18,14 @@ function getHttpStatus(error: unknown): number {
 
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
+
+  if (isDiskFullError(error)) {
+    return new ApiError(
+      507,
+      'storage_full',
+      'Le serveur n’a plus de place pour ce fichier. Réessayez plus tard.',
+    );
+  }
 
   const sqlState = getSqlState(error);
   if (sqlState === UNIQUE_VIOLATION) {

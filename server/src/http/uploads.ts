@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import type { Config } from '../config.js';
+import { isDiskFullError, requireDiskSpace } from './diskSpace.js';
 import { ApiError, createValidationError } from './errors.js';
 
 export type UploadedFile = Pick<
@@ -23,7 +24,11 @@ function convertUploadError(error: unknown, maxBytes: number): unknown {
     const message = `Le fichier dépasse ${Math.round(maxBytes / MEBIBYTE)} Mo.`;
     return new ApiError(413, 'file_too_large', message, { file: message });
   }
-  const isFileSystemError = error instanceof Error && 'path' in error;
+  // An error of `write` has no path, and a socket that is being read raises none.
+  const isFileSystemError =
+    isDiskFullError(error) ||
+    (error instanceof Error &&
+      ('path' in error || ('syscall' in error && error.syscall === 'write')));
   return isFileSystemError
     ? error
     : new ApiError(400, 'bad_request', 'L’envoi du fichier est incomplet.');
@@ -38,6 +43,13 @@ export function createUploadParser(
     multer({
       dest: getUploadDirectory(config),
       defParamCharset: 'utf8',
+      fileFilter(request, _file, callback) {
+        const bodyBytes = Number(request.get('Content-Length') ?? 0);
+        requireDiskSpace(config, Math.min(bodyBytes, maxBytes)).then(
+          () => callback(null, true),
+          callback,
+        );
+      },
       limits: { fileSize: maxBytes, files: 1, fields: 20, fieldSize: 65_536 },
     }).single('file'),
   );

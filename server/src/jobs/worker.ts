@@ -4,6 +4,7 @@ import {
   Logger,
   parseCronItems,
   run,
+  type JobHelpers,
   type RunnerOptions,
   type TaskList,
   type WorkerEvents,
@@ -40,8 +41,8 @@ export function createTaskList(
   return Object.fromEntries(
     jobs.map((job) => [
       job.name,
-      (payload: unknown) =>
-        job.run(context, payload).catch((error: unknown) => {
+      (payload: unknown, { abortSignal }: JobHelpers) =>
+        job.run(context, payload, abortSignal).catch((error: unknown) => {
           // The worker logs and stores the error's message.
           throw redactQueryError(error);
         }),
@@ -77,8 +78,10 @@ async function runUntilAborted(
     pollInterval: 1000,
     taskList: createTaskList(context, jobs),
     parsedCronItems: parseCronItems(
-      jobs.flatMap(({ name, schedule }) =>
-        schedule ? [{ task: name, match: schedule }] : [],
+      jobs.flatMap(({ name, schedule, queueName }) =>
+        schedule
+          ? [{ task: name, match: schedule, options: { queueName } }]
+          : [],
       ),
     ),
     // Without batching, a failure to record a job's result is an unhandled rejection.

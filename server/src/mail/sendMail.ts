@@ -16,12 +16,18 @@ interface SmtpError extends Error {
   responseCode?: number;
 }
 
-/** An SMTP reply can quote the recipient, and a job's error is logged and stored. */
-function throwWithoutReply(error: SmtpError): never {
-  if (!error.response && error.code !== 'EENVELOPE') throw error;
-  throw new Error(
-    `SMTP command ${error.command} failed with ${error.code} (status ${error.responseCode})`,
-  );
+/** The SMTP server has refused the recipient or the message for good, so a retry is useless. */
+export class MailRefusedError extends Error {}
+
+const MESSAGE_COMMANDS = ['RCPT TO', 'DATA'];
+
+/** An SMTP response can quote the recipient, and a job's error is logged and stored. */
+function throwWithoutResponse(error: SmtpError): never {
+  const { code, command = '', responseCode = 0 } = error;
+  if (!error.response && code !== 'EENVELOPE') throw error;
+  const message = `SMTP command ${command} failed with ${code} (status ${responseCode})`;
+  const isRefused = responseCode >= 500 && MESSAGE_COMMANDS.includes(command);
+  throw isRefused ? new MailRefusedError(message) : new Error(message);
 }
 
 /**
@@ -45,5 +51,5 @@ export async function sendMail(config: Config, mail: Mail): Promise<void> {
       subject: mail.subject,
       ...renderMail(mail),
     })
-    .catch(throwWithoutReply);
+    .catch(throwWithoutResponse);
 }

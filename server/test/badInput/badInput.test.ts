@@ -83,6 +83,8 @@ async function readValidFields({ name, routePath }, headers) {
     message: 'Bonjour',
     partnerId: partner.id,
     ...list?.body.items?.[0],
+    // The id of a stored record would make a creation a repeat.
+    ...(name === `POST ${listPath}` && { id: randomUUID() }),
     email: `${randomUUID()}@oulfa.test`,
     ...FIELD_OVERRIDES[name],
   };

@@ -1,5 +1,7 @@
 import { createQuerySerializer } from 'openapi-fetch';
 import type { DataProvider, GetListParams, Identifier } from 'react-admin';
+import { getChangedFields } from './changedFields';
+import { getErrorCode } from './errors';
 import type { paths } from './schema.generated';
 import { requestJson } from './sendRequest';
 
@@ -48,19 +50,31 @@ export const dataProvider: DataProvider = {
   getOne: async (resource, { id }) => ({
     data: await requestJson('GET', getRecordPath(resource, id)),
   }),
-  create: async (resource, { data }) => ({
-    data: await requestJson('POST', `/staff/${resource}`, data),
+  // `ResourceCreate` repeats `meta.id` in each attempt, so that a lost response creates one record.
+  create: async (resource, { data, meta }) => ({
+    data: await requestJson('POST', `/staff/${resource}`, {
+      ...data,
+      id: meta?.id,
+    }),
   }),
-  // `data` holds the version that the form was opened with.
-  update: async (resource, { id, data }) => ({
-    data: await requestJson('PUT', getRecordPath(resource, id), data),
+  // Untouched fields are left out, so that saving over a colleague's version keeps their changes.
+  update: async (resource, { id, data, previousData }) => ({
+    data: await requestJson('PUT', getRecordPath(resource, id), {
+      ...getChangedFields(previousData, data),
+      version: data.version,
+    }),
   }),
   updateMany: () =>
     Promise.reject(
       new Error('updateMany is unsupported: an update needs a version'),
     ),
   async delete(resource, { id, previousData }) {
-    await requestJson('DELETE', getRecordPath(resource, id));
+    await requestJson('DELETE', getRecordPath(resource, id)).catch(
+      (error: unknown) => {
+        // A colleague, or an attempt whose response was lost, has already deleted it.
+        if (getErrorCode(error) !== 'not_found') throw error;
+      },
+    );
     return { data: previousData! };
   },
   deleteMany: () =>

@@ -1,4 +1,5 @@
 import { Box } from '@mui/material';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import {
   DeleteButton,
@@ -6,12 +7,32 @@ import {
   SimpleForm,
   Toolbar,
   useRecordContext,
+  useRecordFromLocation,
   type DeleteButtonProps,
   type SimpleFormProps,
 } from 'react-admin';
+import { useFormContext } from 'react-hook-form';
+import { getChangedFields } from '../api/changedFields';
+import { LeaveConfirmation } from './LeaveConfirmation';
 import { VersionConflictAlert } from './VersionConflictAlert';
 
 export const FORM_PAGE_STYLE = { maxWidth: 1040 };
+
+/** react-admin's own guard takes a prefilled field for a change, and a failed save for a success. */
+function UnsavedChangesGuard(): ReactElement {
+  const { getValues, formState } = useFormContext();
+  const prefilledValues = useRecordFromLocation();
+  const queryClient = useQueryClient();
+
+  function hasUnsavedWork(): boolean {
+    // A save or a deletion that succeeds leaves the page before its mutation has settled.
+    if (queryClient.isMutating() > 0) return false;
+    const initialValues = { ...formState.defaultValues, ...prefilledValues };
+    return Object.keys(getChangedFields(initialValues, getValues())).length > 0;
+  }
+
+  return <LeaveConfirmation hasUnsavedWork={hasUnsavedWork} />;
+}
 
 interface ResourceFormProps extends SimpleFormProps {
   /** Extra buttons beside the save button. */
@@ -30,9 +51,8 @@ export function ResourceForm({
   const isSaved = useRecordContext()?.id !== undefined;
   return (
     <SimpleForm
-      warnWhenUnsavedChanges
       noValidate
-      sx={{ p: 3 }}
+      sx={{ p: { xs: 2, sm: 3 } }}
       toolbar={
         <Toolbar sx={{ gap: 1.5 }}>
           <SaveButton />
@@ -53,6 +73,7 @@ export function ResourceForm({
     >
       {children}
       <VersionConflictAlert />
+      <UnsavedChangesGuard />
     </SimpleForm>
   );
 }

@@ -11,6 +11,9 @@ import {
 } from 'react-admin';
 import { Logo } from '../layout/Logo';
 
+/** The `sx` of a column that a phone has no room for. */
+export const WIDE_COLUMN_STYLE = { display: { xs: 'none', md: 'table-cell' } };
+
 interface ResourceListProps extends ListProps {
   /** The label of the create button. Without it, there is no button. */
   createLabel?: string;
@@ -49,10 +52,10 @@ export function ResourceList({
       error={<ListError />}
       pagination={<ListPagination />}
       empty={
-        <Card sx={{ mt: 2, p: 8, width: '100%' }}>
+        <Card sx={{ mt: 2, px: 2, py: 8, width: '100%' }}>
           <Stack spacing={2} sx={{ alignItems: 'center' }}>
             <Logo size={64} />
-            <Typography variant="h6" component="p">
+            <Typography variant="h6" component="p" align="center">
               {emptyMessage}
             </Typography>
             {createButton}

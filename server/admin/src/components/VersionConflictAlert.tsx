@@ -53,7 +53,8 @@ export function VersionConflictAlert(): ReactElement | null {
       <AlertTitle>
         Cet élément a été modifié depuis que vous l’avez ouvert.
       </AlertTitle>
-      Votre texte est toujours là, mais il n’est pas enregistré.
+      Votre texte est toujours là, mais il n’est pas enregistré. Il ne
+      remplacera que les champs que vous avez modifiés.
       <Stack direction="row" sx={{ mt: 1.5, gap: 1, flexWrap: 'wrap' }}>
         <Button
           ref={buttonRef}

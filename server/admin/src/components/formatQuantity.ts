@@ -15,3 +15,17 @@ export function formatFileSize(sizeBytes: number): string {
     ? `${Math.ceil(sizeBytes / 1e3)}\u00a0Ko`
     : `${decimalFormat.format(sizeBytes / 1e6)}\u00a0Mo`;
 }
+
+/** "1 question" or "1 240 questions". */
+export function formatCount(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): string {
+  return `${formatNumber(count)}\u00a0${count > 1 ? plural : singular}`;
+}
+
+/** Readex Pro lacks the narrow space that French digit groups use. */
+export function formatNumber(value: number): string {
+  return decimalFormat.format(value).replace(/\s/g, '\u00a0');
+}

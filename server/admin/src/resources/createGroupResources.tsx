@@ -1,4 +1,4 @@
-import { Stack, Typography } from '@mui/material';
+import { Alert, Stack, Typography } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 import {
   CreateButton,
@@ -8,7 +8,9 @@ import {
   required,
   SelectInput,
   Show,
+  useGetList,
   useRecordContext,
+  useReference,
   type Identifier,
   type RedirectionSideEffect,
 } from 'react-admin';
@@ -38,11 +40,27 @@ interface GroupDefinition {
     groupLabel: string;
     sortField: string;
     defaultValues?: object;
+    /** The number of items from which the app shows their group. Defaults to 1. */
+    minCount?: number;
   };
 }
 
 function getGroupPath({ group }: GroupDefinition, id: Identifier): string {
   return `/${group.name}/${id}/show`;
+}
+
+function useItemCount(
+  { item }: GroupDefinition,
+  groupId: Identifier | undefined,
+): number | undefined {
+  return useGetList(
+    item.name,
+    {
+      filter: { [item.groupSource]: groupId },
+      pagination: { page: 1, perPage: 1 },
+    },
+    { enabled: groupId !== undefined },
+  ).total;
 }
 
 function GroupList({ group, item }: GroupDefinition): ReactElement {
@@ -51,6 +69,7 @@ function GroupList({ group, item }: GroupDefinition): ReactElement {
       createLabel={group.createTitle}
       emptyMessage={group.emptyMessage}
       sort={POSITION_SORT}
+      perPage={50}
     >
       <DataTable bulkActionButtons={false} rowClick="show">
         <DataTable.Col label="Ordre" sx={{ width: 140 }}>
@@ -63,8 +82,10 @@ function GroupList({ group, item }: GroupDefinition): ReactElement {
   );
 }
 
-function GroupDetails({ group, item }: GroupDefinition): ReactElement | null {
+function GroupDetails(definition: GroupDefinition): ReactElement | null {
+  const { group, item } = definition;
   const record = useRecordContext();
+  const itemCount = useItemCount(definition, record?.id) ?? 0;
   if (!record) return null;
   return (
     <>
@@ -84,6 +105,11 @@ function GroupDetails({ group, item }: GroupDefinition): ReactElement | null {
           state={{ record: { [item.groupSource]: record.id } }}
         />
       </Stack>
+      {itemCount > 0 && itemCount < (item.minCount ?? 1) && (
+        <Alert severity="warning" sx={{ mb: 2 }}>
+          {item.emptyMessage} Il y en a {itemCount}.
+        </Alert>
+      )}
       <ChildTable
         reference={item.name}
         target={item.groupSource}
@@ -99,11 +125,22 @@ function GroupDetails({ group, item }: GroupDefinition): ReactElement | null {
 
 function ItemForm(definition: GroupDefinition): ReactElement {
   const { group, item } = definition;
-  const groupId = useRecordContext()?.[item.groupSource];
+  const record = useRecordContext();
+  const groupId = record?.[item.groupSource];
+  const groupTitle = useReference({ reference: group.name, id: groupId })
+    .referenceRecord?.title;
+  const itemCount = useItemCount(definition, groupId);
+  const removalWarning =
+    record?.id && itemCount === (item.minCount ?? 1)
+      ? `Sans cet élément, «\u00a0${groupTitle}\u00a0» ne paraîtra plus dans l’application.`
+      : '';
   return (
     <ResourceForm
       defaultValues={item.defaultValues}
-      deleteButton={{ redirect: getGroupPath(definition, groupId) }}
+      deleteButton={{
+        redirect: getGroupPath(definition, groupId),
+        confirmContent: `${removalWarning} Cette action est définitive.`,
+      }}
     >
       <ReferenceInput
         source={item.groupSource}
@@ -115,6 +152,8 @@ function ItemForm(definition: GroupDefinition): ReactElement {
           label={item.groupLabel}
           optionText="title"
           validate={required()}
+          helperText={removalWarning}
+          sx={{ mb: removalWarning && 2 }}
         />
       </ReferenceInput>
       {item.inputs}

@@ -15,7 +15,7 @@ import type { AdminResource } from './resource';
 import { usersResource } from './users';
 import { travelCountriesResource } from './travel';
 
-/** In menu order. A user lands on the first resource that their role may open. */
+/** In menu order, within each section. */
 export const resources: AdminResource[] = [
   newsResource,
   hijriMonthsResource,

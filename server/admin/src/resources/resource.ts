@@ -1,11 +1,12 @@
 import type { ResourceProps } from 'react-admin';
 import type { ResourceName } from '../api/dataProvider';
 
+/** The first section has no title. */
 export const MENU_SECTIONS = {
+  work: null,
   publications: 'Publications',
   religion: 'Religion',
   information: 'Informations',
-  community: 'Communauté',
   administration: 'Administration',
 };
 

@@ -74,6 +74,7 @@ export async function loadDemoQuestions({ db }: Context): Promise<void> {
     userId: index % 2 === 0 ? member.id : otherMember.id,
     publishedText: item.text,
     scholarId: item.status === 'assigned' ? scholar.id : null,
+    assignedAt: item.status === 'assigned' ? getPastDate(index * 19) : null,
     createdAt: getPastDate(1 + index * 19),
   }));
   const rows = await db

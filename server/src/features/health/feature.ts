@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { requireDiskSpace } from '../../http/diskSpace.js';
 import { ApiError } from '../../http/errors.js';
 import type { Feature } from '../feature.js';
 
@@ -18,11 +19,15 @@ export const healthFeature: Feature = {
     addRoute({
       method: 'get',
       path: '/health/ready',
-      summary: 'Check that the process reaches its database',
+      summary:
+        'Check that the process reaches its database, and that the media disk has space',
       role: 'visitor',
       response: healthSchema,
-      async handle({ pool, logger }) {
-        await pool.query('select 1').catch((error: unknown) => {
+      async handle({ pool, config, logger }) {
+        await Promise.all([
+          pool.query('select 1'),
+          requireDiskSpace(config),
+        ]).catch((error: unknown) => {
           logger.warn({ err: error }, 'readiness check failed');
           throw new ApiError(503, 'unavailable', 'Service indisponible.');
         });

@@ -1,9 +1,10 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import type { Database } from '../../db/database.js';
 import { DAY_MS } from '../../durations.js';
-import type { Job } from '../../jobs/job.js';
+import { addJob, type Job } from '../../jobs/job.js';
 import type { MailContent } from '../../mail/renderMail.js';
-import { sendMail } from '../../mail/sendMail.js';
+import { MailRefusedError, sendMail } from '../../mail/sendMail.js';
 import { DIRECTION_LABELS } from '../../sharedRules.js';
 import { generateToken, hashToken } from '../auth/tokens.js';
 import { listRequests, type RequestWithPartner } from './queries.js';
@@ -48,30 +49,61 @@ function listDetails(request: RequestWithPartner): MailContent['details'] {
   ];
 }
 
-/** The job issues the link, so its token is never stored and its lifetime starts with the mail. */
+/** It issues the link, so that its token is never stored and its lifetime starts with the mail. */
+async function mailRequest(
+  context: Context,
+  request: RequestWithPartner,
+): Promise<void> {
+  await sendMail(context.config, {
+    to: request.partner.email,
+    replyTo: isEmailAddress(request.contact) ? request.contact : undefined,
+    subject: `Nouvelle demande de ${request.contactName}`,
+    heading: 'Vous avez reçu une demande',
+    paragraphs: [
+      `Une personne a écrit à «\u00a0${request.partner.name}\u00a0» depuis l’application Oulfa. Répondez-lui directement.`,
+    ],
+    details: listDetails(request),
+    ...(request.attachment && (await issueAttachmentLink(context, request.id))),
+  });
+}
+
+export const NO_MAIL_FAILURE = { mailFailure: null, mailFailedAt: null };
+
 export const sendPartnerMailJob: Job<{ requestId: string }> = {
   name: 'sendPartnerMail',
   async run(context, { requestId }) {
-    const { db, config } = context;
+    const { db, logger } = context;
     const isRequest = eq(partnerRequests.id, requestId);
     const [request] = await listRequests(db, isRequest);
     if (!request || request.mailedAt) return;
 
-    await sendMail(config, {
-      to: request.partner.email,
-      replyTo: isEmailAddress(request.contact) ? request.contact : undefined,
-      subject: `Nouvelle demande de ${request.contactName}`,
-      heading: 'Vous avez reçu une demande',
-      paragraphs: [
-        `Une personne a écrit à «\u00a0${request.partner.name}\u00a0» depuis l’application Oulfa. Répondez-lui directement.`,
-      ],
-      details: listDetails(request),
-      ...(request.attachment &&
-        (await issueAttachmentLink(context, requestId))),
-    });
+    try {
+      await mailRequest(context, request);
+    } catch (error) {
+      const isRefused = error instanceof MailRefusedError;
+      await db
+        .update(partnerRequests)
+        .set({
+          mailFailure: isRefused ? 'refused' : 'unreachable',
+          mailFailedAt: request.mailFailedAt ?? new Date(),
+        })
+        .where(isRequest);
+      if (!isRefused) throw error;
+      logger.warn({ err: error }, 'partner mail refused');
+      return;
+    }
     await db
       .update(partnerRequests)
-      .set({ mailedAt: new Date() })
+      .set({ mailedAt: new Date(), ...NO_MAIL_FAILURE })
       .where(isRequest);
   },
 };
+
+/** Replaces the request's pending attempt, if any. */
+export function queuePartnerMail(
+  db: Database,
+  requestId: string,
+): Promise<void> {
+  const key = `partnerMail:${requestId}`;
+  return addJob(db, sendPartnerMailJob, { requestId }, { key });
+}

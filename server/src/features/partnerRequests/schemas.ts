@@ -13,7 +13,11 @@ import {
   MIN_CONTACT_DIGIT_COUNT,
 } from '../../sharedRules.js';
 import { partnerKindSchema } from '../partners/schemas.js';
-import { partnerRequestStatus, translationDirection } from './tables.js';
+import {
+  partnerRequests,
+  partnerRequestStatus,
+  translationDirection,
+} from './tables.js';
 
 export const requestStatusSchema = z
   .enum(partnerRequestStatus.enumValues)
@@ -75,7 +79,9 @@ export const partnerRequestSchema = z
 export const staffPartnerRequestSchema = z
   .object({
     ...partnerRequestSchema.shape,
+    partner: partnerRequestSchema.shape.partner.extend({ email: z.string() }),
     mailedAt: z.date().nullable(),
+    mailFailure: z.enum(partnerRequests.mailFailure.enumValues).nullable(),
     closedAt: z.date().nullable(),
   })
   .meta({ id: 'StaffPartnerRequest' });

@@ -10,12 +10,14 @@ import { createNotFoundError, requireRow } from '../../http/errors.js';
 import type { AddRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { sendAttachment } from './attachments.js';
+import { NO_MAIL_FAILURE, queuePartnerMail } from './partnerMail.js';
 import {
   attachPartners,
   listRequests,
   type RequestWithPartner,
 } from './queries.js';
 import { requestStatusSchema, staffPartnerRequestSchema } from './schemas.js';
+import { isUndeliveredRequest } from './conditions.js';
 import { partnerRequests } from './tables.js';
 
 const itemRoute = { role: 'editor', params: idParamsSchema } as const;
@@ -36,11 +38,13 @@ export function registerStaffRequestRoutes(addRoute: AddRoute): void {
     query: staffListQuerySchema.extend({
       status: requestStatusSchema.optional(),
       partnerId: z.uuid().optional(),
+      isUndelivered: z.stringbool().optional(),
     }),
     response: createStaffListSchema(staffPartnerRequestSchema),
     async handle({ db, query }) {
       const list = await listStaffRows(db, partnerRequests, query, {
         searchColumns: [partnerRequests.searchText],
+        where: query.isUndelivered ? isUndeliveredRequest : undefined,
       });
       return { ...list, items: await attachPartners(db, list.items) };
     },
@@ -71,6 +75,23 @@ export function registerStaffRequestRoutes(addRoute: AddRoute): void {
         );
       return getRequest(db, id);
     },
+  });
+
+  addRoute({
+    ...itemRoute,
+    method: 'post',
+    path: '/staff/partner-requests/{id}/mail',
+    summary: 'Mail a request again, to the current address of its partner',
+    response: staffPartnerRequestSchema,
+    handle: ({ db, params: { id } }) =>
+      db.transaction(async (transaction) => {
+        await transaction
+          .update(partnerRequests)
+          .set({ mailedAt: null, ...NO_MAIL_FAILURE })
+          .where(eq(partnerRequests.id, id));
+        await queuePartnerMail(transaction, id);
+        return getRequest(transaction, id);
+      }),
   });
 
   addRoute({

@@ -4,11 +4,11 @@ import type { Database } from '../../db/database.js';
 import type { Callers } from '../../http/caller.js';
 import { ApiError, createValidationError } from '../../http/errors.js';
 import type { UploadedFile } from '../../http/uploads.js';
-import { addJob } from '../../jobs/job.js';
+import { queueUrgentWorkMail } from '../dashboard/workMail.js';
 import { partners, type PartnerRow } from '../partners/tables.js';
 import { consumeRateLimits, type RateLimit } from '../rateLimits/rateLimit.js';
 import { deleteAttachment, storeAttachment } from './attachments.js';
-import { sendPartnerMailJob } from './partnerMail.js';
+import { queuePartnerMail } from './partnerMail.js';
 import {
   adoptVisitorRequests,
   listRequests,
@@ -74,7 +74,8 @@ function insertRequest(
       .returning();
     if (!row) return false;
     if (row.mailedAt) return true;
-    await addJob(transaction, sendPartnerMailJob, { requestId: row.id });
+    await queuePartnerMail(transaction, row.id);
+    await queueUrgentWorkMail(transaction, row.partnerId);
     return true;
   });
 }

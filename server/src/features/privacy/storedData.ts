@@ -19,7 +19,7 @@ export const STORED_DATA: StoredData[] = [
     tableNames: ['users', 'sessions', 'email_codes', 'staff_invitations'],
     title: 'Votre compte',
     description:
-      'Votre adresse e-mail, le nom que vous choisissez, la date d’inscription et vos connexions en cours. De votre mot de passe et des codes envoyés par e-mail, nous ne gardons qu’une empreinte. Pour l’équipe, s’y ajoutent le rôle, le titre et l’invitation.',
+      'Votre adresse e-mail, le nom que vous choisissez, la date d’inscription et vos connexions en cours. De votre mot de passe et des codes envoyés par e-mail, nous ne gardons qu’une empreinte. Pour l’équipe, s’y ajoutent le rôle, le titre, l’invitation et le choix d’être prévenu par e-mail.',
     retention:
       'jusqu’à la suppression du compte. Une connexion expire après un an (7 jours pour l’équipe). L’adresse d’une inscription non confirmée est effacée sous deux heures, ou sous une semaine si l’e-mail n’a pas pu partir.',
   },

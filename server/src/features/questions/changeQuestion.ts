@@ -46,12 +46,16 @@ export function changeQuestion(
     const changes = await getChanges(previous, transaction);
     if (!changes) return previous;
 
+    // No form edits the consent, so its withdrawal must not make an open form stale.
+    const isConsentOnly = Object.keys(changes).every(
+      (key) => key === 'isPublic',
+    );
     const question = getOnlyRow(
       await transaction
         .update(questions)
         .set({
           ...changes,
-          version: previous.version + 1,
+          version: previous.version + (isConsentOnly ? 0 : 1),
           updatedAt: new Date(),
         })
         .where(eq(questions.id, id))

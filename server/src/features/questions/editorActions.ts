@@ -1,11 +1,18 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
-import { createVersionConflictError } from '../../http/crud.js';
 import { ApiError, createValidationError } from '../../http/errors.js';
+import { applyChanges } from '../../http/recordChanges.js';
 import { users } from '../auth/tables.js';
 import { changeQuestion, OPEN_STATUSES } from './changeQuestion.js';
-import type { QuestionReview } from './schemas.js';
-import type { QuestionRow } from './tables.js';
+import { questionReviewSchema } from './schemas.js';
+import { questions, type QuestionRow } from './tables.js';
+
+const UNASSIGNED = {
+  scholarId: null,
+  status: 'pending',
+  assignedAt: null,
+  draft: null,
+} as const;
 
 function requireOpenQuestion({ status }: QuestionRow): void {
   if (OPEN_STATUSES.includes(status)) return;
@@ -25,7 +32,7 @@ async function getAssignmentChanges(
 ): Promise<Partial<QuestionRow>> {
   if (scholarId === question.scholarId) return {};
   requireOpenQuestion(question);
-  if (scholarId === null) return { scholarId, status: 'pending', draft: null };
+  if (scholarId === null) return UNASSIGNED;
   const scholarCount = await transaction.$count(
     users,
     and(
@@ -39,19 +46,21 @@ async function getAssignmentChanges(
       scholarId: 'Choisissez un savant dont le compte est actif.',
     });
   }
-  return { scholarId, status: 'assigned', draft: null };
+  return { scholarId, status: 'assigned', assignedAt: new Date(), draft: null };
 }
 
 /** Assigns, reassigns or unassigns a question, and edits its published wording. */
 export function reviewQuestion(
   db: Database,
   id: string,
-  { version, scholarId, publishedText, publishedAnswer }: QuestionReview,
+  changes: { version: number },
 ): Promise<QuestionRow> {
   return changeQuestion(db, id, undefined, async (question, transaction) => {
     const isAnswered = question.status === 'answered';
     if (!isAnswered) requireOpenQuestion(question);
-    if (question.version !== version) throw createVersionConflictError();
+    const review = applyChanges(questionReviewSchema, question, changes);
+    if (!review) return null;
+    const { scholarId, publishedText, publishedAnswer } = review;
     return {
       ...(await getAssignmentChanges(transaction, question, scholarId)),
       publishedText,
@@ -66,6 +75,7 @@ export function rejectQuestion(
   rejectionReason: string,
 ): Promise<QuestionRow> {
   return changeQuestion(db, id, undefined, (question) => {
+    if (question.rejectionReason === rejectionReason) return null;
     requireOpenQuestion(question);
     return {
       status: 'rejected',
@@ -74,4 +84,17 @@ export function rejectQuestion(
       draft: null,
     };
   });
+}
+
+/** Makes the open questions of a scholar pending again. */
+export async function unassignQuestions(
+  db: Database,
+  scholarId: string,
+): Promise<void> {
+  await db
+    .update(questions)
+    .set({ ...UNASSIGNED, version: sql`${questions.version} + 1` })
+    .where(
+      and(eq(questions.scholarId, scholarId), eq(questions.status, 'assigned')),
+    );
 }

@@ -6,6 +6,7 @@ import {
   staffListQuerySchema,
 } from '../../http/crudList.js';
 import { requireRow } from '../../http/errors.js';
+import { createChangesSchema } from '../../http/recordChanges.js';
 import type { AddRoute } from '../../http/route.js';
 import { createTextSchema, idParamsSchema } from '../../http/schemas.js';
 import { rejectQuestion, reviewQuestion } from './editorActions.js';
@@ -61,9 +62,10 @@ export function registerEditorQuestionRoutes(addRoute: AddRoute): void {
       'Assign a question and edit its published wording. A stale version answers 409',
     role: 'editor',
     params: idParamsSchema,
-    body: questionReviewSchema,
+    body: createChangesSchema(questionReviewSchema),
     response: staffQuestionSchema,
-    handle: ({ db, params, body }) => reviewQuestion(db, params.id, body),
+    handle: ({ db, params, request }) =>
+      reviewQuestion(db, params.id, request.body as { version: number }),
   });
 
   addRoute({

@@ -72,19 +72,17 @@ export const staffQuestionSchema = editableRecordSchema
     publishedText: z.string(),
     publishedAnswer: z.string().nullable(),
     scholarId: z.uuid().nullable(),
+    assignedAt: z.date().nullable(),
   })
   .meta({ id: 'StaffQuestion' });
 
 export const questionReviewSchema = z.object({
-  version: z.int(),
   /** Read only while the question is open. Null makes it pending. */
   scholarId: z.uuid().nullable(),
   publishedText: createTextSchema(1000),
   /** Read only once the question is answered. */
   publishedAnswer: createOptionalTextSchema(MAX_ANSWER_LENGTH),
 });
-
-export type QuestionReview = z.output<typeof questionReviewSchema>;
 
 /** It has no field that identifies the asker, and not the original text. */
 export const assignedQuestionSchema = editableRecordSchema
@@ -93,6 +91,7 @@ export const assignedQuestionSchema = editableRecordSchema
     status: questionStatusSchema,
     isPublic: z.boolean(),
     publishedText: z.string(),
+    answer: z.string().nullable(),
     publishedAnswer: z.string().nullable(),
     draft: z.string().nullable(),
     answeredAt: z.date().nullable(),

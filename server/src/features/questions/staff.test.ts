@@ -121,7 +121,20 @@ describe('an editor', () => {
   it('gets a conflict for a stale version', async () => {
     await assign();
 
-    expect((await review({ version: 1 })).body.code).toBe('version_conflict');
+    const { body } = await review({ publishedText: 'Autre', version: 1 });
+
+    expect(body.code).toBe('version_conflict');
+  });
+
+  it('keeps a colleague’s anonymous wording when sending only the scholar', async () => {
+    const { version } = (await review({ publishedText: WORDING })).body;
+
+    const { body } = await server.request
+      .put(`/staff/questions/${question.id}`)
+      .set(editor.headers)
+      .send({ scholarId: scholar.id, version });
+
+    expect(body).toMatchObject({ status: 'assigned', publishedText: WORDING });
   });
 
   it('cannot restore a question that was withdrawn meanwhile', async () => {
@@ -185,15 +198,15 @@ describe('a scholar', () => {
   });
 
   it('receives nothing that identifies the asker', async () => {
-    const replies = [
+    const responses = [
       await readAssigned(''),
       await readAssigned(`/${question.id}`),
       await writeAssigned('draft', { draft: 'Oui' }),
-      await writeAssigned('answer', { answer: 'Oui.' }),
+      await writeAssigned('answer', { answer: 'Oui.', previousDraft: 'Oui' }),
     ];
 
     const identity = [member.id, member.email, member.displayName, 'Karim'];
-    for (const { text } of replies) {
+    for (const { text } of responses) {
       expect(text).toContain(WORDING);
       expect(identity.filter((value) => text.includes(value))).toEqual([]);
     }
@@ -212,6 +225,62 @@ describe('a scholar', () => {
 
     expect((await readAssigned(`/${question.id}`)).body.draft).toBe('Oui, si');
     expect(await readAsAsker()).toMatchObject({ answer: null });
+  });
+
+  it.each([
+    ['draft', { draft: 'Ancien, modifié', previousDraft: 'Ancien' }],
+    ['answer', { answer: 'Ancien, modifié', previousDraft: 'Ancien' }],
+  ])(
+    'cannot replace a newer draft with the %s of a stale window',
+    async (name, body) => {
+      await writeAssigned('draft', { draft: 'Récent' });
+
+      await writeAssigned(name, body).expect(409);
+
+      expect((await readAssigned(`/${question.id}`)).body.draft).toBe('Récent');
+    },
+  );
+
+  it('repeats the save of a draft without a conflict', async () => {
+    await writeAssigned('draft', { draft: 'Oui' });
+
+    await writeAssigned('draft', { draft: 'Oui' }).expect(200);
+  });
+
+  it('corrects an answer whose consent was withdrawn meanwhile', async () => {
+    const { version } = (await writeAssigned('answer', { answer: 'Oui.' }))
+      .body;
+    await server.request
+      .delete(`/questions/${question.id}/consent`)
+      .set(member.headers);
+
+    await writeAssigned('answer', { answer: 'Non.', version }).expect(200);
+  });
+
+  describe('whose public answer was redacted', () => {
+    let version;
+
+    beforeEach(async () => {
+      await writeAssigned('answer', { answer: 'Oui, Karim.' });
+      ({ version } = (await review({ publishedAnswer: 'Oui.' })).body);
+    });
+
+    it('corrects each of the two texts', async () => {
+      await writeAssigned('answer', {
+        answer: 'Non, Karim.',
+        publishedAnswer: 'Non.',
+        version,
+      });
+
+      expect(await readAsAsker()).toMatchObject({ answer: 'Non, Karim.' });
+      expect(await searchPublic('assis')).toMatchObject([{ answer: 'Non.' }]);
+    });
+
+    it('does not publish the details again by correcting the asker’s text', async () => {
+      await writeAssigned('answer', { answer: 'Non, Karim.', version });
+
+      expect(await searchPublic('assis')).toMatchObject([{ answer: 'Oui.' }]);
+    });
   });
 
   it('answers under their title', async () => {

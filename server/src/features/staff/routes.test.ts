@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { readAccount, signIn } from '../../../test/accounts.js';
 import { createSignedInUser, TEST_PASSWORD } from '../../../test/factories.js';
 import { setUpMailInbox } from '../../../test/mailInbox.js';
+import { createQuestion } from '../../../test/questions.js';
 import { setUpTestServer } from '../../../test/testServer.js';
 import { staffInvitations } from '../auth/tables.js';
+import { questions } from '../questions/tables.js';
 
 const inbox = setUpMailInbox();
 const server = setUpTestServer(inbox);
@@ -35,6 +38,10 @@ function update(user, changes, caller = editor) {
     .send({ ...user, ...changes });
 }
 
+function deleteUser({ id }) {
+  return server.request.delete(`/staff/users/${id}`).set(editor.headers);
+}
+
 async function receiveToken() {
   await server.runJobs();
   const mail = (await inbox.listMails()).at(-1);
@@ -57,6 +64,63 @@ describe('invitation', () => {
       .post('/staff/auth/signin')
       .send({ email: SCHOLAR.email, password: TEST_PASSWORD });
     expect(body.user.role).toBe('scholar');
+  });
+
+  it('is mailed once when its creation is repeated', async () => {
+    const id = randomUUID();
+    await invite({ id });
+    await server.runJobs();
+
+    await invite({ id }).expect(201);
+    await server.runJobs();
+
+    expect(await inbox.listMails()).toHaveLength(1);
+  });
+
+  it('goes to a corrected address', async () => {
+    const { body: user } = await invite({ email: 'erreur@oulfa.test' });
+
+    await update(user, { email: SCHOLAR.email }).expect(200);
+
+    expect((await accept(await receiveToken())).body.email).toBe(SCHOLAR.email);
+  });
+
+  it('loses its first link once its address is corrected', async () => {
+    const { body: user } = await invite({ email: 'erreur@oulfa.test' });
+    const token = await receiveToken();
+
+    await update(user, { email: SCHOLAR.email });
+
+    await accept(token).expect(400);
+  });
+
+  it('can be deleted, which makes the scholar’s questions pending', async () => {
+    const { body: user } = await invite();
+    await createQuestion(server, {
+      userId: editor.id,
+      status: 'assigned',
+      scholarId: user.id,
+    });
+
+    await deleteUser(user).expect(204);
+
+    expect(await server.db.select().from(questions)).toMatchObject([
+      { status: 'pending', scholarId: null },
+    ]);
+  });
+
+  it.each([
+    ['readdressed', (user) => update(user, { email: 'autre@oulfa.test' })],
+    ['given another role', (user) => update(user, { role: 'editor' })],
+    ['deleted', deleteUser],
+  ])('cannot be %s once accepted', async (_name, change) => {
+    const { body: user } = await invite();
+    await accept(await receiveToken());
+    const { body: current } = await server.request
+      .get(`/staff/users/${user.id}`)
+      .set(editor.headers);
+
+    expect((await change(current)).body.code).toBe('no_pending_invitation');
   });
 
   it('is accepted once', async () => {
@@ -147,7 +211,9 @@ describe('staff update', () => {
   it('answers 404 for a member', async () => {
     const member = await createSignedInUser(server, 'member');
 
-    await update(member, { isActive: false }).expect(404);
+    await update({ id: member.id }, { isActive: false, version: 1 }).expect(
+      404,
+    );
   });
 
   it('refuses a stale version', async () => {

@@ -5,18 +5,21 @@ import {
   staffListQuerySchema,
 } from '../../http/crudList.js';
 import { ApiError } from '../../http/errors.js';
+import {
+  clientIdSchema,
+  createChangesSchema,
+} from '../../http/recordChanges.js';
 import type { AddRoute } from '../../http/route.js';
 import { createTextSchema, idParamsSchema } from '../../http/schemas.js';
 import { newPasswordSchema, userSchema } from '../auth/schemas.js';
 import { users } from '../auth/tables.js';
-import { acceptInvitation, queueInvitation } from './invitations.js';
 import {
-  getStaffUser,
+  deleteInvitation,
   inviteStaffUser,
-  isStaff,
-  toStaffUsers,
   updateStaffUser,
-} from './queries.js';
+} from './actions.js';
+import { acceptInvitation, queueInvitation } from './invitations.js';
+import { getStaffUser, isStaff, toStaffUsers } from './queries.js';
 import {
   staffInvitationSchema,
   staffRoleSchema,
@@ -59,7 +62,7 @@ export function registerStaffUserRoutes(addRoute: AddRoute): void {
     path: '/staff/users',
     summary: 'Invite an editor or a scholar by e-mail',
     role: 'editor',
-    body: staffInvitationSchema,
+    body: staffInvitationSchema.extend({ id: clientIdSchema }),
     response: staffUserSchema,
     status: 201,
     handle: ({ db, body }) => inviteStaffUser(db, body),
@@ -72,9 +75,19 @@ export function registerStaffUserRoutes(addRoute: AddRoute): void {
       'Edit, deactivate or reactivate a staff user. A stale version or the last editor answers 409',
     role: 'editor',
     params: idParamsSchema,
-    body: staffUpdateSchema,
+    body: createChangesSchema(staffUpdateSchema),
     response: staffUserSchema,
-    handle: ({ db, params, body }) => updateStaffUser(db, params.id, body),
+    handle: ({ db, params, request }) =>
+      updateStaffUser(db, params.id, request.body as { version: number }),
+  });
+
+  addRoute({
+    method: 'delete',
+    path: '/staff/users/{id}',
+    summary: 'Delete an invited user. An activated account answers 409',
+    role: 'editor',
+    params: idParamsSchema,
+    handle: ({ db, params }) => deleteInvitation(db, params.id),
   });
 
   addRoute({

@@ -11,6 +11,7 @@ export const staffUserSchema = editableRecordSchema
     scholarTitle: z.string().nullable(),
     isActive: z.boolean(),
     isInvitationPending: z.boolean(),
+    openQuestionCount: z.int(),
   })
   .meta({ id: 'StaffUser' });
 
@@ -24,7 +25,7 @@ export const staffInvitationSchema = profileSchema.extend({
   role: staffRoleSchema,
 });
 
-export const staffUpdateSchema = profileSchema.extend({
+/** The address and the role can change only while the invitation is pending. */
+export const staffUpdateSchema = staffInvitationSchema.extend({
   isActive: z.boolean(),
-  version: z.int(),
 });

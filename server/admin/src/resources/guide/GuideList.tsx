@@ -10,6 +10,7 @@ import {
 import { createSelectFilter } from '../../components/createSelectFilter';
 import { formatDateTime } from '../../components/formatDateTime';
 import { ImageThumbnail } from '../../components/ImageThumbnail';
+import { NoResults } from '../../components/NoResults';
 import { PositionField } from '../../components/PositionField';
 import { PublicationChip } from '../../components/PublicationChip';
 import { ResourceList } from '../../components/ResourceList';
@@ -85,7 +86,15 @@ function GuideTable(): ReactElement {
           <Tab key={type} value={type} label={tab} />
         ))}
       </Tabs>
-      <DataTable bulkActionButtons={false}>
+      <DataTable
+        bulkActionButtons={false}
+        empty={
+          <NoResults
+            tabFilter="type"
+            emptyMessage="Aucun contenu de ce type pour le moment."
+          />
+        }
+      >
         {isReorderable && (
           <Column label="Ordre" sx={{ width: 140 }}>
             <PositionField />

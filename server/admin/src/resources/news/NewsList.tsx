@@ -4,7 +4,7 @@ import { DataTable, SearchInput } from 'react-admin';
 import { createSelectFilter } from '../../components/createSelectFilter';
 import { formatDateTime } from '../../components/formatDateTime';
 import { ImageThumbnail } from '../../components/ImageThumbnail';
-import { ResourceList } from '../../components/ResourceList';
+import { ResourceList, WIDE_COLUMN_STYLE } from '../../components/ResourceList';
 import { StatusChip } from '../../components/StatusChip';
 import {
   CATEGORY_LABELS,
@@ -52,6 +52,7 @@ export function NewsList(): ReactElement {
         <Column
           source="category"
           label="Catégorie"
+          sx={WIDE_COLUMN_STYLE}
           render={({ category }) => CATEGORY_LABELS[category]}
         />
         <Column
@@ -67,7 +68,7 @@ export function NewsList(): ReactElement {
         <Column
           source="publishedAt"
           label="Publication"
-          sx={{ whiteSpace: 'nowrap' }}
+          sx={{ ...WIDE_COLUMN_STYLE, whiteSpace: 'nowrap' }}
           render={({ publishedAt }) => formatDateTime(publishedAt)}
         />
         <Column label="Notification">

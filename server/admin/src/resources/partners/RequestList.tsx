@@ -1,5 +1,5 @@
 import AttachmentIcon from '@mui/icons-material/AttachFile';
-import { Typography } from '@mui/material';
+import { Stack, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import {
   DataTable,
@@ -9,7 +9,7 @@ import {
 } from 'react-admin';
 import { createSelectFilter } from '../../components/createSelectFilter';
 import { formatDateTime } from '../../components/formatDateTime';
-import { ResourceList } from '../../components/ResourceList';
+import { ResourceList, WIDE_COLUMN_STYLE } from '../../components/ResourceList';
 import { StatusChip } from '../../components/StatusChip';
 import { STATUS_LABELS, STATUS_TONES, type RequestRecord } from './labels';
 
@@ -26,6 +26,7 @@ const filters = [
     <SelectInput label="Partenaire" optionText="name" emptyText="Tous" />
   </ReferenceInput>,
   createSelectFilter('status', 'État', STATUS_LABELS),
+  createSelectFilter('isUndelivered', 'E-mail', { true: 'Non transmis' }),
 ];
 
 export function RequestList(): ReactElement {
@@ -40,6 +41,7 @@ export function RequestList(): ReactElement {
         <Column label="Partenaire" render={({ partner }) => partner.name} />
         <Column
           label="Message"
+          sx={WIDE_COLUMN_STYLE}
           render={({ message, attachment }) => (
             <Typography noWrap variant="body2" sx={{ maxWidth: 280 }}>
               {attachment && (
@@ -56,17 +58,22 @@ export function RequestList(): ReactElement {
         <Column
           source="status"
           label="État"
-          render={({ status }) => (
-            <StatusChip
-              label={STATUS_LABELS[status]}
-              tone={STATUS_TONES[status]}
-            />
+          render={({ status, mailFailure }) => (
+            <Stack direction="row" sx={{ gap: 0.5, flexWrap: 'wrap' }}>
+              <StatusChip
+                label={STATUS_LABELS[status]}
+                tone={STATUS_TONES[status]}
+              />
+              {mailFailure && (
+                <StatusChip label="Non transmise" tone="negative" />
+              )}
+            </Stack>
           )}
         />
         <Column
           source="createdAt"
           label="Réception"
-          sx={{ whiteSpace: 'nowrap' }}
+          sx={{ ...WIDE_COLUMN_STYLE, whiteSpace: 'nowrap' }}
           render={({ createdAt }) => formatDateTime(createdAt)}
         />
       </DataTable>

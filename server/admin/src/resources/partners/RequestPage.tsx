@@ -15,6 +15,9 @@ import { FORM_PAGE_STYLE } from '../../components/ResourceForm';
 import { StatusChip } from '../../components/StatusChip';
 import { AttachmentButton } from './AttachmentButton';
 import { STATUS_LABELS, STATUS_TONES, type RequestRecord } from './labels';
+import { MailFailureAlert, ResendMailButton } from './PartnerMailStatus';
+
+const MAIL_POLL_INTERVAL_MS = 2000;
 
 function Detail(props: { label: string; children: ReactNode }): ReactElement {
   return (
@@ -27,6 +30,15 @@ function Detail(props: { label: string; children: ReactNode }): ReactElement {
       </Typography>
     </Box>
   );
+}
+
+function isMailQueued({ mailedAt, mailFailure }: RequestRecord): boolean {
+  return !mailedAt && !mailFailure;
+}
+
+function describeMail(request: RequestRecord): string {
+  if (request.mailedAt) return formatDateTime(request.mailedAt);
+  return isMailQueued(request) ? 'En attente d’envoi' : 'Non transmis';
 }
 
 function RequestDetails({ request }: { request: RequestRecord }): ReactElement {
@@ -66,13 +78,12 @@ function RequestDetails({ request }: { request: RequestRecord }): ReactElement {
         </Typography>
         <StatusChip label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
       </Stack>
+      {request.mailFailure && <MailFailureAlert request={request} />}
       <Stack direction="row" sx={{ columnGap: 6, rowGap: 2, flexWrap: 'wrap' }}>
         <Detail label="Contact">{request.contact}</Detail>
         <Detail label="Partenaire">{request.partner.name}</Detail>
         <Detail label="Réception">{formatDateTime(request.createdAt)}</Detail>
-        <Detail label="E-mail au partenaire">
-          {mailedAt ? formatDateTime(mailedAt) : 'En attente d’envoi'}
-        </Detail>
+        <Detail label="E-mail au partenaire">{describeMail(request)}</Detail>
       </Stack>
       <Divider />
       {translationDirection && (
@@ -93,14 +104,16 @@ function RequestDetails({ request }: { request: RequestRecord }): ReactElement {
           jours après.
         </Typography>
       ) : (
-        <Button
-          variant="contained"
-          startIcon={<CloseIcon />}
-          sx={{ alignSelf: 'flex-start' }}
-          onClick={() => setIsConfirming(true)}
-        >
-          Clôturer la demande
-        </Button>
+        <Stack direction="row" sx={{ gap: 1.5, flexWrap: 'wrap' }}>
+          <Button
+            variant="contained"
+            startIcon={<CloseIcon />}
+            onClick={() => setIsConfirming(true)}
+          >
+            Clôturer la demande
+          </Button>
+          {mailedAt && <ResendMailButton requestId={id} />}
+        </Stack>
       )}
       <Confirm
         isOpen={isConfirming}
@@ -123,6 +136,10 @@ export function RequestPage(): ReactElement {
     <Show<RequestRecord>
       title="Demande"
       actions={false}
+      queryOptions={{
+        refetchInterval: ({ state: { data } }) =>
+          data && isMailQueued(data) ? MAIL_POLL_INTERVAL_MS : false,
+      }}
       sx={FORM_PAGE_STYLE}
       render={({ record }) => record && <RequestDetails request={record} />}
     />

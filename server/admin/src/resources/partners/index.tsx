@@ -10,7 +10,7 @@ import { RequestPage } from './RequestPage';
 export const partnersResource: AdminResource = {
   name: 'partners',
   label: 'Partenaires',
-  section: 'community',
+  section: 'information',
   roles: ['editor'],
   icon: HandshakeIcon,
   list: PartnerList,
@@ -24,7 +24,7 @@ export const partnersResource: AdminResource = {
 export const partnerRequestsResource: AdminResource = {
   name: 'partner-requests',
   label: 'Demandes',
-  section: 'community',
+  section: 'work',
   roles: ['editor'],
   icon: InboxIcon,
   list: RequestList,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { DataTable, required, SelectInput } from 'react-admin';
 import { createChoices } from '../../components/choices';
+import { NoResults } from '../../components/NoResults';
 import { PositionField } from '../../components/PositionField';
 import { ResourceList } from '../../components/ResourceList';
 import { COUNTRY_LABELS, type StepRecord } from './labels';
@@ -28,7 +29,15 @@ export function StepList(): ReactElement {
       filterDefaultValues={{ countryCode: 'FR' }}
       sort={{ field: 'position', order: 'ASC' }}
     >
-      <DataTable bulkActionButtons={false}>
+      <DataTable
+        bulkActionButtons={false}
+        empty={
+          <NoResults
+            tabFilter="countryCode"
+            emptyMessage="Aucune étape pour ce pays."
+          />
+        }
+      >
         <Column label="Ordre" sx={{ width: 140 }}>
           <PositionField />
         </Column>

@@ -4,40 +4,76 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Confirm, useNotify, useRedirect } from 'react-admin';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { api } from '../../api/client';
+import { getErrorCode } from '../../api/errors';
+import { LeaveConfirmation } from '../../components/LeaveConfirmation';
 import { MarkdownInput } from '../../components/MarkdownInput';
+import { AnswerConflictAlert } from './AnswerConflictAlert';
 import type { AssignedQuestion } from './labels';
-import { LeaveConfirmation } from './LeaveConfirmation';
 import { QuoteVerseButton } from './QuoteVerseButton';
-import { useDraftAutosave } from './useDraftAutosave';
+import {
+  toAnswerValues,
+  useAssignedQuestion,
+  type AnswerValues,
+} from './useAssignedQuestion';
+
+const AUTOSAVE_DELAY_MS = 1500;
+
+function describePublication(isPublic: boolean, isRedacted: boolean): string {
+  if (!isPublic) return 'Votre réponse ne sera pas publiée.';
+  return `Tout le monde pourra lire ${isRedacted ? 'la version publiée' : 'votre réponse'} dans l’application.`;
+}
 
 /** Writes a first answer, with a draft, or corrects an answer that was sent. */
 export function AnswerEditor({
-  question,
+  initialQuestion,
 }: {
-  question: AssignedQuestion;
+  initialQuestion: AssignedQuestion;
 }): ReactElement {
-  const { id, version, isPublic } = question;
+  const { question, conflictingQuestion, saveDraft, sendAnswer, rebase } =
+    useAssignedQuestion(initialQuestion);
+  const { id, isPublic } = question;
   const isCorrection = question.status === 'answered';
+  const isRedacted = isPublic && question.publishedAnswer !== question.answer;
   const notify = useNotify();
   const redirect = useRedirect();
   const queryClient = useQueryClient();
-  const { setValue } = useFormContext();
-  const answer: string = useWatch({ name: 'answer' }) ?? '';
+  const { setValue, reset } = useFormContext<AnswerValues>();
+  const { answer = '', publishedAnswer = '' } = useWatch<AnswerValues>();
   const [isConfirming, setIsConfirming] = useState(false);
+  // A shared scope runs the writes in order, so that an old text never overwrites a newer one.
+  const autosave = useMutation({ scope: { id }, mutationFn: saveDraft });
   const send = useMutation({
-    mutationFn: () =>
-      api.PUT('/staff/assigned-questions/{id}/answer', {
-        params: { path: { id } },
-        body: { answer, version },
-      }),
+    scope: { id },
+    mutationFn: sendAnswer,
     onSettled: () => setIsConfirming(false),
   });
-  const canSaveDraft = !isCorrection && !send.isPending && !send.isSuccess;
-  const draft = useDraftAutosave(question, answer, canSaveDraft);
-  const isUnchanged = answer === question.publishedAnswer;
-  const isSaved = isCorrection ? isUnchanged : draft.isSaved;
-  const error = send.error ?? draft.error;
+  const storedValues = toAnswerValues(question);
+  const isSaved =
+    answer.trim() === storedValues.answer &&
+    (!isRedacted || publishedAnswer.trim() === storedValues.publishedAnswer);
+  const needsAutosave =
+    !isCorrection && !isSaved && !conflictingQuestion && !send.isPending;
+  const error = send.error ?? autosave.error;
+
+  const { mutate: startAutosave } = autosave;
+  useEffect(() => {
+    if (!needsAutosave) return;
+    const timer = setTimeout(() => startAutosave(answer), AUTOSAVE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [needsAutosave, startAutosave, answer]);
+
+  function keepText(storedQuestion: AssignedQuestion): void {
+    // An editor's newer redaction is never undone.
+    if (storedQuestion.publishedAnswer !== question.publishedAnswer) {
+      setValue('publishedAnswer', storedQuestion.publishedAnswer ?? '');
+    }
+    rebase(storedQuestion);
+  }
+
+  function loadText(storedQuestion: AssignedQuestion): void {
+    reset(toAnswerValues(storedQuestion));
+    rebase(storedQuestion);
+  }
 
   // Leaves after the render that disables `LeaveConfirmation`.
   useEffect(() => {
@@ -52,14 +88,28 @@ export function AnswerEditor({
     : 'Envoyer la réponse';
   return (
     <>
-      <LeaveConfirmation isEnabled={!isSaved && !send.isSuccess} />
+      <LeaveConfirmation hasUnsavedWork={() => !isSaved && !send.isSuccess} />
       <MarkdownInput
         source="answer"
         label="Votre réponse"
         height={400}
         helperText="Votre titre signe la réponse, sans votre nom. L’identité de la personne ne vous est pas communiquée."
       />
-      {error && (
+      {isRedacted && (
+        <MarkdownInput
+          source="publishedAnswer"
+          label="Version publiée"
+          helperText="La rédaction en a retiré des détails personnels. Reportez-y votre correction, sans les remettre."
+        />
+      )}
+      {conflictingQuestion && (
+        <AnswerConflictAlert
+          storedQuestion={conflictingQuestion}
+          onKeep={() => keepText(conflictingQuestion)}
+          onLoad={() => loadText(conflictingQuestion)}
+        />
+      )}
+      {error && getErrorCode(error) !== 'version_conflict' && (
         <Alert severity="error" sx={{ mb: 2 }}>
           {error.message} Votre texte est toujours là, mais il n’est pas
           enregistré.
@@ -82,14 +132,22 @@ export function AnswerEditor({
           {!isCorrection && isSaved && answer && 'Brouillon enregistré'}
         </Typography>
         {!isCorrection && (
-          <Button variant="outlined" disabled={isSaved} onClick={draft.save}>
+          <Button
+            variant="outlined"
+            disabled={!needsAutosave}
+            onClick={() => startAutosave(answer)}
+          >
             Enregistrer le brouillon
           </Button>
         )}
         <Button
           variant="contained"
           startIcon={<SendIcon />}
-          disabled={!answer.trim() || isUnchanged}
+          disabled={
+            !answer.trim() ||
+            (isCorrection && isSaved) ||
+            conflictingQuestion !== null
+          }
           onClick={() => setIsConfirming(true)}
         >
           {sendLabel}
@@ -99,13 +157,9 @@ export function AnswerEditor({
         isOpen={isConfirming}
         loading={send.isPending}
         title={`${sendLabel}\u00a0?`}
-        content={
-          isPublic
-            ? 'La personne sera prévenue, et tout le monde pourra lire votre réponse dans l’application.'
-            : 'La personne sera prévenue. Votre réponse ne sera pas publiée.'
-        }
+        content={`${answer.trim() === question.answer ? '' : 'La personne sera prévenue.'} ${describePublication(isPublic, isRedacted)}`}
         confirm="Envoyer"
-        onConfirm={() => send.mutate()}
+        onConfirm={() => send.mutate({ answer, publishedAnswer })}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -4,10 +4,10 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Form, Loading, Title } from 'react-admin';
 import { Link, useParams } from 'react-router';
-import { api, readData } from '../../api/client';
 import { FORM_PAGE_STYLE } from '../../components/ResourceForm';
 import { AnswerEditor } from './AnswerEditor';
 import { QuestionPanel } from './QuestionPanel';
+import { fetchAssignedQuestion, toAnswerValues } from './useAssignedQuestion';
 
 export function AnswerPage(): ReactElement {
   const { id = '' } = useParams();
@@ -18,10 +18,7 @@ export function AnswerPage(): ReactElement {
     refetch,
   } = useQuery({
     queryKey: ['assigned-question', id],
-    queryFn: () =>
-      readData(
-        api.GET('/staff/assigned-questions/{id}', { params: { path: { id } } }),
-      ),
+    queryFn: () => fetchAssignedQuestion(id),
     staleTime: Infinity,
     gcTime: 0,
     retry: false,
@@ -54,12 +51,8 @@ export function AnswerPage(): ReactElement {
       {question && (
         <Card key={id} sx={{ p: { xs: 2, sm: 3 } }}>
           <QuestionPanel question={question} text={question.publishedText} />
-          <Form
-            defaultValues={{
-              answer: question.publishedAnswer ?? question.draft ?? '',
-            }}
-          >
-            <AnswerEditor question={question} />
+          <Form defaultValues={toAnswerValues(question)}>
+            <AnswerEditor initialQuestion={question} />
           </Form>
         </Card>
       )}

@@ -1,17 +1,7 @@
 import type { ReactElement } from 'react';
-import { DataTable, FunctionField, ReferenceField } from 'react-admin';
-import { StatusChip } from '../../components/StatusChip';
-import type { StaffUser } from '../users/labels';
+import { DataTable } from 'react-admin';
 import { QuestionQueue } from './QuestionQueue';
-
-function renderScholar({ displayName, isActive }: StaffUser): ReactElement {
-  return (
-    <>
-      {displayName}{' '}
-      {!isActive && <StatusChip label="Compte désactivé" tone="negative" />}
-    </>
-  );
-}
+import { ScholarField } from './ScholarField';
 
 export function EditorQueue(): ReactElement {
   return (
@@ -39,16 +29,7 @@ export function EditorQueue(): ReactElement {
         },
       ]}
     >
-      <DataTable.Col label="Savant">
-        <ReferenceField
-          source="scholarId"
-          reference="users"
-          link={false}
-          empty="—"
-        >
-          <FunctionField render={renderScholar} />
-        </ReferenceField>
-      </DataTable.Col>
+      <DataTable.Col label="Savant" field={ScholarField} />
     </QuestionQueue>
   );
 }

@@ -23,7 +23,7 @@ export function QuestionPanel({
       sx={{
         width: '100%',
         mb: 3,
-        p: 3,
+        p: { xs: 2, sm: 3 },
         borderRadius: '16px',
         bgcolor: colors.background,
         borderLeft: `4px solid ${colors.gold}`,
@@ -33,7 +33,10 @@ export function QuestionPanel({
         direction="row"
         sx={{ mb: 1.5, gap: 1, flexWrap: 'wrap', alignItems: 'center' }}
       >
-        <Typography variant="body2" sx={{ flex: 1, color: 'text.secondary' }}>
+        <Typography
+          variant="body2"
+          sx={{ flex: '1 1 200px', color: 'text.secondary' }}
+        >
           {TOPIC_LABELS[question.topic]} · posée le{' '}
           {formatDateTime(question.createdAt)}
         </Typography>

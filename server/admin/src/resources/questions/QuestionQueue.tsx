@@ -1,11 +1,11 @@
-import { Box, Stack, Tab, Tabs, Typography } from '@mui/material';
+import { Box, Tab, Tabs } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 import { Count, DataTable, SearchInput, useListContext } from 'react-admin';
 import { createSelectFilter } from '../../components/createSelectFilter';
 import { formatDateTime } from '../../components/formatDateTime';
-import { ResourceList } from '../../components/ResourceList';
+import { NoResults } from '../../components/NoResults';
+import { ResourceList, WIDE_COLUMN_STYLE } from '../../components/ResourceList';
 import { StatusChip } from '../../components/StatusChip';
-import { Logo } from '../../layout/Logo';
 import {
   getConsentChip,
   TOPIC_LABELS,
@@ -28,7 +28,7 @@ const questionStyle = {
   WebkitLineClamp: 2,
   overflow: 'hidden',
   overflowWrap: 'anywhere',
-  minWidth: 220,
+  minWidth: { md: 220 },
   fontWeight: 500,
 };
 
@@ -53,7 +53,6 @@ function getSort(status: QuestionStatus) {
 function QueueContent({ tabs, children }: QuestionQueueProps): ReactElement {
   const { filterValues, setFilters, setSort, sort } = useListContext();
   const activeTab = tabs.find(({ status }) => status === filterValues.status);
-  const isFiltered = Boolean(filterValues.q ?? filterValues.topic);
 
   function selectTab(status: QuestionStatus): void {
     setFilters({ ...filterValues, status });
@@ -61,15 +60,6 @@ function QueueContent({ tabs, children }: QuestionQueueProps): ReactElement {
     // Setting the current sort again would reverse it.
     if (sort.field !== field || sort.order !== order) setSort({ field, order });
   }
-
-  const emptyState = (
-    <Stack spacing={2} sx={{ p: 8, alignItems: 'center' }}>
-      <Logo size={56} />
-      <Typography variant="h6" component="p" align="center">
-        {isFiltered ? 'Aucun résultat.' : activeTab?.emptyMessage}
-      </Typography>
-    </Stack>
-  );
 
   return (
     <>
@@ -96,7 +86,16 @@ function QueueContent({ tabs, children }: QuestionQueueProps): ReactElement {
           />
         ))}
       </Tabs>
-      <DataTable bulkActionButtons={false} empty={emptyState} rowClick="edit">
+      <DataTable
+        bulkActionButtons={false}
+        empty={
+          <NoResults
+            tabFilter="status"
+            emptyMessage={activeTab?.emptyMessage}
+          />
+        }
+        rowClick="edit"
+      >
         <Column
           label="Question"
           render={({ publishedText }) => (
@@ -106,16 +105,18 @@ function QueueContent({ tabs, children }: QuestionQueueProps): ReactElement {
         <Column
           source="topic"
           label="Thème"
+          sx={WIDE_COLUMN_STYLE}
           render={({ topic }) => TOPIC_LABELS[topic]}
         />
         <Column
           label="Publication"
+          sx={WIDE_COLUMN_STYLE}
           render={(question) => <StatusChip {...getConsentChip(question)} />}
         />
         <Column
           source="createdAt"
           label="Posée le"
-          sx={{ whiteSpace: 'nowrap' }}
+          sx={{ ...WIDE_COLUMN_STYLE, whiteSpace: 'nowrap' }}
           render={({ createdAt }) => formatDateTime(createdAt)}
         />
         {children}

@@ -11,12 +11,12 @@ import { Link } from 'react-router';
 import { MarkdownInput } from '../../components/MarkdownInput';
 import { ResourceForm } from '../../components/ResourceForm';
 import type { StaffUser } from '../users/labels';
-import { STATUS_CHIPS, type StaffQuestion } from './labels';
+import { getUnavailability, STATUS_CHIPS, type StaffQuestion } from './labels';
 import { QuestionPanel } from './QuestionPanel';
 import { RejectButton } from './RejectButton';
 
 function formatScholar(scholar: StaffUser): string {
-  const detail = scholar.isActive ? scholar.scholarTitle : 'compte désactivé';
+  const detail = getUnavailability(scholar) ?? scholar.scholarTitle;
   return `${scholar.displayName} · ${detail}`;
 }
 

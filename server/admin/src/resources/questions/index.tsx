@@ -9,7 +9,7 @@ import { ScholarQueue } from './ScholarQueue';
 export const questionsResource: AdminResource = {
   name: 'questions',
   label: 'Questions',
-  section: 'community',
+  section: 'work',
   roles: ['editor'],
   icon: QuestionsIcon,
   list: EditorQueue,
@@ -23,7 +23,7 @@ export const questionsResource: AdminResource = {
 export const assignedQuestionsResource: AdminResource = {
   name: 'assigned-questions',
   label: 'Questions confiées',
-  section: 'community',
+  section: 'work',
   roles: ['scholar'],
   icon: QuestionsIcon,
   list: ScholarQueue,

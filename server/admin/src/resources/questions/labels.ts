@@ -32,3 +32,12 @@ export function getConsentChip({
   const label = status === 'answered' ? 'Publiée' : 'Sera publiée';
   return { label, tone: 'positive' };
 }
+
+/** Why a scholar cannot answer, or null. */
+export function getUnavailability({
+  isActive,
+  isInvitationPending,
+}: Schemas['StaffUser']): string | null {
+  if (!isActive) return 'Compte désactivé';
+  return isInvitationPending ? 'Compte non activé' : null;
+}

@@ -74,6 +74,7 @@ export const quizResources = createGroupResources({
     groupSource: 'themeId',
     groupLabel: 'Thème',
     sortField: 'prompt',
+    minCount: 10,
     columns: (
       <>
         <DataTable.Col source="prompt" label="Question" />

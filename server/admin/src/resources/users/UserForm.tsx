@@ -1,4 +1,4 @@
-import { Alert, Typography } from '@mui/material';
+import { Alert, Button, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import {
   BooleanInput,
@@ -8,21 +8,58 @@ import {
   TextInput,
   useRecordContext,
 } from 'react-admin';
+import { useWatch } from 'react-hook-form';
+import { Link } from 'react-router';
 import { createChoices } from '../../components/choices';
+import { formatCount } from '../../components/formatQuantity';
 import { ResourceForm } from '../../components/ResourceForm';
+import { getListPath } from '../getListPath';
 import { ROLE_LABELS, type StaffUser } from './labels';
 import { ResendInvitationButton } from './ResendInvitationButton';
+
+function OpenQuestionsWarning(): ReactElement | null {
+  const user = useRecordContext<StaffUser>();
+  const isActive = useWatch<StaffUser, 'isActive'>({ name: 'isActive' });
+  if (!user?.openQuestionCount || (isActive && !user.isInvitationPending))
+    return null;
+  return (
+    <Alert
+      severity="warning"
+      sx={{ mt: 2, width: '100%' }}
+      action={
+        <Button
+          component={Link}
+          to={getListPath('questions', { status: 'assigned' })}
+        >
+          Voir
+        </Button>
+      }
+    >
+      Ce compte ne peut pas répondre, et détient{' '}
+      {formatCount(user.openQuestionCount, 'question')} à confier à un autre
+      savant.
+    </Alert>
+  );
+}
 
 export function UserForm(): ReactElement {
   const user = useRecordContext<StaffUser>();
   const isSaved = user?.id !== undefined;
+  const isActivated = isSaved && !user.isInvitationPending;
   return (
     <ResourceForm
       defaultValues={{ role: 'scholar' }}
-      deleteButton={false}
+      deleteButton={
+        !isActivated && {
+          label: 'Supprimer l’invitation',
+          confirmTitle: 'Supprimer cette invitation\u00a0?',
+          confirmContent:
+            'Son lien ne fonctionnera plus. Les questions confiées à cette personne reviendront dans «\u00a0À confier\u00a0».',
+        }
+      }
       actions={<ResendInvitationButton />}
     >
-      {isSaved ? (
+      {isActivated ? (
         <Typography sx={{ mb: 2, fontWeight: 500 }}>
           {ROLE_LABELS[user.role]} · {user.email}
         </Typography>
@@ -37,6 +74,11 @@ export function UserForm(): ReactElement {
             source="email"
             label="Adresse e-mail"
             type="email"
+            helperText={
+              isSaved &&
+              'Si vous la corrigez, une nouvelle invitation remplace la première.'
+            }
+            sx={{ mb: isSaved ? 1 : 0 }}
             validate={required()}
           />
         </>
@@ -66,6 +108,7 @@ export function UserForm(): ReactElement {
           mot de passe.
         </Alert>
       )}
+      <OpenQuestionsWarning />
     </ResourceForm>
   );
 }

@@ -1,15 +1,19 @@
 import type { ReactElement } from 'react';
 import { Confirm } from 'react-admin';
-import { useBlocker, useBeforeUnload } from 'react-router';
+import { useBeforeUnload, useBlocker } from 'react-router';
 
+/** Asks before the user leaves the page, when `hasUnsavedWork` returns true at that moment. */
 export function LeaveConfirmation({
-  isEnabled,
+  hasUnsavedWork,
 }: {
-  isEnabled: boolean;
+  hasUnsavedWork: () => boolean;
 }): ReactElement {
-  const blocker = useBlocker(isEnabled);
+  const blocker = useBlocker(
+    ({ currentLocation, nextLocation }) =>
+      currentLocation.pathname !== nextLocation.pathname && hasUnsavedWork(),
+  );
   useBeforeUnload((event) => {
-    if (isEnabled) event.preventDefault();
+    if (hasUnsavedWork()) event.preventDefault();
   });
   return (
     <Confirm

@@ -1,0 +1,45 @@
+import { assignQuestion } from '../support/assignQuestion';
+import { expect, loseNextResponse, test as base } from '../support/backOffice';
+import { createStaffApi } from '../support/createStaffApi';
+
+const test = base.extend({
+  answerPage: async ({ openBackOffice, backend }, provide) => {
+    const id = await assignQuestion(backend, 'Peut-on prier dans un train ?');
+    const page = await openBackOffice('scholar');
+    await page.goto(`${backend.apiUrl}/admin/#/assigned-questions/${id}`);
+    const field = page.getByRole('textbox', { name: 'Votre réponse' });
+    await field.waitFor();
+    await provide({
+      page,
+      field,
+      draftPath: `/staff/assigned-questions/${id}/draft`,
+    });
+  },
+});
+
+test('a stale window shows the newer draft instead of replacing it', async ({
+  answerPage: { page, field, draftPath },
+  backend,
+}) => {
+  const otherWindow = await createStaffApi(backend.apiUrl, 'scholar');
+  await otherWindow.put(draftPath, { data: { draft: 'Un long brouillon.' } });
+
+  await field.fill('Oui.');
+  await page
+    .getByRole('button', { name: 'Reprendre le texte enregistré' })
+    .click();
+
+  await expect(field).toHaveValue('Un long brouillon.');
+});
+
+test('a draft whose response was lost causes no conflict', async ({
+  answerPage: { page, field, draftPath },
+}) => {
+  await loseNextResponse(page, `**${draftPath}`);
+  await field.fill('Oui');
+  await expect(page.getByText('Le serveur ne répond pas')).toBeVisible();
+
+  await field.fill('Oui, assis.');
+
+  await expect(page.getByText('Brouillon enregistré')).toBeVisible();
+});
