@@ -41,6 +41,8 @@ export function createSyncHandlers(pageSize = 500): FakeServer['handlers'] {
     'PUT /attempts': createPushHandler('attempt'),
     'PUT /notification-preferences': createPushHandler('preference'),
     'PUT /answer-reads': createPushHandler('answerRead'),
+    'PUT /reading-plans': createPushHandler('readingPlan'),
+    'PUT /page-reads': createPushHandler('pageRead'),
     'GET /sync': ({ headers, query }: FakeRequest) => {
       const page = (accounts.get(headers.Authorization) ?? [])
         .filter(({ sequence }) => sequence > Number(query.cursor))

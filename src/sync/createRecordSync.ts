@@ -16,6 +16,8 @@ const ENDPOINTS = {
   preference: { path: '/notification-preferences', delayMs: 1_000 },
   progress: { path: '/progress', delayMs: 30_000 },
   answerRead: { path: '/answer-reads', delayMs: 1_000 },
+  readingPlan: { path: '/reading-plans', delayMs: 1_000 },
+  pageRead: { path: '/page-reads', delayMs: 1_000 },
 } as const satisfies Record<RecordKind, object>;
 
 /** The server lists only these, so an installed app never receives a kind that was added later. */

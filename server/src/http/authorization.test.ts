@@ -65,6 +65,8 @@ const ROUTES_BY_ROLE = {
     'DELETE /account',
     'PUT /account/password',
     'PUT /answer-reads',
+    'PUT /reading-plans',
+    'PUT /page-reads',
     'PUT /attempts',
     'POST /auth/signout',
     'PUT /bookmarks',

@@ -34,7 +34,7 @@ export const STORED_DATA: StoredData[] = [
     tableNames: ['member_records', 'sync_counters'],
     title: 'Vos favoris, votre progression et vos quiz',
     description:
-      'Avec un compte, ils sont synchronisés entre vos appareils, comme vos préférences de notification et les réponses que vous avez lues. Un élément retiré laisse sa référence et la date du retrait, pour que vos autres appareils le retirent aussi.',
+      'Avec un compte, ils sont synchronisés entre vos appareils, comme votre programme de lecture du Coran, vos préférences de notification et les réponses que vous avez lues. Un élément retiré laisse sa référence et la date du retrait, pour que vos autres appareils le retirent aussi.',
     retention: 'jusqu’à la suppression du compte.',
   },
   {

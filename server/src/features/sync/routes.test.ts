@@ -178,6 +178,33 @@ it.each([
   expect(body.items.map(({ kind }) => kind)).toEqual(expected);
 });
 
+it.each([
+  [undefined, []],
+  ['readingPlan,pageRead', ['readingPlan', 'pageRead']],
+])('lists a reading plan for the kinds %s as %j', async (kinds, expected) => {
+  const id = crypto.randomUUID();
+  const date = '2027-02-08';
+  const plan = {
+    id,
+    startDate: date,
+    endDate: date,
+    ramadanYear: null,
+    initialPageCount: 0,
+  };
+  await push([{ key: 'current', value: plan, changedAt: 1 }], '/reading-plans');
+  await push(
+    [{ key: '1', value: { planId: id, page: 1, date }, changedAt: 1 }],
+    '/page-reads',
+  );
+
+  const { body } = await server.request
+    .get('/sync')
+    .query({ kinds })
+    .set(member.headers);
+
+  expect(body.items.map(({ kind }) => kind)).toEqual(expected);
+});
+
 it('starts again for a cursor that is past the counter', async () => {
   await push([createBookmark('1:1')]);
 

@@ -16,6 +16,8 @@ const PATHS: Record<RecordKind, string> = {
   attempt: '/attempts',
   preference: '/notification-preferences',
   answerRead: '/answer-reads',
+  readingPlan: '/reading-plans',
+  pageRead: '/page-reads',
 };
 
 export function registerSyncRoutes(addRoute: AddRoute): void {

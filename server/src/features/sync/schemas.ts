@@ -33,6 +33,32 @@ const preferenceSchema = z.object({ isEnabled: z.boolean() });
 /** Its key is a question's id. `digest` identifies the answer or the refusal that was read. */
 const answerReadSchema = z.object({ digest: createTextSchema(100) });
 
+const QURAN_PAGE_COUNT = 604;
+
+const readingPlanSchema = z.object({
+  id: z.uuid(),
+  startDate: z.iso.date(),
+  endDate: z.iso.date(),
+  ramadanYear: z
+    .int()
+    .min(1400)
+    .max(1600)
+    .nullable()
+    .describe('When set, the dates follow that Ramadan'),
+  initialPageCount: z
+    .int()
+    .min(0)
+    .max(QURAN_PAGE_COUNT)
+    .describe('The pages read before the plan'),
+});
+
+/** Its key is the page's number. The highest page of a plan is that plan's position. */
+const pageReadSchema = z.object({
+  planId: z.uuid(),
+  page: z.int().min(1).max(QURAN_PAGE_COUNT),
+  date: z.iso.date(),
+});
+
 function createChangeSchema<Value extends z.ZodObject>(valueSchema: Value) {
   return z.object({
     key: createTextSchema(120),
@@ -47,6 +73,8 @@ export const CHANGE_SCHEMAS = {
   attempt: createChangeSchema(attemptSchema),
   preference: createChangeSchema(preferenceSchema),
   answerRead: createChangeSchema(answerReadSchema),
+  readingPlan: createChangeSchema(readingPlanSchema),
+  pageRead: createChangeSchema(pageReadSchema),
 };
 
 export const memberRecordSchema = z
@@ -56,6 +84,8 @@ export const memberRecordSchema = z
     CHANGE_SCHEMAS.attempt.extend({ kind: z.literal('attempt') }),
     CHANGE_SCHEMAS.preference.extend({ kind: z.literal('preference') }),
     CHANGE_SCHEMAS.answerRead.extend({ kind: z.literal('answerRead') }),
+    CHANGE_SCHEMAS.readingPlan.extend({ kind: z.literal('readingPlan') }),
+    CHANGE_SCHEMAS.pageRead.extend({ kind: z.literal('pageRead') }),
   ])
   .meta({ id: 'MemberRecord' });
 

@@ -18,6 +18,8 @@ export const recordKind = pgEnum('record_kind', [
   'attempt',
   'preference',
   'answerRead',
+  'readingPlan',
+  'pageRead',
 ]);
 
 export const memberRecords = pgTable(
