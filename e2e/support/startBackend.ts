@@ -25,7 +25,9 @@ function getLoopbackUrl(port: number): string {
 }
 
 /** Starts the development server on a new database, and serves the built preview in front of it. */
-export async function startBackend(): Promise<Backend> {
+export async function startBackend({
+  hasDemoData = true,
+} = {}): Promise<Backend> {
   const [apiPort, inboxPort, smtpPort, previewPort] = await Promise.all([
     getPort(),
     getPort(),
@@ -46,6 +48,7 @@ export async function startBackend(): Promise<Backend> {
       MAIL_INBOX_PORT: String(inboxPort),
       MAIL_SMTP_PORT: String(smtpPort),
       MEDIA_DIRECTORY: mediaDirectory,
+      DEMO_DATA: hasDemoData ? 'on' : 'off',
     },
   });
   const serverExit = once(server, 'exit');

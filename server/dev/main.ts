@@ -53,7 +53,8 @@ async function runDevelopmentServer(): Promise<void> {
   const context = await createContext(config);
   await migrateDatabase(context);
   await loadContent(context);
-  await loadDemoData(context);
+  // `DEMO_DATA=off` shows the app as it is on a new production server.
+  if (process.env.DEMO_DATA !== 'off') await loadDemoData(context);
 
   const inbox = new MailDev({
     ip: LOOPBACK,

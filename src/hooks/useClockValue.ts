@@ -25,7 +25,7 @@ function subscribeToClock(listener: () => void): () => void {
 }
 
 /** Evaluates `getValue` each minute, and renders the caller only when the result changes. */
-export function useClockValue<Value extends string | number>(
+export function useClockValue<Value extends string | number | boolean | null>(
   getValue: (now: Date) => Value,
 ): Value {
   return useSyncExternalStore(subscribeToClock, () => getValue(new Date()));

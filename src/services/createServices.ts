@@ -66,7 +66,10 @@ export function createServices(
   const downloads = createDownloadManager(core);
   const pdfSharing = createPdfSharing(core);
   const prayerSettingsStore = createPrayerSettingsStore(core.storeContext);
-  const hijriCalendarStore = createHijriCalendarStore(prayerSettingsStore);
+  const hijriCalendarStore = createHijriCalendarStore(
+    core,
+    prayerSettingsStore,
+  );
   const reminders = createReminderService(
     core,
     prayerSettingsStore,

@@ -1,11 +1,17 @@
 export const religion = {
   title: 'Religion',
   subtitle: 'Apprendre, écouter, pratiquer',
-  guide: 'Guide',
-  guideHint: 'Rappels et pas à pas',
-  lessons: 'Cours',
-  lessonsHint: 'Séries audio et vidéo',
+  search: 'Verset, invocation, guide, mot…',
+  hints: {
+    Quran: 'Lire, écouter, apprendre par cœur',
+    Guide: 'Rappels et pas à pas',
+    Lessons: 'Séries audio et vidéo',
+    Invocations: 'Pour chaque moment',
+  },
   tiles: {
+    Guide: 'Guide',
+    Lessons: 'Cours',
+    Qibla: 'Qibla',
     Quran: 'Coran',
     Invocations: 'Invocations',
     PrayerTimes: 'Horaires',

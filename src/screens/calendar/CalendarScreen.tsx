@@ -23,7 +23,7 @@ import { useHijriCalendar } from '../../hooks/useHijriCalendar';
 import { useToday } from '../../hooks/usePrayerTimes';
 import { t } from '../../i18n';
 import { MonthCard } from './MonthCard';
-import { OccurrenceRow } from './OccurrenceRow';
+import { OccurrenceRow } from '../../components/calendar/OccurrenceRow';
 import { SelectedDay } from './SelectedDay';
 
 export function CalendarScreen(): ReactElement {

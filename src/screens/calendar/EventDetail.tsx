@@ -25,7 +25,7 @@ import {
   formatGregorianDates,
   formatHijriDates,
   formatTiming,
-} from './formatOccurrence';
+} from '../../components/calendar/formatOccurrence';
 
 const NEXT_YEAR_OFFSETS = [1, 2, 3];
 

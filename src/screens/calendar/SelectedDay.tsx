@@ -21,8 +21,8 @@ import {
   formatHijriDate,
   formatHijriMonth,
 } from '../../i18n/formatDay';
-import { DateStatusBadge } from './DateStatusBadge';
-import { OccurrenceRow } from './OccurrenceRow';
+import { DateStatusBadge } from '../../components/calendar/DateStatusBadge';
+import { OccurrenceRow } from '../../components/calendar/OccurrenceRow';
 
 interface SelectedDayProps {
   date: IsoDate;

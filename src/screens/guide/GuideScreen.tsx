@@ -12,6 +12,7 @@ import {
   VirtualList,
 } from '../../components/ui';
 import { getGuideItemFields } from '../../domain/search/searchFields';
+import { getDailyReminder } from '../../domain/guide/dailyReminder';
 import { useBookmarks } from '../../hooks/useBookmarks';
 import { useGuide } from '../../hooks/useGuide';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -20,11 +21,7 @@ import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { GuideFilters, type GuideSelection } from './GuideFilters';
 import { GuideListItem } from './GuideListItem';
-import {
-  filterGuideItems,
-  getDailyReminder,
-  orderGuideItems,
-} from './guideList';
+import { filterGuideItems, orderGuideItems } from './guideList';
 
 export function GuideScreen(): ReactElement {
   const guide = useGuide();

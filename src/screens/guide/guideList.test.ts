@@ -2,10 +2,10 @@ import {
   createGuideItems,
   createReminder,
 } from '../../../dev/testing/factories/guide';
+import { getDailyReminder } from '../../domain/guide/dailyReminder';
 import {
   createGuideSearch,
   filterGuideItems,
-  getDailyReminder,
   orderGuideItems,
 } from './guideList';
 

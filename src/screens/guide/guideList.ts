@@ -1,4 +1,3 @@
-import { DAY_MS } from '../../domain/time/isoDate';
 import type {
   GuideItem,
   GuideTopic,
@@ -28,17 +27,6 @@ export function filterGuideItems(
       (!topic || item.topic === topic) &&
       (!ids || ids.has(item.id)),
   );
-}
-
-/** Each reminder in turn, by the device's calendar day. */
-export function getDailyReminder(
-  items: GuideItem[],
-  now: Date,
-): GuideItem | undefined {
-  const reminders = items.filter(({ type }) => type === 'reminder');
-  const dayNumber =
-    Date.UTC(now.getFullYear(), now.getMonth(), now.getDate()) / DAY_MS;
-  return reminders[dayNumber % reminders.length];
 }
 
 /** Puts one item of each type near the top, so that the many reminders hide none of them. */

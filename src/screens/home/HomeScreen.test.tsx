@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { BRUSSELS, PARIS } from '../../../dev/testing/places';
+import { createCalendarEvent } from '../../../dev/testing/factories/calendar';
+import { createNewsHandler } from '../../../dev/testing/factories/news';
+import { BRUSSELS, createSettingsAt, PARIS } from '../../../dev/testing/places';
 import { renderPrayerApp } from '../../../dev/testing/renderPrayerApp';
 import { MINUTE_MS } from '../../domain/time/isoDate';
 
@@ -123,6 +125,69 @@ it.each([
     expect(screen.getByRole('button', { name: expected })).toBeOnTheScreen();
   },
 );
+
+it('names the sunrise while it is the next limit', async () => {
+  await renderHome('2027-01-11T08:00+01:00');
+
+  expect(screen.getByText(/^Lever du soleil à 08:4\d$/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['13:15', 1],
+  ['13:31', 0],
+])('on Friday at %s, names the Friday prayer %i times', async (time, count) => {
+  await renderHome(
+    `2027-01-15T${time}+01:00`,
+    createSettingsAt(PARIS, { fridayTime: '13:30' }),
+  );
+
+  expect(screen.queryAllByText('Prière du vendredi à 13:30')).toHaveLength(
+    count,
+  );
+});
+
+it.each([
+  ['05:00', 'Fin du suhur'],
+  ['17:40', 'Rupture du jeûne · Maghrib'],
+])('in Ramadan at %s, counts down to "%s"', async (time, label) => {
+  await renderHome(`2027-02-15T${time}+01:00`);
+
+  expect(screen.getByText(label)).toBeOnTheScreen();
+  expect(screen.getByText('Jour 8 sur 30')).toBeOnTheScreen();
+});
+
+it('changes the card when its moment starts', async () => {
+  await renderHome('2027-01-14T23:59+01:00');
+
+  await advanceClock(MINUTE_MS);
+
+  expect(screen.getByRole('button', { name: /Al-Kahf/ })).toBeOnTheScreen();
+});
+
+it('offers the announced date to a user whose offset differs', async () => {
+  const items = [{ year: 1448, month: 10, startDate: '2027-03-09' }];
+  await renderHome(
+    '2027-03-09T09:00+01:00',
+    { place: PARIS, hijriOffsetDays: -1 },
+    { handlers: { 'GET /month-announcements': { items } } },
+  );
+
+  fireEvent.press(screen.getByRole('button', { name: 'Suivre l’annonce' }));
+
+  expect(screen.getByText('1 Chawwal 1448')).toBeOnTheScreen();
+});
+
+it('shows the upcoming events until there is news', async () => {
+  const items = [createCalendarEvent('Mois de Ramadan', 9, 1, 30)];
+  await renderHome('2027-01-10T12:00Z', undefined, {
+    handlers: {
+      'GET /news': createNewsHandler([]),
+      'GET /calendar-events': { items },
+    },
+  });
+
+  expect(screen.getByText('Mois de Ramadan')).toBeOnTheScreen();
+});
 
 it('opens the prayer times from the card', async () => {
   await renderHome('2027-01-10T12:00Z');

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TopicTile } from '../../components/TopicTile';
+import { TileGrid, TopicTile } from '../../components/TopicTile';
 import {
   Card,
   ComingSoonRow,
@@ -9,31 +9,54 @@ import {
   Screen,
   ScreenBody,
 } from '../../components/ui';
+import { useSeriesList } from '../../hooks/useLessons';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
+import { SearchButton } from './SearchButton';
 
-const TILE_ROWS = [
-  [
-    { route: 'Quran', icon: 'book-open-page-variant', tint: 'green' },
-    { route: 'Invocations', icon: 'heart-outline', tint: 'gold' },
-    { route: 'PrayerTimes', icon: 'clock-outline', tint: 'blue' },
-  ],
-  [
-    { route: 'Questions', icon: 'message-question-outline', tint: 'plum' },
-    { route: 'DivineNames', icon: 'star-four-points', tint: 'gold' },
-    { route: 'Calendar', icon: 'calendar-month-outline', tint: 'clay' },
-  ],
-  [
-    { route: 'Arabic', icon: 'abjad-arabic', tint: 'clay' },
-    { route: 'Glossary', icon: 'book-alphabet', tint: 'blue' },
-    { route: 'Quiz', icon: 'lightbulb-on-outline', tint: 'green' },
-  ],
-] as const;
+const TILES = {
+  Quran: { icon: 'book-open-page-variant', tint: 'green' },
+  Guide: { icon: 'sign-direction', tint: 'clay' },
+  Lessons: { icon: 'headphones', tint: 'blue' },
+  Invocations: { icon: 'heart-outline', tint: 'gold' },
+  PrayerTimes: { icon: 'clock-outline', tint: 'green' },
+  Qibla: { icon: 'compass-outline', tint: 'blue' },
+  Questions: { icon: 'message-question-outline', tint: 'plum' },
+  DivineNames: { icon: 'star-four-points', tint: 'gold' },
+  Calendar: { icon: 'calendar-month-outline', tint: 'clay' },
+  Arabic: { icon: 'abjad-arabic', tint: 'clay' },
+  Glossary: { icon: 'book-alphabet', tint: 'blue' },
+  Quiz: { icon: 'lightbulb-on-outline', tint: 'green' },
+} as const;
+
+type FeaturedRoute = 'Quran' | 'Guide' | 'Lessons' | 'Invocations';
 
 export function ReligionScreen({
   navigation,
 }: ScreenProps<'Religion'>): ReactElement {
+  // Without a series, the lessons swap places with the invocations.
+  const [featuredRoute, otherRoute] =
+    useSeriesList().data?.length === 0
+      ? (['Invocations', 'Lessons'] as const)
+      : (['Lessons', 'Invocations'] as const);
+  const tileRows = [
+    [otherRoute, 'PrayerTimes'],
+    ['Questions', 'DivineNames', 'Calendar'],
+    ['Arabic', 'Glossary', 'Quiz'],
+  ] as const;
+
+  function renderFeaturedTile(route: FeaturedRoute): ReactElement {
+    return (
+      <TopicTile
+        {...TILES[route]}
+        title={t(`religion.tiles.${route}`)}
+        subtitle={t(`religion.hints.${route}`)}
+        onPress={() => navigation.navigate(route)}
+      />
+    );
+  }
+
   return (
     <Screen>
       <ScreenBody>
@@ -41,30 +64,19 @@ export function ReligionScreen({
           title={t('religion.title')}
           subtitle={t('religion.subtitle')}
         />
-        <View style={styles.row}>
-          <TopicTile
-            title={t('religion.guide')}
-            subtitle={t('religion.guideHint')}
-            icon="compass-outline"
-            tint="green"
-            onPress={() => navigation.navigate('Guide')}
-          />
-          <TopicTile
-            title={t('religion.lessons')}
-            subtitle={t('religion.lessonsHint')}
-            icon="headphones"
-            tint="blue"
-            onPress={() => navigation.navigate('Lessons')}
-          />
-        </View>
-        {TILE_ROWS.map((tiles) => (
-          <View key={tiles[0].route} style={styles.row}>
-            {tiles.map(({ route, icon, tint }) => (
+        <SearchButton />
+        <TileGrid>{renderFeaturedTile('Quran')}</TileGrid>
+        <TileGrid>
+          {renderFeaturedTile('Guide')}
+          {renderFeaturedTile(featuredRoute)}
+        </TileGrid>
+        {tileRows.map((routes) => (
+          <View key={routes[0]} style={styles.row}>
+            {routes.map((route) => (
               <HubTile
                 key={route}
+                {...TILES[route]}
                 label={t(`religion.tiles.${route}`)}
-                icon={icon}
-                tint={tint}
                 onPress={() => navigation.navigate(route)}
               />
             ))}

@@ -8,3 +8,11 @@ export function createCalendarEventsQuery(api: ApiClient) {
     select: ({ items }) => items,
   });
 }
+
+export function createMonthAnnouncementsQuery(api: ApiClient) {
+  return createStoredQuery({
+    key: ['monthAnnouncements'],
+    request: () => api.getVersioned('/month-announcements'),
+    select: ({ items }) => items,
+  });
+}

@@ -1,6 +1,9 @@
 import type { ApiClient } from '../api/createApiClient';
 import { createArabicQuery } from './arabicQueries';
-import { createCalendarEventsQuery } from './calendarQueries';
+import {
+  createCalendarEventsQuery,
+  createMonthAnnouncementsQuery,
+} from './calendarQueries';
 import type { StoredQueryOptions } from './createStoredQuery';
 import { createDivineNamesQuery } from './divineNameQueries';
 import { createGlossaryQuery } from './glossaryQueries';
@@ -18,6 +21,7 @@ import { createSurahListQuery } from './quranQueries';
 export function listPublicQueries(api: ApiClient): StoredQueryOptions[] {
   return [
     createLatestNewsQuery(api),
+    createMonthAnnouncementsQuery(api),
     createCalendarEventsQuery(api),
     createProceduresQuery(api),
     createPartnersQuery(api),

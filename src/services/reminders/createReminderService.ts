@@ -124,7 +124,8 @@ export function createReminderService(
   }
 
   rescheduleOnChange(settingsStore);
-  rescheduleOnChange(calendarStore);
+  // An announcement can also arrive in a background fetch.
+  calendarStore.subscribe(() => void reschedule());
   lifecycle.addRefreshTask(async (trigger) => {
     if (trigger !== 'reconnect') await reschedule();
   });

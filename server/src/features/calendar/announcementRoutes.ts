@@ -17,6 +17,7 @@ export function registerAnnouncementRoutes(addRoute: AddRoute): void {
     summary: 'List the announced first days of Hijri months',
     role: 'visitor',
     response: z.object({ items: z.array(monthAnnouncementSchema) }),
+    isStored: true,
     cacheTopics: [CALENDAR_CACHE_TOPIC],
     handle: async ({ db }) => ({ items: await listAnnouncements(db) }),
   });

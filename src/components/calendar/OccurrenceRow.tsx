@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, ListRow } from '../../components/ui';
+import { AppText, ListRow } from '../ui';
 import type { EventOccurrence } from '../../domain/calendar/eventOccurrences';
 import type { IsoDate } from '../../domain/time/isoDate';
 import { formatDay, formatHijriMonth } from '../../i18n/formatDay';
