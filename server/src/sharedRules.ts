@@ -27,3 +27,23 @@ export const DIRECTION_LABELS = {
   fr_ar: 'Du français vers l’arabe',
   ar_fr: 'De l’arabe vers le français',
 };
+
+/** What a word processor leaves in pasted text, replaced in this order before Markdown is parsed. */
+export const MARKDOWN_REPLACEMENTS = [
+  { pattern: /\r\n?|[\v\f\u0085\u2028\u2029]/g, replacement: '\n' },
+  // Word's bullets are private-use characters of its symbol fonts.
+  { pattern: /^[ \t]*[\uf020-\uf0ff•▪●·][ \t\u00a0]*/gm, replacement: '- ' },
+  { pattern: /[\uf020-\uf0ff]/g, replacement: '•' },
+  { pattern: /(\S)\t+/g, replacement: '$1 ' },
+  {
+    pattern: /(^|[^\w./@[-])www\.(?=[\w-]+\.)/gim,
+    replacement: '$1https://www.',
+  },
+];
+
+export const MARKDOWN_LINK_PATTERN = /^(https?:\/\/|mailto:|tel:)/i;
+
+/** A file of our own server. Any other image would tell a third party who reads the text. */
+export const MARKDOWN_IMAGE_PATTERN = /^\/media(\/[\w-]+)+\.\w+$/;
+
+export const MAX_OPENINGS_PER_REQUEST = 100;

@@ -31,13 +31,19 @@ export async function openPushSocket(
   };
 }
 
+/** Without `protocolVersion`, it connects as the app 1.0.0 does. */
 export async function connectPushClient(
   serverUrl: string,
   deviceToken: string,
-  options?: ClientOptions,
+  {
+    protocolVersion,
+    ...options
+  }: ClientOptions & { protocolVersion?: number } = {},
 ): Promise<PushClient> {
   const client = await openPushSocket(serverUrl, options);
-  client.socket.send(JSON.stringify({ type: 'authenticate', deviceToken }));
+  client.socket.send(
+    JSON.stringify({ type: 'authenticate', deviceToken, protocolVersion }),
+  );
   await client.waitForFrame('ready');
   return client;
 }

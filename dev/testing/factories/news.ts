@@ -14,6 +14,9 @@ export function createNewsItem(overrides: Partial<NewsItem> = {}): NewsItem {
     thumbnailUrl: null,
     publishedAt: '2027-01-08T10:00:00.000Z',
     status: 'published',
+    pinnedUntil: null,
+    collection: null,
+    recording: null,
     ...overrides,
   };
 }

@@ -4,7 +4,11 @@ import pg from 'pg';
 import type { Context } from '../context.js';
 import type { Database } from './database.js';
 
-const CHANNELS = ['content_changed', 'push_message_added'] as const;
+const CHANNELS = [
+  'content_changed',
+  'news_item_changed',
+  'push_message_added',
+] as const;
 const RECONNECT_DELAY_MS = 500;
 const PROBE_INTERVAL_MS = 10_000;
 const QUERY_TIMEOUT_MS = 5_000;

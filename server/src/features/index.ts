@@ -18,6 +18,7 @@ import { createManifestFeature } from './manifest/feature.js';
 import { mediaFeature } from './media/feature.js';
 import { createMediaCleanupJob } from './media/unusedMedia.js';
 import { newsFeature } from './news/feature.js';
+import { openingsFeature } from './openings/feature.js';
 import { packsFeature } from './packs/feature.js';
 import { partnerRequestsFeature } from './partnerRequests/feature.js';
 import { partnersFeature } from './partners/feature.js';
@@ -56,6 +57,7 @@ export const features: Feature[] = [
   healthFeature,
   devicesFeature,
   pushFeature,
+  openingsFeature,
   authFeature,
   createAccountFeature(() => features),
   staffFeature,

@@ -48,11 +48,13 @@ const ROUTES_BY_ROLE = {
     'GET /quran/surahs',
     'GET /quran/surahs/{number}',
     'GET /share/news/{id}',
+    'GET /share/news/{id}/preview',
     'POST /staff/auth/invitation',
     'POST /staff/auth/signin',
     'GET /travel',
   ],
   device: [
+    'POST /openings',
     'PUT /devices/session',
     'POST /partner-requests',
     'GET /partner-requests',

@@ -31,16 +31,18 @@ input[aria-invalid]{border-color:#B3392F;outline-color:#B3392F}
 .note.last{margin:24px 0 0;padding-top:16px;border-top:1px solid #E6E2D4}
 .panel{margin:16px 0;padding:8px 16px;border-radius:14px;background:#E9F3EE}`;
 
-const LOGO = `<svg width="36" height="36" viewBox="0 0 100 100" aria-hidden="true">
-<rect width="100" height="100" rx="24" fill="#21463C"/>
+/** In a square of 100 units. */
+export const LOGO_SHAPES = `<rect width="100" height="100" rx="24" fill="#21463C"/>
 <path d="M25.5 25.5h49v49h-49ZM50 15.4 84.6 50 50 84.6 15.4 50Z" fill="none" stroke="#D8BA61" stroke-width="3"/>
-<path d="M52.5 35.2A15 15 0 1 0 64.3 54.5 11.4 11.4 0 1 1 52.5 35.2Z" fill="#F5E6B0"/>
-</svg>`;
+<path d="M52.5 35.2A15 15 0 1 0 64.3 54.5 11.4 11.4 0 1 1 52.5 35.2Z" fill="#F5E6B0"/>`;
+
+const LOGO = `<svg width="36" height="36" viewBox="0 0 100 100" aria-hidden="true">${LOGO_SHAPES}</svg>`;
 
 interface HtmlPage {
   title: string;
   /** Open Graph properties, without the `og:` prefix. */
   openGraph?: Record<string, string>;
+  headHtml?: string;
   /** Markup whose variable parts went through `escapeHtml`. */
   bodyHtml: string;
 }
@@ -49,6 +51,7 @@ interface HtmlPage {
 export function renderHtmlPage({
   title,
   openGraph = {},
+  headHtml = '',
   bodyHtml,
 }: HtmlPage): string {
   const metaTags = Object.entries(openGraph).map(
@@ -64,6 +67,7 @@ export function renderHtmlPage({
 <link rel="icon" href="data:,">
 ${metaTags.join('\n')}
 <style>${STYLES}</style>
+${headHtml}
 </head>
 <body><header>${LOGO}Oulfa</header><main><article>${bodyHtml}</article></main></body>
 </html>`;

@@ -1,6 +1,5 @@
-import MarkdownIt, { type Token } from 'markdown-it';
-
-const markdown = new MarkdownIt();
+import type { Token } from 'markdown-it';
+import { parseMarkdown } from './markdownHtml.js';
 
 /** Returns the opening paragraphs, or everything when the text opens with another block. */
 function getLeadTokens(tokens: Token[]): Token[] {
@@ -12,7 +11,7 @@ function getLeadTokens(tokens: Token[]): Token[] {
 
 /** Returns the start of `source` as plain text, cut between words, in `maxLength` characters at most. */
 export function createExcerpt(source: string, maxLength: number): string {
-  const text = getLeadTokens(markdown.parse(source, {}))
+  const text = getLeadTokens(parseMarkdown(source))
     .flatMap(({ children }) => (children ? [...children, null] : []))
     .map((token) => {
       if (!token || token.type.endsWith('break')) return ' ';

@@ -6,6 +6,11 @@ function isStorableText(value: string): boolean {
   return !value.includes('\0') && !/\p{Surrogate}/u.test(value);
 }
 
+/** Word's line break and bullets, which a phone shows as boxes. */
+function replaceWordCharacters(text: string): string {
+  return text.replace(/\v/g, '\n').replace(/[\uf020-\uf0ff]/g, '•');
+}
+
 /** Text as it was typed, such as a password. */
 export const untrimmedTextSchema = z
   .string()
@@ -16,7 +21,11 @@ export function createTextSchema(
   maxLength: number,
   minLength = 1,
 ): z.ZodString {
-  return untrimmedTextSchema.trim().min(minLength).max(maxLength);
+  return untrimmedTextSchema
+    .overwrite(replaceWordCharacters)
+    .trim()
+    .min(minLength)
+    .max(maxLength);
 }
 
 /** Trimmed text for a nullable column: missing, null and blank all give null. */

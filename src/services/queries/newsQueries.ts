@@ -24,6 +24,15 @@ export function createLatestNewsQuery(api: ApiClient) {
     key: ['news'],
     request: () => api.getVersioned('/news', { query: { scope: 'latest' } }),
     select: ({ items }) => items,
+    migrations: [
+      (items: NewsItem[]) =>
+        items.map((item) => ({
+          ...item,
+          pinnedUntil: null,
+          collection: null,
+          recording: null,
+        })),
+    ],
     normalize: (items) => items.map(normalizeNewsItem),
   });
 }

@@ -37,7 +37,7 @@ function notifyAnnouncement(
   transaction: Database,
   announcement: HijriMonth & { startDate: string },
   isCorrection: boolean,
-): Promise<void> {
+): Promise<number> {
   const { year, month, startDate } = announcement;
   const name = getHijriMonthName(month);
   const day = formatDay(startDate);

@@ -1,5 +1,6 @@
 import {
   index,
+  integer,
   pgEnum,
   pgTable,
   text,
@@ -22,6 +23,8 @@ export const devices = pgTable(
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** The session that set `userId`. Revoking it unlinks the device. */
     sessionId: uuid().references(() => sessions.id, { onDelete: 'set null' }),
+    /** Keeps the device from counting twice among the recipients of a public message. */
+    lastReceivedMessageId: integer().notNull().default(0),
     lastSeenAt: timestamp(timestampConfig).notNull().defaultNow(),
   },
   (table) => [

@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { sendPushMessage } from '../push/messages.js';
 import { lessons, lessonSeries } from './tables.js';
@@ -25,10 +25,14 @@ export async function sendPendingNotification(
         isNull(lessons.notifiedAt),
       ),
     )
-    .returning({ title: lessons.title, seriesTitle: lessonSeries.title });
+    .returning({
+      id: lessons.id,
+      title: lessons.title,
+      seriesTitle: lessonSeries.title,
+    });
   const [first] = announced;
   if (!first) return;
-  await sendPushMessage(transaction, {
+  const pushMessageId = await sendPushMessage(transaction, {
     topic: 'lessons',
     title: first.seriesTitle,
     body:
@@ -37,4 +41,13 @@ export async function sendPendingNotification(
         : `${announced.length} nouveaux épisodes sont disponibles.`,
     link: `oulfa://lessons/${seriesId}`,
   });
+  await transaction
+    .update(lessons)
+    .set({ pushMessageId })
+    .where(
+      inArray(
+        lessons.id,
+        announced.map(({ id }) => id),
+      ),
+    );
 }

@@ -88,6 +88,8 @@ export const staffLessonSchema = editableRecordSchema
     status: lessonStatusSchema,
     shouldNotify: z.boolean(),
     notifiedAt: z.date().nullable(),
+    receivedCount: z.int().nullable(),
+    openingCount: z.int(),
     ...recordingSchema.shape,
   })
   .meta({ id: 'StaffLesson' });

@@ -6,6 +6,7 @@ import { registerOrderedCrudRoutes } from '../../http/orderedCrud.js';
 import type { AddRoute } from '../../http/route.js';
 import { findRecording } from '../media/recordings.js';
 import { requireMedia, trackMediaChange } from '../media/usage.js';
+import { addReceivedCounts } from '../push/receipts.js';
 import { sendPendingNotification } from './notification.js';
 import { toStaffLessons, toStaffSeries } from './queries.js';
 import {
@@ -62,7 +63,8 @@ export function registerStaffLessonRoutes(addRoute: AddRoute): void {
     recordSchema: staffLessonSchema,
     searchColumns: [lessons.searchText],
     filters: { seriesId: z.uuid(), status: lessonStatusSchema },
-    toRecords: toStaffLessons,
+    toRecords: async (db, rows) =>
+      addReceivedCounts(db, await toStaffLessons(db, rows)),
     async beforeSave(transaction, input) {
       const { seriesId, mediaId } = input;
       await requireSeries(transaction, seriesId);

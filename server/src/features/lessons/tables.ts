@@ -58,6 +58,8 @@ export const lessons = pgTable(
     status: lessonStatus().notNull().default('draft'),
     shouldNotify: boolean().notNull().default(false),
     notifiedAt: timestamp(timestampConfig),
+    pushMessageId: integer(),
+    openingCount: integer().notNull().default(0),
     searchText: text().generatedAlwaysAs(
       createSearchExpression('title', 'notes'),
     ),

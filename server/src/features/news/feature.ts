@@ -10,5 +10,5 @@ export const newsFeature: Feature = {
     registerStaffNewsRoutes(addRoute);
   },
   jobs: [publishScheduledNewsJob],
-  mediaColumns: [newsItems.imageId, newsItems.body],
+  mediaColumns: [newsItems.imageId, newsItems.mediaId, newsItems.body],
 };

@@ -1,5 +1,6 @@
 import { and, eq, isNull, lte, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
+import { sendNotification } from '../../db/notifications.js';
 import { createValidationError } from '../../http/errors.js';
 import { createExcerpt } from '../../http/markdown.js';
 import { invalidateCache } from '../../http/responseCache.js';
@@ -45,13 +46,26 @@ export async function sendPendingNotification(
     )
     .returning();
   if (!item) return;
-  await sendPushMessage(transaction, {
+  const pushMessageId = await sendPushMessage(transaction, {
     topic: item.category,
     title: item.title,
     body: createExcerpt(item.body, 140),
     link: getNewsLink(id),
     newsItemId: id,
   });
+  await transaction
+    .update(newsItems)
+    .set({ pushMessageId })
+    .where(eq(newsItems.id, id));
+}
+
+/** At the commit, sends connected devices the item, or its withdrawal. `row` is the item before or after the write. */
+export async function announceChange(
+  transaction: Database,
+  row: Pick<NewsRow, 'id' | 'status'> | null,
+): Promise<void> {
+  if (row?.status !== 'published') return;
+  await sendNotification(transaction, 'news_item_changed', row.id);
 }
 
 /** Does nothing when the item was rescheduled or withdrawn since the job was queued. */
@@ -71,6 +85,7 @@ export const publishScheduledNewsJob: Job<{ id: string }> = {
         );
       if (!rowCount) return;
       await invalidateCache(transaction, [NEWS_CACHE_TOPIC]);
+      await announceChange(transaction, { id, status: 'published' });
       await sendPendingNotification(transaction, id);
     }),
 };

@@ -3,6 +3,8 @@ import { createNotFoundError } from '../../http/errors.js';
 import { createPageSchema } from '../../http/paging.js';
 import type { AddRoute } from '../../http/route.js';
 import { idParamsSchema, pageNumberSchema } from '../../http/schemas.js';
+import { getPublicMediaDirectory } from '../media/storage.js';
+import { getPreviewImage } from './previewImage.js';
 import {
   findPublishedNewsItem,
   listLatestNews,
@@ -67,6 +69,24 @@ export function registerNewsRoutes(addRoute: AddRoute): void {
       response.set('Cache-Control', 'no-cache');
       if (item) response.send(renderSharePage(item, config.publicUrl));
       else response.status(404).send(renderUnavailablePage());
+    },
+  });
+
+  addRoute({
+    method: 'get',
+    path: '/share/news/{id}/preview',
+    summary: 'Render the picture of the link preview of a shared news item',
+    role: 'visitor',
+    params: idParamsSchema,
+    produces: 'image/jpeg',
+    async handle({ db, config, params, response }) {
+      const item = await findPublishedNewsItem(db, params.id);
+      if (!item) throw createNotFoundError();
+      const image = await getPreviewImage(
+        getPublicMediaDirectory(config),
+        item.imageUrl,
+      );
+      response.set('Cache-Control', 'no-cache').type('jpeg').send(image);
     },
   });
 }

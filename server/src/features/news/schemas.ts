@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { editableRecordSchema } from '../../http/crud.js';
 import { createTextSchema, dateTimeInputSchema } from '../../http/schemas.js';
+import { recordingSchema } from '../media/recordings.js';
+import {
+  collectionInputFields,
+  collectionSchema,
+  optionalDateSchema,
+} from './collection.js';
 import { newsCategory, newsStatus } from './tables.js';
 
 export const newsCategorySchema = z
@@ -19,6 +25,9 @@ export const newsItemSchema = z
     thumbnailUrl: z.string().nullable(),
     publishedAt: z.date(),
     status: newsStatusSchema,
+    pinnedUntil: z.iso.date().nullable(),
+    collection: z.union([collectionSchema, z.null()]),
+    recording: recordingSchema.nullable(),
   })
   .meta({ id: 'NewsItem' });
 
@@ -29,6 +38,9 @@ export const newsInputSchema = z.object({
   title: createTextSchema(120),
   body: createTextSchema(20_000),
   imageId: z.uuid().nullable().default(null),
+  mediaId: z.uuid().nullable().default(null),
+  pinnedUntil: optionalDateSchema,
+  ...collectionInputFields,
   status: newsStatusSchema.default('draft'),
   /** Read only when `status` is `scheduled`. */
   publishedAt: dateTimeInputSchema.nullish(),
@@ -43,9 +55,17 @@ export const staffNewsItemSchema = editableRecordSchema
     title: z.string(),
     body: z.string(),
     imageId: z.uuid().nullable(),
+    mediaId: z.uuid().nullable(),
+    pinnedUntil: z.iso.date().nullable(),
+    donationUrl: z.string().nullable(),
+    goalAmount: z.int().nullable(),
+    raisedAmount: z.int().nullable(),
+    collectionEndDate: z.iso.date().nullable(),
     status: newsStatusSchema,
     publishedAt: z.date().nullable(),
     shouldNotify: z.boolean(),
     notifiedAt: z.date().nullable(),
+    receivedCount: z.int().nullable(),
+    openingCount: z.int(),
   })
   .meta({ id: 'StaffNewsItem' });

@@ -1,10 +1,18 @@
 import { and, eq } from 'drizzle-orm';
 import { registerCrudRoutes } from '../../http/crud.js';
-import { ApiError, requireRow } from '../../http/errors.js';
+import {
+  ApiError,
+  createValidationError,
+  requireRow,
+} from '../../http/errors.js';
 import type { AddRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
+import { findRecording } from '../media/recordings.js';
 import { requireMedia } from '../media/usage.js';
+import { addReceivedCounts } from '../push/receipts.js';
+import { resolveCollection } from './collection.js';
 import {
+  announceChange,
   resolvePublishedAt,
   schedulePublication,
   sendPendingNotification,
@@ -26,16 +34,29 @@ export function registerStaffNewsRoutes(addRoute: AddRoute): void {
     searchColumns: [newsItems.searchText],
     filters: { category: newsCategorySchema, status: newsStatusSchema },
     cacheTopics: [NEWS_CACHE_TOPIC],
-    // An invalidation makes every connected device reload its feed.
+    // An invalidation makes every connected device revalidate its content.
     isPublic: ({ status }) => status === 'published',
+    toRecords: addReceivedCounts,
     async beforeSave(transaction, input, previous) {
       await requireMedia(transaction, 'imageId', input.imageId, 'image');
-      return { ...input, publishedAt: resolvePublishedAt(input, previous) };
+      if (input.mediaId && !(await findRecording(transaction, input.mediaId))) {
+        throw createValidationError({
+          mediaId: 'Ajoutez un fichier audio ou vidéo.',
+        });
+      }
+      await announceChange(transaction, previous);
+      return {
+        ...input,
+        ...resolveCollection(input, previous),
+        publishedAt: resolvePublishedAt(input, previous),
+      };
     },
     async afterSave(transaction, row) {
       await schedulePublication(transaction, row);
+      await announceChange(transaction, row);
       await sendPendingNotification(transaction, row.id);
     },
+    beforeDelete: announceChange,
   });
 
   addRoute({
@@ -65,7 +86,7 @@ export function registerStaffNewsRoutes(addRoute: AddRoute): void {
             'Publiez l’actualité avant d’envoyer sa notification.',
           );
         }
-        return item;
+        return requireRow(await addReceivedCounts(transaction, [item]));
       }),
   });
 }

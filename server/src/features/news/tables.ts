@@ -1,6 +1,8 @@
 import {
   boolean,
+  date,
   index,
+  integer,
   pgEnum,
   pgTable,
   text,
@@ -39,11 +41,23 @@ export const newsItems = pgTable(
     title: text().notNull(),
     body: text().notNull(),
     imageId: uuid().references(() => media.id),
+    /** An audio or video recording. */
+    mediaId: uuid().references(() => media.id),
+    /** The last day on which the item is listed first. */
+    pinnedUntil: date(),
+    // A collection has all of these five columns, and any other item none.
+    donationUrl: text(),
+    goalAmount: integer(),
+    raisedAmount: integer(),
+    raisedUpdatedAt: timestamp(timestampConfig),
+    collectionEndDate: date(),
     status: newsStatus().notNull().default('draft'),
     /** The planned time while scheduled, then the time of the publication. */
     publishedAt: timestamp(timestampConfig),
     shouldNotify: boolean().notNull().default(false),
     notifiedAt: timestamp(timestampConfig),
+    pushMessageId: integer(),
+    openingCount: integer().notNull().default(0),
     searchText: text().generatedAlwaysAs(
       createSearchExpression('title', 'body'),
     ),

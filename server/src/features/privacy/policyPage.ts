@@ -3,7 +3,7 @@ import { escapeHtml, renderHtmlPage } from '../../http/htmlPage.js';
 import { STORED_DATA, type StoredData } from './storedData.js';
 
 /** Change it with the text of this file or of `storedData.ts`. */
-const REVISION_DATE = '10 janvier 2027';
+const REVISION_DATE = '11 janvier 2027';
 
 export function renderContactLink({ email }: Operator): string {
   return `<a href="mailto:${escapeHtml(email)}">${escapeHtml(email)}</a>`;
@@ -26,7 +26,7 @@ export function renderPolicyPage(operator: Operator): string {
         <li>Vous pouvez utiliser Oulfa sans compte.</li>
         <li>Votre position ne quitte jamais votre téléphone.</li>
         <li>Votre testament est chiffré&nbsp;: nous ne pouvons pas le lire.</li>
-        <li>Aucune publicité, aucune mesure d’audience, aucune vente de données.</li>
+        <li>Aucune publicité, aucun suivi de ce que vous lisez, aucune vente de données.</li>
       </ul></div>
 
       <h2>Qui est responsable</h2>
@@ -43,7 +43,7 @@ export function renderPolicyPage(operator: Operator): string {
 
       <h2>Sur quel fondement</h2>
       <p>Le compte, la synchronisation et les demandes servent à vous rendre le service que vous demandez.
-      L’identifiant de l’appareil, la protection contre les abus, les rapports d’erreur et les sauvegardes relèvent de notre
+      L’identifiant de l’appareil, les totaux de lectures, la protection contre les abus, les rapports d’erreur et les sauvegardes relèvent de notre
       intérêt légitime à faire fonctionner Oulfa de façon sûre.</p>
       <p>Votre compte, vos questions et vos demandes peuvent révéler vos convictions religieuses. Vous choisissez de nous les confier,
       et vous pouvez retirer ce consentement en supprimant votre compte ou en nous écrivant.

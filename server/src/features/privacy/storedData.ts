@@ -12,7 +12,7 @@ export const STORED_DATA: StoredData[] = [
     tableNames: ['devices'],
     title: 'Votre appareil',
     description:
-      'Un identifiant tiré au hasard à l’installation, son jeton de notification, le système (iOS ou Android) et la date du dernier contact. Ils servent à vous envoyer les notifications et à retrouver vos demandes. L’appareil est lié à votre compte tant que vous êtes connecté.',
+      'Un identifiant tiré au hasard à l’installation, son jeton de notification, le système (iOS ou Android), la date du dernier contact et le numéro de la dernière notification publique reçue. Ils servent à vous envoyer les notifications et à retrouver vos demandes. L’appareil est lié à votre compte tant que vous êtes connecté.',
     retention: 'un an après le dernier contact.',
   },
   {
@@ -67,6 +67,13 @@ export const STORED_DATA: StoredData[] = [
     description:
       'Le message qui vous annonce une réponse, pour le remettre à un téléphone resté hors ligne. Il ne contient pas votre question.',
     retention: '4 jours au plus.',
+  },
+  {
+    tableNames: ['counted_openings'],
+    title: 'Le nombre de lectures',
+    description:
+      'Nous comptons les ouvertures de chaque actualité et de chaque épisode, et les téléphones qui ont reçu une notification. Ce sont des totaux&nbsp;: aucun appareil, aucun compte et aucune adresse n’est enregistré avec eux. Un numéro tiré au hasard, qui ne désigne ni vous ni le contenu, évite de compter deux fois la même ouverture.',
+    retention: 'celle du contenu pour les totaux, 31 jours pour ce numéro.',
   },
   {
     tableNames: ['rate_limits'],

@@ -1,12 +1,15 @@
 import type { IncomingMessage, Server } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { WebSocket, WebSocketServer, type RawData } from 'ws';
+import type { z } from 'zod';
 import type { Context } from '../../context.js';
 import { findDeviceId } from '../devices/queries.js';
 import { authenticateFrameSchema, type ServerFrame } from './schemas.js';
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 const MAX_CLIENT_FRAME_BYTES = 1024;
+/** Spreads the requests that a change causes at about 170 a second in each process. */
+const DELAY_PER_CONNECTION_MS = 6;
 const CLOSE_UNAUTHORIZED = 4401;
 const CLOSE_INTERNAL_ERROR = 1011;
 
@@ -14,27 +17,41 @@ interface Connection {
   deviceId: string;
   transport: Duplex;
   isAwaitingPong: boolean;
+  isLegacy: boolean;
+  /** Set while a legacy device waits for its `newsChanged`. */
+  newsChangeTimer?: NodeJS.Timeout;
 }
 
 export interface Delivery {
   frame: ServerFrame;
   /** The only recipients. Defaults to every authenticated device. */
   deviceIds?: Set<string>;
+  skipsLegacy?: boolean;
 }
 
 export interface PushConnections {
   send(deliveries: Delivery[]): void;
+  /** Sends `newsChanged` to each legacy device after a random delay, since it reloads its feed at once. */
+  scheduleLegacyNewsChange(): void;
+  getMaxDelayMs(): number;
+  listDeviceIds(): string[];
   /** Drops the sockets that did not answer the previous heartbeat, and sends the next. */
   sendHeartbeat(): void;
   close(): void;
 }
 
-function parseDeviceToken(data: RawData): string | null {
+function parseAuthentication(
+  data: RawData,
+): z.infer<typeof authenticateFrameSchema> | null {
   try {
-    return authenticateFrameSchema.parse(JSON.parse(String(data))).deviceToken;
+    return authenticateFrameSchema.parse(JSON.parse(String(data)));
   } catch {
     return null;
   }
+}
+
+function sendFrame(socket: WebSocket, frame: ServerFrame): void {
+  socket.send(JSON.stringify(frame));
 }
 
 /** Accepts and authenticates the WebSocket connections at /push. */
@@ -49,20 +66,29 @@ export function acceptPushConnections(
     maxPayload: MAX_CLIENT_FRAME_BYTES,
   });
 
+  function getMaxDelayMs(): number {
+    return connections.size * DELAY_PER_CONNECTION_MS;
+  }
+
   async function authenticate(
     socket: WebSocket,
     transport: Duplex,
     data: RawData,
   ): Promise<void> {
-    const deviceToken = parseDeviceToken(data);
-    const deviceId = deviceToken && (await findDeviceId(db, deviceToken));
+    const frame = parseAuthentication(data);
+    const deviceId = frame && (await findDeviceId(db, frame.deviceToken));
     if (!deviceId) return socket.close(CLOSE_UNAUTHORIZED);
     if (socket.readyState !== WebSocket.OPEN) return;
 
-    const connection = { deviceId, transport, isAwaitingPong: false };
+    const connection = {
+      deviceId,
+      transport,
+      isAwaitingPong: false,
+      isLegacy: frame.protocolVersion < 2,
+    };
     connections.set(socket, connection);
     socket.on('pong', () => (connection.isAwaitingPong = false));
-    socket.send(JSON.stringify({ type: 'ready' } satisfies ServerFrame));
+    sendFrame(socket, { type: 'ready', maxDelayMs: getMaxDelayMs() });
   }
 
   function handleConnection(socket: WebSocket, request: IncomingMessage): void {
@@ -74,6 +100,7 @@ export function acceptPushConnections(
     socket.on('error', (error) => logger.debug({ err: error }, 'socket error'));
     socket.on('close', () => {
       clearTimeout(timer);
+      clearTimeout(connections.get(socket)?.newsChangeTimer);
       connections.delete(socket);
     });
     socket.once('message', (data) => {
@@ -87,14 +114,15 @@ export function acceptPushConnections(
 
   function send(deliveries: Delivery[]): void {
     if (deliveries.length === 0) return;
-    const encodedDeliveries = deliveries.map(({ frame, deviceIds }) => ({
-      bytes: Buffer.from(JSON.stringify(frame)),
-      deviceIds,
+    const encodedDeliveries = deliveries.map((delivery) => ({
+      ...delivery,
+      bytes: Buffer.from(JSON.stringify(delivery.frame)),
     }));
-    for (const [socket, { deviceId, transport }] of connections) {
+    for (const [socket, { deviceId, transport, isLegacy }] of connections) {
       // System calls dominate a fan-out, and corking makes one per device.
       transport.cork();
-      for (const { bytes, deviceIds } of encodedDeliveries) {
+      for (const { bytes, deviceIds, skipsLegacy } of encodedDeliveries) {
+        if (skipsLegacy && isLegacy) continue;
         if (deviceIds?.has(deviceId) ?? true)
           socket.send(bytes, { binary: false });
       }
@@ -108,6 +136,18 @@ export function acceptPushConnections(
 
   return {
     send,
+    getMaxDelayMs,
+    listDeviceIds: () =>
+      [...connections.values()].map(({ deviceId }) => deviceId),
+    scheduleLegacyNewsChange() {
+      for (const [socket, connection] of connections) {
+        if (!connection.isLegacy) continue;
+        connection.newsChangeTimer ??= setTimeout(() => {
+          connection.newsChangeTimer = undefined;
+          sendFrame(socket, { type: 'newsChanged' });
+        }, Math.random() * getMaxDelayMs());
+      }
+    },
     sendHeartbeat() {
       for (const [socket, connection] of connections) {
         if (connection.isAwaitingPong) socket.terminate();

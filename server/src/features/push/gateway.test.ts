@@ -89,7 +89,7 @@ it('sends nothing for a transaction that rolls back', async () => {
   expect((await client.waitForFrame('message')).message.title).toBe('Réponse');
 });
 
-describe('newsChanged', () => {
+describe('newsChanged, for the app 1.0.0', () => {
   function saveNews(editor, status) {
     return server.request
       .post('/staff/news')

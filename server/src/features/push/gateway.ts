@@ -1,13 +1,17 @@
 import type { Server } from 'node:http';
 import { eq } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import type { Context } from '../../context.js';
 import type { Database } from '../../db/database.js';
 import type { NotificationListener } from '../../db/notifications.js';
 import { devices } from '../devices/tables.js';
+import { findPublishedNewsItem } from '../news/queries.js';
+import { newsItemSchema } from '../news/schemas.js';
 import { NEWS_CACHE_TOPIC } from '../news/tables.js';
 import { acceptPushConnections, type Delivery } from './connections.js';
 import { getLatestMessageId, listDeliverableMessages } from './messages.js';
-import { pushMessageSchema } from './schemas.js';
+import { countReceipts } from './receipts.js';
+import { pushMessageSchema, type ServerFrame } from './schemas.js';
 
 export const HEARTBEAT_INTERVAL_MS = 25_000;
 
@@ -22,7 +26,12 @@ async function findDeviceIds(
   return new Set(rows.map(({ id }) => id));
 }
 
-/** Relays push messages and news changes, from any process, to the devices connected to this one. */
+async function createNewsFrame(db: Database, id: string): Promise<ServerFrame> {
+  const item = await findPublishedNewsItem(db, id);
+  return { type: 'newsItem', id, item: item && newsItemSchema.parse(item) };
+}
+
+/** Relays push messages and content changes, from any process, to the devices connected to this one. */
 export async function startPushGateway(
   server: Server,
   context: Context,
@@ -30,46 +39,66 @@ export async function startPushGateway(
 ): Promise<{ stop(): Promise<void> }> {
   const { db, logger } = context;
   const connections = acceptPushConnections(server, context);
+  // One delivery at a time keeps messages in order.
+  const limit = pLimit(1);
+  const changedNewsIds = new Set<string>();
+  const changedTopics = new Set<string>();
   let lastDeliveredId = await getLatestMessageId(db);
-  let lastDelivery = Promise.resolve();
-  let hasNewsChanged = false;
   let isStopped = false;
 
   async function deliverPendingFrames(): Promise<void> {
     if (isStopped) return;
     const rows = await listDeliverableMessages(db, lastDeliveredId);
     const deliveries: Delivery[] = [];
+    // An item precedes its notification, so that a tap finds it on the phone.
+    for (const id of changedNewsIds) {
+      changedNewsIds.delete(id);
+      deliveries.push({
+        frame: await createNewsFrame(db, id),
+        skipsLegacy: true,
+      });
+    }
     for (const row of rows) {
       deliveries.push({
         frame: { type: 'message', message: pushMessageSchema.parse(row) },
         deviceIds: row.userId ? await findDeviceIds(db, row.userId) : undefined,
       });
     }
-    if (hasNewsChanged) deliveries.push({ frame: { type: 'newsChanged' } });
+    if (changedTopics.size > 0) {
+      const maxDelayMs = connections.getMaxDelayMs();
+      deliveries.push({
+        frame: { type: 'contentChanged', maxDelayMs },
+        skipsLegacy: true,
+      });
+    }
     connections.send(deliveries);
+    if (changedTopics.has(NEWS_CACHE_TOPIC))
+      connections.scheduleLegacyNewsChange();
+    changedTopics.clear();
     lastDeliveredId = rows.at(-1)?.id ?? lastDeliveredId;
-    hasNewsChanged = false;
+    await countReceipts(db, rows, connections.listDeviceIds());
   }
 
-  // Deliveries are chained to keep messages in order. The next heartbeat retries a failed one.
+  /** The next heartbeat retries a failed delivery. */
   function queueDelivery(): void {
-    lastDelivery = lastDelivery
-      .then(deliverPendingFrames)
-      .catch((error: unknown) =>
-        logger.error({ err: error }, 'push delivery failed'),
-      );
+    if (limit.pendingCount > 0) return;
+    limit(deliverPendingFrames).catch((error: unknown) =>
+      logger.error({ err: error }, 'push delivery failed'),
+    );
   }
 
-  function queueNewsChange(): void {
-    hasNewsChanged = true;
+  function queueContentChange(topic: string): void {
+    changedTopics.add(topic);
     queueDelivery();
   }
 
   listener.events.on('push_message_added', queueDelivery);
-  listener.events.on('content_changed', (topic) => {
-    if (topic === NEWS_CACHE_TOPIC) queueNewsChange();
+  listener.events.on('content_changed', queueContentChange);
+  listener.events.on('news_item_changed', (id) => {
+    changedNewsIds.add(id);
+    queueDelivery();
   });
-  listener.events.on('reconnected', queueNewsChange);
+  listener.events.on('reconnected', () => queueContentChange(NEWS_CACHE_TOPIC));
   const heartbeatTimer = setInterval(() => {
     connections.sendHeartbeat();
     queueDelivery();
@@ -80,7 +109,8 @@ export async function startPushGateway(
       isStopped = true;
       clearInterval(heartbeatTimer);
       connections.close();
-      await lastDelivery;
+      // Waits for the running delivery.
+      await limit(() => undefined);
     },
   };
 }

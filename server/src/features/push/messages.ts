@@ -23,16 +23,20 @@ async function advanceIdSequence(transaction: Database): Promise<void> {
     )) from push_messages_id_seq`);
 }
 
-/** Sends a message to every device, or to those of `userId`, when `transaction` commits. */
+/** Sends a message to every device, or to those of `userId`, when `transaction` commits. Returns its id. */
 export async function sendPushMessage(
   transaction: Database,
   message: typeof pushMessages.$inferInsert,
-): Promise<void> {
+): Promise<number> {
   // Held until the commit, so that ids become visible in order and a cursor skips none.
   await acquireAdvisoryLock(transaction, 'push_messages');
   await advanceIdSequence(transaction);
-  await transaction.insert(pushMessages).values(message);
+  const rows = await transaction
+    .insert(pushMessages)
+    .values(message)
+    .returning();
   await sendNotification(transaction, 'push_message_added');
+  return getOnlyRow(rows).id;
 }
 
 export async function getLatestMessageId(db: Database): Promise<number> {

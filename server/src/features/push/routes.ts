@@ -4,6 +4,7 @@ import type { AddRoute } from '../../http/route.js';
 import { markDeviceSeen } from '../devices/queries.js';
 import { devices } from '../devices/tables.js';
 import { getLatestMessageId, listDeliverableMessages } from './messages.js';
+import { countReceipts } from './receipts.js';
 import { pushMessageSchema } from './schemas.js';
 import { pushMessages } from './tables.js';
 
@@ -38,6 +39,7 @@ export function registerPushRoutes(addRoute: AddRoute): void {
         after,
         and(lte(pushMessages.id, cursor), isRecipient),
       );
+      await countReceipts(db, items, [caller.deviceId]);
       return { items, cursor };
     },
   });

@@ -26,6 +26,8 @@ export const pushMessages = pgTable('push_messages', {
   userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
   /** The message is delivered only while this item is published. */
   newsItemId: uuid().references(() => newsItems.id, { onDelete: 'cascade' }),
+  /** The number of devices that a public message has reached. */
+  receivedCount: integer().notNull().default(0),
   createdAt: timestamp(timestampConfig).notNull().defaultNow(),
 });
 

@@ -3,6 +3,7 @@ import type { Database } from '../../db/database.js';
 import { sortByIds } from '../../db/sortByIds.js';
 import { createExcerpt } from '../../http/markdown.js';
 import { createPage, type Page } from '../../http/paging.js';
+import { invalidateCache } from '../../http/responseCache.js';
 import { createLexemes } from './lexemes.js';
 import type { PublicAnswer } from './schemas.js';
 import { findPublishedIds, type AnswerQuery } from './search.js';
@@ -18,7 +19,7 @@ export async function updatePublication(
   rows: QuestionRow[],
 ): Promise<void> {
   const ids = rows.map(({ id }) => id);
-  await transaction
+  const { rowCount } = await transaction
     .delete(publishedAnswers)
     .where(inArray(publishedAnswers.id, ids));
   const values = rows.flatMap(({ id, topic, answeredAt, ...row }) =>
@@ -34,6 +35,9 @@ export async function updatePublication(
   if (values.length > 0) {
     await transaction.insert(publishedAnswers).values(values);
   }
+  // No route is cached under this topic: it makes connected devices revalidate their copy.
+  if (rowCount || values.length > 0)
+    await invalidateCache(transaction, ['publicAnswers']);
 }
 
 /** Returns the public ones among `ids`, in that order. Every public response is read here. */
