@@ -18,9 +18,12 @@ import { listBackupKeys } from './store/backups';
 /** For each persisted store, a state of the current version that the app cannot use. */
 const INVALID_STATES = {
   accountStatus: { missingUserIds: {}, deletions: { id: {} } },
+  automaticDownloads: { isWifiOnly: true, declinedIds: null },
   checklists: { checkedKeys: { 'travel:MA': 1 } },
   device: { id: 'id', pushCursor: 'last' },
   downloadSettings: { isWifiOnly: 'yes' },
+  followedSeries: { knownEpisodeIds: { id: null } },
+  recitation: { verseRepeatCount: 'often' },
   invocations: { countsByOccasion: { id: {} } },
   procedureSettings: { countryCode: 33 },
   'memberRecords:0': { records: { key: null } },

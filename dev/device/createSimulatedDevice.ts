@@ -43,7 +43,8 @@ const BRUSSELS = { latitude: 50.8467, longitude: 4.3525 };
 
 const DEFAULT_DEVICE_STATE: DeviceState = {
   isOnline: true,
-  isUnmetered: true,
+  // Mobile data, because on Wi-Fi the app starts downloads by itself.
+  isUnmetered: false,
   isLocationEnabled: true,
   isLocationGranted: true,
   position: BRUSSELS,

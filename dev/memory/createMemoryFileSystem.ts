@@ -1,4 +1,5 @@
 import type {
+  ByteRange,
   FileSystem,
   TransferOptions,
   TransferResult,
@@ -17,11 +18,14 @@ export interface FileResponse {
   sizeBytes?: number;
   /** What happens after `sizeBytes` have arrived. A stalled transfer ends only when aborted. */
   outcome?: 'complete' | 'disconnect' | 'stall';
+  /** Answers a range request with the whole file, as some proxies do. */
+  ignoresRange?: boolean;
 }
 
 export interface MemoryFileSystem extends FileSystem {
   files: Map<string, MemoryFile>;
   requestedUrls: string[];
+  requestedRanges: ByteRange[];
   /** Tests may change these two. */
   capacityBytes: number;
   documentsDirectory: string;
@@ -62,33 +66,45 @@ export function createMemoryFileSystem(): MemoryFileSystem {
   }
 
   async function download(options: TransferOptions): Promise<TransferResult> {
-    const { url, path, signal, onProgress } = options;
+    const { url, path, range, signal, onProgress } = options;
     if (signal?.aborted) throw new Error(`Download of ${url} was aborted`);
     fileSystem.requestedUrls.push(url);
+    if (range) fileSystem.requestedRanges.push(range);
     const {
       statusCode = 200,
       contentType = null,
       text = '',
       sizeBytes,
       outcome = 'complete',
+      ignoresRange = false,
     } = [...responses].find(([suffix]) => url.endsWith(suffix))?.[1] ?? {
       statusCode: 404,
     };
     if (statusCode >= 300) return { statusCode, contentType, sizeBytes: 0 };
 
     const file = createFile(text, sizeBytes);
+    const isRange = range !== undefined && !ignoresRange;
+    if (isRange) {
+      const endOffset = Math.min(file.sizeBytes, range.end + 1);
+      file.sizeBytes = Math.max(0, endOffset - range.start);
+    }
     writeFile(path, file);
     onProgress?.(file.sizeBytes);
     if (outcome === 'stall') await waitForAbort(signal);
     if (outcome !== 'complete') {
       throw new Error(`Download of ${url} ended with outcome ${outcome}`);
     }
-    return { statusCode, contentType, sizeBytes: file.sizeBytes };
+    return {
+      statusCode: isRange ? 206 : statusCode,
+      contentType,
+      sizeBytes: file.sizeBytes,
+    };
   }
 
   const fileSystem: MemoryFileSystem = {
     files,
     requestedUrls: [],
+    requestedRanges: [],
     capacityBytes: 64e9,
     documentsDirectory: '/documents',
     serve: (url, response) => responses.set(url, response),
@@ -110,6 +126,17 @@ export function createMemoryFileSystem(): MemoryFileSystem {
     async move(sourcePath, targetPath) {
       files.set(targetPath, getFile(sourcePath));
       files.delete(sourcePath);
+    },
+    async append(sourcePath, targetPath) {
+      const source = getFile(sourcePath);
+      const target = files.get(targetPath) ?? createFile('');
+      files.set(
+        targetPath,
+        createFile(
+          target.text + source.text,
+          target.sizeBytes + source.sizeBytes,
+        ),
+      );
     },
     async remove(path) {
       for (const filePath of [...files.keys()]) {

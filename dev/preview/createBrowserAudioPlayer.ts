@@ -1,12 +1,17 @@
-import type { AudioPlayer, MediaEvent } from '../../src/platform/audioPlayer';
+import type {
+  AudioPlayer,
+  MediaEvent,
+  MediaSource,
+} from '../../src/platform/audioPlayer';
 
 /** An `<audio>` element in the document, with the browser's media keys as remote commands. */
 export function createBrowserAudioPlayer(): AudioPlayer {
   const audio = document.body.appendChild(new Audio());
+  let nextSource: MediaSource | null = null;
 
   async function play(): Promise<void> {
     // The promise stays pending while the source buffers. A bad source also fires `error`, and
-    // an abort means that a later command took over.
+    // an abort means that a later command replaced it.
     audio.play().catch((error: DOMException) => {
       if (error.name === 'NotAllowedError') {
         audio.dispatchEvent(new Event('pause'));
@@ -22,20 +27,29 @@ export function createBrowserAudioPlayer(): AudioPlayer {
     audio.currentTime = positionSec;
   }
 
+  async function load(source: MediaSource): Promise<void> {
+    const { uri, title, artist, positionSec, rate } = source;
+    nextSource = null;
+    audio.src = uri;
+    navigator.mediaSession.metadata = new MediaMetadata({ title, artist });
+    await seekTo(positionSec);
+    await setRate(rate);
+    await play();
+  }
+
   return {
-    async load({ uri, title, artist, positionSec, rate }) {
-      audio.src = uri;
-      navigator.mediaSession.metadata = new MediaMetadata({ title, artist });
-      await seekTo(positionSec);
-      await setRate(rate);
-      await play();
-    },
+    load,
     play,
     pause: async () => audio.pause(),
     seekTo,
     setRate,
 
+    async setNextSource(source) {
+      nextSource = source;
+    },
+
     async unload() {
+      nextSource = null;
       audio.removeAttribute('src');
       audio.load();
     },
@@ -56,7 +70,11 @@ export function createBrowserAudioPlayer(): AudioPlayer {
       forwardEvent('pause', () =>
         audio.ended || audio.error ? null : { type: 'paused' },
       );
-      forwardEvent('ended', () => ({ type: 'ended' }));
+      forwardEvent('ended', () => {
+        const source = nextSource;
+        if (source) void load(source);
+        return { type: 'ended', nextUri: source?.uri };
+      });
       forwardEvent('error', () => ({ type: 'failed' }));
       forwardEvent('timeupdate', () => ({
         type: 'progress',

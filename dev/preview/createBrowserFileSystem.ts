@@ -61,6 +61,12 @@ export async function createBrowserFileSystem(): Promise<FileSystem> {
       await remove(sourcePath);
     },
 
+    async append(sourcePath, targetPath) {
+      const source = getBlob(sourcePath);
+      const parts = [blobs.get(targetPath) ?? '', source];
+      await writeBlob(targetPath, new Blob(parts, { type: source.type }));
+    },
+
     remove,
 
     async getFreeBytes() {

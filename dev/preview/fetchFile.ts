@@ -1,10 +1,16 @@
 import {
+  toRangeHeaders,
   TRANSFER_IDLE_TIMEOUT_MS,
   type TransferOptions,
 } from '../../src/platform/fileSystem';
 
 /** Rejects once no byte has arrived for `TRANSFER_IDLE_TIMEOUT_MS`, as a phone's transfer does. */
-export async function fetchFile({ url, signal, onProgress }: TransferOptions) {
+export async function fetchFile({
+  url,
+  range,
+  signal,
+  onProgress,
+}: TransferOptions) {
   const idleController = new AbortController();
   const startIdleTimer = () =>
     setTimeout(() => idleController.abort(), TRANSFER_IDLE_TIMEOUT_MS);
@@ -13,6 +19,7 @@ export async function fetchFile({ url, signal, onProgress }: TransferOptions) {
   try {
     const response = await fetch(url, {
       cache: 'no-store',
+      headers: toRangeHeaders(range),
       signal: AbortSignal.any([
         idleController.signal,
         ...(signal ? [signal] : []),

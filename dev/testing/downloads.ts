@@ -27,12 +27,19 @@ export function createDownloadRequest(
   };
 }
 
+function listOfferedFiles({
+  files,
+  audioRendition,
+}: DownloadRequest): RemoteFile[] {
+  return audioRendition ? [...files, audioRendition] : files;
+}
+
 /** Makes the server answer each file of `requests` with its declared type and size. */
 export function serveRequests(
   fileSystem: MemoryFileSystem,
   requests: DownloadRequest[],
 ): void {
-  for (const file of requests.flatMap(({ files }) => files)) {
+  for (const file of requests.flatMap(listOfferedFiles)) {
     const { url, mimeType: contentType, sizeBytes } = file;
     fileSystem.serve(url, { contentType, sizeBytes });
   }

@@ -20,7 +20,7 @@ export function DownloadButton({
   title,
   variant = 'plain',
 }: DownloadButtonProps): ReactElement {
-  const { status, onPress, removalSheet } = useDownloadControl(requests, title);
+  const { status, onPress, sheets } = useDownloadControl(requests, title);
   const isOnDark = variant === 'onDark' || variant === 'onImage';
 
   if (isInProgress(status)) {
@@ -45,7 +45,7 @@ export function DownloadButton({
         isDisabled={requests.length === 0}
         onPress={onPress}
       />
-      {removalSheet}
+      {sheets}
     </>
   );
 }

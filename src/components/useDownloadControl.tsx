@@ -7,6 +7,7 @@ import {
 import { useDownloadState } from '../hooks/useDownloads';
 import { useServices } from '../hooks/useServices';
 import { RemoveDownloadSheet } from './RemoveDownloadSheet';
+import { RenditionSheet } from './RenditionSheet';
 
 export const DOWNLOAD_APPEARANCES = {
   none: { action: 'download', icon: 'tray-arrow-down', color: undefined },
@@ -19,8 +20,8 @@ interface DownloadControl {
   status: DownloadStatus;
   /** Starts, cancels, retries, updates or offers to remove, according to `status`. */
   onPress: () => void;
-  /** The confirmation that `onPress` opens. Render it beside the control. */
-  removalSheet: ReactElement;
+  /** The sheets that `onPress` opens. Render them beside the control. */
+  sheets: ReactElement;
 }
 
 export function useDownloadControl(
@@ -29,22 +30,41 @@ export function useDownloadControl(
 ): DownloadControl {
   const { downloads } = useServices();
   const { status } = useDownloadState(requests);
-  const [isRemovalVisible, setIsRemovalVisible] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'removal' | 'rendition' | null>(
+    null,
+  );
+  const closeSheet = () => setOpenSheet(null);
   const ids = requests.map(({ id }) => id);
+  // A download that exists keeps the rendition that was chosen for it.
+  const { records } = downloads.store.getState();
+  const newRequests = requests.filter(({ id }) => !records[id]);
+  const existingRequests = requests.filter(({ id }) => records[id]);
+  const hasChoice = newRequests.some(({ audioRendition }) => audioRendition);
   return {
     status,
     onPress() {
       if (isInProgress(status)) downloads.cancel(ids);
-      else if (status === 'downloaded') setIsRemovalVisible(true);
+      else if (status === 'downloaded') setOpenSheet('removal');
+      else if (hasChoice) setOpenSheet('rendition');
       else downloads.enqueue(requests);
     },
-    removalSheet: (
-      <RemoveDownloadSheet
-        ids={ids}
-        title={title}
-        isVisible={isRemovalVisible}
-        onClose={() => setIsRemovalVisible(false)}
-      />
+    sheets: (
+      <>
+        <RemoveDownloadSheet
+          ids={ids}
+          title={title}
+          isVisible={openSheet === 'removal'}
+          onClose={closeSheet}
+        />
+        <RenditionSheet
+          requests={newRequests}
+          onChoose={(chosen) =>
+            downloads.enqueue([...existingRequests, ...chosen])
+          }
+          isVisible={openSheet === 'rendition'}
+          onClose={closeSheet}
+        />
+      </>
     ),
   };
 }

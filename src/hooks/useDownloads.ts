@@ -1,5 +1,4 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { DownloadRequest } from '../domain/downloads/download';
@@ -22,7 +21,7 @@ export function useDownloadsStore<Selection>(
 export function useDownloadState(requests: DownloadRequest[]): DownloadState {
   return useDownloadsStore(
     useShallow((state) =>
-      getDownloadState(requests, state.records, state.blocker),
+      getDownloadState(requests, state.records, state.blockers),
     ),
   );
 }
@@ -62,20 +61,17 @@ export function useCompletedDownloads(): DownloadRequest[] {
 }
 
 export function useDownloadedBytes(): number {
-  const storedFiles = useDownloadsStore((state) => state.storedFiles);
-  return useMemo(
-    () =>
-      [...storedFiles.values()].reduce((sum, file) => sum + file.sizeBytes, 0),
-    [storedFiles],
-  );
+  return useDownloadsStore((state) => state.storedBytes);
 }
 
-/** Measured again whenever the downloads' size changes. */
+const FREE_SPACE_STEP_BYTES = 1e6;
+
+/** Measured again whenever the downloads' size changes by a megabyte. */
 export function useFreeBytes(): number | undefined {
   const { fileSystem } = useServices().adapters;
   const downloadedBytes = useDownloadedBytes();
   return useQuery({
-    queryKey: ['freeBytes', downloadedBytes],
+    queryKey: ['freeBytes', Math.ceil(downloadedBytes / FREE_SPACE_STEP_BYTES)],
     queryFn: () => fileSystem.getFreeBytes(),
     networkMode: 'always',
     placeholderData: keepPreviousData,

@@ -1,17 +1,20 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { RateCategory } from '../domain/player/playbackRules';
-import { isActiveStatus } from '../domain/player/playbackStatus';
+import type { Queue } from '../domain/player/queue';
+import type { SleepTimerSetting } from '../services/player/createSleepTimer';
 import {
+  isLoadingStatus,
+  isActiveStatus,
+} from '../domain/player/playbackStatus';
+import {
+  type Medium,
   isSameTrack,
   type Track,
   type TrackIdentity,
-  type TrackKind,
 } from '../domain/player/track';
 import type { PlaybackState } from '../store/playbackStore';
-import type { SleepTimer } from '../store/playerOptionsStore';
-import type { QueueState } from '../store/playerQueueStore';
-import { useLocalUri } from './useDownloads';
+import { useDownloadsStore } from './useDownloads';
 import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
 
@@ -22,44 +25,47 @@ export function usePlayback<Selection>(
   return useStore(useServices().player.playbackStore, selector);
 }
 
-export function useQueue(): QueueState {
+export function useQueue(): Queue {
   return useStore(useServices().player.queueStore);
-}
-
-/** The id of the current track if it has this kind, for a reader to highlight and follow. */
-export function useCurrentTrackId(kind: TrackKind): string | null {
-  return usePlayback(({ track }) => (track?.kind === kind ? track.id : null));
 }
 
 export function useTrackStatus(track: TrackIdentity): {
   isCurrent: boolean;
+  /** True while it loads too, since a control then offers to pause. */
   isPlaying: boolean;
+  isLoading: boolean;
 } {
   return usePlayback(
     useShallow((state) => {
-      const isCurrent = isSameTrack(state.track, track);
+      // The controls of verse 1 also act on the basmala that precedes it.
+      const isCurrent =
+        isSameTrack(state.track, track) ||
+        (track.kind === 'verse' &&
+          isSameTrack(state.track, { ...track, kind: 'basmala' }));
       return {
         isCurrent,
         isPlaying: isCurrent && isActiveStatus(state.status),
+        isLoading: isCurrent && isLoadingStatus(state.status),
       };
     }),
   );
 }
 
-/** False offline, unless the file is downloaded. */
-export function useIsPlayable({ mediaUrl }: Track): boolean {
-  const isDownloaded = useLocalUri(mediaUrl) !== null;
+/** False offline, unless a file of `track` is downloaded. */
+export function useIsPlayable(
+  track: Track | null | undefined,
+  medium: Medium = 'audio',
+): boolean {
+  const { downloads } = useServices();
+  const isDownloaded = useDownloadsStore(() =>
+    Boolean(track && downloads.findTrackFile(track, medium)),
+  );
   return useIsOnline() || isDownloaded;
 }
 
-export function useRepeatCount(): number {
-  const { optionsStore } = useServices().player;
-  return useStore(optionsStore, (options) => options.repeatCount);
-}
-
-export function useSleepTimer(): SleepTimer | null {
-  const { optionsStore } = useServices().player;
-  return useStore(optionsStore, (options) => options.sleepTimer);
+export function useSleepTimer(): SleepTimerSetting | null {
+  const { sleepTimer } = useServices().player;
+  return useStore(sleepTimer.store, ({ setting }) => setting);
 }
 
 export function usePlaybackRate(category: RateCategory): number {

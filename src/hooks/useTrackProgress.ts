@@ -21,7 +21,9 @@ export function useTrackProgress(track: Track): TrackProgress {
     useRecord('progress', getTargetKey(track.kind, track.id)),
   );
   const durationSec = track.durationSec ?? saved?.durationSec ?? 0;
-  const positionSec = getSavedPositionSec(saved);
+  const positionSec = saved?.isFinished
+    ? 0
+    : getSavedPositionSec(saved, durationSec);
   return {
     state: getListeningState(saved),
     ratio: getProgressRatio(positionSec, durationSec),

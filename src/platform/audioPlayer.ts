@@ -13,7 +13,9 @@ export interface MediaSource {
 
 export type MediaEvent =
   /** `paused` and `playing` also report the system's own changes: a call, an unplugged headset. */
-  | { type: 'buffering' | 'playing' | 'paused' | 'ended' | 'failed' }
+  | { type: 'buffering' | 'playing' | 'paused' | 'failed' }
+  /** With `nextUri`, the player has already gone on to the source of `setNextSource`. */
+  | { type: 'ended'; nextUri?: string }
   | { type: 'progress'; positionSec: number; durationSec: number }
   /** Only from a player that has controls of its own. */
   | { type: 'seeked'; positionSec: number };
@@ -26,7 +28,11 @@ export interface MediaPlayer {
   pause(): Promise<void>;
   seekTo(positionSec: number): Promise<void>;
   setRate(rate: number): Promise<void>;
+  /** The source that follows the current one without a gap. `load` and `unload` clear it. */
+  setNextSource?(source: MediaSource | null): Promise<void>;
   unload(): Promise<void>;
+  /** After `unload`, frees what the system holds for playback, until the next `load`. */
+  close?(): Promise<void>;
   subscribe(listener: (event: MediaEvent) => void): () => void;
 }
 

@@ -6,10 +6,22 @@ export interface FileEntry {
   sizeBytes: number;
 }
 
+/** Both offsets are inclusive, as in HTTP. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+export function toRangeHeaders(range?: ByteRange): Record<string, string> {
+  return range ? { Range: `bytes=${range.start}-${range.end}` } : {};
+}
+
 export interface TransferOptions {
   /** Absolute URL. */
   url: string;
   path: string;
+  /** A server that supports ranges answers 206. iOS then reports no progress. */
+  range?: ByteRange;
   signal?: AbortSignal;
   onProgress?: (receivedBytes: number) => void;
 }
@@ -19,6 +31,10 @@ export interface TransferResult {
   /** The Content-Type header, with its parameters. */
   contentType: string | null;
   sizeBytes: number;
+}
+
+export function getMimeType({ contentType }: TransferResult): string {
+  return contentType?.split(';')[0]?.trim().toLowerCase() ?? '';
 }
 
 /**
@@ -37,6 +53,8 @@ export interface FileSystem {
   /** Adds the file to a multipart body, without reading it into JavaScript memory. */
   appendToFormData(formData: FormData, fieldName: string, path: string): void;
   move(sourcePath: string, targetPath: string): Promise<void>;
+  /** Adds a file of a few megabytes at most to the end of another, which is created if absent. */
+  append(sourcePath: string, targetPath: string): Promise<void>;
   /** Removes a file, or a directory with its contents. Resolves if `path` does not exist. */
   remove(path: string): Promise<void>;
   getFreeBytes(): Promise<number>;

@@ -14,14 +14,12 @@ import {
   type CoreServices,
 } from './createCoreServices';
 import { createDeviceService, type DeviceService } from './createDeviceService';
-import { createDownloadManager } from './downloads/createDownloadManager';
+import { createMediaServices } from './createMediaServices';
 import { createPartnerRequestService } from './partners/createPartnerRequestService';
-import { createPlayer } from './player/createPlayer';
 import { createHijriCalendarStore } from './createHijriCalendarStore';
 import { createPdfSharing } from './createPdfSharing';
 import { createLocationService } from './createLocationService';
 import { createImageCache } from './images/createImageCache';
-import { stopPlayerOnUserChange } from './player/stopPlayerOnUserChange';
 import { createSocketPushGateway } from './push/createSocketPushGateway';
 import type { PushGateway } from './push/PushGateway';
 import { setUpPush } from './push/setUpPush';
@@ -63,7 +61,6 @@ export function createServices(
     return isTopicEnabled(memberRecords, topic);
   });
 
-  const downloads = createDownloadManager(core);
   const pdfSharing = createPdfSharing(core);
   const prayerSettingsStore = createPrayerSettingsStore(core.storeContext);
   const hijriCalendarStore = createHijriCalendarStore(
@@ -76,13 +73,12 @@ export function createServices(
     hijriCalendarStore,
   );
 
-  const player = createPlayer({ core, downloads, memberRecords });
-  stopPlayerOnUserChange(player, session.store);
+  const media = createMediaServices(core, memberRecords, session.store);
 
   return {
     ...core,
+    ...media,
     checklistStore: createChecklistStore(core.storeContext),
-    downloads,
     prayerSettingsStore,
     hijriCalendarStore,
     location: createLocationService(core, prayerSettingsStore),
@@ -104,7 +100,6 @@ export function createServices(
     recordSync,
     session,
     pdfSharing,
-    player,
     pushGateway,
     will: createWillService(core, session, pdfSharing),
   };

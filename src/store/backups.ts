@@ -12,21 +12,6 @@ export async function moveToBackup(
   await storage.removeItem(key);
 }
 
-/** The key that the entry at `backupKey` was moved from. */
-export function getOriginalKey(backupKey: string): string {
-  return backupKey.slice(BACKUP_PREFIX.length, backupKey.lastIndexOf(':'));
-}
-
-/** Writes `text` over the entry that it was moved from, and frees `backupKey`. */
-export async function moveFromBackup(
-  storage: KeyValueStorage,
-  backupKey: string,
-  text: string,
-): Promise<void> {
-  await storage.setItem(getOriginalKey(backupKey), text);
-  await storage.removeItem(backupKey);
-}
-
 /** Lists the backups of the keys that start with `keyPrefix`. Those of one key are sorted newest first. */
 export async function listBackupKeys(
   storage: KeyValueStorage,

@@ -2,18 +2,17 @@ import { createStore, type StoreApi } from 'zustand';
 import type { DownloadRecords } from '../domain/downloads/download';
 import type {
   DownloadProgress,
-  QueueBlocker,
+  QueueBlockers,
 } from '../domain/downloads/downloadState';
-import type { FileEntry } from '../platform/fileSystem';
 
 /** Only the download manager writes this state. It persists each record in an entry of its own. */
 export interface DownloadsState {
   isLoaded: boolean;
   records: DownloadRecords;
-  /** The verified files on disk, by `getFileKey(url)`. */
-  storedFiles: ReadonlyMap<string, FileEntry>;
+  /** The size of the verified files on disk. */
+  storedBytes: number;
   progress: DownloadProgress | null;
-  blocker: QueueBlocker | null;
+  blockers: QueueBlockers;
 }
 
 export type DownloadsStore = StoreApi<DownloadsState>;
@@ -22,8 +21,8 @@ export function createDownloadsStore(): DownloadsStore {
   return createStore<DownloadsState>(() => ({
     isLoaded: false,
     records: {},
-    storedFiles: new Map(),
+    storedBytes: 0,
     progress: null,
-    blocker: null,
+    blockers: { manual: null, automatic: null },
   }));
 }

@@ -1,3 +1,4 @@
+import { EMPTY_QUEUE, type Queue } from '../domain/player/queue';
 import type { Track } from '../domain/player/track';
 import { hasFields } from '../domain/storage/hasFields';
 import { tints } from '../theme';
@@ -7,29 +8,38 @@ import {
   type StoreContext,
 } from './createPersistedStore';
 
-export interface QueueState {
-  tracks: Track[];
-  currentIndex: number;
-}
+export type QueueStore = PersistedStore<Queue>;
 
-function isValidTrack(track: Track): boolean {
-  return (
-    hasFields(track, {
-      id: 'string',
-      title: 'string',
-      mediaUrl: 'string',
-      artwork: 'object',
-    }) && track.artwork.tint in tints
+function areValidTracks(tracks: Track[]): boolean {
+  return tracks.every(
+    (track) =>
+      hasFields(track, {
+        id: 'string',
+        title: 'string',
+        mediaUrl: 'string',
+        artwork: 'object',
+      }) && track.artwork.tint in tints,
   );
 }
 
-export function createQueueStore(
-  context: StoreContext,
-): PersistedStore<QueueState> {
-  return createPersistedStore<QueueState>(context, {
+/** Version 1 had only `tracks` and `currentIndex`, and named an episode's series in its link. */
+function migrateQueue(storedState: unknown): Queue {
+  const stored = storedState as Pick<Queue, 'tracks' | 'currentIndex'>;
+  const tracks = stored.tracks.map((track) => ({
+    ...track,
+    seriesId: /^oulfa:\/\/lessons\/([^/]+)\//.exec(track.link ?? '')?.[1],
+  }));
+  const { currentIndex } = stored;
+  const seriesId = tracks[currentIndex]?.seriesId ?? null;
+  return { ...EMPTY_QUEUE, tracks, currentIndex, seriesId };
+}
+
+export function createQueueStore(context: StoreContext): QueueStore {
+  return createPersistedStore<Queue>(context, {
     name: 'playerQueue',
-    version: 1,
-    initialState: { tracks: [], currentIndex: 0 },
-    validators: { tracks: (tracks) => tracks.every(isValidTrack) },
+    version: 2,
+    initialState: EMPTY_QUEUE,
+    migrate: migrateQueue,
+    validators: { tracks: areValidTracks, addedTracks: areValidTracks },
   });
 }

@@ -34,7 +34,7 @@ export function createSeries(
       notes: '',
       mediaType: 'audio',
       mediaUrl: `/media/${id}.mp3`,
-      mimeType: 'audio/mpeg',
+      mimeType: overrides.mediaType === 'video' ? 'video/mp4' : 'audio/mpeg',
       sizeBytes: 1000,
       durationSec: 1800,
       posterUrl: null,
@@ -55,6 +55,20 @@ export function createSeries(
     totalDurationSec: episodes.length * 1800,
     episodes,
     ...fields,
+  };
+}
+
+/** The fields of a video episode that has an audio rendition. */
+export function createVideoFields(name: string): Partial<Lesson> {
+  return {
+    mediaType: 'video',
+    mediaUrl: `/media/${name}.mp4`,
+    sizeBytes: 3_000_000,
+    audioRendition: {
+      mediaUrl: `/media/${name}.m4a`,
+      mimeType: 'audio/mp4',
+      sizeBytes: 200_000,
+    },
   };
 }
 

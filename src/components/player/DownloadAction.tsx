@@ -23,7 +23,7 @@ export function DownloadAction({
   request,
   children,
 }: DownloadActionProps): ReactElement {
-  const { status, onPress, removalSheet } = useDownloadControl(
+  const { status, onPress, sheets } = useDownloadControl(
     [request],
     request.title,
   );
@@ -40,7 +40,7 @@ export function DownloadAction({
         caption: t(`player.download.${state}`, { percent }),
         onPress,
       })}
-      {removalSheet}
+      {sheets}
     </>
   );
 }

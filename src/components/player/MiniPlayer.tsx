@@ -5,8 +5,8 @@ import { getProgressRatio } from '../../domain/player/playbackRules';
 import { isProblemStatus } from '../../domain/player/playbackStatus';
 import {
   getNumberedTitle,
-  isResumable,
   isSingleClip,
+  isSpeech,
   type Track,
 } from '../../domain/player/track';
 import { usePlayback, useQueue } from '../../hooks/usePlayer';
@@ -124,7 +124,8 @@ function MiniPlayerCaption({ track }: { track: Track }): ReactElement {
   const hasProblem = usePlayback(({ status }) => isProblemStatus(status));
   const caption = usePlayback(({ status, positionSec, durationSec }) => {
     if (isProblemStatus(status)) return t(`player.status.${status}`);
-    if (!isResumable(track)) return track.collectionTitle;
+    if (status === 'buffering' && isSpeech(track)) return t('common.loading');
+    if (!isSpeech(track)) return track.collectionTitle;
     return t('player.withRemaining', {
       label: track.collectionTitle,
       duration: formatDuration(Math.max(0, durationSec - positionSec)),

@@ -4,15 +4,15 @@ import { useIsPlayable, useTrackStatus } from '../../hooks/usePlayer';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { t } from '../../i18n';
-import { Button, IconButton } from '../ui';
+import { Button, IconButton, type IconName } from '../ui';
 
 interface PlayButtonProps {
   track: Track;
   /** The queue that holds `track`. A function, so that a long list does not build one per row. */
   getQueue?: () => Track[];
-  repeatCount?: number;
   variant?: 'primary' | 'plain' | 'onDark' | 'gold';
   size?: number;
+  icon?: IconName;
   /** Makes it a full-width button with this text. */
   label?: string;
   /** Replaces the default, which plays the queue from `track`. */
@@ -23,26 +23,26 @@ interface PlayButtonProps {
 export function PlayButton({
   track,
   getQueue = () => [track],
-  repeatCount,
   variant = 'primary',
   size,
+  icon: playIcon = 'play',
   label,
   onPlay,
 }: PlayButtonProps): ReactElement {
   const { player } = useServices();
   const showToast = useToast();
-  const { isPlaying } = useTrackStatus(track);
+  const { isPlaying, isLoading } = useTrackStatus(track);
   const isPlayable = useIsPlayable(track);
 
   function play(): void {
     const tracks = getQueue();
     const startIndex = tracks.findIndex((item) => isSameTrack(item, track));
-    player.playQueue(tracks, { startIndex, repeatCount });
+    player.playQueue(tracks, { startIndex });
   }
 
   const actions = {
     play: {
-      icon: 'play',
+      icon: playIcon,
       text: label ?? t('player.play'),
       onPress: onPlay ?? play,
     },
@@ -63,6 +63,7 @@ export function PlayButton({
       icon={icon}
       label={text}
       variant={isTonal ? 'tonal' : variant}
+      isLoading={isLoading}
       onPress={onPress}
     />
   ) : (
@@ -72,6 +73,7 @@ export function PlayButton({
       variant={isOnlineOnly && variant === 'primary' ? 'plain' : variant}
       color={variant === 'plain' && !isOnlineOnly ? 'primary' : undefined}
       size={size}
+      isLoading={isLoading}
       onPress={onPress}
     />
   );

@@ -1,5 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { isActiveStatus } from '../../domain/player/playbackStatus';
+import {
+  isLoadingStatus,
+  isActiveStatus,
+} from '../../domain/player/playbackStatus';
 import { usePlayback } from '../../hooks/usePlayer';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
@@ -16,10 +19,12 @@ export function PlayPauseButton(props: PlayPauseButtonProps): ReactElement {
   const action = usePlayback(({ status }) =>
     isActiveStatus(status) ? 'pause' : 'play',
   );
+  const isLoading = usePlayback(({ status }) => isLoadingStatus(status));
   return (
     <IconButton
       {...props}
       icon={action}
+      isLoading={isLoading}
       label={t(`player.${action}`)}
       onPress={player.togglePlayback}
     />

@@ -6,14 +6,16 @@ import { useIsPlayable, useTrackStatus } from '../../hooks/usePlayer';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
 import { t } from '../../i18n';
 import { formatDuration } from '../../i18n/formatQuantity';
-import { colors, spacing } from '../../theme';
-import { AppText, Icon, ProgressBar, Touchable } from '../ui';
+import { spacing } from '../../theme';
+import { AppText, ProgressBar, Touchable } from '../ui';
+import { TrackMarker } from './TrackMarker';
 
 interface TrackRowProps {
   track: Track;
-  number: number;
-  /** "Audio" or "Vidéo". */
-  mediaLabel: string;
+  number?: number;
+  /** What precedes the duration: "Audio", "Vidéo" or the track's series. */
+  captionLabel: string;
+  isNew?: boolean;
   onPress: () => void;
   /** Separate controls, outside the row's button. */
   actions?: ReactNode;
@@ -23,11 +25,12 @@ interface TrackRowProps {
 export function TrackRow({
   track,
   number,
-  mediaLabel,
+  captionLabel,
+  isNew = false,
   onPress,
   actions,
 }: TrackRowProps): ReactElement {
-  const { isCurrent, isPlaying } = useTrackStatus(track);
+  const { isPlaying, isLoading } = useTrackStatus(track);
   const { state, ratio, remainingSec } = useTrackProgress(track);
   const isPlayable = useIsPlayable(track);
   const downloadCaption = useDownloadCaption(
@@ -35,53 +38,38 @@ export function TrackRow({
   );
 
   function getCaption(): string {
+    if (isLoading) return t('common.loading');
     if (downloadCaption) return downloadCaption;
     if (!isPlayable) return t('common.availableOnline');
     if (!track.durationSec) return track.collectionTitle;
     const duration = formatDuration(remainingSec);
     return state === 'inProgress'
-      ? t('player.withRemaining', { label: mediaLabel, duration })
-      : `${mediaLabel} · ${duration}`;
+      ? t('player.withRemaining', { label: captionLabel, duration })
+      : `${captionLabel} · ${duration}`;
   }
 
   const caption = getCaption();
   const stateLabel = t(`player.states.${isPlaying ? 'playing' : state}`);
-  const isFinished = state === 'finished';
+  const title = number ? `${number}. ${track.title}` : track.title;
 
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={`${number}. ${track.title}, ${caption}, ${stateLabel}`}
+        aria-label={`${title}, ${caption}, ${isNew ? t('player.new') : stateLabel}`}
         onPress={onPress}
         style={styles.content}
       >
-        <View
-          style={[
-            styles.marker,
-            isFinished && styles.finishedMarker,
-            isCurrent && styles.currentMarker,
-          ]}
-        >
-          {isCurrent ? (
-            <Icon
-              name={isPlaying ? 'equalizer' : 'play'}
-              size={18}
-              color={colors.onDark}
-            />
-          ) : isFinished ? (
-            <Icon name="check" size={18} color={colors.primary} />
-          ) : (
-            <AppText
-              variant="secondary"
-              weight="semiBold"
-              color="textSecondary"
-              allowFontScaling={false}
-            >
-              {number}
+        <TrackMarker
+          track={track}
+          number={number}
+          isFinished={state === 'finished'}
+        />
+        <View style={styles.texts}>
+          {isNew && (
+            <AppText variant="caption" weight="semiBold" color="goldText">
+              {t('player.new')}
             </AppText>
           )}
-        </View>
-        <View style={styles.texts}>
           <AppText
             variant="label"
             color={isPlayable ? 'text' : 'textSecondary'}
@@ -114,16 +102,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingRight: spacing.sm,
   },
-  marker: {
-    width: 34,
-    height: 34,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 17,
-    backgroundColor: colors.background,
-  },
-  finishedMarker: { backgroundColor: colors.primaryTintStrong },
-  currentMarker: { backgroundColor: colors.primary },
   texts: { flex: 1 },
   progress: { marginTop: spacing.xs },
 });

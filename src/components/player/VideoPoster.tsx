@@ -6,7 +6,8 @@ import { useIsPlayable } from '../../hooks/usePlayer';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
 import { t } from '../../i18n';
 import { colors, radii, spacing } from '../../theme';
-import { AppText, Cover, ProgressBar, Touchable } from '../ui';
+import { CoverImage } from '../CoverImage';
+import { AppText, Cover, Icon, ProgressBar, Touchable } from '../ui';
 import { PROBLEM_ICONS } from './problemIcons';
 
 export const VIDEO_ASPECT_RATIO = 16 / 9;
@@ -25,10 +26,11 @@ export function VideoPoster({
 }: VideoPosterProps): ReactElement {
   const { width } = useWindowDimensions();
   const { state, ratio } = useTrackProgress(track);
-  const availability = useIsPlayable(track) ? null : 'unavailable';
+  const availability = useIsPlayable(track, 'video') ? null : 'unavailable';
   const problem =
     status === 'waiting' || status === 'failed' ? status : availability;
   const action = t(problem ? `player.status.${problem}` : 'player.watch');
+  const icon = problem ? PROBLEM_ICONS[problem] : 'play';
 
   return (
     <View style={StyleSheet.absoluteFill}>
@@ -40,11 +42,20 @@ export function VideoPoster({
       >
         <Cover
           tint={track.artwork.tint}
-          icon={problem ? PROBLEM_ICONS[problem] : 'play'}
+          icon={icon}
           width="100%"
           height={width / VIDEO_ASPECT_RATIO}
           radius={0}
-        />
+        >
+          {track.posterUrl ? (
+            <>
+              <CoverImage path={track.posterUrl} />
+              <View style={styles.badge}>
+                <Icon name={icon} size={34} color={colors.onDark} />
+              </View>
+            </>
+          ) : null}
+        </Cover>
         {problem && (
           <View style={styles.problem}>
             <AppText variant="secondary" weight="medium" color="onDark">
@@ -69,6 +80,12 @@ export function VideoPoster({
 
 const styles = StyleSheet.create({
   button: { flex: 1, justifyContent: 'center' },
+  badge: {
+    position: 'absolute',
+    padding: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.scrim,
+  },
   problem: {
     position: 'absolute',
     bottom: spacing.md,

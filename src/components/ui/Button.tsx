@@ -29,6 +29,8 @@ interface ButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  /** Shows a spinner, and can still be pressed. */
+  isLoading?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -39,13 +41,14 @@ export function Button({
   icon,
   isDisabled = false,
   isBusy = false,
+  isLoading = isBusy,
   style,
 }: ButtonProps): ReactElement {
   const { fill, border, text } = VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}
-      aria-busy={isBusy}
+      aria-busy={isLoading}
       disabled={isDisabled || isBusy}
       onPress={onPress}
       style={[
@@ -56,8 +59,10 @@ export function Button({
         style,
       ]}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[text]} />}
-      {icon && !isBusy && <Icon name={icon} size={20} color={colors[text]} />}
+      {isLoading && <ActivityIndicator aria-hidden color={colors[text]} />}
+      {icon && !isLoading && (
+        <Icon name={icon} size={20} color={colors[text]} />
+      )}
       <AppText
         weight="semiBold"
         color={text}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, MIN_TOUCH_SIZE, type ColorName } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -26,6 +26,8 @@ interface IconButtonProps {
   iconSize?: number;
   isDisabled?: boolean;
   isRepeatable?: boolean;
+  /** Shows a spinner in place of the icon, and can still be pressed. */
+  isLoading?: boolean;
 }
 
 export function IconButton({
@@ -38,11 +40,13 @@ export function IconButton({
   iconSize = size / 2,
   isDisabled = false,
   isRepeatable,
+  isLoading = false,
 }: IconButtonProps): ReactElement {
   const { fill, border } = VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}
+      aria-busy={isLoading}
       disabled={isDisabled}
       isRepeatable={isRepeatable}
       onPress={onPress}
@@ -53,7 +57,15 @@ export function IconButton({
         isDisabled && styles.disabled,
       ]}
     >
-      <Icon name={icon} size={iconSize} color={colors[color]} />
+      {isLoading ? (
+        <ActivityIndicator
+          aria-hidden
+          size={iconSize > 32 ? 'large' : 'small'}
+          color={colors[color]}
+        />
+      ) : (
+        <Icon name={icon} size={iconSize} color={colors[color]} />
+      )}
     </Touchable>
   );
 }

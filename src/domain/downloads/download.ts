@@ -28,6 +28,12 @@ export interface DownloadRequest {
   /** The `oulfa://` link that opens the content. */
   link?: string;
   files: RemoteFile[];
+  /** Of an episode or a guide recording. */
+  durationSec?: number;
+  /** The sound of a video, which can be downloaded instead of `files`. */
+  audioRendition?: RemoteFile;
+  /** True when `files` holds `audioRendition`. */
+  isAudioOnly?: boolean;
 }
 
 export type DownloadFailure =
@@ -47,10 +53,21 @@ export interface PendingDownload {
   failure?: DownloadFailure;
 }
 
-/** During an update both fields are set, and `completed` stays readable until `pending` replaces it. */
+export interface CompletedDownload {
+  request: DownloadRequest;
+  downloadedAt: number;
+  /** For a pack: the file of each track, by `getTrackKey`, which outlives the track's URL. */
+  urlsByTrackKey?: Record<string, string>;
+}
+
+/** During an update `completed` stays readable until `pending` replaces it. */
 export interface DownloadRecord {
-  completed?: { request: DownloadRequest; downloadedAt: number };
+  completed?: CompletedDownload;
   pending?: PendingDownload;
+  /** What the server now offers in place of `completed`. */
+  update?: DownloadRequest;
+  /** True when the app requested it: a followed series' episode, or the Quran's text. */
+  isAutomatic?: boolean;
 }
 
 export type DownloadRecords = Readonly<Record<string, DownloadRecord>>;
@@ -69,4 +86,25 @@ export function listRecordRequests(record: DownloadRecord): DownloadRequest[] {
   return [record.completed, record.pending].flatMap((entry) =>
     entry ? [entry.request] : [],
   );
+}
+
+export function listRecordFiles(record: DownloadRecord): RemoteFile[] {
+  return listRecordRequests(record).flatMap(({ files }) => files);
+}
+
+/** The audio rendition of a video. Any other request is returned as it is. */
+export function toAudioOnly(request: DownloadRequest): DownloadRequest {
+  const file = request.audioRendition;
+  return file
+    ? { ...request, version: file.url, files: [file], isAudioOnly: true }
+    : request;
+}
+
+/** `request` in the rendition that was chosen for `record`. */
+export function matchRendition(
+  request: DownloadRequest,
+  record: DownloadRecord | undefined,
+): DownloadRequest {
+  const chosen = (record?.pending ?? record?.completed)?.request;
+  return chosen?.isAudioOnly ? toAudioOnly(request) : request;
 }

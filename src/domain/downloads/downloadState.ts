@@ -1,4 +1,5 @@
 import {
+  matchRendition,
   sumFileSizes,
   type DownloadFailure,
   type DownloadRecord,
@@ -7,6 +8,9 @@ import {
 } from './download';
 
 export type QueueBlocker = 'waitingForNetwork' | 'waitingForWifi';
+
+/** What stops the user's downloads, and what stops those that the app requested. */
+export type QueueBlockers = Record<'manual' | 'automatic', QueueBlocker | null>;
 
 const IN_PROGRESS_STATUSES = [
   'active',
@@ -48,6 +52,13 @@ export function getQueueBlocker(conditions: {
   return isWifiOnly && !isUnmetered ? 'waitingForWifi' : null;
 }
 
+export function getRecordBlocker(
+  record: DownloadRecord,
+  blockers: QueueBlockers,
+): QueueBlocker | null {
+  return record.isAutomatic ? blockers.automatic : blockers.manual;
+}
+
 export function isInProgress(
   status: DownloadStatus,
 ): status is (typeof IN_PROGRESS_STATUSES)[number] {
@@ -56,13 +67,16 @@ export function isInProgress(
 
 function getStatus(
   request: DownloadRequest,
-  { completed, pending }: DownloadRecord,
-  blocker: QueueBlocker | null,
+  record: DownloadRecord,
+  blockers: QueueBlockers,
 ): DownloadStatus {
-  if (pending?.status === 'queued') return blocker ?? 'queued';
+  const { completed, pending } = record;
+  if (pending?.status === 'queued') {
+    return getRecordBlocker(record, blockers) ?? 'queued';
+  }
   if (pending) return pending.status;
   if (!completed) return 'none';
-  return completed.request.version === request.version
+  return completed.request.version === matchRendition(request, record).version
     ? 'downloaded'
     : 'outdated';
 }
@@ -71,11 +85,11 @@ function getStatus(
 export function getDownloadState(
   requests: DownloadRequest[],
   records: DownloadRecords,
-  blocker: QueueBlocker | null,
+  blockers: QueueBlockers,
 ): DownloadState {
   const statuses = new Set(
     requests.map((request) =>
-      getStatus(request, records[request.id] ?? {}, blocker),
+      getStatus(request, records[request.id] ?? {}, blockers),
     ),
   );
   const failures = requests.flatMap(
@@ -96,10 +110,11 @@ export function getDownloadPercent(
 ): number {
   let receivedBytes = 0;
   let totalBytes = 0;
-  for (const { id, files } of requests) {
+  for (const { id } of requests) {
     const record = records[id];
-    if (!record) continue;
-    const sizeBytes = sumFileSizes(files);
+    const entry = record?.pending ?? record?.completed;
+    if (!record || !entry) continue;
+    const sizeBytes = sumFileSizes(entry.request.files);
     totalBytes += sizeBytes;
     if (!record.pending) receivedBytes += sizeBytes;
     else if (progress?.id === id) receivedBytes += progress.receivedBytes;

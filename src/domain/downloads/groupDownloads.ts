@@ -1,5 +1,5 @@
 import {
-  listRecordRequests,
+  sumFileSizes,
   type DownloadGroup,
   type DownloadRecords,
   type DownloadRequest,
@@ -7,22 +7,36 @@ import {
 
 export interface DownloadSection {
   group: DownloadGroup;
+  /** The latest known version of each download, stored or not. */
   requests: DownloadRequest[];
+  storedCount: number;
+  storedBytes: number;
 }
 
 /** Groups by title, and their downloads by `order`, so that no row moves as the queue advances. */
 export function groupDownloads(records: DownloadRecords): DownloadSection[] {
-  const requests = Object.values(records)
-    .flatMap((record) => listRecordRequests(record).slice(-1))
-    .sort((first, second) => (first.order ?? 0) - (second.order ?? 0));
-  const sections = new Map<string, DownloadSection>();
-  for (const request of requests) {
-    const { group } = request;
-    const section = sections.get(group.id) ?? { group, requests: [] };
-    section.requests.push(request);
-    sections.set(group.id, section);
+  const requestsByGroupId = new Map<string, DownloadRequest[]>();
+  for (const { completed, pending, update } of Object.values(records)) {
+    const request = pending?.request ?? update ?? completed?.request;
+    if (!request) continue;
+    const requests = requestsByGroupId.get(request.group.id) ?? [];
+    requestsByGroupId.set(request.group.id, [...requests, request]);
   }
-  return [...sections.values()].sort((first, second) =>
-    first.group.title.localeCompare(second.group.title, 'fr'),
-  );
+  return [...requestsByGroupId.values()]
+    .map((requests) => {
+      const stored = requests.flatMap(
+        ({ id }) => records[id]?.completed?.request ?? [],
+      );
+      return {
+        group: requests[0]!.group,
+        requests: requests.sort(
+          (first, second) => (first.order ?? 0) - (second.order ?? 0),
+        ),
+        storedCount: stored.length,
+        storedBytes: sumFileSizes(stored.flatMap(({ files }) => files)),
+      };
+    })
+    .sort((first, second) =>
+      first.group.title.localeCompare(second.group.title, 'fr'),
+    );
 }

@@ -1,4 +1,4 @@
-import type { DownloadRecords } from '../downloads/download';
+import type { DownloadRecords, DownloadRequest } from '../downloads/download';
 
 /** The `group.id` of every pack's download. */
 export const PACK_GROUP_ID = 'packs';
@@ -15,6 +15,19 @@ export type PackId = MainPackId | `quran_audio_surah_${number}`;
 
 export function getRecitationPackId(surahNumber: number): PackId {
   return `quran_audio_surah_${surahNumber}`;
+}
+
+/** Null for the id of any other download. */
+export function getRecitationPackSurah(id: string): number | null {
+  const match = /^quran_audio_surah_(\d+)$/.exec(id);
+  return match && Number(match[1]);
+}
+
+/** The text of a recitation pack. It names the audio files, so its URL changes with any of them. */
+export function findPackTextUrl({
+  files,
+}: DownloadRequest): string | undefined {
+  return files.find(({ mimeType }) => mimeType === 'application/json')?.url;
 }
 
 export function isMainPackId(id: string): id is MainPackId {

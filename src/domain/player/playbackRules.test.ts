@@ -2,7 +2,12 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/isoDate';
 import { getResumePositionSec } from './playbackRules';
 
 describe('getResumePositionSec', () => {
-  const saved = { positionSec: 754, isFinished: false, updatedAt: 0 };
+  const saved = {
+    positionSec: 754,
+    durationSec: 1800,
+    isFinished: false,
+    updatedAt: 0,
+  };
 
   it.each([
     [MINUTE_MS - 1, 754],
@@ -17,7 +22,15 @@ describe('getResumePositionSec', () => {
     expect(getResumePositionSec({ ...saved, positionSec: 4 }, DAY_MS)).toBe(0);
   });
 
-  it('restarts a finished track', () => {
-    expect(getResumePositionSec({ ...saved, isFinished: true }, 0)).toBe(0);
-  });
+  it.each([
+    [600, 0],
+    [800, 0],
+    [1500, 754],
+    [3600, 754],
+  ])(
+    'in a replacement file of %i s resumes at %i s',
+    (durationSec, expectedSec) => {
+      expect(getResumePositionSec(saved, 0, durationSec)).toBe(expectedSec);
+    },
+  );
 });

@@ -21,3 +21,8 @@ export function isProblemStatus(
     status === 'waiting' || status === 'unavailable' || status === 'failed'
   );
 }
+
+/** True while sound is requested and there is none. */
+export function isLoadingStatus(status: PlaybackStatus): boolean {
+  return status === 'buffering' || status === 'waiting';
+}

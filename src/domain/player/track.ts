@@ -1,11 +1,12 @@
 import type { DownloadGroup, DownloadRequest } from '../downloads/download';
+import { parseVerseId, type VersePosition } from '../quran/verseId';
 import type {
   BookmarkTargetType,
   ProgressTargetType,
 } from '../records/memberRecord';
 
 export type TrackKind =
-  BookmarkTargetType | 'news' | 'name' | 'letter' | 'word' | 'step';
+  BookmarkTargetType | 'basmala' | 'news' | 'name' | 'letter' | 'word' | 'step';
 
 const CLIP_KINDS: TrackKind[] = ['name', 'letter', 'word', 'step'];
 
@@ -22,7 +23,13 @@ export interface Artwork extends Pick<
   imageUrl?: string | null;
 }
 
-/** Stored as JSON, so that the queue outlives the process. */
+/** Which of the two players a track is given to. */
+export type Medium = 'audio' | 'video';
+
+/**
+ * The last known description of an item, stored as JSON so that the queue outlives the process.
+ * Only `kind` and `id` are permanent: the track catalog finds the rest again.
+ */
 export interface Track extends TrackIdentity {
   title: string;
   /** The series, surah or list that the track belongs to. */
@@ -39,6 +46,8 @@ export interface Track extends TrackIdentity {
   ordinal?: { number: number; count: number };
   /** The `oulfa://` link that opens the track's screen. */
   link?: string;
+  /** Of an episode. */
+  seriesId?: string;
   download?: DownloadRequest;
 }
 
@@ -47,6 +56,23 @@ export type ResumableTrack = Track & { kind: ProgressTargetType };
 /** Long tracks keep their position. The others always start at 0. */
 export function isResumable(track: Track): track is ResumableTrack {
   return track.kind === 'lesson' || track.kind === 'guide';
+}
+
+/** A talk, as opposed to a recitation or a clip. Only these can be added to a queue. */
+export function isSpeech(track: Track): boolean {
+  return isResumable(track) || track.kind === 'news';
+}
+
+export function getTrackKey({ kind, id }: TrackIdentity): string {
+  return `${kind}:${id}`;
+}
+
+/** A basmala has the id of the verse that it precedes. */
+export function getVersePosition(
+  track: TrackIdentity | null | undefined,
+): VersePosition | null {
+  const isRecitation = track?.kind === 'verse' || track?.kind === 'basmala';
+  return isRecitation ? parseVerseId(track.id) : null;
 }
 
 export function isSameTrack(

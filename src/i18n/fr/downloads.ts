@@ -5,6 +5,15 @@ export const downloads = {
   storageFree: '{{size}} libres sur ce téléphone',
   wifiOnly: 'Wi-Fi uniquement',
   wifiOnlyHint: 'Préserve vos données mobiles.',
+  followedWifiOnly: 'Séries suivies en Wi-Fi',
+  followedWifiOnlyHint: 'Leurs épisodes attendent le Wi-Fi.',
+  nothingStored: 'Pas encore sur ce téléphone',
+  audioOnly: 'Son seul · {{size}}',
+  rendition: {
+    title: 'Télécharger',
+    audio: 'Le son seul · {{size}}',
+    video: 'Avec la vidéo · {{size}}',
+  },
   groupSummary_one: '{{count}} élément · {{size}}',
   groupSummary_other: '{{count}} éléments · {{size}}',
   empty: {

@@ -4,6 +4,7 @@ export const lessons = {
   filter: 'Filtrer les séries',
   filters: {
     all: 'Toutes',
+    followed: 'Suivies',
     imam: 'Imams',
     student: 'Étudiants',
     downloaded: 'Téléchargées',
@@ -16,7 +17,12 @@ export const lessons = {
   finishedCount_other: '{{count}} sur {{total}} terminés',
   resume: 'Reprendre',
   upNext: 'À suivre',
-  lastEpisode: 'Dernier épisode',
+  newCount_one: '{{count}} nouveau',
+  newCount_other: '{{count}} nouveaux',
+  follow: {
+    title: 'Suivre la série',
+    hint: 'Garde les {{total}} prochains épisodes hors ligne.',
+  },
   wholeSeries: 'Toute la série',
   readMore: 'Lire la suite',
   notes: 'Notes',

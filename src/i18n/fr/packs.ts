@@ -18,6 +18,8 @@ export const packs = {
     hint: 'Sourate par sourate',
     summary_one: '{{count}} sourate · {{size}}',
     summary_other: '{{count}} sourates · {{size}}',
+    updates_one: '{{count}} sourate à mettre à jour',
+    updates_other: '{{count}} sourates à mettre à jour',
     empty: {
       title: 'Pas encore de récitation',
       message: 'Les sourates apparaîtront ici dès que leur audio sera publié.',

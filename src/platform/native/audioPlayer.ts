@@ -1,3 +1,4 @@
+import { NativeModules, Platform } from 'react-native';
 import TrackPlayer, {
   AndroidAudioContentType,
   AppKilledPlaybackBehavior,
@@ -6,6 +7,7 @@ import TrackPlayer, {
   IOSCategoryMode,
   PitchAlgorithm,
   State,
+  type AddTrack,
   type ResourceObject,
 } from 'react-native-track-player';
 import {
@@ -13,6 +15,7 @@ import {
   SKIP_FORWARD_SEC,
   type AudioPlayer,
   type MediaEvent,
+  type MediaSource,
 } from '../audioPlayer';
 
 const PROGRESS_INTERVAL_SEC = 0.5;
@@ -30,6 +33,36 @@ const EVENTS_BY_STATE: Partial<Record<State, MediaEvent>> = {
   [State.Paused]: { type: 'paused' },
   [State.Ended]: { type: 'ended' },
 };
+
+/** Added to the library's Android module by its patch. */
+interface PatchedModule {
+  stopService(): Promise<void>;
+}
+
+/** Marks a track of `setNextSource`. It has a number because a change of track can be reported twice. */
+interface NextTrackTag {
+  number: number;
+  uri: string;
+}
+
+function toNativeTrack(source: MediaSource): AddTrack {
+  return {
+    url: source.uri,
+    title: source.title,
+    artist: source.artist,
+    artwork: source.artworkUri,
+    pitchAlgorithm: PitchAlgorithm.Voice,
+  };
+}
+
+/** Leaves only the active track in the library's queue. */
+async function removeInactiveTracks(): Promise<void> {
+  await TrackPlayer.removeUpcomingTracks();
+  const activeIndex = (await TrackPlayer.getActiveTrackIndex()) ?? 0;
+  if (activeIndex > 0) {
+    await TrackPlayer.remove([...Array(activeIndex).keys()]);
+  }
+}
 
 /** Runs at the first `load`, not at launch: `setupPlayer` rejects in a background Android app. */
 async function setUpPlayer(): Promise<void> {
@@ -72,22 +105,25 @@ function removeAll(subscriptions: { remove(): void }[]): () => void {
 
 export function createNativeAudioPlayer(): AudioPlayer {
   let isSetUp = false;
+  let hasQueuedTracks = false;
+  let nextTrackCount = 0;
+  let lastStartedNumber = 0;
+  let finishHeadlessTask = () => {};
 
-  // The playback service. Android runs JavaScript timers in the background only while a headless
-  // task is pending, so it never resolves. Its listeners are those of the two `subscribe` methods.
-  TrackPlayer.registerPlaybackService(() => () => new Promise(() => {}));
+  // Android runs JavaScript timers in the background only while a headless task is pending, so it
+  // lasts until `close`. Its listeners are those of the two `subscribe` methods.
+  TrackPlayer.registerPlaybackService(
+    () => () => new Promise((resolve) => (finishHeadlessTask = resolve)),
+  );
 
   return {
-    async load({ uri, title, artist, artworkUri, positionSec, rate }) {
+    async load(source) {
+      const { positionSec, rate } = source;
       if (!isSetUp) await setUpPlayer();
       isSetUp = true;
-      await TrackPlayer.load({
-        url: uri,
-        title,
-        artist,
-        artwork: artworkUri,
-        pitchAlgorithm: PitchAlgorithm.Voice,
-      });
+      if (hasQueuedTracks) await removeInactiveTracks();
+      hasQueuedTracks = false;
+      await TrackPlayer.load(toNativeTrack(source));
       // Also for 0: iOS would otherwise apply a seek that the previous source left pending.
       await TrackPlayer.seekTo(positionSec);
       await TrackPlayer.setRate(rate);
@@ -99,8 +135,28 @@ export function createNativeAudioPlayer(): AudioPlayer {
     seekTo: (positionSec) => TrackPlayer.seekTo(positionSec),
     setRate: (rate) => TrackPlayer.setRate(rate),
 
+    async setNextSource(source) {
+      if (hasQueuedTracks) await removeInactiveTracks();
+      if (!source) return;
+      hasQueuedTracks = true;
+      nextTrackCount += 1;
+      await TrackPlayer.add({
+        ...toNativeTrack(source),
+        next: { number: nextTrackCount, uri: source.uri },
+      });
+    },
+
     async unload() {
+      hasQueuedTracks = false;
       if (isSetUp) await TrackPlayer.reset();
+    },
+
+    // Android's service holds a wake lock for as long as it runs.
+    async close() {
+      if (!isSetUp || Platform.OS !== 'android') return;
+      isSetUp = false;
+      finishHeadlessTask();
+      await (NativeModules.TrackPlayerModule as PatchedModule).stopService();
     },
 
     subscribe: (listener) =>
@@ -118,6 +174,15 @@ export function createNativeAudioPlayer(): AudioPlayer {
             void TrackPlayer.getPlaybackState().then(({ state }) => {
               if (state === State.Playing) listener({ type: 'playing' });
             });
+          },
+        ),
+        TrackPlayer.addEventListener(
+          Event.PlaybackActiveTrackChanged,
+          ({ track }) => {
+            const next = track?.next as NextTrackTag | undefined;
+            if (!next || next.number <= lastStartedNumber) return;
+            lastStartedNumber = next.number;
+            listener({ type: 'ended', nextUri: next.uri });
           },
         ),
         TrackPlayer.addEventListener(Event.PlaybackError, () =>

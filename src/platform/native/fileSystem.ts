@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import {
+  toRangeHeaders,
   TRANSFER_IDLE_TIMEOUT_MS,
   type FileSystem,
   type TransferOptions,
@@ -25,14 +26,19 @@ async function remove(path: string): Promise<void> {
   }
 }
 
-/** Returns the absolute path. On iOS, a copy or move fails if its target exists. */
-async function prepareTarget(path: string): Promise<string> {
+/** Returns the absolute path. */
+async function createParentDirectory(path: string): Promise<string> {
   const absolutePath = resolvePath(path);
   await RNFS.mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')), {
     NSURLIsExcludedFromBackupKey: true,
   });
-  await remove(path);
   return absolutePath;
+}
+
+/** Returns the absolute path. On iOS, a copy or move fails if its target exists. */
+async function prepareTarget(path: string): Promise<string> {
+  await remove(path);
+  return createParentDirectory(path);
 }
 
 function findContentType(headers: Record<string, string>): string | null {
@@ -45,6 +51,7 @@ function findContentType(headers: Record<string, string>): string | null {
 async function download({
   url,
   path,
+  range,
   signal,
   onProgress,
 }: TransferOptions): Promise<TransferResult> {
@@ -56,6 +63,7 @@ async function download({
     const job = RNFS.downloadFile({
       fromUrl: url,
       toFile,
+      headers: toRangeHeaders(range),
       connectionTimeout: TRANSFER_IDLE_TIMEOUT_MS,
       readTimeout: TRANSFER_IDLE_TIMEOUT_MS,
       backgroundTimeout: TRANSFER_TOTAL_TIMEOUT_MS,
@@ -120,6 +128,13 @@ export function createNativeFileSystem(): FileSystem {
     async move(sourcePath, targetPath) {
       const absoluteTargetPath = await prepareTarget(targetPath);
       await RNFS.moveFile(resolvePath(sourcePath), absoluteTargetPath);
+    },
+
+    async append(sourcePath, targetPath) {
+      // The library has no file-to-file append.
+      const content = await RNFS.readFile(resolvePath(sourcePath), 'base64');
+      const absoluteTargetPath = await createParentDirectory(targetPath);
+      await RNFS.appendFile(absoluteTargetPath, content, 'base64');
     },
 
     remove,

@@ -7,7 +7,6 @@ import {
   ListRow,
   type IconName,
 } from '../../components/ui';
-import { sumFileSizes } from '../../domain/downloads/download';
 import type { DownloadSection } from '../../domain/downloads/groupDownloads';
 import { t } from '../../i18n';
 import { formatFileSize } from '../../i18n/formatQuantity';
@@ -19,10 +18,9 @@ interface DownloadGroupRowProps {
 }
 
 export function DownloadGroupRow({
-  section: { group, requests },
+  section: { group, requests, storedCount, storedBytes },
   onRemove,
 }: DownloadGroupRowProps): ReactElement {
-  const sizeBytes = sumFileSizes(requests.flatMap(({ files }) => files));
   return (
     <View style={styles.group}>
       <ListGroupItem isFirst isLast={false}>
@@ -36,10 +34,14 @@ export function DownloadGroupRow({
             />
           }
           title={group.title}
-          subtitle={t('downloads.groupSummary', {
-            count: requests.length,
-            size: formatFileSize(sizeBytes),
-          })}
+          subtitle={
+            storedCount === 0
+              ? t('downloads.nothingStored')
+              : t('downloads.groupSummary', {
+                  count: storedCount,
+                  size: formatFileSize(storedBytes),
+                })
+          }
           action={
             requests.length > 1 && (
               <IconButton

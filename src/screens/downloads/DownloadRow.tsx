@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DownloadButton } from '../../components/DownloadButton';
@@ -8,10 +9,11 @@ import {
 } from '../../domain/downloads/download';
 import { isInProgress } from '../../domain/downloads/downloadState';
 import { useDownloadCaption, useDownloadState } from '../../hooks/useDownloads';
-import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { t } from '../../i18n';
 import { formatFileSize } from '../../i18n/formatQuantity';
 import { spacing } from '../../theme';
+
+const ITEM_LINK = /^oulfa:\/\/(?:lessons\/([^/]+)|guide)\/([^/]+)$/;
 
 interface DownloadRowProps {
   request: DownloadRequest;
@@ -22,25 +24,31 @@ export function DownloadRow({
   request,
   onRemove,
 }: DownloadRowProps): ReactElement {
-  const openLink = useOpenUrl();
+  const navigation = useNavigation();
   const { status } = useDownloadState([request]);
   const caption = useDownloadCaption([request]);
-  const { title, link, files } = request;
-  const Container = link ? Touchable : View;
+  const { title, link = '', files, isAudioOnly } = request;
+  const size = formatFileSize(sumFileSizes(files));
+
+  // Not through the link itself, which would open another tab and leave this screen.
+  function openItem(): void {
+    const [, seriesId, id] = ITEM_LINK.exec(link) ?? [];
+    if (!id) return;
+    if (seriesId) navigation.navigate('LessonEpisode', { seriesId, id });
+    else navigation.navigate('GuideItem', { id });
+  }
+
   return (
     <View style={styles.row}>
-      <Container
-        {...(link && { onPress: () => openLink(link) })}
-        style={styles.texts}
-      >
+      <Touchable onPress={openItem} style={styles.texts}>
         <AppText>{title}</AppText>
         <AppText
           variant="secondary"
           color={status === 'failed' ? 'error' : 'textSecondary'}
         >
-          {caption ?? formatFileSize(sumFileSizes(files))}
+          {caption ?? (isAudioOnly ? t('downloads.audioOnly', { size }) : size)}
         </AppText>
-      </Container>
+      </Touchable>
       {status !== 'downloaded' && (
         <DownloadButton requests={[request]} title={title} />
       )}

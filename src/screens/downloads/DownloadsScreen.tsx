@@ -16,6 +16,7 @@ import {
 } from '../../domain/downloads/groupDownloads';
 import { PACK_GROUP_ID } from '../../domain/packs/packId';
 import { useDownloadsStore } from '../../hooks/useDownloads';
+import { useSeriesList } from '../../hooks/useLessons';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { DownloadGroupRow } from './DownloadGroupRow';
@@ -52,6 +53,7 @@ export function DownloadsScreen({
         .flatMap(listRows),
     [records],
   );
+  const hasLessons = (useSeriesList().data?.length ?? 0) > 0;
   // The sheet belongs to the screen, because it outlives the row that it removes.
   const [removal, setRemoval] = useState({
     isVisible: false,
@@ -95,11 +97,13 @@ export function DownloadsScreen({
           <>
             <StorageSummary />
             <PackSection />
-            <SectionHeader title={t('downloads.episodes')} />
+            {(hasLessons || rows.length > 0) && (
+              <SectionHeader title={t('downloads.episodes')} />
+            )}
           </>
         }
         ListEmptyComponent={
-          isLoaded ? (
+          !hasLessons ? null : isLoaded ? (
             <EmptyState
               isCompact
               icon="tray-arrow-down"

@@ -7,8 +7,8 @@ import { t } from '../../i18n';
 export function RemoveAllButton(): ReactElement {
   const { downloads } = useServices();
   const hasDownloads = useDownloadsStore(
-    ({ records, storedFiles }) =>
-      Object.keys(records).length > 0 || storedFiles.size > 0,
+    ({ records, storedBytes }) =>
+      Object.keys(records).length > 0 || storedBytes > 0,
   );
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (

@@ -9,6 +9,7 @@ import {
   SwitchRow,
 } from '../../components/ui';
 import { useDownloadedBytes, useFreeBytes } from '../../hooks/useDownloads';
+import { useFollowedSeries } from '../../hooks/useFollowedSeries';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { formatFileSize } from '../../i18n/formatQuantity';
@@ -18,8 +19,13 @@ import { heroGradients, radii, spacing } from '../../theme';
 const MIN_VISIBLE_RATIO = 0.02;
 
 export function StorageSummary(): ReactElement {
-  const { settingsStore } = useServices().downloads;
+  const { settingsStore, automaticStore } = useServices().downloads;
   const isWifiOnly = useStore(settingsStore, (state) => state.isWifiOnly);
+  const isFollowedWifiOnly = useStore(
+    automaticStore,
+    (state) => state.isWifiOnly,
+  );
+  const hasFollowedSeries = Object.keys(useFollowedSeries()).length > 0;
   const usedBytes = useDownloadedBytes();
   const freeBytes = useFreeBytes();
   const ratio =
@@ -58,6 +64,15 @@ export function StorageSummary(): ReactElement {
           isOn={isWifiOnly}
           onChange={(isOn) => settingsStore.setState({ isWifiOnly: isOn })}
         />
+        {hasFollowedSeries && !isWifiOnly && (
+          <SwitchRow
+            icon="rss"
+            title={t('downloads.followedWifiOnly')}
+            subtitle={t('downloads.followedWifiOnlyHint')}
+            isOn={isFollowedWifiOnly}
+            onChange={(isOn) => automaticStore.setState({ isWifiOnly: isOn })}
+          />
+        )}
       </ListGroup>
     </View>
   );

@@ -19,7 +19,7 @@ export const VideoCard = memo(function VideoCard({
   video: GuideRecording;
 }): ReactElement {
   const track = createGuideTrack(video);
-  const detail = useIsPlayable(track)
+  const detail = useIsPlayable(track, 'video')
     ? t(`guide.topics.${video.topic}`)
     : t('common.availableOnline');
   return (

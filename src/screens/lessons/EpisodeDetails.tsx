@@ -7,6 +7,7 @@ import {
   AppText,
   Card,
   ListGroup,
+  ListRow,
   ProgressBar,
   ScreenBody,
   SectionHeader,
@@ -15,7 +16,10 @@ import type { SeriesEpisode } from '../../hooks/useLessons';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
 import { t } from '../../i18n';
 import { formatDuration } from '../../i18n/formatQuantity';
-import { createLessonTrack } from '../../services/tracks/lessonTracks';
+import {
+  createLessonTrack,
+  createSeriesQueue,
+} from '../../services/tracks/lessonTracks';
 import { radii, spacing } from '../../theme';
 import { EpisodePlayButton } from './EpisodePlayButton';
 import { EpisodeRow } from './EpisodeRow';
@@ -42,23 +46,33 @@ export function EpisodeDetails({
   return (
     <ScreenBody>
       <EpisodeSummary series={series} episode={episode} />
-      <TrackChips track={track} />
+      <TrackChips track={track} getQueue={() => createSeriesQueue(series)} />
       {/* An audio episode is opened for its notes; after a video, the next episode matters more. */}
       {episode.mediaType === 'audio' && notes}
-      <SectionHeader
-        title={
-          upNext.length > 0 ? t('lessons.upNext') : t('lessons.lastEpisode')
-        }
-        action={{ label: t('lessons.wholeSeries'), onPress: onOpenSeries }}
-      />
       {upNext.length > 0 && (
-        <ListGroup>
-          {upNext.map((next) => (
-            <EpisodeRow key={next.id} series={series} episode={next} />
-          ))}
-        </ListGroup>
+        <>
+          <SectionHeader
+            title={t('lessons.upNext')}
+            action={{ label: t('lessons.wholeSeries'), onPress: onOpenSeries }}
+          />
+          <ListGroup>
+            {upNext.map((next) => (
+              <EpisodeRow key={next.id} series={series} episode={next} />
+            ))}
+          </ListGroup>
+        </>
       )}
       {episode.mediaType === 'video' && notes}
+      {upNext.length === 0 && (
+        <ListGroup>
+          <ListRow
+            icon="playlist-play"
+            title={t('lessons.wholeSeries')}
+            subtitle={t('lessons.episodeCount', { count: series.episodeCount })}
+            onPress={onOpenSeries}
+          />
+        </ListGroup>
+      )}
     </ScreenBody>
   );
 }

@@ -7,10 +7,12 @@ import {
 } from '../../components/ui';
 import { useBookmark } from '../../hooks/useBookmarks';
 import type { SeriesEpisode } from '../../hooks/useLessons';
+import { usePlayNext } from '../../hooks/usePlayNext';
 import { useServices } from '../../hooks/useServices';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
 import { t } from '../../i18n';
 import { createLessonTrack } from '../../services/tracks/lessonTracks';
+import { usePlayEpisode } from './usePlayEpisode';
 
 export function EpisodeMenu({
   series,
@@ -22,8 +24,25 @@ export function EpisodeMenu({
   const track = createLessonTrack(series, episode);
   const { state } = useTrackProgress(track);
   const { isBookmarked, toggleBookmark } = useBookmark('lesson', episode.id);
+  const playNext = usePlayNext(track);
+  const { listen } = usePlayEpisode({ series, episode });
 
-  const actions: SheetAction[] = [
+  const actions: SheetAction[] = [];
+  if (playNext) {
+    actions.push({
+      label: t('player.playNext'),
+      icon: 'playlist-plus',
+      onPress: playNext,
+    });
+  }
+  if (track.videoUrl !== undefined) {
+    actions.push({
+      label: t('player.listenToVideo'),
+      icon: 'headphones',
+      onPress: listen,
+    });
+  }
+  actions.push(
     {
       label: t('lessons.menu.details'),
       icon: 'text-box-outline',
@@ -38,7 +57,7 @@ export function EpisodeMenu({
       icon: isBookmarked ? 'bookmark' : 'bookmark-outline',
       onPress: toggleBookmark,
     },
-  ];
+  );
   if (state !== 'finished') {
     actions.push({
       label: t('lessons.menu.markFinished'),

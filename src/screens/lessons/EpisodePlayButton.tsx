@@ -13,7 +13,7 @@ export function EpisodePlayButton({
     <PlayButton
       track={createLessonTrack(series, episode)}
       label={label}
-      onPlay={usePlayEpisode({ series, episode })}
+      onPlay={usePlayEpisode({ series, episode }).play}
     />
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { DownloadButton } from '../../components/DownloadButton';
 import { TrackRow } from '../../components/player/TrackRow';
 import { IconButton } from '../../components/ui';
+import { useNewEpisodeCount } from '../../hooks/useFollowedSeries';
 import type { SeriesEpisode } from '../../hooks/useLessons';
 import { t } from '../../i18n';
 import { createLessonTrack } from '../../services/tracks/lessonTracks';
@@ -28,8 +29,9 @@ export const EpisodeRow = memo(function EpisodeRow({
     <TrackRow
       track={track}
       number={episode.order}
-      mediaLabel={t(`player.mediaTypes.${episode.mediaType}`)}
-      onPress={usePlayEpisode({ series, episode })}
+      isNew={useNewEpisodeCount(series.id, [episode]) > 0}
+      captionLabel={t(`player.mediaTypes.${episode.mediaType}`)}
+      onPress={usePlayEpisode({ series, episode }).play}
       actions={
         <>
           <DownloadButton requests={[track.download]} title={title} />

@@ -126,6 +126,30 @@ it('plays the video that is chosen among the next episodes', async () => {
   });
 });
 
+it('continues a video as sound, from the same position', async () => {
+  const { adapters } = await startVideo();
+  await sendFromPage({ type: 'playing' });
+  await sendFromPage({ type: 'progress', positionSec: 120, durationSec: 1800 });
+
+  await userEvent.press(
+    screen.getByRole('button', { name: 'Écouter sans l’image' }),
+  );
+
+  expect(adapters.audioPlayer.source).toMatchObject({
+    title: 'Leçon 1',
+    positionSec: 120,
+  });
+});
+
+it('has no heading of next episodes under the last one', async () => {
+  await renderEpisode({ params: { seriesId: 'prayer', id: 'prayer-3' } });
+
+  expect(await screen.findByText('Toute la série')).toBeOnTheScreen();
+  expect(
+    screen.queryByRole('heading', { name: /À suivre|Dernier/ }),
+  ).toBeNull();
+});
+
 it('offers a retry when the system ends the web view', async () => {
   await startVideo();
 

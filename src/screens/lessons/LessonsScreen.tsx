@@ -1,5 +1,5 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NoResults } from '../../components/NoResults';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -8,42 +8,40 @@ import {
   EmptyState,
   FilterChips,
   Screen,
+  ScreenHeader,
   SearchHeader,
   VirtualList,
 } from '../../components/ui';
+import { useFollowedSeries } from '../../hooks/useFollowedSeries';
 import { useSeriesList } from '../../hooks/useLessons';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { t } from '../../i18n';
+import type { LessonSeries } from '../../services/queries/lessonsQueries';
 import { spacing } from '../../theme';
 import { EpisodeResultRow } from './EpisodeResultRow';
 import { ResumeShelf } from './ResumeShelf';
 import { SeriesGridRow, SeriesGridSkeleton } from './SeriesGridRow';
 import {
-  SERIES_FILTERS,
   useLessonSearch,
   type LessonRow,
   type SeriesFilter,
 } from './useLessonSearch';
 
-interface SeriesFilterChipsProps {
-  value: SeriesFilter;
-  onChange: (filter: SeriesFilter) => void;
+/** Only those that can narrow `allSeries`. */
+function listFilters(
+  allSeries: LessonSeries[],
+  followedSeries: Record<string, unknown>,
+): SeriesFilter[] {
+  const hasFollowed = allSeries.some(({ id }) => id in followedSeries);
+  const hasBothRoles =
+    new Set(allSeries.map(({ teacherRole }) => teacherRole)).size > 1;
+  return [
+    'all',
+    ...(hasFollowed ? (['followed'] as const) : []),
+    ...(hasBothRoles ? (['imam', 'student'] as const) : []),
+    'downloaded',
+  ];
 }
-
-const SeriesFilterChips = memo(function SeriesFilterChips(
-  props: SeriesFilterChipsProps,
-): ReactElement {
-  return (
-    <FilterChips
-      {...props}
-      label={t('lessons.filter')}
-      options={SERIES_FILTERS.map((value) => ({
-        value,
-        label: t(`lessons.filters.${value}`),
-      }))}
-    />
-  );
-});
 
 function getRowKey(row: LessonRow): string {
   return Array.isArray(row) ? row[0].id : row.episode.id;
@@ -52,7 +50,10 @@ function getRowKey(row: LessonRow): string {
 export function LessonsScreen(): ReactElement {
   const seriesList = useSeriesList();
   const pullToRefresh = usePullToRefresh(seriesList.refetch);
-  const [filter, setFilter] = useState<SeriesFilter>('all');
+  const allSeries = seriesList.data ?? [];
+  const filters = listFilters(allSeries, useFollowedSeries());
+  const [chosenFilter, setFilter] = useState<SeriesFilter>('all');
+  const filter = filters.includes(chosenFilter) ? chosenFilter : 'all';
   const [searchText, setSearchText] = useState('');
   const rows = useLessonSearch(filter, searchText);
 
@@ -71,8 +72,8 @@ export function LessonsScreen(): ReactElement {
     );
   }
 
-  function renderEmptyState(seriesCount: number): ReactElement {
-    if (seriesCount === 0) {
+  function renderEmptyState(): ReactElement {
+    if (allSeries.length === 0) {
       return (
         <EmptyState
           icon="school-outline"
@@ -97,12 +98,16 @@ export function LessonsScreen(): ReactElement {
 
   return (
     <Screen>
-      <SearchHeader
-        title={t('lessons.title')}
-        searchLabel={t('lessons.search')}
-        searchText={searchText}
-        onSearchTextChange={setSearchText}
-      />
+      {seriesList.data?.length === 0 ? (
+        <ScreenHeader title={t('lessons.title')} />
+      ) : (
+        <SearchHeader
+          title={t('lessons.title')}
+          searchLabel={t('lessons.search')}
+          searchText={searchText}
+          onSearchTextChange={setSearchText}
+        />
+      )}
       <VirtualList
         data={rows}
         scrollResetKey={searchText}
@@ -114,12 +119,22 @@ export function LessonsScreen(): ReactElement {
           <View style={styles.header}>
             <OfflineBanner query={seriesList} />
             {searchText === '' && <ResumeShelf />}
-            <SeriesFilterChips value={filter} onChange={setFilter} />
+            {allSeries.length > 0 && (
+              <FilterChips
+                label={t('lessons.filter')}
+                options={filters.map((value) => ({
+                  value,
+                  label: t(`lessons.filters.${value}`),
+                }))}
+                value={filter}
+                onChange={setFilter}
+              />
+            )}
           </View>
         }
         ListEmptyComponent={
           <QueryView query={seriesList} skeleton={<SeriesGridSkeleton />}>
-            {(allSeries) => renderEmptyState(allSeries.length)}
+            {renderEmptyState}
           </QueryView>
         }
         {...pullToRefresh}

@@ -2,7 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
-import { AppText, Skeleton, Touchable } from '../../components/ui';
+import { AppText, Badge, Skeleton, Touchable } from '../../components/ui';
+import {
+  useFollowedSeries,
+  useNewEpisodeCount,
+} from '../../hooks/useFollowedSeries';
+import { useSeries } from '../../hooks/useLessons';
 import { t } from '../../i18n';
 import { getSeriesArtwork } from '../../services/tracks/lessonTracks';
 import type { LessonSeries } from '../../services/queries/lessonsQueries';
@@ -16,6 +21,23 @@ function useCoverHeight(): number {
   return Math.round(columnWidth / COVER_ASPECT_RATIO);
 }
 
+function NewEpisodesBadge({
+  seriesId,
+}: {
+  seriesId: string;
+}): ReactElement | null {
+  const count = useNewEpisodeCount(
+    seriesId,
+    useSeries(seriesId).data?.episodes ?? [],
+  );
+  if (count === 0) return null;
+  return (
+    <View style={styles.badge}>
+      <Badge tone="gold" label={t('lessons.newCount', { count })} />
+    </View>
+  );
+}
+
 const SeriesTile = memo(function SeriesTile({
   series,
 }: {
@@ -23,6 +45,7 @@ const SeriesTile = memo(function SeriesTile({
 }): ReactElement {
   const navigation = useNavigation();
   const coverHeight = useCoverHeight();
+  const isFollowed = series.id in useFollowedSeries();
   return (
     <Touchable
       onPress={() => navigation.navigate('LessonSeries', { id: series.id })}
@@ -44,6 +67,7 @@ const SeriesTile = memo(function SeriesTile({
           {t('lessons.episodeCount', { count: series.episodeCount })}
         </AppText>
       </View>
+      {isFollowed && <NewEpisodesBadge seriesId={series.id} />}
     </Touchable>
   );
 });
@@ -88,5 +112,6 @@ export function SeriesGridSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.lg },
+  badge: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   column: { flex: 1, gap: spacing.sm },
 });

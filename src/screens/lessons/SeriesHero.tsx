@@ -14,6 +14,7 @@ import {
 import type { LessonSeriesDetail } from '../../services/queries/lessonsQueries';
 import { MIN_TOUCH_SIZE, playerGradients, radii, spacing } from '../../theme';
 import { EpisodePlayButton } from './EpisodePlayButton';
+import { FollowSwitch } from './FollowSwitch';
 import { SeriesDescription } from './SeriesDescription';
 
 const TOP_BAR_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.sm;
@@ -84,6 +85,7 @@ export function SeriesHero({
           />
         )}
         <SeriesDescription text={series.description} />
+        <FollowSwitch series={series} />
         {children}
       </View>
     </View>

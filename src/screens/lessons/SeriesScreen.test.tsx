@@ -1,9 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import {
+  createVideoFields,
   createLessonHandlers,
   createSeries,
 } from '../../../dev/testing/factories/lessons';
 import { pressButton } from '../../../dev/testing/formActions';
+import { publishSeries } from '../../../dev/testing/launchLessons';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 async function renderSeries(series = createSeries()) {
@@ -53,15 +55,80 @@ it('keeps progress with its episode after a reordering', async () => {
   ).toBeOnTheScreen();
 });
 
-it('queues the audio episodes and passes over a video', async () => {
+it('goes on with the sound of a video', async () => {
   const { adapters } = await renderSeries(
-    createSeries({}, [{}, { mediaType: 'video' }, {}]),
+    createSeries({}, [{}, createVideoFields('video')]),
   );
   await pressButton('Commencer la série');
 
   await act(async () => adapters.audioPlayer.emit({ type: 'ended' }));
 
+  expect(adapters.audioPlayer.source.uri).toMatch(/video\.m4a$/);
+});
+
+it('plays offline the sound that was downloaded of a video', async () => {
+  const series = createSeries({}, [createVideoFields('video')]);
+  const phone = await renderSeries(series);
+  publishSeries(phone, series);
+  await pressButton('Télécharger : Leçon 1');
+  await pressButton(/^Le son seul · 200/);
+  await screen.findByRole('button', {
+    name: /^Supprimer le téléchargement\s: Leçon 1/,
+  });
+  act(() => phone.device.setState({ isOnline: false }));
+
+  await pressButton(/^1\. Leçon 1/);
+
+  expect(phone.adapters.audioPlayer.source.uri).toMatch(/^file:.*\.m4a$/);
+});
+
+it('plays next the episode chosen with "Lire ensuite"', async () => {
+  const { adapters, services } = await renderSeries();
+  await pressButton('Commencer la série');
+  await pressButton(/^Options\s: Leçon 3/);
+  await pressButton('Lire ensuite');
+  await waitFor(() =>
+    expect(services.toastStore.getState().message).toMatch(/lu ensuite/),
+  );
+
+  await act(async () => adapters.audioPlayer.emit({ type: 'ended' }));
+
   expect(adapters.audioPlayer.source.title).toBe('Leçon 3');
+});
+
+it('marks an episode published since the series was followed', async () => {
+  const phone = await renderSeries(createSeries({}, [{}]));
+  await userEvent.press(screen.getByRole('switch', { name: /^Suivre/ }));
+
+  publishSeries(phone, createSeries({}, [{}, {}]));
+  await act(phone.services.content.revalidate);
+
+  expect(
+    await screen.findByRole('button', { name: /Nouveau$/ }),
+  ).toHaveTextContent(/Leçon 2/);
+});
+
+it('shows a stream that sends nothing as loading in each control', async () => {
+  const { adapters } = await renderSeries();
+  adapters.audioPlayer.isStalled = true;
+
+  await pressButton('Commencer la série');
+
+  expect(
+    screen.getAllByRole('button', { name: 'Pause', busy: true }),
+  ).toHaveLength(2);
+  expect(
+    screen.getByRole('button', { name: /^1\. Leçon 1, Chargement/ }),
+  ).toBeOnTheScreen();
+});
+
+it('no longer offers the episodes of an unpublished series', async () => {
+  const phone = await renderSeries();
+
+  publishSeries(phone);
+  await act(phone.services.content.revalidate);
+
+  await waitFor(() => expect(screen.queryByText('Leçon 1')).toBeNull());
 });
 
 it('says offline that an episode is available online, and does not play it', async () => {

@@ -5,18 +5,21 @@ import {
   getSeriesFields,
 } from '../../domain/search/searchFields';
 import { useCompletedDownloads } from '../../hooks/useDownloads';
+import { useFollowedSeries } from '../../hooks/useFollowedSeries';
 import {
   useLessonIndex,
   useSeriesList,
   type SeriesEpisode,
 } from '../../hooks/useLessons';
 import { useSearch } from '../../hooks/useSearch';
-import { getSeriesGroupId } from '../../services/tracks/lessonTracks';
+import {
+  getEpisodeDownloadId,
+  getSeriesGroupId,
+} from '../../services/tracks/lessonTracks';
 import type { LessonSeries } from '../../services/queries/lessonsQueries';
 
-export const SERIES_FILTERS = ['all', 'imam', 'student', 'downloaded'] as const;
-
-export type SeriesFilter = (typeof SERIES_FILTERS)[number];
+export type SeriesFilter =
+  'all' | 'followed' | 'imam' | 'student' | 'downloaded';
 
 /** One or two series side by side, or an episode. */
 export type LessonRow = Pair<LessonSeries> | SeriesEpisode;
@@ -38,18 +41,25 @@ export function useLessonSearch(
     getEpisodeFields,
     searchText,
   );
-  const groupIds = new Set(
-    useCompletedDownloads().map(({ group }) => group.id),
-  );
+  const downloads = useCompletedDownloads();
+  const downloadIds = new Set(downloads.map(({ id }) => id));
+  const groupIds = new Set(downloads.map(({ group }) => group.id));
+  const followedSeries = useFollowedSeries();
 
-  function matchesFilter(series: LessonSeries): boolean {
+  function matchesSeries({ id, teacherRole }: LessonSeries): boolean {
+    if (filter === 'downloaded') return groupIds.has(getSeriesGroupId(id));
+    if (filter === 'followed') return id in followedSeries;
+    return filter === 'all' || filter === teacherRole;
+  }
+
+  function matchesEpisode({ series, episode }: SeriesEpisode): boolean {
     return filter === 'downloaded'
-      ? groupIds.has(getSeriesGroupId(series.id))
-      : filter === 'all' || filter === series.teacherRole;
+      ? downloadIds.has(getEpisodeDownloadId(episode.id))
+      : matchesSeries(series);
   }
 
   return [
-    ...listPairs(foundSeries.filter(matchesFilter)),
-    ...foundEpisodes.filter(({ series }) => matchesFilter(series)),
+    ...listPairs(foundSeries.filter(matchesSeries)),
+    ...foundEpisodes.filter(matchesEpisode),
   ];
 }

@@ -9,30 +9,41 @@ import {
   createSeriesQueue,
 } from '../../services/tracks/lessonTracks';
 
-/** Plays audio in place, or opens the full player if it already plays. A video opens its screen. */
-export function usePlayEpisode({ series, episode }: SeriesEpisode): () => void {
+interface EpisodePlayback {
+  /** Plays the episode's sound, then the rest of its series. */
+  listen: () => void;
+  /** Opens a video that can be watched, and otherwise listens. Opens the full player if it already plays. */
+  play: () => void;
+}
+
+export function usePlayEpisode({
+  series,
+  episode,
+}: SeriesEpisode): EpisodePlayback {
   const { player } = useServices();
   const navigation = useNavigation();
   const showToast = useToast();
-  const { id, mediaType } = episode;
-  const isPlayable = useIsPlayable(createLessonTrack(series, episode));
-  const { isPlaying } = useTrackStatus({ kind: 'lesson', id });
+  const track = createLessonTrack(series, episode);
+  const canListen = useIsPlayable(track);
+  const canWatch =
+    useIsPlayable(track, 'video') && track.videoUrl !== undefined;
+  const { isCurrent, isPlaying } = useTrackStatus(track);
 
-  return () => {
-    if (isPlaying) {
-      navigation.navigate('Player');
-    } else if (!isPlayable) {
-      showToast(t('player.problems.unavailable'));
-    } else if (mediaType === 'video') {
-      navigation.navigate('LessonEpisode', {
-        seriesId: series.id,
-        id,
-        shouldAutoplay: true,
-      });
-    } else {
-      const tracks = createSeriesQueue(series);
-      const startIndex = tracks.findIndex((track) => track.id === id);
-      player.playQueue(tracks, { startIndex });
-    }
-  };
+  function listen(): void {
+    if (!canListen) return showToast(t('player.problems.unavailable'));
+    const startIndex = series.episodes.findIndex(({ id }) => id === episode.id);
+    player.playQueue(createSeriesQueue(series), { startIndex });
+  }
+
+  function play(): void {
+    if (isPlaying) return navigation.navigate('Player');
+    if (!canWatch || isCurrent) return listen();
+    navigation.navigate('LessonEpisode', {
+      seriesId: series.id,
+      id: episode.id,
+      shouldAutoplay: true,
+    });
+  }
+
+  return { listen, play };
 }

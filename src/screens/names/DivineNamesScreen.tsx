@@ -38,7 +38,7 @@ export function DivineNamesScreen(): ReactElement {
           value={searchText}
           onChangeText={setSearchText}
         />
-        <PlayAllButton names={names} playingId={playingId} />
+        <PlayAllButton names={names} />
       </View>
       <NameGrid
         names={foundNames}

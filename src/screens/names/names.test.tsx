@@ -55,6 +55,18 @@ it('moves from a detail to the next name', async () => {
   expect(screen.getByText('Explication 2')).toBeOnTheScreen();
 });
 
+it('resumes all the names at the one that was paused', async () => {
+  const { adapters } = await renderNames();
+  await pressButton('Tout écouter');
+  await act(async () => adapters.audioPlayer.emit({ type: 'ended' }));
+  await act(async () => adapters.audioPlayer.emit({ type: 'paused' }));
+
+  await pressButton('Reprendre');
+
+  expect(adapters.audioPlayer.source?.uri).toContain('name-2.mp3');
+  expect(adapters.audioPlayer.isPlaying).toBe(true);
+});
+
 it('plays all from the first name after another one was paused', async () => {
   const { adapters } = await renderNames();
   await pressButton(/^2\. /);

@@ -3,19 +3,28 @@ import { StyleSheet, View } from 'react-native';
 import { DownloadAction } from '../../components/player/DownloadAction';
 import { formatRate, SpeedSheet } from '../../components/player/SpeedSheet';
 import { getRateCategory } from '../../domain/player/playbackRules';
-import type { Track } from '../../domain/player/track';
+import {
+  getVersePosition,
+  isSpeech,
+  type Track,
+} from '../../domain/player/track';
 import { usePlaybackRate, useQueue } from '../../hooks/usePlayer';
 import { t } from '../../i18n';
 import { PlayerAction } from './PlayerAction';
 import { QueueSheet } from './QueueSheet';
 import { SleepTimerAction } from './SleepTimerAction';
 
+function getQueueTitleKey(track: Track) {
+  if (getVersePosition(track)) return 'player.queue.verses';
+  return track.kind === 'name' ? 'player.queue.names' : 'player.queue.upNext';
+}
+
 export function PlayerActions({ track }: { track: Track }): ReactElement {
   const [openSheet, setOpenSheet] = useState<'speed' | 'queue' | null>(null);
   const rateCategory = getRateCategory(track);
   const rate = formatRate(usePlaybackRate(rateCategory));
   const hasQueue = useQueue().tracks.length > 1;
-  const queueTitle = t(`player.queue.${track.kind}`);
+  const queueTitle = t(getQueueTitleKey(track));
   const closeSheet = () => setOpenSheet(null);
 
   return (
@@ -49,6 +58,7 @@ export function PlayerActions({ track }: { track: Track }): ReactElement {
       />
       <QueueSheet
         title={queueTitle}
+        isEditable={isSpeech(track)}
         isVisible={openSheet === 'queue'}
         onClose={closeSheet}
       />

@@ -106,11 +106,29 @@ describe('full player', () => {
 
   it('plays an episode chosen in the list', async () => {
     const { adapters } = await renderPlaying('Player');
-    await pressButton('Épisodes');
+    await pressButton('À suivre');
 
-    await pressButton(/^2\. Titre second/);
+    await pressButton(/^Titre second/);
 
     expect(adapters.audioPlayer.source.title).toBe('Titre second');
+  });
+
+  it.each([
+    /^Monter\s: Titre third/,
+    /^Descendre\s: Titre second/,
+    /^Retirer.*Titre second/,
+  ])('changes the next episode with %s', async (label) => {
+    const { adapters } = await renderPlaying('Player', [
+      ...tracks,
+      createTrack('third'),
+    ]);
+    await pressButton('À suivre');
+    await pressButton('Réorganiser');
+    await pressButton(label);
+
+    await act(async () => adapters.audioPlayer.emit({ type: 'ended' }));
+
+    expect(adapters.audioPlayer.source.title).toBe('Titre third');
   });
 
   it('says why playback stopped before an episode that is not downloaded', async () => {

@@ -1,55 +1,107 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TrackRow } from '../../components/player/TrackRow';
 import {
+  Button,
   ListGroupItem,
   screenStyles,
   Sheet,
   type SheetVisibilityProps,
 } from '../../components/ui';
+import {
+  getTrackKey,
+  getVersePosition,
+  type Track,
+} from '../../domain/player/track';
 import { useQueue } from '../../hooks/usePlayer';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
+import { spacing } from '../../theme';
+import { QueueEditRow } from './QueueEditRow';
 
-const ROW_HEIGHT = 72;
+const ROW_HEIGHT = 76;
 
-export function QueueSheet(
-  sheetProps: SheetVisibilityProps & { title: string },
-): ReactElement {
+interface QueueSheetProps extends SheetVisibilityProps {
+  title: string;
+  /** Whether the upcoming tracks can be reordered and removed. */
+  isEditable: boolean;
+}
+
+function getTrackNumber(track: Track): number | undefined {
+  return track.kind === 'verse'
+    ? getVersePosition(track)?.verse
+    : track.ordinal?.number;
+}
+
+export function QueueSheet({
+  isEditable,
+  ...sheetProps
+}: QueueSheetProps): ReactElement {
   const { player } = useServices();
   const { tracks, currentIndex } = useQueue();
+  const [isEditRequested, setIsEditRequested] = useState(false);
   const maxHeight = useWindowDimensions().height * 0.6;
+  const canEdit = isEditable && currentIndex < tracks.length - 1;
+  const isEditing = isEditRequested && canEdit;
+  const firstIndex = isEditing ? currentIndex + 1 : 0;
+
+  function renderRow(track: Track, index: number): ReactElement {
+    if (isEditing) return <QueueEditRow track={track} index={index} />;
+    return (
+      <TrackRow
+        track={track}
+        number={getTrackNumber(track)}
+        captionLabel={track.collectionTitle}
+        onPress={() => {
+          player.playIndex(index);
+          sheetProps.onClose();
+        }}
+      />
+    );
+  }
+
   return (
-    <Sheet {...sheetProps} isScrollable={false}>
+    <Sheet
+      {...sheetProps}
+      isScrollable={false}
+      onHidden={() => setIsEditRequested(false)}
+    >
       <View
         style={{
           height: Math.min(maxHeight, (tracks.length + 0.5) * ROW_HEIGHT),
         }}
       >
         <FlashList
-          data={tracks}
-          keyExtractor={(track) => track.id}
-          initialScrollIndex={Math.max(0, currentIndex - 1)}
+          key={String(isEditing)}
+          data={tracks.slice(firstIndex)}
+          keyExtractor={getTrackKey}
+          initialScrollIndex={isEditing ? 0 : Math.max(0, currentIndex - 1)}
+          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={screenStyles.listContent}
           renderItem={({ item, index }) => (
             <ListGroupItem
               isFirst={index === 0}
-              isLast={index === tracks.length - 1}
+              isLast={firstIndex + index === tracks.length - 1}
             >
-              <TrackRow
-                track={item}
-                number={item.ordinal?.number ?? index + 1}
-                mediaLabel={t('player.mediaTypes.audio')}
-                onPress={() => {
-                  player.playIndex(index);
-                  sheetProps.onClose();
-                }}
-              />
+              {renderRow(item, firstIndex + index)}
             </ListGroupItem>
           )}
         />
       </View>
+      {canEdit && (
+        <Button
+          variant={isEditing ? 'primary' : 'tonal'}
+          icon={isEditing ? 'check' : 'swap-vertical'}
+          label={t(isEditing ? 'player.queue.done' : 'player.queue.edit')}
+          onPress={() => setIsEditRequested(!isEditing)}
+          style={styles.editButton}
+        />
+      )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  editButton: { marginHorizontal: spacing.lg, marginTop: spacing.sm },
+});

@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { OptionSheet } from '../../components/ui';
 import type { Track } from '../../domain/player/track';
 import { MINUTE_MS } from '../../domain/time/isoDate';
-import { usePlayback, useSleepTimer } from '../../hooks/usePlayer';
+import { useClockValue } from '../../hooks/useClockValue';
+import { useSleepTimer } from '../../hooks/usePlayer';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { formatDuration } from '../../i18n/formatQuantity';
@@ -15,11 +16,10 @@ export function SleepTimerAction({ track }: { track: Track }): ReactElement {
   const timer = useSleepTimer();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const title = t('player.sleepTimer.title');
-  // A selector, so that position ticks refresh the countdown and only a new minute renders.
-  const caption = usePlayback(() => {
+  const caption = useClockValue((now) => {
     if (!timer) return title;
     if (timer.type === 'endOfTrack') return t('player.sleepTimer.atEnd');
-    const minutes = Math.ceil((timer.expiresAt - Date.now()) / MINUTE_MS);
+    const minutes = Math.ceil((timer.expiresAt - now.getTime()) / MINUTE_MS);
     return formatDuration(Math.max(1, minutes) * 60);
   });
 
@@ -58,7 +58,7 @@ export function SleepTimerAction({ track }: { track: Track }): ReactElement {
         value={
           timer && (timer.type === 'duration' ? timer.minuteCount : timer.type)
         }
-        onChange={player.setSleepTimer}
+        onChange={player.sleepTimer.set}
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
       />

@@ -1,9 +1,7 @@
-import { useCallback, useState } from 'react';
-import { formatVerseId, parseVerseId } from '../../domain/quran/verseId';
-import { useCurrentTrackId, useRepeatCount } from '../../hooks/usePlayer';
+import { useCallback } from 'react';
+import { useRecitationState } from '../../hooks/useRecitationState';
 import { useServices } from '../../hooks/useServices';
 import type { Surah } from '../../services/queries/quranQueries';
-import { createSurahTracks } from '../../services/tracks/verseTracks';
 
 export interface Recitation {
   /** The verse in the player, if it belongs to this surah. */
@@ -14,32 +12,16 @@ export interface Recitation {
 }
 
 export function useRecitation(surah: Surah): Recitation {
-  const { player } = useServices();
-  const position = parseVerseId(useCurrentTrackId('verse') ?? '');
-  const recitedVerse = position?.surah === surah.number ? position.verse : null;
-  const playerRepeatCount = useRepeatCount();
-  // The player's count belongs to its queue, which may be another surah or a lesson.
-  const [repeatCount, setRepeatCount] = useState(
-    recitedVerse ? playerRepeatCount : 1,
-  );
-
-  const playFromVerse = useCallback(
-    (verse: number) => {
-      const tracks = createSurahTracks(surah);
-      const id = formatVerseId({ surah: surah.number, verse });
-      const startIndex = tracks.findIndex((track) => track.id === id);
-      player.playQueue(tracks, { startIndex, repeatCount });
-    },
-    [player, surah, repeatCount],
-  );
-
+  const { recitation } = useServices();
+  const { position, verseRepeatCount } = useRecitationState();
   return {
-    recitedVerse,
-    repeatCount,
-    playFromVerse,
-    setRepeatCount(count) {
-      setRepeatCount(count);
-      if (recitedVerse) player.setRepeatCount(count);
-    },
+    recitedVerse: position?.surah === surah.number ? position.verse : null,
+    repeatCount: verseRepeatCount === 'forever' ? Infinity : verseRepeatCount,
+    setRepeatCount: (count) =>
+      recitation.setVerseRepeatCount(count === Infinity ? 'forever' : count),
+    playFromVerse: useCallback(
+      (verse: number) => recitation.playFromVerse(surah, verse),
+      [recitation, surah],
+    ),
   };
 }

@@ -1,5 +1,5 @@
 import type {
-  DownloadFailure,
+  CompletedDownload,
   DownloadRecord,
   DownloadRequest,
 } from '../../domain/downloads/download';
@@ -8,8 +8,17 @@ import {
   listPendingDownloads,
   queueRequest,
   recoverRecord,
-  setPendingStatus,
+  refreshRecord,
 } from '../../domain/downloads/recordTransitions';
+import {
+  listTrackFiles,
+  type TrackFile,
+} from '../../domain/downloads/trackFiles';
+import type { Medium, Track } from '../../domain/player/track';
+import {
+  createAutomaticDownloadsStore,
+  type AutomaticDownloadsStore,
+} from '../../store/automaticDownloadsStore';
 import {
   createDownloadSettingsStore,
   type DownloadSettingsStore,
@@ -19,126 +28,83 @@ import {
   type DownloadsStore,
 } from '../../store/downloadsStore';
 import type { CoreServices } from '../createCoreServices';
-import { fetchMissingFiles } from './fetchMissingFiles';
+import { createEmitter } from '../createEmitter';
+import { createDownloadRunner } from './createDownloadRunner';
+import { createRecordWriter } from './createRecordWriter';
 import { createFileRepository } from './fileRepository';
-import { loadRecords, removeRecordBackups, saveRecord } from './recordStorage';
+import { loadRecords, removeRecordBackups } from './recordStorage';
 
 export interface DownloadManager {
   store: DownloadsStore;
   settingsStore: DownloadSettingsStore;
+  automaticStore: AutomaticDownloadsStore;
   /** Resolves once the stored downloads are known. The commands below wait for it themselves. */
   ready: Promise<void>;
-  /** Starts, retries or updates. A request whose version is downloaded only refreshes its titles. */
+  /** Starts, retries or updates, at the user's request. */
   enqueue(requests: DownloadRequest[]): void;
-  /** Drops what is queued, active or failed. A completed version stays. */
+  /** Starts or updates, at the app's request. Skips what is pending, and what the user declined. */
+  enqueueAutomatically(requests: DownloadRequest[]): void;
+  /** The user drops what is queued, active or failed. A completed version stays. */
   cancel(ids: string[]): void;
+  /** The user removes downloads. */
   remove(ids: string[]): void;
   /** Also removes the backups of unreadable records, and their files. */
   removeAll(): void;
+  /** The app removes downloads, and may request them again. */
+  discard(ids: string[]): void;
+  /** Lets the app request again downloads that the user declined. */
+  allowAutomatic(ids: string[]): void;
+  /** Applies the server's current description to the downloads that exist. */
+  refresh(requests: DownloadRequest[]): void;
+  /** Records which of a completed pack's files belongs to which track. */
+  setTrackUrls(
+    pack: DownloadRequest,
+    urlsByTrackKey: Record<string, string>,
+  ): void;
+  onCompleted(listener: (download: CompletedDownload) => void): () => void;
   /** The local copy of the file at `url`, whichever download fetched it. */
   getLocalUri(url: string): string | null;
+  /** The stored file that plays `track`: the current one, or else an outdated one. */
+  findTrackFile(track: Track, medium: Medium): TrackFile | undefined;
   /** Resolves to null when the file at `url` is not downloaded. */
   readText(url: string): Promise<string | null>;
 }
 
-/** Runs one download at a time, in the order of the requests. */
 export function createDownloadManager(core: CoreServices): DownloadManager {
-  const { api, connectionStore, lifecycle, reportError, storeContext } = core;
+  const { connectionStore, lifecycle, reportError, storeContext } = core;
   const { fileSystem, storage } = core.adapters;
   const store = createDownloadsStore();
   const settingsStore = createDownloadSettingsStore(storeContext);
-  const repository = createFileRepository(store, fileSystem, (url) =>
-    api.resolveUrl(url),
-  );
-  let activeJob: { id: string; controller: AbortController } | null = null;
+  const automaticStore = createAutomaticDownloadsStore(storeContext);
+  const repository = createFileRepository(store, fileSystem);
+  const updateRecords = createRecordWriter(core, store, repository);
+  const completions = createEmitter<CompletedDownload>();
+  const runner = createDownloadRunner({
+    core,
+    store,
+    repository,
+    updateRecords,
+    onCompleted: completions.emit,
+  });
 
-  /** An empty record deletes the download. */
-  function writeRecords(changes: [id: string, record: DownloadRecord][]): void {
-    const records = { ...store.getState().records };
-    for (const [id, record] of changes) {
-      if (record === records[id]) continue;
-      if (record.completed || record.pending) records[id] = record;
-      else delete records[id];
-      saveRecord(storage, id, records[id]).catch(storeContext.onWriteError);
-    }
-    store.setState({ records });
-  }
+  const getIds = (requests: DownloadRequest[]) => requests.map(({ id }) => id);
+  const isStored = (url: string) => repository.findPath(url) !== null;
 
-  function updateRecords(
-    ids: string[],
-    update: (record: DownloadRecord) => DownloadRecord,
-  ): void {
-    const { records } = store.getState();
-    writeRecords(ids.map((id) => [id, update(records[id] ?? {})]));
-  }
-
-  async function runJob(request: DownloadRequest, signal: AbortSignal) {
-    const { id, files } = request;
-    updateRecords([id], (record) => setPendingStatus(record, 'active'));
-    const failure = await fetchMissingFiles(
-      repository,
-      files,
-      signal,
-      (receivedBytes) => store.setState({ progress: { id, receivedBytes } }),
-    ).catch((error: unknown): DownloadFailure => {
-      reportError(error);
-      return 'interrupted';
-    });
-    // Whatever aborted the job has already changed its record.
-    if (!signal.aborted) {
-      updateRecords([id], (record) =>
-        failure
-          ? setPendingStatus(record, 'failed', failure)
-          : { completed: { request, downloadedAt: Date.now() } },
-      );
-    }
-    store.setState({ progress: null });
-    await repository.removeUnreferencedFiles();
-  }
-
-  /** Aborts the active job if it may no longer run, or starts the next one. */
-  function advanceQueue(): void {
-    const isBlocked = store.getState().blocker !== null;
-    if (activeJob) {
-      const { id, controller } = activeJob;
-      const isActive =
-        store.getState().records[id]?.pending?.status === 'active';
-      if (isActive && isBlocked) {
-        updateRecords([id], (record) => setPendingStatus(record, 'queued'));
-      }
-      if (!isActive || isBlocked) controller.abort();
-      return;
-    }
-    const next = listPendingDownloads(store.getState().records).find(
-      ({ status }) => status === 'queued',
-    );
-    if (!next || isBlocked) return;
-
-    activeJob = { id: next.request.id, controller: new AbortController() };
-    runJob(next.request, activeJob.controller.signal)
-      .catch(reportError)
-      .finally(() => {
-        activeJob = null;
-        advanceQueue();
-      });
-  }
-
-  /** A transfer often fails before the system reports the lost connection, or when iOS suspends the app. */
-  function requeueNetworkFailures(): void {
-    const ids = listPendingDownloads(store.getState().records)
-      .filter(({ failure }) => failure === 'network')
-      .map(({ request }) => request.id);
-    updateRecords(ids, (record) => setPendingStatus(record, 'queued'));
-    advanceQueue();
-  }
-
-  function updateBlocker(): void {
+  function updateBlockers(): void {
     const conditions = {
       ...connectionStore.getState(),
       ...settingsStore.getState(),
     };
-    store.setState({ blocker: getQueueBlocker(conditions) });
-    requeueNetworkFailures();
+    const isWifiOnly =
+      conditions.isWifiOnly || automaticStore.getState().isWifiOnly;
+    store.setState({
+      blockers: {
+        manual: getQueueBlocker(conditions),
+        automatic: getQueueBlocker({ ...conditions, isWifiOnly }),
+      },
+    });
+    // A transfer often fails before the system reports the lost connection.
+    runner.retryFailures();
   }
 
   async function load(): Promise<void> {
@@ -146,72 +112,126 @@ export function createDownloadManager(core: CoreServices): DownloadManager {
       loadRecords(storeContext),
       repository.load(),
       settingsStore.loaded,
+      automaticStore.loaded,
     ]);
     store.setState({ records });
-    if (isComplete) repository.releaseFiles();
     await repository.removeDamagedFiles();
     updateRecords(Object.keys(records), (record) =>
-      recoverRecord(record, (url) => repository.findPath(url) !== null),
+      recoverRecord(record, isStored),
     );
-    await repository.removeUnreferencedFiles();
+    if (isComplete) await repository.removeUnreferencedFiles();
   }
 
   const ready = load()
     .catch(reportError)
     .then(() => {
       store.setState({ isLoaded: true });
-      connectionStore.subscribe(updateBlocker);
-      settingsStore.subscribe(updateBlocker);
-      updateBlocker();
+      connectionStore.subscribe(updateBlockers);
+      settingsStore.subscribe(updateBlockers);
+      automaticStore.subscribe(({ isWifiOnly }, previous) => {
+        if (isWifiOnly !== previous.isWifiOnly) updateBlockers();
+      });
+      updateBlockers();
     });
 
+  // iOS fails the transfers of an app that it suspends.
   lifecycle.addRefreshTask(async (trigger) => {
     await ready;
-    if (trigger === 'resume') requeueNetworkFailures();
+    if (trigger === 'resume') runner.retryFailures();
   });
 
   function runCommand(changeState: () => void): void {
     ready
       .then(() => {
         changeState();
-        advanceQueue();
-        return repository.removeUnreferencedFiles();
+        runner.advance();
       })
       .catch(reportError);
+  }
+
+  function setDeclined(ids: string[], isDeclined: boolean): void {
+    const otherIds = automaticStore
+      .getState()
+      .declinedIds.filter((id) => !ids.includes(id));
+    automaticStore.setState({
+      declinedIds: isDeclined ? [...otherIds, ...ids] : otherIds,
+    });
+  }
+
+  function queueRequests(requests: DownloadRequest[], isAutomatic: boolean) {
+    const { records } = store.getState();
+    const lastIndex = listPendingDownloads(records).pop()?.queueIndex ?? 0;
+    updateRecords(getIds(requests), (record, index) => ({
+      ...queueRequest(record, requests[index]!, lastIndex + 1 + index),
+      isAutomatic,
+    }));
+  }
+
+  function declineRecords(
+    ids: string[],
+    update: (record: DownloadRecord) => DownloadRecord,
+  ): void {
+    setDeclined(ids, true);
+    updateRecords(ids, update);
   }
 
   return {
     store,
     settingsStore,
+    automaticStore,
     ready,
+    onCompleted: completions.subscribe,
 
     enqueue: (requests) =>
       runCommand(() => {
-        const { records } = store.getState();
-        const lastIndex = listPendingDownloads(records).pop()?.queueIndex ?? 0;
-        writeRecords(
-          requests.map((request, index) => [
-            request.id,
-            queueRequest(records[request.id], request, lastIndex + 1 + index),
-          ]),
-        );
+        setDeclined(getIds(requests), false);
+        queueRequests(requests, false);
       }),
-
+    enqueueAutomatically: (requests) =>
+      runCommand(() => {
+        const { records } = store.getState();
+        const { declinedIds } = automaticStore.getState();
+        const allowedRequests = requests.filter(
+          ({ id }) => !declinedIds.includes(id) && !records[id]?.pending,
+        );
+        queueRequests(allowedRequests, true);
+      }),
     cancel: (ids) =>
-      runCommand(() => updateRecords(ids, ({ completed }) => ({ completed }))),
-    remove: (ids) => runCommand(() => updateRecords(ids, () => ({}))),
+      runCommand(() =>
+        declineRecords(ids, (record) => ({ ...record, pending: undefined })),
+      ),
+    remove: (ids) => runCommand(() => declineRecords(ids, () => ({}))),
     removeAll: () =>
       runCommand(() => {
-        updateRecords(Object.keys(store.getState().records), () => ({}));
-        repository.releaseFiles();
+        declineRecords(Object.keys(store.getState().records), () => ({}));
+        repository.removeUnreferencedFiles().catch(reportError);
         removeRecordBackups(storage).catch(reportError);
       }),
+    discard: (ids) => runCommand(() => updateRecords(ids, () => ({}))),
+    allowAutomatic: (ids) => runCommand(() => setDeclined(ids, false)),
+    refresh: (requests) =>
+      runCommand(() =>
+        updateRecords(getIds(requests), (record, index) =>
+          refreshRecord(record, requests[index]!),
+        ),
+      ),
+    setTrackUrls: ({ id, version }, urlsByTrackKey) =>
+      runCommand(() =>
+        updateRecords([id], (record) =>
+          record.completed?.request.version === version
+            ? { ...record, completed: { ...record.completed, urlsByTrackKey } }
+            : record,
+        ),
+      ),
 
     getLocalUri(url) {
       const path = repository.findPath(url);
       return path && fileSystem.getUri(path);
     },
-
+    findTrackFile: (track, medium) =>
+      listTrackFiles(track, medium, store.getState().records).find(({ url }) =>
+        isStored(url),
+      ),
     async readText(url) {
       await ready;
       const path = repository.findPath(url);

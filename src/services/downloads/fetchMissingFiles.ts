@@ -1,58 +1,55 @@
+import pLimit from 'p-limit';
 import {
   getUniqueFiles,
   sumFileSizes,
   type DownloadFailure,
   type RemoteFile,
 } from '../../domain/downloads/download';
-import type { FileRepository } from './fileRepository';
+import { fetchFile, RANGE_BYTES, type TransferContext } from './fetchFile';
 
 const MAX_CONCURRENT_TRANSFERS = 4;
 
 /** After one of these, the remaining files would fail too. */
 const FATAL_FAILURES: DownloadFailure[] = ['network', 'diskFull'];
 
+async function hasSpaceFor(
+  { fileSystem, repository }: TransferContext,
+  files: RemoteFile[],
+): Promise<boolean> {
+  let missingBytes = sumFileSizes(files);
+  for (const file of files.filter(({ sizeBytes }) => sizeBytes > RANGE_BYTES)) {
+    missingBytes -= await repository.getPartialBytes(file);
+  }
+  return (await fileSystem.getFreeBytes()) >= missingBytes;
+}
+
 /** Fetches the files that are not stored yet. Resolves to the first failure, or null. */
 export async function fetchMissingFiles(
-  repository: FileRepository,
+  context: TransferContext,
   files: RemoteFile[],
-  signal: AbortSignal,
   onProgress: (receivedBytes: number) => void,
 ): Promise<DownloadFailure | null> {
   const missingFiles = getUniqueFiles(files).filter(
-    ({ url }) => !repository.findPath(url),
+    ({ url }) => !context.repository.findPath(url),
   );
-  const missingBytes = sumFileSizes(missingFiles);
-  if (!(await repository.hasSpaceFor(missingBytes))) return 'diskFull';
+  if (!(await hasSpaceFor(context, missingFiles))) return 'diskFull';
 
   const failures: DownloadFailure[] = [];
-  let receivedBytes = sumFileSizes(files) - missingBytes;
+  let receivedBytes = sumFileSizes(files) - sumFileSizes(missingFiles);
   onProgress(receivedBytes);
 
-  async function fetchFile(file: RemoteFile): Promise<void> {
+  await pLimit(MAX_CONCURRENT_TRANSFERS).map(missingFiles, async (file) => {
+    const isFatal = failures.some((cause) => FATAL_FAILURES.includes(cause));
+    if (isFatal || context.signal.aborted) return;
     let fileBytes = 0;
     function reportFileBytes(byteCount: number): void {
       receivedBytes += byteCount - fileBytes;
       fileBytes = byteCount;
       onProgress(receivedBytes);
     }
-    const failure = await repository.fetchFile(file, {
-      signal,
-      onProgress: reportFileBytes,
-    });
+    const failure = await fetchFile(context, file, reportFileBytes);
     reportFileBytes(failure ? 0 : file.sizeBytes);
     if (failure) failures.push(failure);
-  }
-
-  async function runWorker(): Promise<void> {
-    while (!failures.some((failure) => FATAL_FAILURES.includes(failure))) {
-      const file = missingFiles.shift();
-      if (!file || signal.aborted) return;
-      await fetchFile(file);
-    }
-  }
-
-  await Promise.all(
-    Array.from({ length: MAX_CONCURRENT_TRANSFERS }, runWorker),
-  );
+  });
   return failures[0] ?? null;
 }

@@ -1,7 +1,7 @@
+import pLimit from 'p-limit';
 import uuid from 'react-native-uuid';
 import {
-  listRecordRequests,
-  type DownloadFailure,
+  listRecordFiles,
   type RemoteFile,
 } from '../../domain/downloads/download';
 import {
@@ -9,143 +9,123 @@ import {
   getFileName,
   removeExtension,
 } from '../../domain/downloads/fileName';
-import type {
-  FileEntry,
-  FileSystem,
-  TransferOptions,
-  TransferResult,
-} from '../../platform/fileSystem';
+import type { FileEntry, FileSystem } from '../../platform/fileSystem';
 import type { DownloadsStore } from '../../store/downloadsStore';
 
 const FILES_DIRECTORY = 'downloads/files';
+const PARTIAL_DIRECTORY = 'downloads/partial';
 const TEMPORARY_DIRECTORY = 'downloads/temporary';
 
 /** The downloaded files. The directory is their only index, so no storage entry lists them all. */
 export interface FileRepository {
   load(): Promise<void>;
   findPath(url: string): string | null;
-  hasSpaceFor(sizeBytes: number): Promise<boolean>;
-  /** Resolves to null once `file` is verified and stored. */
-  fetchFile(
-    file: RemoteFile,
-    options: Pick<TransferOptions, 'signal' | 'onProgress'>,
-  ): Promise<DownloadFailure | null>;
+  /** The length of the prefix of `file` that earlier transfers have left at `getPartialPath`. */
+  getPartialBytes(file: RemoteFile): Promise<number>;
+  /** Moves a verified file from `sourcePath` into the repository. */
+  storeFile(file: RemoteFile, sourcePath: string): Promise<void>;
   /** Removes the stored files whose size is not the one that the server declared. */
   removeDamagedFiles(): Promise<void>;
-  /** Spares a file found by `load` until a record has listed it or `releaseFiles` is called. */
-  removeUnreferencedFiles(): Promise<void>;
-  releaseFiles(): void;
+  /** Removes those of `files`, by default all, that no record lists, whole or partial. */
+  removeUnreferencedFiles(files?: RemoteFile[]): Promise<void>;
 }
 
-function verifyTransfer(
-  file: RemoteFile,
-  { statusCode, contentType, sizeBytes }: TransferResult,
-): DownloadFailure | null {
-  if (statusCode === 404) return 'notFound';
-  if (statusCode !== 200) return 'server';
-  const mimeType = contentType?.split(';')[0]?.trim().toLowerCase();
-  if (mimeType !== file.mimeType) return 'wrongType';
-  return sizeBytes === file.sizeBytes ? null : 'wrongSize';
+export function createTemporaryPath(): string {
+  return `${TEMPORARY_DIRECTORY}/${uuid.v4()}`;
+}
+
+export function getPartialPath({ url }: RemoteFile): string {
+  return `${PARTIAL_DIRECTORY}/${getFileKey(url)}`;
 }
 
 export function createFileRepository(
   store: DownloadsStore,
   fileSystem: FileSystem,
-  resolveUrl: (url: string) => string,
 ): FileRepository {
-  let pendingRemovals: Promise<unknown> = Promise.resolve();
-  let retainedKeys = new Set<string>();
+  // Mutable: copying it for each stored file would make a long download quadratic.
+  const entriesByKey = new Map<string, FileEntry>();
+  // A file must not be stored while its previous copy is being removed.
+  const runInOrder = pLimit(1);
 
-  async function hasSpaceFor(sizeBytes: number): Promise<boolean> {
-    return (await fileSystem.getFreeBytes()) >= sizeBytes;
-  }
-
-  async function storeFile(file: RemoteFile, temporaryPath: string) {
-    const name = getFileName(file.url, file.mimeType);
-    // A removal of the same file may still be running.
-    await pendingRemovals;
-    await fileSystem.move(temporaryPath, `${FILES_DIRECTORY}/${name}`);
-    store.setState(({ storedFiles }) => ({
-      storedFiles: new Map(storedFiles).set(getFileKey(file.url), {
-        name,
-        sizeBytes: file.sizeBytes,
-      }),
+  function addStoredBytes(byteCount: number): void {
+    store.setState(({ storedBytes }) => ({
+      storedBytes: storedBytes + byteCount,
     }));
   }
 
-  /** The files that the records list, by key. */
   function getReferencedFiles(): Map<string, RemoteFile> {
-    const files = Object.values(store.getState().records)
-      .flatMap(listRecordRequests)
-      .flatMap((request) => request.files);
+    const files = Object.values(store.getState().records).flatMap(
+      listRecordFiles,
+    );
     return new Map(files.map((file) => [getFileKey(file.url), file]));
   }
 
-  async function removeFiles(
-    predicate: (key: string, entry: FileEntry) => boolean,
-  ): Promise<void> {
-    const keptFiles = new Map(store.getState().storedFiles);
-    const removals: Promise<void>[] = [];
-    for (const [key, entry] of store.getState().storedFiles) {
-      if (!predicate(key, entry)) continue;
-      keptFiles.delete(key);
-      removals.push(fileSystem.remove(`${FILES_DIRECTORY}/${entry.name}`));
-    }
-    store.setState({ storedFiles: keptFiles });
-    pendingRemovals = Promise.allSettled([pendingRemovals, ...removals]);
-    await Promise.all(removals);
+  async function removeFiles(keys: string[]): Promise<void> {
+    const entries = keys.flatMap((key) => entriesByKey.get(key) ?? []);
+    keys.forEach((key) => entriesByKey.delete(key));
+    addStoredBytes(-sumEntrySizes(entries));
+    await runInOrder(() =>
+      Promise.all(
+        entries.map(({ name }) =>
+          fileSystem.remove(`${FILES_DIRECTORY}/${name}`),
+        ),
+      ),
+    );
   }
 
   return {
-    hasSpaceFor,
-
     async load() {
       await fileSystem.remove(TEMPORARY_DIRECTORY);
       const entries = await fileSystem.listFiles(FILES_DIRECTORY);
-      const storedFiles = new Map(
-        entries.map((entry) => [removeExtension(entry.name), entry]),
-      );
-      retainedKeys = new Set(storedFiles.keys());
-      store.setState({ storedFiles });
+      for (const entry of entries) {
+        entriesByKey.set(removeExtension(entry.name), entry);
+      }
+      addStoredBytes(sumEntrySizes(entries));
     },
 
     findPath(url) {
-      const entry = store.getState().storedFiles.get(getFileKey(url));
+      const entry = entriesByKey.get(getFileKey(url));
       return entry ? `${FILES_DIRECTORY}/${entry.name}` : null;
     },
 
-    async fetchFile(file, options) {
-      const path = `${TEMPORARY_DIRECTORY}/${uuid.v4()}`;
-      try {
-        const result = await fileSystem
-          .download({ ...options, url: resolveUrl(file.url), path })
-          .catch(() => null);
-        const failure = result ? verifyTransfer(file, result) : 'network';
-        if (!failure) await storeFile(file, path);
-        // Neither platform gives a full disk an error code of its own.
-        const isTruncated = failure === 'network' || failure === 'wrongSize';
-        return isTruncated && !(await hasSpaceFor(file.sizeBytes))
-          ? 'diskFull'
-          : failure;
-      } finally {
-        await fileSystem.remove(path);
-      }
+    async getPartialBytes({ url }) {
+      const entries = await fileSystem.listFiles(PARTIAL_DIRECTORY);
+      const key = getFileKey(url);
+      return entries.find(({ name }) => name === key)?.sizeBytes ?? 0;
+    },
+
+    async storeFile({ url, mimeType, sizeBytes }, sourcePath) {
+      const name = getFileName(url, mimeType);
+      await runInOrder(() =>
+        fileSystem.move(sourcePath, `${FILES_DIRECTORY}/${name}`),
+      );
+      entriesByKey.set(getFileKey(url), { name, sizeBytes });
+      addStoredBytes(sizeBytes);
     },
 
     removeDamagedFiles() {
-      const files = getReferencedFiles();
-      return removeFiles(
-        (key, { sizeBytes }) =>
-          files.has(key) && files.get(key)?.sizeBytes !== sizeBytes,
+      const damagedFiles = [...getReferencedFiles()].filter(
+        ([key, file]) => entriesByKey.get(key)?.sizeBytes !== file.sizeBytes,
       );
+      return removeFiles(damagedFiles.map(([key]) => key));
     },
 
-    removeUnreferencedFiles() {
-      const files = getReferencedFiles();
-      for (const key of files.keys()) retainedKeys.delete(key);
-      return removeFiles((key) => !files.has(key) && !retainedKeys.has(key));
+    async removeUnreferencedFiles(files) {
+      if (files?.length === 0) return;
+      const partialEntries = await fileSystem.listFiles(PARTIAL_DIRECTORY);
+      const referencedFiles = getReferencedFiles();
+      const keys = new Set(
+        files?.map(({ url }) => getFileKey(url)) ?? entriesByKey.keys(),
+      );
+      await removeFiles([...keys].filter((key) => !referencedFiles.has(key)));
+      for (const { name } of partialEntries) {
+        if (referencedFiles.has(name)) continue;
+        await fileSystem.remove(`${PARTIAL_DIRECTORY}/${name}`);
+      }
     },
-
-    releaseFiles: () => retainedKeys.clear(),
   };
+}
+
+function sumEntrySizes(entries: FileEntry[]): number {
+  return entries.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
 }

@@ -53,6 +53,19 @@ describe('a download of many files', () => {
     expect(writes).toHaveLength(3);
   });
 
+  it('does not read the files of the earlier downloads', async () => {
+    const getUrl = jest.fn(() => oldFile.url);
+    const watchedFile = Object.defineProperty({ ...oldFile }, 'url', {
+      get: getUrl,
+    });
+    await download(createDownloadRequest('earlier', { files: [watchedFile] }));
+    getUrl.mockClear();
+
+    await download(newPack);
+
+    expect(getUrl).not.toHaveBeenCalled();
+  });
+
   it('fetches a repeated URL once', async () => {
     await download(createPack('1', ['shared', 'shared']));
 
@@ -101,7 +114,7 @@ describe('an update', () => {
   });
 
   it('leaves the old version readable when it fails', async () => {
-    adapters.fileSystem.serve(newFile.url, { outcome: 'disconnect' });
+    adapters.fileSystem.serve(newFile.url, { statusCode: 503 });
 
     await download(newPack);
 

@@ -6,15 +6,15 @@ import {
 import { hasFields } from '../../domain/storage/hasFields';
 import type { KeyValueStorage } from '../../platform/keyValueStorage';
 import {
-  getOriginalKey,
   listBackupKeys,
-  moveFromBackup,
   moveToBackup,
   removeBackups,
 } from '../../store/backups';
 import type { StoreContext } from '../../store/createPersistedStore';
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
+/** Version 1 lacks only optional fields, which `setUpDownloadSync` fills in from the stored content. */
+const READABLE_VERSIONS: unknown[] = [1, FORMAT_VERSION];
 const RECORD_KEY_PREFIX = 'download:';
 
 /** One entry per download: the recitation packs together list 6,236 files. */
@@ -31,18 +31,16 @@ export async function saveRecord(
   );
 }
 
-function isValidRequest(request: DownloadRequest): boolean {
-  return (
-    hasFields(request, {
-      id: 'string',
-      title: 'string',
-      group: 'object',
-      files: 'array',
-    }) &&
+function findInvalidField(request: DownloadRequest): string | undefined {
+  if (typeof request.id !== 'string') return 'id';
+  if (typeof request.title !== 'string') return 'title';
+  if (!hasFields(request, { group: 'object' })) return 'group';
+  const areFilesValid =
+    Array.isArray(request.files) &&
     request.files.every((file) =>
       hasFields(file, { url: 'string', sizeBytes: 'number' }),
-    )
-  );
+    );
+  return areFilesValid ? undefined : 'files';
 }
 
 function parseRecord(text: string): DownloadRecord {
@@ -50,25 +48,20 @@ function parseRecord(text: string): DownloadRecord {
     version: unknown;
     record: DownloadRecord;
   };
-  if (version !== FORMAT_VERSION) {
+  if (!READABLE_VERSIONS.includes(version)) {
     throw new Error(
-      `Download record version must be ${FORMAT_VERSION}, received ${String(version)}`,
+      `Download record version must be at most ${FORMAT_VERSION}, received ${String(version)}`,
     );
   }
   const requests = listRecordRequests(record);
-  if (requests.length === 0 || !requests.every(isValidRequest)) {
-    throw new Error('Download record does not have the expected shape');
+  if (requests.length === 0) {
+    throw new Error('Download record has neither completed nor pending');
+  }
+  const invalidField = requests.map(findInvalidField).find(Boolean);
+  if (invalidField) {
+    throw new Error(`Download record has an invalid request.${invalidField}`);
   }
   return record;
-}
-
-function isReadableRecord(text: string): boolean {
-  try {
-    parseRecord(text);
-    return true;
-  } catch {
-    return false;
-  }
 }
 
 interface LoadedRecords {
@@ -77,13 +70,13 @@ interface LoadedRecords {
   isComplete: boolean;
 }
 
-/** An unreadable entry is reported and moved to a backup key. A readable backup is restored. */
+/** An unreadable entry is reported and moved to a backup key. */
 export async function loadRecords({
   storage,
   onReadError,
 }: StoreContext): Promise<LoadedRecords> {
   const records: Record<string, DownloadRecord> = {};
-  let isComplete = true;
+  let hasFailure = false;
 
   async function loadRecord(key: string): Promise<void> {
     const text = (await storage.getItem(key)) ?? '';
@@ -95,22 +88,8 @@ export async function loadRecords({
     }
   }
 
-  async function restoreRecord(backupKey: string): Promise<void> {
-    const text = (await storage.getItem(backupKey)) ?? '';
-    const key = getOriginalKey(backupKey);
-    if (!isReadableRecord(text)) {
-      isComplete = false;
-    } else if ((await storage.getItem(key)) === null) {
-      await moveFromBackup(storage, backupKey, text);
-      await loadRecord(key);
-    } else {
-      // The download was made again. If kept, its backup would come back after its removal.
-      await storage.removeItem(backupKey);
-    }
-  }
-
   function handleFailure(error: unknown): void {
-    isComplete = false;
+    hasFailure = true;
     onReadError(error);
   }
 
@@ -118,10 +97,8 @@ export async function loadRecords({
     key.startsWith(RECORD_KEY_PREFIX),
   );
   await Promise.all(keys.map((key) => loadRecord(key).catch(handleFailure)));
-  for (const backupKey of await listBackupKeys(storage, RECORD_KEY_PREFIX)) {
-    await restoreRecord(backupKey).catch(handleFailure);
-  }
-  return { records, isComplete };
+  const backupKeys = await listBackupKeys(storage, RECORD_KEY_PREFIX);
+  return { records, isComplete: !hasFailure && backupKeys.length === 0 };
 }
 
 export function removeRecordBackups(storage: KeyValueStorage): Promise<void> {

@@ -97,6 +97,27 @@ describe('saved position', () => {
     expect(getSaved('first').positionSec).toBe(754);
   });
 
+  it.each([
+    [2, true],
+    [61, false],
+  ])(
+    'after %i s of a finished episode has isFinished %s',
+    async (heardSec, isFinished) => {
+      const { player, playQueue, emitProgress, getSaved } =
+        await createTestPlayer();
+      player.setFinished(first, true);
+      await playQueue([first]);
+
+      for (let sec = 1; sec <= heardSec; sec += 1) emitProgress(sec);
+      player.pause();
+
+      expect(getSaved('first')).toMatchObject({
+        positionSec: heardSec,
+        isFinished,
+      });
+    },
+  );
+
   it('is not kept for a verse', async () => {
     const { player, playQueue, emitProgress, services } =
       await createTestPlayer();
@@ -172,6 +193,34 @@ describe('network', () => {
 
     expect(audio.loadedSources).toHaveLength(4);
     expect(getState()).toMatchObject({ status: 'failed', positionSec: 754 });
+  });
+
+  it.each([
+    [14_999, 'buffering'],
+    [15_000, 'failed'],
+  ])(
+    'after %i ms of a stream that sends nothing is %s',
+    async (elapsedMs, status) => {
+      const { audio, playQueue, getState } = await createTestPlayer();
+      audio.isStalled = true;
+      await playQueue([first]);
+
+      await jest.advanceTimersByTimeAsync(elapsedMs - 1000);
+      audio.emit({ type: 'buffering' });
+      await jest.advanceTimersByTimeAsync(1000);
+
+      expect(getState().status).toBe(status);
+    },
+  );
+
+  it('moves to the file downloaded meanwhile when the stream times out', async () => {
+    const { audio, download, getState } = await playUntil(754);
+    audio.emit({ type: 'buffering' });
+    await download(first);
+
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(getState()).toMatchObject({ status: 'playing', positionSec: 754 });
   });
 
   it('plays again after a failure', async () => {

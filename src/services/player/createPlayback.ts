@@ -1,5 +1,6 @@
+import { getCurrentFile } from '../../domain/downloads/trackFiles';
 import {
-  getRateCategory,
+  DURATION_TOLERANCE_SEC,
   getResumePositionSec,
   getSavedPositionSec,
 } from '../../domain/player/playbackRules';
@@ -7,170 +8,174 @@ import {
   isActiveStatus,
   type PlaybackStatus,
 } from '../../domain/player/playbackStatus';
-import { isResumable, type Track } from '../../domain/player/track';
+import {
+  isResumable,
+  type Medium,
+  type Track,
+} from '../../domain/player/track';
 import type { MediaEvent, MediaPlayer } from '../../platform/audioPlayer';
 import type { MemberRecords } from '../../store/memberRecords/createMemberRecords';
-import type { RateStore } from '../../store/playbackRateStore';
 import {
   createPlaybackStore,
   type PlaybackStore,
 } from '../../store/playbackStore';
-import type { CoreServices } from '../createCoreServices';
-import type { DownloadManager } from '../downloads/createDownloadManager';
+import type { TrackCatalog } from '../tracks/createTrackCatalog';
 import { createMediaController } from './createMediaController';
-import { readTrackProgress, writeTrackProgress } from './trackProgress';
+import {
+  createPositionRecorder,
+  readTrackProgress,
+} from './createPositionRecorder';
+import {
+  createSourceResolver,
+  type SourceDependencies,
+} from './createSourceResolver';
 
-const SAVE_INTERVAL_MS = 5_000;
 /** The delays before reloading a stream that failed although the device reports a connection. */
 const RETRY_DELAYS_MS = [1_000, 3_000, 10_000];
-/** Offline, a stream that ends further than this from its duration was cut short. */
-const END_TOLERANCE_SEC = 5;
+const BUFFERING_TIMEOUT_MS = 15_000;
 
-export interface PlaybackDependencies {
-  core: CoreServices;
-  downloads: DownloadManager;
+export interface PlaybackDependencies extends SourceDependencies {
+  catalog: TrackCatalog;
   memberRecords: MemberRecords;
-  rateStore: RateStore;
 }
 
 /** One track on one media player: the same rules for audio and for video. */
 export interface Playback {
   store: PlaybackStore;
+  isPlayable(track: Track): boolean;
   /** Makes `track` current, paused at its saved position. */
   select(track: Track): void;
-  play(): void;
+  /** Gives the current track its new description. A source that is playing is not interrupted. */
+  refreshTrack(track: Track): void;
+  /** Without a connection or a file, the status becomes `offlineStatus`. */
+  play(offlineStatus?: 'unavailable' | 'waiting'): void;
+  /** Has `track` follow the current one without a gap, once its file is on the phone. */
+  setNextTrack(track: Track | null): Promise<void>;
   pause(): void;
   seekTo(positionSec: number): void;
-  /** Pauses and frees the media player. The track stays current. */
+  /** Pauses and unloads the media player. The track stays current. */
   release(): void;
-  /** Frees a media player that can no longer report, and offers a retry. */
+  /** Unloads a media player that can no longer report, and offers a retry. */
   fail(): void;
-  /** Saves the position, then has no current track. */
+  /** Saves the position and frees the media player, then has no current track. */
   clear(): void;
 }
 
 export function createPlayback(
   player: MediaPlayer,
-  { core, downloads, memberRecords, rateStore }: PlaybackDependencies,
-  onEnded: () => void,
+  dependencies: PlaybackDependencies,
+  { medium, onEnded }: { medium: Medium; onEnded: () => void },
 ): Playback {
+  const { core, catalog, memberRecords, prefetchCache } = dependencies;
   const store = createPlaybackStore();
   const controller = createMediaController(
     player,
     handleEvent,
     core.reportError,
   );
-  let savedAt = 0;
-  let hasUnsavedPosition = false;
+  const sources = createSourceResolver(dependencies, medium);
+  const position = createPositionRecorder(store, memberRecords);
   /** Refilled only when the position advances, so that a source that cannot play ends in `failed`. */
   let remainingRetryDelaysMs: number[] = [];
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  /** The buffering timeout or the retry delay. A change of status clears it. */
+  let statusTimer: ReturnType<typeof setTimeout> | undefined;
+  let nextTrack: Track | null = null;
 
   const isOnline = () => core.connectionStore.getState().isOnline;
-  const getRate = (track: Track) =>
-    rateStore.getState()[getRateCategory(track)];
-  const getUri = ({ mediaUrl }: Track) =>
-    downloads.getLocalUri(mediaUrl) ?? core.api.resolveUrl(mediaUrl);
-  const isDownloaded = ({ mediaUrl }: Track) =>
-    downloads.getLocalUri(mediaUrl) !== null;
+  const isLocal = (track: Track) => sources.resolveFile(track).isLocal;
+  const isLoaded = (track: Track) =>
+    controller.getLoadedUri() === sources.resolveFile(track).uri;
 
   function setStatus(status: PlaybackStatus): void {
-    clearTimeout(retryTimer);
-    if (status !== 'playing') savePosition();
+    if (status !== 'playing') position.save();
+    if (status === store.getState().status) return;
+    clearTimeout(statusTimer);
+    if (status === 'buffering') {
+      statusTimer = setTimeout(handleBufferingTimeout, BUFFERING_TIMEOUT_MS);
+    }
     store.setState({ status });
   }
 
-  function savePosition(): void {
-    const { track, positionSec, durationSec } = store.getState();
-    if (!track || !hasUnsavedPosition) return;
-    hasUnsavedPosition = false;
-    savedAt = Date.now();
-    writeTrackProgress(memberRecords, track, {
-      positionSec,
-      durationSec,
-      isFinished: false,
-    });
-  }
-
-  function setPosition(positionSec: number): void {
-    hasUnsavedPosition = true;
-    store.setState({ positionSec });
-    savePosition();
-  }
-
   function load(track: Track): void {
-    const { imageUrl } = track.artwork;
     setStatus('buffering');
-    controller.load({
-      uri: getUri(track),
-      title: track.title,
-      artist: track.collectionTitle,
-      artworkUri: imageUrl ? core.api.resolveUrl(imageUrl) : undefined,
-      positionSec: store.getState().positionSec,
-      rate: getRate(track),
-    });
+    const state = store.getState();
+    const { durationSec = state.durationSec } = sources.resolveFile(track);
+    const positionSec = getSavedPositionSec(state, durationSec);
+    store.setState({ positionSec, durationSec });
+    controller.load(sources.createSource(track, positionSec));
   }
 
-  function handleProgress(positionSec: number, reportedSec: number): void {
-    const { status, durationSec, positionSec: previousSec } = store.getState();
-    // While a source loads, players report 0 before they reach the requested position.
-    if (status !== 'playing') return;
-    hasUnsavedPosition = true;
-    if (positionSec > previousSec)
-      remainingRetryDelaysMs = [...RETRY_DELAYS_MS];
-    store.setState({
-      positionSec,
-      durationSec: reportedSec > 0 ? reportedSec : durationSec,
-    });
-    if (Date.now() - savedAt >= SAVE_INTERVAL_MS) savePosition();
+  function handleBufferingTimeout(): void {
+    const { track } = store.getState();
+    if (!track || !isLocal(track) || isLoaded(track)) return fail();
+    // The download finished while the stream was stalled.
+    release();
+    load(track);
   }
 
   function handleStall(track: Track): void {
-    if (isOnline()) setStatus('buffering');
-    else if (!isDownloaded(track)) setStatus('waiting');
+    if (!sources.isPlayable(track)) setStatus('waiting');
     // The download finished while the stream was playing.
-    else if (controller.getLoadedUri() !== getUri(track)) load(track);
+    else if (!isOnline() && !isLoaded(track)) load(track);
+    else setStatus('buffering');
+  }
+
+  /** A stream may have failed because the server has replaced or withdrawn its file. */
+  async function recoverStream(track: Track, delayMs?: number): Promise<void> {
+    setStatus('buffering');
+    const latest = await catalog.fetchTrack(track);
+    const { track: current, status } = store.getState();
+    const isSuperseded =
+      current?.id !== track.id ||
+      status !== 'buffering' ||
+      controller.getLoadedUri() !== null;
+    // The catalog's listeners remove a withdrawn track.
+    if (isSuperseded || !latest) return;
+    refreshTrack(latest);
+    if (controller.getLoadedUri()) return;
+    if (delayMs === undefined) return setStatus('failed');
+    setStatus('waiting');
+    statusTimer = setTimeout(() => load(latest), delayMs);
   }
 
   function handleFailure(track: Track): void {
-    if (!isOnline() && !isDownloaded(track)) return setStatus('waiting');
+    if (!sources.isPlayable(track)) return setStatus('waiting');
     const delayMs = remainingRetryDelaysMs.shift();
-    if (delayMs === undefined) return setStatus('failed');
-    if (isDownloaded(track)) return load(track);
-    setStatus('waiting');
-    retryTimer = setTimeout(() => load(track), delayMs);
+    if (!isLocal(track)) recoverStream(track, delayMs).catch(core.reportError);
+    else if (delayMs === undefined) setStatus('failed');
+    else load(track);
   }
 
-  function handleEnd(track: Track): void {
+  function handleEnd(track: Track, hasNextSource: boolean): void {
     const { positionSec, durationSec } = store.getState();
-    const isEarly = durationSec - positionSec > END_TOLERANCE_SEC;
-    if (isEarly && !isOnline() && !isDownloaded(track)) {
+    const isEarly = durationSec - positionSec > DURATION_TOLERANCE_SEC;
+    // Offline, a stream that ends early was cut short.
+    if (isEarly && !hasNextSource && !sources.isPlayable(track)) {
       return setStatus('waiting');
     }
-    hasUnsavedPosition = false;
-    writeTrackProgress(memberRecords, track, {
-      positionSec: 0,
-      durationSec,
-      isFinished: true,
-    });
-    store.setState({ positionSec: 0 });
+    position.recordEnd();
     onEnded();
   }
 
   function handleEvent(event: MediaEvent): void {
-    const { track, status } = store.getState();
+    const { track, status, positionSec } = store.getState();
     if (!track) return;
     if (event.type === 'progress') {
-      handleProgress(event.positionSec, event.durationSec);
+      // While a source loads, players report 0 before they reach the requested position.
+      if (status !== 'playing') return;
+      if (event.positionSec > positionSec) {
+        remainingRetryDelaysMs = [...RETRY_DELAYS_MS];
+      }
+      position.recordTick(event.positionSec, event.durationSec);
     } else if (event.type === 'seeked') {
-      setPosition(event.positionSec);
+      position.recordSeek(event.positionSec);
     } else if (event.type === 'playing') {
       setStatus('playing');
     } else if (event.type === 'paused') {
       // iOS pauses a stream that it gives up on, which must not cancel the wait.
       if (status !== 'waiting') setStatus('paused');
     } else if (event.type === 'ended') {
-      handleEnd(track);
+      handleEnd(track, event.nextUri !== undefined);
     } else if (isActiveStatus(status)) {
       if (event.type === 'buffering') handleStall(track);
       else handleFailure(track);
@@ -178,37 +183,50 @@ export function createPlayback(
   }
 
   function select(track: Track): void {
-    clearTimeout(retryTimer);
-    savePosition();
+    clearTimeout(statusTimer);
+    position.reset();
     // The source of the previous track must not report as this one.
     controller.unload();
     const saved = readTrackProgress(memberRecords, track);
+    const { durationSec } = sources.resolveFile(track);
     store.setState({
       track,
       status: 'paused',
-      positionSec: getSavedPositionSec(saved),
-      durationSec: track.durationSec ?? saved?.durationSec ?? 0,
+      positionSec: getSavedPositionSec(saved, durationSec),
+      durationSec: durationSec ?? saved?.durationSec ?? 0,
     });
   }
 
-  function play(): void {
+  function refreshTrack(track: Track): void {
+    const { track: previous, status } = store.getState();
+    store.setState({ track });
+    const isReplaced =
+      previous !== null &&
+      getCurrentFile(previous, medium).url !==
+        getCurrentFile(track, medium).url;
+    if (!isReplaced || status === 'playing' || isLoaded(track)) return;
+    if (!isActiveStatus(status)) select(track);
+    else if (sources.isPlayable(track)) load(track);
+  }
+
+  function play(offlineStatus: PlaybackStatus = 'unavailable'): void {
     const { track, status, positionSec: pausedSec } = store.getState();
     if (!track || (status === 'playing' && controller.getLoadedUri())) return;
-    if (!isOnline() && !isDownloaded(track)) {
+    if (!sources.isPlayable(track)) {
       controller.unload();
-      return setStatus('unavailable');
+      return setStatus(offlineStatus);
     }
-    savePosition();
+    position.save();
     // The record may be newer than the store: another device can have synced a position.
     const positionSec = isResumable(track)
       ? getResumePositionSec(
           readTrackProgress(memberRecords, track),
           Date.now(),
+          sources.resolveFile(track).durationSec,
         )
       : pausedSec;
     store.setState({ positionSec });
-    savedAt = Date.now();
-    if (controller.getLoadedUri() !== getUri(track)) return load(track);
+    if (!isLoaded(track)) return load(track);
     setStatus('buffering');
     if (positionSec !== pausedSec) {
       controller.send((media) => media.seekTo(positionSec));
@@ -216,16 +234,26 @@ export function createPlayback(
     controller.send((media) => media.play());
   }
 
-  function seekTo(requestedSec: number): void {
-    const { durationSec } = store.getState();
-    const positionSec = Math.max(0, Math.min(requestedSec, durationSec));
-    setPosition(positionSec);
-    controller.send((media) => media.seekTo(positionSec));
+  async function setNextTrack(track: Track | null): Promise<void> {
+    nextTrack = track;
+    if (track && !dependencies.downloads.findTrackFile(track, medium)) {
+      if (!isLocal(track)) controller.setNextSource(null);
+      if (isOnline()) await prefetchCache.load(track.mediaUrl);
+      if (nextTrack !== track) return;
+    }
+    controller.setNextSource(
+      track && isLocal(track) ? sources.createSource(track, 0) : null,
+    );
   }
 
   function release(): void {
     setStatus('paused');
     controller.unload();
+  }
+
+  function fail(): void {
+    controller.unload();
+    setStatus('failed');
   }
 
   core.connectionStore.subscribe((connection, previous) => {
@@ -236,27 +264,35 @@ export function createPlayback(
     if (connection.isOnline && status === 'unavailable') setStatus('paused');
   });
 
-  rateStore.subscribe(() => {
+  dependencies.rateStore.subscribe(() => {
     const { track } = store.getState();
-    if (track) controller.send((media) => media.setRate(getRate(track)));
+    if (track)
+      controller.send((media) => media.setRate(sources.getRate(track)));
   });
 
   return {
     store,
+    isPlayable: sources.isPlayable,
     select,
+    refreshTrack,
     play,
-    seekTo,
+    setNextTrack,
     release,
+    fail,
     pause() {
       setStatus('paused');
       controller.send((media) => media.pause());
     },
-    fail() {
-      release();
-      setStatus('failed');
+    seekTo(requestedSec) {
+      const { durationSec } = store.getState();
+      const positionSec = Math.max(0, Math.min(requestedSec, durationSec));
+      position.recordSeek(positionSec);
+      controller.send((media) => media.seekTo(positionSec));
     },
     clear() {
-      release();
+      setStatus('paused');
+      position.reset();
+      controller.close();
       store.setState(store.getInitialState());
     },
   };

@@ -1,48 +1,58 @@
-import type { StoreApi } from 'zustand';
 import {
   isActiveStatus,
   isProblemStatus,
 } from '../../domain/player/playbackStatus';
 import {
+  advanceQueue,
+  EMPTY_QUEUE,
+  endQueue,
+  getCurrentTrack,
+  hasPlaysLeft,
+  startQueue,
+  type Queue,
+} from '../../domain/player/queue';
+import {
   isSameTrack,
   isSingleClip,
+  isSpeech,
   type Track,
 } from '../../domain/player/track';
-import { MINUTE_MS } from '../../domain/time/isoDate';
 import { t } from '../../i18n';
 import type { RemoteCommand } from '../../platform/audioPlayer';
 import { createRateStore, type RateStore } from '../../store/playbackRateStore';
 import type { PlaybackStore } from '../../store/playbackStore';
 import {
-  createPlayerOptionsStore,
-  type PlayerOptions,
-} from '../../store/playerOptionsStore';
-import {
   createQueueStore,
-  type QueueState,
+  type QueueStore,
 } from '../../store/playerQueueStore';
+import {
+  createRecitationStore,
+  getVerseRepeatCount,
+  type RecitationStore,
+} from '../../store/recitationStore';
 import { showToast } from '../../store/toastStore';
 import { createPlayback, type PlaybackDependencies } from './createPlayback';
+import { writeTrackProgress } from './createPositionRecorder';
+import { createPrefetchCache } from './createPrefetchCache';
+import { createSleepTimer, type SleepTimer } from './createSleepTimer';
 import { createVideoPlayer, type VideoPlayer } from './createVideoPlayer';
-import { writeTrackProgress } from './trackProgress';
 
 /** Past this position, "previous" restarts the track instead of leaving it. */
 const RESTART_THRESHOLD_SEC = 5;
 
-interface QueueOptions {
-  startIndex?: number;
-  repeatCount?: number;
-}
-
 /** The app's one audio player, and the video player. They never play at once. */
 export interface Player {
   playbackStore: PlaybackStore;
-  queueStore: StoreApi<QueueState>;
-  optionsStore: StoreApi<PlayerOptions>;
+  /** Read only: `updateQueue` changes it. */
+  queueStore: QueueStore;
   rateStore: RateStore;
+  recitationStore: RecitationStore;
+  sleepTimer: SleepTimer;
   video: VideoPlayer;
   /** Replaces the queue. A track that is already current continues where it is. */
-  playQueue(tracks: Track[], options?: QueueOptions): void;
+  playQueue(tracks: Track[], options?: Parameters<typeof startQueue>[2]): void;
+  /** Applies a function of `domain/player/queue`. Playback goes on, or stays paused. */
+  updateQueue(update: (queue: Queue) => Queue): void;
   playIndex(index: number): void;
   togglePlayback(): void;
   pause(): void;
@@ -50,9 +60,6 @@ export interface Player {
   previous(): void;
   seekTo(positionSec: number): void;
   seekBy(offsetSec: number): void;
-  setRepeatCount(repeatCount: number): void;
-  /** `null` cancels the timer. */
-  setSleepTimer(duration: number | 'endOfTrack' | null): void;
   /** Marks `track` as finished or as new, and stops it if it is current. */
   setFinished(track: Track, isFinished: boolean): void;
   /** Stops, and empties the queue. The position stays saved. */
@@ -60,68 +67,97 @@ export interface Player {
 }
 
 export function createPlayer(
-  services: Omit<PlaybackDependencies, 'rateStore'>,
+  services: Omit<PlaybackDependencies, 'prefetchCache' | 'rateStore'>,
 ): Player {
   const { core, memberRecords } = services;
   const rateStore = createRateStore(core.storeContext);
   const queueStore = createQueueStore(core.storeContext);
-  const optionsStore = createPlayerOptionsStore();
-  const dependencies = { ...services, rateStore };
-  const audio = createPlayback(
-    core.adapters.audioPlayer,
-    dependencies,
-    handleTrackEnd,
-  );
+  const recitationStore = createRecitationStore(core.storeContext);
+  const prefetchCache = createPrefetchCache(core);
+  const dependencies = { ...services, prefetchCache, rateStore };
+  const audio = createPlayback(core.adapters.audioPlayer, dependencies, {
+    medium: 'audio',
+    onEnded: handleTrackEnd,
+  });
   // Released, not only paused: iOS resumes a loaded track when the video's interruption ends.
   const video = createVideoPlayer(dependencies, audio.release);
-  let completedPlayCount = 0;
+  const sleepTimer = createSleepTimer(audio.pause);
+  /** Which play of the current verse is under way, from 1. */
+  let playNumber = 1;
 
-  function selectIndex(index: number): void {
-    const track = queueStore.getState().tracks[index];
-    if (!track) return;
-    completedPlayCount = 0;
-    queueStore.setState({ currentIndex: index });
-    audio.select(track);
-  }
+  const isActive = () => isActiveStatus(audio.store.getState().status);
 
-  function play(): void {
-    if (isSleepTimerExpired()) setSleepTimer(null);
-    video.stop();
-    audio.play();
-  }
-
-  function playIndex(index: number): void {
-    const track = queueStore.getState().tracks[index];
-    if (!track) return;
-    const current = audio.store.getState();
-    if (
-      isSameTrack(current.track, track) &&
-      current.track?.mediaUrl === track.mediaUrl
-    ) {
-      queueStore.setState({ currentIndex: index });
-      if (isActiveStatus(current.status)) return;
-    } else {
-      selectIndex(index);
-    }
-    play();
-  }
-
-  function dismiss(): void {
-    queueStore.setState({ tracks: [], currentIndex: 0 });
-    optionsStore.setState(optionsStore.getInitialState());
+  /** Makes the current track of `queue` that of the playback, paused. An empty queue closes the player. */
+  function selectQueue(queue: Queue): void {
+    const track = getCurrentTrack(queue);
+    playNumber = 1;
+    queueStore.setState(queue);
+    if (track) return audio.select(track);
+    sleepTimer.set(null);
     audio.clear();
   }
 
+  /** Like `selectQueue`, but does not interrupt a track that stays current. */
+  function setQueue(queue: Queue): void {
+    const track = getCurrentTrack(queue);
+    if (!track || !isSameTrack(audio.store.getState().track, track)) {
+      return selectQueue(queue);
+    }
+    queueStore.setState(queue);
+    audio.refreshTrack(track);
+  }
+
+  function play(): void {
+    sleepTimer.checkExpiry();
+    video.stop();
+    if (!isActive()) audio.play();
+  }
+
+  function playIndex(currentIndex: number): void {
+    const queue = { ...queueStore.getState(), currentIndex };
+    if (!getCurrentTrack(queue)) return;
+    setQueue(queue);
+    play();
+  }
+
+  function shouldRepeatTrack(): boolean {
+    const repeatCount = getVerseRepeatCount(recitationStore.getState());
+    return (
+      audio.store.getState().track?.kind === 'verse' &&
+      hasPlaysLeft(repeatCount, playNumber)
+    );
+  }
+
+  /** Offline, a recitation or a list of names waits for the connection. A talk does not start later by itself. */
+  function playFollowingTrack(): void {
+    const { track } = audio.store.getState();
+    audio.play(track && !isSpeech(track) ? 'waiting' : 'unavailable');
+  }
+
   function handleTrackEnd(): void {
-    const { tracks, currentIndex } = queueStore.getState();
-    const { repeatCount, sleepTimer } = optionsStore.getState();
-    const isSleeping = sleepTimer?.type === 'endOfTrack';
-    completedPlayCount += 1;
-    if (completedPlayCount < repeatCount && !isSleeping) return audio.play();
-    if (currentIndex + 1 >= tracks.length) return dismiss();
-    selectIndex(currentIndex + 1);
-    if (isSleeping) setSleepTimer(null);
-    else audio.play();
+    const shouldStop = sleepTimer.isAtEndOfTrack();
+    if (!shouldStop && shouldRepeatTrack()) {
+      playNumber += 1;
+      return playFollowingTrack();
+    }
+    const queue = advanceQueue(queueStore.getState(), audio.isPlayable);
+    selectQueue(queue ?? endQueue(queueStore.getState()));
+    if (shouldStop) sleepTimer.set(null);
+    else if (queue) playFollowingTrack();
+  }
+
+  /** Only short tracks are joined: a talk has a position to resume from, and is too large to prefetch. */
+  function findGaplessTrack(): Track | undefined {
+    const { track } = audio.store.getState();
+    if (!track || isSpeech(track) || sleepTimer.isAtEndOfTrack()) return;
+    if (shouldRepeatTrack()) return track;
+    const queue = advanceQueue(queueStore.getState(), audio.isPlayable);
+    return queue ? getCurrentTrack(queue) : undefined;
+  }
+
+  function updateNextTrack(): void {
+    if (audio.store.getState().status !== 'playing') return;
+    audio.setNextTrack(findGaplessTrack() ?? null).catch(core.reportError);
   }
 
   function next(): void {
@@ -142,58 +178,39 @@ export function createPlayer(
     audio.seekTo(audio.store.getState().positionSec + offsetSec);
   }
 
-  function setSleepTimer(duration: number | 'endOfTrack' | null): void {
-    optionsStore.setState({
-      sleepTimer:
-        typeof duration === 'number'
-          ? {
-              type: 'duration',
-              minuteCount: duration,
-              expiresAt: Date.now() + duration * MINUTE_MS,
-            }
-          : duration && { type: duration },
-    });
-  }
-
-  function isSleepTimerExpired(): boolean {
-    const { sleepTimer } = optionsStore.getState();
-    return (
-      sleepTimer?.type === 'duration' && Date.now() >= sleepTimer.expiresAt
-    );
-  }
-
   function handleRemoteCommand(command: RemoteCommand): void {
     if (command.type === 'seekTo') audio.seekTo(command.positionSec);
     else if (command.type === 'seekBy') seekBy(command.offsetSec);
     else ({ play, pause: audio.pause, next, previous })[command.type]();
   }
 
-  audio.store.subscribe(({ status }) => {
-    // Checked on each position tick, which unlike a timeout also runs in the background.
-    if (isSleepTimerExpired()) {
-      setSleepTimer(null);
-      audio.pause();
-    }
+  audio.store.subscribe(({ status }, previousState) => {
+    sleepTimer.checkExpiry();
+    if (status === previousState.status) return;
+    updateNextTrack();
     // A clip has no mini-player to show its failure or to stop it.
     if (isProblemStatus(status) && isSingleClip(queueStore.getState().tracks)) {
-      dismiss();
+      selectQueue(endQueue(queueStore.getState()));
       showToast(core.toastStore, t('player.problems.failed'));
     }
   });
-
+  recitationStore.subscribe(updateNextTrack);
+  sleepTimer.store.subscribe(updateNextTrack);
   core.adapters.audioPlayer.subscribeToRemoteCommands(handleRemoteCommand);
 
   core.storeContext.trackLoading(
-    core
-      .waitUntilLoaded()
-      .then(() => selectIndex(queueStore.getState().currentIndex)),
+    core.waitUntilLoaded().then(() => {
+      const track = getCurrentTrack(queueStore.getState());
+      if (track) audio.select(track);
+    }),
   );
 
   return {
     playbackStore: audio.store,
     queueStore,
-    optionsStore,
     rateStore,
+    recitationStore,
+    sleepTimer,
     video,
     playIndex,
     pause: audio.pause,
@@ -201,31 +218,33 @@ export function createPlayer(
     previous,
     seekTo: audio.seekTo,
     seekBy,
-    setSleepTimer,
-    dismiss,
+    dismiss: () => selectQueue(EMPTY_QUEUE),
 
-    playQueue(tracks, { startIndex = 0, repeatCount = 1 } = {}) {
-      if (!tracks[startIndex]) {
-        throw new RangeError(
-          `startIndex must be below ${tracks.length}, received ${startIndex}`,
-        );
-      }
-      queueStore.setState({ tracks, currentIndex: startIndex });
-      optionsStore.setState({ repeatCount });
-      playIndex(startIndex);
+    playQueue(tracks, options = {}) {
+      setQueue(startQueue(queueStore.getState(), tracks, options));
+      play();
+      updateNextTrack();
+    },
+
+    updateQueue(update) {
+      const wasActive = isActive();
+      setQueue(update(queueStore.getState()));
+      if (wasActive && !isActive()) audio.play();
+      updateNextTrack();
     },
 
     togglePlayback() {
-      if (isActiveStatus(audio.store.getState().status)) audio.pause();
+      if (isActive()) audio.pause();
       else play();
     },
 
-    setRepeatCount: (repeatCount) => optionsStore.setState({ repeatCount }),
-
     setFinished(track, isFinished) {
-      if (isSameTrack(audio.store.getState().track, track)) dismiss();
-      if (isSameTrack(video.playbackStore.getState().track, track))
+      if (isSameTrack(audio.store.getState().track, track)) {
+        selectQueue(endQueue(queueStore.getState()));
+      }
+      if (isSameTrack(video.playbackStore.getState().track, track)) {
         video.stop();
+      }
       writeTrackProgress(memberRecords, track, {
         positionSec: 0,
         durationSec: track.durationSec ?? 0,

@@ -50,9 +50,10 @@ export function createVideoPlayer(
     subscribe: events.subscribe,
   };
 
-  const playback = createPlayback(mediaPlayer, dependencies, () =>
-    playback.clear(),
-  );
+  const playback = createPlayback(mediaPlayer, dependencies, {
+    medium: 'video',
+    onEnded: () => playback.clear(),
+  });
 
   return {
     playbackStore: playback.store,
@@ -75,7 +76,7 @@ export function createVideoPlayer(
       if (message.type === 'ready') {
         if (currentSource) void mediaPlayer.load(currentSource);
       } else if (message.type === 'failed' && isPaused) {
-        // The page's own play button no longer works, so the poster takes over.
+        // The page's own play button no longer works, so the poster is shown again.
         playback.clear();
       } else {
         events.emit(message);

@@ -3,11 +3,12 @@ import { getGuideArtwork } from '../../domain/guide/getGuideArtwork';
 import type { Track } from '../../domain/player/track';
 import { t } from '../../i18n';
 import type { GuideRecording } from '../queries/guideQueries';
+import { toDownloadFiles, toTrackMedia } from './recordingFields';
 
 export function createGuideTrack(
   item: GuideRecording,
 ): Track & { download: DownloadRequest } {
-  const { id, title, mediaUrl, mimeType, sizeBytes, durationSec } = item;
+  const { id, title } = item;
   const collectionTitle = t('guide.title');
   const link = `oulfa://guide/${id}`;
   return {
@@ -15,13 +16,11 @@ export function createGuideTrack(
     id,
     title,
     collectionTitle,
-    mediaUrl,
-    durationSec,
+    ...toTrackMedia(item),
     link,
     artwork: getGuideArtwork(item),
     download: {
       id: `guide:${id}`,
-      version: mediaUrl,
       title,
       link,
       group: {
@@ -30,7 +29,7 @@ export function createGuideTrack(
         tint: 'clay',
         icon: 'compass-outline',
       },
-      files: [{ url: mediaUrl, mimeType, sizeBytes }],
+      ...toDownloadFiles(item),
     },
   };
 }

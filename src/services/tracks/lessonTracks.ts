@@ -1,14 +1,23 @@
 import type { DownloadRequest } from '../../domain/downloads/download';
-import type { Artwork, Track } from '../../domain/player/track';
+import {
+  getTrackKey,
+  type Artwork,
+  type Track,
+} from '../../domain/player/track';
 import { t } from '../../i18n';
 import type {
   Lesson,
   LessonSeries,
   LessonSeriesDetail,
 } from '../queries/lessonsQueries';
+import { toDownloadFiles, toTrackMedia } from './recordingFields';
 
 export function getSeriesGroupId(seriesId: string): string {
   return `series:${seriesId}`;
+}
+
+export function getEpisodeDownloadId(episodeId: string): string {
+  return getTrackKey({ kind: 'lesson', id: episodeId });
 }
 
 export function getSeriesArtwork(series: LessonSeries): Artwork {
@@ -29,7 +38,7 @@ export function createLessonTrack(
   series: LessonSeries,
   episode: Lesson,
 ): Track & { download: DownloadRequest } {
-  const { id, title, order, mediaUrl, mimeType, sizeBytes } = episode;
+  const { id, title, order } = episode;
   const artwork = getSeriesArtwork(series);
   const link = `oulfa://lessons/${series.id}/${id}`;
   return {
@@ -37,15 +46,14 @@ export function createLessonTrack(
     id,
     title,
     collectionTitle: series.title,
-    mediaUrl,
+    ...toTrackMedia(episode),
     artwork,
     author: formatTeacher(series),
-    durationSec: episode.durationSec,
     ordinal: { number: order, count: series.episodeCount },
     link,
+    seriesId: series.id,
     download: {
-      id: `lesson:${id}`,
-      version: mediaUrl,
+      id: getEpisodeDownloadId(id),
       title,
       order,
       link,
@@ -56,16 +64,14 @@ export function createLessonTrack(
         icon: artwork.icon,
         arabicWord: artwork.arabicWord,
       },
-      files: [{ url: mediaUrl, mimeType, sizeBytes }],
+      ...toDownloadFiles(episode),
     },
   };
 }
 
-/** The audio episodes. A video needs its screen, so auto-advance passes over it. */
+/** Every episode: the audio player plays the sound of a video. */
 export function createSeriesQueue(series: LessonSeriesDetail): Track[] {
-  return series.episodes
-    .filter((episode) => episode.mediaType === 'audio')
-    .map((episode) => createLessonTrack(series, episode));
+  return series.episodes.map((episode) => createLessonTrack(series, episode));
 }
 
 export function createSeriesDownloads(

@@ -17,6 +17,22 @@ export function createVerseTrack(surah: Surah, verse: Verse): Track | null {
   };
 }
 
+function createBasmalaTrack(surah: Surah, firstVerse: Track): Track | null {
+  if (!surah.basmalaAudioUrl) return null;
+  return {
+    ...firstVerse,
+    kind: 'basmala',
+    title: t('player.basmala'),
+    mediaUrl: surah.basmalaAudioUrl,
+  };
+}
+
+/** The verses that have a recording, with the basmala before verse 1. */
 export function createSurahTracks(surah: Surah): Track[] {
-  return surah.verses.flatMap((verse) => createVerseTrack(surah, verse) ?? []);
+  return surah.verses.flatMap((verse) => {
+    const track = createVerseTrack(surah, verse);
+    if (!track) return [];
+    const basmala = verse.number === 1 && createBasmalaTrack(surah, track);
+    return basmala ? [basmala, track] : track;
+  });
 }
