@@ -1,15 +1,12 @@
 /** Checks everything about the phone builds that needs neither Xcode nor the Android SDK. */
 import { rm } from 'node:fs/promises';
+import { checkAndroidPermissions } from './native/androidProject';
 import { checkAutolinking, loadNativeConfig } from './native/autolinking';
 import { checkBundleContents } from './native/bundleContents';
 import { checkCodegen } from './native/codegen';
 import { OUTPUT_DIRECTORY, PLATFORMS } from './native/commands';
-import {
-  checkAndroidPermissions,
-  checkIosFonts,
-  checkIosPurposeStrings,
-  checkIosScene,
-} from './native/projects';
+import { checkIosProject, checkIosPurposeStrings } from './native/iosProject';
+import { runLaunchTests } from './native/launchTests';
 import { buildBundle, checkBytecode } from './native/releaseBundle';
 
 async function main(): Promise<void> {
@@ -18,9 +15,8 @@ async function main(): Promise<void> {
   // The quick checks come first, so that their failures do not wait for Metro.
   const [config] = await Promise.all([loadNativeConfig(), checkCodegen()]);
   checkAndroidPermissions(config);
-  checkIosFonts();
+  checkIosProject();
   checkIosPurposeStrings(config);
-  checkIosScene();
 
   await Promise.all(
     PLATFORMS.map(async (platform) => {
@@ -30,6 +26,7 @@ async function main(): Promise<void> {
       await checkBytecode(bundle);
     }),
   );
+  runLaunchTests();
 }
 
 main().catch((error: unknown) => {

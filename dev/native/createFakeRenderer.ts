@@ -21,35 +21,64 @@ export interface FakeRenderer {
 
 export const SCREEN_SIZE = { width: 390, height: 844 };
 const ROW_HEIGHT = 80;
+const DEFAULT_PRIORITY = 0;
+const DISCRETE_PRIORITY = 1;
 
 export function getViewText({ viewName, props, children }: NativeView): string {
-  return viewName === 'RCTRawText' ? String(props.text) : children.map(getViewText).join('');
+  return viewName === 'RCTRawText'
+    ? String(props.text)
+    : children.map(getViewText).join('');
 }
 
 function listVisibleDescendants(view: NativeView): NativeView[] {
-  const isInactiveTab = view.viewName === 'RNSScreen' && view.props.activityState === 0;
+  const isInactiveTab =
+    view.viewName === 'RNSScreen' && view.props.activityState === 0;
   if (isInactiveTab) return [];
-  const children = view.viewName === 'RNSScreenStack' ? view.children.slice(-1) : view.children;
+  const children =
+    view.viewName === 'RNSScreenStack'
+      ? view.children.slice(-1)
+      : view.children;
   return [view, ...children.flatMap(listVisibleDescendants)];
 }
 
 /** A list's row is positioned absolutely. Any other view fills the screen. */
 function getViewSize({ props }: NativeView): [width: number, height: number] {
-  return [SCREEN_SIZE.width, props.position === 'absolute' ? ROW_HEIGHT : SCREEN_SIZE.height];
+  return [
+    SCREEN_SIZE.width,
+    props.position === 'absolute' ? ROW_HEIGHT : SCREEN_SIZE.height,
+  ];
 }
 
 export function createFakeRenderer(): FakeRenderer {
   let rootViews: NativeView[] = [];
-  let handleEvent: (instanceHandle: unknown, name: string, payload: object) => void;
+  let eventPriority = DEFAULT_PRIORITY;
+  let handleEvent: (
+    instanceHandle: unknown,
+    name: string,
+    payload: object,
+  ) => void;
 
-  function cloneView(view: NativeView, props?: Props, children = [...view.children]): NativeView {
+  function cloneView(
+    view: NativeView,
+    props?: Props,
+    children = [...view.children],
+  ): NativeView {
     return { ...view, props: { ...view.props, ...props }, children };
   }
 
   const measurements = {
-    measure: (view: NativeView, report: (...values: number[]) => void) => report(0, 0, ...getViewSize(view), 0, 0),
-    measureInWindow: (view: NativeView, report: (...values: number[]) => void) => report(0, 0, ...getViewSize(view)),
-    measureLayout: (view: NativeView, _parent: unknown, _fail: unknown, report: (...values: number[]) => void) => report(0, 0, ...getViewSize(view)),
+    measure: (view: NativeView, report: (...values: number[]) => void) =>
+      report(0, 0, ...getViewSize(view), 0, 0),
+    measureInWindow: (
+      view: NativeView,
+      report: (...values: number[]) => void,
+    ) => report(0, 0, ...getViewSize(view)),
+    measureLayout: (
+      view: NativeView,
+      _parent: unknown,
+      _fail: unknown,
+      report: (...values: number[]) => void,
+    ) => report(0, 0, ...getViewSize(view)),
     getBoundingClientRect: (view: NativeView) => [0, 0, ...getViewSize(view)],
     setNativeProps() {},
   };
@@ -57,13 +86,28 @@ export function createFakeRenderer(): FakeRenderer {
   return {
     uiManager: {
       ...measurements,
-      createNode: (_tag: number, viewName: string, _rootTag: number, props: Props | null, instanceHandle: unknown): NativeView => ({ viewName, props: props ?? {}, children: [], instanceHandle }),
-      cloneNodeWithNewProps: (view: NativeView, props: Props) => cloneView(view, props),
+      createNode: (
+        _tag: number,
+        viewName: string,
+        _rootTag: number,
+        props: Props | null,
+        instanceHandle: unknown,
+      ): NativeView => ({
+        viewName,
+        props: props ?? {},
+        children: [],
+        instanceHandle,
+      }),
+      cloneNodeWithNewProps: (view: NativeView, props: Props) =>
+        cloneView(view, props),
       cloneNodeWithNewChildren: (view: NativeView) => cloneView(view, {}, []),
-      cloneNodeWithNewChildrenAndProps: (view: NativeView, props: Props) => cloneView(view, props, []),
-      appendChild: (parent: NativeView, child: NativeView) => parent.children.push(child),
+      cloneNodeWithNewChildrenAndProps: (view: NativeView, props: Props) =>
+        cloneView(view, props, []),
+      appendChild: (parent: NativeView, child: NativeView) =>
+        parent.children.push(child),
       createChildSet: () => [],
-      appendChildToSet: (views: NativeView[], view: NativeView) => views.push(view),
+      appendChildToSet: (views: NativeView[], view: NativeView) =>
+        views.push(view),
       completeRoot(_rootTag: number, views: NativeView[]) {
         rootViews = views;
       },
@@ -74,12 +118,21 @@ export function createFakeRenderer(): FakeRenderer {
       sendAccessibilityEvent() {},
       setIsJSResponder() {},
       findShadowNodeByTag_DEPRECATED: () => null,
-      unstable_DefaultEventPriority: 0,
-      unstable_DiscreteEventPriority: 1,
-      unstable_getCurrentEventPriority: () => 0,
+      unstable_DefaultEventPriority: DEFAULT_PRIORITY,
+      unstable_DiscreteEventPriority: DISCRETE_PRIORITY,
+      unstable_getCurrentEventPriority: () => eventPriority,
     },
-    dom: { ...measurements, linkRootNode: () => ({}), isConnected: () => true, getParentNode: () => null },
+    dom: {
+      ...measurements,
+      linkRootNode: () => ({}),
+      isConnected: () => true,
+      getParentNode: () => null,
+    },
     listVisibleViews: () => rootViews.flatMap(listVisibleDescendants),
-    sendEvent: (view, name, payload = {}) => handleEvent(view.instanceHandle, name, payload),
+    sendEvent(view, name, payload = {}) {
+      eventPriority = DISCRETE_PRIORITY;
+      handleEvent(view.instanceHandle, name, payload);
+      eventPriority = DEFAULT_PRIORITY;
+    },
   };
 }

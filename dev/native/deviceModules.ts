@@ -4,19 +4,27 @@ import type { FakeModules, NativeContext } from './nativeContext';
 
 export const GPS_POSITION = { latitude: 45.764, longitude: 4.8357 };
 
-const AUTHORIZED_NOTIFICATIONS = { authorizationStatus: 1, android: { alarm: 1 }, ios: {} };
+const AUTHORIZED_NOTIFICATIONS = {
+  authorizationStatus: 1,
+  android: { alarm: 1 },
+  ios: {},
+};
 const BACKGROUND_FETCH_AVAILABLE = 2;
 const LOCATION_PERMISSION_DENIED = 1;
 
 function createNotificationModule(): object {
   const triggers = new Map<string, object>();
-  const cancelTriggers = async (ids: string[]) => ids.forEach((id) => triggers.delete(id));
+  const cancelTriggers = async (ids: string[]) =>
+    ids.forEach((id) => triggers.delete(id));
   return {
     getConstants: () => ({ ANDROID_API_LEVEL: 34 }),
     getNotificationSettings: async () => AUTHORIZED_NOTIFICATIONS,
     requestPermission: async () => AUTHORIZED_NOTIFICATIONS,
     getChannels: async () => [],
-    async createTriggerNotification(notification: { id: string }, trigger: object) {
+    async createTriggerNotification(
+      notification: { id: string },
+      trigger: object,
+    ) {
       triggers.set(notification.id, { notification, trigger });
     },
     getTriggerNotifications: async () => [...triggers.values()],
@@ -42,16 +50,29 @@ export function createDeviceModules({ state }: NativeContext): FakeModules {
     },
     RNCSafeAreaContext: {
       getConstants: () => ({
-        initialWindowMetrics: { frame: { x: 0, y: 0, ...SCREEN_SIZE }, insets: { top: 47, right: 0, bottom: 34, left: 0 } },
+        initialWindowMetrics: {
+          frame: { x: 0, y: 0, ...SCREEN_SIZE },
+          insets: { top: 47, right: 0, bottom: 34, left: 0 },
+        },
       }),
     },
     RNDeviceInfo: { appVersion: '1.0.0', buildNumber: '1' },
     RNFusedLocation: {
-      requestAuthorization: async () => (state.isLocationGranted ? 'granted' : 'denied'),
-      getCurrentPosition: (_options: object, succeed: (position: object) => void, fail: (error: object) => void) =>
-        state.isLocationGranted ? succeed({ coords: GPS_POSITION }) : fail({ code: LOCATION_PERMISSION_DENIED }),
+      requestAuthorization: async () =>
+        state.isLocationGranted ? 'granted' : 'denied',
+      getCurrentPosition: (
+        _options: object,
+        succeed: (position: object) => void,
+        fail: (error: object) => void,
+      ) =>
+        state.isLocationGranted
+          ? succeed({ coords: GPS_POSITION })
+          : fail({ code: LOCATION_PERMISSION_DENIED }),
     },
-    RNGetRandomValues: { getRandomBase64: (byteCount: number) => randomBytes(byteCount).toString('base64') },
+    RNGetRandomValues: {
+      getRandomBase64: (byteCount: number) =>
+        randomBytes(byteCount).toString('base64'),
+    },
     TrackPlayerModule: { getPlaybackState: async () => ({ state: 'playing' }) },
   };
 }

@@ -33,7 +33,12 @@ interface AppRegistry {
 const ERROR_LOG_LEVEL = 3;
 
 /** Optional modules, whose absence the bundle handles. */
-const ABSENT_MODULES = new Set(['NativePerformanceCxx', 'NativeIdleCallbacksCxx', 'RNSentry', 'UIManager']);
+const ABSENT_MODULES = new Set([
+  'NativePerformanceCxx',
+  'NativeIdleCallbacksCxx',
+  'RNSentry',
+  'UIManager',
+]);
 
 const REMOVE_APIS_THAT_HERMES_LACKS = `
   delete Array.prototype.toSorted;
@@ -41,16 +46,32 @@ const REMOVE_APIS_THAT_HERMES_LACKS = `
   delete Intl.PluralRules;
   delete Intl.RelativeTimeFormat;`;
 
+/** The app's clock starts here at each launch, so that no test depends on the real date. */
+export const LAUNCH_TIME_MS = Date.parse('2027-01-11T01:51:00Z');
+
+const SET_CLOCK = `{
+  const offsetMs = ${LAUNCH_TIME_MS} - Date.now();
+  Date = class extends Date {
+    static now() { return super.now() + offsetMs; }
+    constructor(...values) { super(...(values.length > 0 ? values : [Date.now()])); }
+  };
+}`;
+
 export function compileBundle(filePath: string): Script {
   return new Script(readFileSync(filePath, 'utf8'), { filename: filePath });
 }
 
-function createRecordingModule(moduleName: string, members: object, calls: NativeCall[]): object {
+function createRecordingModule(
+  moduleName: string,
+  members: object,
+  calls: NativeCall[],
+): object {
   return new Proxy(members, {
     get(target, key) {
       const member: unknown = Reflect.get(target, key);
       if (member !== undefined && typeof member !== 'function') return member;
-      if (typeof key === 'symbol' || key === 'then' || key.startsWith('__')) return undefined;
+      if (typeof key === 'symbol' || key === 'then' || key.startsWith('__'))
+        return undefined;
       // A constant that the fake does not set stands for itself.
       if (/^[A-Z]/.test(key)) return key;
       return (...args: unknown[]) => {
@@ -74,9 +95,12 @@ function createTimers(): { globals: object; cancelAll(): void } {
 
   return {
     globals: {
-      setTimeout: (run: () => void, delayMs = 0) => trackTimer(setTimeout(run, delayMs)),
-      setInterval: (run: () => void, delayMs = 0) => trackTimer(setInterval(run, delayMs)),
-      requestAnimationFrame: (run: (timeMs: number) => void) => trackTimer(setTimeout(() => run(performance.now()), 16)),
+      setTimeout: (run: () => void, delayMs = 0) =>
+        trackTimer(setTimeout(run, delayMs)),
+      setInterval: (run: () => void, delayMs = 0) =>
+        trackTimer(setInterval(run, delayMs)),
+      requestAnimationFrame: (run: (timeMs: number) => void) =>
+        trackTimer(setTimeout(() => run(performance.now()), 16)),
       clearTimeout,
       clearInterval,
       cancelAnimationFrame: clearTimeout,
@@ -88,7 +112,11 @@ function createTimers(): { globals: object; cancelAll(): void } {
   };
 }
 
-export function launchBundle(bundle: Script, platform: NativeContext['platform'], state: NativeState): NativeProcess {
+export function launchBundle(
+  bundle: Script,
+  platform: NativeContext['platform'],
+  state: NativeState,
+): NativeProcess {
   const calls: NativeCall[] = [];
   const errors: string[] = [];
   const renderer = createFakeRenderer();
@@ -96,7 +124,8 @@ export function launchBundle(bundle: Script, platform: NativeContext['platform']
   const context: NativeContext = {
     platform,
     state,
-    emitEvent: (name, payload) => realm.__rctDeviceEventEmitter.emit(name, payload),
+    emitEvent: (name, payload) =>
+      realm.__rctDeviceEventEmitter.emit(name, payload),
     reportError: (message) => errors.push(message),
   };
   const fakeModules: FakeModules = {
@@ -113,6 +142,10 @@ export function launchBundle(bundle: Script, platform: NativeContext['platform']
 
   const realm = createContext({
     ...timers.globals,
+    // Hermes provides these three.
+    atob,
+    btoa,
+    TextEncoder,
     HermesInternal: { hasPromise: () => true },
     RN$Bridgeless: true,
     RN$registerCallableModule() {},
@@ -125,10 +158,13 @@ export function launchBundle(bundle: Script, platform: NativeContext['platform']
     },
     nativePerformanceNow: () => performance.now(),
     nativeFabricUIManager: renderer.uiManager,
-    nativeModuleProxy: new Proxy({}, { get: (_target, name: string) => getModule(name) }),
+    nativeModuleProxy: new Proxy(
+      {},
+      { get: (_target, name: string) => getModule(name) },
+    ),
     __nativeComponentRegistry__hasComponent: () => true,
   });
-  runInContext(REMOVE_APIS_THAT_HERMES_LACKS, realm);
+  runInContext(REMOVE_APIS_THAT_HERMES_LACKS + SET_CLOCK, realm);
   bundle.runInContext(realm);
   const appRegistry = realm.RN$AppRegistry as AppRegistry;
 
@@ -137,8 +173,14 @@ export function launchBundle(bundle: Script, platform: NativeContext['platform']
     calls,
     errors,
     emitEvent: context.emitEvent,
-    startInterface: () => appRegistry.runApplication('Oulfa', { rootTag: 1, initialProps: {}, fabric: true }),
-    startHeadlessTask: (name, data) => appRegistry.startHeadlessTask(1, name, data),
+    startInterface: () =>
+      appRegistry.runApplication('Oulfa', {
+        rootTag: 1,
+        initialProps: {},
+        fabric: true,
+      }),
+    startHeadlessTask: (name, data) =>
+      appRegistry.startHeadlessTask(1, name, data),
     stop: timers.cancelAll,
   };
 }

@@ -14,6 +14,8 @@ export async function runCommand(
 ): Promise<string> {
   const { stdout } = await promisify(execFile)(file, args, {
     maxBuffer: Infinity,
+    // A release bundle refuses to start without this address, which Babel inlines.
+    env: { OULFA_API_URL: 'https://api.oulfa.test', ...process.env },
   });
   return stdout;
 }

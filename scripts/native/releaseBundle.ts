@@ -24,10 +24,14 @@ export interface ReleaseBundle {
   modulePaths: string[];
 }
 
+export function getBundlePath(platform: NativePlatform): string {
+  return path.join(OUTPUT_DIRECTORY, `${platform}.bundle`);
+}
+
 export async function buildBundle(
   platform: NativePlatform,
 ): Promise<ReleaseBundle> {
-  const filePath = path.join(OUTPUT_DIRECTORY, `${platform}.bundle`);
+  const filePath = getBundlePath(platform);
   const sourceMapPath = `${filePath}.map`;
   const workerCount = Math.ceil(availableParallelism() / PLATFORMS.length);
 
