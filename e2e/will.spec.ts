@@ -8,7 +8,7 @@ import {
   fillDebts,
   fillWitnesses,
   lockWill,
-  pressSheetButton,
+  fillSection,
   saveFirstWill,
   startWill,
   waitUntilBackedUp,
@@ -62,7 +62,25 @@ test('acceptance 4: a draft with 2 witnesses locks read-only and exports a PDF, 
   expect((await exportPdf(phone)).toString('latin1')).toMatch(/^%PDF-/);
 });
 
-test('a will written on one phone opens on another with its recovery code', async ({
+test('the database and the storage never hold the text', async ({
+  phone,
+  backend,
+}) => {
+  await phone.launch();
+  const member = await signInNewMember(phone, backend);
+  await startWill(phone);
+  await fillDebts(phone, DEBTS);
+
+  await saveFirstWill(phone);
+  await waitUntilBackedUp(phone);
+
+  const rows = await listWillRows(backend, member);
+  const storage = await phone.page.evaluate(() => window.preview.readStorage());
+  expect(rows).toHaveLength(1);
+  expect(JSON.stringify(rows) + storage).not.toContain('Je dois 400');
+});
+
+test('two phones that edit different sections keep both edits', async ({
   phone,
   addPhone,
   backend,
@@ -71,38 +89,21 @@ test('a will written on one phone opens on another with its recovery code', asyn
   await Promise.all([phone.launch(), otherPhone.launch()]);
   const member = await signInNewMember(phone, backend);
   await startWill(phone);
-  await fillDebts(phone, DEBTS);
   await fillWitnesses(phone);
   const code = await saveFirstWill(phone);
   await waitUntilBackedUp(phone);
+  await signIn(otherPhone, member);
+  await otherPhone.openLink('will');
+  await enterCode(otherPhone, code.toLowerCase());
 
-  await test.step('the other phone asks for the code, then opens the will', async () => {
-    await signIn(otherPhone, member);
-    await otherPhone.openLink('will');
-    await enterCode(otherPhone, code.toLowerCase());
-    await lockWill(otherPhone);
-    await expect(otherPhone.page.getByText(DEBTS)).toBeVisible();
-    await waitUntilBackedUp(otherPhone);
-  });
+  await fillDebts(otherPhone, DEBTS);
+  await otherPhone.pressButton('Enregistrer');
+  await waitUntilBackedUp(otherPhone);
+  await fillSection(phone, 'Souhaits', { 'Vos souhaits': 'À Lyon.' });
+  await phone.pressButton('Enregistrer');
+  await waitUntilBackedUp(phone);
 
-  await test.step('a stale draft meets the lock, and the member chooses', async () => {
-    await fillDebts(phone, 'Tout est remboursé.');
-    await phone.pressButton('Enregistrer');
-    await phone.page.getByRole('tab', { name: 'Autre appareil' }).click();
-    await phone.pressButton('Garder cette version');
-    await pressSheetButton(phone, 'Confirmer');
-    await expect(phone.page.getByText('Verrouillé · chiffré')).toBeVisible();
-    await expect(phone.page.getByText(DEBTS)).toBeVisible();
-  });
-
-  await test.step('neither the database nor the storage holds the text', async () => {
-    const rows = await listWillRows(backend, member);
-    const storage = await phone.page.evaluate(() =>
-      window.preview.readStorage(),
-    );
-    expect(rows).toMatchObject([{ revision: 2 }]);
-    expect(JSON.stringify(rows) + storage).not.toMatch(
-      /Je dois 400|Karim Haddad/,
-    );
-  });
+  await lockWill(phone);
+  await expect(phone.page.getByText(DEBTS)).toBeVisible();
+  await expect(phone.page.getByText('À Lyon.')).toBeVisible();
 });

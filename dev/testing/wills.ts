@@ -1,10 +1,13 @@
 import { decryptValue } from '../../src/domain/will/envelope';
 import type { Will, WillWithStatus } from '../../src/domain/will/will';
-import type {
-  ServerVersion,
-  WillRecord,
-  WillVersion,
+import {
+  EMPTY_RECORD,
+  type ServerVersion,
+  type WillRecord,
+  type WillVersion,
 } from '../../src/domain/will/willRecord';
+import { createWillCipher } from '../../src/services/will/createWillCipher';
+import type { EditOrigin } from '../../src/services/will/createWillService';
 import { getWillRecord } from '../../src/store/willStores';
 import { createErrorReply, type FakeRequest } from '../memory/createFakeServer';
 import type { TestOptions, TestServices } from './createTestServices';
@@ -42,17 +45,37 @@ export interface FakeWillServer {
 /** One member's will, under the revision rules of `server/src/features/will`. */
 export function createFakeWillServer(): FakeWillServer {
   function applyChange({ body }: FakeRequest): unknown {
-    const change = body as Partial<WillVersion> & { baseRevision: number };
-    const { baseRevision, changeId = null, envelope = null } = change;
-    if (baseRevision === server.stored.revision) {
-      server.stored = { revision: baseRevision + 1, changeId, envelope };
+    const change = body as Partial<WillVersion> & {
+      baseRevision: number;
+      baseChangeId?: string;
+    };
+    const {
+      baseRevision,
+      baseChangeId,
+      changeId = null,
+      envelope = null,
+    } = change;
+    const { stored } = server;
+    if (
+      baseRevision === stored.revision &&
+      (!baseChangeId || baseChangeId === stored.changeId)
+    ) {
+      const previousChangeIds = stored.previousChangeIds.concat(
+        stored.changeId ?? [],
+      );
+      server.stored = {
+        revision: baseRevision + 1,
+        changeId,
+        envelope,
+        previousChangeIds,
+      };
     }
     return server.stored.changeId === changeId
       ? { revision: server.stored.revision }
       : createErrorReply(409, 'will_conflict');
   }
   const server: FakeWillServer = {
-    stored: { revision: 0, changeId: null, envelope: null },
+    stored: EMPTY_RECORD.base,
     handlers: {
       'GET /will': () => server.stored,
       'PUT /will': applyChange,
@@ -77,13 +100,18 @@ export function getRecord({ services }: TestServices): WillRecord {
   return getWillRecord(services.will.store, MEMBER.id);
 }
 
+export function getEditOrigin(device: TestServices): EditOrigin {
+  const { receivedChangeId, base } = getRecord(device);
+  return { baseChangeId: receivedChangeId, baseEnvelope: base.envelope };
+}
+
 /** Saves a will that is based on the device's current version, then synchronizes. */
 export async function saveWill(
   device: TestServices,
   overrides?: Partial<WillWithStatus>,
 ): Promise<void> {
   const { will } = device.services;
-  await will.save(createWill(overrides), getRecord(device).receivedChangeId);
+  await will.save(createWill(overrides), getEditOrigin(device));
   await will.synchronize();
 }
 
@@ -100,6 +128,16 @@ export async function readDebts(
   const codes = await device.services.will.keyring.loadCodes(MEMBER.id);
   const will = decryptValue<Will>(version.envelope, codes);
   return will.status === 'readable' ? will.value.debts : will.status;
+}
+
+export async function readWill(
+  device: TestServices,
+  { envelope }: WillVersion,
+): Promise<Will | null> {
+  const codes = await device.services.will.keyring.loadCodes(MEMBER.id);
+  return createWillCipher(device.adapters.secureRandom, codes).readWill(
+    envelope,
+  );
 }
 
 /** Two devices that can both read revision 1, whose debts are "initial". */

@@ -5,6 +5,7 @@ import { expect, test } from '../support/fixtures';
 import { signIn, signInNewMember } from '../support/members';
 import {
   addBequests,
+  confirmCode,
   enterCode,
   exportPdf,
   fillDebts,
@@ -35,6 +36,11 @@ test('writing a will', async ({ phone, page, backend }) => {
   await captureScreen(page, 'will/declaration');
   await phone.pressButton('Partir d’une formule');
   await fillDebts(phone, DEBTS);
+  await fillSection(phone, 'Souhaits', {
+    'Vos souhaits':
+      'Au carré musulman, sans soins de conservation. Prévenir mon frère Karim.',
+  });
+  await captureScreen(page, 'will/burial-wishes');
   await addBequests(phone, {
     'Construction d’un puits': '20',
     'Aide aux orphelins': '15',
@@ -60,6 +66,14 @@ test('writing a will', async ({ phone, page, backend }) => {
   await phone.pressButton('Enregistrer');
   await captureScreen(page, 'will/recovery-code', { isMain: true });
   await phone.pressButton('J’ai noté mon code');
+  await page.getByRole('textbox', { name: /^Groupe/ }).fill('ABCDE');
+  await phone.pressButton('Confirmer');
+  await captureScreen(page, 'will/code-check', { isMain: true });
+  await phone.pressButton('Revoir le code');
+  await phone.pressButton('Plus tard');
+  await captureScreen(page, 'will/code-pending');
+  await phone.pressButton('Confirmer mon code');
+  await confirmCode(phone);
   await captureScreen(page, 'will/offline');
   await phone.setState({ isOnline: true });
   await phone.pressButton('Verrouiller');
@@ -103,15 +117,16 @@ test('a will on two phones', async ({ phone, addPhone, backend }) => {
   await enterCode(otherPhone, 'ABCDE-'.repeat(6));
   await captureScreen(page, 'will/other-code', { isMain: true });
   await enterCode(otherPhone, code);
+  await page.getByRole('radio', { name: /^Ce téléphone/ }).click();
   await captureScreen(page, 'will/conflict', { isMain: true });
   await otherPhone.pressButton('Plus tard');
   await captureScreen(page, 'will/conflict-postponed');
 
   await otherPhone.pressButton('Comparer');
-  await otherPhone.pressButton('Garder cette version');
+  await page.getByRole('radio', { name: /^Ce téléphone/ }).click();
+  await otherPhone.pressButton('Garder mon choix');
   await captureScreen(page, 'will/conflict-confirmation');
   await pressSheetButton(otherPhone, 'Confirmer');
-  await otherPhone.pressButton('J’ai noté mon code');
   await waitUntilBackedUp(otherPhone);
   await phone.pressButton('Autres actions');
   await pressSheetButton(phone, 'Supprimer le testament');
@@ -139,7 +154,9 @@ test('a will that cannot be read', async ({ phone, addPhone, backend }) => {
   await otherPhone.openLink('will');
   await otherPhone.pressButton('J’ai perdu mon code');
   await captureScreen(page, 'will/restart');
-  await pressSheetButton(otherPhone, 'Annuler');
+  await pressSheetButton(otherPhone, 'Recommencer');
+  await captureScreen(page, 'will/set-aside');
+  await otherPhone.pressButton('Saisir le code');
   await captureScreen(page, 'will/code-entry');
   await enterCode(otherPhone, code);
   await captureScreen(page, 'will/damaged');

@@ -51,12 +51,28 @@ export async function addBequests(
   }
 }
 
-/** Saves a new will, and returns the recovery code that the app then shows. */
-export async function saveFirstWill(phone: Phone): Promise<string> {
-  await phone.pressButton('Enregistrer');
+/** Fills the field that asks for one group of `code`. */
+async function fillCodeGroup({ page }: Phone, code: string): Promise<void> {
+  const field = page.getByRole('textbox', { name: /^Groupe/ });
+  const groupNumber = Number((await field.getAttribute('aria-label'))?.at(-1));
+  await field.fill(code.match(/\w{5}/g)![groupNumber - 1]!);
+}
+
+/** Confirms the recovery code that the app shows, and returns it. */
+export async function confirmCode(phone: Phone): Promise<string> {
   const code = await phone.page.getByText(CODE_PATTERN).innerText();
   await phone.pressButton('J’ai noté mon code');
+  await fillCodeGroup(phone, code);
+  await phone.page
+    .getByRole('button', { name: 'Confirmer', exact: true })
+    .click();
   return code;
+}
+
+/** Saves a new will, and returns its recovery code. */
+export async function saveFirstWill(phone: Phone): Promise<string> {
+  await phone.pressButton('Enregistrer');
+  return confirmCode(phone);
 }
 
 export async function waitUntilBackedUp({ page }: Phone): Promise<void> {

@@ -1,5 +1,5 @@
 /**
- * Rules that the app must apply exactly as the server does, because it accepts input offline.
+ * Rules that the app must apply exactly as the server does.
  * `npm run generate:api` copies these values to the app, and the back office imports them.
  */
 
@@ -47,3 +47,5 @@ export const MARKDOWN_LINK_PATTERN = /^(https?:\/\/|mailto:|tel:)/i;
 export const MARKDOWN_IMAGE_PATTERN = /^\/media(\/[\w-]+)+\.\w+$/;
 
 export const MAX_OPENINGS_PER_REQUEST = 100;
+/** The earlier revisions of a will whose ids are kept. */
+export const MAX_PREVIOUS_CHANGE_COUNT = 100;

@@ -5,8 +5,11 @@ import {
   type Decrypted,
   type Envelope,
 } from '../domain/will/envelope';
+import type { DivergedWills } from '../domain/will/mergeWills';
+import { readDivergedWills } from '../domain/will/reconcileWill';
 import type { Will } from '../domain/will/will';
 import { EMPTY_RECORD, type WillRecord } from '../domain/will/willRecord';
+import { createWillCipher } from '../services/will/createWillCipher';
 import { useServices } from './useServices';
 
 /** Null when that version has no will. */
@@ -18,6 +21,8 @@ export interface WillState {
   isKnown: boolean;
   local: DecryptedWill;
   server: DecryptedWill;
+  /** Set during a conflict between two readable wills. */
+  divergedWills: DivergedWills | null;
 }
 
 /** Reads the keychain and asks the server. `codes` stays undefined until there is something to show. */
@@ -62,11 +67,18 @@ function useDecryptedWill(
 }
 
 export function useWill(userId: string, codes: string[]): WillState {
-  const { store } = useServices().will;
-  const record = useStore(store, ({ byUserId }) => byUserId[userId]);
+  const { will, adapters } = useServices();
+  const record = useStore(will.store, ({ byUserId }) => byUserId[userId]);
+  const divergedWills = useMemo(() => {
+    const cipher = createWillCipher(adapters.secureRandom, codes);
+    return record?.conflict
+      ? readDivergedWills(record, record.conflict, cipher)
+      : null;
+  }, [record, codes, adapters]);
   return {
     record: record ?? EMPTY_RECORD,
     isKnown: record !== undefined,
+    divergedWills,
     local: useDecryptedWill(record?.local.envelope, codes),
     server: useDecryptedWill(record?.conflict?.envelope, codes),
   };

@@ -4,6 +4,8 @@ import {
   MAX_TEXT_LENGTH,
   type WillErrorCode,
 } from '../domain/will/validateWillForm';
+import type { Will } from '../domain/will/will';
+import { formatDate } from './formatDate';
 import { formatDay } from './formatDay';
 import { t } from './index';
 
@@ -16,4 +18,11 @@ export function formatWillError(
 ): string | undefined {
   const maxLength = code === 'textTooLong' ? MAX_TEXT_LENGTH : MAX_NAME_LENGTH;
   return code && t(`will.errors.${code}`, { maxLength });
+}
+
+export function formatSaveTime({ status, updatedAt }: Will): string {
+  return t(`will.conflict.savedAt.${status}`, {
+    date: formatDate(new Date(updatedAt)),
+    time: formatDate(new Date(updatedAt), 'HH:mm'),
+  });
 }

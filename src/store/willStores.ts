@@ -1,43 +1,56 @@
 import { hasFields } from '../domain/storage/hasFields';
 import type { Envelope } from '../domain/will/envelope';
-import { EMPTY_RECORD, type WillRecord } from '../domain/will/willRecord';
+import {
+  EMPTY_RECORD,
+  type ServerVersion,
+  type WillRecord,
+} from '../domain/will/willRecord';
 import {
   createPersistedStore,
   type PersistedStore,
   type StoreContext,
 } from './createPersistedStore';
 
-type MemberStore<Value> = PersistedStore<{
+interface MemberValues<Value> {
   byUserId: Record<string, Value | undefined>;
-}>;
+}
+
+type MemberStore<Value> = PersistedStore<MemberValues<Value>>;
 
 export type WillStore = MemberStore<WillRecord>;
 
 /** Unsaved edits, which a crash would otherwise lose. They never leave the device. */
 export type WillAutosaveStore = MemberStore<Envelope>;
 
-function createMemberStore<Value>(
-  context: StoreContext,
-  name: string,
-  isValidValue: (value: Value | undefined) => boolean,
-): MemberStore<Value> {
-  return createPersistedStore(context, {
-    name,
-    version: 1,
-    initialState: { byUserId: {} as Record<string, Value | undefined> },
-    validators: {
-      byUserId: (values) => Object.values(values).every(isValidValue),
-    },
-  });
+interface RecordVersion1 extends Omit<WillRecord, 'base' | 'conflict'> {
+  baseRevision: number;
+  conflict: Omit<ServerVersion, 'previousChangeIds'> | null;
+}
+
+/** Version 1 kept no base under an unsent change, and let a stray tap confirm the code. */
+function migrateRecord({
+  baseRevision,
+  conflict,
+  ...record
+}: RecordVersion1): WillRecord {
+  const base = record.isUnsent ? EMPTY_RECORD.local : record.local;
+  return {
+    ...record,
+    base: { ...base, revision: baseRevision, previousChangeIds: [] },
+    conflict: conflict && { ...conflict, previousChangeIds: [] },
+    isCodePending: record.local.envelope !== null,
+  };
 }
 
 function isValidRecord(record: WillRecord | undefined): boolean {
-  return hasFields(record, {
-    local: 'object',
-    baseRevision: 'number',
-    isUnsent: 'boolean',
-    sentChangeIds: 'array',
-  });
+  return (
+    hasFields(record, {
+      local: 'object',
+      isUnsent: 'boolean',
+      sentChangeIds: 'array',
+    }) &&
+    hasFields(record?.base, { revision: 'number', previousChangeIds: 'array' })
+  );
 }
 
 function isValidEnvelope(envelope: Envelope | undefined): boolean {
@@ -48,14 +61,37 @@ function isValidEnvelope(envelope: Envelope | undefined): boolean {
   });
 }
 
-export function createWillStores(context: StoreContext): {
-  store: WillStore;
-  autosaveStore: WillAutosaveStore;
-} {
-  return {
-    store: createMemberStore(context, 'will', isValidRecord),
-    autosaveStore: createMemberStore(context, 'willAutosave', isValidEnvelope),
-  };
+export function createWillStore(context: StoreContext): WillStore {
+  return createPersistedStore<MemberValues<WillRecord>>(context, {
+    name: 'will',
+    version: 2,
+    initialState: { byUserId: {} },
+    migrate(state) {
+      const { byUserId } = state as {
+        byUserId: Record<string, RecordVersion1>;
+      };
+      const entries = Object.entries(byUserId).map(
+        ([userId, record]) => [userId, migrateRecord(record)] as const,
+      );
+      return { byUserId: Object.fromEntries(entries) };
+    },
+    validators: {
+      byUserId: (records) => Object.values(records).every(isValidRecord),
+    },
+  });
+}
+
+export function createWillAutosaveStore(
+  context: StoreContext,
+): WillAutosaveStore {
+  return createPersistedStore<MemberValues<Envelope>>(context, {
+    name: 'willAutosave',
+    version: 1,
+    initialState: { byUserId: {} },
+    validators: {
+      byUserId: (edits) => Object.values(edits).every(isValidEnvelope),
+    },
+  });
 }
 
 /** Resolves once the value is stored. `undefined` removes the member's entry. */

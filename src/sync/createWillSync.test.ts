@@ -5,11 +5,13 @@ import {
   alterCiphertext,
   createFakeWillServer,
   createWill,
+  getEditOrigin,
   getLatestCode,
   getRecord,
   launchMemberDevice,
   launchTwoDevices,
   readDebts,
+  readWill,
   saveWill,
 } from '../../dev/testing/wills';
 
@@ -72,22 +74,28 @@ it('takes the deletion of another device', async () => {
 
 it('sends an edit that was made while a sync was in flight', async () => {
   const device = await launchMemberDevice(server);
-  const reply = createDeferred();
+  const response = createDeferred();
   const putWill = server.handlers['PUT /will'];
   device.server.handlers['PUT /will'] = (request) =>
-    reply.promise.then(() => putWill(request));
-  await device.services.will.save(createWill({ debts: 'first' }), null);
+    response.promise.then(() => putWill(request));
+  await device.services.will.save(
+    createWill({ debts: 'first' }),
+    getEditOrigin(device),
+  );
   await flushPromises();
 
-  await device.services.will.save(createWill({ debts: 'second' }), null);
-  reply.resolve();
+  await device.services.will.save(
+    createWill({ debts: 'second' }),
+    getEditOrigin(device),
+  );
+  response.resolve();
   await flushPromises();
 
   expect(server.stored.revision).toBe(2);
   expect(await readDebts(device, server.stored)).toBe('second');
 });
 
-it('does not conflict with its own change after a lost reply', async () => {
+it('does not conflict with its own change after a lost response', async () => {
   const device = await launchMemberDevice(server);
   const putWill = server.handlers['PUT /will'];
   device.server.handlers['PUT /will'] = (request) => {
@@ -137,14 +145,11 @@ describe('a stale draft', () => {
 
   it('is kept beside a version that arrived while the form was open', async () => {
     const [first, second] = await launchTwoDevices(server);
-    const { receivedChangeId } = getRecord(second);
+    const origin = getEditOrigin(second);
     await saveWill(first, { debts: 'other' });
     await second.services.will.synchronize();
 
-    await second.services.will.save(
-      createWill({ debts: 'stale' }),
-      receivedChangeId,
-    );
+    await second.services.will.save(createWill({ debts: 'stale' }), origin);
     await second.services.will.synchronize();
 
     expect(await readBothVersions(second)).toEqual(['stale', 'other']);
@@ -172,6 +177,66 @@ describe('a stale draft', () => {
   );
 });
 
+describe('edits of different sections', () => {
+  const BOTH_EDITS = { debts: 'first', burialWishes: 'second' };
+
+  it('are both kept, on both devices', async () => {
+    const [first, second] = await launchTwoDevices(server);
+    await saveWill(first, { debts: 'first' });
+
+    await saveWill(second, { debts: 'initial', burialWishes: 'second' });
+    await first.services.will.synchronize();
+
+    expect(await readWill(first, getRecord(first).local)).toMatchObject(
+      BOTH_EDITS,
+    );
+    expect(getRecord(second).local).toEqual(getRecord(first).local);
+  });
+
+  it('are both kept when one arrived while the form was open', async () => {
+    const [first, second] = await launchTwoDevices(server);
+    const origin = getEditOrigin(second);
+    await saveWill(first, { debts: 'first' });
+    await second.services.will.synchronize();
+
+    await second.services.will.save(
+      createWill({ debts: 'initial', burialWishes: 'second' }),
+      origin,
+    );
+    await second.services.will.synchronize();
+
+    expect(await readWill(first, server.stored)).toMatchObject(BOTH_EDITS);
+  });
+
+  it('are both kept beside the choice about a shared section', async () => {
+    const [first, second] = await launchTwoDevices(server);
+    await saveWill(first, { debts: 'first', place: 'Lyon' });
+    await saveWill(second, {
+      debts: 'initial',
+      burialWishes: 'second',
+      place: 'Liège',
+    });
+
+    await second.services.will.resolveSections({ testator: 'local' });
+    await second.services.will.synchronize();
+
+    expect(await readWill(first, server.stored)).toMatchObject({
+      ...BOTH_EDITS,
+      place: 'Liège',
+    });
+  });
+});
+
+it('deletes the will on the server during a postponed conflict', async () => {
+  const [first, second] = await launchTwoDevices(server);
+  await saveWill(first, { debts: 'other' });
+  await saveWill(second, { debts: 'stale' });
+
+  expect(await second.services.will.remove()).toBe('backedUp');
+
+  expect(server.stored.envelope).toBeNull();
+});
+
 it('keeps the will that a stale deletion meets', async () => {
   const [first, second] = await launchTwoDevices(server);
   await saveWill(first, { debts: 'other' });
@@ -180,18 +245,6 @@ it('keeps the will that a stale deletion meets', async () => {
   await second.services.will.synchronize();
 
   expect(await readBothVersions(second)).toEqual([null, 'other']);
-});
-
-it('keeps its will when the server has gone back to an earlier revision', async () => {
-  const device = await launchMemberDevice(server);
-  await saveWill(device, { debts: 'earlier' });
-  const backup = server.stored;
-  await saveWill(device, { debts: 'later' });
-  server.stored = backup;
-
-  await device.services.will.synchronize();
-
-  expect(await readBothVersions(device)).toEqual(['later', 'earlier']);
 });
 
 it('keeps its will when the newer ciphertext is altered', async () => {
@@ -240,15 +293,31 @@ describe('another key id', () => {
     expect(await readDebts(first, server.stored)).toBe('second');
   });
 
-  it('keeps its will after a restart elsewhere', async () => {
+  async function replaceWillElsewhere() {
     const first = await launchMemberDevice(server);
     await saveWill(first, { debts: 'first' });
     const second = await launchMemberDevice(server);
     await second.services.will.restart();
     await saveWill(second);
+    await second.services.will.resolveConflict('local');
+    await second.services.will.synchronize();
+
+    await first.services.will.synchronize();
+    return [first, second];
+  }
+
+  it('keeps its will after a restart elsewhere', async () => {
+    const [first] = await replaceWillElsewhere();
+
+    expect(await readBothVersions(first)).toEqual(['first', 'codeMissing']);
+  });
+
+  it('keeps its will when the other one is deleted', async () => {
+    const [first, second] = await replaceWillElsewhere();
+    await second.services.will.remove();
 
     await first.services.will.synchronize();
 
-    expect(await readBothVersions(first)).toEqual(['first', 'codeMissing']);
+    expect(await readBothVersions(first)).toEqual(['first', null]);
   });
 });

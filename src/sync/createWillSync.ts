@@ -1,12 +1,11 @@
-import {
-  confirmChange,
-  mergeServerVersion,
-  type WillRecord,
-} from '../domain/will/willRecord';
+import { reconcileWill } from '../domain/will/reconcileWill';
+import { confirmChange, type WillRecord } from '../domain/will/willRecord';
+import { MAX_PREVIOUS_CHANGE_COUNT } from '../domain/api/rules.generated';
 import { hasStatus } from '../services/api/ApiError';
 import type { CoreServices } from '../services/createCoreServices';
 import type { SessionService } from '../services/session/createSessionService';
 import type { Keyring } from '../services/will/createKeyring';
+import { createWillCipher } from '../services/will/createWillCipher';
 import {
   getWillRecord,
   updateWillRecord,
@@ -30,21 +29,35 @@ export function createWillSync(
     userId: string,
     signal: AbortSignal,
   ): Promise<boolean> {
-    const { local, baseRevision } = getWillRecord(store, userId);
+    const { local, base } = getWillRecord(store, userId);
     const { changeId, envelope } = local;
     if (!changeId) return false;
-    // Stored first: after a lost reply, the device must recognize its own change on the server.
+    // Stored first: after a lost response, the device must recognize its own change on the server.
     await updateWillRecord(store, userId, (record) => ({
       ...record,
       sentChangeIds: [...new Set([...record.sentChangeIds, changeId])],
     }));
-    const change = { changeId, baseRevision };
+    const change = {
+      changeId,
+      baseRevision: base.revision,
+      baseChangeId: base.changeId ?? undefined,
+    };
+    const previousChangeIds = base.changeId
+      ? [...base.previousChangeIds, base.changeId].slice(
+          -MAX_PREVIOUS_CHANGE_COUNT,
+        )
+      : [];
     try {
       const { revision } = await (envelope
         ? api.put('/will', { body: { ...change, envelope }, signal })
         : api.delete('/will', { body: change, signal }));
       await updateWillRecord(store, userId, (record) =>
-        confirmChange(record, { changeId, revision }),
+        confirmChange(record, {
+          changeId,
+          envelope,
+          revision,
+          previousChangeIds,
+        }),
       );
       return true;
     } catch (error) {
@@ -63,10 +76,18 @@ export function createWillSync(
     const codes = await keyring.loadCodes(userId);
     const server = await api.get('/will', { signal });
     await updateWillRecord(store, userId, (record) =>
-      mergeServerVersion(record, server, codes),
+      reconcileWill(
+        record,
+        server,
+        createWillCipher(core.adapters.secureRandom, codes),
+      ),
     );
     const mergedRecord = getWillRecord(store, userId);
-    const isRebased = mergedRecord.baseRevision !== initialRecord.baseRevision;
+    // Sending again a change whose base is the same would be refused again.
+    const isRebased =
+      mergedRecord.base.changeId !== initialRecord.base.changeId ||
+      mergedRecord.base.revision !== initialRecord.base.revision ||
+      !isSendable(initialRecord);
     if (isRebased && isSendable(mergedRecord)) void task.run();
   }
 

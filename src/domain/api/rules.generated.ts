@@ -23,6 +23,7 @@ export const MARKDOWN_REPLACEMENTS = [
 export const MAX_ATTACHMENT_BYTES = 10485760;
 export const MAX_CONTACT_NAME_LENGTH = 80;
 export const MAX_OPENINGS_PER_REQUEST = 100;
+export const MAX_PREVIOUS_CHANGE_COUNT = 100;
 export const MAX_REQUEST_MESSAGE_LENGTH = 2000;
 export const MIN_CONTACT_DIGIT_COUNT = 8;
 export const PHONE_PATTERN = /^(?=.{1,40}$)\(?\+?[\s()./-]*(?:\d[\s()./-]*){2,17}$/;

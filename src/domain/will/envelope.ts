@@ -1,5 +1,6 @@
 import nacl from 'tweetnacl';
 import util from 'tweetnacl-util';
+import type { Schemas } from '../api/schemas';
 
 const FORMAT_VERSION = 1;
 const KEY_ID_BYTE_COUNT = 8;
@@ -7,11 +8,7 @@ const KEY_ID_BYTE_COUNT = 8;
 export const NONCE_BYTE_COUNT = nacl.secretbox.nonceLength;
 
 /** The only form in which a will is stored or sent. `nonce` and `ciphertext` are base64. */
-export interface Envelope {
-  keyId: string;
-  nonce: string;
-  ciphertext: string;
-}
+export type Envelope = Schemas['WillEnvelope'];
 
 export type Decrypted<Value> =
   | { status: 'readable'; value: Value; code: string }

@@ -1,4 +1,5 @@
 import { normalizeSearchText } from '../text/normalizeSearchText';
+import type { IsoDate } from '../time/isoDate';
 import {
   MAX_TOTAL_BASIS_POINTS,
   parseShare,
@@ -14,6 +15,9 @@ export const MAX_TEXT_LENGTH = 40_000;
 export const MAX_NAME_LENGTH = 200;
 export const MAX_BEQUEST_COUNT = 50;
 
+/** An earlier year is a typing error. */
+const EARLIEST_DATE = '1970-01-01';
+
 export type WillErrorCode =
   | ShareError
   | 'totalAboveThird'
@@ -21,6 +25,10 @@ export type WillErrorCode =
   | 'nameTooLong'
   | 'textTooLong'
   | 'dateInvalid'
+  | 'dateTooEarly'
+  | 'dateInFuture'
+  | 'testatorNameMissing'
+  | 'witnessIsTestator'
   | 'witnessNameMissing'
   | 'witnessDateMissing'
   | 'witnessRepeated';
@@ -34,10 +42,6 @@ function checkName(name: string): WillErrorCode | undefined {
 
 function checkText(text: string): WillErrorCode | undefined {
   return text.trim().length > MAX_TEXT_LENGTH ? 'textTooLong' : undefined;
-}
-
-function checkDate(text: string): WillErrorCode | undefined {
-  return text.trim() && !parseTypedDate(text) ? 'dateInvalid' : undefined;
 }
 
 function checkBequests(bequests: WillForm['bequests']): WillErrors {
@@ -56,29 +60,48 @@ function checkBequests(bequests: WillForm['bequests']): WillErrors {
   return errors;
 }
 
-/** Ignores case, accents, punctuation and the order of given and family names. */
-function getNameKey(name: string): string {
-  return normalizeSearchText(name).split(' ').sort().join(' ');
+/** Ignores case, accents and punctuation. The order counts: Mohamed Ali is not Ali Mohamed. */
+function isSameName(name: string, otherName: string): boolean {
+  return normalizeSearchText(name) === normalizeSearchText(otherName);
+}
+
+function checkWitnessName(
+  form: WillForm,
+  name: string,
+  index: number,
+): WillErrorCode | undefined {
+  if (normalizeSearchText(name) === '') return 'witnessNameMissing';
+  if (isSameName(name, form.testatorName)) return 'witnessIsTestator';
+  const previous = form.witnesses.slice(0, index);
+  return previous.some((witness) => isSameName(name, witness.name))
+    ? 'witnessRepeated'
+    : undefined;
+}
+
+function checkWitnessDate(
+  date: IsoDate | null,
+  today: IsoDate,
+): WillErrorCode | undefined {
+  if (!date) return 'witnessDateMissing';
+  if (date < EARLIEST_DATE) return 'dateTooEarly';
+  return date > today ? 'dateInFuture' : undefined;
 }
 
 function checkWitnesses(
-  witnesses: WillForm['witnesses'],
+  form: WillForm,
   status: WillStatus,
+  today: IsoDate,
 ): WillErrors {
   const errors: WillErrors = {};
-  const nameKeys = witnesses.map(({ name }) => getNameKey(name));
-  witnesses.forEach(({ name, date }, index) => {
+  form.witnesses.forEach(({ name, date: dateText }, index) => {
     const namePath = `witnesses.${index}.name`;
     const datePath = `witnesses.${index}.date`;
+    const date = parseTypedDate(dateText);
     errors[namePath] = checkName(name);
-    errors[datePath] = checkDate(date);
+    errors[datePath] = dateText.trim() && !date ? 'dateInvalid' : undefined;
     if (status === 'draft') return;
-    const nameKey = getNameKey(name);
-    if (nameKey === '') errors[namePath] = 'witnessNameMissing';
-    else if (nameKeys.indexOf(nameKey) < index) {
-      errors[namePath] = 'witnessRepeated';
-    }
-    if (date.trim() === '') errors[datePath] = 'witnessDateMissing';
+    errors[namePath] ??= checkWitnessName(form, name, index);
+    errors[datePath] ??= checkWitnessDate(date, today);
   });
   return errors;
 }
@@ -87,16 +110,20 @@ function checkWitnesses(
 export function validateWillForm(
   form: WillForm,
   status: WillStatus,
+  today: IsoDate,
 ): WillErrors {
+  const isNameMissing =
+    status === 'locked' && normalizeSearchText(form.testatorName) === '';
   const errors: WillErrors = {
-    'testator.name': checkName(form.testatorName),
+    'testator.name': isNameMissing
+      ? 'testatorNameMissing'
+      : checkName(form.testatorName),
     'testator.place': checkName(form.place),
-    'testator.date': checkDate(form.date),
     faithDeclaration: checkText(form.faithDeclaration),
     debts: checkText(form.debts),
     ...checkBequests(form.bequests),
     burialWishes: checkText(form.burialWishes),
-    ...checkWitnesses(form.witnesses, status),
+    ...checkWitnesses(form, status, today),
   };
   return Object.fromEntries(Object.entries(errors).filter(([, code]) => code));
 }

@@ -15,7 +15,6 @@ export interface Witness {
 
 export interface WillContent {
   testatorName: string;
-  date: IsoDate | null;
   place: string;
   faithDeclaration: string;
   debts: string;
@@ -28,6 +27,8 @@ export type WillStatus = 'draft' | 'locked';
 
 export interface WillWithStatus extends WillContent {
   status: WillStatus;
+  /** The day on which it was locked. A draft's is never shown. */
+  date: IsoDate | null;
 }
 
 export interface Will extends WillWithStatus {

@@ -1,4 +1,3 @@
-import type { IsoDate } from '../time/isoDate';
 import { formatShare, parseShare } from './bequestShare';
 import { formatTypedDate, parseTypedDate } from './typedDate';
 import { WITNESS_COUNT, type WillContent } from './will';
@@ -6,7 +5,6 @@ import { WITNESS_COUNT, type WillContent } from './will';
 /** The will as it is typed. It always has `WITNESS_COUNT` witness rows. */
 export interface WillForm {
   testatorName: string;
-  date: string;
   place: string;
   faithDeclaration: string;
   debts: string;
@@ -22,7 +20,6 @@ export function isBlankRow(row: Record<string, string>): boolean {
 export function toWillForm(content: WillContent): WillForm {
   return {
     testatorName: content.testatorName,
-    date: formatTypedDate(content.date),
     place: content.place,
     faithDeclaration: content.faithDeclaration,
     debts: content.debts,
@@ -38,13 +35,9 @@ export function toWillForm(content: WillContent): WillForm {
   };
 }
 
-export function createInitialForm(
-  testatorName: string,
-  date: IsoDate,
-): WillForm {
+export function createInitialForm(testatorName: string): WillForm {
   return toWillForm({
     testatorName,
-    date,
     place: '',
     faithDeclaration: '',
     debts: '',
@@ -64,7 +57,6 @@ function requireShare(text: string): number {
 export function toWillContent(form: WillForm): WillContent {
   return {
     testatorName: form.testatorName.trim(),
-    date: parseTypedDate(form.date),
     place: form.place.trim(),
     faithDeclaration: form.faithDeclaration.trim(),
     debts: form.debts.trim(),

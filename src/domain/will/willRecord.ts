@@ -1,35 +1,29 @@
-import { decryptValue, type Envelope } from './envelope';
+import type { Schemas } from '../api/schemas';
 
-export interface WillVersion {
-  /** Identifies the save or deletion. Null before the first one. */
-  changeId: string | null;
-  /** Null when there is no will. */
-  envelope: Envelope | null;
-}
+export type ServerVersion = Schemas['StoredWill'];
 
-export interface ServerVersion extends WillVersion {
-  revision: number;
-}
+/** `changeId` identifies the save or deletion, and is null before the first. `envelope` is null when there is no will. */
+export type WillVersion = Pick<ServerVersion, 'changeId' | 'envelope'>;
 
 /** What one device holds of one member's will. */
 export interface WillRecord {
   local: WillVersion;
-  /** The server's revision that `local` is, or replaces once it is sent. */
-  baseRevision: number;
+  /** The server's version that `local` is, or replaces once it is sent. Its envelope is the base of a merge. */
+  base: ServerVersion;
   isUnsent: boolean;
-  /** Changes that were sent with no reply yet. The server may hold one of them. */
+  /** Changes that were sent with no response yet. The server may hold one of them. */
   sentChangeIds: string[];
-  /** The last change of another device that became `local`. An edit that began before it is stale. */
+  /** The last change of another device that entered `local`. An edit that began before it is stale. */
   receivedChangeId: string | null;
   /** The server's version while the member has to choose. Nothing is sent until then. */
   conflict: ServerVersion | null;
-  /** The will has a recovery code that the member has not confirmed yet. */
+  /** The will has a recovery code that the member has not retyped yet. */
   isCodePending: boolean;
 }
 
 export const EMPTY_RECORD: WillRecord = {
   local: { changeId: null, envelope: null },
-  baseRevision: 0,
+  base: { revision: 0, changeId: null, previousChangeIds: [], envelope: null },
   isUnsent: false,
   sentChangeIds: [],
   receivedChangeId: null,
@@ -37,120 +31,70 @@ export const EMPTY_RECORD: WillRecord = {
   isCodePending: false,
 };
 
-function replaceLocal(record: WillRecord, local: WillVersion): WillRecord {
-  const hasNewKey = local.envelope?.keyId !== record.local.envelope?.keyId;
-  const isCodePending = !!local.envelope && (record.isCodePending || hasNewKey);
-  return { ...record, local, isCodePending };
-}
-
-/** `baseChangeId` is the record's `receivedChangeId` when the edit began. */
 export function applyLocalChange(
   record: WillRecord,
   local: WillVersion,
-  baseChangeId: string | null,
 ): WillRecord {
-  const isStale = baseChangeId !== record.receivedChangeId;
-  const receivedVersion = { ...record.local, revision: record.baseRevision };
-  return {
-    ...replaceLocal(record, local),
-    isUnsent: true,
-    conflict: record.conflict ?? (isStale ? receivedVersion : null),
-  };
+  const hasNewKey = local.envelope?.keyId !== record.local.envelope?.keyId;
+  const isCodePending = !!local.envelope && (record.isCodePending || hasNewKey);
+  return { ...record, local, isCodePending, isUnsent: true };
 }
 
-/** The server holds a change of this device. A later edit stays unsent. */
+/** The server holds `version`, a change of this device. A later edit stays unsent, or in conflict. */
 export function confirmChange(
   record: WillRecord,
-  { changeId, revision }: Omit<ServerVersion, 'envelope'>,
+  version: ServerVersion,
 ): WillRecord {
-  return {
-    ...record,
-    baseRevision: revision,
-    isUnsent: record.local.changeId !== changeId,
-    sentChangeIds: [],
-    conflict: null,
-  };
+  const isUnsent = record.local.changeId !== version.changeId;
+  return isUnsent && record.conflict
+    ? { ...record, sentChangeIds: [], conflict: version }
+    : { ...record, sentChangeIds: [], conflict: null, base: version, isUnsent };
 }
 
 export function acceptServerVersion(
   record: WillRecord,
-  { revision, ...local }: ServerVersion,
+  server: ServerVersion,
 ): WillRecord {
-  const { isCodePending } = replaceLocal(record, local);
+  const local = { changeId: server.changeId, envelope: server.envelope };
   const hadWill = record.local.envelope !== null;
   return {
     ...EMPTY_RECORD,
     local,
-    baseRevision: revision,
+    base: server,
     receivedChangeId:
       hadWill || local.envelope ? local.changeId : record.receivedChangeId,
     // A device that had no will gets the code from the member, who therefore knows it.
-    isCodePending: isCodePending && hadWill,
+    isCodePending: hadWill
+      ? applyLocalChange(record, local).isCodePending
+      : record.isCodePending,
   };
 }
 
-export function rejectServerVersion(
+/** Makes `local` the change that replaces `server`. */
+export function replaceServerVersion(
   record: WillRecord,
-  { revision }: ServerVersion,
+  server: ServerVersion,
   local: WillVersion,
 ): WillRecord {
+  return { ...applyLocalChange(record, local), base: server, conflict: null };
+}
+
+/** Empties the form of a member who lost the code. The unreadable will becomes a conflict, so only a choice replaces it. */
+export function setAsideUnreadableWill(record: WillRecord): WillRecord {
+  const { conflict, base, local, receivedChangeId } = record;
   return {
-    ...replaceLocal(record, local),
-    baseRevision: revision,
-    isUnsent: true,
-    conflict: null,
+    ...EMPTY_RECORD,
+    receivedChangeId,
+    conflict: conflict ?? { ...base, ...local },
   };
 }
 
-/** Hides a will that cannot be read. Nothing is sent, so it stays on the server until the next save. */
-export function hideLocalVersion(record: WillRecord): WillRecord {
-  return {
-    ...replaceLocal(record, { ...record.local, envelope: null }),
-    isUnsent: false,
-    conflict: null,
-  };
-}
+export type BackupStatus = 'backedUp' | 'unsent' | 'inConflict';
 
-function isReadable({ envelope }: WillVersion, codes: string[]): boolean {
-  return !!envelope && decryptValue(envelope, codes).status === 'readable';
-}
-
-/** True when taking `server` loses nothing that the member may still need. */
-function canAccept(
-  record: WillRecord,
-  server: ServerVersion,
-  codes: string[],
-): boolean {
-  const { local } = record;
-  if (!local.envelope && !server.envelope) return true;
-  // A lower revision comes from a database that was restored from a backup.
-  if (record.isUnsent || server.revision <= record.baseRevision) return false;
-  if (!server.envelope || !isReadable(local, codes)) return true;
-  const hasSameKey = server.envelope.keyId === local.envelope?.keyId;
-  return hasSameKey && isReadable(server, codes);
-}
-
-export function mergeServerVersion(
-  record: WillRecord,
-  server: ServerVersion,
-  codes: string[],
-): WillRecord {
-  const { local } = record;
-  if (server.changeId === local.changeId) {
-    const needsRepair = !!local.envelope && !isReadable(local, codes);
-    const envelope = needsRepair ? server.envelope : local.envelope;
-    return { ...confirmChange(record, server), local: { ...local, envelope } };
-  }
-  if (record.sentChangeIds.some((changeId) => changeId === server.changeId)) {
-    return confirmChange(record, server);
-  }
-  if (canAccept(record, server, codes)) {
-    return acceptServerVersion(record, server);
-  }
-  // The deletion is of a will that this device never had.
-  if (record.baseRevision === 0 && !server.envelope) {
-    return rejectServerVersion(record, server, local);
-  }
-  const isBase = record.isUnsent && server.revision === record.baseRevision;
-  return isBase && !record.conflict ? record : { ...record, conflict: server };
+export function getBackupStatus({
+  conflict,
+  isUnsent,
+}: WillRecord): BackupStatus {
+  if (conflict) return 'inConflict';
+  return isUnsent ? 'unsent' : 'backedUp';
 }

@@ -22,12 +22,14 @@ export const will = {
     'Le stockage sécurisé de ce téléphone ne répond pas. Votre testament est intact.',
   legal: {
     title: 'Un testament imprimé n’a pas de valeur légale',
-    form: 'Recopiez-le entièrement à la main, datez-le et signez-le, ou portez-le à un notaire.',
+    form: 'Recopiez le texte du PDF entièrement à la main, datez-le et signez-le, sans l’écriture d’aucun témoin, ou portez-le à un notaire.',
+    remainder:
+      'Ce que vous ne léguez pas est partagé selon le droit civil, et non selon les parts du droit musulman. Un notaire peut vous conseiller.',
     reservedShare:
       'La loi réserve une part de la succession à certains héritiers, dont les enfants : c’est la réserve héréditaire. En France, avec trois enfants ou plus, seul un quart peut être légué.',
   },
   sections: {
-    testator: 'Identité, lieu et date',
+    testator: 'Identité et lieu',
     faithDeclaration: 'Déclaration de foi',
     debts: 'Dettes',
     bequests: 'Legs',
@@ -46,7 +48,7 @@ export const will = {
     witnesses: '{{completeCount}} sur {{expectedCount}}',
   },
   notWritten: 'Non renseigné.',
-  testator: { name: 'Vos prénoms et nom', place: 'Lieu', date: 'Date' },
+  testator: { name: 'Vos prénoms et nom', place: 'Lieu' },
   datePlaceholder: 'JJ/MM/AAAA',
   today: 'Aujourd’hui',
   texts: {
@@ -82,7 +84,7 @@ export const will = {
   witnesses: {
     name: 'Nom du témoin {{number}}',
     date: 'Date du témoignage {{number}}',
-    hint: 'Deux témoins différents, avec leur nom et la date, permettent de verrouiller le testament.',
+    hint: 'Deux témoins autres que vous, avec leur nom et la date, permettent de verrouiller le testament.',
   },
   errors: {
     totalAboveThird:
@@ -95,6 +97,13 @@ export const will = {
     nameTooLong: '{{maxLength}} caractères au plus.',
     textTooLong: 'Ce texte dépasse {{maxLength}} caractères. Raccourcissez-le.',
     dateInvalid: 'Écrivez une date qui existe, par exemple 25/03/2026.',
+    dateTooEarly: 'Vérifiez l’année de cette date.',
+    dateInFuture: 'Cette date ne peut pas être dans le futur.',
+    testatorNameMissing: 'Indiquez vos prénoms et votre nom.',
+    witnessIsTestator:
+      'Vous ne pouvez pas être votre propre témoin. Pour un homonyme, ajoutez un second prénom.',
+    exportOutdated:
+      'Votre testament a changé sur un autre appareil. Relisez-le avant de l’exporter.',
     witnessNameMissing: 'Indiquez le nom de ce témoin.',
     witnessDateMissing: 'Indiquez la date de ce témoignage.',
     witnessRepeated: 'Les deux témoins doivent être des personnes différentes.',
@@ -103,8 +112,11 @@ export const will = {
     exportFailed: 'Le PDF n’a pas pu être créé. Réessayez.',
   },
   saved: { draft: 'Brouillon enregistré', locked: 'Testament verrouillé' },
-  savedAndSent: 'Enregistré {{time}} · sauvegardé dans votre compte',
-  savedUnsent: 'Enregistré {{time}} · en attente d’envoi',
+  backupStatus: {
+    backedUp: 'Enregistré {{time}} · sauvegardé dans votre compte',
+    unsent: 'Enregistré {{time}} · en attente d’envoi',
+    inConflict: 'Enregistré {{time}} · sur ce téléphone seulement',
+  },
   offline:
     'Hors ligne. Votre testament est enregistré sur ce téléphone et sera sauvegardé au retour de la connexion.',
   restored: 'Nous avons retrouvé des modifications non enregistrées.',
@@ -114,7 +126,7 @@ export const will = {
     action: 'Verrouiller',
     title: 'Verrouiller le testament ?',
     message:
-      'Il passe en lecture seule. Vous pourrez le déverrouiller pour le modifier.',
+      'Il est daté d’aujourd’hui et passe en lecture seule. Vous pourrez le déverrouiller pour le modifier.',
     notice:
       'En lecture seule. Pour lui donner une valeur légale, recopiez-le à la main ou portez-le à un notaire.',
   },
@@ -130,7 +142,11 @@ export const will = {
     message:
       'Il sera effacé de votre compte et de tous vos appareils. C’est définitif.',
     confirm: 'Supprimer définitivement',
+    conflictMessage:
+      'La version de ce téléphone et l’autre version de votre compte seront effacées toutes les deux. C’est définitif.',
     done: 'Testament supprimé',
+    unsent:
+      'Le testament est supprimé de ce téléphone. Il reste dans votre compte jusqu’à l’envoi de cette suppression.',
   },
   leave: {
     title: 'Quitter sans enregistrer ?',
@@ -149,16 +165,33 @@ export const will = {
     share: 'En garder une copie',
     shareTitle: 'Code de récupération du testament Oulfa',
     confirm: 'J’ai noté mon code',
+    pending:
+      'Confirmez que vous avez noté votre code de récupération : sans lui, votre testament serait perdu avec ce téléphone.',
+    pendingAction: 'Confirmer mon code',
+    check: {
+      title: 'Vérifions votre note',
+      message:
+        'Recopiez, depuis votre note, le groupe {{number}} de votre code.',
+      label: 'Groupe {{number}}',
+      action: 'Confirmer',
+      back: 'Revoir le code',
+      wrong:
+        'Ce n’est pas le groupe {{number}}. Revoyez le code et corrigez votre note.',
+      done: 'Code confirmé',
+    },
   },
   codeEntry: {
     title: 'Saisissez votre code',
     message:
       'Votre testament est chiffré. Ouvrez-le avec le code noté lors du premier enregistrement.',
     otherVersionMessage:
-      'Votre compte contient un autre testament, protégé par un autre code. Saisissez-le pour comparer les deux : aucun n’est effacé.',
+      'Votre compte contient un autre testament, protégé par un autre code. Saisissez ce code pour l’ouvrir : rien ne sera effacé sans votre choix.',
     hint: 'Il figure aussi dans le menu du testament, sur le téléphone où il a été écrit.',
     action: 'Ouvrir le testament',
     lost: 'J’ai perdu mon code',
+    notice:
+      'Votre compte garde un testament protégé par un autre code. Il s’ouvrira si vous retrouvez ce code.',
+    noticeAction: 'Saisir le code',
     codeLength: 'Le code compte {{length}} lettres et chiffres.',
     codeWrong:
       'Ce code n’ouvre pas ce testament. Vérifiez-le : rien n’a été modifié.',
@@ -174,18 +207,28 @@ export const will = {
     action: 'Recommencer',
     title: 'Recommencer un testament ?',
     message:
-      'Dès que vous l’enregistrerez, il remplacera définitivement l’ancien, avec un nouveau code.',
+      'Il aura un nouveau code. L’ancien reste dans votre compte tant que vous n’avez pas confirmé son remplacement.',
+  },
+  erase: {
+    action: 'Effacer et recommencer',
+    title: 'Effacer ce testament ?',
+    message:
+      'Il n’a pas été sauvegardé dans votre compte, et sera effacé sans avoir été lu. C’est définitif.',
   },
   replace: {
-    action: 'Garder la version de ce téléphone',
+    action: 'Remplacer l’autre version',
     title: 'Remplacer l’autre version ?',
     message:
       'Elle sera effacée de votre compte sans avoir été lue. C’est définitif.',
   },
   conflict: {
     title: 'Deux versions existent',
-    message:
-      'Votre testament a changé sur un autre appareil. Les deux versions sont gardées jusqu’à votre choix.',
+    deletionMessage: {
+      local:
+        'Votre testament a été modifié sur un autre appareil avant votre suppression. Rien n’est effacé jusqu’à votre choix.',
+      server:
+        'Le testament de votre compte a été supprimé, mais ce téléphone en a une autre version. Rien n’est effacé jusqu’à votre choix.',
+    },
     notice: 'Une autre version de votre testament attend votre choix.',
     compare: 'Comparer',
     later: 'Plus tard',
@@ -193,7 +236,13 @@ export const will = {
     label: 'Version affichée',
     local: 'Ce téléphone',
     server: 'Autre appareil',
-    differs: 'Différent',
+    sectionsMessage_one:
+      'Cette rubrique a changé sur deux appareils. Choisissez le texte à garder : vos autres modifications sont réunies.',
+    sectionsMessage_other:
+      'Ces rubriques ont changé sur deux appareils. Choisissez les textes à garder : vos autres modifications sont réunies.',
+    lockedMessage:
+      'Une version est verrouillée. Si vous gardez un autre texte que le sien, le testament redevient un brouillon.',
+    keepSections: 'Garder mon choix',
     savedAt: {
       draft: 'Brouillon du {{date}} à {{time}}',
       locked: 'Verrouillé le {{date}} à {{time}}',
@@ -206,24 +255,73 @@ export const will = {
     keepDeletion: 'Garder la suppression',
     confirmTitle: 'Confirmer votre choix ?',
     confirmMessage: {
+      sections:
+        'Les textes que vous n’avez pas choisis seront effacés définitivement.',
       deletion: 'La version qui reste sera effacée définitivement.',
-      local:
-        'La version de ce téléphone remplacera définitivement celle de votre compte.',
-      server:
-        'La version de l’autre appareil remplacera définitivement celle de ce téléphone.',
+      will: 'La suppression sera annulée, et cette version gardée sur tous vos appareils.',
     },
     confirm: 'Confirmer',
+  },
+  burial: {
+    advice:
+      'Un testament est souvent lu après l’enterrement. Transmettez dès maintenant vos souhaits d’inhumation à vos proches.',
+    share: 'Envoyer ces souhaits seuls',
+    shareTitle: 'Mes souhaits pour l’inhumation',
   },
   pdf: {
     fileName: 'Testament.pdf',
     title: 'Testament',
-    draft: 'Brouillon',
-    total: 'Total, en part de la succession',
-    closing: 'Date et signatures',
-    testator: 'Auteur du testament',
-    witness: 'Témoin {{number}}',
-    place: 'Fait à',
-    date: 'le',
-    signedOn: 'Le',
+    draft: 'Brouillon : ce texte n’est pas définitif',
+    blanks: {
+      name: 'vos prénoms et nom',
+      birthDate: 'date de naissance',
+      birthPlace: 'lieu de naissance',
+      address: 'votre adresse',
+      place: 'lieu',
+      date: 'jour, mois et année où vous écrivez',
+      signature: 'votre signature',
+    },
+    guide: {
+      title: 'Avant de recopier votre testament',
+      subtitle: 'Partie 1 sur 3 · À lire, sans la recopier',
+      form: 'Même signé, ce document ne suffit pas. En France, un testament olographe n’est valable que s’il est écrit en entier, daté et signé de votre main (Code civil, article 970). Ailleurs, faites vérifier la forme par un notaire.',
+      stepsTitle: 'Comment faire',
+      steps: {
+        copy: 'Sur une feuille blanche, recopiez à la main tout le texte de la partie 2, sans ordinateur ni collage.',
+        complete:
+          'Remplacez chaque passage entre crochets. Désignez chaque bénéficiaire par son nom complet et son adresse : un legs va à une personne ou à un organisme précis.',
+        sign: 'Numérotez les pages, datez du jour où vous écrivez, puis signez à la fin.',
+        alone:
+          'Personne d’autre n’écrit ni ne signe sur ces feuilles, pas même vos témoins : ils signent la partie 3, qui reste à part.',
+        keep: 'Dites à un proche où se trouve l’original, ou confiez-le à un notaire, qui peut l’inscrire au fichier des testaments.',
+      },
+      estateTitle: 'Le reste de votre succession',
+    },
+    copy: {
+      title: 'Texte à recopier à la main',
+      subtitle: 'Partie 2 sur 3 · Recopiez seulement le texte bordé d’un trait',
+      opening: 'Ceci est mon testament.',
+      name: 'Je soussigné(e)',
+      identity:
+        'né(e) le {{birthDate}} à {{birthPlace}}, demeurant {{address}}, exprime ici mes dernières volontés.',
+      debts: 'Voici mes dettes et mes créances :',
+      bequest: 'Je lègue {{share}} de ma succession à',
+      burialWishes: 'Voici mes volontés pour mes funérailles :',
+      place: 'Écrit en entier, daté et signé de ma main, à',
+      date: 'le',
+    },
+    witnesses: {
+      title: 'Attestation des témoins',
+      subtitle:
+        'Partie 3 sur 3 · À faire signer et à garder à part, sans la recopier',
+      statement:
+        'Nous attestons avoir pris connaissance des dernières volontés de',
+      lockedOn: 'Texte arrêté le {{date}}.',
+      value:
+        'Cette attestation répond à la recommandation islamique de prendre deux témoins. Elle ne fait pas partie du testament manuscrit, et ne le remplace pas.',
+      witness: 'Témoin {{number}}',
+      date: 'Le',
+      signature: 'Signature',
+    },
   },
 } as const;

@@ -12,6 +12,9 @@ export function LegalNotice(): ReactElement {
         <AppText variant="label">{t('will.legal.title')}</AppText>
         <AppText variant="secondary">{t('will.legal.form')}</AppText>
         <AppText variant="secondary" color="goldText">
+          {t('will.legal.remainder')}
+        </AppText>
+        <AppText variant="secondary" color="goldText">
           {t('will.legal.reservedShare')}
         </AppText>
       </View>

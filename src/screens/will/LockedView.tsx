@@ -18,7 +18,7 @@ import type { WillViewProps } from './WillViewProps';
 export function LockedView({
   will,
   editing,
-  isUnsent,
+  backupStatus,
   notices,
   renderMenu,
 }: WillViewProps & { will: Will }): ReactElement {
@@ -50,9 +50,9 @@ export function LockedView({
       >
         {notices}
         <Notice icon="lock-check-outline" message={t('will.lock.notice')} />
-        <WillDocument will={will} />
+        <WillDocument will={will} canShareBurialWishes />
         <LegalNotice />
-        <SaveStatus updatedAt={will.updatedAt} isUnsent={isUnsent} />
+        <SaveStatus updatedAt={will.updatedAt} backupStatus={backupStatus} />
       </WillLayout>
       <ConfirmSheet
         title={t('will.unlock.title')}

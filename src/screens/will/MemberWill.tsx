@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { LeaveConfirmation } from '../../components/LeaveConfirmation';
-import { toWillForm, createInitialForm } from '../../domain/will/willForm';
-import { useToday } from '../../hooks/usePrayerTimes';
+import { createInitialForm, toWillForm } from '../../domain/will/willForm';
+import { getBackupStatus } from '../../domain/will/willRecord';
 import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { useServices } from '../../hooks/useServices';
 import { useWill } from '../../hooks/useWill';
@@ -26,71 +26,74 @@ interface MemberWillProps {
 export function MemberWill({ user, codes }: MemberWillProps): ReactElement {
   const { will: service } = useServices();
   const handleSaveError = useSaveErrorHandler();
-  const today = useToday();
-  const { record, isKnown, local, server } = useWill(user.id, codes);
+  const state = useWill(user.id, codes);
+  const { record, local } = state;
   const saved = local?.status === 'readable' ? local : null;
+  const [hasStarted, setHasStarted] = useState(false);
+  /** `ifPending` follows each save, so that the code is asked for until it is confirmed. */
+  const [codeRequest, setCodeRequest] = useState<'always' | 'ifPending'>();
+  /** Null leaves the decision to the form: a conflict does not interrupt typing. */
+  const [isConflictOpen, setIsConflictOpen] = useState<boolean | null>(null);
   const editing = useWillEdit({
     userId: user.id,
     codes,
     savedForm: saved
       ? toWillForm(saved.value)
-      : createInitialForm(user.displayName, today),
-    receivedChangeId: record.receivedChangeId,
+      : createInitialForm(user.displayName),
+    record,
+    onSaved() {
+      setCodeRequest('ifPending');
+      setIsConflictOpen(null);
+    },
   });
-  const [hasStarted, setHasStarted] = useState(false);
-  const [isCodeRequested, setIsCodeRequested] = useState(false);
-  /** Null leaves the decision to the form: a conflict does not interrupt typing. */
-  const [isConflictOpen, setIsConflictOpen] = useState<boolean | null>(null);
-
-  function confirmCode(): void {
-    setIsCodeRequested(false);
-    service.confirmCode().catch(handleSaveError);
-  }
-
-  function resolveConflict(choice: 'local' | 'server'): void {
-    setIsConflictOpen(null);
-    service.resolveConflict(choice).catch(handleSaveError);
-  }
 
   function renderView(): ReactElement {
     if (local && local.status !== 'readable') {
+      const isOnServer = !record.isUnsent && !record.conflict;
       return (
         <UnreadableView
           status={local.status}
-          onGiveUp={() => void service.restart().catch(handleSaveError)}
+          giveUp={{
+            outcome: isOnServer ? 'restart' : 'erase',
+            onConfirm: () => void service.restart().catch(handleSaveError),
+          }}
         />
       );
     }
-    if (record.conflict && (isConflictOpen ?? !editing.isDirty)) {
-      // The key closes a confirmation that was opened for an earlier version.
-      const key = record.conflict.changeId;
-      const postpone = () => setIsConflictOpen(false);
-      return server && server.status !== 'readable' ? (
-        <UnreadableView
-          key={key}
-          status={server.status}
-          onGiveUp={() => resolveConflict('local')}
-          onPostpone={postpone}
-        />
-      ) : (
+    const hasOwnVersion = record.local.changeId !== null;
+    if (
+      record.conflict &&
+      (isConflictOpen ?? (hasOwnVersion && !editing.isDirty))
+    ) {
+      return (
         <ConflictView
-          key={key}
-          wills={{ local: saved?.value, server: server?.value }}
-          onChoose={resolveConflict}
-          onPostpone={postpone}
+          // The key drops the choices that were made for an earlier version.
+          key={record.conflict.changeId}
+          state={state}
+          onResolve={() => setIsConflictOpen(null)}
+          onPostpone={() => setIsConflictOpen(false)}
         />
       );
     }
-    if (saved && (record.isCodePending || isCodeRequested)) {
-      return <RecoveryCodeView code={saved.code} onConfirm={confirmCode} />;
+    if (
+      saved &&
+      (codeRequest === 'always' || (codeRequest && record.isCodePending))
+    ) {
+      return (
+        <RecoveryCodeView
+          code={saved.code}
+          isPending={record.isCodePending}
+          onClose={() => setCodeRequest(undefined)}
+        />
+      );
     }
 
     const notices = (
       <WillNotices
-        record={record}
-        isKnown={isKnown}
+        state={state}
         isRestored={editing.isRestored}
         onOpenConflict={() => setIsConflictOpen(true)}
+        onShowCode={() => setCodeRequest('always')}
       />
     );
     if (!saved && !editing.isDirty && !hasStarted) {
@@ -103,15 +106,17 @@ export function MemberWill({ user, codes }: MemberWillProps): ReactElement {
     }
     const viewProps = {
       notices,
-      isUnsent: record.isUnsent,
+      backupStatus: getBackupStatus(record),
       renderMenu: (onExport: () => void) =>
         saved && (
           <WillMenu
+            hasConflict={!!record.conflict?.envelope}
             onExport={onExport}
-            onShowCode={() => setIsCodeRequested(true)}
-            onRemoved={() => {
+            onShowCode={() => setCodeRequest('always')}
+            onRemove={() => {
               editing.discard();
               setHasStarted(false);
+              setIsConflictOpen(null);
             }}
           />
         ),

@@ -1,39 +1,59 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import {
-  AppText,
-  Button,
-  Card,
-  EmptyState,
-  Notice,
-  screenStyles,
-} from '../../components/ui';
+import { useState, type ReactElement } from 'react';
+import { Button, EmptyState, Notice, screenStyles } from '../../components/ui';
 import { splitRecoveryCode } from '../../domain/will/recoveryCode';
 import { useShareText } from '../../hooks/useShareText';
 import { t } from '../../i18n';
-import { spacing } from '../../theme';
+import { CodeCard } from './CodeCard';
+import { CodeCheckView } from './CodeCheckView';
 import { WillLayout } from './WillLayout';
 
 interface RecoveryCodeViewProps {
   code: string;
-  onConfirm: () => void;
+  /** The member has yet to retype one group. */
+  isPending: boolean;
+  onClose: () => void;
 }
 
 export function RecoveryCodeView({
   code,
-  onConfirm,
+  isPending,
+  onClose,
 }: RecoveryCodeViewProps): ReactElement {
   const shareText = useShareText();
   const groups = splitRecoveryCode(code);
-  const lines = [groups.slice(0, 2), groups.slice(2, 4), groups.slice(4)];
+  const [isChecking, setIsChecking] = useState(false);
+  if (isChecking) {
+    return (
+      <CodeCheckView
+        groups={groups}
+        onBack={() => setIsChecking(false)}
+        onConfirmed={onClose}
+      />
+    );
+  }
   return (
     <WillLayout
       footer={
-        <Button
-          label={t('will.code.confirm')}
-          onPress={onConfirm}
-          style={screenStyles.fill}
-        />
+        isPending ? (
+          <>
+            <Button
+              label={t('will.conflict.later')}
+              variant="outline"
+              onPress={onClose}
+            />
+            <Button
+              label={t('will.code.confirm')}
+              onPress={() => setIsChecking(true)}
+              style={screenStyles.fill}
+            />
+          </>
+        ) : (
+          <Button
+            label={t('common.close')}
+            onPress={onClose}
+            style={screenStyles.fill}
+          />
+        )
       }
     >
       <EmptyState
@@ -42,20 +62,7 @@ export function RecoveryCodeView({
         title={t('will.code.title')}
         message={t('will.code.message')}
       />
-      <Card tone="primary">
-        <AppText variant="caption" color="textSecondary" align="center">
-          {t('will.code.label')}
-        </AppText>
-        <AppText
-          selectable
-          variant="title"
-          color="darkSurface"
-          align="center"
-          style={styles.code}
-        >
-          {lines.map((line) => line.join(' - ')).join('\n')}
-        </AppText>
-      </Card>
+      <CodeCard groups={groups} />
       <Notice tone="warning" message={t('will.code.warning')} />
       <Button
         label={t('will.code.share')}
@@ -71,7 +78,3 @@ export function RecoveryCodeView({
     </WillLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { paddingTop: spacing.sm, letterSpacing: 2, lineHeight: 38 },
-});

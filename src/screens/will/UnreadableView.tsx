@@ -6,21 +6,21 @@ import { WillLayout } from './WillLayout';
 
 interface UnreadableViewProps {
   status: 'codeMissing' | 'damaged';
-  /** Called once the member has confirmed that the unreadable version may be replaced. */
-  onGiveUp: () => void;
-  /** Given when the device has a version of its own to go back to. */
+  /** How the member can do without this version. `onConfirm` follows a confirmation. */
+  giveUp?: { outcome: 'restart' | 'erase' | 'replace'; onConfirm: () => void };
+  /** Given when the unreadable version is the server's side of a conflict. */
   onPostpone?: () => void;
 }
 
 export function UnreadableView({
   status,
-  onGiveUp,
+  giveUp,
   onPostpone,
 }: UnreadableViewProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const needsCode = status === 'codeMissing';
   const problem = needsCode ? 'codeEntry' : 'damaged';
-  const outcome = onPostpone ? 'replace' : 'restart';
+  const hasOwnVersion = giveUp?.outcome === 'replace';
   return (
     <>
       <WillLayout>
@@ -29,7 +29,7 @@ export function UnreadableView({
           icon={needsCode ? 'shield-key-outline' : 'file-alert-outline'}
           title={t(`will.${problem}.title`)}
           message={t(
-            `will.${problem}.${onPostpone ? 'otherVersionMessage' : 'message'}`,
+            `will.${problem}.${hasOwnVersion ? 'otherVersionMessage' : 'message'}`,
           )}
         />
         {needsCode && <CodeForm />}
@@ -40,23 +40,29 @@ export function UnreadableView({
             onPress={onPostpone}
           />
         )}
-        <Button
-          label={t(
-            needsCode ? 'will.codeEntry.lost' : `will.${outcome}.action`,
-          )}
-          variant={needsCode ? 'text' : 'dangerTonal'}
-          onPress={() => setIsConfirming(true)}
-        />
+        {giveUp && (
+          <Button
+            label={t(
+              needsCode && !hasOwnVersion
+                ? 'will.codeEntry.lost'
+                : `will.${giveUp.outcome}.action`,
+            )}
+            variant={needsCode ? 'text' : 'dangerTonal'}
+            onPress={() => setIsConfirming(true)}
+          />
+        )}
       </WillLayout>
-      <ConfirmSheet
-        isDestructive
-        title={t(`will.${outcome}.title`)}
-        message={t(`will.${outcome}.message`)}
-        confirmLabel={t(`will.${outcome}.action`)}
-        isVisible={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        onConfirm={onGiveUp}
-      />
+      {giveUp && (
+        <ConfirmSheet
+          isDestructive={giveUp.outcome !== 'restart'}
+          title={t(`will.${giveUp.outcome}.title`)}
+          message={t(`will.${giveUp.outcome}.message`)}
+          confirmLabel={t(`will.${giveUp.outcome}.action`)}
+          isVisible={isConfirming}
+          onClose={() => setIsConfirming(false)}
+          onConfirm={giveUp.onConfirm}
+        />
+      )}
     </>
   );
 }

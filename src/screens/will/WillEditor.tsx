@@ -12,6 +12,7 @@ import {
   type WillStatus,
 } from '../../domain/will/will';
 import { toWillContent, isEmptyForm } from '../../domain/will/willForm';
+import { useToday } from '../../hooks/usePrayerTimes';
 import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { useToast } from '../../hooks/useToast';
 import { t } from '../../i18n';
@@ -25,13 +26,14 @@ import type { WillViewProps } from './WillViewProps';
 export function WillEditor({
   will,
   editing,
-  isUnsent,
+  backupStatus,
   notices,
   renderMenu,
 }: WillViewProps & { will: Will | undefined }): ReactElement {
   const showToast = useToast();
   const handleSaveError = useSaveErrorHandler();
   const { isSharing, sharePdf } = useSharePdf();
+  const today = useToday();
   const { form } = editing;
   const [openSection, setOpenSection] = useState<WillSection | undefined>(
     will ? undefined : 'testator',
@@ -41,11 +43,13 @@ export function WillEditor({
   const [isConfirmingLock, setIsConfirmingLock] = useState(false);
   const bodyRef = useRef<ScrollView>(null);
   const sectionToRevealRef = useRef<WillSection>(null);
-  const errors = refusedStatus ? validateWillForm(form, refusedStatus) : {};
+  const errors = refusedStatus
+    ? validateWillForm(form, refusedStatus, today)
+    : {};
 
   function checkForm(status: WillStatus): boolean {
     const [invalidSection] = listInvalidSections(
-      validateWillForm(form, status),
+      validateWillForm(form, status, today),
     );
     setRefusedStatus(invalidSection && status);
     Keyboard.dismiss();
@@ -76,7 +80,7 @@ export function WillEditor({
 
   function exportForm(): void {
     if (checkForm('draft'))
-      sharePdf({ ...toWillContent(form), status: 'draft' });
+      sharePdf({ ...toWillContent(form), status: 'draft', date: null });
   }
 
   return (
@@ -125,7 +129,7 @@ export function WillEditor({
         ))}
         <LegalNotice />
         {will && !editing.isDirty && (
-          <SaveStatus updatedAt={will.updatedAt} isUnsent={isUnsent} />
+          <SaveStatus updatedAt={will.updatedAt} backupStatus={backupStatus} />
         )}
       </WillLayout>
       <ConfirmSheet

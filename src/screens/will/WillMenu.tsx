@@ -6,15 +6,17 @@ import { useToast } from '../../hooks/useToast';
 import { t } from '../../i18n';
 
 interface WillMenuProps {
+  hasConflict: boolean;
   onExport: () => void;
   onShowCode: () => void;
-  onRemoved: () => void;
+  onRemove: () => void;
 }
 
 export function WillMenu({
+  hasConflict,
   onExport,
   onShowCode,
-  onRemoved,
+  onRemove,
 }: WillMenuProps): ReactElement {
   const { will } = useServices();
   const showToast = useToast();
@@ -23,9 +25,9 @@ export function WillMenu({
   const closeSheet = () => setOpenSheet(undefined);
 
   async function removeWill(): Promise<void> {
-    await will.remove();
-    onRemoved();
-    showToast(t('will.remove.done'));
+    onRemove();
+    // Otherwise the screen shows the unsent deletion, or the conflict that it met.
+    if ((await will.remove()) === 'backedUp') showToast(t('will.remove.done'));
   }
 
   return (
@@ -61,7 +63,9 @@ export function WillMenu({
       <ConfirmSheet
         isDestructive
         title={t('will.remove.title')}
-        message={t('will.remove.message')}
+        message={t(
+          `will.remove.${hasConflict ? 'conflictMessage' : 'message'}`,
+        )}
         confirmLabel={t('will.remove.confirm')}
         isVisible={openSheet === 'removal'}
         onClose={closeSheet}

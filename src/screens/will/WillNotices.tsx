@@ -1,42 +1,64 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/ui';
-import type { WillRecord } from '../../domain/will/willRecord';
+import { getBackupStatus } from '../../domain/will/willRecord';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import type { WillState } from '../../hooks/useWill';
 import { t } from '../../i18n';
 
 interface WillNoticesProps {
-  record: WillRecord;
-  isKnown: boolean;
+  state: WillState;
   isRestored: boolean;
   onOpenConflict: () => void;
+  onShowCode: () => void;
+}
+
+function getSyncMessage(
+  { record, isKnown }: WillState,
+  isOnline: boolean,
+): string | undefined {
+  if (!isKnown) return t('will.introduction.unchecked');
+  if (getBackupStatus(record) !== 'unsent') return undefined;
+  if (!record.local.envelope) return t('will.remove.unsent');
+  return isOnline ? undefined : t('will.offline');
 }
 
 export function WillNotices({
-  record,
-  isKnown,
+  state,
   isRestored,
   onOpenConflict,
+  onShowCode,
 }: WillNoticesProps): ReactElement {
-  const isOnline = useIsOnline();
-  const isWaiting = !isOnline && record.isUnsent && !!record.local.envelope;
+  const { record, local, server } = state;
+  const syncMessage = getSyncMessage(state, useIsOnline());
+  const needsCode = server?.status === 'codeMissing';
   return (
     <>
       {record.conflict && (
         <Notice
           tone="warning"
-          message={t('will.conflict.notice')}
+          message={t(
+            needsCode ? 'will.codeEntry.notice' : 'will.conflict.notice',
+          )}
           action={{
-            label: t('will.conflict.compare'),
+            label: t(
+              needsCode
+                ? 'will.codeEntry.noticeAction'
+                : 'will.conflict.compare',
+            ),
             onPress: onOpenConflict,
           }}
         />
       )}
-      {(isWaiting || !isKnown) && (
+      {local && record.isCodePending && (
         <Notice
           tone="warning"
-          icon="cloud-off-outline"
-          message={t(isKnown ? 'will.offline' : 'will.introduction.unchecked')}
+          icon="key-outline"
+          message={t('will.code.pending')}
+          action={{ label: t('will.code.pendingAction'), onPress: onShowCode }}
         />
+      )}
+      {syncMessage && (
+        <Notice tone="warning" icon="cloud-off-outline" message={syncMessage} />
       )}
       {isRestored && <Notice icon="history" message={t('will.restored')} />}
     </>

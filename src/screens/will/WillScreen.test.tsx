@@ -1,6 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { fillFields, pressButton } from '../../../dev/testing/formActions';
+import {
+  fillFields,
+  pressButton,
+  pressControl,
+} from '../../../dev/testing/formActions';
 import { getRestartOptions } from '../../../dev/testing/launchServices';
 import { signInMember } from '../../../dev/testing/members';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -8,10 +12,13 @@ import {
   alterCiphertext,
   createFakeWillServer,
   getLatestCode,
+  getRecord,
   launchMemberDevice,
   readDebts,
+  readWill,
   saveWill,
 } from '../../../dev/testing/wills';
+import { splitRecoveryCode } from '../../domain/will/recoveryCode';
 
 jest.useFakeTimers();
 
@@ -176,8 +183,112 @@ it('offers both versions when another device saved during the edit', async () =>
   await pressButton('Enregistrer');
 
   expect(await screen.findByText('Écrit ici')).toBeVisible();
-  fireEvent.press(screen.getByRole('tab', { name: 'Autre appareil' }));
   expect(screen.getByText('Écrit ailleurs')).toBeVisible();
+});
+
+describe('during a conflict', () => {
+  let other;
+
+  beforeEach(async () => {
+    ({ other } = await renderSavedWill());
+    await typeDebts('Écrit ici');
+    await saveWill(other, { debts: 'Écrit ailleurs', burialWishes: 'À Lyon' });
+    await pressButton('Enregistrer');
+  });
+
+  it('keeps the chosen text with the other changes', async () => {
+    await pressControl('radio', /^Ce téléphone/);
+    await pressButton('Garder mon choix');
+    await pressButton('Confirmer');
+
+    expect(await readWill(other, server.stored)).toMatchObject({
+      debts: 'Écrit ici',
+      burialWishes: 'À Lyon',
+    });
+  });
+
+  it('does not call a postponed version backed up', async () => {
+    await pressButton('Plus tard');
+
+    expect(screen.getByText(/sur ce téléphone seulement/)).toBeOnTheScreen();
+  });
+});
+
+it('says that an offline deletion has not reached the account', async () => {
+  const { device } = await renderSavedWill();
+  await pressButton('Autres actions');
+  act(() => device.device.setState({ isOnline: false }));
+  await pressButton('Supprimer le testament');
+  await advanceTime();
+
+  await pressButton('Supprimer définitivement');
+
+  expect(
+    await screen.findByText(/Il reste dans votre compte/),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Testament supprimé')).toBeNull();
+});
+
+it('dates a will with the day of its lock', async () => {
+  jest.setSystemTime(new Date('2027-01-11T12:00:00Z'));
+  await renderSavedWill();
+
+  await pressButton('Verrouiller');
+  await pressButton('Verrouiller');
+
+  expect(
+    await screen.findByText('Bruxelles, 11 janvier 2027'),
+  ).toBeOnTheScreen();
+});
+
+it('shares the burial wishes alone', async () => {
+  const { device } = await renderSavedWill({ status: 'locked' });
+
+  await pressButton('Envoyer ces souhaits seuls');
+
+  expect(device.device.getState().sharedItems).toMatchObject([
+    {
+      message:
+        'Mes souhaits pour l’inhumation\n\nAu carré musulman.\n\nAmina Benali',
+    },
+  ]);
+});
+
+describe('the confirmation of the code', () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await renderWill();
+    await pressButton('Rédiger mon testament');
+    await typeDebts('Aucune.');
+    await pressButton('Enregistrer');
+  });
+
+  async function submitGroup(getText) {
+    await pressButton('J’ai noté mon code');
+    const label = screen.getByLabelText(/^Groupe/).props['aria-label'];
+    const groups = splitRecoveryCode(await getLatestCode(device));
+    await fillFields({ [label]: getText(groups[Number(label.at(-1)) - 1]) });
+    await pressButton('Confirmer');
+  }
+
+  it.each([
+    ['the group in lower case', (group) => group.toLowerCase(), false],
+    ['another text', (group) => `${group}A`, true],
+  ])('with %s', async (_, getText, isCodePending) => {
+    await submitGroup(getText);
+
+    expect(getRecord(device)).toMatchObject({ isCodePending });
+  });
+
+  it('is asked for again after the next save', async () => {
+    await pressButton('Plus tard');
+    await typeDebts('Modifiées');
+
+    await pressButton('Enregistrer');
+
+    expect(await screen.findByText('Notez votre code')).toBeOnTheScreen();
+  });
 });
 
 it('offers a retry when the keychain cannot be read', async () => {
@@ -233,5 +344,20 @@ describe('on a second device', () => {
 
     expect(await screen.findByText('Écrivez vos volontés')).toBeOnTheScreen();
     expect(await readDebts(first, server.stored)).toBe('first');
+  });
+
+  it('replaces the unreadable will only after a second confirmation', async () => {
+    await renderWill();
+    await pressButton('J’ai perdu mon code');
+    await pressButton('Recommencer');
+    await pressButton('Rédiger mon testament');
+    await typeDebts('Nouvelles');
+    await pressButton('Enregistrer');
+    await pressButton('Remplacer l’autre version');
+    expect(await readDebts(first, server.stored)).toBe('first');
+
+    await pressButton('Remplacer l’autre version');
+
+    expect(await readDebts(first, server.stored)).toBe('codeMissing');
   });
 });

@@ -14,7 +14,7 @@ export function getSectionProgress(
 ): { isComplete: boolean; label: string } {
   switch (section) {
     case 'testator': {
-      const texts = [form.testatorName, form.place, form.date];
+      const texts = [form.testatorName, form.place];
       const isComplete = texts.every(hasText);
       const label = t(`will.progress.${isComplete ? section : 'incomplete'}`);
       return { isComplete, label };

@@ -4,6 +4,7 @@ import { AppText, Button, TextField } from '../../components/ui';
 import { t } from '../../i18n';
 import { formatWillError } from '../../i18n/formatWill';
 import { spacing } from '../../theme';
+import { BurialSharing } from './BurialSharing';
 import { DateField } from './DateField';
 import { updateRow, type SectionProps } from './SectionProps';
 
@@ -29,12 +30,6 @@ export function TestatorFields({
         error={formatWillError(errors['testator.place'])}
         onChangeText={(place) => onChange({ place })}
       />
-      <DateField
-        label={t('will.testator.date')}
-        value={form.date}
-        error={formatWillError(errors['testator.date'])}
-        onChangeText={(date) => onChange({ date })}
-      />
     </>
   );
 }
@@ -59,6 +54,7 @@ export function LongTextField({
         error={formatWillError(errors[section])}
         onChangeText={(text) => onChange({ [section]: text })}
       />
+      {section === 'burialWishes' && <BurialSharing {...form} />}
       {section === 'faithDeclaration' && form[section] === '' && (
         <Button
           label={t('will.template.action')}

@@ -17,6 +17,9 @@ export function useSharePdf(): {
     setIsSharing(true);
     will
       .sharePdf(content)
+      .then((result) => {
+        if (result === 'outdated') showToast(t('will.errors.exportOutdated'));
+      })
       .catch((error: unknown) => {
         reportError(error);
         showToast(t('will.errors.exportFailed'));

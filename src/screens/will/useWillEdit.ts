@@ -3,9 +3,14 @@ import { AppState } from 'react-native';
 import { decryptValue } from '../../domain/will/envelope';
 import type { WillStatus } from '../../domain/will/will';
 import { toWillContent, type WillForm } from '../../domain/will/willForm';
+import type { WillRecord } from '../../domain/will/willRecord';
+import { useToday } from '../../hooks/usePrayerTimes';
 import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { useServices } from '../../hooks/useServices';
-import type { WillEdit } from '../../services/will/createWillService';
+import type {
+  EditOrigin,
+  WillEdit,
+} from '../../services/will/createWillService';
 
 const AUTOSAVE_DELAY_MS = 500;
 
@@ -24,7 +29,8 @@ interface WillEditOptions {
   userId: string;
   codes: string[];
   savedForm: WillForm;
-  receivedChangeId: string | null;
+  record: WillRecord;
+  onSaved: () => void;
 }
 
 /** The form follows the saved will until the first keystroke. From then on, a sync cannot change it. */
@@ -32,9 +38,11 @@ export function useWillEdit({
   userId,
   codes,
   savedForm,
-  receivedChangeId,
+  record,
+  onSaved,
 }: WillEditOptions): WillEditing {
   const { will } = useServices();
+  const today = useToday();
   const handleSaveError = useSaveErrorHandler();
   const [restoredEdit] = useState(() => {
     const envelope = will.autosaveStore.getState().byUserId[userId];
@@ -43,7 +51,10 @@ export function useWillEdit({
   });
   const [edit, setEdit] = useState(restoredEdit);
   const form = edit?.form ?? savedForm;
-  const baseChangeId = edit ? edit.baseChangeId : receivedChangeId;
+  const origin: EditOrigin = edit ?? {
+    baseChangeId: record.receivedChangeId,
+    baseEnvelope: record.base.envelope,
+  };
 
   useEffect(() => {
     const storeEdit = () => void will.autosave(edit).catch(handleSaveError);
@@ -64,10 +75,12 @@ export function useWillEdit({
     updateForm(changes) {
       const nextForm = { ...form, ...changes };
       const isSaved = JSON.stringify(nextForm) === JSON.stringify(savedForm);
-      setEdit(isSaved ? null : { form: nextForm, baseChangeId });
+      setEdit(isSaved ? null : { ...origin, form: nextForm });
     },
     async save(status) {
-      await will.save({ ...toWillContent(form), status }, baseChangeId);
+      const date = status === 'locked' ? today : null;
+      await will.save({ ...toWillContent(form), status, date }, origin);
+      onSaved();
       // Text typed while the write was in progress remains an unsaved edit.
       setEdit((latestEdit) => (latestEdit === edit ? null : latestEdit));
     },

@@ -10,6 +10,7 @@ import {
   getLatestCode,
   getRecord,
   launchMemberDevice,
+  launchTwoDevices,
   readDebts,
   saveWill,
 } from '../../../dev/testing/wills';
@@ -69,7 +70,7 @@ it('generates one code when an autosave and a save run together', async () => {
 
   await Promise.all([
     services.will.autosave(EDIT),
-    services.will.save(createWill(), null),
+    services.will.save(createWill(), EDIT),
   ]);
 
   expect(await services.will.keyring.loadCodes('member-1')).toHaveLength(1);
@@ -152,14 +153,34 @@ describe('the recovery code', () => {
     );
   });
 
-  it('leaves the will on the server after a restart, until the next save', async () => {
-    const { second } = await launchSecondDevice();
-
+  it('opens the will when it is found after a restart', async () => {
+    const { code, second } = await launchSecondDevice();
     await second.services.will.restart();
     await second.services.will.synchronize();
 
-    expect(await readDebts(second)).toBeNull();
+    await second.services.will.enterCode(code);
+
+    expect(await readDebts(second)).toBe('first');
+  });
+
+  it('leaves the will on the server when a new one is saved after a restart', async () => {
+    const { second } = await launchSecondDevice();
+    await second.services.will.restart();
+
+    await saveWill(second);
+
     expect(server.stored.revision).toBe(1);
+  });
+
+  it('is still to be confirmed after a sign-out', async () => {
+    const device = await launchMemberDevice(server);
+    await saveWill(device);
+    await device.services.session.signOut();
+
+    await signInMember(device);
+    await device.services.will.synchronize();
+
+    expect(getRecord(device).isCodePending).toBe(true);
   });
 
   it('is still to be shown after a crash that follows the first save', async () => {
@@ -169,6 +190,33 @@ describe('the recovery code', () => {
     const restarted = await launchServices(getRestartOptions(device));
 
     expect(getRecord(restarted).isCodePending).toBe(true);
+  });
+});
+
+describe('the export of a locked will', () => {
+  const LOCKED = { status: 'locked' };
+
+  it('is refused when another device has changed it', async () => {
+    const [first, second] = await launchTwoDevices(server);
+    await saveWill(first, { debts: 'newer' });
+
+    expect(await second.services.will.sharePdf(createWill(LOCKED))).toBe(
+      'outdated',
+    );
+
+    expect(second.adapters.pdfPrinter.files.size).toBe(0);
+  });
+
+  it('is marked as a draft during a conflict', async () => {
+    const [first, second] = await launchTwoDevices(server);
+    await saveWill(first, { debts: 'newer' });
+    await saveWill(second, LOCKED);
+
+    await second.services.will.sharePdf(createWill(LOCKED));
+
+    expect([...second.adapters.pdfPrinter.files.values()].join()).toContain(
+      'Brouillon',
+    );
   });
 });
 

@@ -1,26 +1,34 @@
 import uuid from 'react-native-uuid';
 import {
   decryptValue,
-  encryptValue,
   findCode,
-  NONCE_BYTE_COUNT,
   type Envelope,
 } from '../../domain/will/envelope';
+import type { SectionChoices, Side } from '../../domain/will/mergeWills';
+import {
+  mergeSections,
+  reconcileWill,
+  type WillCipher,
+} from '../../domain/will/reconcileWill';
 import {
   normalizeRecoveryCode,
   RECOVERY_CODE_LENGTH,
 } from '../../domain/will/recoveryCode';
-import type { Will, WillWithStatus } from '../../domain/will/will';
+import type { WillWithStatus } from '../../domain/will/will';
 import type { WillForm } from '../../domain/will/willForm';
 import {
   acceptServerVersion,
   applyLocalChange,
-  hideLocalVersion,
-  rejectServerVersion,
+  getBackupStatus,
+  replaceServerVersion,
+  setAsideUnreadableWill,
+  type BackupStatus,
   type WillRecord,
 } from '../../domain/will/willRecord';
+import { t } from '../../i18n';
 import {
-  createWillStores,
+  createWillAutosaveStore,
+  createWillStore,
   getWillRecord,
   setMemberValue,
   updateWillRecord,
@@ -32,15 +40,23 @@ import type { CoreServices } from '../createCoreServices';
 import type { PdfSharing } from '../createPdfSharing';
 import type { SessionService } from '../session/createSessionService';
 import { createKeyring, type Keyring } from './createKeyring';
-import { createWillExport, type WillExport } from './createWillExport';
+import { createWillCipher, encryptWithNewNonce } from './createWillCipher';
+import { renderWillHtml } from './renderWillHtml';
+import { setUpWillRemoval } from './setUpWillRemoval';
 
 /** Above any valid form, and low enough for the storage's limit on one entry. */
 const MAX_AUTOSAVE_LENGTH = 200_000;
 
-export interface WillEdit {
-  form: WillForm;
-  /** The record's `receivedChangeId` when the edit began. */
+/** What the record held when an edit began. */
+export interface EditOrigin {
+  /** Its `receivedChangeId`. */
   baseChangeId: string | null;
+  /** The envelope of its `base`. An autosave of version 1.0 has none. */
+  baseEnvelope?: Envelope | null;
+}
+
+export interface WillEdit extends EditOrigin {
+  form: WillForm;
 }
 
 export type CodeError = 'codeLength' | 'codeWrong';
@@ -51,16 +67,45 @@ export interface WillService {
   autosaveStore: WillAutosaveStore;
   keyring: Keyring;
   synchronize(): Promise<void>;
-  save(will: WillWithStatus, baseChangeId: string | null): Promise<void>;
-  remove(): Promise<void>;
+  save(will: WillWithStatus, origin: EditOrigin): Promise<void>;
+  /** Deletes the will and a version in conflict with it. Resolves after one attempt to send the deletion. */
+  remove(): Promise<BackupStatus>;
   /** Null discards the stored edit. */
   autosave(edit: WillEdit | null): Promise<void>;
   enterCode(text: string): Promise<CodeError | null>;
   confirmCode(): Promise<void>;
-  /** Gives up an unreadable will. The next save has a new code. */
+  /** Sets an unreadable will aside. The next save has a new code. */
   restart(): Promise<void>;
-  resolveConflict(choice: 'local' | 'server'): Promise<void>;
-  sharePdf: WillExport['sharePdf'];
+  /** Keeps one side whole. */
+  resolveConflict(side: Side): Promise<void>;
+  resolveSections(choices: SectionChoices): Promise<void>;
+  /** Shares nothing if a locked will turns out to have changed on another device. */
+  sharePdf(will: WillWithStatus): Promise<'shared' | 'outdated'>;
+}
+
+/** Takes the server's key when this device has it: the member's other devices use that one. */
+function keepLocalVersion(record: WillRecord, cipher: WillCipher): WillRecord {
+  const { local, conflict } = record;
+  if (!conflict) return record;
+  const will = cipher.readWill(local.envelope);
+  const version = will && cipher.createVersion(will, conflict.envelope);
+  return replaceServerVersion(
+    record,
+    conflict,
+    version ?? { ...local, changeId: uuid.v4() },
+  );
+}
+
+/** Merges an edit with the version that another device wrote while the form was open. */
+function reconcileStaleEdit(
+  record: WillRecord,
+  origin: EditOrigin,
+  cipher: WillCipher,
+): WillRecord {
+  const conflict = record.conflict ?? record.base;
+  const base = { ...record.base, envelope: origin.baseEnvelope ?? null };
+  const diverged = { ...record, base, conflict };
+  return mergeSections(diverged, conflict, cipher) ?? diverged;
 }
 
 export function createWillService(
@@ -68,45 +113,34 @@ export function createWillService(
   session: SessionService,
   pdfSharing: PdfSharing,
 ): WillService {
-  const { store, autosaveStore } = createWillStores(core.storeContext);
+  const { secureRandom } = core.adapters;
+  const store = createWillStore(core.storeContext);
+  const autosaveStore = createWillAutosaveStore(core.storeContext);
   const keyring = createKeyring(core.adapters);
   const sync = createWillSync(core, session, { store, keyring });
-  const willExport = createWillExport(pdfSharing);
+  setUpWillRemoval(session, { store, autosaveStore, keyring, pdfSharing });
 
-  function encrypt(value: unknown, code: string): Envelope {
-    const nonce = core.adapters.secureRandom.generateBytes(NONCE_BYTE_COUNT);
-    return encryptValue(value, code, nonce);
-  }
-
-  async function getCurrentCode(userId: string): Promise<string> {
+  async function encrypt(userId: string, value: unknown): Promise<Envelope> {
     const codes = await keyring.loadCodes(userId);
     const { envelope } = getWillRecord(store, userId).local;
-    return findCode(envelope, codes) ?? keyring.getLatestCode(userId);
+    const code =
+      findCode(envelope, codes) ?? (await keyring.getLatestCode(userId));
+    return encryptWithNewNonce(secureRandom, value, code);
   }
 
-  function commit(
+  async function commit(
     userId: string,
-    update: (record: WillRecord) => WillRecord,
+    update: (record: WillRecord, cipher: WillCipher) => WillRecord,
   ): Promise<void> {
-    const stored = updateWillRecord(store, userId, update);
+    const cipher = createWillCipher(
+      secureRandom,
+      await keyring.loadCodes(userId),
+    );
+    const stored = updateWillRecord(store, userId, (record) =>
+      update(record, cipher),
+    );
     void sync.run();
-    return stored;
-  }
-
-  /** Takes the server's key when this device has it: the member's other devices use that one. */
-  function keepLocalVersion(record: WillRecord, codes: string[]): WillRecord {
-    const { local, conflict } = record;
-    if (!conflict) return record;
-    const serverCode = findCode(conflict.envelope, codes);
-    const will = local.envelope && decryptValue<Will>(local.envelope, codes);
-    const envelope =
-      serverCode && will?.status === 'readable'
-        ? encrypt(will.value, serverCode)
-        : local.envelope;
-    return rejectServerVersion(record, conflict, {
-      changeId: uuid.v4(),
-      envelope,
-    });
+    await stored;
   }
 
   /** An edit that this device cannot decrypt was never shown, so the member has not discarded it. */
@@ -118,63 +152,49 @@ export function createWillService(
     }
   }
 
-  function hasUnsentData(userId: string): boolean {
-    const { isUnsent, conflict } = getWillRecord(store, userId);
-    const hasAutosave = userId in autosaveStore.getState().byUserId;
-    return isUnsent || conflict !== null || hasAutosave;
+  function printWill(will: WillWithStatus): Promise<void> {
+    return pdfSharing.sharePdf({
+      html: renderWillHtml(will),
+      fileName: t('will.pdf.fileName'),
+      title: t('will.title'),
+    });
   }
-
-  session.addMemberData({
-    hasUnsentData,
-    // After a sign-out, text that the server lacks stays, encrypted, until its member returns.
-    async removeData(userId, reason) {
-      keyring.unloadCodes(userId);
-      if (reason === 'accountDeletion' || !hasUnsentData(userId)) {
-        await setMemberValue(store, userId, undefined);
-      }
-      if (reason === 'accountDeletion') {
-        await setMemberValue(autosaveStore, userId, undefined);
-        await keyring.removeCodes(userId);
-      }
-      await willExport.removeFiles();
-    },
-  });
 
   return {
     store,
     autosaveStore,
     keyring,
     synchronize: sync.run,
-    sharePdf: willExport.sharePdf,
 
-    async save(will, baseChangeId) {
+    async save(will, origin) {
       const userId = session.getOwnerId();
-      const code = await getCurrentCode(userId);
       const updatedAt = new Date().toISOString();
-      const envelope = encrypt({ ...will, updatedAt }, code);
-      await commit(userId, (record) =>
-        applyLocalChange(
-          record,
-          { changeId: uuid.v4(), envelope },
-          baseChangeId,
-        ),
-      );
+      const envelope = await encrypt(userId, { ...will, updatedAt });
+      await commit(userId, (record, cipher) => {
+        const saved = applyLocalChange(record, {
+          changeId: uuid.v4(),
+          envelope,
+        });
+        const isStale = origin.baseChangeId !== record.receivedChangeId;
+        return isStale ? reconcileStaleEdit(saved, origin, cipher) : saved;
+      });
     },
 
     async remove() {
+      const userId = session.getOwnerId();
       const deletion = { changeId: uuid.v4(), envelope: null };
-      await commit(session.getOwnerId(), (record) =>
-        applyLocalChange(record, deletion, record.receivedChangeId),
+      await commit(userId, (record) =>
+        replaceServerVersion(record, record.conflict ?? record.base, deletion),
       );
-      await willExport.removeFiles();
+      await Promise.all([pdfSharing.removeFiles(), sync.run()]);
+      return getBackupStatus(getWillRecord(store, userId));
     },
 
     async autosave(edit) {
       const userId = session.getOwnerId();
       if (!edit) return discardAutosave(userId);
-      if (JSON.stringify(edit).length > MAX_AUTOSAVE_LENGTH) return;
-      const envelope = encrypt(edit, await getCurrentCode(userId));
-      await setMemberValue(autosaveStore, userId, envelope);
+      if (JSON.stringify(edit.form).length > MAX_AUTOSAVE_LENGTH) return;
+      await setMemberValue(autosaveStore, userId, await encrypt(userId, edit));
     },
 
     async enterCode(text) {
@@ -188,6 +208,16 @@ export function createWillService(
       );
       if (!isExpected) return 'codeWrong';
       await keyring.addCode(userId, code);
+      await commit(userId, (record, cipher) => {
+        const isLocalCode = !!findCode(record.local.envelope, [code]);
+        const opened = {
+          ...record,
+          isCodePending: record.isCodePending && !isLocalCode,
+        };
+        return opened.conflict
+          ? reconcileWill(opened, opened.conflict, cipher)
+          : opened;
+      });
       return null;
     },
 
@@ -200,17 +230,38 @@ export function createWillService(
     async restart() {
       const userId = session.getOwnerId();
       await keyring.addNewCode(userId);
-      await commit(userId, hideLocalVersion);
+      await commit(userId, setAsideUnreadableWill);
     },
 
-    async resolveConflict(choice) {
-      const userId = session.getOwnerId();
-      const codes = await keyring.loadCodes(userId);
-      await commit(userId, (record) =>
-        choice === 'server' && record.conflict
+    resolveConflict: (side) =>
+      commit(session.getOwnerId(), (record, cipher) =>
+        side === 'server' && record.conflict
           ? acceptServerVersion(record, record.conflict)
-          : keepLocalVersion(record, codes),
-      );
+          : keepLocalVersion(record, cipher),
+      ),
+
+    resolveSections: (choices) =>
+      commit(
+        session.getOwnerId(),
+        (record, cipher) =>
+          (record.conflict &&
+            mergeSections(record, record.conflict, cipher, choices)) ??
+          record,
+      ),
+
+    async sharePdf(will) {
+      const userId = session.getOwnerId();
+      const shown = getWillRecord(store, userId);
+      if (will.status === 'locked') await sync.run();
+      const { local, conflict } = getWillRecord(store, userId);
+      if (
+        local.changeId !== shown.local.changeId ||
+        (conflict && !shown.conflict)
+      )
+        return 'outdated';
+      // While another version exists, this one is not final.
+      await printWill(conflict ? { ...will, status: 'draft' } : will);
+      return 'shared';
     },
   };
 }

@@ -2,9 +2,7 @@ import { escapeHtml } from '../../domain/text/escapeHtml';
 import { formatShare } from '../../domain/will/bequestShare';
 import {
   WITNESS_COUNT,
-  type Bequest,
   type WillWithStatus,
-  type WillSection,
   type Witness,
 } from '../../domain/will/will';
 import { t } from '../../i18n';
@@ -15,85 +13,123 @@ import { colors } from '../../theme';
 const STYLES = `
 @page { size: A4; margin: 20mm; @bottom-center { content: counter(page) ' / ' counter(pages); font: 9pt serif; } }
 body { margin: 0; color: ${colors.text}; font: 11.5pt/1.5 Georgia, 'Noto Serif', serif; overflow-wrap: anywhere; word-wrap: break-word; }
-header { padding-bottom: 6pt; border-bottom: 3pt double ${colors.gold}; text-align: center; }
-h1 { margin: 0; color: ${colors.primary}; font-size: 26pt; font-weight: normal; letter-spacing: 1pt; }
+section + section { page-break-before: always; }
+header { margin-bottom: 16pt; padding-bottom: 6pt; border-bottom: 3pt double ${colors.gold}; text-align: center; }
+h1 { margin: 0; color: ${colors.primary}; font-size: 22pt; font-weight: normal; }
 h2 { margin: 16pt 0 6pt; border-bottom: 0.5pt solid ${colors.gold}; color: ${colors.primary}; font-size: 13.5pt; page-break-after: avoid; }
-p { margin: 0 0 4pt; orphans: 2; widows: 2; }
+p, li { margin: 0 0 5pt; orphans: 2; widows: 2; }
+ol { margin: 0; padding-left: 18pt; }
+.copy { padding-left: 14pt; border-left: 2pt solid ${colors.gold}; font-size: 12.5pt; }
+.clause { margin-bottom: 13pt; }
 .text { min-height: 0.5em; white-space: pre-wrap; }
 .note { color: ${colors.textSecondary}; font-size: 9.5pt; }
-aside { margin: 16pt 0; padding: 8pt 12pt 4pt; border: 0.75pt solid ${colors.gold}; font-size: 9.5pt; line-height: 1.45; }
-table { width: 100%; margin-bottom: 6pt; border-collapse: collapse; table-layout: fixed; }
-tr, .closing { page-break-inside: avoid; }
-td { padding: 4pt 0; vertical-align: top; }
-.bequests td { border-bottom: 0.5pt solid ${colors.border}; }
-.share { width: 70pt; text-align: right; }
-.total { font-weight: bold; }
-.signatures td { padding: 2pt 16pt 0 0; }
-.signatures p { margin: 0; }
-.signature { height: 34pt; border-bottom: 0.5pt solid ${colors.borderStrong}; }
+.blank { color: ${colors.primary}; font-style: italic; }
+.closing, .witness { page-break-inside: avoid; }
+.signature { width: 55%; height: 50pt; border-bottom: 0.5pt solid ${colors.borderStrong}; }
 `;
 
-const BLANK_FIELD = '…'.repeat(9);
+const STEPS = ['copy', 'complete', 'sign', 'alone', 'keep'] as const;
 
 /** `bdi` keeps an Arabic name from reordering the French around it. */
 function renderField(text: string): string {
-  return `<bdi>${escapeHtml(text || BLANK_FIELD)}</bdi>`;
+  return `<bdi>${escapeHtml(text)}</bdi>`;
 }
 
-function renderNote(text: string): string {
-  return `<p class="note">${text}</p>`;
+/** What the writer fills in by hand. */
+function renderBlank(
+  name:
+    | 'name'
+    | 'birthDate'
+    | 'birthPlace'
+    | 'address'
+    | 'place'
+    | 'date'
+    | 'signature',
+): string {
+  return `<span class="blank">[${t(`will.pdf.blanks.${name}`)}]</span>`;
 }
 
-function renderHeading(section: WillSection): string {
-  return `<h2>${t(`will.sections.${section}`)}</h2>`;
+function renderPart(
+  part: 'guide' | 'copy' | 'witnesses',
+  will: WillWithStatus,
+  bodyHtml: string,
+): string {
+  const draftNote =
+    will.status === 'draft'
+      ? `<p><strong>${t('will.pdf.draft')}</strong></p>`
+      : '';
+  return `<section><header><h1>${t(`will.pdf.${part}.title`)}</h1>
+<p class="note">${t(`will.pdf.${part}.subtitle`)}</p>${draftNote}</header>${bodyHtml}</section>`;
 }
 
-/** One paragraph for each line, so that each takes the direction of its own script. */
-function renderText(text: string): string {
-  if (!text) return renderNote(t('will.notWritten'));
-  return text
-    .split(/\r\n|\r|\n/)
-    .map((line) => `<p class="text" dir="auto">${escapeHtml(line)}</p>`)
-    .join('');
-}
-
-function renderShareRow(label: string, basisPoints: number): string {
-  return `<td>${label}</td><td class="share">${formatShare(basisPoints)}</td>`;
-}
-
-function renderBequests(bequests: Bequest[]): string {
-  if (bequests.length === 0) return renderNote(t('will.bequests.none'));
-  const total = bequests.reduce((sum, { basisPoints }) => sum + basisPoints, 0);
-  const rows = bequests.map(
-    ({ beneficiary, basisPoints }) =>
-      `<tr>${renderShareRow(renderField(beneficiary), basisPoints)}</tr>`,
+function renderGuide(): string {
+  const steps = STEPS.map(
+    (step) => `<li>${t(`will.pdf.guide.steps.${step}`)}</li>`,
   );
-  return `<table class="bequests">${rows.join('')}
-<tr class="total">${renderShareRow(t('will.pdf.total'), total)}</tr></table>
-${renderNote(t('will.bequests.hint'))}`;
+  return `<p><strong>${t('will.legal.title')}.</strong> ${t('will.pdf.guide.form')}</p>
+<h2>${t('will.pdf.guide.stepsTitle')}</h2><ol>${steps.join('')}</ol>
+<h2>${t('will.pdf.guide.estateTitle')}</h2>
+<p>${t('will.legal.remainder')}</p><p>${t('will.legal.reservedShare')}</p><p>${t('will.bequests.hint')}</p>
+<h2>${t('will.sections.burialWishes')}</h2><p>${t('will.burial.advice')}</p>`;
 }
 
-function renderSignatory(role: string, { name, date }: Witness): string {
-  return `<td>${renderNote(role)}<p>${renderField(name)}</p>
-<p class="note">${t('will.pdf.signedOn')} ${renderField(formatWillDate(date))}</p></td>`;
+/** One paragraph for each line, so that each takes the direction of its own script. An empty text has no clause. */
+function renderClause(text: string, introduction?: string): string {
+  if (!text) return '';
+  const lines = text
+    .split(/\r\n|\r|\n/)
+    .map((line) => `<p class="text" dir="auto">${escapeHtml(line)}</p>`);
+  return `<div class="clause">${introduction ? `<p>${introduction}</p>` : ''}${lines.join('')}</div>`;
 }
 
-function renderSignatures({
+/** The date stays blank: a holographic will must bear the day on which it is written. */
+function renderTextToCopy(will: WillWithStatus): string {
+  const name = will.testatorName
+    ? renderField(will.testatorName)
+    : renderBlank('name');
+  const place = will.place ? renderField(will.place) : renderBlank('place');
+  const bequests = will.bequests.map(
+    ({ beneficiary, basisPoints }) =>
+      `<p>${t('will.pdf.copy.bequest', { share: formatShare(basisPoints) })} ${renderField(beneficiary)}.</p>`,
+  );
+  return `<div class="copy">
+<div class="clause"><p>${t('will.pdf.copy.opening')}</p>
+<p>${t('will.pdf.copy.name')} ${name}, ${t('will.pdf.copy.identity', {
+    birthDate: renderBlank('birthDate'),
+    birthPlace: renderBlank('birthPlace'),
+    address: renderBlank('address'),
+  })}</p></div>
+${renderClause(will.faithDeclaration)}
+${renderClause(will.debts, t('will.pdf.copy.debts'))}
+${bequests.length > 0 ? `<div class="clause">${bequests.join('')}</div>` : ''}
+${renderClause(will.burialWishes, t('will.pdf.copy.burialWishes'))}
+<div class="closing"><p>${t('will.pdf.copy.place')} ${place}, ${t('will.pdf.copy.date')} ${renderBlank('date')}.</p>
+<p>${renderBlank('signature')}</p></div></div>`;
+}
+
+function renderWitness(witness: Witness | undefined, index: number): string {
+  const dots = '…'.repeat(12);
+  return `<div class="witness"><h2>${t('will.pdf.witnesses.witness', { number: index + 1 })}</h2>
+<p>${renderField(witness?.name || dots)}</p>
+<p>${t('will.pdf.witnesses.date')} ${formatWillDate(witness?.date ?? null) || dots}</p>
+<p class="note">${t('will.pdf.witnesses.signature')}</p><div class="signature"></div></div>`;
+}
+
+function renderWitnesses({
   testatorName,
-  date,
   witnesses,
+  status,
+  date,
 }: WillWithStatus): string {
-  const cells = [
-    renderSignatory(t('will.pdf.testator'), { name: testatorName, date }),
-    ...Array.from({ length: WITNESS_COUNT }, (_, index) =>
-      renderSignatory(
-        t('will.pdf.witness', { number: index + 1 }),
-        witnesses[index] ?? { name: '', date: null },
-      ),
-    ),
-  ];
-  const lines = '<td><div class="signature"></div></td>'.repeat(cells.length);
-  return `<table class="signatures"><tr>${cells.join('')}</tr><tr>${lines}</tr></table>`;
+  const blocks = Array.from({ length: WITNESS_COUNT }, (_, index) =>
+    renderWitness(witnesses[index], index),
+  );
+  const lockDate =
+    status === 'locked' && date
+      ? `<p>${t('will.pdf.witnesses.lockedOn', { date: formatWillDate(date) })}</p>`
+      : '';
+  return `<p>${t('will.pdf.witnesses.statement')} ${testatorName ? renderField(testatorName) : renderBlank('name')}.</p>
+${lockDate}<p class="note">${t('will.pdf.witnesses.value')}</p>${blocks.join('')}`;
 }
 
 /** The member's text is only ever concatenated after escaping, and never passed to i18next. */
@@ -102,16 +138,8 @@ export function renderWillHtml(will: WillWithStatus): string {
 <html lang="fr"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <title>${t('will.pdf.title')}</title><style>${STYLES}</style></head><body>
-<header><h1>${t('will.pdf.title')}</h1><p>${renderField(will.testatorName)}</p>
-${will.status === 'draft' ? renderNote(t('will.pdf.draft')) : ''}</header>
-<aside><p><strong>${t('will.legal.title')}</strong></p>
-<p>${t('will.legal.form')}</p><p>${t('will.legal.reservedShare')}</p></aside>
-${renderHeading('faithDeclaration')}${renderText(will.faithDeclaration)}
-${renderHeading('debts')}${renderText(will.debts)}
-${renderHeading('bequests')}${renderBequests(will.bequests)}
-${renderHeading('burialWishes')}${renderText(will.burialWishes)}
-<div class="closing"><h2>${t('will.pdf.closing')}</h2>
-<p>${t('will.pdf.place')} ${renderField(will.place)}, ${t('will.pdf.date')} ${renderField(formatWillDate(will.date))}</p>
-${renderSignatures(will)}</div>
+${renderPart('guide', will, renderGuide())}
+${renderPart('copy', will, renderTextToCopy(will))}
+${renderPart('witnesses', will, renderWitnesses(will))}
 </body></html>`;
 }

@@ -1,10 +1,9 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { ApiError } from '../../http/errors.js';
+import { MAX_PREVIOUS_CHANGE_COUNT } from '../../sharedRules.js';
 import type { StoredWill, WillChange } from './schemas.js';
 import { wills } from './tables.js';
-
-const MAX_PREVIOUS_CHANGE_COUNT = 100;
 
 export async function getWill(
   db: Database,

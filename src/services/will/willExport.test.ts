@@ -32,10 +32,29 @@ describe('the HTML', () => {
     expect(html).toContain('dir="auto">الحمد لله</p>');
   });
 
-  it('states the legal form and the reserved share', () => {
+  it('states the legal form, the civil law and the reserved share', () => {
     expect(renderWillHtml(createWill())).toMatch(
-      /à la main.*notaire.*réserve héréditaire/,
+      /de votre main \(Code civil, article 970\).*droit civil.*réserve héréditaire/s,
     );
+  });
+
+  describe('the text to copy', () => {
+    const html = renderWillHtml(createWill({ status: 'locked' }));
+    const [, text] = /class="copy">(.*?)<\/section>/s.exec(html);
+
+    it('is worded as a will', () => {
+      expect(text).toMatch(
+        /Ceci est mon testament.*Je lègue 20.% de ma succession à/s,
+      );
+    });
+
+    it('names no witness', () => {
+      expect(text).not.toMatch(/témoin|Karim/i);
+    });
+
+    it('leaves the date to the day of the copy', () => {
+      expect(text).not.toContain('2026');
+    });
   });
 });
 

@@ -1,0 +1,70 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  AppText,
+  Button,
+  Card,
+  ConfirmSheet,
+  screenStyles,
+} from '../../components/ui';
+import { t } from '../../i18n';
+import { WillLayout } from './WillLayout';
+
+interface ConflictLayoutProps {
+  message: string;
+  keepLabel: string;
+  isChosen?: boolean;
+  confirmMessage: string;
+  onConfirm: () => void;
+  onPostpone: () => void;
+  children: ReactNode;
+}
+
+export function ConflictLayout({
+  message,
+  keepLabel,
+  isChosen = true,
+  confirmMessage,
+  onConfirm,
+  onPostpone,
+  children,
+}: ConflictLayoutProps): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <WillLayout
+        footer={
+          <>
+            <Button
+              label={t('will.conflict.later')}
+              variant="outline"
+              onPress={onPostpone}
+            />
+            <Button
+              label={keepLabel}
+              isDisabled={!isChosen}
+              onPress={() => setIsConfirming(true)}
+              style={screenStyles.fill}
+            />
+          </>
+        }
+      >
+        <Card tone="gold">
+          <AppText role="heading" variant="heading">
+            {t('will.conflict.title')}
+          </AppText>
+          <AppText variant="secondary">{message}</AppText>
+        </Card>
+        {children}
+      </WillLayout>
+      <ConfirmSheet
+        isDestructive
+        title={t('will.conflict.confirmTitle')}
+        message={confirmMessage}
+        confirmLabel={t('will.conflict.confirm')}
+        isVisible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        onConfirm={onConfirm}
+      />
+    </>
+  );
+}
