@@ -38,7 +38,9 @@ test('Home with each card', async ({ phone, page }) => {
   for (const [name, time, title] of CARDS) {
     await restartAt(phone, time);
     await expectHomeCard(phone, title);
-    await expect(firstNewsItem).toBeVisible();
+    const itemBox = (await firstNewsItem.boundingBox())!;
+    const tabBarBox = (await page.getByRole('tablist').boundingBox())!;
+    expect(itemBox.y + itemBox.height).toBeLessThan(tabBarBox.y);
     await captureScreen(page, `home/${name}`, { isMain: name === 'iftar' });
   }
 });
@@ -70,7 +72,7 @@ test('a new server', async ({ phone: { page } }) => {
       await captureScreen(page, `home/new-server-${tab.toLowerCase()}`);
     }
   } finally {
-    await page.goto('about:blank');
+    await page.close();
     await backend.stop();
   }
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, tints, type TintName } from '../theme';
 import {
   AppText,
+  ArabicText,
   Badge,
   Icon,
   PatternBackground,
@@ -21,6 +22,8 @@ interface TopicTileProps {
   icon: IconName;
   tint: TintName;
   badge?: string;
+  /** An ornament, for a tile that has a row to itself. */
+  arabicTitle?: string;
   onPress: () => void;
 }
 
@@ -30,11 +33,17 @@ export function TopicTile({
   icon,
   tint,
   badge,
+  arabicTitle,
   onPress,
 }: TopicTileProps): ReactElement {
   return (
     <Touchable onPress={onPress} style={styles.tile}>
       <PatternBackground gradient={tints[tint].gradient} tileSize={36} />
+      {arabicTitle && (
+        <ArabicText aria-hidden size={34} color="goldOnDark" allowFontScaling={false} style={styles.arabicTitle}>
+          {arabicTitle}
+        </ArabicText>
+      )}
       <View style={styles.top}>
         <Icon name={icon} size={28} color={colors.goldOnDark} />
         {badge ? <Badge label={badge} tone={tint} /> : null}
@@ -59,6 +68,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     overflow: 'hidden',
   },
+  arabicTitle: { position: 'absolute', top: 0, right: spacing.lg },
   top: {
     flexGrow: 1,
     flexDirection: 'row',

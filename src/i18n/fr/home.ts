@@ -16,6 +16,7 @@ export const home = {
     arabicName: 'رمضان',
     suhurToday: 'Fin du suhur',
     suhurTomorrow: 'Fin du suhur · demain',
+    suhurInDoubt: 'Fin du suhur · à confirmer',
     iftarLabel: 'Rupture du jeûne · Maghrib',
     iftar: 'Iftar',
     nextPrayer: 'Prochaine prière : {{name}} à {{time}}',

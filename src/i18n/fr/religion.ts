@@ -2,6 +2,7 @@ export const religion = {
   title: 'Religion',
   subtitle: 'Apprendre, écouter, pratiquer',
   search: 'Verset, invocation, guide, mot…',
+  quranAr: 'القرآن الكريم',
   hints: {
     Quran: 'Lire, écouter, apprendre par cœur',
     Guide: 'Rappels et pas à pas',

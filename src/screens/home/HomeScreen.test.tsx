@@ -156,6 +156,12 @@ it.each([
   expect(screen.getByText('Jour 8 sur 30')).toBeOnTheScreen();
 });
 
+it('does not promise a fast on the night of doubt', async () => {
+  await renderHome('2027-03-08T22:00+01:00');
+
+  expect(screen.getByText('Fin du suhur · à confirmer')).toBeOnTheScreen();
+});
+
 it('changes the card when its moment starts', async () => {
   await renderHome('2027-01-14T23:59+01:00');
 

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { CountdownCard } from '../../components/prayer/CountdownCard';
+import { isAwaitingAnnouncement } from '../../domain/hijri/announcedMonths';
 import type { FastStatus } from '../../domain/home/fastStatus';
 import type { PrayerStatus } from '../../domain/prayer/prayerSchedule';
+import { useHijriCalendar } from '../../hooks/useHijriCalendar';
 import { t } from '../../i18n';
 import { formatPrayerTime } from '../../i18n/formatPrayer';
 import { FastProgress } from './FastProgress';
@@ -22,13 +24,11 @@ export function RamadanCard({
 }: RamadanCardProps): ReactElement {
   const { nextPrayer, nextPrayerRelativeDay, period } = status;
   const prayerName = t(`prayer.names.${nextPrayer.prayer}`);
+  const isFastInDoubt = isAwaitingAnnouncement(status.today.date, useHijriCalendar());
+  const tomorrowLabel = t(isFastInDoubt ? 'home.fast.suhurInDoubt' : 'home.fast.suhurTomorrow');
   const headlines = {
     suhur: {
-      label: t(
-        nextPrayerRelativeDay === 'tomorrow'
-          ? 'home.fast.suhurTomorrow'
-          : 'home.fast.suhurToday',
-      ),
+      label: nextPrayerRelativeDay === 'tomorrow' ? tomorrowLabel : t('home.fast.suhurToday'),
       name: prayerName,
       target: fast.start,
     },

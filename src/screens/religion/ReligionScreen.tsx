@@ -52,6 +52,7 @@ export function ReligionScreen({
         {...TILES[route]}
         title={t(`religion.tiles.${route}`)}
         subtitle={t(`religion.hints.${route}`)}
+        arabicTitle={route === 'Quran' ? t('religion.quranAr') : undefined}
         onPress={() => navigation.navigate(route)}
       />
     );
