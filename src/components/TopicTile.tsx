@@ -40,7 +40,13 @@ export function TopicTile({
     <Touchable onPress={onPress} style={styles.tile}>
       <PatternBackground gradient={tints[tint].gradient} tileSize={36} />
       {arabicTitle && (
-        <ArabicText aria-hidden size={34} color="goldOnDark" allowFontScaling={false} style={styles.arabicTitle}>
+        <ArabicText
+          aria-hidden
+          size={34}
+          color="goldOnDark"
+          allowFontScaling={false}
+          style={styles.arabicTitle}
+        >
           {arabicTitle}
         </ArabicText>
       )}

@@ -4,7 +4,7 @@ import { useLatestNews } from '../../hooks/useNews';
 import { t } from '../../i18n';
 import { OfflineBanner } from '../OfflineBanner';
 import { QueryView } from '../QueryView';
-import { EmptyState, ListGroup, SectionHeader } from '../ui';
+import { AppText, ListGroup, SectionHeader } from '../ui';
 import { NewsRow } from './NewsRow';
 
 const ITEM_COUNT = 5;
@@ -12,6 +12,13 @@ const ITEM_COUNT = 5;
 export function LatestNews(): ReactElement {
   const navigation = useNavigation();
   const query = useLatestNews();
+  if (query.data?.length === 0) {
+    return (
+      <AppText variant="secondary" color="textSecondary" align="center">
+        {t('news.empty.title')}
+      </AppText>
+    );
+  }
   return (
     <>
       <SectionHeader
@@ -23,22 +30,13 @@ export function LatestNews(): ReactElement {
       />
       <OfflineBanner query={query} />
       <QueryView query={query} isCompact>
-        {(items) =>
-          items.length === 0 ? (
-            <EmptyState
-              isCompact
-              icon="newspaper-variant-outline"
-              title={t('news.empty.title')}
-              message={t('news.empty.message')}
-            />
-          ) : (
-            <ListGroup>
-              {items.slice(0, ITEM_COUNT).map((item) => (
-                <NewsRow key={item.id} item={item} />
-              ))}
-            </ListGroup>
-          )
-        }
+        {(items) => (
+          <ListGroup>
+            {items.slice(0, ITEM_COUNT).map((item) => (
+              <NewsRow key={item.id} item={item} />
+            ))}
+          </ListGroup>
+        )}
       </QueryView>
     </>
   );

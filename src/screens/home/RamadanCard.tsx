@@ -24,11 +24,19 @@ export function RamadanCard({
 }: RamadanCardProps): ReactElement {
   const { nextPrayer, nextPrayerRelativeDay, period } = status;
   const prayerName = t(`prayer.names.${nextPrayer.prayer}`);
-  const isFastInDoubt = isAwaitingAnnouncement(status.today.date, useHijriCalendar());
-  const tomorrowLabel = t(isFastInDoubt ? 'home.fast.suhurInDoubt' : 'home.fast.suhurTomorrow');
+  const isFastInDoubt = isAwaitingAnnouncement(
+    status.today.date,
+    useHijriCalendar(),
+  );
+  const tomorrowLabel = t(
+    isFastInDoubt ? 'home.fast.suhurInDoubt' : 'home.fast.suhurTomorrow',
+  );
   const headlines = {
     suhur: {
-      label: nextPrayerRelativeDay === 'tomorrow' ? tomorrowLabel : t('home.fast.suhurToday'),
+      label:
+        nextPrayerRelativeDay === 'tomorrow'
+          ? tomorrowLabel
+          : t('home.fast.suhurToday'),
       name: prayerName,
       target: fast.start,
     },
