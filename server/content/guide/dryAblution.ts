@@ -5,13 +5,13 @@ export const dryAblution: IllustratedGuideContent = {
   key: 'dry-ablution',
   topic: 'purification',
   title: 'Les ablutions sèches',
-  body: 'Le tayammum remplace les ablutions quand l’eau manque, ou quand son usage nuirait à la santé (Coran 5:6). Ce qui annule les ablutions l’annule aussi, et il prend fin dès que l’on peut de nouveau utiliser de l’eau.',
+  body: 'Le tayammum remplace les ablutions quand l’eau manque, ou quand son usage nuirait à la santé (Coran 5:6). Ce qui annule les ablutions l’annule aussi, et il prend fin dès que l’on peut de nouveau utiliser de l’eau.\n\nChez les hanafites, il peut se faire à l’avance et servir à plusieurs prières. Les autres écoles demandent que l’heure de la prière soit entrée, et les malikites et les chaféites le renouvellent pour chaque prière obligatoire. Le refaire à chaque prière, son heure venue, est donc valable pour toutes.',
   steps: [
     {
       drawing: 'intention',
       title: 'L’intention',
       caption:
-        'Si vous ne trouvez pas d’eau ou ne pouvez pas l’utiliser, cherchez de la terre propre et sèche. Formez l’intention de vous purifier pour la prière, et dites :',
+        'L’heure de la prière venue, si vous ne trouvez pas d’eau ou ne pouvez pas l’utiliser, cherchez de la terre propre et sèche. Formez l’intention de vous purifier pour la prière, et dites :',
       words: basmala,
     },
     {
@@ -41,7 +41,7 @@ export const dryAblution: IllustratedGuideContent = {
       drawing: 'left-hand',
       title: 'La main gauche',
       caption:
-        'Essuyez de la même façon la main gauche avec la paume droite. Vous pouvez maintenant prier.',
+        'Essuyez de la même façon la main gauche avec la paume droite. Vous pouvez maintenant prier. Pour la prière obligatoire suivante, recommencez : seuls les hanafites gardent le même tayammum d’une heure de prière à l’autre.',
     },
   ],
 };

@@ -1,5 +1,5 @@
 import type { IllustratedGuideContent } from './types.js';
-import { takbir, prostrationPraise } from './words.js';
+import { prophetBlessing, prostrationPraise, salutation, takbir } from './words.js';
 
 export const prayer: IllustratedGuideContent = {
   key: 'prayer',
@@ -14,6 +14,11 @@ export const prayer: IllustratedGuideContent = {
         'L’heure venue, en état d’ablutions et couvert d’un vêtement propre, tenez-vous debout en direction de la Kaaba. Formez dans votre cœur l’intention de cette prière.',
     },
     {
+      drawing: 'covering',
+      title: 'Ce qui doit être couvert',
+      caption: 'L’homme couvre au moins ce qui va du nombril aux genoux, et de préférence les épaules, ce que les hanbalites exigent. La femme couvre tout son corps et ses cheveux, sauf le visage et les mains ; les hanafites exceptent aussi les pieds. Le vêtement ne doit pas laisser voir la peau.',
+    },
+    {
       drawing: 'opening',
       title: 'L’entrée en prière',
       caption:
@@ -24,12 +29,24 @@ export const prayer: IllustratedGuideContent = {
       drawing: 'recitation',
       title: 'La récitation',
       caption:
-        'Debout, récitez la Fatiha. Dans les deux premières unités, ajoutez une courte sourate ou quelques versets. La place des mains varie selon les écoles.',
+        'Debout, récitez la Fatiha. La place des mains varie selon les écoles. Tant que vous ne la savez pas, apprenez-la verset par verset, sans cesser de prier.',
       words: {
         verseReference: '1:1-7',
         transliteration:
           'Bismi llāhi r-raḥmāni r-raḥīm. Al-ḥamdu li-llāhi rabbi l-ʿālamīn. Ar-raḥmāni r-raḥīm. Māliki yawmi d-dīn. Iyyāka naʿbudu wa iyyāka nastaʿīn. Ihdinā ṣ-ṣirāṭa l-mustaqīm. Ṣirāṭa lladhīna anʿamta ʿalayhim, ghayri l-maghḍūbi ʿalayhim wa lā ḍ-ḍāllīn.',
       },
+    },
+    {
+      drawing: 'recitation',
+      title: 'Āmīn',
+      caption: 'À la fin de la Fatiha, dites « āmīn », seul comme derrière l’imam. On le dit à voix basse chez les malikites et les hanafites, et à voix haute chez les autres quand la récitation l’est.',
+      words: { textAr: 'آمِينَ', transliteration: 'Āmīn.', textFr: 'Exauce-nous.' },
+    },
+    {
+      drawing: 'recitation',
+      title: 'Une sourate',
+      caption: 'Dans les deux premières unités, ajoutez une courte sourate ou quelques versets. Par exemple, la sourate al-Ikhlāṣ :',
+      words: { verseReference: '112:1-4', transliteration: 'Qul huwa llāhu aḥad. Allāhu ṣ-ṣamad. Lam yalid wa lam yūlad. Wa lam yakun lahu kufuwan aḥad.' },
     },
     {
       drawing: 'bowing',
@@ -65,7 +82,7 @@ export const prayer: IllustratedGuideContent = {
       drawing: 'sitting',
       title: 'L’assise',
       caption:
-        'Dites « Allāhu akbar » et asseyez-vous, les mains sur les cuisses. Marquez un temps d’arrêt. Vous pouvez dire :',
+        'Dites « Allāhu akbar » et asseyez-vous sur le pied gauche couché, le pied droit dressé, les mains sur les cuisses. Les malikites s’assoient sur le sol, le pied gauche glissé sous la jambe droite. Marquez un temps d’arrêt. Vous pouvez dire :',
       words: {
         textAr: 'رَبِّ اغْفِرْ لِي',
         transliteration: 'Rabbi ghfir lī.',
@@ -90,7 +107,7 @@ export const prayer: IllustratedGuideContent = {
       drawing: 'testimony',
       title: 'Le tashahhud',
       caption:
-        'Après la deuxième unité, restez assis et récitez le tashahhud, en faisant signe de l’index droit. S’il reste des unités, relevez-vous ensuite ; vous le redirez après la dernière. En voici l’une des formules :',
+        'Après la deuxième unité, restez assis et récitez le tashahhud, en faisant signe de l’index droit. S’il reste des unités, relevez-vous ensuite ; vous le redirez après la dernière. Dans la dernière assise, plusieurs écoles s’assoient sur le sol plutôt que sur le pied gauche. Voici l’une des formules :',
       words: {
         textAr:
           'التَّحِيَّاتُ لِلَّهِ وَالصَّلَوَاتُ وَالطَّيِّبَاتُ، السَّلَامُ عَلَيْكَ أَيُّهَا النَّبِيُّ وَرَحْمَةُ اللَّهِ وَبَرَكَاتُهُ، السَّلَامُ عَلَيْنَا وَعَلَى عِبَادِ اللَّهِ الصَّالِحِينَ، أَشْهَدُ أَنْ لَا إِلَهَ إِلَّا اللَّهُ وَأَشْهَدُ أَنَّ مُحَمَّدًا عَبْدُهُ وَرَسُولُهُ',
@@ -104,25 +121,19 @@ export const prayer: IllustratedGuideContent = {
       drawing: 'blessings',
       title: 'La prière sur le Prophète',
       caption: 'Dans la dernière assise, ajoutez après le tashahhud :',
-      words: {
-        textAr:
-          'اللَّهُمَّ صَلِّ عَلَى مُحَمَّدٍ وَعَلَى آلِ مُحَمَّدٍ، كَمَا صَلَّيْتَ عَلَى إِبْرَاهِيمَ وَعَلَى آلِ إِبْرَاهِيمَ، إِنَّكَ حَمِيدٌ مَجِيدٌ، اللَّهُمَّ بَارِكْ عَلَى مُحَمَّدٍ وَعَلَى آلِ مُحَمَّدٍ، كَمَا بَارَكْتَ عَلَى إِبْرَاهِيمَ وَعَلَى آلِ إِبْرَاهِيمَ، إِنَّكَ حَمِيدٌ مَجِيدٌ',
-        transliteration:
-          'Allāhumma ṣalli ʿalā Muḥammadin wa ʿalā āli Muḥammad, kamā ṣallayta ʿalā Ibrāhīma wa ʿalā āli Ibrāhīm, innaka ḥamīdun majīd. Allāhumma bārik ʿalā Muḥammadin wa ʿalā āli Muḥammad, kamā bārakta ʿalā Ibrāhīma wa ʿalā āli Ibrāhīm, innaka ḥamīdun majīd.',
-        textFr:
-          'Ô Allah, prie sur Muhammad et sur la famille de Muhammad, comme Tu as prié sur Ibrāhīm et sur la famille d’Ibrāhīm. Tu es digne de louange et de gloire. Ô Allah, bénis Muhammad et la famille de Muhammad, comme Tu as béni Ibrāhīm et la famille d’Ibrāhīm. Tu es digne de louange et de gloire.',
-      },
+      words: prophetBlessing,
     },
     {
       drawing: 'salutation',
       title: 'Le salut final',
       caption:
         'Tournez la tête vers la droite en saluant : la prière est terminée. La plupart des écoles ajoutent un second salut vers la gauche.',
-      words: {
-        textAr: 'السَّلَامُ عَلَيْكُمْ وَرَحْمَةُ اللَّهِ',
-        transliteration: 'As-salāmu ʿalaykum wa raḥmatu llāh.',
-        textFr: 'Que la paix soit sur vous, ainsi que la miséricorde d’Allah.',
-      },
+      words: salutation,
+    },
+    {
+      drawing: 'women',
+      title: 'Pour les femmes',
+      caption: 'Les paroles et l’ordre des gestes sont les mêmes. La plupart des juristes recommandent à la femme de rester plus ramassée, les bras près du corps, dans l’inclinaison et la prosternation ; d’autres savants ne font pas de différence. Elle ne prie pas pendant ses règles ni pendant les saignements de l’accouchement, et ne rattrape pas ces prières.',
     },
   ],
 };

@@ -25,7 +25,7 @@ export interface Words {
 }
 
 export interface StepContent {
-  /** Name of the SVG file in the directory named after the guide's `key`. */
+  /** Path of the SVG file, without its extension, from the directory named after the guide's `key`. */
   drawing: string;
   title: string;
   caption: string;

@@ -17,7 +17,7 @@ export const umrah: IllustratedGuideContent = {
       drawing: 'miqat',
       title: 'Entrer en sacralisation',
       caption:
-        'Formez l’intention de l’omra au plus tard à la limite fixée (mīqāt), y compris en avion. Dès lors, renoncez au parfum, à la coupe des cheveux et des ongles, à la chasse et aux rapports conjugaux.',
+        'Formez l’intention de l’omra au plus tard à la limite fixée (mīqāt), y compris en avion. Dès lors, renoncez au parfum, à la coupe des cheveux et des ongles, à la chasse et aux rapports conjugaux. Pour toutes les écoles sauf la hanafite, on ne conclut pas de mariage, et la femme ne porte pas de gants.',
       words: {
         textAr: 'لَبَّيْكَ اللَّهُمَّ عُمْرَةً',
         transliteration: 'Labbayka llāhumma ʿumrah.',
