@@ -11,13 +11,15 @@ test('Guide list', async ({ phone, page }) => {
   await page.getByRole('radio', { name: 'Illustrés' }).click();
   await captureScreen(page, 'guide/list-illustrated');
   await page.getByRole('radio', { name: 'Tout' }).click();
-  await phone.pressButton('Tous les thèmes');
+  await phone.pressButton('Thème');
   await captureScreen(page, 'guide/topics');
   await page.getByRole('radio', { name: 'Prière' }).click();
   await phone.setState({ isOnline: false });
   await captureScreen(page, 'guide/list-topic-offline');
   await phone.setState({ isOnline: true });
+  await phone.pressButton(/^Ajouter aux favoris/);
   await page.getByRole('checkbox', { name: 'Favoris' }).click();
+  await page.getByRole('radio', { name: 'Vidéo' }).click();
   await captureScreen(page, 'guide/no-bookmarks');
   await phone.pressButton('Voir tout le guide');
   await phone.pressButton('Rechercher');
@@ -46,17 +48,33 @@ test('Illustrated guides', async ({ phone, page }) => {
   await phone.launch();
   await phone.openLink('guide');
   await page.getByRole('radio', { name: 'Illustrés' }).click();
-  await phone.pressButton(/^La prière/);
+  await phone.pressButton(/^La prière\s?Illustré/);
   await captureScreen(page, 'guide/illustrated', { isMain: true });
   await page.getByRole('button', { name: '8. ' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'guide/illustrated-steps');
-  await phone.pressButton('3. La récitation');
+  await phone.pressButton('4. La récitation');
   await captureScreen(page, 'guide/step-long-text');
   await phone.pressButton('Suivant');
   await captureScreen(page, 'guide/step', { isMain: true });
   await phone.pressButton('Agrandir l’image');
   await page.getByRole('button', { name: 'Agrandir', exact: true }).click();
   await captureScreen(page, 'guide/zoom');
+});
+
+test('First steps', async ({ phone, page }) => {
+  await phone.launch();
+  await phone.openLink('guide');
+  await phone.pressButton(/^Premiers pas/);
+  await captureScreen(page, 'guide/first-steps', { isMain: true });
+  await phone.pressButton('Commencer');
+  await phone.pressButton('4. Un nouveau départ');
+  await phone.pressButton('Terminer');
+  await page.getByText('Revoir les étapes').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'guide/first-steps-next', { isMain: true });
+  await phone.pressButton('Retour');
+  await captureScreen(page, 'guide/first-steps-progress');
+  await phone.pressButton('Retour');
+  await captureScreen(page, 'guide/list-progress');
 });
 
 test('Guide without data', async ({ phone, page }) => {

@@ -13,6 +13,10 @@ test('Information and death procedures', async ({ phone, page }) => {
   await phone.openTab('Belgique');
   await phone.pressButton('C’est fait');
   await captureScreen(page, 'information/death-in-progress');
+  await phone.pressButton(/^Choisir les pompes/);
+  await captureScreen(page, 'information/death-funeral-director');
+  await phone.pressButton(/^La prière funéraire/);
+  await captureScreen(page, 'information/death-prayer', { isMain: true });
   await phone.pressButton(/^L’inhumation/);
   await captureScreen(page, 'information/death-burial');
   await phone.pressButton('Tout décocher');

@@ -4,24 +4,6 @@ import { answerQuestion, answerQuestions } from '../support/quiz';
 
 const isMain = true;
 
-test('Invocations', async ({ phone, page }) => {
-  await phone.launch();
-  await phone.openLink('invocations');
-  await captureScreen(page, 'invocations/occasions', { isMain });
-  await phone.pressButton(/^Le matin/);
-  await captureScreen(page, 'invocations/morning', { isMain });
-  await phone.pressButton('Retour');
-  await page.getByRole('searchbox').fill('pardon');
-  await captureScreen(page, 'invocations/search');
-  await phone.pressButton(/^Demander pardon/);
-  await phone.pressButton(/^Compter.*Demander pardon/);
-  await captureScreen(page, 'invocations/counter', { isMain });
-  await phone.pressButton(/^Compter.*Demander pardon/);
-  await phone.pressButton(/^Compter.*Demander pardon/);
-  await phone.setState({ isOnline: false });
-  await captureScreen(page, 'invocations/offline');
-});
-
 test('Names of God', async ({ phone, page }) => {
   await phone.launch();
   await phone.openLink('names');

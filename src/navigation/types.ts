@@ -25,6 +25,7 @@ export type ScreenParams = {
 
   // Guide
   Guide: undefined;
+  FirstSteps: undefined;
   GuideItem: { id: string };
   GuideSteps: { id: string; stepIndex: number };
   GuideZoom: { imageUrl: string; title: string };
@@ -42,6 +43,7 @@ export type ScreenParams = {
 
   // Invocations, names, glossary, Arabic and quiz
   Invocations: undefined;
+  InvocationSession: { id: string };
   Occasion: { id: string; invocationId?: string };
   DivineNames: undefined;
   DivineName: { number: string };

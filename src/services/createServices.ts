@@ -27,6 +27,7 @@ import { setUpContentRefresh } from './queries/setUpContentRefresh';
 import { createQuestionService } from './questions/createQuestionService';
 import { createSessionService } from './session/createSessionService';
 import { setUpDeviceLink } from './session/setUpDeviceLink';
+import { createInvocationReminders } from './reminders/createInvocationReminders';
 import { createReminderService } from './reminders/createReminderService';
 import { createWillService } from './will/createWillService';
 
@@ -73,6 +74,9 @@ export function createServices(
     hijriCalendarStore,
   );
 
+  const invocationStore = createInvocationStore(core.storeContext);
+  reminders.addSource(createInvocationReminders(invocationStore));
+
   const media = createMediaServices(core, memberRecords, session.store);
 
   return {
@@ -84,7 +88,7 @@ export function createServices(
     location: createLocationService(core, prayerSettingsStore),
     reminders,
     device,
-    invocationStore: createInvocationStore(core.storeContext),
+    invocationStore,
     procedureSettingsStore: createProcedureSettingsStore(core.storeContext),
     imageCache: createImageCache(core),
     memberRecords,

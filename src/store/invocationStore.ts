@@ -9,6 +9,8 @@ import {
 interface DailyCounts {
   date: IsoDate;
   counts: InvocationCounts;
+  /** Stored for the reminders, which are planned without the invocations. */
+  isFinished: boolean;
 }
 
 export interface InvocationState {

@@ -54,6 +54,7 @@ function createStep(title: string, index: number): GuideStep {
       index === 0
         ? { textAr: 'بِسْمِ اللَّهِ', textFr: 'Au nom d’Allah.', isQuran: false }
         : null,
+    audioUrl: null,
     transliteration: index === 0 ? 'Bismi Llāh' : null,
   };
 }

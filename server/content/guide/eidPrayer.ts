@@ -10,25 +10,40 @@ export const eidPrayer: IllustratedGuideContent = {
     {
       drawing: 'morning',
       title: 'Le matin de la fête',
-      caption: 'Faites le ghusl et mettez vos beaux vêtements. Pour l’Aïd al-Fitr, mangez quelques dattes et donnez la zakat al-fitr avant la prière. En chemin, répétez le takbīr, par exemple ainsi :',
-      words: { textAr: 'اللَّهُ أَكْبَرُ، اللَّهُ أَكْبَرُ، لَا إِلَهَ إِلَّا اللَّهُ، وَاللَّهُ أَكْبَرُ، اللَّهُ أَكْبَرُ، وَلِلَّهِ الْحَمْدُ', transliteration: 'Allāhu akbar, Allāhu akbar, lā ilāha illā llāh, wa llāhu akbar, Allāhu akbar, wa li-llāhi l-ḥamd.', textFr: 'Allah est le plus grand, Allah est le plus grand. Nulle divinité hormis Allah. Allah est le plus grand, Allah est le plus grand, et à Allah la louange.' },
+      caption:
+        'Faites le ghusl et mettez vos beaux vêtements. Pour l’Aïd al-Fitr, mangez quelques dattes et donnez la zakat al-fitr avant la prière. En chemin, répétez le takbīr, par exemple ainsi :',
+      words: {
+        textAr:
+          'اللَّهُ أَكْبَرُ، اللَّهُ أَكْبَرُ، لَا إِلَهَ إِلَّا اللَّهُ، وَاللَّهُ أَكْبَرُ، اللَّهُ أَكْبَرُ، وَلِلَّهِ الْحَمْدُ',
+        transliteration:
+          'Allāhu akbar, Allāhu akbar, lā ilāha illā llāh, wa llāhu akbar, Allāhu akbar, wa li-llāhi l-ḥamd.',
+        textFr:
+          'Allah est le plus grand, Allah est le plus grand. Nulle divinité hormis Allah. Allah est le plus grand, Allah est le plus grand, et à Allah la louange.',
+      },
     },
     {
       drawing: 'takbirs',
       title: 'Deux unités et leurs takbīrs',
-      caption: 'Il n’y a pas d’appel à la prière. L’imam prie deux unités à voix haute, avec des takbīrs en plus : six puis cinq chez les malikites et les hanbalites, sept puis cinq chez les chaféites, trois puis trois chez les hanafites. Restez debout, ne vous inclinez qu’avec lui, et répétez chaque fois :',
+      caption:
+        'Il n’y a pas d’appel à la prière. L’imam prie deux unités à voix haute, avec des takbīrs en plus : six puis cinq chez les malikites et les hanbalites, sept puis cinq chez les chaféites, trois puis trois chez les hanafites. Restez debout, ne vous inclinez qu’avec lui, et répétez chaque fois :',
       words: takbir,
     },
     {
       drawing: '../friday-prayer/sermon',
       title: 'Le sermon',
-      caption: 'Contrairement au vendredi, le sermon vient après la prière. Il est recommandé de rester l’écouter. Pour l’Aïd al-Adha, le sacrifice se fait après la prière, jamais avant.',
+      caption:
+        'Contrairement au vendredi, le sermon vient après la prière. Il est recommandé de rester l’écouter. Pour l’Aïd al-Adha, le sacrifice se fait après la prière, jamais avant.',
     },
     {
       drawing: 'greetings',
       title: 'Les vœux',
-      caption: 'Le Prophète rentrait par un autre chemin. Rendez visite à vos proches, et pensez à ceux qui sont seuls. Il est interdit de jeûner ce jour-là. Les Compagnons se disaient :',
-      words: { textAr: 'تَقَبَّلَ اللَّهُ مِنَّا وَمِنْكَ', transliteration: 'Taqabbala llāhu minnā wa mink.', textFr: 'Qu’Allah accepte nos œuvres et les tiennes.' },
+      caption:
+        'Le Prophète rentrait par un autre chemin. Rendez visite à vos proches, et pensez à ceux qui sont seuls. Il est interdit de jeûner ce jour-là. Les Compagnons se disaient :',
+      words: {
+        textAr: 'تَقَبَّلَ اللَّهُ مِنَّا وَمِنْكَ',
+        transliteration: 'Taqabbala llāhu minnā wa mink.',
+        textFr: 'Qu’Allah accepte nos œuvres et les tiennes.',
+      },
     },
   ],
 };

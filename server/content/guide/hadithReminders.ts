@@ -126,7 +126,8 @@ export const hadithReminders: HadithReminderContent[] = [
     topic: 'belief',
     title: 'La religion est facilité',
     textAr: 'إِنَّ الدِّينَ يُسْرٌ، وَلَنْ يُشَادَّ الدِّينَ أَحَدٌ إِلَّا غَلَبَهُ',
-    textFr: 'La religion est facilité, et nul ne s’y montre excessif sans qu’elle ait raison de lui.',
+    textFr:
+      'La religion est facilité, et nul ne s’y montre excessif sans qu’elle ait raison de lui.',
     source: 'Rapporté par al-Bukhārī',
     body: 'Vouloir tout faire d’un coup mène souvent à tout lâcher. Assurez d’abord les obligations, puis avancez à un rythme que vous pourrez tenir.',
   },
@@ -135,7 +136,8 @@ export const hadithReminders: HadithReminderContent[] = [
     topic: 'fasting',
     title: 'Jeûner avec foi',
     textAr: 'مَنْ صَامَ رَمَضَانَ إِيمَانًا وَاحْتِسَابًا غُفِرَ لَهُ مَا تَقَدَّمَ مِنْ ذَنْبِهِ',
-    textFr: 'Celui qui jeûne le Ramadan avec foi, en espérant la récompense, voit ses péchés passés pardonnés.',
+    textFr:
+      'Celui qui jeûne le Ramadan avec foi, en espérant la récompense, voit ses péchés passés pardonnés.',
     source: 'Rapporté par al-Bukhārī et Muslim',
     body: 'On peut jeûner par habitude, ou parce que tout le monde le fait. Le hadith invite à se redire chaque jour pour qui l’on jeûne.',
   },
@@ -153,7 +155,8 @@ export const hadithReminders: HadithReminderContent[] = [
     topic: 'purification',
     title: 'Les fautes partent avec l’eau',
     textAr: 'مَنْ تَوَضَّأَ فَأَحْسَنَ الْوُضُوءَ خَرَجَتْ خَطَايَاهُ مِنْ جَسَدِهِ حَتَّى تَخْرُجَ مِنْ تَحْتِ أَظْفَارِهِ',
-    textFr: 'Celui qui fait ses ablutions avec soin voit ses fautes quitter son corps, jusqu’à sortir de sous ses ongles.',
+    textFr:
+      'Celui qui fait ses ablutions avec soin voit ses fautes quitter son corps, jusqu’à sortir de sous ses ongles.',
     source: 'Rapporté par Muslim',
     body: 'Pensez-y à chaque membre que vous lavez. Ces deux minutes deviennent alors un nouveau départ, plusieurs fois par jour.',
   },
@@ -162,7 +165,8 @@ export const hadithReminders: HadithReminderContent[] = [
     topic: 'hardship',
     title: 'Un bien dans chaque état',
     textAr: 'عَجَبًا لِأَمْرِ الْمُؤْمِنِ، إِنَّ أَمْرَهُ كُلَّهُ خَيْرٌ',
-    textFr: 'Que le sort du croyant est étonnant ! Tout ce qui lui arrive est un bien.',
+    textFr:
+      'Que le sort du croyant est étonnant ! Tout ce qui lui arrive est un bien.',
     source: 'Rapporté par Muslim',
     body: 'La suite du hadith l’explique : dans la joie il remercie, et dans la peine il endure. Ce n’est pas l’événement qui fait le bien, mais la réponse qu’on lui donne.',
   },
@@ -171,7 +175,8 @@ export const hadithReminders: HadithReminderContent[] = [
     topic: 'character',
     title: 'Ne nuire à personne',
     textAr: 'الْمُسْلِمُ مَنْ سَلِمَ الْمُسْلِمُونَ مِنْ لِسَانِهِ وَيَدِهِ',
-    textFr: 'Le musulman est celui dont les musulmans n’ont à craindre ni la langue ni la main.',
+    textFr:
+      'Le musulman est celui dont les musulmans n’ont à craindre ni la langue ni la main.',
     source: 'Rapporté par al-Bukhārī et Muslim',
     body: 'La langue est citée la première, car elle atteint même les absents. Cela vaut aussi pour ce que l’on écrit et ce que l’on fait suivre.',
   },
@@ -180,7 +185,8 @@ export const hadithReminders: HadithReminderContent[] = [
     topic: 'prayer',
     title: 'Prier ensemble',
     textAr: 'صَلَاةُ الْجَمَاعَةِ تَفْضُلُ صَلَاةَ الْفَذِّ بِسَبْعٍ وَعِشْرِينَ دَرَجَةً',
-    textFr: 'La prière en groupe dépasse la prière faite seul de vingt-sept degrés.',
+    textFr:
+      'La prière en groupe dépasse la prière faite seul de vingt-sept degrés.',
     source: 'Rapporté par al-Bukhārī',
     body: 'Deux personnes suffisent à former un groupe. Quand la mosquée est loin, priez avec un proche ou un collègue.',
   },
@@ -189,7 +195,8 @@ export const hadithReminders: HadithReminderContent[] = [
     topic: 'family',
     title: 'Chacun est un berger',
     textAr: 'كُلُّكُمْ رَاعٍ، وَكُلُّكُمْ مَسْئُولٌ عَنْ رَعِيَّتِهِ',
-    textFr: 'Chacun de vous est un berger, et chacun de vous répondra de son troupeau.',
+    textFr:
+      'Chacun de vous est un berger, et chacun de vous répondra de son troupeau.',
     source: 'Rapporté par al-Bukhārī et Muslim',
     body: 'L’autorité est ici une charge avant d’être un droit. Demandez-vous qui dépend de vous, et ce dont il a besoin en ce moment.',
   },
@@ -198,7 +205,8 @@ export const hadithReminders: HadithReminderContent[] = [
     topic: 'belief',
     title: 'Ce qu’Allah regarde',
     textAr: 'إِنَّ اللَّهَ لَا يَنْظُرُ إِلَى صُوَرِكُمْ وَأَمْوَالِكُمْ، وَلَكِنْ يَنْظُرُ إِلَى قُلُوبِكُمْ وَأَعْمَالِكُمْ',
-    textFr: 'Allah ne regarde ni votre apparence ni vos biens, mais Il regarde vos cœurs et vos actes.',
+    textFr:
+      'Allah ne regarde ni votre apparence ni vos biens, mais Il regarde vos cœurs et vos actes.',
     source: 'Rapporté par Muslim',
     body: 'Nous soignons surtout ce que les autres voient. Accordez un peu de ce soin à ce qu’Allah seul connaît.',
   },
@@ -225,7 +233,8 @@ export const hadithReminders: HadithReminderContent[] = [
     topic: 'remembrance',
     title: 'Un cœur vivant',
     textAr: 'مَثَلُ الَّذِي يَذْكُرُ رَبَّهُ وَالَّذِي لَا يَذْكُرُ مَثَلُ الْحَيِّ وَالْمَيِّتِ',
-    textFr: 'Celui qui évoque son Seigneur et celui qui ne L’évoque pas sont comme le vivant et le mort.',
+    textFr:
+      'Celui qui évoque son Seigneur et celui qui ne L’évoque pas sont comme le vivant et le mort.',
     source: 'Rapporté par al-Bukhārī',
     body: 'Le cœur a besoin de rappel comme le corps a besoin d’air. Profitez des temps d’attente et des trajets pour le faire respirer.',
   },
@@ -234,7 +243,8 @@ export const hadithReminders: HadithReminderContent[] = [
     topic: 'character',
     title: 'La douceur embellit tout',
     textAr: 'إِنَّ الرِّفْقَ لَا يَكُونُ فِي شَيْءٍ إِلَّا زَانَهُ، وَلَا يُنْزَعُ مِنْ شَيْءٍ إِلَّا شَانَهُ',
-    textFr: 'La douceur embellit tout ce qui la contient, et son absence enlaidit tout.',
+    textFr:
+      'La douceur embellit tout ce qui la contient, et son absence enlaidit tout.',
     source: 'Rapporté par Muslim',
     body: 'On peut avoir raison et tout gâcher par le ton. Avant de corriger quelqu’un, cherchez la façon dont vous aimeriez l’être.',
   },
@@ -261,7 +271,8 @@ export const hadithReminders: HadithReminderContent[] = [
     topic: 'pilgrimage',
     title: 'Revenir comme un nouveau-né',
     textAr: 'مَنْ حَجَّ لِلَّهِ فَلَمْ يَرْفُثْ وَلَمْ يَفْسُقْ رَجَعَ كَيَوْمِ وَلَدَتْهُ أُمُّهُ',
-    textFr: 'Celui qui fait le hajj pour Allah, sans indécence ni péché, en revient comme au jour où sa mère l’a mis au monde.',
+    textFr:
+      'Celui qui fait le hajj pour Allah, sans indécence ni péché, en revient comme au jour où sa mère l’a mis au monde.',
     source: 'Rapporté par al-Bukhārī',
     body: 'La promesse tient à la conduite du pèlerin autant qu’à ses rites. Dans la foule et la fatigue, la patience fait partie du voyage.',
   },
@@ -270,7 +281,8 @@ export const hadithReminders: HadithReminderContent[] = [
     topic: 'family',
     title: 'Le droit du voisin',
     textAr: 'مَا زَالَ جِبْرِيلُ يُوصِينِي بِالْجَارِ حَتَّى ظَنَنْتُ أَنَّهُ سَيُوَرِّثُهُ',
-    textFr: 'Jibrīl m’a tant recommandé le voisin que j’ai cru qu’il en ferait un héritier.',
+    textFr:
+      'Jibrīl m’a tant recommandé le voisin que j’ai cru qu’il en ferait un héritier.',
     source: 'Rapporté par al-Bukhārī et Muslim',
     body: 'Le hadith ne distingue pas entre les voisins. Connaître leur nom, les saluer et ne pas les gêner est un bon début.',
   },
@@ -279,7 +291,8 @@ export const hadithReminders: HadithReminderContent[] = [
     topic: 'prayer',
     title: 'Les deux unités de l’aube',
     textAr: 'رَكْعَتَا الْفَجْرِ خَيْرٌ مِنَ الدُّنْيَا وَمَا فِيهَا',
-    textFr: 'Les deux unités de l’aube valent mieux que ce monde et ce qu’il contient.',
+    textFr:
+      'Les deux unités de l’aube valent mieux que ce monde et ce qu’il contient.',
     source: 'Rapporté par Muslim',
     body: 'Il s’agit des deux courtes unités qui précèdent la prière obligatoire du Fajr. Elles ne prennent que quelques minutes.',
   },
@@ -287,8 +300,10 @@ export const hadithReminders: HadithReminderContent[] = [
     key: 'fasting-from-lies',
     topic: 'fasting',
     title: 'Le jeûne de la langue',
-    textAr: 'مَنْ لَمْ يَدَعْ قَوْلَ الزُّورِ وَالْعَمَلَ بِهِ فَلَيْسَ لِلَّهِ حَاجَةٌ فِي أَنْ يَدَعَ طَعَامَهُ وَشَرَابَهُ',
-    textFr: 'Si quelqu’un ne renonce pas à mentir et à agir faussement, Allah n’a que faire qu’il renonce à manger et à boire.',
+    textAr:
+      'مَنْ لَمْ يَدَعْ قَوْلَ الزُّورِ وَالْعَمَلَ بِهِ فَلَيْسَ لِلَّهِ حَاجَةٌ فِي أَنْ يَدَعَ طَعَامَهُ وَشَرَابَهُ',
+    textFr:
+      'Si quelqu’un ne renonce pas à mentir et à agir faussement, Allah n’a que faire qu’il renonce à manger et à boire.',
     source: 'Rapporté par al-Bukhārī',
     body: 'La faim est un moyen, non le but. Celui qui sait se priver de ce qui est permis peut apprendre à quitter ce qui ne l’est pas.',
   },
@@ -297,7 +312,8 @@ export const hadithReminders: HadithReminderContent[] = [
     topic: 'remembrance',
     title: 'Apprendre et transmettre',
     textAr: 'خَيْرُكُمْ مَنْ تَعَلَّمَ الْقُرْآنَ وَعَلَّمَهُ',
-    textFr: 'Le meilleur d’entre vous est celui qui apprend le Coran et l’enseigne.',
+    textFr:
+      'Le meilleur d’entre vous est celui qui apprend le Coran et l’enseigne.',
     source: 'Rapporté par al-Bukhārī',
     body: 'Il n’y a pas d’âge pour commencer. Si vous savez la Fatiha, vous avez déjà quelque chose à transmettre.',
   },
@@ -306,7 +322,8 @@ export const hadithReminders: HadithReminderContent[] = [
     topic: 'character',
     title: 'Faire miséricorde',
     textAr: 'الرَّاحِمُونَ يَرْحَمُهُمُ الرَّحْمَنُ، ارْحَمُوا مَنْ فِي الْأَرْضِ يَرْحَمْكُمْ مَنْ فِي السَّمَاءِ',
-    textFr: 'Le Tout Miséricordieux fait miséricorde aux miséricordieux. Faites miséricorde à ceux qui sont sur terre, et Celui qui est au ciel vous fera miséricorde.',
+    textFr:
+      'Le Tout Miséricordieux fait miséricorde aux miséricordieux. Faites miséricorde à ceux qui sont sur terre, et Celui qui est au ciel vous fera miséricorde.',
     source: 'Rapporté par at-Tirmidhī',
     body: 'La formule n’exclut personne, pas même les animaux. Traitez les autres comme vous espérez être traité par Allah.',
   },
@@ -333,7 +350,8 @@ export const hadithReminders: HadithReminderContent[] = [
     topic: 'hardship',
     title: 'La santé et le temps libre',
     textAr: 'نِعْمَتَانِ مَغْبُونٌ فِيهِمَا كَثِيرٌ مِنَ النَّاسِ، الصِّحَّةُ وَالْفَرَاغُ',
-    textFr: 'Il est deux bienfaits que beaucoup de gens gaspillent : la santé et le temps libre.',
+    textFr:
+      'Il est deux bienfaits que beaucoup de gens gaspillent : la santé et le temps libre.',
     source: 'Rapporté par al-Bukhārī',
     body: 'On en mesure le prix quand ils viennent à manquer. Si vous avez les deux aujourd’hui, commencez ce que vous remettez à plus tard.',
   },
@@ -342,7 +360,8 @@ export const hadithReminders: HadithReminderContent[] = [
     topic: 'fasting',
     title: 'Les deux joies du jeûneur',
     textAr: 'لِلصَّائِمِ فَرْحَتَانِ، فَرْحَةٌ عِنْدَ فِطْرِهِ، وَفَرْحَةٌ عِنْدَ لِقَاءِ رَبِّهِ',
-    textFr: 'Le jeûneur a deux joies : l’une quand il rompt son jeûne, l’autre quand il rencontre son Seigneur.',
+    textFr:
+      'Le jeûneur a deux joies : l’une quand il rompt son jeûne, l’autre quand il rencontre son Seigneur.',
     source: 'Rapporté par Muslim',
     body: 'La première gorgée d’eau rappelle le prix des choses ordinaires. Elle donne aussi un avant-goût de la joie promise.',
   },
@@ -359,8 +378,10 @@ export const hadithReminders: HadithReminderContent[] = [
     key: 'lasting-deeds',
     topic: 'family',
     title: 'Ce qui reste après nous',
-    textAr: 'إِذَا مَاتَ الْإِنْسَانُ انْقَطَعَ عَنْهُ عَمَلُهُ إِلَّا مِنْ ثَلَاثَةٍ، إِلَّا مِنْ صَدَقَةٍ جَارِيَةٍ، أَوْ عِلْمٍ يُنْتَفَعُ بِهِ، أَوْ وَلَدٍ صَالِحٍ يَدْعُو لَهُ',
-    textFr: 'Quand l’homme meurt, ses œuvres s’arrêtent, sauf trois : une aumône qui dure, un savoir dont on profite, ou un enfant vertueux qui invoque pour lui.',
+    textAr:
+      'إِذَا مَاتَ الْإِنْسَانُ انْقَطَعَ عَنْهُ عَمَلُهُ إِلَّا مِنْ ثَلَاثَةٍ، إِلَّا مِنْ صَدَقَةٍ جَارِيَةٍ، أَوْ عِلْمٍ يُنْتَفَعُ بِهِ، أَوْ وَلَدٍ صَالِحٍ يَدْعُو لَهُ',
+    textFr:
+      'Quand l’homme meurt, ses œuvres s’arrêtent, sauf trois : une aumône qui dure, un savoir dont on profite, ou un enfant vertueux qui invoque pour lui.',
     source: 'Rapporté par Muslim',
     body: 'Ces trois œuvres se préparent de son vivant. Et si vos parents sont partis, votre invocation prolonge les leurs.',
   },
@@ -368,8 +389,10 @@ export const hadithReminders: HadithReminderContent[] = [
     key: 'follow-bad-with-good',
     topic: 'belief',
     title: 'Où que tu sois',
-    textAr: 'اتَّقِ اللَّهَ حَيْثُمَا كُنْتَ، وَأَتْبِعِ السَّيِّئَةَ الْحَسَنَةَ تَمْحُهَا، وَخَالِقِ النَّاسَ بِخُلُقٍ حَسَنٍ',
-    textFr: 'Crains Allah où que tu sois, fais suivre la mauvaise action d’une bonne qui l’effacera, et conduis-toi bien avec les gens.',
+    textAr:
+      'اتَّقِ اللَّهَ حَيْثُمَا كُنْتَ، وَأَتْبِعِ السَّيِّئَةَ الْحَسَنَةَ تَمْحُهَا، وَخَالِقِ النَّاسَ بِخُلُقٍ حَسَنٍ',
+    textFr:
+      'Crains Allah où que tu sois, fais suivre la mauvaise action d’une bonne qui l’effacera, et conduis-toi bien avec les gens.',
     source: 'Rapporté par at-Tirmidhī',
     body: 'Trois conseils résument une vie : le lien avec Allah, le rapport à ses propres fautes, et la façon de traiter les autres.',
   },

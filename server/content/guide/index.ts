@@ -18,4 +18,20 @@ import { zakatAlFitr } from './zakatAlFitr.js';
 
 export const reminders = [...verseReminders, ...hadithReminders];
 
-export const illustratedGuides = [faith, ablutions, ablutionBreakers, ghusl, prayer, prayerUnits, forgottenPart, fasting, zakatAlFitr, dryAblution, travelPrayer, fridayPrayer, eidPrayer, funeralPrayer, umrah];
+export const illustratedGuides = [
+  faith,
+  ablutions,
+  ablutionBreakers,
+  ghusl,
+  prayer,
+  prayerUnits,
+  forgottenPart,
+  fasting,
+  zakatAlFitr,
+  dryAblution,
+  travelPrayer,
+  fridayPrayer,
+  eidPrayer,
+  funeralPrayer,
+  umrah,
+];

@@ -1,5 +1,10 @@
 import type { IllustratedGuideContent } from './types.js';
-import { prophetBlessing, prostrationPraise, salutation, takbir } from './words.js';
+import {
+  prophetBlessing,
+  prostrationPraise,
+  salutation,
+  takbir,
+} from './words.js';
 
 export const prayer: IllustratedGuideContent = {
   key: 'prayer',
@@ -16,7 +21,8 @@ export const prayer: IllustratedGuideContent = {
     {
       drawing: 'covering',
       title: 'Ce qui doit être couvert',
-      caption: 'L’homme couvre au moins ce qui va du nombril aux genoux, et de préférence les épaules, ce que les hanbalites exigent. La femme couvre tout son corps et ses cheveux, sauf le visage et les mains ; les hanafites exceptent aussi les pieds. Le vêtement ne doit pas laisser voir la peau.',
+      caption:
+        'L’homme couvre au moins ce qui va du nombril aux genoux, et de préférence les épaules, ce que les hanbalites exigent. La femme couvre tout son corps et ses cheveux, sauf le visage et les mains ; les hanafites exceptent aussi les pieds. Le vêtement ne doit pas laisser voir la peau.',
     },
     {
       drawing: 'opening',
@@ -39,14 +45,24 @@ export const prayer: IllustratedGuideContent = {
     {
       drawing: 'recitation',
       title: 'Āmīn',
-      caption: 'À la fin de la Fatiha, dites « āmīn », seul comme derrière l’imam. On le dit à voix basse chez les malikites et les hanafites, et à voix haute chez les autres quand la récitation l’est.',
-      words: { textAr: 'آمِينَ', transliteration: 'Āmīn.', textFr: 'Exauce-nous.' },
+      caption:
+        'À la fin de la Fatiha, dites « āmīn », seul comme derrière l’imam. On le dit à voix basse chez les malikites et les hanafites, et à voix haute chez les autres quand la récitation l’est.',
+      words: {
+        textAr: 'آمِينَ',
+        transliteration: 'Āmīn.',
+        textFr: 'Exauce-nous.',
+      },
     },
     {
       drawing: 'recitation',
       title: 'Une sourate',
-      caption: 'Dans les deux premières unités, ajoutez une courte sourate ou quelques versets. Par exemple, la sourate al-Ikhlāṣ :',
-      words: { verseReference: '112:1-4', transliteration: 'Qul huwa llāhu aḥad. Allāhu ṣ-ṣamad. Lam yalid wa lam yūlad. Wa lam yakun lahu kufuwan aḥad.' },
+      caption:
+        'Dans les deux premières unités, ajoutez une courte sourate ou quelques versets. Par exemple, la sourate al-Ikhlāṣ :',
+      words: {
+        verseReference: '112:1-4',
+        transliteration:
+          'Qul huwa llāhu aḥad. Allāhu ṣ-ṣamad. Lam yalid wa lam yūlad. Wa lam yakun lahu kufuwan aḥad.',
+      },
     },
     {
       drawing: 'bowing',
@@ -133,7 +149,8 @@ export const prayer: IllustratedGuideContent = {
     {
       drawing: 'women',
       title: 'Pour les femmes',
-      caption: 'Les paroles et l’ordre des gestes sont les mêmes. La plupart des juristes recommandent à la femme de rester plus ramassée, les bras près du corps, dans l’inclinaison et la prosternation ; d’autres savants ne font pas de différence. Elle ne prie pas pendant ses règles ni pendant les saignements de l’accouchement, et ne rattrape pas ces prières.',
+      caption:
+        'Les paroles et l’ordre des gestes sont les mêmes. La plupart des juristes recommandent à la femme de rester plus ramassée, les bras près du corps, dans l’inclinaison et la prosternation ; d’autres savants ne font pas de différence. Elle ne prie pas pendant ses règles ni pendant les saignements de l’accouchement, et ne rattrape pas ces prières.',
     },
   ],
 };

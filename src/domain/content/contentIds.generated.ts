@@ -17,9 +17,20 @@ export const CONTENT_IDS = {
     "ch-prayer": "3dd9601a-c838-8c76-8719-fcb66ea7a229"
   },
   "guideItem": {
+    "faith": "02af237f-693a-81f4-8604-399bc5b453ab",
     "ablutions": "ae8d8046-1f70-81ad-8019-7d211ce0f481",
+    "ablution-breakers": "0f156f79-5e27-82e5-8a6a-3fa1a1f1cda1",
+    "ghusl": "23eeb12f-e5c0-8c15-8133-4292830bc802",
     "prayer": "f1e0b03f-85b4-8a69-851d-39009b5c7367",
+    "prayer-units": "faebc142-cfea-8f2d-8dca-6f6115898692",
+    "forgotten-part": "3c94d7f5-9dec-8f47-89da-6e4227095d2f",
+    "fasting": "96e3e77d-d38f-82d7-8635-7b1a11c03069",
+    "zakat-al-fitr": "dc891595-6de5-8e5a-8b83-fb6911089a15",
     "dry-ablution": "cd3d65d9-69e5-8dd2-8abc-d7aa33a3c5d4",
+    "travel-prayer": "c662d6ac-6cd1-8c88-8d02-91bf7aed2092",
+    "friday-prayer": "0ac409e5-dcac-80b6-8105-1034d2bb211c",
+    "eid-prayer": "f46381f3-50c2-8e64-8562-c2f99627bbe4",
+    "funeral-prayer": "22a3a956-09be-8e2c-827b-b5e996c9a84d",
     "umrah": "ede875b1-6ab9-8135-868c-2df698b8467b"
   }
 } as const;

@@ -37,6 +37,12 @@ export const arabic = {
     donePerfect: 'Vous connaissiez tous les mots du premier coup.',
     doneWithMisses_one: 'Un mot vous a demandé un autre essai.',
     doneWithMisses_other: '{{count}} mots vous ont demandé un autre essai.',
+    leave: {
+      title: 'Quitter la révision ?',
+      message: 'Vos réponses ne seront pas gardées.',
+      confirm: 'Quitter',
+      cancel: 'Continuer la révision',
+    },
     restart: 'Recommencer',
   },
 } as const;

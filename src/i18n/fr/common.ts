@@ -32,6 +32,7 @@ export const common = {
       message: 'Ce contenu n’est plus disponible.',
     },
   },
+  textScale: { label: 'Taille du texte', percent: '{{percent}} %' },
   noResults: {
     title: 'Aucun résultat',
     message: 'Essayez un autre mot ou un autre filtre.',

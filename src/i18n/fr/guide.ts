@@ -56,6 +56,7 @@ export const guide = {
   steps: {
     title: 'Les étapes',
     start: 'Commencer',
+    review: 'Revoir les étapes',
     position: 'Étape {{number}} sur {{count}}',
     progress: 'Progression',
     previous: 'Précédent',
@@ -64,6 +65,21 @@ export const guide = {
     words: 'À dire',
     enlarge: 'Agrandir l’image : {{title}}',
     imageFailed: 'Image indisponible pour le moment',
+  },
+  firstSteps: {
+    title: 'Premiers pas',
+    hint: 'De la profession de foi au jeûne',
+    heading: 'Apprendre l’essentiel',
+    introduction:
+      'Croire, se purifier, prier seul, puis jeûner. Avancez à votre rythme.',
+    finished: 'Parcours terminé',
+    conclusion:
+      'Ces guides restent ici : revenez-y aussi souvent qu’il le faut.',
+    progress: '{{checkedCount}} sur {{total}}',
+    continue: 'Continuer',
+    next: 'À suivre : {{title}}',
+    upNext: 'À suivre',
+    guideDone: 'Guide terminé : {{title}}',
   },
   zoom: {
     zoomIn: 'Agrandir',

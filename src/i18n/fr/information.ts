@@ -29,6 +29,7 @@ export const information = {
     call: 'Appeler le {{number}}',
     sendSms: 'Écrire au {{number}} par SMS',
     emergencyNumber: '112',
+    prayerGuide: 'Voir la prière pas à pas',
     empty: 'Aucune étape pour ce pays',
   },
   travel: {

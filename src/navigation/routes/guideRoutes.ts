@@ -1,3 +1,4 @@
+import { FirstStepsScreen } from '../../screens/guide/FirstStepsScreen';
 import { GuideItemScreen } from '../../screens/guide/GuideItemScreen';
 import { GuideScreen } from '../../screens/guide/GuideScreen';
 import { GuideStepsScreen } from '../../screens/guide/GuideStepsScreen';
@@ -9,6 +10,11 @@ export const guideRoutes: RouteDefinition[] = [
     name: 'Guide',
     getComponent: () => GuideScreen,
     link: { path: 'guide', tab: 'ReligionTab' },
+  },
+  {
+    name: 'FirstSteps',
+    getComponent: () => FirstStepsScreen,
+    link: { path: 'first-steps', tab: 'ReligionTab' },
   },
   {
     name: 'GuideItem',

@@ -1,4 +1,5 @@
 import { InvocationsScreen } from '../../screens/invocations/InvocationsScreen';
+import { InvocationSessionScreen } from '../../screens/invocations/InvocationSessionScreen';
 import { OccasionScreen } from '../../screens/invocations/OccasionScreen';
 import type { RouteDefinition } from '../types';
 
@@ -14,5 +15,11 @@ export const invocationsRoutes: RouteDefinition[] = [
     name: 'Occasion',
     getComponent: () => OccasionScreen,
     link: { path: 'invocations/:id/:invocationId?', tab },
+  },
+  {
+    name: 'InvocationSession',
+    getComponent: () => InvocationSessionScreen,
+    presentation: 'fullScreen',
+    link: { path: 'invocation-session/:id', tab },
   },
 ];

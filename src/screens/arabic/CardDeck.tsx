@@ -5,6 +5,7 @@ import {
   type SetStateAction,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LeaveConfirmation } from '../../components/LeaveConfirmation';
 import { PlayButton } from '../../components/player/PlayButton';
 import {
   AppText,
@@ -104,6 +105,13 @@ export function CardDeck({
           </Fragment>
         ))}
       </Pager>
+      <LeaveConfirmation
+        isEnabled={roundNumber > 1 || cards.some(({ grade }) => grade)}
+        title={t('arabic.review.leave.title')}
+        message={t('arabic.review.leave.message')}
+        confirmLabel={t('arabic.review.leave.confirm')}
+        cancelLabel={t('arabic.review.leave.cancel')}
+      />
     </Screen>
   );
 }

@@ -93,3 +93,14 @@ it('mounts only the visible card and its neighbour', async () => {
 
   expect(cards).toHaveLength(2);
 });
+
+it('asks before it discards a review in progress', async () => {
+  await renderReview();
+  await pressButton('Je savais');
+
+  await pressButton('Retour');
+
+  expect(
+    await screen.findByText('Quitter la révision\u00a0?'),
+  ).toBeOnTheScreen();
+});

@@ -1,10 +1,8 @@
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 import { Chip, FilterChips } from '../../components/ui';
 import { t } from '../../i18n';
 import type { GuideItem } from '../../services/queries/guideQueries';
-import { spacing } from '../../theme';
-import { GUIDE_TYPES, type GuideFilter } from './guideList';
+import { filterGuideItems, GUIDE_TYPES, type GuideFilter } from './guideList';
 import { TopicChip } from './TopicChip';
 
 export interface GuideSelection extends Pick<GuideFilter, 'type' | 'topic'> {
@@ -13,57 +11,57 @@ export interface GuideSelection extends Pick<GuideFilter, 'type' | 'topic'> {
 
 interface GuideFiltersProps {
   items: GuideItem[];
+  hasBookmarks: boolean;
   selection: GuideSelection;
   onChange: (selection: GuideSelection) => void;
 }
 
-export const GuideFilters = memo(function GuideFilters({
+/** A filter that would keep nothing is hidden, unless it is selected. */
+export function GuideFilters({
   items,
+  hasBookmarks,
   selection,
   onChange,
-}: GuideFiltersProps): ReactElement {
+}: GuideFiltersProps): ReactElement | null {
+  if (items.length === 0) return null;
   const { type, topic, isBookmarkedOnly = false } = selection;
+  const types = GUIDE_TYPES.filter(
+    (value) => value === type || items.some((item) => item.type === value),
+  );
 
   function select(changes: GuideSelection): void {
     onChange({ ...selection, ...changes });
   }
 
   return (
-    <>
-      <FilterChips
-        label={t('guide.filter')}
-        value={type}
-        onChange={(value) => select({ type: value })}
-        options={[
-          { value: undefined, label: t('common.all') },
-          ...GUIDE_TYPES.map((value) => ({
-            value,
-            label: t(`guide.filters.${value}`),
-          })),
-        ]}
-      />
-      <View style={styles.refinements}>
+    <FilterChips
+      label={t('guide.filter')}
+      value={type}
+      onChange={(value) => select({ type: value })}
+      options={[
+        { value: undefined, label: t('common.all') },
+        ...types.map((value) => ({
+          value,
+          label: t(`guide.filters.${value}`),
+        })),
+      ]}
+      leading={
         <TopicChip
-          items={items}
+          items={filterGuideItems(items, { type })}
           value={topic}
           onChange={(value) => select({ topic: value })}
         />
-        <Chip
-          icon="bookmark-outline"
-          label={t('guide.bookmarked')}
-          isSelected={isBookmarkedOnly}
-          onPress={() => select({ isBookmarkedOnly: !isBookmarkedOnly })}
-        />
-      </View>
-    </>
+      }
+      trailing={
+        (hasBookmarks || isBookmarkedOnly) && (
+          <Chip
+            icon="bookmark-outline"
+            label={t('guide.bookmarked')}
+            isSelected={isBookmarkedOnly}
+            onPress={() => select({ isBookmarkedOnly: !isBookmarkedOnly })}
+          />
+        )
+      }
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  refinements: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    marginTop: -spacing.xs,
-  },
-});
+}

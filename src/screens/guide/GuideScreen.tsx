@@ -19,6 +19,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSearch } from '../../hooks/useSearch';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
+import { FirstStepsCard } from './FirstStepsCard';
 import { GuideFilters, type GuideSelection } from './GuideFilters';
 import { GuideListItem } from './GuideListItem';
 import { filterGuideItems, orderGuideItems } from './guideList';
@@ -31,6 +32,7 @@ export function GuideScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const [openedAt] = useState(() => new Date());
   const { type, topic, isBookmarkedOnly = false } = selection;
+  const isFiltered = Boolean(searchText || type || topic || isBookmarkedOnly);
 
   const allItems = guide.data ?? [];
   const dailyReminder = getDailyReminder(allItems, openedAt);
@@ -84,6 +86,7 @@ export function GuideScreen(): ReactElement {
         <OfflineBanner query={guide} />
         <GuideFilters
           items={allItems}
+          hasBookmarks={bookmarks.length > 0}
           selection={selection}
           onChange={setSelection}
         />
@@ -102,6 +105,7 @@ export function GuideScreen(): ReactElement {
           />
         )}
         keyboardDismissMode="on-drag"
+        ListHeaderComponent={isFiltered ? null : FirstStepsCard}
         ListEmptyComponent={
           <QueryView
             query={guide}

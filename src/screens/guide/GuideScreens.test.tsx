@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createErrorReply } from '../../../dev/memory/createFakeServer';
 import {
   createGuideItems,
+  createIllustratedGuide,
   createReminder,
 } from '../../../dev/testing/factories/guide';
 import { pressButton, pressControl } from '../../../dev/testing/formActions';
@@ -51,10 +52,18 @@ describe('the list', () => {
     expect(screen.queryByText('Les ablutions')).toBeNull();
   });
 
+  it('hides the filters that would keep nothing', async () => {
+    const items = [createIllustratedGuide(), createReminder()];
+    await renderApp({ screen: 'Guide', handlers: { 'GET /guide': { items } } });
+    await screen.findByText('Illustrés');
+
+    expect(screen.queryByText(/^(Audio|Vidéo|Favoris)$/)).toBeNull();
+  });
+
   it('keeps the selected topic', async () => {
     await renderList();
 
-    await pressButton('Tous les thèmes');
+    await pressButton('Thème');
     await pressControl('radio', 'Prière');
 
     expect(await screen.findByText('La prière du matin')).toBeOnTheScreen();
@@ -162,6 +171,20 @@ describe('the steps', () => {
 
     expect(await screen.findByText('Bismi Llāh')).toBeOnTheScreen();
     expect(screen.getByText('Au nom d’Allah.')).toBeOnTheScreen();
+  });
+
+  it('play the recording of the words', async () => {
+    const guide = createIllustratedGuide();
+    guide.steps[0].audioUrl = '/media/words.mp3';
+    const { adapters } = await renderSteps(0, {
+      handlers: { 'GET /guide': { items: [guide] } },
+    });
+
+    await pressButton(/^Écouter.*L’intention/);
+
+    await waitFor(() =>
+      expect(adapters.audioPlayer.source?.uri).toContain('words.mp3'),
+    );
   });
 
   it('follow a swipe with their progress', async () => {

@@ -9,13 +9,16 @@ import {
   screenStyles,
   useReducedMotion,
 } from '../../components/ui';
+import { FIRST_STEP_IDS } from '../../domain/guide/firstSteps';
 import { useGuideItem } from '../../hooks/useGuide';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
+import { createStepTrack } from '../../services/tracks/guideTracks';
 import { spacing } from '../../theme';
 import { MissingGuideItem } from './MissingGuideItem';
 import { StepPage } from './StepPage';
+import { useFirstSteps } from './useFirstSteps';
 
 export function GuideStepsScreen({
   navigation,
@@ -25,6 +28,7 @@ export function GuideStepsScreen({
   const isMotionReduced = useReducedMotion();
   const query = useGuideItem(params.id);
   const [selectedIndex, setSelectedIndex] = useState(params.stepIndex);
+  const { checklist } = useFirstSteps();
   const guide = query.data;
   if (guide?.type !== 'illustrated') return <MissingGuideItem query={query} />;
 
@@ -47,6 +51,13 @@ export function GuideStepsScreen({
     );
   }
 
+  function finishGuide(): void {
+    if (FIRST_STEP_IDS.includes(params.id) && !checklist.isChecked(params.id)) {
+      checklist.toggleItem(params.id);
+    }
+    navigation.goBack();
+  }
+
   return (
     <Screen
       footer={
@@ -61,7 +72,7 @@ export function GuideStepsScreen({
           <Button
             label={t(isLastStep ? 'guide.steps.finish' : 'guide.steps.next')}
             onPress={() =>
-              isLastStep ? navigation.goBack() : selectStep(stepIndex + 1)
+              isLastStep ? finishGuide() : selectStep(stepIndex + 1)
             }
             style={screenStyles.fill}
           />
@@ -94,7 +105,9 @@ export function GuideStepsScreen({
         {steps.map((step, index) => (
           <View key={index} style={screenStyles.fill}>
             {/* Only the pages that a swipe can reveal hold a decoded image. */}
-            {Math.abs(index - stepIndex) <= 1 && <StepPage step={step} />}
+            {Math.abs(index - stepIndex) <= 1 && (
+              <StepPage step={step} track={createStepTrack(guide, index)} />
+            )}
           </View>
         ))}
       </Pager>

@@ -15,8 +15,10 @@ import { t } from '../../i18n';
 import type { IllustratedGuide } from '../../services/queries/guideQueries';
 import { colors, radii } from '../../theme';
 import { DetailTitle } from './DetailTitle';
+import { NextGuideButton } from './NextGuideButton';
 import { RelatedItems } from './RelatedItems';
 import { STEP_ASPECT_RATIO, StepImage } from './StepImage';
+import { useFirstSteps } from './useFirstSteps';
 
 export function IllustratedDetail({
   guide,
@@ -25,6 +27,7 @@ export function IllustratedDetail({
 }): ReactElement {
   const navigation = useNavigation();
   const { id, steps, body } = guide;
+  const isFinished = useFirstSteps().checklist.isChecked(id);
   // Opening a guide once makes all of its steps readable offline.
   usePrefetchImages(useMemo(() => steps.map((step) => step.imageUrl), [steps]));
 
@@ -40,7 +43,12 @@ export function IllustratedDetail({
         </View>
       )}
       <DetailTitle item={guide} />
-      <Button label={t('guide.steps.start')} onPress={() => openStep(0)} />
+      <NextGuideButton guideId={id} />
+      <Button
+        variant={isFinished ? 'tonal' : 'primary'}
+        label={t(isFinished ? 'guide.steps.review' : 'guide.steps.start')}
+        onPress={() => openStep(0)}
+      />
       <MarkdownText text={body} />
       <SectionHeader title={t('guide.steps.title')} />
       <ListGroup>

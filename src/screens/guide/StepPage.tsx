@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { PlayButton } from '../../components/player/PlayButton';
 import {
   AppText,
   Badge,
@@ -9,13 +10,20 @@ import {
   screenStyles,
   Touchable,
 } from '../../components/ui';
+import type { Track } from '../../domain/player/track';
 import { t } from '../../i18n';
 import type { GuideStep } from '../../services/queries/guideQueries';
 import { colors, radii, spacing } from '../../theme';
 import { QuotationText } from './QuotationText';
 import { StepImage } from './StepImage';
 
-export function StepPage({ step }: { step: GuideStep }): ReactElement {
+interface StepPageProps {
+  step: GuideStep;
+  /** The recording of the step's words. */
+  track: Track | null;
+}
+
+export function StepPage({ step, track }: StepPageProps): ReactElement {
   const navigation = useNavigation();
   const { title, caption, imageUrl, quotation, transliteration } = step;
   return (
@@ -41,6 +49,7 @@ export function StepPage({ step }: { step: GuideStep }): ReactElement {
         <Card tone="gold" style={styles.words}>
           <View style={styles.badge}>
             <Badge tone="onGold" label={t('guide.steps.words')} />
+            {track && <PlayButton track={track} />}
           </View>
           <QuotationText
             quotation={quotation}
@@ -63,5 +72,9 @@ const styles = StyleSheet.create({
   },
   texts: { gap: spacing.xs, marginTop: spacing.xs },
   words: { gap: spacing.sm },
-  badge: { flexDirection: 'row' },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

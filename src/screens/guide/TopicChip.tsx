@@ -26,7 +26,7 @@ export function TopicChip({
     <>
       <Chip
         icon="tune-variant"
-        label={value ? t(`guide.topics.${value}`) : t('guide.allTopics')}
+        label={value ? t(`guide.topics.${value}`) : t('guide.topic')}
         isSelected={value ? true : undefined}
         onPress={() => setIsSheetVisible(true)}
       />

@@ -3,11 +3,9 @@ import {
   createReminder,
 } from '../../../dev/testing/factories/guide';
 import { getDailyReminder } from '../../domain/guide/dailyReminder';
-import {
-  createGuideSearch,
-  filterGuideItems,
-  orderGuideItems,
-} from './guideList';
+import { getGuideItemFields } from '../../domain/search/searchFields';
+import { searchItems } from '../../domain/search/searchItems';
+import { filterGuideItems, orderGuideItems } from './guideList';
 
 const items = createGuideItems();
 
@@ -34,11 +32,13 @@ it.each([
   ['comportement', ['audio']],
   ['zakat', []],
 ])('searches for "%s"', (searchText, expectedIds) => {
-  expect(getIds(createGuideSearch(items)(searchText))).toEqual(expectedIds);
+  expect(getIds(searchItems(items, getGuideItemFields, searchText))).toEqual(
+    expectedIds,
+  );
 });
 
 it('lists a match in a title before a match in a text', () => {
-  const matches = createGuideSearch(items)('priere');
+  const matches = searchItems(items, getGuideItemFields, 'priere');
 
   expect(getIds(matches)).toEqual(['video', 'illustrated']);
 });

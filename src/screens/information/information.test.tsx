@@ -1,8 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createMemoryStorage } from '../../../dev/memory/createMemoryStorage';
+import { createIllustratedGuide } from '../../../dev/testing/factories/guide';
 import { createPartner } from '../../../dev/testing/factories/partners';
 import { pressButton, pressControl } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { CONTENT_IDS } from '../../domain/content/contentIds.generated';
 import { t } from '../../i18n';
 
 function createStep(countryCode, title, overrides = {}) {
@@ -107,6 +109,20 @@ describe('death procedures', () => {
     });
 
     expect(await screen.findByText('La toilette rituelle')).toBeOnTheScreen();
+  });
+
+  it('opens the guide of the funeral prayer', async () => {
+    const id = CONTENT_IDS.guideItem['funeral-prayer'];
+    const guide = { ...createIllustratedGuide(), id };
+    await renderApp({
+      screen: 'DeathProcedures',
+      handlers: { 'GET /guide': { items: [guide] } },
+    });
+    await pressButton(/^La prière funéraire/);
+
+    await pressButton('Voir la prière pas à pas');
+
+    expect(await screen.findByText(guide.body)).toBeOnTheScreen();
   });
 
   it('remembers the chosen country after a restart', async () => {

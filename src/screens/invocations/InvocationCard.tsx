@@ -3,13 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { BookmarkButton } from '../../components/BookmarkButton';
 import { OnlineOnlyNotice } from '../../components/player/OnlineOnlyNotice';
 import { PlayButton } from '../../components/player/PlayButton';
-import {
-  AppText,
-  ArabicText,
-  Card,
-  IconButton,
-  Notice,
-} from '../../components/ui';
+import { AppText, Card, IconButton } from '../../components/ui';
 import { useShareText } from '../../hooks/useShareText';
 import { t } from '../../i18n';
 import type {
@@ -18,13 +12,15 @@ import type {
 } from '../../services/queries/invocationQueries';
 import { createInvocationTrack } from '../../services/tracks/invocationTracks';
 import { spacing } from '../../theme';
+import { InvocationText } from './InvocationText';
 import { RepeatCounter } from './RepeatCounter';
 
 interface InvocationCardProps {
   occasion: Occasion;
   invocation: Invocation;
   count: number;
-  onCountChange: (count: number) => void;
+  onIncrement: () => void;
+  onReset: () => void;
 }
 
 export function InvocationCard({
@@ -33,8 +29,7 @@ export function InvocationCard({
   ...counterProps
 }: InvocationCardProps): ReactElement {
   const shareText = useShareText();
-  const { id, title, textAr, transliteration, textFr, source, note } =
-    invocation;
+  const { id, title, textAr, transliteration, textFr, source } = invocation;
   const track = createInvocationTrack(occasion, invocation);
 
   function shareInvocation(): void {
@@ -61,15 +56,7 @@ export function InvocationCard({
           variant="plain"
         />
       </View>
-      <ArabicText
-        size={invocation.isQuranic ? 24 : 26}
-        script={invocation.isQuranic ? 'quran' : 'arabic'}
-      >
-        {textAr}
-      </ArabicText>
-      <AppText color="goldText">{transliteration}</AppText>
-      <AppText variant="reading">{textFr}</AppText>
-      {note && <Notice message={note} />}
+      <InvocationText invocation={invocation} />
       {track && <OnlineOnlyNotice track={track} />}
       {invocation.repeatCount > 1 && (
         <RepeatCounter

@@ -16,6 +16,7 @@ import { useSearch } from '../../hooks/useSearch';
 import { t } from '../../i18n';
 import { InvocationResults } from './InvocationResults';
 import { OccasionGroups } from './OccasionGroups';
+import { ReminderButton } from './ReminderButton';
 
 export function InvocationsScreen(): ReactElement {
   const query = useOccasions();
@@ -32,7 +33,7 @@ export function InvocationsScreen(): ReactElement {
   }
   return (
     <Screen>
-      <ScreenHeader title={title} />
+      <ScreenHeader title={title} action={<ReminderButton />} />
       <View style={screenStyles.toolbar}>
         <SearchField
           label={t('invocations.search')}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, memo, type ReactElement } from 'react';
+import { AudioPackOffer } from '../../components/packs/AudioPackOffer';
 import { TileGrid, TopicTile } from '../../components/TopicTile';
 import {
   Icon,
@@ -9,18 +10,29 @@ import {
   SectionHeader,
   Star,
 } from '../../components/ui';
+import { useOccasionProgress } from '../../hooks/useInvocations';
 import { t } from '../../i18n';
 import type { Occasion } from '../../services/queries/invocationQueries';
 import { tints } from '../../theme';
 import { getOccasionTint } from '../../domain/invocations/getOccasionTint';
 
 const GROUPS = ['daily', 'worship', 'life', 'hardship'] as const;
+
 export const OccasionGroups = memo(function OccasionGroups({
   occasions,
 }: {
   occasions: Occasion[];
 }): ReactElement {
   const navigation = useNavigation();
+  const getProgress = useOccasionProgress();
+
+  function formatProgress(occasion: Occasion): string | undefined {
+    const { doneCount, totalCount, isFinished } = getProgress(occasion);
+    if (doneCount === 0) return undefined;
+    return isFinished
+      ? t('invocations.counter.done')
+      : t('invocations.progress', { doneCount, totalCount });
+  }
 
   function getEntryProps({ id, title, invocations }: Occasion) {
     return {
@@ -36,6 +48,7 @@ export const OccasionGroups = memo(function OccasionGroups({
         key={occasion.id}
         icon={occasion.icon}
         tint={getOccasionTint(occasion)}
+        badge={formatProgress(occasion)}
         {...getEntryProps(occasion)}
       />
     );
@@ -46,6 +59,7 @@ export const OccasionGroups = memo(function OccasionGroups({
     return (
       <ListRow
         key={occasion.id}
+        value={formatProgress(occasion)}
         leading={
           <Star size={44} fill={light}>
             <Icon name={occasion.icon} size={20} color={dark} />
@@ -58,6 +72,7 @@ export const OccasionGroups = memo(function OccasionGroups({
 
   return (
     <ScreenBody>
+      <AudioPackOffer id="invocations" />
       {GROUPS.map((group) => {
         const members = occasions.filter(
           (occasion) => occasion.group === group,

@@ -1,18 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { ContentPlaceholder } from '../../components/ContentPlaceholder';
-import { Screen, ScreenHeader, screenStyles } from '../../components/ui';
+import { IconButton, Screen, ScreenHeader } from '../../components/ui';
 import { useOccasions } from '../../hooks/useInvocations';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import { InvocationCard } from './InvocationCard';
+import { DisplaySheet } from './DisplaySheet';
+import { InvocationList } from './InvocationList';
 
 export function OccasionScreen({
   route: { params },
 }: ScreenProps<'Occasion'>): ReactElement {
   const query = useOccasions();
-  // Held here, because the list recycles its cards.
-  const [counts, setCounts] = useState<Record<string, number>>({});
+  const [isDisplayVisible, setIsDisplayVisible] = useState(false);
   const occasion = query.data?.find(({ id }) => id === params.id);
   if (!occasion) {
     return (
@@ -24,32 +23,29 @@ export function OccasionScreen({
     );
   }
 
-  const { invocations } = occasion;
-  const targetIndex = invocations.findIndex(
-    ({ id }) => id === params.invocationId,
-  );
   return (
     <Screen>
       <ScreenHeader
         title={occasion.title}
-        subtitle={t('invocations.count', { count: invocations.length })}
-      />
-      <FlashList
-        key={`${occasion.id}/${targetIndex}`}
-        data={invocations}
-        keyExtractor={({ id }) => id}
-        initialScrollIndex={targetIndex > 0 ? targetIndex : undefined}
-        renderItem={({ item }) => (
-          <InvocationCard
-            occasion={occasion}
-            invocation={item}
-            count={counts[item.id] ?? 0}
-            onCountChange={(count) =>
-              setCounts((current) => ({ ...current, [item.id]: count }))
-            }
+        subtitle={t('invocations.count', {
+          count: occasion.invocations.length,
+        })}
+        action={
+          <IconButton
+            icon="format-size"
+            label={t('invocations.display.title')}
+            onPress={() => setIsDisplayVisible(true)}
           />
-        )}
-        contentContainerStyle={screenStyles.listContent}
+        }
+      />
+      <InvocationList
+        key={`${occasion.id}/${params.invocationId}`}
+        occasion={occasion}
+        initialId={params.invocationId}
+      />
+      <DisplaySheet
+        isVisible={isDisplayVisible}
+        onClose={() => setIsDisplayVisible(false)}
       />
     </Screen>
   );

@@ -8,14 +8,16 @@ interface RepeatCounterProps {
   title: string;
   total: number;
   count: number;
-  onCountChange: (count: number) => void;
+  onIncrement: () => void;
+  onReset: () => void;
 }
 
 export function RepeatCounter({
   title,
   total,
   count,
-  onCountChange,
+  onIncrement,
+  onReset,
 }: RepeatCounterProps): ReactElement {
   const isDone = count >= total;
   const color = isDone ? 'onDark' : 'primary';
@@ -25,7 +27,7 @@ export function RepeatCounter({
         aria-label={t('invocations.counter.label', { title, count, total })}
         isRepeatable
         disabled={isDone}
-        onPress={() => onCountChange(count + 1)}
+        onPress={onIncrement}
         style={[styles.button, isDone && styles.doneButton]}
       >
         {!isDone && (
@@ -52,7 +54,7 @@ export function RepeatCounter({
         icon="restore"
         label={t('invocations.counter.reset', { title })}
         isDisabled={count === 0}
-        onPress={() => onCountChange(0)}
+        onPress={onReset}
       />
     </View>
   );

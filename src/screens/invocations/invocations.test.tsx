@@ -3,6 +3,7 @@ import {
   createInvocation,
   createOccasion,
 } from '../../../dev/testing/factories/invocations';
+import { pressButton, pressControl } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 beforeEach(() => jest.useFakeTimers());
@@ -92,4 +93,28 @@ it('says when a linked occasion no longer exists', async () => {
   });
 
   expect(await screen.findByText('Contenu retiré')).toBeOnTheScreen();
+});
+
+describe('turning the reminders on', () => {
+  async function enableReminders() {
+    const testServices = await renderApp({
+      screen: 'Invocations',
+      handlers: { 'GET /invocations': { items: [createOccasion()] } },
+    });
+    await pressButton('Rappels des invocations');
+    await pressControl('switch', 'Le matin et le soir');
+    return testServices;
+  }
+
+  it('asks for the notification permission', async () => {
+    const { device } = await enableReminders();
+
+    expect(device.getState().notificationPermission).toBe('granted');
+  });
+
+  it('says that they need a place', async () => {
+    await enableReminders();
+
+    expect(screen.getByText('Choisir mon lieu')).toBeOnTheScreen();
+  });
 });

@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NoResults } from '../../components/NoResults';
+import { AudioPackOffer } from '../../components/packs/AudioPackOffer';
 import { AppText, useReducedMotion, VirtualList } from '../../components/ui';
 import { listPairs, type Pair } from '../../domain/arrays/listPairs';
 import { t } from '../../i18n';
@@ -52,6 +53,11 @@ export function NameGrid({
           {right && renderTile(right)}
         </View>
       )}
+      ListHeaderComponent={
+        searchText !== '' ? null : (
+          <AudioPackOffer id="names" style={styles.offer} />
+        )
+      }
       ListEmptyComponent={NoResults}
       ListFooterComponent={
         searchText !== '' ? null : (
@@ -75,5 +81,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingVertical: spacing.md / 2,
   },
+  offer: { marginBottom: spacing.md / 2 },
   origin: { paddingTop: spacing.md, paddingHorizontal: spacing.lg },
 });

@@ -25,6 +25,15 @@ export function createGuideQuery(api: ApiClient) {
             ? addRenditionFields(item)
             : item,
         ),
+      (items: GuideItem[]) =>
+        items.map((item) =>
+          item.type === 'illustrated'
+            ? {
+                ...item,
+                steps: item.steps.map((step) => ({ ...step, audioUrl: null })),
+              }
+            : item,
+        ),
     ],
     normalize: (items) =>
       items.filter(

@@ -2,7 +2,7 @@ import type { DownloadRequest } from '../../domain/downloads/download';
 import { getGuideArtwork } from '../../domain/guide/getGuideArtwork';
 import type { Track } from '../../domain/player/track';
 import { t } from '../../i18n';
-import type { GuideRecording } from '../queries/guideQueries';
+import type { GuideRecording, IllustratedGuide } from '../queries/guideQueries';
 import { toDownloadFiles, toTrackMedia } from './recordingFields';
 
 export function createGuideTrack(
@@ -31,5 +31,23 @@ export function createGuideTrack(
       },
       ...toDownloadFiles(item),
     },
+  };
+}
+
+/** Null for a step whose words have no recording. */
+export function createStepTrack(
+  guide: IllustratedGuide,
+  stepIndex: number,
+): Track | null {
+  const step = guide.steps[stepIndex];
+  if (!step?.audioUrl) return null;
+  return {
+    kind: 'step',
+    id: `${guide.id}:${stepIndex}`,
+    title: step.title,
+    collectionTitle: guide.title,
+    mediaUrl: step.audioUrl,
+    artwork: getGuideArtwork(guide),
+    link: `oulfa://guide/${guide.id}`,
   };
 }

@@ -17,7 +17,7 @@ import {
 } from '../queries/lessonsQueries';
 import { createSurahListQuery, type Surah } from '../queries/quranQueries';
 import { createLetterTrack, createWordTrack } from './arabicTracks';
-import { createGuideTrack } from './guideTracks';
+import { createGuideTrack, createStepTrack } from './guideTracks';
 import { createInvocationTrack } from './invocationTracks';
 import { createSeriesQueue } from './lessonTracks';
 import { createNameTracks } from './nameTracks';
@@ -77,6 +77,13 @@ const loadGuideTracks: TrackLoader = async ({ api, readQuery }) =>
       : [],
   );
 
+const loadStepTracks: TrackLoader = async ({ api, readQuery }) =>
+  (await readQuery(createGuideQuery(api))).flatMap((item) =>
+    item.type === 'illustrated'
+      ? item.steps.flatMap((_, index) => createStepTrack(item, index) ?? [])
+      : [],
+  );
+
 const loadRecitationTracks: TrackLoader = async ({ readSurah }, references) => {
   const numbers = references.flatMap(
     (reference) => getVersePosition(reference)?.surah ?? [],
@@ -108,6 +115,7 @@ const loadArabicTracks: TrackLoader = async ({ api, readQuery }) => {
 export const TRACK_LOADERS: Partial<Record<TrackKind, TrackLoader>> = {
   lesson: loadLessonTracks,
   guide: loadGuideTracks,
+  step: loadStepTracks,
   verse: loadRecitationTracks,
   basmala: loadRecitationTracks,
   invocation: loadInvocationTracks,

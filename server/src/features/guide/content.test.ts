@@ -19,49 +19,53 @@ async function listItems(type) {
   return body.items.filter((item) => item.type === type);
 }
 
-it('loads 24 or more reminders, each with its source', async () => {
+it('loads 90 reminders, each with its source', async () => {
   const reminders = await listItems('reminder');
 
-  expect(reminders.length).toBeGreaterThanOrEqual(24);
+  expect(reminders).toHaveLength(90);
   for (const { source, quotation } of reminders) {
     expect(source).toMatch(quotation.isQuran ? /^Coran \d/ : /^Rapporté par /);
   }
 });
 
-it('loads the four illustrated guides in order', async () => {
+it('loads the illustrated guides in order', async () => {
   const guides = await listItems('illustrated');
 
-  expect(guides.map(({ title }) => title)).toEqual([
-    'Les ablutions',
-    'La prière',
-    'Les ablutions sèches',
-    'L’omra',
-  ]);
+  expect(guides.map(({ title }) => title)).toEqual(
+    illustratedGuides.map(({ title }) => title),
+  );
 });
 
 it('serves an image for each step', async () => {
   const steps = (await listItems('illustrated')).flatMap(({ steps }) => steps);
 
-  expect(new Set(steps.map(({ imageUrl }) => imageUrl)).size).toBe(37);
+  expect(new Set(steps.map(({ imageUrl }) => imageUrl)).size).toBe(
+    steps.length,
+  );
   for (const { imageUrl } of steps) {
     await server.request.head(imageUrl).expect('Content-Type', 'image/webp');
   }
 });
 
-it.each(illustratedGuides)('uses every drawing of $key', async (guide) => {
-  const fileNames = await readdir(
-    path.join(serverDirectory, 'content/guide', guide.key),
-  );
+it('uses every drawing', async () => {
+  const filePaths = await readdir(path.join(serverDirectory, 'content/guide'), {
+    recursive: true,
+  });
 
-  expect(guide.steps.map(({ drawing }) => `${drawing}.svg`).sort()).toEqual(
-    fileNames.sort(),
+  const usedPaths = illustratedGuides.flatMap(({ key, steps }) =>
+    steps.map(({ drawing }) => path.join(key, `${drawing}.svg`)),
+  );
+  expect(new Set(usedPaths)).toEqual(
+    new Set(filePaths.filter((filePath) => filePath.endsWith('.svg'))),
   );
 });
 
 it('takes the Fatiha of the prayer guide from the Quran data', async () => {
-  const [, prayer] = await listItems('illustrated');
+  const guides = await listItems('illustrated');
 
-  expect(prayer.steps[2].quotation.textAr).toBe(getPassage('1:1-7').textAr);
+  const { steps } = guides.find(({ title }) => title === 'La prière');
+  const { quotation } = steps.find(({ title }) => title === 'La récitation');
+  expect(quotation.textAr).toBe(getPassage('1:1-7').textAr);
 });
 
 it('keeps an edit at the next load', async () => {

@@ -1,7 +1,8 @@
-import { eq, min } from 'drizzle-orm';
+import { eq, inArray, min } from 'drizzle-orm';
 import { getOnlyRow, type Database } from '../../db/database.js';
 import { getImageUrls } from '../media/images.js';
 import { toRecording } from '../media/recordings.js';
+import { getMediaUrl } from '../media/storage.js';
 import { media, type Media } from '../media/tables.js';
 import { createPassageReader, type PassageReader } from '../quran/queries.js';
 import type { GuideItem, GuideQuotation, GuideStep } from './schemas.js';
@@ -22,9 +23,26 @@ function toQuotation(
   return textAr && textFr ? { textAr, textFr, isQuran: false } : null;
 }
 
-function toStep(step: StoredStep, getPassage: PassageReader): GuideStep {
+/** The URL of each recording that a step of `rows` names, by its media id. */
+async function getStepAudioUrls(
+  db: Database,
+  rows: GuideItemRow[],
+): Promise<Map<string, string>> {
+  const ids = rows.flatMap(({ steps }) =>
+    steps.flatMap(({ audioId }) => audioId ?? []),
+  );
+  const files = await db.select().from(media).where(inArray(media.id, ids));
+  return new Map(files.map((file) => [file.id, getMediaUrl(file)]));
+}
+
+function toStep(
+  step: StoredStep,
+  getPassage: PassageReader,
+  audioUrls: Map<string, string>,
+): GuideStep {
   return {
     ...step,
+    audioUrl: (step.audioId && audioUrls.get(step.audioId)) ?? null,
     ...getImageUrls(step.imageId),
     quotation: toQuotation(step, getPassage),
   };
@@ -34,6 +52,7 @@ function toGuideItem(
   row: GuideItemRow,
   recording: Media | null,
   getPassage: PassageReader,
+  audioUrls: Map<string, string>,
 ): GuideItem {
   const { type, verseReference } = row;
   const images = row.steps.map(({ imageId }) => getImageUrls(imageId).imageUrl);
@@ -42,7 +61,7 @@ function toGuideItem(
     return {
       ...item,
       type,
-      steps: row.steps.map((step) => toStep(step, getPassage)),
+      steps: row.steps.map((step) => toStep(step, getPassage, audioUrls)),
     };
   }
   if (type === 'reminder') {
@@ -71,8 +90,12 @@ export async function listPublishedGuideItems(
     db,
     quotations.map(({ verseReference }) => verseReference),
   );
+  const audioUrls = await getStepAudioUrls(
+    db,
+    rows.map(({ item }) => item),
+  );
   return rows.map(({ item, recording }) =>
-    toGuideItem(item, recording, getPassage),
+    toGuideItem(item, recording, getPassage, audioUrls),
   );
 }
 

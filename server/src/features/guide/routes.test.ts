@@ -193,3 +193,35 @@ describe('an illustrated guide', () => {
     expect(body.fields).toEqual({ 'steps.1.textFr': 'Ajoutez la traduction.' });
   });
 });
+
+describe('the audio of a step', () => {
+  async function createGuideWithAudio(audioId, words = HADITH) {
+    const step = await createStep('Dire', { ...words, audioId });
+    return createItem({ type: 'illustrated', steps: [step] });
+  }
+
+  it('is served, also after the media cleanup', async () => {
+    await createGuideWithAudio((await createRecording(server)).id);
+    await server.runJobs();
+
+    const [{ steps }] = await listItems();
+
+    await server.request.head(steps[0].audioUrl).expect(200);
+  });
+
+  it('cannot be a video', async () => {
+    const video = await createRecording(server, 'video.mp4');
+
+    const { body } = await createGuideWithAudio(video.id);
+
+    expect(body.fields).toHaveProperty(['steps.0.audioId']);
+  });
+
+  it('needs the written words', async () => {
+    const audio = await createRecording(server);
+
+    const { body } = await createGuideWithAudio(audio.id, {});
+
+    expect(body.fields).toHaveProperty(['steps.0.textAr']);
+  });
+});

@@ -22,6 +22,7 @@ const stepSchema = z
     // `.nullable()` on a named schema generates an intersection type that excludes null.
     quotation: z.union([quotationSchema, z.null()]),
     transliteration: z.string().nullable(),
+    audioUrl: z.string().nullable(),
   })
   .meta({ id: 'GuideStep' });
 

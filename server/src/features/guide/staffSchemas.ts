@@ -4,6 +4,7 @@ import {
   createOptionalTextSchema,
   createTextSchema,
 } from '../../http/schemas.js';
+import { audioIdSchema } from '../media/attachedAudio.js';
 import { verseReferenceSchema } from '../quran/verseReference.js';
 import { GUIDE_TYPES } from './constants.js';
 import { guideTopicSchema } from './schemas.js';
@@ -25,6 +26,7 @@ const stepInputSchema = z.object({
   imageId: z.uuid('Ajoutez une image.'),
   title: createTextSchema(80),
   caption: createTextSchema(600),
+  audioId: audioIdSchema,
   transliteration: createOptionalTextSchema(MAX_QUOTATION_LENGTH),
   ...quotationInputFields,
 });
@@ -65,6 +67,7 @@ export const staffGuideItemSchema = editableRecordSchema
         title: z.string(),
         caption: z.string(),
         transliteration: z.string().nullable(),
+        audioId: z.uuid().nullish(),
         ...quotationRecordFields,
       }),
     ),

@@ -29,6 +29,8 @@ export interface StoredStep extends StoredQuotation {
   title: string;
   caption: string;
   transliteration: string | null;
+  /** The recording of the words. Absent from a step stored by version 1.0. */
+  audioId?: string | null;
 }
 
 export const guideItems = pgTable('guide_items', {

@@ -2,7 +2,7 @@ import type { Database } from '../../db/database.js';
 import { createValidationError } from '../../http/errors.js';
 import { requireMedia } from '../media/usage.js';
 import type { GuideItemInput } from './staffSchemas.js';
-import type { StoredQuotation, StoredStep } from './tables.js';
+import type { StoredQuotation } from './tables.js';
 
 const EMPTY_TYPE_FIELDS = {
   verseReference: null,
@@ -52,12 +52,17 @@ function validateReminder(input: GuideItemInput): TypeFields {
 
 async function validateStep(
   db: Database,
-  step: StoredStep,
+  step: GuideItemInput['steps'][number],
   fieldPrefix: string,
 ): Promise<void> {
   await requireMedia(db, `${fieldPrefix}imageId`, step.imageId, 'image');
+  await requireMedia(db, `${fieldPrefix}audioId`, step.audioId, 'audio');
   const hasQuotation =
-    step.verseReference ?? step.textAr ?? step.textFr ?? step.transliteration;
+    step.verseReference ??
+    step.textAr ??
+    step.textFr ??
+    step.transliteration ??
+    step.audioId;
   if (hasQuotation) validateQuotation(step, fieldPrefix);
 }
 

@@ -31,6 +31,18 @@ it('lists a partner that an editor creates, without blank fields', async () => {
   ]);
 });
 
+it('lists the country of a funeral partner', async () => {
+  const editor = await createEditorClient(server);
+
+  await editor.create('/staff/partners', {
+    ...PARTNER_INPUT,
+    kind: 'funeral',
+    countryCode: 'BE',
+  });
+
+  expect(await listPartners()).toMatchObject([{ countryCode: 'BE' }]);
+});
+
 it('stops listing a partner that an editor hides', async () => {
   const editor = await createEditorClient(server);
   const { id } = await createPartner(server);

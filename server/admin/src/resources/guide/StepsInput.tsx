@@ -11,6 +11,7 @@ import {
 } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 import { ImageUploadInput } from '../../components/ImageUploadInput';
+import { RecordingInput } from '../../components/RecordingInput';
 import type { GuideRecord } from './labels';
 import { QuotationInputs } from './QuotationInputs';
 
@@ -25,12 +26,17 @@ const EMPTY_STEP: Record<keyof Step, null> = {
   textAr: null,
   textFr: null,
   transliteration: null,
+  audioId: null,
 };
 
 function WordsInputs({ index }: { index: number }): ReactElement {
   const step: Partial<Step> = useWatch({ name: `steps.${index}` }) ?? {};
   const hasWords = Boolean(
-    step.verseReference || step.textAr || step.textFr || step.transliteration,
+    step.verseReference ||
+    step.textAr ||
+    step.textFr ||
+    step.transliteration ||
+    step.audioId,
   );
   const [isExpanded, setIsExpanded] = useState(hasWords);
   if (!isExpanded && !hasWords) {
@@ -47,6 +53,11 @@ function WordsInputs({ index }: { index: number }): ReactElement {
       </Typography>
       <QuotationInputs />
       <TextInput source="transliteration" label="Prononciation" multiline />
+      <RecordingInput
+        source="audioId"
+        label="Audio des paroles"
+        mediaType="audio"
+      />
     </>
   );
 }
