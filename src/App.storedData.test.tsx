@@ -27,6 +27,7 @@ const INVALID_STATES = {
   invocations: { countsByOccasion: { id: {} } },
   procedureSettings: { countryCode: 33 },
   'memberRecords:0': { records: { key: null } },
+  openings: { unsentOpenings: [null] },
   outbox: { items: [null] },
   playbackRates: { speech: null, recitation: 1 },
   playerQueue: { tracks: [{}], currentIndex: 0 },

@@ -1,6 +1,7 @@
 import type { CoreServices } from '../../src/services/createCoreServices';
 import { createEmitter } from '../../src/services/createEmitter';
 import type {
+  ContentFrame,
   PushGateway,
   PushMessage,
 } from '../../src/services/push/PushGateway';
@@ -18,17 +19,17 @@ export function createFakePushGateway(
   { adapters }: CoreServices,
   realGateway?: PushGateway,
 ): FakePushGateway {
-  const newsChanges = createEmitter();
+  const contentFrames = createEmitter<ContentFrame>();
   const listeners: ((message: PushMessage) => Promise<void>)[] = [];
   let messageCount = 0;
-  realGateway?.onNewsChange(newsChanges.emit);
+  realGateway?.onContentFrame(contentFrames.emit);
   return {
     register: async () => 'fake-push-token',
     onOpen: (listener) => adapters.notifications.onPress(listener),
     connect: () => () => undefined,
     catchUp: async () => undefined,
     ...realGateway,
-    onNewsChange: newsChanges.subscribe,
+    onContentFrame: contentFrames.subscribe,
     onMessage(listener) {
       listeners.push(listener);
       realGateway?.onMessage(listener);
@@ -42,7 +43,7 @@ export function createFakePushGateway(
         body: 'Touchez pour lire l’actualité.',
         link: `oulfa://news/${id}`,
       };
-      newsChanges.emit();
+      contentFrames.emit({ type: 'contentChanged', maxDelayMs: 0 });
       await Promise.all(listeners.map((listener) => listener(message)));
     },
   };

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { QueryState } from '../hooks/QueryState';
+import { useClockValue } from '../hooks/useClockValue';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { t } from '../i18n';
 import { formatUpdateTime } from '../i18n/formatDate';
@@ -15,8 +16,8 @@ export function OfflineBanner({
   query: { data, error, dataUpdatedAt },
 }: OfflineBannerProps): ReactElement | null {
   const isOffline = !useIsOnline() || error instanceof OfflineError;
+  const time = useClockValue((now) => formatUpdateTime(new Date(dataUpdatedAt), now));
   if (data === undefined || (!isOffline && !error)) return null;
-  const time = formatUpdateTime(new Date(dataUpdatedAt));
   return (
     <Notice
       tone="warning"

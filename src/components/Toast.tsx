@@ -7,10 +7,12 @@ import { radii } from '../theme';
 import { screenStyles, useAnnouncement } from './ui';
 
 const TOAST_DURATION_MS = 4_000;
+/** Clears the tab bar or a screen's footer. */
+const BOTTOM_OFFSET = 72;
 
 export function Toast(): ReactElement {
   const { toastStore } = useServices();
-  const { message, isVisible } = useStore(toastStore);
+  const { message, isVisible, miniPlayerHeight } = useStore(toastStore);
   useAnnouncement(isVisible ? message : undefined);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
@@ -23,7 +25,7 @@ export function Toast(): ReactElement {
           duration={TOAST_DURATION_MS}
           onDismiss={() => toastStore.setState({ isVisible: false })}
           style={styles.toast}
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={[styles.wrapper, { bottom: BOTTOM_OFFSET + miniPlayerHeight }]}
         >
           {message}
         </Snackbar>
@@ -35,6 +37,6 @@ export function Toast(): ReactElement {
 const styles = StyleSheet.create({
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   toast: { borderRadius: radii.button },
-  // Clears the tab bar or a screen's footer, and lets taps through to what it covers.
-  wrapper: { bottom: 72, pointerEvents: 'none' },
+  // Lets taps through to what it covers.
+  wrapper: { pointerEvents: 'none' },
 });

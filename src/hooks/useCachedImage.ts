@@ -1,17 +1,7 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import type { ImageCache } from '../services/images/createImageCache';
+import { createImageQuery } from '../services/queries/imageQueries';
 import { useServices } from './useServices';
-
-/** A query, so that an image is downloaded once and a failure is retried on reconnection. */
-function createImageQuery(imageCache: ImageCache, path: string) {
-  return queryOptions({
-    queryKey: ['image', path],
-    queryFn: () => imageCache.loadUri(path),
-    initialData: () => imageCache.findUri(path),
-    staleTime: Infinity,
-  });
-}
 
 interface CachedImage {
   /** The stored file, or the server's URL if it could not be stored. Undefined while it loads. */

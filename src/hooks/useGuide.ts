@@ -4,6 +4,7 @@ import {
   type GuideItem,
 } from '../services/queries/guideQueries';
 import type { QueryState } from './QueryState';
+import { useIsConfirmedMissing } from './useIsConfirmedMissing';
 import { useServices } from './useServices';
 
 export function useGuide(): UseQueryResult<GuideItem[]> {
@@ -16,18 +17,9 @@ interface GuideItemState extends QueryState<GuideItem> {
 }
 
 export function useGuideItem(id: string): GuideItemState {
-  const hasId = (item: GuideItem) => item.id === id;
-  const { data, error, dataUpdatedAt, refetch, isFetching } = useQuery({
-    ...createGuideQuery(useServices().api),
-    // A link may name an item that is newer than the list.
-    refetchOnMount: ({ state }) => state.data?.some(hasId) || 'always',
-  });
-  const item = data?.find(hasId);
-  return {
-    data: item,
-    error,
-    dataUpdatedAt,
-    refetch,
-    isUnavailable: data !== undefined && !item && !isFetching && !error,
-  };
+  const query = useGuide();
+  const { error, dataUpdatedAt, refetch } = query;
+  const item = query.data?.find((candidate) => candidate.id === id);
+  const isUnavailable = useIsConfirmedMissing(query, item);
+  return { data: item, error, dataUpdatedAt, refetch, isUnavailable };
 }

@@ -5,7 +5,9 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { mergePages } from '../domain/news/mergePages';
-import type { NewsCategory } from '../domain/news/newsCategories';
+import { listUsedCategories, type NewsCategory } from '../domain/news/newsCategories';
+import { isPinned } from '../domain/news/newsOrder';
+import { getDeviceDate } from '../domain/time/getDeviceDate';
 import { hasStatus } from '../services/api/ApiError';
 import {
   createLatestNewsQuery,
@@ -15,6 +17,7 @@ import {
   type NewsItem,
 } from '../services/queries/newsQueries';
 import type { QueryState } from './QueryState';
+import { useClockValue } from './useClockValue';
 import { useServices } from './useServices';
 
 export function useLatestNews(): UseQueryResult<NewsItem[]> {
@@ -22,28 +25,34 @@ export function useLatestNews(): UseQueryResult<NewsItem[]> {
 }
 
 interface NewsFeed extends QueryState<NewsItem[]> {
+  categories: readonly NewsCategory[];
   isLoadingMore: boolean;
   loadMore: () => void;
 }
 
-/** The paged feed. The stored items stand in while it loads and when the server is unreachable. */
+/** The pinned items, then the paged feed. The stored items stand in while it loads and when the server is unreachable. */
 export function useNewsFeed(category: NewsCategory | undefined): NewsFeed {
   const { api, queryClient } = useServices();
   const latest = useLatestNews();
   const feed = useInfiniteQuery(createNewsFeedQuery(api, category));
 
+  const today = useClockValue(getDeviceDate);
+
   const data = useMemo(() => {
-    const loadedItems = feed.data && mergePages(feed.data.pages);
-    if (loadedItems && !feed.isError) return loadedItems;
     const storedItems = (latest.data ?? []).filter(
       (item) => category === undefined || item.category === category,
     );
+    const loadedItems = feed.data && mergePages(feed.data.pages);
+    const isLoaded = loadedItems && !feed.isError;
     const hasMoreStored = storedItems.length > (loadedItems?.length ?? 0);
-    return hasMoreStored ? storedItems : loadedItems;
-  }, [category, feed.data, feed.isError, latest.data]);
+    const items = !isLoaded && hasMoreStored ? storedItems : loadedItems;
+    const pinnedItems = storedItems.filter((item) => isPinned(item, today));
+    return items && mergePages([{ items: pinnedItems }, { items }]);
+  }, [category, feed.data, feed.isError, latest.data, today]);
 
   return {
     data,
+    categories: listUsedCategories(latest.data ?? []),
     error: feed.error,
     dataUpdatedAt: Math.max(feed.dataUpdatedAt, latest.dataUpdatedAt),
     refetch: () => refreshNews(queryClient),

@@ -9,7 +9,7 @@ import { useMemo } from 'react';
 import { mergePages } from '../domain/news/mergePages';
 import { getAnswerFields } from '../domain/search/searchFields';
 import { searchItems } from '../domain/search/searchItems';
-import { hasStatus } from '../services/api/ApiError';
+import { isWithdrawnError } from '../services/api/ApiError';
 import {
   createAnswerListQuery,
   createAnswerQuery,
@@ -94,6 +94,6 @@ export function usePublicAnswer(
     error: latest.isPending ? null : query.error,
     dataUpdatedAt: query.dataUpdatedAt || latest.dataUpdatedAt,
     refetch: query.refetch,
-    isUnavailable: hasStatus(query.error, 404),
+    isUnavailable: isWithdrawnError(query.error),
   };
 }

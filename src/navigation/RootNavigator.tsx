@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
+  Fragment,
   useEffect,
   useState,
   type FunctionComponent,
@@ -36,10 +37,21 @@ interface ScreenStackProps {
   }[];
 }
 
+/** A link to another item reuses the current route. The key gives it a new screen, with no earlier scroll position or state. */
+function renderKeyedScreen({
+  route,
+  children,
+}: {
+  route: { params?: { id?: string } };
+  children: ReactElement;
+}): ReactElement {
+  return <Fragment key={route.params?.id}>{children}</Fragment>;
+}
+
 function ScreenStack({ stackRoutes }: ScreenStackProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderKeyedScreen}>
       {stackRoutes.map(({ name, getComponent, presentation }) => {
         const animation =
           presentation === 'fromBottom' ? 'slide_from_bottom' : 'default';
@@ -95,7 +107,7 @@ export function RootNavigator({
   initialState,
   launchUrl,
 }: RootNavigatorProps): ReactElement {
-  const { adapters, pushGateway } = useServices();
+  const { adapters, content, pushGateway } = useServices();
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
 
@@ -107,12 +119,16 @@ export function RootNavigator({
     }
     if (launchUrl) openLink(launchUrl);
     const unsubscribeFromLinks = adapters.links.onOpen(openLink);
-    const unsubscribeFromPush = pushGateway.onOpen(openLink);
+    const unsubscribeFromPush = pushGateway.onOpen((url) => {
+// The notification can precede the delayed revalidation.
+void content.revalidate();
+openLink(url);
+});
     return () => {
       unsubscribeFromLinks();
       unsubscribeFromPush();
     };
-  }, [adapters, isReady, launchUrl, navigationRef, pushGateway]);
+  }, [adapters, content, isReady, launchUrl, navigationRef, pushGateway]);
 
   return (
     <NavigationContainer

@@ -3,6 +3,7 @@ import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MiniPlayer } from '../components/player/MiniPlayer';
 import { AppText, Icon, Touchable } from '../components/ui';
+import { useServices } from '../hooks/useServices';
 import { t } from '../i18n';
 import { colors, radii, shadows, spacing } from '../theme';
 import { TABS } from './tabs';
@@ -64,13 +65,14 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
+  const { toastStore } = useServices();
   const openPlayer = useCallback(
     () => navigation.navigate('Player'),
     [navigation],
   );
   return (
     <View style={styles.dock}>
-      <MiniPlayer onOpen={openPlayer} />
+      <View onLayout={({ nativeEvent }) => toastStore.setState({ miniPlayerHeight: nativeEvent.layout.height })}><MiniPlayer onOpen={openPlayer} /></View>
       <View
         role="tablist"
         style={[

@@ -19,6 +19,8 @@ import { createPartnerRequestService } from './partners/createPartnerRequestServ
 import { createHijriCalendarStore } from './createHijriCalendarStore';
 import { createPdfSharing } from './createPdfSharing';
 import { createLocationService } from './createLocationService';
+import { createOpeningCounter } from './createOpeningCounter';
+import { setUpCoverPrefetch } from './news/setUpCoverPrefetch';
 import { createImageCache } from './images/createImageCache';
 import { createSocketPushGateway } from './push/createSocketPushGateway';
 import type { PushGateway } from './push/PushGateway';
@@ -49,6 +51,8 @@ export function createServices(
   const device = createDeviceService(core, () => pushGateway.register());
   const pushGateway: PushGateway = createPushGateway(core, device);
   setUpContentRefresh(core, device);
+  const imageCache = createImageCache(core);
+  setUpCoverPrefetch(core, imageCache);
 
   const session = createSessionService(core);
   setUpDeviceLink(core, session, device);
@@ -90,7 +94,8 @@ export function createServices(
     device,
     invocationStore,
     procedureSettingsStore: createProcedureSettingsStore(core.storeContext),
-    imageCache: createImageCache(core),
+    imageCache,
+    openings: createOpeningCounter(core, device, media.player),
     memberRecords,
     outbox,
     partnerRequests: createPartnerRequestService({

@@ -1,9 +1,16 @@
 import { createStore, type StoreApi } from 'zustand';
 
-export type ToastStore = StoreApi<{ message: string; isVisible: boolean }>;
+interface ToastState {
+  message: string;
+  isVisible: boolean;
+  /** 0 while there is no mini-player. The toast shows above it. */
+  miniPlayerHeight: number;
+}
+
+export type ToastStore = StoreApi<ToastState>;
 
 export function createToastStore(): ToastStore {
-  return createStore(() => ({ message: '', isVisible: false as boolean }));
+  return createStore<ToastState>(() => ({ message: '', isVisible: false, miniPlayerHeight: 0 }));
 }
 
 export function showToast(store: ToastStore, message: string): void {

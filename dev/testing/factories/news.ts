@@ -1,8 +1,8 @@
-import type { NewsItem } from '../../../src/services/queries/newsQueries';
+import { LATEST_NEWS_COUNT } from '../../../src/domain/api/rules.generated';
+import type { Collection, NewsItem } from '../../../src/services/queries/newsQueries';
 import type { FakeRequest } from '../../memory/createFakeServer';
 
 const PAGE_SIZE = 20;
-const LATEST_ITEM_COUNT = 50;
 
 export function createNewsItem(overrides: Partial<NewsItem> = {}): NewsItem {
   return {
@@ -17,6 +17,18 @@ export function createNewsItem(overrides: Partial<NewsItem> = {}): NewsItem {
     pinnedUntil: null,
     collection: null,
     recording: null,
+    ...overrides,
+  };
+}
+
+export function createCollection(overrides: Partial<Collection> = {}): Collection {
+  return {
+    donationUrl: 'https://dons.oulfa.test/hiver',
+    siteName: 'dons.oulfa.test',
+    goalAmount: 6000,
+    raisedAmount: 4080,
+    raisedUpdatedAt: '2027-01-10T10:00:00.000Z',
+    endDate: '2027-01-23',
     ...overrides,
   };
 }
@@ -37,7 +49,7 @@ export function createNewsHandler(
 ): (request: FakeRequest) => object {
   return ({ query: { category, before, page = 1, scope } }) => {
     if (scope === 'latest') {
-      return { items: allItems.slice(0, LATEST_ITEM_COUNT), nextPage: null };
+      return { items: allItems.slice(0, LATEST_NEWS_COUNT), nextPage: null };
     }
     const items = allItems.filter(
       (item) => !category || item.category === category,

@@ -1,16 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { Text } from 'react-native';
 import Markdown, {
-  MarkdownIt,
   type RenderRules,
 } from 'react-native-markdown-display';
-import { isAllowedLink, isOwnMediaPath } from '../../domain/links/markdownUrls';
+import { MARKDOWN_IMAGE_PATTERN, MARKDOWN_LINK_PATTERN } from '../../domain/api/rules.generated';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { ArabicText, screenStyles } from '../ui';
 import { MarkdownImage } from './MarkdownImage';
+import { markdownParser, normalizeMarkdown } from './markdownParser';
 import { compactMarkdownStyles, markdownStyles } from './markdownStyles';
-
-const parser = MarkdownIt({ html: false, linkify: true });
 
 /** Arabic letters and marks, with no Latin letter. */
 const ARABIC_TEXT = /^(?=.*[\u0621-\u064a])[^A-Za-z]+$/s;
@@ -36,7 +34,7 @@ const renderTextGroup: RenderRules['textgroup'] = (node, children) => {
 function createRules(openUrl: (url: string) => void): RenderRules {
   const renderLink: RenderRules['link'] = ({ key, attributes }, children) => {
     const url = String(attributes.href);
-    if (!isAllowedLink(url)) return <Text key={key}>{children}</Text>;
+    if (!MARKDOWN_LINK_PATTERN.test(url)) return <Text key={key}>{children}</Text>;
     return (
       <Text
         key={key}
@@ -55,14 +53,14 @@ function createRules(openUrl: (url: string) => void): RenderRules {
     image: ({ key, attributes, children }) => {
       const path = String(attributes.src);
       const description = children.map((child) => child.content).join('');
-      return isOwnMediaPath(path) ? (
+      return MARKDOWN_IMAGE_PATTERN.test(path) ? (
         <MarkdownImage key={key} path={path} description={description} />
       ) : null;
     },
   };
 }
 
-/** Markdown with no raw HTML, only https, mailto and tel links, and only our own images. */
+/** Markdown with no raw HTML, only web, mailto and tel links, and only our own images. */
 export const MarkdownText = memo(function MarkdownText({
   text,
   isCompact = false,
@@ -74,11 +72,11 @@ export const MarkdownText = memo(function MarkdownText({
   const openUrl = useOpenUrl();
   return (
     <Markdown
-      markdownit={parser}
+      markdownit={markdownParser}
       rules={createRules(openUrl)}
       style={isCompact ? compactMarkdownStyles : markdownStyles}
     >
-      {text}
+      {normalizeMarkdown(text)}
     </Markdown>
   );
 });

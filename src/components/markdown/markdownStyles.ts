@@ -41,7 +41,6 @@ export const markdownStyles = StyleSheet.create({
   },
   hr: { marginVertical: spacing.md, backgroundColor: colors.border },
   code_inline: { ...code, padding: 0 },
-  code_block: code,
   fence: code,
   table: { marginBottom: spacing.md, borderColor: colors.border },
   tr: { borderColor: colors.border },

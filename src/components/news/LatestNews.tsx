@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { selectHomeItems } from '../../domain/news/newsOrder';
+import { getDeviceDate } from '../../domain/time/getDeviceDate';
+import { useClockValue } from '../../hooks/useClockValue';
 import { useLatestNews } from '../../hooks/useNews';
 import { t } from '../../i18n';
 import { OfflineBanner } from '../OfflineBanner';
@@ -7,11 +10,10 @@ import { QueryView } from '../QueryView';
 import { AppText, ListGroup, SectionHeader } from '../ui';
 import { NewsRow } from './NewsRow';
 
-const ITEM_COUNT = 5;
-
 export function LatestNews(): ReactElement {
   const navigation = useNavigation();
   const query = useLatestNews();
+  const today = useClockValue(getDeviceDate);
   if (query.data?.length === 0) {
     return (
       <AppText variant="secondary" color="textSecondary" align="center">
@@ -32,7 +34,7 @@ export function LatestNews(): ReactElement {
       <QueryView query={query} isCompact>
         {(items) => (
           <ListGroup>
-            {items.slice(0, ITEM_COUNT).map((item) => (
+            {selectHomeItems(items, today).map((item) => (
               <NewsRow key={item.id} item={item} />
             ))}
           </ListGroup>

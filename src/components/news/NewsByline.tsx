@@ -1,30 +1,60 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CATEGORY_ARTWORK } from '../../domain/news/categoryArtwork';
+import { isPinned } from '../../domain/news/newsOrder';
+import { getDeviceDate } from '../../domain/time/getDeviceDate';
+import { useClockValue } from '../../hooks/useClockValue';
 import { t } from '../../i18n';
-import { formatRelativeDate } from '../../i18n/formatDate';
+import { formatTimeLeft } from '../../i18n/formatCollection';
+import { formatDate, formatRelativeDate } from '../../i18n/formatDate';
+import { formatDuration } from '../../i18n/formatQuantity';
 import type { NewsItem } from '../../services/queries/newsQueries';
-import { spacing } from '../../theme';
-import { AppText, Badge } from '../ui';
-import { CATEGORY_ARTWORK } from './categoryArtwork';
+import { colors, spacing } from '../../theme';
+import { AppText, Badge, Icon, type IconName } from '../ui';
 
 interface NewsBylineProps {
   item: NewsItem;
-  formatPublicationDate?: (date: Date) => string;
+  /** Shows the full date, and nothing that the article itself shows. */
+  isInArticle?: boolean;
 }
 
-export function NewsByline({
-  item: { category, publishedAt },
-  formatPublicationDate = formatRelativeDate,
-}: NewsBylineProps): ReactElement {
+function Caption({ text, icon }: { text: string; icon?: IconName }): ReactElement {
+  return (
+    <View style={styles.caption}>
+      {icon && <Icon name={icon} size={14} color={colors.textSecondary} />}
+      <AppText variant="caption" color="textSecondary" style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+function ListCaptions({ item }: { item: NewsItem }): ReactElement {
+  const { collection, recording, publishedAt } = item;
+  const today = useClockValue(getDeviceDate);
+  const dateText = useClockValue((now) =>
+    collection
+      ? formatTimeLeft(collection.endDate, today)
+      : formatRelativeDate(new Date(publishedAt), now),
+  );
+  return (
+    <>
+      {isPinned(item, today) ? <Caption icon="pin" text={t('news.pinned')} /> : <Caption text={dateText} />}
+      {recording && (
+        <Caption
+          icon={recording.mediaType === 'video' ? 'play-circle-outline' : 'headphones'}
+          text={formatDuration(recording.durationSec)}
+        />
+      )}
+    </>
+  );
+}
+
+export function NewsByline({ item, isInArticle = false }: NewsBylineProps): ReactElement {
   return (
     <View style={styles.byline}>
-      <Badge
-        label={t(`news.categories.${category}`)}
-        tone={CATEGORY_ARTWORK[category].tint}
-      />
-      <AppText variant="caption" color="textSecondary">
-        {formatPublicationDate(new Date(publishedAt))}
-      </AppText>
+      <Badge label={t(`news.categories.${item.category}`)} tone={CATEGORY_ARTWORK[item.category].tint} />
+      {isInArticle ? <Caption text={formatDate(new Date(item.publishedAt))} /> : <ListCaptions item={item} />}
     </View>
   );
 }
@@ -36,4 +66,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: 3, flexShrink: 1 },
+  text: { flexShrink: 1 },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { CATEGORY_ARTWORK } from '../../domain/news/categoryArtwork';
 import type { NewsItem } from '../../services/queries/newsQueries';
 import { CoverImage } from '../CoverImage';
 import { Cover } from '../ui';
-import { CATEGORY_ARTWORK } from './categoryArtwork';
 
 interface NewsCoverProps {
   item: NewsItem;
@@ -17,14 +17,15 @@ export function NewsCover({
   height,
   isBanner = false,
 }: NewsCoverProps): ReactElement {
-  const imagePath = isBanner ? item.imageUrl : item.thumbnailUrl;
   return (
     <Cover
       {...CATEGORY_ARTWORK[item.category]}
       {...(isBanner && { width: '100%', radius: 0 })}
       height={height}
     >
-      {imagePath && <CoverImage path={imagePath} />}
+      {/* The thumbnail stays in view offline, when only it is stored. */}
+      {item.thumbnailUrl && <CoverImage path={item.thumbnailUrl} />}
+      {isBanner && item.imageUrl && <CoverImage path={item.imageUrl} />}
     </Cover>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { NewsItem } from '../../services/queries/newsQueries';
 import { spacing } from '../../theme';
 import { AppText, Touchable } from '../ui';
+import { CollectionProgress } from './CollectionProgress';
 import { NewsByline } from './NewsByline';
 import { NewsCover } from './NewsCover';
 
@@ -24,6 +25,7 @@ export const NewsRow = memo(function NewsRow({
         <AppText variant="label" numberOfLines={3}>
           {item.title}
         </AppText>
+        {item.collection && <CollectionProgress collection={item.collection} />}
       </View>
     </Touchable>
   );

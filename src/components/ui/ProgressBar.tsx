@@ -8,6 +8,7 @@ interface ProgressBarProps {
   ratio: number;
   color?: ColorName;
   trackColor?: ColorName;
+  height?: number;
 }
 
 export function ProgressBar({
@@ -15,6 +16,7 @@ export function ProgressBar({
   ratio,
   color = 'primary',
   trackColor = 'border',
+  height = 4,
 }: ProgressBarProps): ReactElement {
   const percent = Math.min(1, Math.max(0, ratio)) * 100;
   return (
@@ -25,7 +27,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(percent)}
-      style={[styles.track, { backgroundColor: colors[trackColor] }]}
+      style={[styles.track, { height, backgroundColor: colors[trackColor] }]}
     >
       <View
         style={[
@@ -38,6 +40,6 @@ export function ProgressBar({
 }
 
 const styles = StyleSheet.create({
-  track: { height: 4, borderRadius: radii.pill, overflow: 'hidden' },
+  track: { borderRadius: radii.pill, overflow: 'hidden' },
   fill: { height: '100%', borderRadius: radii.pill },
 });

@@ -8,6 +8,7 @@ import {
   ScreenBody,
   ScreenHeader,
 } from '../../components/ui';
+import { useIsConfirmedMissing } from '../../hooks/useIsConfirmedMissing';
 import { useSeries } from '../../hooks/useLessons';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
@@ -23,10 +24,9 @@ export function EpisodeScreen({
   const series = query.data;
   const episode = series?.episodes.find((candidate) => candidate.id === id);
   const openSeries = () => navigation.popTo('LessonSeries', { id: seriesId });
+  const isConfirmedMissing = useIsConfirmedMissing(query, episode);
 
   if (!series || !episode) {
-    // A notification can announce an episode that the stored copy of its series lacks.
-    const isConfirmedMissing = !query.isFetching && !query.error;
     return (
       <Screen>
         <ScreenHeader title={series?.title ?? t('lessons.title')} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CollectionProgress } from '../../components/news/CollectionProgress';
 import { NewsByline } from '../../components/news/NewsByline';
 import { NewsCover } from '../../components/news/NewsCover';
 import { AppText, Card } from '../../components/ui';
@@ -19,6 +20,7 @@ export function FeaturedNewsCard({ item }: { item: NewsItem }): ReactElement {
       <View style={styles.texts}>
         <NewsByline item={item} />
         <AppText variant="heading">{item.title}</AppText>
+        {item.collection && <CollectionProgress collection={item.collection} />}
       </View>
     </Card>
   );

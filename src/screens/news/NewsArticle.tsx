@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MarkdownText } from '../../components/markdown/MarkdownText';
@@ -8,17 +8,22 @@ import { AppText, IconButton, Screen, ScreenHeader } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
 import { useShareText } from '../../hooks/useShareText';
 import { t } from '../../i18n';
-import { formatDate } from '../../i18n/formatDate';
 import type { NewsItem } from '../../services/queries/newsQueries';
+import { createNewsTrack } from '../../services/tracks/newsTracks';
 import { colors, radii, spacing } from '../../theme';
+import { CollectionCard } from './CollectionCard';
+import { NewsRecording } from './NewsRecording';
 import { StatusBarScrim } from './StatusBarScrim';
 
 const COVER_HEIGHT = 240;
 
 export function NewsArticle({ item }: { item: NewsItem }): ReactElement {
-  const { api } = useServices();
+  const { api, openings } = useServices();
   const shareText = useShareText();
   const insets = useSafeAreaInsets();
+  const track = createNewsTrack(item);
+
+  useEffect(() => openings.count('news', item.id), [item.id, openings]);
 
   function shareItem(): void {
     shareText({
@@ -54,10 +59,12 @@ export function NewsArticle({ item }: { item: NewsItem }): ReactElement {
         contentContainerStyle={styles.scrollContent}
       >
         <View style={styles.article}>
-          <NewsByline item={item} formatPublicationDate={formatDate} />
+          <NewsByline item={item} isInArticle />
           <AppText role="heading" variant="title">
             {item.title}
           </AppText>
+          {item.collection && <CollectionCard collection={item.collection} />}
+          {track && <NewsRecording track={track} />}
           <MarkdownText text={item.body} />
         </View>
       </ScrollView>

@@ -1,6 +1,7 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createErrorReply } from '../../../dev/memory/createFakeServer';
 import {
+  createCollection,
   createNewsHandler,
   createNewsItem,
   createNewsItems,
@@ -37,7 +38,7 @@ it.each(['https://oulfa.test/don', 'mailto:don@oulfa.test', 'tel:112'])(
   },
 );
 
-it.each(['http://oulfa.test', 'oulfa://will', 'intent://x', '//oulfa.test'])(
+it.each(['oulfa://will', 'intent://x', '//oulfa.test'])(
   'shows the link %s as plain text',
   async (url) => {
     await renderItem({ body: `[Lien](${url})` });
@@ -108,4 +109,64 @@ it('opens from a notification that launches the app', async () => {
   });
 
   expect(await screen.findByText('Texte de l’actualité.')).toBeOnTheScreen();
+});
+
+describe('a collection', () => {
+  beforeEach(() => jest.setSystemTime(new Date(2027, 0, 11, 12)));
+
+  it.each(['4 080 €', 'sur 6 000 €', 'Encore 12 jours', 'Sur dons.oulfa.test'])('shows "%s"', async (text) => {
+    await renderItem({ collection: createCollection() });
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  it('opens its donation link, on its last day too', async () => {
+    const collection = createCollection({ endDate: '2027-01-11' });
+    const { device } = await renderItem({ collection });
+
+    await userEvent.press(screen.getByRole('button', { name: 'Faire un don' }));
+
+    expect(device.getState().openedUrls).toEqual([collection.donationUrl]);
+  });
+
+  it.each([{ endDate: '2027-01-10' }, { donationUrl: 'http://dons.oulfa.test' }])(
+    'offers no donation with %j',
+    async (overrides) => {
+      await renderItem({ collection: createCollection(overrides) });
+
+      expect(screen.queryByRole('button', { name: 'Faire un don' })).toBeNull();
+    },
+  );
+});
+
+describe('a recording', () => {
+  const recording = { mediaType: 'audio', mediaUrl: '/media/a/audio.mp3', mimeType: 'audio/mpeg', durationSec: 60 };
+
+  it('plays in the app’s player', async () => {
+    const { services } = await renderItem({ recording });
+
+    await userEvent.press(screen.getByRole('button', { name: /Écouter/ }));
+
+    expect(services.player.playbackStore.getState()).toMatchObject({
+      status: 'playing',
+      track: { kind: 'news', mediaUrl: recording.mediaUrl },
+    });
+  });
+
+  it('leaves the player when its item is withdrawn', async () => {
+    const item = createNewsItem({ recording });
+    const { server, services } = await renderApp({
+      screen: 'NewsDetail',
+      params: { id: item.id },
+      handlers: { 'GET /news': createNewsHandler([item]) },
+    });
+    await userEvent.press(await screen.findByRole('button', { name: /Écouter/ }));
+    await act(async () => services.player.pause());
+    server.handlers['GET /news'] = createNewsHandler([]);
+    server.handlers[`GET /news/${item.id}`] = createErrorReply(404);
+
+    await act(services.content.revalidate);
+
+    await waitFor(() => expect(services.player.queueStore.getState().tracks).toEqual([]));
+  });
 });

@@ -13,10 +13,7 @@ import {
   screenStyles,
   VirtualList,
 } from '../../components/ui';
-import {
-  NEWS_CATEGORIES,
-  type NewsCategory,
-} from '../../domain/news/newsCategories';
+import type { NewsCategory } from '../../domain/news/newsCategories';
 import { useNewsFeed } from '../../hooks/useNews';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { t } from '../../i18n';
@@ -47,18 +44,18 @@ export function NewsFeedScreen(): ReactElement {
       <ScreenHeader title={t('news.title')} />
       <View style={screenStyles.toolbar}>
         <OfflineBanner query={feed} />
-        <FilterChips
+        {(category !== undefined || feed.categories.length > 1) && (<FilterChips
           label={t('news.filter')}
           value={category}
           onChange={setCategory}
           options={[
             { value: undefined, label: t('common.all') },
-            ...NEWS_CATEGORIES.map((value) => ({
+            ...feed.categories.map((value) => ({
               value,
               label: t(`news.categories.${value}`),
             })),
           ]}
-        />
+        />)}
       </View>
       <VirtualList
         scrollResetKey={category}

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { OutboxBadge } from '../../components/OutboxBadge';
 import { AppText, Badge, Card, Icon } from '../../components/ui';
 import type { ListedRequest } from '../../hooks/usePartners';
+import { useRelativeDate } from '../../hooks/useRelativeDate';
 import { t } from '../../i18n';
-import { formatRelativeDate } from '../../i18n/formatDate';
 import { colors, spacing } from '../../theme';
 import { PartnerCover } from './PartnerCover';
 import { UploadProgress } from './UploadProgress';
@@ -22,6 +22,7 @@ export function RequestCard({
   request: ListedRequest;
 }): ReactElement {
   const navigation = useNavigation();
+  const dateLabel = useRelativeDate(request.createdAt);
   return (
     <Card
       style={styles.card}
@@ -41,7 +42,7 @@ export function RequestCard({
               <OutboxBadge status={request.status} />
             )}
             <AppText variant="caption" color="textSecondary">
-              {formatRelativeDate(new Date(request.createdAt))}
+              {dateLabel}
             </AppText>
           </View>
         </View>

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Badge, type BadgeTone } from '../../components/ui';
 import type { QuestionTopic } from '../../domain/questions/questionRules';
+import { useRelativeDate } from '../../hooks/useRelativeDate';
 import { t } from '../../i18n';
-import { formatRelativeDate } from '../../i18n/formatDate';
 import { spacing } from '../../theme';
 
 const TOPIC_TONES: Record<QuestionTopic, BadgeTone> = {
@@ -29,7 +29,7 @@ export function QuestionByline({
   statusBadge,
 }: QuestionBylineProps): ReactElement {
   const topicLabel = t(`questions.topics.${topic}`);
-  const dateLabel = formatRelativeDate(new Date(date));
+  const dateLabel = useRelativeDate(date);
   return (
     <View style={styles.byline}>
       {statusBadge ?? <Badge label={topicLabel} tone={TOPIC_TONES[topic]} />}

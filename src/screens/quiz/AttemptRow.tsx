@@ -7,8 +7,8 @@ import {
 } from '../../domain/quiz/quizRound';
 import type { QuizAttempt } from '../../hooks/useQuizAttempts';
 import { useQuizThemes } from '../../hooks/useQuizThemes';
+import { useRelativeDate } from '../../hooks/useRelativeDate';
 import { t } from '../../i18n';
-import { formatRelativeDate } from '../../i18n/formatDate';
 
 const LEVEL_TONES = {
   perfect: 'green',
@@ -25,11 +25,12 @@ export function AttemptRow({
   const themes = useQuizThemes().data;
   const theme = themes?.find(({ id }) => id === themeId);
   const fallbackTitle = t(themes ? 'quiz.history.removedTheme' : 'quiz.title');
+  const dateLabel = useRelativeDate(takenAt);
   return (
     <ListRow
       icon={theme?.icon ?? 'lightbulb-on-outline'}
       title={theme?.title ?? fallbackTitle}
-      subtitle={formatRelativeDate(new Date(takenAt))}
+      subtitle={dateLabel}
       accessory={
         <View>
           <Badge

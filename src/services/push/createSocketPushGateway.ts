@@ -1,23 +1,24 @@
+import pLimit from 'p-limit';
 import type { CoreServices } from '../createCoreServices';
 import type { DeviceService } from '../createDeviceService';
 import { createEmitter } from '../createEmitter';
 import { openPushSocket, type PushFrame } from './openPushSocket';
-import type { PushGateway, PushMessage } from './PushGateway';
+import type { ContentFrame, PushGateway, PushMessage } from './PushGateway';
 
 /** The production gateway: a WebSocket to our own server, and an HTTP catch-up. */
 export function createSocketPushGateway(
   { adapters, api, reportError }: CoreServices,
   device: DeviceService,
 ): PushGateway {
-  const newsChanges = createEmitter();
+  const contentFrames = createEmitter<ContentFrame>();
   const messageListeners: ((message: PushMessage) => Promise<void>)[] = [];
-  let lastDelivery = Promise.resolve();
+  // Deliveries share the cursor, so they run one at a time.
+  const limitDelivery = pLimit(1);
   let isCaughtUp = false;
+  let maxDelayMs = 0;
 
-  /** Deliveries share the cursor, so they run one at a time. */
-  function enqueueDelivery(delivery: () => Promise<void>): Promise<void> {
-    lastDelivery = lastDelivery.then(delivery, delivery);
-    return lastDelivery;
+  function emitMissedChange(): void {
+    contentFrames.emit({ type: 'contentChanged', maxDelayMs });
   }
 
   async function deliverMessage(message: PushMessage): Promise<void> {
@@ -31,21 +32,26 @@ export function createSocketPushGateway(
     const { items, cursor } = await api.get('/push/messages', {
       query: { after: device.store.getState().pushCursor ?? undefined },
     });
+    if (items.length > 0) emitMissedChange();
     for (const message of items) await deliverMessage(message);
     device.store.setState({ pushCursor: cursor });
     isCaughtUp = true;
     await device.store.flush();
   }
 
-  function handleFrame(frame: PushFrame): void {
-    if (frame.type === 'newsChanged') newsChanges.emit();
+  function handleFrame(frame: PushFrame, isReconnection: boolean): void {
+    if (frame.type === 'newsItem' || frame.type === 'contentChanged') {
+contentFrames.emit(frame);
+}
     if (frame.type === 'ready') {
+ maxDelayMs = frame.maxDelayMs;
+ if (isReconnection) emitMissedChange();
       isCaughtUp = false;
-      enqueueDelivery(deliverMissedMessages).catch(reportError);
+      limitDelivery(deliverMissedMessages).catch(reportError);
     }
     if (frame.type === 'message') {
       // After a failed catch-up, moving the cursor to this message would skip the missed ones.
-      enqueueDelivery(() =>
+      limitDelivery(() =>
         isCaughtUp ? deliverMessage(frame.message) : deliverMissedMessages(),
       ).catch(reportError);
     }
@@ -58,7 +64,7 @@ export function createSocketPushGateway(
     },
     onMessage: (listener) => void messageListeners.push(listener),
     onOpen: (listener) => adapters.notifications.onPress(listener),
-    onNewsChange: newsChanges.subscribe,
+    onContentFrame: contentFrames.subscribe,
     connect: () =>
       openPushSocket({
         createSocket: () =>
@@ -68,6 +74,6 @@ export function createSocketPushGateway(
         onUnauthorized: device.resetRegistration,
         onError: reportError,
       }),
-    catchUp: () => enqueueDelivery(deliverMissedMessages),
+    catchUp: () => limitDelivery(deliverMissedMessages),
   };
 }

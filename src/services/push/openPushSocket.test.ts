@@ -28,6 +28,7 @@ it('authenticates in its first frame', async () => {
   expect(JSON.parse(sockets[0].send.mock.calls[0][0])).toEqual({
     type: 'authenticate',
     deviceToken: 'device-token',
+    protocolVersion: 2,
   });
 });
 

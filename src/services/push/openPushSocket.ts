@@ -1,17 +1,21 @@
-import type { PushMessage } from './PushGateway';
+import type { ContentFrame, PushMessage } from './PushGateway';
 
 export type PushFrame =
-  | { type: 'ready' | 'heartbeat' | 'newsChanged' }
+  | ContentFrame
+  | { type: 'heartbeat' }
+  | { type: 'ready'; maxDelayMs: number }
   | { type: 'message'; message: PushMessage };
 
 export interface PushSocketOptions {
   createSocket: () => WebSocket;
   getDeviceToken: () => Promise<string>;
-  onFrame: (frame: PushFrame) => void;
+  /** `isReconnection` is true once a socket has been lost, and the frames sent meanwhile with it. */
+  onFrame: (frame: PushFrame, isReconnection: boolean) => void;
   onUnauthorized: () => void;
   onError: (error: unknown) => void;
 }
 
+const PROTOCOL_VERSION = 2;
 /** The server sends a heartbeat every 25 s, so this allows one to be lost. */
 const IDLE_TIMEOUT_MS = 60_000;
 const MIN_RECONNECT_DELAY_MS = 1_000;
@@ -24,6 +28,7 @@ export function openPushSocket(options: PushSocketOptions): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let isClosed = false;
+  let isReconnection = false;
 
   function disposeSocket(): void {
     clearTimeout(timer);
@@ -36,6 +41,7 @@ export function openPushSocket(options: PushSocketOptions): () => void {
   function scheduleReconnect(): void {
     disposeSocket();
     if (isClosed) return;
+    isReconnection = true;
     const maxDelayMs = Math.min(
       MAX_RECONNECT_DELAY_MS,
       MIN_RECONNECT_DELAY_MS * 2 ** ++failureCount,
@@ -54,11 +60,11 @@ export function openPushSocket(options: PushSocketOptions): () => void {
     socket = options.createSocket();
     restartIdleTimer();
     socket.onopen = () =>
-      socket?.send(JSON.stringify({ type: 'authenticate', deviceToken }));
+      socket?.send(JSON.stringify({ type: 'authenticate', deviceToken, protocolVersion: PROTOCOL_VERSION }));
     socket.onmessage = (event) => {
       failureCount = 0;
       restartIdleTimer();
-      options.onFrame(JSON.parse(event.data as string) as PushFrame);
+      options.onFrame(JSON.parse(event.data as string) as PushFrame, isReconnection);
     };
     socket.onclose = (event) => {
       if (event.code === UNAUTHORIZED_CLOSE_CODE) options.onUnauthorized();

@@ -1,6 +1,6 @@
 import type { PushTopic } from '../../domain/push/pushTopic';
 import type { CoreServices } from '../createCoreServices';
-import { refreshNews } from '../queries/newsQueries';
+import { followContentChanges } from './followContentChanges';
 import type { PushGateway, PushMessage } from './PushGateway';
 
 /** Shows the gateway's messages, and keeps it connected while the app runs online. */
@@ -9,15 +9,12 @@ export function setUpPush(
   gateway: PushGateway,
   isTopicEnabled: (topic: PushTopic) => boolean,
 ): void {
-  const { adapters, connectionStore, lifecycle, queryClient } = core;
+  const { adapters, connectionStore, content, lifecycle } = core;
 
   async function showMessage(message: PushMessage): Promise<void> {
     const { id, topic, title, body, link } = message;
-    if (topic === 'lessons' || topic === 'questions') {
-      void queryClient.invalidateQueries({
-        predicate: ({ queryKey }) => queryKey.includes(topic),
-      });
-    }
+    // A member's own questions change without a content frame.
+    if (topic === 'questions') void content.revalidate();
     if (!isTopicEnabled(topic)) return;
     const { display } = await adapters.notifications.getPermissions();
     if (display !== 'granted') return;
@@ -47,7 +44,7 @@ export function setUpPush(
   }
 
   gateway.onMessage(showMessage);
-  gateway.onNewsChange(() => void refreshNews(queryClient));
+  followContentChanges(core, gateway);
   lifecycle.addForegroundService(keepConnected);
   lifecycle.addRefreshTask(() => gateway.catchUp());
 }

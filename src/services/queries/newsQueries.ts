@@ -10,6 +10,7 @@ import type { ApiClient } from '../api/createApiClient';
 import { createStoredQuery, OFFLINE_KEY } from './createStoredQuery';
 
 export type NewsItem = Schemas['NewsItem'];
+export type Collection = Schemas['Collection'];
 
 export function normalizeNewsItem(item: NewsItem): NewsItem {
   return {

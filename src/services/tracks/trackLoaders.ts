@@ -5,7 +5,7 @@ import {
   type Track,
   type TrackKind,
 } from '../../domain/player/track';
-import { hasStatus } from '../api/ApiError';
+import { isWithdrawnError } from '../api/ApiError';
 import type { ApiClient } from '../api/createApiClient';
 import { createArabicQuery } from '../queries/arabicQueries';
 import { createDivineNamesQuery } from '../queries/divineNameQueries';
@@ -15,12 +15,14 @@ import {
   createSeriesListQuery,
   createSeriesQuery,
 } from '../queries/lessonsQueries';
+import { createLatestNewsQuery, createNewsItemQuery } from '../queries/newsQueries';
 import { createSurahListQuery, type Surah } from '../queries/quranQueries';
 import { createLetterTrack, createWordTrack } from './arabicTracks';
 import { createGuideTrack, createStepTrack } from './guideTracks';
 import { createInvocationTrack } from './invocationTracks';
 import { createSeriesQueue } from './lessonTracks';
 import { createNameTracks } from './nameTracks';
+import { createNewsTrack } from './newsTracks';
 import { createSurahTracks } from './verseTracks';
 
 export type TrackReference = Pick<Track, 'kind' | 'id' | 'seriesId'>;
@@ -48,7 +50,7 @@ export async function loadSeriesTracks(
   try {
     return createSeriesQueue(await readQuery(createSeriesQuery(api, seriesId)));
   } catch (error) {
-    if (hasStatus(error, 404)) return [];
+    if (isWithdrawnError(error)) return [];
     throw error;
   }
 }
@@ -112,10 +114,26 @@ const loadArabicTracks: TrackLoader = async ({ api, readQuery }) => {
   ].filter((track) => track !== null);
 };
 
+/** An item that is older than the stored ones is requested by itself. */
+const loadNewsTracks: TrackLoader = async ({ api, readQuery }, references) => {
+  const latestItems = await readQuery(createLatestNewsQuery(api));
+  const tracks = [];
+  for (const { id } of references) {
+    try {
+      const item = latestItems.find((candidate) => candidate.id === id) ?? (await readQuery(createNewsItemQuery(api, id)));
+      tracks.push(createNewsTrack(item));
+    } catch (error) {
+      if (!isWithdrawnError(error)) throw error;
+    }
+  }
+  return tracks.filter((track) => track !== null);
+};
+
 export const TRACK_LOADERS: Partial<Record<TrackKind, TrackLoader>> = {
   lesson: loadLessonTracks,
   guide: loadGuideTracks,
   step: loadStepTracks,
+  news: loadNewsTracks,
   verse: loadRecitationTracks,
   basmala: loadRecitationTracks,
   invocation: loadInvocationTracks,
@@ -129,6 +147,7 @@ export function listTrackQueryKeys(api: ApiClient): QueryKey[] {
   return [
     createSeriesListQuery(api),
     createGuideQuery(api),
+    createLatestNewsQuery(api),
     createSurahListQuery(api),
     createOccasionsQuery(api),
     createDivineNamesQuery(api),

@@ -13,7 +13,7 @@ import {
 import { colors, FONT_FAMILY } from '../theme';
 import {
   createImageCommand,
-  previewOptions,
+  editorComponents,
   textCommands,
 } from './markdownOptions';
 import { useImageUpload } from './useImageUpload';
@@ -41,6 +41,7 @@ const editorStyle = {
   '& .w-md-editor-input': { width: { xs: '100%', sm: '50%' } },
   '& .w-md-editor-preview': { display: { xs: 'none', sm: 'block' } },
   '& .wmde-markdown p:dir(rtl)': { fontSize: 20, lineHeight: 2 },
+  '& .wmde-markdown a:not([href])': { color: 'inherit' },
   '& .wmde-markdown h2': { fontSize: 18, border: 0 },
   '& .wmde-markdown blockquote': { borderColor: colors.gold },
   '& .wmde-markdown img': { borderRadius: '14px' },
@@ -109,7 +110,7 @@ export function MarkdownInput({
           height={height}
           commands={commands}
           extraCommands={NO_COMMANDS}
-          previewOptions={previewOptions}
+          components={editorComponents}
           highlightEnable={false}
           defaultTabEnable
           textareaProps={{

@@ -12,6 +12,7 @@ import {
   type MDEditorProps,
 } from '@uiw/react-md-editor/nohighlight';
 import type { ElementType } from 'react';
+import { renderMarkdownHtml } from '../../../src/http/markdownHtml';
 
 function createCommand(
   command: ICommand,
@@ -65,24 +66,9 @@ export function createImageCommand(execute: () => void): ICommand {
   );
 }
 
-/** The app's rules: HTML stays text, links are https, mailto or tel, and images are our own. */
-export const previewOptions: MDEditorProps['previewOptions'] = {
-  pluginsFilter: (type, plugins) => (type === 'rehype' ? [] : plugins),
-  components: {
-    a: ({ href = '', children }) =>
-      /^(https:|mailto:|tel:)/i.test(href) ? (
-        <a href={href} target="_blank" rel="noreferrer">
-          {children}
-        </a>
-      ) : (
-        children
-      ),
-    img: ({ src, alt }) =>
-      typeof src === 'string' && src.startsWith('/media/') ? (
-        <img src={src} alt={alt} />
-      ) : (
-        alt
-      ),
-    p: ({ children }) => <p dir="auto">{children}</p>,
-  },
+/** Replaces the editor's own preview, whose Markdown rules are not the app's. */
+export const editorComponents: MDEditorProps['components'] = {
+  preview: (source) => (
+    <div className="wmde-markdown" dangerouslySetInnerHTML={{ __html: renderMarkdownHtml(source) }} />
+  ),
 };

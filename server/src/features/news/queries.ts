@@ -2,6 +2,7 @@ import { and, desc, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/database.js';
 import { createPage, PAGE_SIZE, type Page } from '../../http/paging.js';
+import { LATEST_NEWS_COUNT } from '../../sharedRules.js';
 import { getImageUrls } from '../media/images.js';
 import { toRecording } from '../media/recordings.js';
 import { media } from '../media/tables.js';
@@ -15,7 +16,6 @@ interface NewsFilter {
   before?: string;
 }
 
-const LATEST_ITEM_COUNT = 50;
 const FEATURED_ITEM_COUNT = 10;
 
 const isPublished = eq(newsItems.status, 'published');
@@ -92,7 +92,7 @@ export async function listLatestNews(db: Database): Promise<Page<NewsItem>> {
     selectIds()
       .where(isPublished)
       .orderBy(...newestFirst)
-      .limit(LATEST_ITEM_COUNT),
+      .limit(LATEST_NEWS_COUNT),
     selectIds()
       .where(and(isPublished, isNotNull(featuredUntil)))
       .orderBy(desc(featuredUntil), newsItems.id)

@@ -4,6 +4,7 @@ import { ChildTable } from '../../components/ChildTable';
 import {
   formatDuration,
   formatFileSize,
+  formatNumber,
 } from '../../components/formatQuantity';
 import { NotificationChip } from '../../components/NotificationChip';
 import { PositionField } from '../../components/PositionField';
@@ -45,6 +46,7 @@ export function EpisodeTable(): ReactElement {
         label="État"
         render={({ status }) => <PublicationChip status={status} />}
       />
+      <Column label="Ouvertures" align="right" render={({ openingCount }) => formatNumber(openingCount)} />
       <Column label="Notification" field={NotificationChip} />
     </ChildTable>
   );

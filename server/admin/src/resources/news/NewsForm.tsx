@@ -1,6 +1,7 @@
 import { Box, Divider } from '@mui/material';
 import type { ReactElement } from 'react';
 import {
+  DateInput,
   DateTimeInput,
   RadioButtonGroupInput,
   required,
@@ -12,7 +13,9 @@ import { createChoices } from '../../components/choices';
 import { ImageUploadInput } from '../../components/ImageUploadInput';
 import { MarkdownInput } from '../../components/MarkdownInput';
 import { NotificationInput } from '../../components/NotificationInput';
+import { RecordingInput } from '../../components/RecordingInput';
 import { ResourceForm } from '../../components/ResourceForm';
+import { CollectionInputs } from './CollectionInputs';
 import { CATEGORY_LABELS, STATUS_LABELS, type NewsRecord } from './labels';
 
 const STATUS_HINTS: Record<NewsRecord['status'], string> = {
@@ -45,6 +48,7 @@ function PublicationInputs(): ReactElement {
           sx={{ maxWidth: 320, mt: 2 }}
         />
       )}
+      <DateInput source="pinnedUntil" label="À la une jusqu’au" helperText="Facultatif. L’actualité reste en tête jusqu’à ce jour inclus." sx={{ maxWidth: 320, mt: 2 }} />
       <NotificationInput />
     </>
   );
@@ -80,7 +84,9 @@ export function NewsForm(): ReactElement {
         allowsImages
         validate={required()}
       />
+      <CollectionInputs />
       <ImageUploadInput source="imageId" label="Image de couverture" />
+      <RecordingInput source="mediaId" label="Enregistrement audio ou vidéo" />
       <Divider flexItem sx={{ mb: 2 }} />
       <PublicationInputs />
     </ResourceForm>

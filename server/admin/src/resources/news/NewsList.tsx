@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { DataTable, SearchInput } from 'react-admin';
 import { createSelectFilter } from '../../components/createSelectFilter';
 import { formatDateTime } from '../../components/formatDateTime';
+import { formatNumber } from '../../components/formatQuantity';
 import { ImageThumbnail } from '../../components/ImageThumbnail';
 import { ResourceList, WIDE_COLUMN_STYLE } from '../../components/ResourceList';
 import { StatusChip } from '../../components/StatusChip';
@@ -71,6 +72,7 @@ export function NewsList(): ReactElement {
           sx={{ ...WIDE_COLUMN_STYLE, whiteSpace: 'nowrap' }}
           render={({ publishedAt }) => formatDateTime(publishedAt)}
         />
+        <Column source="openingCount" label="Ouvertures" align="right" sx={WIDE_COLUMN_STYLE} render={({ openingCount }) => formatNumber(openingCount)} />
         <Column label="Notification">
           <NotifyButton />
         </Column>
