@@ -1,7 +1,7 @@
 import { expect, selectOption, test } from './support/backOffice';
 import { createStaffApi } from './support/createStaffApi';
 
-async function publishNews(backend, title) {
+async function publishNews(backend, title, fields = {}) {
   const staffApi = await createStaffApi(backend.apiUrl);
   const response = await staffApi.post('/staff/news', {
     data: {
@@ -10,6 +10,7 @@ async function publishNews(backend, title) {
       shouldNotify: true,
       title,
       body: `Détail de ${title}`,
+      ...fields,
     },
   });
   return response.json();
@@ -55,6 +56,7 @@ test('acceptance 10: a published alms item is pushed, and a tap opens its detail
   await catchUp;
 
   const backOffice = await openBackOffice();
+  await backOffice.getByRole('menuitem', { name: 'Actualités' }).click();
   await backOffice.getByRole('link', { name: 'Nouvelle actualité' }).click();
   await backOffice
     .getByRole('textbox', { name: 'Titre' })
@@ -103,4 +105,104 @@ test('the feed loads its next page at the end of the list', async ({
   await phone.scrollTo(row);
 
   await expect(row).toHaveCount(1);
+});
+
+test('a collection goes from the editor’s form to a donation', async ({
+  phone,
+  page,
+  openBackOffice,
+}) => {
+  const title = 'Un puits pour le village';
+  await phone.launch();
+  const backOffice = await openBackOffice();
+  await backOffice.getByRole('menuitem', { name: 'Actualités' }).click();
+  await backOffice.getByRole('link', { name: 'Nouvelle actualité' }).click();
+  await backOffice.getByRole('textbox', { name: 'Titre' }).fill(title);
+  await selectOption(backOffice, 'Catégorie', 'Aumône');
+  await backOffice
+    .getByRole('textbox', { name: 'Texte' })
+    .fill('Merci à tous.');
+  await backOffice
+    .getByLabel('Lien de la page de don')
+    .fill('https://www.puits.test/don');
+  await backOffice.getByLabel('Objectif').fill('8 000 €');
+  await backOffice.getByLabel('Montant collecté').fill('2000');
+  await backOffice.getByLabel('Dernier jour').fill('2099-12-31');
+  await backOffice.getByLabel('Publiée').check();
+  await backOffice.getByRole('button', { name: 'Enregistrer' }).click();
+
+  const row = page.getByRole('button', { name: title });
+  await expect(row).toContainText(/25\s%/);
+  await row.click();
+  await expect(page.getByText('Sur puits.test')).toBeVisible();
+  await phone.pressButton('Faire un don');
+
+  expect((await phone.getState()).openedUrls).toEqual([
+    'https://www.puits.test/don',
+  ]);
+});
+
+test('the back office counts an opening and the receipt of its notification', async ({
+  phone,
+  backend,
+  openBackOffice,
+}) => {
+  const title = 'Repas partagé';
+  await phone.launch();
+  await phone.waitUntilStored(/"pushCursor":\d/);
+  await publishNews(backend, title);
+  const opening = phone.page.waitForResponse(/openings/);
+  await phone.pressButton(title);
+  await opening;
+
+  const backOffice = await openBackOffice();
+  await backOffice.getByRole('menuitem', { name: 'Actualités' }).click();
+
+  const row = backOffice.getByRole('row', { name: title });
+  await expect(row.getByRole('cell', { name: '1', exact: true })).toBeVisible();
+  await expect(row).toContainText(/Reçue par 1\stéléphone/);
+});
+
+test('a link to a second article opens it at its top', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  const body = 'Un paragraphe.\n\n'.repeat(80);
+  const first = await publishNews(backend, 'Premier article', {
+    body: `${body}Fin.`,
+  });
+  const second = await publishNews(backend, 'Second article', { body });
+  await phone.launch();
+  await phone.openLink(`news/${first.id}`);
+  await page.getByText('Fin.', { exact: true }).scrollIntoViewIfNeeded();
+
+  await phone.openLink(`news/${second.id}`);
+
+  await expect(
+    page.getByRole('heading', { name: 'Second article' }),
+  ).toBeInViewport();
+});
+
+test('offline, an article that was never opened has its cover', async ({
+  phone,
+  page,
+}) => {
+  await phone.launch();
+  const row = page.getByRole('button', { name: 'Collecte d’hiver' });
+  await expect(row.locator('img')).toBeAttached();
+  await phone.setState({ isOnline: false });
+  await phone.restart();
+
+  await row.click();
+
+  const getCoverWidths = () =>
+    page
+      .locator('img')
+      .evaluateAll((images) =>
+        images
+          .filter((image) => image.naturalWidth > 0)
+          .map((image) => image.clientWidth),
+      );
+  await expect.poll(getCoverWidths).toContain(page.viewportSize().width);
 });

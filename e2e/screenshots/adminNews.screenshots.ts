@@ -54,6 +54,29 @@ test('back office: news form', async ({ openBackOffice, backend }) => {
   await captureScreen(page, 'admin/news-invalid.narrow');
 });
 
+test('back office: collection and pasted text', async ({ openBackOffice }) => {
+  const page = await openBackOffice('editor', { width: 1280, height: 1500 });
+  await page.getByRole('menuitem', { name: 'Actualités' }).click();
+  await page
+    .getByRole('row', { name: 'Collecte d’hiver' })
+    .getByText('Collecte d’hiver')
+    .click();
+  await page
+    .getByRole('textbox', { name: 'Texte' })
+    .fill(
+      '\tUn paragraphe\nsur deux lignes.\n\uf0b7\tRiz\n\uf0b7\tHuile\n\nVoir www.oulfa.test.\n\n> Une citation',
+    );
+  await captureScreen(page, 'admin/news-collection');
+  await page.getByLabel('Objectif').fill('six mille');
+  await page.getByRole('button', { name: 'Enregistrer' }).click();
+  await expect(page.getByLabel('Objectif')).toHaveAccessibleDescription(
+    /montant/,
+  );
+  await page.setViewportSize({ width: 390, height: 844 });
+  await page.getByLabel('Objectif').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'admin/news-collection-invalid.narrow');
+});
+
 test('shared news page', async ({ page, backend, request }) => {
   const { items } = await (await request.get(`${backend.apiUrl}/news`)).json();
   const { id } = items.find(

@@ -17,6 +17,56 @@ test('News', async ({ phone, page }) => {
   await captureScreen(page, 'news/feed-offline');
 });
 
+test('News: collections, pins and recordings', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  const staffApi = await createStaffApi(backend.apiUrl);
+  async function updateItem(title: string, data: object): Promise<string> {
+    const response = await staffApi.get('/staff/news', {
+      params: { q: title },
+    });
+    const [item] = (await response.json()).items;
+    await staffApi.put(`/staff/news/${item.id}`, {
+      data: { ...item, ...data },
+    });
+    return item.id;
+  }
+  const audioId = await updateItem('Avec la difficulté', {
+    pinnedUntil: '2099-01-01',
+  });
+  const videoId = await updateItem('invitez vos voisins', {});
+  const endedId = await updateItem('214 manteaux', {
+    category: 'alms',
+    donationUrl: 'https://dons.oulfa.test/manteaux',
+    goalAmount: 120_000,
+    raisedAmount: 134_560,
+    collectionEndDate: '2027-01-01',
+  });
+  await phone.launch();
+  await page.getByText('Omra').first().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'news/home-featured', { isMain: true });
+  await phone.openLink(`news/${endedId}`);
+  await captureScreen(page, 'news/collection-ended', { isMain: true });
+  await phone.openLink(`news/${videoId}`);
+  await captureScreen(page, 'news/detail-video');
+  await phone.openLink(`news/${audioId}`);
+  await phone.pressButton(/^Écouter/);
+  await captureScreen(page, 'news/detail-audio', { isMain: true });
+  await page
+    .getByRole('button', { name: /^Pause/ })
+    .first()
+    .click();
+  await phone.setState({ isOnline: false });
+  await page
+    .getByRole('button', { name: /^Disponible en ligne/ })
+    .first()
+    .click();
+  await captureScreen(page, 'news/detail-audio-offline');
+  await updateItem('Avec la difficulté', { pinnedUntil: null });
+});
+
 test('News with long text', async ({ phone, page, backend }) => {
   const staffApi = await createStaffApi(backend.apiUrl);
   const response = await staffApi.post('/staff/news', {

@@ -51,7 +51,5 @@ export const MAX_OPENINGS_PER_REQUEST = 100;
 /** The earlier revisions of a will whose ids are kept. */
 export const MAX_PREVIOUS_CHANGE_COUNT = 100;
 
-
 /** The number of newest items that the app stores. */
 export const LATEST_NEWS_COUNT = 50;
-

@@ -16,7 +16,9 @@ export function OfflineBanner({
   query: { data, error, dataUpdatedAt },
 }: OfflineBannerProps): ReactElement | null {
   const isOffline = !useIsOnline() || error instanceof OfflineError;
-  const time = useClockValue((now) => formatUpdateTime(new Date(dataUpdatedAt), now));
+  const time = useClockValue((now) =>
+    formatUpdateTime(new Date(dataUpdatedAt), now),
+  );
   if (data === undefined || (!isOffline && !error)) return null;
   return (
     <Notice

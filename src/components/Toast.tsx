@@ -25,7 +25,10 @@ export function Toast(): ReactElement {
           duration={TOAST_DURATION_MS}
           onDismiss={() => toastStore.setState({ isVisible: false })}
           style={styles.toast}
-          wrapperStyle={[styles.wrapper, { bottom: BOTTOM_OFFSET + miniPlayerHeight }]}
+          wrapperStyle={[
+            styles.wrapper,
+            { bottom: BOTTOM_OFFSET + miniPlayerHeight },
+          ]}
         >
           {message}
         </Snackbar>

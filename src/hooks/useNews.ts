@@ -5,7 +5,10 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { mergePages } from '../domain/news/mergePages';
-import { listUsedCategories, type NewsCategory } from '../domain/news/newsCategories';
+import {
+  listUsedCategories,
+  type NewsCategory,
+} from '../domain/news/newsCategories';
 import { isPinned } from '../domain/news/newsOrder';
 import { getDeviceDate } from '../domain/time/getDeviceDate';
 import { hasStatus } from '../services/api/ApiError';

@@ -51,7 +51,10 @@ function renderKeyedScreen({
 function ScreenStack({ stackRoutes }: ScreenStackProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderKeyedScreen}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderKeyedScreen}
+    >
       {stackRoutes.map(({ name, getComponent, presentation }) => {
         const animation =
           presentation === 'fromBottom' ? 'slide_from_bottom' : 'default';
@@ -120,10 +123,10 @@ export function RootNavigator({
     if (launchUrl) openLink(launchUrl);
     const unsubscribeFromLinks = adapters.links.onOpen(openLink);
     const unsubscribeFromPush = pushGateway.onOpen((url) => {
-// The notification can precede the delayed revalidation.
-void content.revalidate();
-openLink(url);
-});
+      // The notification can precede the delayed revalidation.
+      void content.revalidate();
+      openLink(url);
+    });
     return () => {
       unsubscribeFromLinks();
       unsubscribeFromPush();

@@ -72,7 +72,13 @@ export function TabBar({
   );
   return (
     <View style={styles.dock}>
-      <View onLayout={({ nativeEvent }) => toastStore.setState({ miniPlayerHeight: nativeEvent.layout.height })}><MiniPlayer onOpen={openPlayer} /></View>
+      <View
+        onLayout={({ nativeEvent }) =>
+          toastStore.setState({ miniPlayerHeight: nativeEvent.layout.height })
+        }
+      >
+        <MiniPlayer onOpen={openPlayer} />
+      </View>
       <View
         role="tablist"
         style={[

@@ -1,6 +1,10 @@
 import { createNetworkError } from '../../dev/memory/createFakeServer';
 import { createTrack } from '../../dev/testing/factories/lessons';
-import { flushPromises, getRestartOptions, launchServices } from '../../dev/testing/launchServices';
+import {
+  flushPromises,
+  getRestartOptions,
+  launchServices,
+} from '../../dev/testing/launchServices';
 
 const handlers = { 'POST /openings': {} };
 
@@ -23,13 +27,21 @@ it('counts an item once for each launch', async () => {
   await openNews(app, 'a');
   await openNews(app, 'a');
 
-  expect(listSentOpenings(app)).toEqual([{ id: expect.any(String), itemType: 'news', itemId: 'a' }]);
+  expect(listSentOpenings(app)).toEqual([
+    { id: expect.any(String), itemType: 'news', itemId: 'a' },
+  ]);
 });
 
 it('sends at a later launch an opening that was made offline', async () => {
-  const previous = await launchServices({ handlers, deviceState: { isOnline: false } });
+  const previous = await launchServices({
+    handlers,
+    deviceState: { isOnline: false },
+  });
   await openNews(previous, 'a');
-  const app = await launchServices({ ...getRestartOptions(previous), deviceState: { isOnline: true } });
+  const app = await launchServices({
+    ...getRestartOptions(previous),
+    deviceState: { isOnline: true },
+  });
 
   await app.device.runBackgroundFetch();
 
@@ -54,5 +66,7 @@ it('counts an episode that starts to play', async () => {
   app.services.player.playQueue([createTrack('episode')]);
   await flushPromises();
 
-  expect(listSentOpenings(app)).toMatchObject([{ itemType: 'lesson', itemId: 'episode' }]);
+  expect(listSentOpenings(app)).toMatchObject([
+    { itemType: 'lesson', itemId: 'episode' },
+  ]);
 });

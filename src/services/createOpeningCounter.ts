@@ -31,7 +31,9 @@ export function createOpeningCounter(
       if (!hasStatus(error, 400)) throw error;
     });
     store.setState(({ unsentOpenings }) => ({
-      unsentOpenings: unsentOpenings.filter((opening) => !items.includes(opening)),
+      unsentOpenings: unsentOpenings.filter(
+        (opening) => !items.includes(opening),
+      ),
     }));
   }
 
@@ -39,15 +41,22 @@ export function createOpeningCounter(
     if (countedItemIds.has(itemId)) return;
     countedItemIds.add(itemId);
     store.setState(({ unsentOpenings }) => ({
-      unsentOpenings: [...unsentOpenings, { id: uuid.v4(), itemType, itemId }].slice(-MAX_OPENINGS_PER_REQUEST),
+      unsentOpenings: [
+        ...unsentOpenings,
+        { id: uuid.v4(), itemType, itemId },
+      ].slice(-MAX_OPENINGS_PER_REQUEST),
     }));
     limit(sendOpenings).catch(reportError);
   }
 
   lifecycle.addRefreshTask(() => limit(sendOpenings));
-  for (const playbackStore of [player.playbackStore, player.video.playbackStore]) {
+  for (const playbackStore of [
+    player.playbackStore,
+    player.video.playbackStore,
+  ]) {
     playbackStore.subscribe(({ track, status }) => {
-      if (track?.kind === 'lesson' && status === 'playing') count('lesson', track.id);
+      if (track?.kind === 'lesson' && status === 'playing')
+        count('lesson', track.id);
     });
   }
 

@@ -1,5 +1,9 @@
 import type { Schemas } from '../domain/api/schemas';
-import { createPersistedStore, type PersistedStore, type StoreContext } from './createPersistedStore';
+import {
+  createPersistedStore,
+  type PersistedStore,
+  type StoreContext,
+} from './createPersistedStore';
 
 export type Opening = Schemas['Opening'];
 
@@ -7,13 +11,16 @@ interface OpeningState {
   unsentOpenings: Opening[];
 }
 
-export function createOpeningStore(context: StoreContext): PersistedStore<OpeningState> {
+export function createOpeningStore(
+  context: StoreContext,
+): PersistedStore<OpeningState> {
   return createPersistedStore<OpeningState>(context, {
     name: 'openings',
     version: 1,
     initialState: { unsentOpenings: [] },
     validators: {
-      unsentOpenings: (openings) => openings.every((opening) => typeof opening?.id === 'string'),
+      unsentOpenings: (openings) =>
+        openings.every((opening) => typeof opening?.id === 'string'),
     },
   });
 }

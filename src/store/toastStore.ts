@@ -10,7 +10,11 @@ interface ToastState {
 export type ToastStore = StoreApi<ToastState>;
 
 export function createToastStore(): ToastStore {
-  return createStore<ToastState>(() => ({ message: '', isVisible: false, miniPlayerHeight: 0 }));
+  return createStore<ToastState>(() => ({
+    message: '',
+    isVisible: false,
+    miniPlayerHeight: 0,
+  }));
 }
 
 export function showToast(store: ToastStore, message: string): void {

@@ -1,5 +1,8 @@
 import { LATEST_NEWS_COUNT } from '../../../src/domain/api/rules.generated';
-import type { Collection, NewsItem } from '../../../src/services/queries/newsQueries';
+import type {
+  Collection,
+  NewsItem,
+} from '../../../src/services/queries/newsQueries';
 import type { FakeRequest } from '../../memory/createFakeServer';
 
 const PAGE_SIZE = 20;
@@ -21,7 +24,9 @@ export function createNewsItem(overrides: Partial<NewsItem> = {}): NewsItem {
   };
 }
 
-export function createCollection(overrides: Partial<Collection> = {}): Collection {
+export function createCollection(
+  overrides: Partial<Collection> = {},
+): Collection {
   return {
     donationUrl: 'https://dons.oulfa.test/hiver',
     siteName: 'dons.oulfa.test',

@@ -31,5 +31,8 @@ it.each(cases)('renders $name', async ({ source, lines, links }) => {
 
   for (const link of screen.queryAllByRole('link')) await userEvent.press(link);
 
-  expect({ lines: listLines(), links: device.getState().openedUrls }).toEqual({ lines, links });
+  expect({ lines: listLines(), links: device.getState().openedUrls }).toEqual({
+    lines,
+    links,
+  });
 });

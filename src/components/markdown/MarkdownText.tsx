@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { Text } from 'react-native';
-import Markdown, {
-  type RenderRules,
-} from 'react-native-markdown-display';
-import { MARKDOWN_IMAGE_PATTERN, MARKDOWN_LINK_PATTERN } from '../../domain/api/rules.generated';
+import Markdown, { type RenderRules } from 'react-native-markdown-display';
+import {
+  MARKDOWN_IMAGE_PATTERN,
+  MARKDOWN_LINK_PATTERN,
+} from '../../domain/api/rules.generated';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { ArabicText, screenStyles } from '../ui';
 import { MarkdownImage } from './MarkdownImage';
@@ -34,7 +35,8 @@ const renderTextGroup: RenderRules['textgroup'] = (node, children) => {
 function createRules(openUrl: (url: string) => void): RenderRules {
   const renderLink: RenderRules['link'] = ({ key, attributes }, children) => {
     const url = String(attributes.href);
-    if (!MARKDOWN_LINK_PATTERN.test(url)) return <Text key={key}>{children}</Text>;
+    if (!MARKDOWN_LINK_PATTERN.test(url))
+      return <Text key={key}>{children}</Text>;
     return (
       <Text
         key={key}

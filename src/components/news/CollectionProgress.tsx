@@ -16,7 +16,10 @@ export function CollectionProgress({
     <View style={styles.row}>
       {/* The text beside it says the same, within the row's label. */}
       <View aria-hidden style={screenStyles.fill}>
-        <ProgressBar label={t('news.collection.progress')} ratio={percent / 100} />
+        <ProgressBar
+          label={t('news.collection.progress')}
+          ratio={percent / 100}
+        />
       </View>
       <AppText variant="caption" color="textSecondary">
         {t('news.collection.percent', { percent })}

@@ -18,7 +18,13 @@ interface NewsBylineProps {
   isInArticle?: boolean;
 }
 
-function Caption({ text, icon }: { text: string; icon?: IconName }): ReactElement {
+function Caption({
+  text,
+  icon,
+}: {
+  text: string;
+  icon?: IconName;
+}): ReactElement {
   return (
     <View style={styles.caption}>
       {icon && <Icon name={icon} size={14} color={colors.textSecondary} />}
@@ -39,10 +45,18 @@ function ListCaptions({ item }: { item: NewsItem }): ReactElement {
   );
   return (
     <>
-      {isPinned(item, today) ? <Caption icon="pin" text={t('news.pinned')} /> : <Caption text={dateText} />}
+      {isPinned(item, today) ? (
+        <Caption icon="pin" text={t('news.pinned')} />
+      ) : (
+        <Caption text={dateText} />
+      )}
       {recording && (
         <Caption
-          icon={recording.mediaType === 'video' ? 'play-circle-outline' : 'headphones'}
+          icon={
+            recording.mediaType === 'video'
+              ? 'play-circle-outline'
+              : 'headphones'
+          }
           text={formatDuration(recording.durationSec)}
         />
       )}
@@ -50,11 +64,21 @@ function ListCaptions({ item }: { item: NewsItem }): ReactElement {
   );
 }
 
-export function NewsByline({ item, isInArticle = false }: NewsBylineProps): ReactElement {
+export function NewsByline({
+  item,
+  isInArticle = false,
+}: NewsBylineProps): ReactElement {
   return (
     <View style={styles.byline}>
-      <Badge label={t(`news.categories.${item.category}`)} tone={CATEGORY_ARTWORK[item.category].tint} />
-      {isInArticle ? <Caption text={formatDate(new Date(item.publishedAt))} /> : <ListCaptions item={item} />}
+      <Badge
+        label={t(`news.categories.${item.category}`)}
+        tone={CATEGORY_ARTWORK[item.category].tint}
+      />
+      {isInArticle ? (
+        <Caption text={formatDate(new Date(item.publishedAt))} />
+      ) : (
+        <ListCaptions item={item} />
+      )}
     </View>
   );
 }
@@ -66,6 +90,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: 3, flexShrink: 1 },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    flexShrink: 1,
+  },
   text: { flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ export const DIRECTION_LABELS = {
 };
 export const EMAIL_PATTERN = /^(?=.{1,254}$)(?!\.)(?!.*\.\.)[\w'+.-]*[\w+-]@(?:[a-z\d][a-z\d-]*\.)+[a-z]{2,}$/i;
 export const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+export const LATEST_NEWS_COUNT = 50;
 export const MARKDOWN_IMAGE_PATTERN = /^\/media(\/[\w-]+)+\.\w+$/;
 export const MARKDOWN_LINK_PATTERN = /^(https?:\/\/|mailto:|tel:)/i;
 export const MARKDOWN_REPLACEMENTS = [

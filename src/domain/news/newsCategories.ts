@@ -11,5 +11,7 @@ export function listUsedCategories(
   latestItems: Schemas['NewsItem'][],
 ): readonly NewsCategory[] {
   if (latestItems.length >= LATEST_NEWS_COUNT) return NEWS_CATEGORIES;
-  return NEWS_CATEGORIES.filter((category) => latestItems.some((item) => item.category === category));
+  return NEWS_CATEGORIES.filter((category) =>
+    latestItems.some((item) => item.category === category),
+  );
 }

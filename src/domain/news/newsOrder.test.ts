@@ -1,11 +1,18 @@
-import { createCollection, createNewsItem, createNewsItems } from '../../../dev/testing/factories/news';
+import {
+  createCollection,
+  createNewsItem,
+  createNewsItems,
+} from '../../../dev/testing/factories/news';
 import { applyNewsChange, selectHomeItems } from './newsOrder';
 
 const TODAY = '2027-01-11';
 
 /** The numbers of Home's items, out of 8 of which `overrides` changes some, by number. */
 function selectNumbers(overrides) {
-  const items = createNewsItems(8).map((item, index) => ({ ...item, ...overrides[index + 1] }));
+  const items = createNewsItems(8).map((item, index) => ({
+    ...item,
+    ...overrides[index + 1],
+  }));
   return selectHomeItems(items, TODAY).map((item) => items.indexOf(item) + 1);
 }
 
@@ -18,9 +25,17 @@ describe('selectHomeItems', () => {
     ['the 5 newest', {}, [1, 2, 3, 4, 5]],
     ['a collection on its last day', { 8: endingOn(TODAY) }, [8, 1, 2, 3, 4]],
     ['no ended collection', { 8: endingOn('2027-01-10') }, [1, 2, 3, 4, 5]],
-    ['a pinned item before a collection', { 3: endingOn(TODAY), 7: { pinnedUntil: TODAY } }, [7, 3, 1, 2, 4]],
+    [
+      'a pinned item before a collection',
+      { 3: endingOn(TODAY), 7: { pinnedUntil: TODAY } },
+      [7, 3, 1, 2, 4],
+    ],
     ['no expired pin', { 7: { pinnedUntil: '2027-01-10' } }, [1, 2, 3, 4, 5]],
-    ['a pinned collection once', { 7: { ...endingOn(TODAY), pinnedUntil: TODAY } }, [7, 1, 2, 3, 4]],
+    [
+      'a pinned collection once',
+      { 7: { ...endingOn(TODAY), pinnedUntil: TODAY } },
+      [7, 1, 2, 3, 4],
+    ],
   ])('gives %s', (_, overrides, expected) => {
     expect(selectNumbers(overrides)).toEqual(expected);
   });
@@ -28,23 +43,34 @@ describe('selectHomeItems', () => {
   it('keeps the newest item when 5 others are pinned', () => {
     const pin = { pinnedUntil: TODAY };
 
-    expect(selectNumbers({ 4: pin, 5: pin, 6: pin, 7: pin, 8: pin })).toEqual([4, 5, 6, 7, 1]);
+    expect(selectNumbers({ 4: pin, 5: pin, 6: pin, 7: pin, 8: pin })).toEqual([
+      4, 5, 6, 7, 1,
+    ]);
   });
 });
 
 describe('applyNewsChange', () => {
-  const [newer, older] = ['2027-01-09', '2027-01-07'].map((id) => createNewsItem({ id, publishedAt: id }));
+  const [newer, older] = ['2027-01-09', '2027-01-07'].map((id) =>
+    createNewsItem({ id, publishedAt: id }),
+  );
 
   it('inserts an item at its date', () => {
     const item = createNewsItem({ publishedAt: '2027-01-08' });
 
-    expect(applyNewsChange([newer, older], item.id, item)).toEqual([newer, item, older]);
+    expect(applyNewsChange([newer, older], item.id, item)).toEqual([
+      newer,
+      item,
+      older,
+    ]);
   });
 
   it('replaces a corrected item', () => {
     const item = { ...older, title: 'Corrigé' };
 
-    expect(applyNewsChange([newer, older], item.id, item)).toEqual([newer, item]);
+    expect(applyNewsChange([newer, older], item.id, item)).toEqual([
+      newer,
+      item,
+    ]);
   });
 
   it('removes a withdrawn item', () => {

@@ -24,7 +24,11 @@ export function selectHomeItems(items: NewsItem[], today: IsoDate): NewsItem[] {
 }
 
 /** Replaces or inserts the item `id` in a list that is sorted newest first, or removes it if `item` is null. */
-export function applyNewsChange(items: NewsItem[], id: string, item: NewsItem | null): NewsItem[] {
+export function applyNewsChange(
+  items: NewsItem[],
+  id: string,
+  item: NewsItem | null,
+): NewsItem[] {
   const otherItems = items.filter((other) => other.id !== id);
   if (!item) return otherItems;
   return [

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { CATEGORY_ARTWORK } from '../../components/news/categoryArtwork';
+import { CATEGORY_ARTWORK } from '../../domain/news/categoryArtwork';
 import { NotificationPermissionNotice } from '../../components/NotificationPermissionNotice';
 import {
   AppText,

@@ -11,8 +11,19 @@ import type { Collection } from '../../services/queries/newsQueries';
 import { colors, radii, spacing } from '../../theme';
 
 /** A collection's progress and, until it ends, the link to the site that takes the payment. */
-export function CollectionCard({ collection }: { collection: Collection }): ReactElement {
-  const { donationUrl, siteName, goalAmount, raisedAmount, raisedUpdatedAt, endDate } = collection;
+export function CollectionCard({
+  collection,
+}: {
+  collection: Collection;
+}): ReactElement {
+  const {
+    donationUrl,
+    siteName,
+    goalAmount,
+    raisedAmount,
+    raisedUpdatedAt,
+    endDate,
+  } = collection;
   const openUrl = useOpenUrl();
   const today = useClockValue(getDeviceDate);
   const canDonate = today <= endDate && donationUrl.startsWith('https://');
@@ -26,10 +37,16 @@ export function CollectionCard({ collection }: { collection: Collection }): Reac
           {t('news.collection.goal', { amount: formatAmount(goalAmount) })}
         </AppText>
       </View>
-      <ProgressBar label={t('news.collection.progress')} ratio={raisedAmount / goalAmount} height={6} />
+      <ProgressBar
+        label={t('news.collection.progress')}
+        ratio={raisedAmount / goalAmount}
+        height={6}
+      />
       <View style={styles.captions}>
         <AppText variant="caption" color="textSecondary">
-          {t('news.collection.updated', { time: formatUpdateTime(new Date(raisedUpdatedAt)) })}
+          {t('news.collection.updated', {
+            time: formatUpdateTime(new Date(raisedUpdatedAt)),
+          })}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {formatTimeLeft(endDate, today)}
@@ -52,7 +69,11 @@ export function CollectionCard({ collection }: { collection: Collection }): Reac
   );
 }
 
-const wrappingRow = { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm } as const;
+const wrappingRow = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  columnGap: spacing.sm,
+} as const;
 
 const styles = StyleSheet.create({
   card: {

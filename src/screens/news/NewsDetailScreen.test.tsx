@@ -114,11 +114,14 @@ it('opens from a notification that launches the app', async () => {
 describe('a collection', () => {
   beforeEach(() => jest.setSystemTime(new Date(2027, 0, 11, 12)));
 
-  it.each(['4 080 €', 'sur 6 000 €', 'Encore 12 jours', 'Sur dons.oulfa.test'])('shows "%s"', async (text) => {
-    await renderItem({ collection: createCollection() });
+  it.each(['4 080 €', 'sur 6 000 €', 'Encore 12 jours', 'Sur dons.oulfa.test'])(
+    'shows "%s"',
+    async (text) => {
+      await renderItem({ collection: createCollection() });
 
-    expect(screen.getByText(text)).toBeOnTheScreen();
-  });
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    },
+  );
 
   it('opens its donation link, on its last day too', async () => {
     const collection = createCollection({ endDate: '2027-01-11' });
@@ -129,18 +132,23 @@ describe('a collection', () => {
     expect(device.getState().openedUrls).toEqual([collection.donationUrl]);
   });
 
-  it.each([{ endDate: '2027-01-10' }, { donationUrl: 'http://dons.oulfa.test' }])(
-    'offers no donation with %j',
-    async (overrides) => {
-      await renderItem({ collection: createCollection(overrides) });
+  it.each([
+    { endDate: '2027-01-10' },
+    { donationUrl: 'http://dons.oulfa.test' },
+  ])('offers no donation with %j', async (overrides) => {
+    await renderItem({ collection: createCollection(overrides) });
 
-      expect(screen.queryByRole('button', { name: 'Faire un don' })).toBeNull();
-    },
-  );
+    expect(screen.queryByRole('button', { name: 'Faire un don' })).toBeNull();
+  });
 });
 
 describe('a recording', () => {
-  const recording = { mediaType: 'audio', mediaUrl: '/media/a/audio.mp3', mimeType: 'audio/mpeg', durationSec: 60 };
+  const recording = {
+    mediaType: 'audio',
+    mediaUrl: '/media/a/audio.mp3',
+    mimeType: 'audio/mpeg',
+    durationSec: 60,
+  };
 
   it('plays in the app’s player', async () => {
     const { services } = await renderItem({ recording });
@@ -160,13 +168,17 @@ describe('a recording', () => {
       params: { id: item.id },
       handlers: { 'GET /news': createNewsHandler([item]) },
     });
-    await userEvent.press(await screen.findByRole('button', { name: /Écouter/ }));
+    await userEvent.press(
+      await screen.findByRole('button', { name: /Écouter/ }),
+    );
     await act(async () => services.player.pause());
     server.handlers['GET /news'] = createNewsHandler([]);
     server.handlers[`GET /news/${item.id}`] = createErrorReply(404);
 
     await act(services.content.revalidate);
 
-    await waitFor(() => expect(services.player.queueStore.getState().tracks).toEqual([]));
+    await waitFor(() =>
+      expect(services.player.queueStore.getState().tracks).toEqual([]),
+    );
   });
 });

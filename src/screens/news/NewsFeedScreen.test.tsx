@@ -75,25 +75,41 @@ it('refreshes when a push arrives', async () => {
 it.each([
   [[], []],
   [['alms'], []],
-  [['alms', 'prayer'], ['Tout', 'Prière', 'Aumône']],
-])('with items in %j, offers the filters %j', async (categories, expectedLabels) => {
-  await renderFeed(categories.map((category) => createNewsItem({ id: category, category })));
+  [
+    ['alms', 'prayer'],
+    ['Tout', 'Prière', 'Aumône'],
+  ],
+])(
+  'with items in %j, offers the filters %j',
+  async (categories, expectedLabels) => {
+    await renderFeed(
+      categories.map((category) => createNewsItem({ id: category, category })),
+    );
 
-  await screen.findAllByText(/Actualité 1|Aucune actualité/);
+    await screen.findAllByText(/Actualité 1|Aucune actualité/);
 
-  const filters = screen.queryAllByRole('radio');
-  expect(filters).toEqual(expectedLabels.map((name) => screen.getByRole('radio', { name })));
-});
+    const filters = screen.queryAllByRole('radio');
+    expect(filters).toEqual(
+      expectedLabels.map((name) => screen.getByRole('radio', { name })),
+    );
+  },
+);
 
 it('lists a pinned item first', async () => {
   await renderFeed([
     createNewsItem(),
-    createNewsItem({ id: 'pinned', title: 'Actualité épinglée', pinnedUntil: '2999-01-01' }),
+    createNewsItem({
+      id: 'pinned',
+      title: 'Actualité épinglée',
+      pinnedUntil: '2999-01-01',
+    }),
   ]);
 
   await screen.findByText('À la une');
 
-  expect(screen.getAllByText(/^Actualité /)[0]).toHaveTextContent('Actualité épinglée');
+  expect(screen.getAllByText(/^Actualité /)[0]).toHaveTextContent(
+    'Actualité épinglée',
+  );
 });
 
 it('ages the date of an item', async () => {

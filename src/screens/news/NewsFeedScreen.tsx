@@ -44,18 +44,20 @@ export function NewsFeedScreen(): ReactElement {
       <ScreenHeader title={t('news.title')} />
       <View style={screenStyles.toolbar}>
         <OfflineBanner query={feed} />
-        {(category !== undefined || feed.categories.length > 1) && (<FilterChips
-          label={t('news.filter')}
-          value={category}
-          onChange={setCategory}
-          options={[
-            { value: undefined, label: t('common.all') },
-            ...feed.categories.map((value) => ({
-              value,
-              label: t(`news.categories.${value}`),
-            })),
-          ]}
-        />)}
+        {(category !== undefined || feed.categories.length > 1) && (
+          <FilterChips
+            label={t('news.filter')}
+            value={category}
+            onChange={setCategory}
+            options={[
+              { value: undefined, label: t('common.all') },
+              ...feed.categories.map((value) => ({
+                value,
+                label: t(`news.categories.${value}`),
+              })),
+            ]}
+          />
+        )}
       </View>
       <VirtualList
         scrollResetKey={category}

@@ -24,7 +24,9 @@ export function NewsRecording({ track }: { track: Track }): ReactElement {
       <View style={screenStyles.fill}>
         <AppText variant="label">{t('news.listen')}</AppText>
         <AppText variant="secondary" color="textSecondary">
-          {isPlayable ? formatDuration(track.durationSec ?? 0) : t('common.availableOnline')}
+          {isPlayable
+            ? formatDuration(track.durationSec ?? 0)
+            : t('common.availableOnline')}
         </AppText>
       </View>
     </View>

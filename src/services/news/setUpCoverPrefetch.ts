@@ -11,13 +11,17 @@ export function setUpCoverPrefetch(
   imageCache: ImageCache,
 ): void {
   async function prefetchCovers(): Promise<void> {
-    const items = queryClient.getQueryData(createLatestNewsQuery(api).queryKey) ?? [];
+    const items =
+      queryClient.getQueryData(createLatestNewsQuery(api).queryKey) ?? [];
     const paths = [
-      ...selectHomeItems(items, getDeviceDate(new Date())).map(({ imageUrl }) => imageUrl),
+      ...selectHomeItems(items, getDeviceDate(new Date())).map(
+        ({ imageUrl }) => imageUrl,
+      ),
       ...items.map(({ thumbnailUrl }) => thumbnailUrl),
     ];
     for (const path of paths) {
-      if (path) await queryClient.prefetchQuery(createImageQuery(imageCache, path));
+      if (path)
+        await queryClient.prefetchQuery(createImageQuery(imageCache, path));
     }
   }
 

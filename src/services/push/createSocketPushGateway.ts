@@ -41,11 +41,11 @@ export function createSocketPushGateway(
 
   function handleFrame(frame: PushFrame, isReconnection: boolean): void {
     if (frame.type === 'newsItem' || frame.type === 'contentChanged') {
-contentFrames.emit(frame);
-}
+      contentFrames.emit(frame);
+    }
     if (frame.type === 'ready') {
- maxDelayMs = frame.maxDelayMs;
- if (isReconnection) emitMissedChange();
+      maxDelayMs = frame.maxDelayMs;
+      if (isReconnection) emitMissedChange();
       isCaughtUp = false;
       limitDelivery(deliverMissedMessages).catch(reportError);
     }

@@ -1,11 +1,20 @@
-import { createNewsHandler, createNewsItem } from '../../../dev/testing/factories/news';
-import { flushPromises, launchServices } from '../../../dev/testing/launchServices';
+import {
+  createNewsHandler,
+  createNewsItem,
+} from '../../../dev/testing/factories/news';
+import {
+  flushPromises,
+  launchServices,
+} from '../../../dev/testing/launchServices';
 import { createLatestNewsQuery } from '../queries/newsQueries';
 import { createSocketPushGateway } from './createSocketPushGateway';
 import { followContentChanges } from './followContentChanges';
 
 const storedItem = createNewsItem();
-const newItem = createNewsItem({ id: 'new', publishedAt: '2027-01-11T10:00:00.000Z' });
+const newItem = createNewsItem({
+  id: 'new',
+  publishedAt: '2027-01-11T10:00:00.000Z',
+});
 const READY = { type: 'ready', maxDelayMs: 0 };
 
 /** A phone with one stored item, whose real gateway is connected to fake sockets. */
@@ -35,8 +44,12 @@ async function connectPhone() {
       sockets.at(-1).onmessage({ data: JSON.stringify(frame) });
       await jest.advanceTimersByTimeAsync(1);
     },
-    getItems: () => services.queryClient.getQueryData(createLatestNewsQuery(services.api).queryKey),
-    countManifestRequests: () => server.requests.filter(({ route }) => route === 'GET /manifest').length,
+    getItems: () =>
+      services.queryClient.getQueryData(
+        createLatestNewsQuery(services.api).queryKey,
+      ),
+    countManifestRequests: () =>
+      server.requests.filter(({ route }) => route === 'GET /manifest').length,
   };
 }
 
@@ -85,7 +98,13 @@ it('fetches what was published while its socket was closed', async () => {
 
 it('fetches the item of a push message that it catches up', async () => {
   const phone = await connectPhone();
-  const message = { id: 1, topic: 'alms', title: 'Collecte', body: '', link: 'oulfa://' };
+  const message = {
+    id: 1,
+    topic: 'alms',
+    title: 'Collecte',
+    body: '',
+    link: 'oulfa://',
+  };
   phone.server.handlers['GET /push/messages'] = { items: [message], cursor: 1 };
 
   await phone.receiveFrame(READY);

@@ -1,6 +1,9 @@
 import { applyNewsChange } from '../../domain/news/newsOrder';
 import type { CoreServices } from '../createCoreServices';
-import { createLatestNewsQuery, normalizeNewsItem } from '../queries/newsQueries';
+import {
+  createLatestNewsQuery,
+  normalizeNewsItem,
+} from '../queries/newsQueries';
 import type { PushGateway } from './PushGateway';
 
 /** Applies a news item as it arrives, and revalidates the rest after a random delay. */
@@ -14,7 +17,10 @@ export function followContentChanges(
     if (frame.type === 'newsItem') {
       const item = frame.item && normalizeNewsItem(frame.item);
       content
-        .update(createLatestNewsQuery(api), (items) => items && applyNewsChange(items, frame.id, item))
+        .update(
+          createLatestNewsQuery(api),
+          (items) => items && applyNewsChange(items, frame.id, item),
+        )
         .catch(reportError);
       return;
     }

@@ -60,11 +60,20 @@ export function openPushSocket(options: PushSocketOptions): () => void {
     socket = options.createSocket();
     restartIdleTimer();
     socket.onopen = () =>
-      socket?.send(JSON.stringify({ type: 'authenticate', deviceToken, protocolVersion: PROTOCOL_VERSION }));
+      socket?.send(
+        JSON.stringify({
+          type: 'authenticate',
+          deviceToken,
+          protocolVersion: PROTOCOL_VERSION,
+        }),
+      );
     socket.onmessage = (event) => {
       failureCount = 0;
       restartIdleTimer();
-      options.onFrame(JSON.parse(event.data as string) as PushFrame, isReconnection);
+      options.onFrame(
+        JSON.parse(event.data as string) as PushFrame,
+        isReconnection,
+      );
     };
     socket.onclose = (event) => {
       if (event.code === UNAUTHORIZED_CLOSE_CODE) options.onUnauthorized();

@@ -15,7 +15,10 @@ import {
   createSeriesListQuery,
   createSeriesQuery,
 } from '../queries/lessonsQueries';
-import { createLatestNewsQuery, createNewsItemQuery } from '../queries/newsQueries';
+import {
+  createLatestNewsQuery,
+  createNewsItemQuery,
+} from '../queries/newsQueries';
 import { createSurahListQuery, type Surah } from '../queries/quranQueries';
 import { createLetterTrack, createWordTrack } from './arabicTracks';
 import { createGuideTrack, createStepTrack } from './guideTracks';
@@ -120,7 +123,9 @@ const loadNewsTracks: TrackLoader = async ({ api, readQuery }, references) => {
   const tracks = [];
   for (const { id } of references) {
     try {
-      const item = latestItems.find((candidate) => candidate.id === id) ?? (await readQuery(createNewsItemQuery(api, id)));
+      const item =
+        latestItems.find((candidate) => candidate.id === id) ??
+        (await readQuery(createNewsItemQuery(api, id)));
       tracks.push(createNewsTrack(item));
     } catch (error) {
       if (!isWithdrawnError(error)) throw error;

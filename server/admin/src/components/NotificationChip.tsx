@@ -12,7 +12,9 @@ export function NotificationChip(): ReactElement | null {
   }>();
   if (record?.notifiedAt) {
     const { receivedCount } = record;
-    const label = receivedCount ? `Reçue par ${formatCount(receivedCount, 'téléphone')}` : 'Envoyée';
+    const label = receivedCount
+      ? `Reçue par ${formatCount(receivedCount, 'téléphone')}`
+      : 'Envoyée';
     return <StatusChip label={label} tone="positive" />;
   }
   return record?.shouldNotify ? (

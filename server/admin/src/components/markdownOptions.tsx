@@ -69,6 +69,9 @@ export function createImageCommand(execute: () => void): ICommand {
 /** Replaces the editor's own preview, whose Markdown rules are not the app's. */
 export const editorComponents: MDEditorProps['components'] = {
   preview: (source) => (
-    <div className="wmde-markdown" dangerouslySetInnerHTML={{ __html: renderMarkdownHtml(source) }} />
+    <div
+      className="wmde-markdown"
+      dangerouslySetInnerHTML={{ __html: renderMarkdownHtml(source) }}
+    />
   ),
 };

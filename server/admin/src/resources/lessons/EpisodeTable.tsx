@@ -46,7 +46,11 @@ export function EpisodeTable(): ReactElement {
         label="État"
         render={({ status }) => <PublicationChip status={status} />}
       />
-      <Column label="Ouvertures" align="right" render={({ openingCount }) => formatNumber(openingCount)} />
+      <Column
+        label="Ouvertures"
+        align="right"
+        render={({ openingCount }) => formatNumber(openingCount)}
+      />
       <Column label="Notification" field={NotificationChip} />
     </ChildTable>
   );

@@ -12,7 +12,9 @@ function AmountInput(props: { source: string; label: string }): ReactElement {
       {...props}
       slotProps={{
         htmlInput: { inputMode: 'decimal' },
-        input: { endAdornment: <InputAdornment position="end">€</InputAdornment> },
+        input: {
+          endAdornment: <InputAdornment position="end">€</InputAdornment>,
+        },
       }}
     />
   );
@@ -23,14 +25,25 @@ export function CollectionInputs(): ReactElement | null {
   const category = useWatch<NewsRecord, 'category'>({ name: 'category' });
   if (category !== 'alms') return null;
   return (
-    <Paper variant="outlined" role="group" aria-label="Collecte" sx={{ width: '100%', p: 2, pb: 0, mb: 2 }}>
+    <Paper
+      variant="outlined"
+      role="group"
+      aria-label="Collecte"
+      sx={{ width: '100%', p: 2, pb: 0, mb: 2 }}
+    >
       <Typography variant="subtitle2" component="p">
         Collecte
       </Typography>
       <Typography variant="body2" color="text.secondary" sx={{ mb: 2 }}>
-        Facultatif. Une collecte reste à l’accueil jusqu’à son dernier jour. Oulfa ne reçoit aucun paiement&nbsp;: mettez à jour le montant ici.
+        Facultatif. Une collecte reste à l’accueil jusqu’à son dernier jour.
+        Oulfa ne reçoit aucun paiement&nbsp;: mettez à jour le montant ici.
       </Typography>
-      <TextInput source="donationUrl" label="Lien de la page de don" placeholder="https://" slotProps={{ htmlInput: { inputMode: 'url' } }} />
+      <TextInput
+        source="donationUrl"
+        label="Lien de la page de don"
+        placeholder="https://"
+        slotProps={{ htmlInput: { inputMode: 'url' } }}
+      />
       <InputRow>
         <AmountInput source="goalAmount" label="Objectif" />
         <AmountInput source="raisedAmount" label="Montant collecté" />

@@ -48,7 +48,12 @@ function PublicationInputs(): ReactElement {
           sx={{ maxWidth: 320, mt: 2 }}
         />
       )}
-      <DateInput source="pinnedUntil" label="À la une jusqu’au" helperText="Facultatif. L’actualité reste en tête jusqu’à ce jour inclus." sx={{ maxWidth: 320, mt: 2 }} />
+      <DateInput
+        source="pinnedUntil"
+        label="À la une jusqu’au"
+        helperText="Facultatif. L’actualité reste en tête jusqu’à ce jour inclus."
+        sx={{ maxWidth: 320, mt: 2 }}
+      />
       <NotificationInput />
     </>
   );

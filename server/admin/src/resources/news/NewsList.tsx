@@ -72,7 +72,13 @@ export function NewsList(): ReactElement {
           sx={{ ...WIDE_COLUMN_STYLE, whiteSpace: 'nowrap' }}
           render={({ publishedAt }) => formatDateTime(publishedAt)}
         />
-        <Column source="openingCount" label="Ouvertures" align="right" sx={WIDE_COLUMN_STYLE} render={({ openingCount }) => formatNumber(openingCount)} />
+        <Column
+          source="openingCount"
+          label="Ouvertures"
+          align="right"
+          sx={WIDE_COLUMN_STYLE}
+          render={({ openingCount }) => formatNumber(openingCount)}
+        />
         <Column label="Notification">
           <NotifyButton />
         </Column>
