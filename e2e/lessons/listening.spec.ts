@@ -8,6 +8,10 @@ const getAudio = (page) => page.locator('audio');
 const getVideo = (page) => page.frameLocator('iframe').locator('video');
 const getMiniPlayer = (page) =>
   page.getByRole('region', { name: 'Lecture en cours' });
+const getRemoveButton = (page, title) =>
+  page.getByRole('button', {
+    name: new RegExp(`^Supprimer le téléchargement.*${title}`),
+  });
 const getPositionSec = (media) =>
   media.evaluate((element) => element.currentTime);
 
@@ -57,96 +61,99 @@ async function openEditedSeries(phone, title, getEpisodes) {
 
 test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
 
-test('a visitor resumes an uploaded series after a restart and finishes it offline', async ({
+test('a visitor finds and plays a series that an editor uploaded', async ({
   openBackOffice,
   phone,
   page,
 }) => {
-  const audio = getAudio(page);
+  const backOffice = await openBackOffice();
+  await publishSeries(backOffice, 'La purification');
+  await publishEpisode(backOffice, 'L’eau', `${MEDIA_DIRECTORY}/priere-3.mp3`);
+  await backOffice.close();
 
-  await test.step('an editor uploads the series', async () => {
-    const backOffice = await openBackOffice();
-    await publishSeries(backOffice, 'La purification');
-    await publishEpisode(
-      backOffice,
-      'L’eau',
-      `${MEDIA_DIRECTORY}/priere-3.mp3`,
-    );
-    await publishEpisode(
-      backOffice,
-      'L’intention',
-      `${MEDIA_DIRECTORY}/chime.mp3`,
-    );
-    await publishEpisode(
-      backOffice,
-      'Les gestes',
-      `${MEDIA_DIRECTORY}/priere-5.mp4`,
-    );
-    await backOffice.close();
-  });
+  await phone.launch();
+  await phone.openLink('lessons');
+  await phone.pressButton('Rechercher');
+  await page.getByRole('searchbox').fill('PURIFICATION master');
+  await phone.pressButton(/^La purification/);
+  await phone.pressButton('Commencer la série');
 
-  await test.step('the visitor finds it and plays it', async () => {
-    await phone.launch();
-    await phone.openTab('Religion');
-    await phone.pressButton(/^Cours/);
-    await phone.pressButton('Rechercher');
-    await page.getByRole('searchbox').fill('PURIFICATION master');
-    await phone.pressButton(/^La purification/);
-    await phone.pressButton('Commencer la série');
-    await waitUntilPast(audio, 0);
-  });
-
-  const pausedSec =
-    await test.step('it keeps playing on another screen', async () => {
-      await phone.openTab('Plus');
-      await seekTo(audio, 12);
-      await waitUntilPast(audio, 12.5);
-      await getMiniPlayer(page).getByRole('button', { name: 'Pause' }).click();
-      await phone.waitUntilStored(/"positionSec":(1[2-9]|2\d)\./);
-      return getPositionSec(audio);
-    });
-
-  await test.step('it resumes at the same position after a restart', async () => {
-    await phone.restart();
-    await expect(getMiniPlayer(page)).toContainText('1. L’eau');
-    const startPosition = waitForStartPosition(audio);
-    await getMiniPlayer(page).getByRole('button', { name: 'Écouter' }).click();
-    expect(Math.abs((await startPosition) - pausedSec)).toBeLessThan(1);
-    await getMiniPlayer(page).getByRole('button', { name: 'Pause' }).click();
-  });
-
-  await test.step('the visitor downloads it and restarts offline', async () => {
-    await phone.openLink('lessons');
-    await phone.pressButton(/^La purification/);
-    await phone.pressButton(/^Télécharger.*La purification/);
-    await expect(
-      page.getByRole('button', {
-        name: /^Supprimer le téléchargement.*La purification/,
-      }),
-    ).toBeVisible();
-    await phone.setState({ isOnline: false });
-    await phone.restart();
-    await phone.openLink('lessons');
-    await page.getByRole('radio', { name: 'Téléchargées' }).click();
-    await expect(page.getByText('Les bases de la foi')).toBeHidden();
-    await phone.pressButton(/^La purification/);
-  });
-
-  await test.step('both audio episodes and the video play to the end', async () => {
-    await phone.pressButton('Reprendre l’épisode 1');
-    await waitUntilPast(audio, pausedSec);
-    await seekTo(audio, -0.5);
-    await phone.pressButton('Continuer avec l’épisode 3');
-    await waitUntilPast(getVideo(page), 0);
-    await expect(getVideo(page)).toHaveJSProperty('videoWidth', 960);
-    await seekTo(getVideo(page), -0.5);
-    await expect(page.getByRole('checkbox', { name: 'Terminé' })).toBeChecked();
-    await phone.pressButton('Toute la série');
-    await expect(page.getByText('3 sur 3 terminés')).toBeVisible();
-  });
+  await waitUntilPast(getAudio(page), 0);
 });
 
-test('a stream that runs dry offline waits, then resumes where it stopped', async ({
+test('an episode resumes at the same position after a restart', async ({
+  phone,
+  page,
+}) => {
+  const audio = getAudio(page);
+  await openSeries(phone, 'Les bases de la foi');
+  await phone.pressButton('Commencer la série');
+  await waitUntilPast(audio, 0);
+  await phone.openTab('Plus');
+  await seekTo(audio, 12);
+  await waitUntilPast(audio, 12.5);
+  await getMiniPlayer(page).getByRole('button', { name: 'Pause' }).click();
+  await phone.waitUntilStored(/"positionSec":(1[2-9]|2\d)\./);
+  const pausedSec = await getPositionSec(audio);
+
+  await phone.restart();
+  const startPosition = waitForStartPosition(audio);
+  await getMiniPlayer(page).getByRole('button', { name: 'Écouter' }).click();
+
+  expect(Math.abs((await startPosition) - pausedSec)).toBeLessThan(1);
+});
+
+test('a followed series plays offline from one episode to the next', async ({
+  phone,
+  page,
+}) => {
+  const audio = getAudio(page);
+  await openSeries(phone, 'Les bases de la foi');
+  await phone.setState({ isUnmetered: true });
+  await page.getByRole('switch', { name: 'Suivre la série' }).click();
+  await expect(getRemoveButton(page, 'Les bases de la foi')).toBeVisible();
+  await phone.setState({ isOnline: false });
+  await phone.restart();
+  await phone.openLink('lessons');
+  await phone.pressButton(/^Les bases de la foi/);
+  await phone.pressButton('Commencer la série');
+  await waitUntilPast(audio, 0);
+
+  await seekTo(audio, -0.5);
+
+  await expect(getMiniPlayer(page)).toContainText('2. Les anges');
+  await waitUntilPast(audio, 0);
+});
+
+test('a downloaded video plays offline', async ({ phone, page }) => {
+  await openSeries(phone, 'Préparer le Ramadan');
+  await phone.pressButton(/^Télécharger.*Préparer le Ramadan/);
+  await phone.pressButton(/^Avec la vidéo/);
+  await expect(getRemoveButton(page, 'Préparer le Ramadan')).toBeVisible();
+  await phone.setState({ isOnline: false });
+
+  await phone.pressButton('Commencer la série');
+
+  await waitUntilPast(getVideo(page), 0);
+  await expect(getVideo(page)).toHaveJSProperty('videoWidth', 960);
+});
+
+test('the downloaded sound of a video plays offline', async ({
+  phone,
+  page,
+}) => {
+  await openSeries(phone, 'Préparer le Ramadan');
+  await phone.pressButton(/^Télécharger.*Préparer le Ramadan/);
+  await phone.pressButton(/^Le son seul/);
+  await expect(getRemoveButton(page, 'Préparer le Ramadan')).toBeVisible();
+  await phone.setState({ isOnline: false });
+
+  await phone.pressButton('Commencer la série');
+
+  await waitUntilPast(getAudio(page), 0);
+});
+
+test('a stream that exhausts its buffer offline waits, then resumes where it stopped', async ({
   phone,
   page,
 }) => {

@@ -66,7 +66,7 @@ test('Series and audio player', async ({ phone, page }) => {
   await phone.pressButton('Minuterie');
   await captureScreen(page, 'player/sleep-timer');
   await page.getByRole('radio', { name: /^Dans 15/ }).click();
-  await phone.pressButton(/^Épisodes$/);
+  await phone.pressButton(/^À suivre$/);
   await captureScreen(page, 'player/queue');
   await closeSheet(page);
   await phone.pressButton('Retour');
@@ -105,6 +105,61 @@ test('Video episode', async ({ phone, page }) => {
   await captureScreen(page, 'lessons/video-poster', { isMain: true });
   await phone.setState({ isOnline: false });
   await captureScreen(page, 'lessons/video-offline');
+  await phone.setState({ isOnline: true });
+  await phone.pressButton(/^3\. /);
+  await captureScreen(page, 'lessons/video-last');
+});
+
+test('Commuter', async ({ phone, page }) => {
+  // The series has its first two episodes when it is followed.
+  await page.route('**/lessons/*', async (route) => {
+    const series = (await (
+      await route.fetch()
+    ).json()) as Schemas['LessonSeriesDetail'];
+    await route.fulfill({
+      json: { ...series, episodes: series.episodes.slice(0, 2) },
+    });
+  });
+  await phone.launch();
+  await openSeries(phone, 'Apprendre la prière');
+  await page.getByRole('switch', { name: 'Suivre la série' }).click();
+  await captureScreen(page, 'lessons/series-followed-no-wifi');
+  await phone.setState({ isUnmetered: true });
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await phone.restart();
+  await phone.openLink('lessons');
+  await expect(page.getByText('5 nouveaux')).toBeVisible();
+  await captureScreen(page, 'lessons/list-followed', { isMain: true });
+  await openSeries(phone, 'Apprendre la prière');
+  await captureScreen(page, 'lessons/series-followed', { isMain: true });
+
+  await phone.pressButton('Commencer la série');
+  await page
+    .getByRole('region', { name: 'Lecture en cours' })
+    .getByRole('button', { name: 'Pause' })
+    .click();
+  await phone.pressButton('Retour');
+  await openSeries(phone, 'Préparer le Ramadan');
+  await phone.pressButton(/^Télécharger.*Préparer le Ramadan/);
+  await captureScreen(page, 'downloads/rendition');
+  await phone.pressButton(/^Le son seul/);
+  await page
+    .getByRole('button', { name: /^Options/ })
+    .first()
+    .click();
+  await captureScreen(page, 'lessons/video-menu');
+  await phone.pressButton('Lire ensuite');
+  await page.getByRole('region', { name: 'Lecture en cours' }).click();
+  await phone.pressButton(/^À suivre$/);
+  await captureScreen(page, 'player/queue-mixed');
+  await phone.pressButton('Réorganiser');
+  await captureScreen(page, 'player/queue-edit', { isMain: true });
+  await closeSheet(page);
+  await phone.pressButton('Retour');
+  await phone.openLink('downloads');
+  await captureScreen(page, 'downloads/followed');
+  await phone.scrollTo(page.getByText(/^Son seul/).last());
+  await captureScreen(page, 'downloads/audio-only');
 });
 
 test('Long text and playback problems', async ({ phone, page }) => {
@@ -134,6 +189,9 @@ test('Long text and playback problems', async ({ phone, page }) => {
   await page.route('**/media/**', () => {});
   await page.getByRole('button', { name: 'Écouter', exact: true }).click();
   await captureScreen(page, 'player/buffering');
+  await phone.pressButton('Retour');
+  await captureScreen(page, 'lessons/series-buffering');
+  await page.getByRole('region', { name: 'Lecture en cours' }).click();
   await phone.setState({ isOnline: false });
   await captureScreen(page, 'player/waiting');
   await phone.pressButton('Voir les détails');

@@ -38,6 +38,7 @@ export function TrackChips({
         <DownloadAction request={track.download}>
           {({ caption, ...action }) => <Chip label={caption} {...action} />}
         </DownloadAction>
+        <FinishedChip track={track} />
         {playNext && (
           <Chip
             icon="playlist-plus"
@@ -45,7 +46,6 @@ export function TrackChips({
             onPress={playNext}
           />
         )}
-        <FinishedChip track={track} />
       </View>
       <DownloadFailureNotice requests={[track.download]} />
     </>

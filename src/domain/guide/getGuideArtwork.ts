@@ -8,9 +8,11 @@ const TYPE_ARTWORK = {
   illustrated: { tint: 'green', icon: 'image-multiple-outline' },
 } as const;
 
+function getImageUrl(item: Schemas['GuideItem']): string | null | undefined {
+  if (item.type === 'illustrated') return item.steps[0]?.thumbnailUrl;
+  return item.type === 'video' ? item.posterUrl : null;
+}
+
 export function getGuideArtwork(item: Schemas['GuideItem']): Artwork {
-  return {
-    ...TYPE_ARTWORK[item.type],
-    imageUrl: item.type === 'illustrated' ? item.steps[0]?.thumbnailUrl : null,
-  };
+  return { ...TYPE_ARTWORK[item.type], imageUrl: getImageUrl(item) };
 }

@@ -21,7 +21,7 @@ export const lessons = {
   newCount_other: '{{count}} nouveaux',
   follow: {
     title: 'Suivre la série',
-    hint: 'Garde les {{total}} prochains épisodes hors ligne.',
+    hint: 'Garde {{total}} épisodes hors ligne.',
   },
   wholeSeries: 'Toute la série',
   readMore: 'Lire la suite',

@@ -13,10 +13,11 @@ NativeModules.RNFSManager = {
 };
 const { createNativeFileSystem } = jest.requireActual('./fileSystem');
 
-function download() {
+function download(options = {}) {
   return createNativeFileSystem().download({
     url: 'https://api.oulfa.test/a',
     path: 'downloads/a',
+    ...options,
   });
 }
 
@@ -34,4 +35,14 @@ it('rejects when the native transfer times out', async () => {
   downloadFile.mockRejectedValue(new Error('Read timed out'));
 
   await expect(download()).rejects.toThrow('Read timed out');
+});
+
+it('asks for a range in a header', async () => {
+  downloadFile.mockResolvedValue({ statusCode: 206, bytesWritten: 10 });
+
+  await download({ range: { start: 10, end: 19 } });
+
+  expect(downloadFile).toHaveBeenLastCalledWith(
+    expect.objectContaining({ headers: { Range: 'bytes=10-19' } }),
+  );
 });

@@ -32,7 +32,7 @@ export interface DownloadRunner {
 
 /** Runs one download at a time, in the order of the requests. */
 export function createDownloadRunner({
-  core: { adapters, api, reportError },
+  core: { adapters, api, content, reportError },
   store,
   repository,
   updateRecords,
@@ -73,6 +73,8 @@ export function createDownloadRunner({
     );
     const completed = store.getState().records[id]?.completed;
     if (completed && !failure) onCompleted(completed);
+    // The server may have replaced or withdrawn the file since the content was stored.
+    if (failure === 'notFound') void content.revalidate();
   }
 
   function advance(): void {

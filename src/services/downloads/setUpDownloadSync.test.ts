@@ -10,7 +10,10 @@ import {
 } from '../../../dev/testing/factories/invocations';
 import { createSeries } from '../../../dev/testing/factories/lessons';
 import { createSurah } from '../../../dev/testing/factories/quran';
-import { launchLessons } from '../../../dev/testing/launchLessons';
+import {
+  launchLessons,
+  publishSeries,
+} from '../../../dev/testing/launchLessons';
 import { flushPromises } from '../../../dev/testing/launchServices';
 import { createReleasedPhone } from '../../../dev/testing/releasedPhone';
 import { groupDownloads } from '../../domain/downloads/groupDownloads';
@@ -127,6 +130,16 @@ it('fetches the new file of an episode that was replaced while it was queued', a
 
   phone.device.setState({ isUnmetered: true });
   await flushPromises();
+
+  expect(phone.services.downloads.getLocalUri('/media/new.mp3')).not.toBeNull();
+});
+
+it('fetches the new file of an episode whose old one answers 404', async () => {
+  const phone = await launchLessons([series]);
+  publishSeries(phone, replacedSeries);
+  phone.adapters.fileSystem.serve(first.mediaUrl, { statusCode: 404 });
+
+  await phone.downloadSeries(series);
 
   expect(phone.services.downloads.getLocalUri('/media/new.mp3')).not.toBeNull();
 });

@@ -52,6 +52,19 @@ it('downloads a corrected text', async () => {
   expect(getPackVersion(phone)).toBe('2');
 });
 
+it('replaces a failed download with the text that was published since', async () => {
+  const phone = await launchServices({
+    deviceState: { isUnmetered: true },
+    handlers: createQuranHandlers(surahs),
+  });
+  await phone.services.content.revalidate();
+  await flushPromises();
+
+  await publishText(phone, '2');
+
+  expect(getPackVersion(phone)).toBe('2');
+});
+
 it('does not download a text that the user removed, even after a restart', async () => {
   const { services, adapters } = await launchPhone(true);
   services.downloads.remove(['quran_text']);

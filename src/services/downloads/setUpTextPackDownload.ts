@@ -20,12 +20,14 @@ export function setUpTextPackDownload(
     const { declinedIds } = downloads.automaticStore.getState();
     const { completed, pending } =
       downloads.store.getState().records[PACK_ID] ?? {};
-    if (!isOnline || !isUnmetered || pending || declinedIds.includes(PACK_ID)) {
+    if (!isOnline || !isUnmetered || declinedIds.includes(PACK_ID)) {
       return;
     }
     // The stored list names each surah's current file, so a pack that is current costs no request.
     const surahs = queryClient.getQueryData(createSurahListQuery(api).queryKey);
-    const urls = new Set(completed?.request.files.map(({ url }) => url));
+    const urls = new Set(
+      (pending ?? completed)?.request.files.map(({ url }) => url),
+    );
     if (!surahs?.some(({ textUrl }) => !urls.has(textUrl))) return;
 
     const pack = await queryClient.fetchQuery({
@@ -33,7 +35,9 @@ export function setUpTextPackDownload(
       staleTime: 0,
     });
     const title = t(`packs.names.${PACK_ID}`);
-    downloads.enqueueAutomatically([toDownloadRequest(pack, title)]);
+    const request = toDownloadRequest(pack, title);
+    if (pending) downloads.refresh([request]);
+    else downloads.enqueueAutomatically([request]);
   }, reportError);
 
   catalog.subscribe(() => void requestPack());

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { FileEntry } from '../../platform/fileSystem';
 import type { CoreServices } from '../createCoreServices';
 
@@ -6,6 +7,9 @@ const PARTIAL_DIRECTORY = 'partial-images';
 
 /** Checked at launch, so that no image disappears from an open screen. */
 export const IMAGE_CACHE_MAX_BYTES = 100e6;
+
+/** A screen of covers, or a guide's steps, must leave connections free for the API. */
+const MAX_CONCURRENT_TRANSFERS = 4;
 
 /** A stored file is named `{download time in ms}_{key}`. */
 const FILE_NAME_PREFIX = /^\d+_/;
@@ -33,6 +37,7 @@ export function createImageCache({
   reportError,
 }: CoreServices): ImageCache {
   const filePathsByKey = new Map<string, string>();
+  const limitTransfer = pLimit(MAX_CONCURRENT_TRANSFERS);
 
   async function indexStoredFiles(): Promise<void> {
     await fileSystem.remove(PARTIAL_DIRECTORY);
@@ -79,7 +84,7 @@ export function createImageCache({
     findUri,
     async loadUri(path) {
       await indexing;
-      return findUri(path) ?? downloadImage(path);
+      return findUri(path) ?? limitTransfer(downloadImage, path);
     },
     async remove(path) {
       const filePath = filePathsByKey.get(getKey(path));

@@ -6,6 +6,7 @@ import {
 } from '../../../dev/testing/factories/quran';
 import { flushPromises } from '../../../dev/testing/launchServices';
 import { getTrackKey } from '../../domain/player/track';
+import { createVerseTrack } from '../tracks/verseTracks';
 
 const BASMALA_URL = '/media/basmala/audio.mp3';
 const surahs = [
@@ -62,6 +63,20 @@ it.each([
   recitation.playFromVerse(surahs[1], verse);
 
   expect(await listen(1)).toEqual([expectedKey]);
+});
+
+it('plays offline a downloaded verse 1 whose basmala is not downloaded', async () => {
+  const { device, download, recitation, getState } = await launchRecitation();
+  await download(createVerseTrack(surahs[1], surahs[1].verses[0]));
+  device.setState({ isOnline: false });
+
+  recitation.playFromVerse(surahs[1], 1);
+  await flushPromises();
+
+  expect(getState()).toMatchObject({
+    track: { kind: 'verse' },
+    status: 'playing',
+  });
 });
 
 it('resumes a paused verse 1 without its basmala', async () => {

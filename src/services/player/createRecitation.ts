@@ -47,24 +47,28 @@ export function createRecitation(
   downloads: DownloadManager,
   player: Player,
 ): Recitation {
+  function isPlayable(track: Track): boolean {
+    const { isOnline } = core.connectionStore.getState();
+    return isOnline || downloads.findTrackFile(track, 'audio') !== undefined;
+  }
+
+  /** An older pack has no basmala, which must not keep its verses from playing offline. */
+  function listSurahTracks(surah: Surah): Track[] {
+    return createSurahTracks(surah).filter(
+      (track) => track.kind === 'verse' || isPlayable(track),
+    );
+  }
+
   const appendNextSurah = createCoalescedTask(async () => {
     const number = findEndingSurah(player.queueStore.getState());
     if (number === undefined || number === SURAH_COUNT) return;
-    const tracks = createSurahTracks(
+    const tracks = listSurahTracks(
       await loadSurah(core, downloads, number + 1),
     );
     const firstVerse = tracks.find(({ kind }) => kind === 'verse');
     // Offline, a downloaded surah ends the recitation, which must not start hours later by itself.
-    const isPlayable =
-      firstVerse &&
-      (core.connectionStore.getState().isOnline ||
-        downloads.findTrackFile(firstVerse, 'audio'));
-    if (
-      !isPlayable ||
-      findEndingSurah(player.queueStore.getState()) !== number
-    ) {
-      return;
-    }
+    if (!firstVerse || !isPlayable(firstVerse)) return;
+    if (findEndingSurah(player.queueStore.getState()) !== number) return;
     player.updateQueue((queue) => {
       const surahTracks = queue.tracks.filter(
         (track) => getVersePosition(track)?.surah === number,
@@ -82,16 +86,18 @@ export function createRecitation(
 
   return {
     playFromVerse(surah, verseNumber) {
-      const tracks = createSurahTracks(surah);
+      const tracks = listSurahTracks(surah);
       const { track: current } = player.playbackStore.getState();
       const position = getVersePosition(current);
       // A paused verse 1 continues, rather than going back to its basmala.
       const isCurrent =
-        position?.surah === surah.number && position.verse === verseNumber;
+        current?.kind === 'verse' &&
+        position?.surah === surah.number &&
+        position.verse === verseNumber;
       const startIndex = tracks.findIndex(
         (track) =>
           getVerseNumber(track) >= verseNumber &&
-          (!isCurrent || track.kind === current?.kind),
+          !(isCurrent && track.kind === 'basmala'),
       );
       if (startIndex !== -1) player.playQueue(tracks, { startIndex });
     },
