@@ -34,8 +34,6 @@ const INVALID_STATES = {
   prayerSettings: { ...DEFAULT_PRAYER_SETTINGS, place: {} },
   quranReader: {
     lastPosition: {},
-    textScalePercent: 100,
-    isTranslationVisible: true,
   },
   session: {
     user: { id: 'id' },

@@ -9,6 +9,7 @@ type SimulatedAdapters = Pick<
   | 'connectivity'
   | 'deviceInfo'
   | 'geolocation'
+  | 'keepAwake'
   | 'links'
   | 'notifications'
   | 'secureRandom'
@@ -67,6 +68,9 @@ export function createSimulatedAdapters(
         if (!isLocationEnabled) return 'unavailable';
         return isLocationGranted ? (position ?? 'unavailable') : 'denied';
       },
+    },
+    keepAwake: {
+      setActive: (isScreenKeptAwake) => device.setState({ isScreenKeptAwake }),
     },
     links: {
       async open(url) {

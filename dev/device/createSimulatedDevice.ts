@@ -16,6 +16,7 @@ export interface DeviceState {
   /** Null when the receiver has no fix. */
   position: Coordinates | null;
   locationPromptCount: number;
+  isScreenKeptAwake: boolean;
   notificationPermission: NotificationPermissions['display'];
   notificationPromptAnswer: 'granted' | 'denied';
   canScheduleExactly: boolean;
@@ -49,6 +50,7 @@ const DEFAULT_DEVICE_STATE: DeviceState = {
   isLocationGranted: true,
   position: BRUSSELS,
   locationPromptCount: 0,
+  isScreenKeptAwake: false,
   notificationPermission: 'undetermined',
   notificationPromptAnswer: 'granted',
   canScheduleExactly: true,

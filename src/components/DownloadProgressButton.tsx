@@ -1,24 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { Circle, Rect } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
 import type { DownloadRequest } from '../domain/downloads/download';
 import { useDownloadProgress } from '../hooks/useDownloads';
 import { colors, MIN_TOUCH_SIZE } from '../theme';
+import { ProgressRing } from './ProgressRing';
 import { Touchable } from './ui';
 
 const RING_SIZE = 26;
 const RING_WIDTH = 2.5;
-const STOP_MARK_SIZE = 8;
-const CENTER = RING_SIZE / 2;
-const RADIUS = (RING_SIZE - RING_WIDTH) / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const RING = {
-  cx: CENTER,
-  cy: CENTER,
-  r: RADIUS,
-  fill: 'none',
-  strokeWidth: RING_WIDTH,
-};
 
 interface DownloadProgressButtonProps {
   requests: DownloadRequest[];
@@ -38,28 +27,20 @@ export function DownloadProgressButton({
   const color = isOnDark ? colors.gold : colors.primary;
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>
-      <Svg width={RING_SIZE} height={RING_SIZE}>
-        <Circle {...RING} stroke={color} strokeOpacity={0.22} />
-        <Circle
-          {...RING}
-          stroke={color}
-          strokeDasharray={[(CIRCUMFERENCE * percent) / 100, CIRCUMFERENCE]}
-          transform={`rotate(-90 ${CENTER} ${CENTER})`}
-        />
-        <Rect
-          x={CENTER - STOP_MARK_SIZE / 2}
-          y={CENTER - STOP_MARK_SIZE / 2}
-          width={STOP_MARK_SIZE}
-          height={STOP_MARK_SIZE}
-          rx={1.5}
-          fill={color}
-        />
-      </Svg>
+      <ProgressRing
+        size={RING_SIZE}
+        strokeWidth={RING_WIDTH}
+        percent={percent}
+        color={color}
+      >
+        <View style={[styles.stopMark, { backgroundColor: color }]} />
+      </ProgressRing>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  stopMark: { width: 8, height: 8, borderRadius: 1.5 },
   button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -45,11 +45,6 @@ export function useDownloadCaption(requests: DownloadRequest[]): string | null {
     : t('downloads.status.failedCount', { count: failedCount, cause });
 }
 
-export function useLocalUri(url: string | null | undefined): string | null {
-  const { downloads } = useServices();
-  return useDownloadsStore(() => (url ? downloads.getLocalUri(url) : null));
-}
-
 export function useCompletedDownloads(): DownloadRequest[] {
   return useDownloadsStore(
     useShallow(({ records }) =>

@@ -62,6 +62,7 @@ const TabButton = memo(function TabButton({
 /** It takes its own space under the screens, so it never covers the end of a list. */
 export function TabBar({
   state,
+  descriptors,
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
@@ -70,6 +71,15 @@ export function TabBar({
     () => navigation.navigate('Player'),
     [navigation],
   );
+  const { options } = descriptors[state.routes[state.index]?.key ?? ''] ?? {};
+  // A screen hides the tabs with `tabBarStyle: { display: 'none' }`. The mini-player stays.
+  if (options?.tabBarStyle) {
+    return (
+      <View style={[styles.dock, { paddingBottom: insets.bottom }]}>
+        <MiniPlayer onOpen={openPlayer} />
+      </View>
+    );
+  }
   return (
     <View style={styles.dock}>
       <View

@@ -39,6 +39,8 @@ export type ScreenParams = {
   // Quran
   Quran: undefined;
   Surah: { surah: string; verse?: string };
+  PlanReader: undefined;
+  PlanSettings: undefined;
   RecitationDownloads: undefined;
 
   // Invocations, names, glossary, Arabic and quiz

@@ -6,6 +6,7 @@ import type { ErrorReporter } from './errorReporter';
 import type { FilePicker } from './filePicker';
 import type { FileSystem } from './fileSystem';
 import type { Geolocation } from './geolocation';
+import type { KeepAwake } from './keepAwake';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { Links } from './links';
 import type { Notifications } from './notifications';
@@ -26,6 +27,7 @@ export interface PlatformAdapters {
   filePicker: FilePicker;
   fileSystem: FileSystem;
   geolocation: Geolocation;
+  keepAwake: KeepAwake;
   links: Links;
   notifications: Notifications;
   Pager: Pager;

@@ -30,6 +30,8 @@ import { createQuestionService } from './questions/createQuestionService';
 import { createSessionService } from './session/createSessionService';
 import { setUpDeviceLink } from './session/setUpDeviceLink';
 import { createInvocationReminders } from './reminders/createInvocationReminders';
+import { createWakeLock } from './createWakeLock';
+import { createReadingPlanReminders } from './reminders/createReadingPlanReminders';
 import { createReminderService } from './reminders/createReminderService';
 import { createWillService } from './will/createWillService';
 
@@ -82,6 +84,14 @@ export function createServices(
   reminders.addSource(createInvocationReminders(invocationStore));
 
   const media = createMediaServices(core, memberRecords, session.store);
+  const quranReaderStore = createQuranReaderStore(core.storeContext);
+  reminders.addSource(
+    createReadingPlanReminders(
+      memberRecords,
+      quranReaderStore,
+      hijriCalendarStore,
+    ),
+  );
 
   return {
     ...core,
@@ -105,11 +115,12 @@ export function createServices(
       outbox,
     }),
     questions: createQuestionService(core, session, outbox),
-    quranReaderStore: createQuranReaderStore(core.storeContext),
+    quranReaderStore,
     recordSync,
     session,
     pdfSharing,
     pushGateway,
+    wakeLock: createWakeLock(adapters.keepAwake),
     will: createWillService(core, session, pdfSharing),
   };
 }

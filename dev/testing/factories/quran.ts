@@ -8,8 +8,12 @@ type Surah = Schemas['Surah'];
 export function createSurah(
   number: number,
   overrides: Partial<Surah> = {},
+  verseCount = 3,
 ): Surah {
-  const verses = [1, 2, 3].map((verse) => ({
+  const verses = Array.from(
+    { length: verseCount },
+    (_, index) => index + 1,
+  ).map((verse) => ({
     number: verse,
     textAr: `نص ${number} ${verse}`,
     textFr: `Traduction ${number}:${verse}`,
@@ -22,7 +26,7 @@ export function createSurah(
     nameFr: `Titre ${number}`,
     transliteration: `Nom ${number}`,
     revelationType: 'meccan',
-    verseCount: verses.length,
+    verseCount,
     translator: 'Traducteur',
     basmala: 'بسملة',
     basmalaAudioUrl: null,

@@ -2,6 +2,7 @@ import {
   findDivision,
   getDivisionCount,
   getDivisionStart,
+  getReadRatio,
   getVerseCount,
   listPageRanges,
 } from './divisions';
@@ -63,3 +64,11 @@ it.each([
     expect(findDivision(division, { surah, verse })).toBe(expectedNumber);
   },
 );
+
+it.each([
+  [0, 0],
+  [21, 0],
+  [41, 1],
+])('after %i pages, counts %d of juz 2 as read', (pageCount, expectedRatio) => {
+  expect(getReadRatio('juz', 2, pageCount)).toBe(expectedRatio);
+});

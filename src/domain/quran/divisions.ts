@@ -72,3 +72,15 @@ export function listPageRanges(page: number): VerseRange[] {
     };
   });
 }
+
+/** The share of a juz or hizb, from 0 to 1, that the first `readPageCount` pages cover. */
+export function getReadRatio(
+  division: Division,
+  number: number,
+  readPageCount: number,
+): number {
+  const first = getFirstOrdinal(division, number);
+  const verseCount = getFirstOrdinal(division, number + 1) - first;
+  const readVerseCount = getFirstOrdinal('page', readPageCount + 1) - first;
+  return Math.min(1, Math.max(0, readVerseCount / verseCount));
+}

@@ -23,3 +23,10 @@ export function parseOrdinal(text: string, max: number): number | null {
   const value = Number(digits);
   return /^\d+$/.test(digits) && value >= 1 && value <= max ? value : null;
 }
+
+export function isSameVerse(
+  first: VersePosition | null,
+  second: VersePosition,
+): boolean {
+  return first?.surah === second.surah && first.verse === second.verse;
+}

@@ -6,7 +6,7 @@ import {
   sumShares,
   type ShareError,
 } from './bequestShare';
-import { parseTypedDate } from './typedDate';
+import { parseTypedDate } from '../time/typedDate';
 import type { WillSection, WillStatus } from './will';
 import { isBlankRow, type WillForm } from './willForm';
 

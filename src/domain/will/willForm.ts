@@ -1,5 +1,5 @@
 import { formatShare, parseShare } from './bequestShare';
-import { formatTypedDate, parseTypedDate } from './typedDate';
+import { formatTypedDate, parseTypedDate } from '../time/typedDate';
 import { WITNESS_COUNT, type WillContent } from './will';
 
 /** The will as it is typed. It always has `WITNESS_COUNT` witness rows. */

@@ -16,12 +16,14 @@ export const about = {
   sources: {
     quran: {
       title: 'Texte du Coran',
-      credit: 'Tanzil (tanzil.net), CC BY 3.0, via QUL (Tarteel)',
+      credit:
+        'Tanzil (tanzil.net), CC BY 3.0, via QUL (Tarteel). La phonétique est générée par des règles et attend la relecture d’un récitateur',
+      url: 'https://tanzil.net',
     },
     translation: {
       title: 'Traduction du Coran',
       credit:
-        'Muhammad Hamidullah, via Tanzil (usage non commercial) et quran-json, CC BY-SA 4.0',
+        'Muhammad Hamidullah, via Tanzil (usage non commercial) et quran-json, CC BY-SA 4.0. Oulfa en a corrigé les coquilles et la ponctuation',
     },
     prayerTimes: { title: 'Calcul des horaires', credit: 'Adhan, licence MIT' },
     cities: {

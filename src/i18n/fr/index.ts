@@ -25,6 +25,7 @@ import { prayer } from './prayer';
 import { questions } from './questions';
 import { quiz } from './quiz';
 import { quran } from './quran';
+import { readingPlan } from './readingPlan';
 import { religion } from './religion';
 import { search } from './search';
 import { reminders } from './reminders';
@@ -59,6 +60,7 @@ export const fr = {
   questions,
   quiz,
   quran,
+  readingPlan,
   religion,
   search,
   reminders,

@@ -1,3 +1,5 @@
+import { PlanReaderScreen } from '../../screens/quran/PlanReaderScreen';
+import { PlanSettingsScreen } from '../../screens/quran/PlanSettingsScreen';
 import { QuranScreen } from '../../screens/quran/QuranScreen';
 import { RecitationDownloadsScreen } from '../../screens/quran/RecitationDownloadsScreen';
 import { SurahScreen } from '../../screens/quran/SurahScreen';
@@ -14,6 +16,12 @@ export const quranRoutes: RouteDefinition[] = [
     getComponent: () => SurahScreen,
     link: { path: 'quran/:surah/:verse?', tab: 'ReligionTab' },
   },
+  {
+    name: 'PlanReader',
+    getComponent: () => PlanReaderScreen,
+    link: { path: 'reading-plan', tab: 'ReligionTab' },
+  },
+  { name: 'PlanSettings', getComponent: () => PlanSettingsScreen },
   {
     name: 'RecitationDownloads',
     getComponent: () => RecitationDownloadsScreen,

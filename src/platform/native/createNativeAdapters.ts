@@ -7,6 +7,7 @@ import { createNativeErrorReporter } from './errorReporter';
 import { createNativeFilePicker } from './filePicker';
 import { createNativeFileSystem } from './fileSystem';
 import { createNativeGeolocation } from './geolocation';
+import { createNativeKeepAwake } from './keepAwake';
 import { createNativeKeyValueStorage } from './keyValueStorage';
 import { createNativeLinks } from './links';
 import { NativeWebView } from './NativeWebView';
@@ -36,6 +37,7 @@ export function createNativeAdapters(options: {
     filePicker: createNativeFilePicker(),
     fileSystem: createNativeFileSystem(),
     geolocation: createNativeGeolocation(),
+    keepAwake: createNativeKeepAwake(),
     links: createNativeLinks(errorReporter),
     notifications: createNativeNotifications(storage, errorReporter),
     Pager: NativePager,

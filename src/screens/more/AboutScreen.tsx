@@ -19,6 +19,10 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { colors } from '../../theme';
 
+const externalLinkIcon = (
+  <Icon name="open-in-new" size={18} color={colors.textSecondary} />
+);
+
 export function AboutScreen({
   navigation,
 }: ScreenProps<'About'>): ReactElement {
@@ -54,9 +58,7 @@ export function AboutScreen({
           <ListRow
             icon="shield-check-outline"
             title={t('about.privacy.policy')}
-            accessory={
-              <Icon name="open-in-new" size={18} color={colors.textSecondary} />
-            }
+            accessory={externalLinkIcon}
             onPress={() => openUrl(api.resolveUrl('/privacy'))}
           />
         </ListGroup>
@@ -64,8 +66,16 @@ export function AboutScreen({
         <SectionHeader title={t('about.sourcesTitle')} />
         <Notice message={t('about.reviewNotice')} />
         <ListGroup>
-          {sources.map(({ title, credit }) => (
-            <ListRow key={title} title={title} subtitle={credit} />
+          {sources.map((source) => (
+            <ListRow
+              key={source.title}
+              title={source.title}
+              subtitle={source.credit}
+              {...('url' in source && {
+                accessory: externalLinkIcon,
+                onPress: () => openUrl(source.url),
+              })}
+            />
           ))}
           <ListRow
             title={t('about.software')}

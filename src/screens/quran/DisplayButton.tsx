@@ -1,24 +1,29 @@
 import { useState, type ReactElement } from 'react';
+import { TextScaleRow } from '../../components/TextScaleRow';
 import {
   IconButton,
   ListGroup,
-  ListRow,
+  SegmentedControl,
   Sheet,
-  Stepper,
   SwitchRow,
 } from '../../components/ui';
-import { useQuranReader } from '../../hooks/useQuran';
+import { useQuranReader, useSurah } from '../../hooks/useQuran';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
-
-const TEXT_SCALE_PERCENT = { min: 80, max: 180, step: 20 };
+import { READER_VIEWS } from '../../store/quranReaderStore';
 
 /** Opens the reader's settings, in a sheet low enough to leave the verses in view. */
-export function DisplayButton(): ReactElement {
-  const { quranReaderStore } = useServices();
-  const percent = useQuranReader((state) => state.textScalePercent);
-  const hasTranslation = useQuranReader((state) => state.isTranslationVisible);
+export function DisplayButton({
+  surahNumber,
+}: {
+  surahNumber: number;
+}): ReactElement {
+  const { setState } = useServices().quranReaderStore;
+  const settings = useQuranReader((state) => state);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  // The text pack of version 1.0 has none.
+  const isTransliterationMissing =
+    useSurah(surahNumber).data?.verses[0]?.transliteration === '';
   return (
     <>
       <IconButton
@@ -31,28 +36,41 @@ export function DisplayButton(): ReactElement {
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
       >
+        <SegmentedControl
+          label={t('quran.display.view')}
+          options={READER_VIEWS.map((view) => ({
+            value: view,
+            label: t(`quran.display.views.${view}`),
+          }))}
+          value={settings.view}
+          onChange={(view) => setState({ view })}
+        />
         <ListGroup>
-          <ListRow
-            title={t('quran.display.textSize')}
-            action={
-              <Stepper
-                {...TEXT_SCALE_PERCENT}
-                label={t('quran.display.textSize')}
-                value={percent}
-                valueText={t('quran.display.percent', { percent })}
-                onChange={(textScalePercent) =>
-                  quranReaderStore.setState({ textScalePercent })
-                }
-              />
-            }
+          <TextScaleRow
+            percent={settings.textScalePercent}
+            onChange={(textScalePercent) => setState({ textScalePercent })}
           />
           <SwitchRow
-            title={t('quran.display.translation')}
-            isOn={hasTranslation}
-            onChange={(isTranslationVisible) =>
-              quranReaderStore.setState({ isTranslationVisible })
+            title={t('quran.display.transliteration')}
+            subtitle={t(
+              isTransliterationMissing
+                ? 'quran.display.transliterationMissing'
+                : 'quran.display.transliterationHint',
+            )}
+            isOn={settings.isTransliterationVisible}
+            onChange={(isTransliterationVisible) =>
+              setState({ isTransliterationVisible })
             }
           />
+          {settings.view === 'verses' && (
+            <SwitchRow
+              title={t('quran.display.translation')}
+              isOn={settings.isTranslationVisible}
+              onChange={(isTranslationVisible) =>
+                setState({ isTranslationVisible })
+              }
+            />
+          )}
         </ListGroup>
       </Sheet>
     </>

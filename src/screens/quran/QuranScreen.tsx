@@ -1,44 +1,36 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { QueryPlaceholder } from '../../components/QueryView';
 import {
   ListSkeleton,
   Screen,
   ScreenBody,
-  ScreenHeader,
-  screenStyles,
-  SearchField,
+  SearchHeader,
 } from '../../components/ui';
 import { createSurahSearch } from '../../domain/quran/searchSurahs';
 import { useSurahs } from '../../hooks/useQuran';
 import { t } from '../../i18n';
-import { spacing } from '../../theme';
-import { SurahList } from './SurahList';
+import { QuranIndex } from './QuranIndex';
 
 export function QuranScreen(): ReactElement {
   const query = useSurahs();
   const { data: surahs } = query;
   const [searchText, setSearchText] = useState('');
   const searchSurahs = useMemo(() => createSurahSearch(surahs ?? []), [surahs]);
-  const allMatches = useMemo(
-    () => (surahs ?? []).map((surah) => ({ surah })),
-    [surahs],
-  );
-  const matches = searchText === '' ? allMatches : searchSurahs(searchText);
 
   return (
     <Screen>
-      <ScreenHeader title={t('quran.title')} />
-      <View style={[screenStyles.toolbar, styles.search]}>
-        <SearchField
-          label={t('quran.searchLabel')}
-          placeholder={t('quran.search')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </View>
+      <SearchHeader
+        title={t('quran.title')}
+        searchLabel={t('quran.searchLabel')}
+        searchText={searchText}
+        onSearchTextChange={setSearchText}
+      />
       {surahs ? (
-        <SurahList surahs={surahs} matches={matches} searchText={searchText} />
+        <QuranIndex
+          surahs={surahs}
+          searchText={searchText}
+          matches={searchText === '' ? null : searchSurahs(searchText)}
+        />
       ) : (
         <ScreenBody>
           <QueryPlaceholder
@@ -50,7 +42,3 @@ export function QuranScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingBottom: spacing.sm },
-});

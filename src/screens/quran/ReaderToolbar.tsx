@@ -2,51 +2,51 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MainPackRow } from '../../components/packs/MainPackRow';
 import { PackRow } from '../../components/packs/PackRow';
+import { PlayButton } from '../../components/player/PlayButton';
 import {
   AppText,
   Icon,
   IconButton,
   ListGroup,
-  OptionSheet,
   Sheet,
   Touchable,
 } from '../../components/ui';
 import { getRecitationPackId } from '../../domain/packs/packId';
+import { useRecitationState } from '../../hooks/useRecitationState';
+import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { Surah } from '../../services/queries/quranQueries';
+import { createVerseTrack } from '../../services/tracks/verseTracks';
 import { colors, MIN_TOUCH_SIZE, spacing } from '../../theme';
-import { GoToVerseSheet } from './GoToVerseSheet';
-import type { Recitation } from './useRecitation';
+import { GoToSheet } from './GoToSheet';
 
-const REPEAT_COUNTS = [1, 2, 3, 5, 10, Infinity];
-
-type SheetName = 'goTo' | 'repeat' | 'offline';
+type SheetName = 'goTo' | 'offline';
 
 interface ReaderToolbarProps {
   surah: Surah;
   currentVerse: number;
-  recitation: Recitation;
+  recitedVerse: number | null;
   onGoToVerse: (verseNumber: number) => void;
+  onLearn: () => void;
 }
 
 export function ReaderToolbar({
   surah,
   currentVerse,
-  recitation: { repeatCount, setRepeatCount },
+  recitedVerse,
   onGoToVerse,
+  onLearn,
 }: ReaderToolbarProps): ReactElement {
+  const { recitation, player } = useServices();
+  const { verseRepeatCount } = useRecitationState();
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const hasAudio = surah.verses.some(({ audioUrl }) => audioUrl);
+  const verse = surah.verses[(recitedVerse ?? currentVerse) - 1];
+  const track = verse && createVerseTrack(surah, verse);
   const position = { number: currentVerse, verseCount: surah.verseCount };
 
   function getSheetProps(name: SheetName) {
     return { isVisible: openSheet === name, onClose: () => setOpenSheet(null) };
-  }
-
-  function formatRepeatCount(count: number): string {
-    if (count === 1) return t('quran.repeat.once');
-    if (count === Infinity) return t('quran.repeat.forever');
-    return t('quran.repeat.times', { count });
   }
 
   return (
@@ -54,52 +54,50 @@ export function ReaderToolbar({
       <Touchable
         aria-label={t('quran.goTo.button', position)}
         onPress={() => setOpenSheet('goTo')}
-        style={[styles.button, styles.position]}
+        style={styles.position}
       >
-        <AppText {...labelProps} color="primary" style={styles.label}>
+        <AppText
+          variant="secondary"
+          weight="medium"
+          color="primary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.label}
+        >
           {t('quran.verseOfCount', position)}
         </AppText>
         <Icon name="chevron-down" size={20} color={colors.primary} />
       </Touchable>
-      {hasAudio && (
-        <Touchable
-          aria-label={t('quran.repeat.title')}
-          accessibilityHint={formatRepeatCount(repeatCount)}
-          onPress={() => setOpenSheet('repeat')}
-          style={[styles.button, styles.repeat]}
-        >
-          <Icon
-            name="repeat"
-            color={repeatCount > 1 ? colors.primary : colors.textSecondary}
-          />
-          {repeatCount > 1 && (
-            <AppText {...labelProps} color="primary">
-              {formatRepeatCount(repeatCount)}
-            </AppText>
-          )}
-        </Touchable>
-      )}
+      <IconButton
+        icon={verseRepeatCount === 1 ? 'repeat' : 'repeat-once'}
+        variant="plain"
+        color={verseRepeatCount === 1 ? undefined : 'primary'}
+        label={t('quran.learning.title')}
+        onPress={onLearn}
+      />
       <IconButton
         icon="tray-arrow-down"
         variant="plain"
         label={t('quran.offline.title')}
         onPress={() => setOpenSheet('offline')}
       />
+      {track && (
+        <PlayButton
+          track={{ ...track, title: surah.transliteration }}
+          variant="plain"
+          onPlay={() =>
+            recitedVerse
+              ? player.togglePlayback()
+              : recitation.playFromVerse(surah, verse.number)
+          }
+        />
+      )}
 
-      <GoToVerseSheet
+      <GoToSheet
         {...getSheetProps('goTo')}
-        verseCount={surah.verseCount}
+        target="verse"
+        max={surah.verseCount}
         onSelect={onGoToVerse}
-      />
-      <OptionSheet
-        {...getSheetProps('repeat')}
-        label={t('quran.repeat.title')}
-        options={REPEAT_COUNTS.map((count) => ({
-          value: count,
-          label: formatRepeatCount(count),
-        }))}
-        value={repeatCount}
-        onChange={setRepeatCount}
       />
       <Sheet {...getSheetProps('offline')} title={t('quran.offline.title')}>
         <ListGroup>
@@ -119,13 +117,6 @@ export function ReaderToolbar({
   );
 }
 
-const labelProps = {
-  variant: 'secondary',
-  weight: 'medium',
-  numberOfLines: 1,
-  maxFontSizeMultiplier: 1.3,
-} as const;
-
 const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
@@ -134,14 +125,13 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  button: {
-    minWidth: MIN_TOUCH_SIZE,
+  position: {
+    flex: 1,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    paddingLeft: spacing.xs,
   },
-  position: { flex: 1, paddingLeft: spacing.xs },
-  repeat: { justifyContent: 'center', paddingHorizontal: spacing.xs },
   label: { flexShrink: 1 },
 });

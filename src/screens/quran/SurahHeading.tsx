@@ -1,66 +1,66 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PlayButton } from '../../components/player/PlayButton';
 import { AppText, ArabicText, PatternBackground } from '../../components/ui';
 import { t } from '../../i18n';
 import type { Surah } from '../../services/queries/quranQueries';
 import { heroGradients, radii, spacing } from '../../theme';
-import type { Recitation } from './useRecitation';
-import { VerseText } from './VerseText';
-import { createVerseTrack } from '../../services/tracks/verseTracks';
+import { useVerseFonts } from './useVerseFonts';
 
-interface SurahHeadingProps {
-  surah: Surah;
-  recitation: Recitation;
-}
+const captionProps = {
+  variant: 'caption',
+  color: 'onDarkSecondary',
+  numberOfLines: 1,
+  allowFontScaling: false,
+} as const;
 
-export function SurahHeading({
-  surah,
-  recitation: { recitedVerse, playFromVerse },
-}: SurahHeadingProps): ReactElement {
-  const verse = recitedVerse
-    ? surah.verses[recitedVerse - 1]
-    : surah.verses.find(({ audioUrl }) => audioUrl);
-  const track = verse && createVerseTrack(surah, verse);
+export function SurahHeading({ surah }: { surah: Surah }): ReactElement {
+  const { arabicSize } = useVerseFonts();
   return (
     <View style={styles.heading}>
-      <View style={styles.card}>
+      <View style={styles.banner}>
         <PatternBackground gradient={heroGradients.day} />
-        {track && (
-          <PlayButton
-            track={{ ...track, title: surah.transliteration }}
-            variant="gold"
-            size={48}
-            onPlay={() => playFromVerse(verse.number)}
-          />
-        )}
-        <View style={styles.texts}>
-          <AppText variant="label" color="onDark">
-            {t('quran.surahNumber', { number: surah.number })}
-          </AppText>
-          <AppText variant="secondary" color="onDarkSecondary">
-            {t(`quran.revelation.${surah.revelationType}`)}
-          </AppText>
-        </View>
-        <ArabicText size={30} color="goldOnDark" allowFontScaling={false}>
-          {surah.nameAr}
+        <AppText {...captionProps} style={styles.caption}>
+          {t('quran.surahNumber', { number: surah.number })}
+        </AppText>
+        <ArabicText
+          role="heading"
+          aria-label={surah.transliteration}
+          accessibilityLanguage="fr"
+          size={21}
+          color="goldOnDark"
+          align="center"
+          allowFontScaling={false}
+        >
+          {`${t('quran.surahWordAr')} ${surah.nameAr}`}
         </ArabicText>
+        <AppText {...captionProps} align="right" style={styles.caption}>
+          {t(`quran.revelation.${surah.revelationType}`)}
+        </AppText>
       </View>
-      {surah.basmala && <VerseText textAr={surah.basmala} align="center" />}
+      {surah.basmala && (
+        <ArabicText
+          script="quran"
+          size={arabicSize}
+          align="center"
+          style={styles.basmala}
+        >
+          {surah.basmala}
+        </ArabicText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.sm, paddingBottom: spacing.sm },
-  card: {
+  heading: { paddingVertical: spacing.xs },
+  banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radii.hero,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.button,
     overflow: 'hidden',
   },
-  texts: { flex: 1 },
+  caption: { flex: 1 },
+  basmala: { marginBottom: -spacing.md },
 });

@@ -1,25 +1,26 @@
 import type { ReactElement } from 'react';
-import { QueryPlaceholder } from '../../components/QueryView';
 import {
   EmptyState,
-  ListSkeleton,
   Screen,
   ScreenBody,
   ScreenHeader,
 } from '../../components/ui';
+import { getVerseCount } from '../../domain/quran/divisions';
 import { parseOrdinal, SURAH_COUNT } from '../../domain/quran/verseId';
-import { useSurah, useSurahs } from '../../hooks/useQuran';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import { DisplayButton } from './DisplayButton';
-import { SurahReader } from './SurahReader';
+import { Reader } from './Reader';
 
 export function SurahScreen({
   route: { params },
   navigation,
 }: ScreenProps<'Surah'>): ReactElement {
-  const number = parseOrdinal(params.surah, SURAH_COUNT);
-  if (number) return <ExistingSurah number={number} verse={params.verse} />;
+  const surah = parseOrdinal(params.surah, SURAH_COUNT);
+  if (surah) {
+    const verse = parseOrdinal(params.verse ?? '', getVerseCount(surah));
+    // A link that arrives while the screen is open changes only its parameters.
+    return <Reader key={`${surah}:${verse}`} surah={surah} verse={verse} />;
+  }
   return (
     <Screen>
       <ScreenHeader title={t('quran.title')} />
@@ -34,52 +35,6 @@ export function SurahScreen({
           }}
         />
       </ScreenBody>
-    </Screen>
-  );
-}
-
-interface ExistingSurahProps {
-  number: number;
-  verse?: string;
-}
-
-function ExistingSurah({
-  number,
-  verse = '',
-}: ExistingSurahProps): ReactElement {
-  const query = useSurah(number);
-  const { data: surah } = query;
-  const summary = useSurahs().data?.[number - 1] ?? surah;
-  return (
-    <Screen>
-      <ScreenHeader
-        title={summary?.transliteration ?? t('quran.surahNumber', { number })}
-        subtitle={
-          summary &&
-          t('quran.surahSummary', {
-            name: summary.nameFr,
-            count: summary.verseCount,
-          })
-        }
-        action={<DisplayButton />}
-      />
-      {surah && (
-        <SurahReader
-          // A link that arrives while the screen is open changes only its parameters.
-          key={`${number}:${verse}`}
-          surah={surah}
-          initialVerse={parseOrdinal(verse, surah.verseCount) ?? 1}
-        />
-      )}
-      {/* A file is read within a few frames, during which a skeleton would only flash. */}
-      {!surah && !query.isReadingFile && (
-        <ScreenBody>
-          <QueryPlaceholder
-            query={query}
-            skeleton={<ListSkeleton rowCount={5} coverSize={0} />}
-          />
-        </ScreenBody>
-      )}
     </Screen>
   );
 }

@@ -1,96 +1,157 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BookmarkButton } from '../../components/BookmarkButton';
-import { PlayButton } from '../../components/player/PlayButton';
-import { IconButton, NumberStar } from '../../components/ui';
-import { formatVerseId } from '../../domain/quran/verseId';
-import { useTrackStatus } from '../../hooks/usePlayer';
-import { useShareText } from '../../hooks/useShareText';
+import {
+  AppText,
+  ArabicText,
+  Badge,
+  Icon,
+  NumberStar,
+  Touchable,
+} from '../../components/ui';
+import { formatVerseId, type VersePosition } from '../../domain/quran/verseId';
+import { attachMarks, PROSTRATION_MARK } from '../../domain/quran/verseText';
+import { useQuranReader } from '../../hooks/useQuran';
 import { t } from '../../i18n';
-import type { Surah, Verse } from '../../services/queries/quranQueries';
-import { colors, radii, spacing } from '../../theme';
-import { VerseText } from './VerseText';
-import { createVerseTrack } from '../../services/tracks/verseTracks';
+import type { Verse } from '../../services/queries/quranQueries';
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
+import { useVerseFonts } from './useVerseFonts';
 
-interface VerseRowProps {
-  surah: Surah;
+const STAR_WIDTH = 38;
+/** The average width of a character of a verse, marks included, in em. */
+const CHARACTER_WIDTH_EM = 0.23;
+
+export interface VerseItem {
+  surahNumber: number;
   verse: Verse;
-  onPlay: (verseNumber: number) => void;
+  isRecited: boolean;
+  isSelected: boolean;
+  isHidden: boolean;
+  onPress: (position: VersePosition) => void;
 }
 
 export const VerseRow = memo(function VerseRow({
-  surah,
-  verse,
-  onPlay,
-}: VerseRowProps): ReactElement {
-  const shareText = useShareText();
-  const { number, textAr, textFr } = verse;
-  const id = formatVerseId({ surah: surah.number, verse: number });
-  const { isCurrent } = useTrackStatus({ kind: 'verse', id });
-  const track = createVerseTrack(surah, verse);
+  surahNumber,
+  verse: { number, textAr, textFr, transliteration },
+  isRecited,
+  isSelected,
+  isHidden,
+  onPress,
+}: VerseItem): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const fonts = useVerseFonts();
+  const hasTranslation = useQuranReader((state) => state.isTranslationVisible);
+  const hasTransliteration = useQuranReader(
+    (state) => state.isTransliterationVisible,
+  );
+  const position = { surah: surahNumber, verse: number };
   const title = t('quran.verse', { number });
-
-  function shareVerse(): void {
-    const reference = t('quran.reference', { id, name: surah.transliteration });
-    shareText({
-      title: reference,
-      message: [textAr, textFr, reference].join('\n\n'),
-    });
-  }
+  // A verse of about one line has its controls side by side, and a longer one has them stacked.
+  const isShort =
+    textAr.length * CHARACTER_WIDTH_EM * fonts.arabicSize * fontScale < width;
 
   return (
-    <View testID={`verse-${number}`} aria-current={isCurrent}>
-      <View
-        collapsable={false}
-        style={[styles.verse, isCurrent && styles.current]}
-      >
-        <View style={styles.actions}>
-          <View accessible role="heading" aria-label={title}>
-            <NumberStar number={number} />
-          </View>
-          <View style={styles.spacer} />
-          {track && (
-            <PlayButton
-              track={track}
-              variant="plain"
-              onPlay={() => onPlay(number)}
-            />
-          )}
-          <BookmarkButton targetType="verse" targetId={id} title={title} />
-          <IconButton
-            icon="share-variant-outline"
-            variant="plain"
-            iconSize={20}
-            label={t('quran.shareVerse', { number })}
-            onPress={shareVerse}
-          />
+    <View testID={`verse-${number}`} aria-current={isRecited}>
+      <View style={[styles.controls, isShort && styles.inlineControls]}>
+        <View accessible role="heading" aria-label={title}>
+          <NumberStar number={number} />
         </View>
-        <VerseText textAr={textAr} textFr={textFr} />
+        <BookmarkButton
+          targetType="verse"
+          targetId={formatVerseId(position)}
+          title={title}
+        />
       </View>
-      <View style={[styles.divider, isCurrent && styles.hidden]} />
+      <Touchable
+        aria-label={
+          isHidden ? t('quran.learning.hiddenVerse', { number }) : undefined
+        }
+        aria-expanded={isSelected}
+        accessibilityHint={isHidden ? undefined : t('quran.verseHint')}
+        onPress={() => onPress(position)}
+        style={[
+          styles.verse,
+          isRecited && styles.recited,
+          isSelected && styles.selected,
+        ]}
+      >
+        <View style={isShort ? styles.shortArabic : styles.longArabic}>
+          <View aria-hidden={isHidden} style={isHidden && styles.invisible}>
+            <ArabicText
+              script="quran"
+              size={fonts.arabicSize}
+              style={styles.arabic}
+            >
+              {attachMarks(textAr)}
+            </ArabicText>
+          </View>
+          {isHidden && (
+            <View style={styles.mask}>
+              <Icon name="eye-outline" color={colors.textSecondary} />
+            </View>
+          )}
+        </View>
+        {hasTransliteration && transliteration && !isHidden ? (
+          <AppText color="goldText" style={fonts.transliterationStyle}>
+            {transliteration}
+          </AppText>
+        ) : null}
+        {hasTranslation && (
+          <AppText color="textSecondary" style={fonts.translationStyle}>
+            {textFr}
+          </AppText>
+        )}
+        {textAr.includes(PROSTRATION_MARK) && (
+          <View style={styles.badge}>
+            <Badge label={t('quran.prostration')} tone="gold" />
+          </View>
+        )}
+      </Touchable>
+      <View
+        style={[styles.divider, (isRecited || isSelected) && styles.invisible]}
+      />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   verse: {
-    paddingHorizontal: 14,
-    marginVertical: spacing.xs,
-    paddingTop: 6,
-    paddingBottom: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: 10,
     borderRadius: radii.card,
   },
-  current: { backgroundColor: colors.primaryTintStrong },
-  actions: {
-    flexDirection: 'row',
+  recited: { backgroundColor: colors.primaryTintStrong },
+  selected: { backgroundColor: colors.goldTint },
+  controls: {
+    position: 'absolute',
+    zIndex: 1,
+    top: 10,
+    left: spacing.xs,
     alignItems: 'center',
-    marginRight: -spacing.md,
+    pointerEvents: 'box-none',
   },
-  spacer: { flex: 1 },
-  divider: {
-    height: 1,
-    marginHorizontal: spacing.lg,
+  inlineControls: { flexDirection: 'row', top: 7, left: 7 },
+  shortArabic: { marginLeft: STAR_WIDTH + MIN_TOUCH_SIZE - spacing.sm },
+  longArabic: {
+    marginLeft: MIN_TOUCH_SIZE - spacing.xs,
+    minHeight: STAR_WIDTH + MIN_TOUCH_SIZE,
+  },
+  // The padding that protects the marks overlaps the row's own.
+  arabic: { marginTop: -spacing.sm, marginBottom: -spacing.xs },
+  mask: {
+    ...StyleSheet.absoluteFill,
+    marginVertical: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.field,
     backgroundColor: colors.border,
   },
-  hidden: { opacity: 0 },
+  invisible: { opacity: 0 },
+  badge: { flexDirection: 'row', paddingTop: spacing.xs },
+  divider: {
+    height: 1,
+    marginHorizontal: spacing.md,
+    backgroundColor: colors.border,
+  },
 });

@@ -1,4 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
+import {
+  StackActions,
+  useIsFocused,
+  useNavigation,
+} from '@react-navigation/native';
 import type {
   FlashListProps,
   FlashListRef,
@@ -13,8 +17,9 @@ import {
 } from 'react';
 import { useReducedMotion } from '../../components/ui';
 import { useQuranReader } from '../../hooks/useQuran';
-import { useServices } from '../../hooks/useServices';
+import { useRecitationState } from '../../hooks/useRecitationState';
 import type { Verse } from '../../services/queries/quranQueries';
+import { useVerseChange } from './useVerseChange';
 
 /** The last pixels of the previous verse do not make it the one being read. */
 const VIEWABILITY_CONFIG = {
@@ -26,26 +31,27 @@ interface VerseScrollOptions {
   surahNumber: number;
   initialVerse: number;
   recitedVerse: number | null;
+  /** Reports the first verse in view. */
+  onVerseChange: (verseNumber: number) => void;
 }
 
 interface VerseScroll {
   listProps: Partial<FlashListProps<Verse>> & {
     ref: RefObject<FlashListRef<Verse> | null>;
   };
-  /** The first verse in view. */
-  currentVerse: number;
   isRecitedVerseHidden: boolean;
   goToVerse: (verseNumber: number) => void;
   followRecitation: () => void;
 }
 
-/** Keeps the list on the right verse, follows the recitation, and saves the reading position. */
+/** Keeps the list on the right verse, and follows the recitation. */
 export function useVerseScroll({
   surahNumber,
   initialVerse,
   recitedVerse,
+  onVerseChange,
 }: VerseScrollOptions): VerseScroll {
-  const { quranReaderStore } = useServices();
+  const navigation = useNavigation();
   const isAnimated = !useReducedMotion();
   const isFocused = useIsFocused();
   const listRef = useRef<FlashListRef<Verse>>(null);
@@ -58,7 +64,8 @@ export function useVerseScroll({
     recitedVerse === null || recitedVerse === initialVerse,
   );
   const layoutKey = useQuranReader(
-    (state) => `${state.textScalePercent} ${state.isTranslationVisible}`,
+    (state) =>
+      `${state.textScalePercent} ${state.isTranslationVisible} ${state.isTransliterationVisible}`,
   );
 
   function isVisible(verse: number | null): boolean {
@@ -79,18 +86,21 @@ export function useVerseScroll({
     });
   }
 
-  const previousRecitedVerse = useRef(recitedVerse);
-  const handleRecitedVerseChange = useEffectEvent(() => {
-    const previousVerse = previousRecitedVerse.current;
-    previousRecitedVerse.current = recitedVerse;
-    if (recitedVerse === null || recitedVerse === previousVerse) return;
+  useVerseChange(useRecitationState().position, (position, previous) => {
+    const previousVerse =
+      previous?.surah === surahNumber ? previous.verse : null;
     // Someone who scrolled away to read another passage is left there.
-    if (isFollowing || isVisible(previousVerse) || isVisible(recitedVerse)) {
+    const shouldFollow = isFollowing || isVisible(previousVerse);
+    if (position.surah === surahNumber) {
+      if (!shouldFollow && !isVisible(position.verse) && previousVerse) return;
       setIsFollowing(true);
-      scrollToVerse(recitedVerse, isAnimated);
+      scrollToVerse(position.verse, isAnimated);
+    } else if (previousVerse && shouldFollow && isFocused) {
+      navigation.dispatch(
+        StackActions.replace('Surah', { surah: String(position.surah) }),
+      );
     }
   });
-  useEffect(() => handleRecitedVerseChange(), [recitedVerse]);
 
   const previousLayoutKey = useRef(layoutKey);
   const handleLayoutChange = useEffectEvent(() => {
@@ -100,22 +110,15 @@ export function useVerseScroll({
   });
   useEffect(() => handleLayoutChange(), [layoutKey]);
 
-  useEffect(() => {
-    // A reader that another screen covers may still be following the recitation.
-    if (!isFocused) return;
-    quranReaderStore.setState({
-      lastPosition: { surah: surahNumber, verse: visible.first },
-    });
-  }, [quranReaderStore, isFocused, surahNumber, visible.first]);
-
   function updateVisibleVerses(info: { viewableItems: ViewToken<Verse>[] }) {
     const numbers = info.viewableItems.map(({ item }) => item.number);
     if (numbers.length === 0) return;
-    setVisible({ first: Math.min(...numbers), last: Math.max(...numbers) });
+    const first = Math.min(...numbers);
+    setVisible({ first, last: Math.max(...numbers) });
+    onVerseChange(first);
   }
 
   return {
-    currentVerse: visible.first,
     isRecitedVerseHidden:
       recitedVerse !== null && !isFollowing && !isVisible(recitedVerse),
     goToVerse(verse) {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, TextField } from '../../components/ui';
-import { formatTypedDate, parseTypedDate } from '../../domain/will/typedDate';
+import { formatTypedDate, parseTypedDate } from '../../domain/time/typedDate';
 import { useToday } from '../../hooks/usePrayerTimes';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';

@@ -8,6 +8,11 @@ export type SurahSummary = Schemas['SurahSummary'];
 export type Surah = Schemas['Surah'];
 export type Verse = Schemas['Verse'];
 
+/** The files of version 1.0 have no transliteration and no recording of the basmala. */
+type StoredSurah = Omit<Surah, 'basmalaAudioUrl' | 'verses'> & {
+  verses: Omit<Verse, 'transliteration'>[];
+};
+
 export function createSurahListQuery(api: ApiClient) {
   return createStoredQuery({
     key: ['surahs'],
@@ -32,13 +37,17 @@ export function createDownloadedSurahQuery(
   async function readSurah(fileUrl: string): Promise<Surah> {
     const text = await downloads.readText(fileUrl);
     if (text === null) throw new Error(`No downloaded file for ${fileUrl}`);
-    const surah = JSON.parse(text) as Surah;
+    const surah = JSON.parse(text) as StoredSurah;
     if (!surah.verses.every(({ textAr }) => textAr)) {
       throw new Error(
         `The downloaded file for ${fileUrl} has a verse without textAr`,
       );
     }
-    return surah;
+    return {
+      basmalaAudioUrl: null,
+      ...surah,
+      verses: surah.verses.map((verse) => ({ transliteration: '', ...verse })),
+    };
   }
   return queryOptions({
     queryKey: ['downloadedSurah', url],

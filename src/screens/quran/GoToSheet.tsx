@@ -8,16 +8,18 @@ import {
 import { parseOrdinal } from '../../domain/quran/verseId';
 import { t } from '../../i18n';
 
-interface GoToVerseSheetProps extends SheetVisibilityProps {
-  verseCount: number;
-  onSelect: (verseNumber: number) => void;
+interface GoToSheetProps extends SheetVisibilityProps {
+  target: 'verse' | 'page';
+  max: number;
+  onSelect: (number: number) => void;
 }
 
-export function GoToVerseSheet({
-  verseCount,
+export function GoToSheet({
+  target,
+  max,
   onSelect,
   ...visibilityProps
-}: GoToVerseSheetProps): ReactElement {
+}: GoToSheetProps): ReactElement {
   const [text, setText] = useState('');
   const [isInvalid, setIsInvalid] = useState(false);
 
@@ -27,23 +29,23 @@ export function GoToVerseSheet({
   }
 
   function submit(): void {
-    const verseNumber = parseOrdinal(text, verseCount);
-    if (verseNumber === null) return setIsInvalid(true);
+    const number = parseOrdinal(text, max);
+    if (number === null) return setIsInvalid(true);
     visibilityProps.onClose();
-    onSelect(verseNumber);
+    onSelect(number);
   }
 
   return (
     <Sheet
-      title={t('quran.goTo.title')}
+      title={t(`quran.goTo.${target}.title`)}
       onHidden={() => changeText('')}
       {...visibilityProps}
     >
       <TextField
         autoFocus
-        label={t('quran.goTo.field')}
-        hint={t('quran.goTo.hint', { verseCount })}
-        error={isInvalid ? t('quran.goTo.error', { verseCount }) : undefined}
+        label={t(`quran.goTo.${target}.field`)}
+        hint={t('quran.goTo.hint', { max })}
+        error={isInvalid ? t('quran.goTo.error', { max }) : undefined}
         inputMode="numeric"
         enterKeyHint="go"
         value={text}

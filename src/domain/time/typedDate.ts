@@ -1,6 +1,6 @@
 import { isExists } from 'date-fns/isExists';
 import { toAsciiDigits } from '../text/toAsciiDigits';
-import type { IsoDate } from '../time/isoDate';
+import type { IsoDate } from './isoDate';
 
 const SEPARATED_DATE = /^(\d{1,2})[\s./-]+(\d{1,2})[\s./-]+(\d{4})$/;
 /** A phone's number pad has no separator. */

@@ -1,0 +1,78 @@
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { ArabicText } from '../../components/ui';
+import {
+  attachMarks,
+  formatVerseMarker,
+  PROSTRATION_MARK,
+} from '../../domain/quran/verseText';
+import { t } from '../../i18n';
+import { colors } from '../../theme';
+import { useVerseFonts } from './useVerseFonts';
+import type { VerseItem } from './VerseRow';
+
+function VerseSpan({
+  surahNumber,
+  verse: { number, textAr },
+  isRecited,
+  isSelected,
+  isHidden,
+  onPress,
+}: VerseItem): ReactElement {
+  const prostrationMark = textAr.includes(PROSTRATION_MARK)
+    ? PROSTRATION_MARK
+    : '';
+  return (
+    <Text
+      role="link"
+      testID={`verse-${surahNumber}:${number}`}
+      aria-label={
+        isHidden ? t('quran.learning.hiddenVerse', { number }) : undefined
+      }
+      onPress={() => onPress({ surah: surahNumber, verse: number })}
+      style={(isRecited || isSelected) && styles.highlighted}
+    >
+      <Text aria-hidden={isHidden} style={isHidden && styles.hidden}>
+        {attachMarks(textAr).replace(PROSTRATION_MARK, '')}
+      </Text>
+      <Text style={styles.marker}>
+        {`${prostrationMark}\u00a0${formatVerseMarker(number)}`}
+      </Text>
+    </Text>
+  );
+}
+
+interface ContinuousTextProps {
+  items: VerseItem[];
+  isCentered: boolean;
+}
+
+/** Verses as one paragraph, each followed by its marker. */
+export function ContinuousText({
+  items,
+  isCentered,
+}: ContinuousTextProps): ReactElement {
+  const { arabicSize } = useVerseFonts();
+  return (
+    <ArabicText
+      script="quran"
+      size={arabicSize}
+      style={isCentered ? styles.centered : styles.justified}
+    >
+      {items.map((item) => (
+        <Fragment key={item.verse.number}>
+          <VerseSpan {...item} />{' '}
+        </Fragment>
+      ))}
+    </ArabicText>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  justified: { textAlign: 'justify' },
+  highlighted: { backgroundColor: colors.primaryTintStrong },
+  // A span has no opacity. Its text keeps its width, so that no line moves when it is revealed.
+  hidden: { color: colors.border, backgroundColor: colors.border },
+  marker: { color: colors.goldText },
+});
