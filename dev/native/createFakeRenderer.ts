@@ -16,6 +16,8 @@ export interface FakeRenderer {
   dom: object;
   /** The views in drawing order, without the screens that others cover. */
   listVisibleViews(): NativeView[];
+  /** The `performance.now()` of the last change of the tree. */
+  getLastCommitTime(): number;
   sendEvent(view: NativeView, name: string, payload?: object): void;
 }
 
@@ -51,6 +53,7 @@ function getViewSize({ props }: NativeView): [width: number, height: number] {
 
 export function createFakeRenderer(): FakeRenderer {
   let rootViews: NativeView[] = [];
+  let lastCommitTime = 0;
   let eventPriority = DEFAULT_PRIORITY;
   let handleEvent: (
     instanceHandle: unknown,
@@ -110,6 +113,7 @@ export function createFakeRenderer(): FakeRenderer {
         views.push(view),
       completeRoot(_rootTag: number, views: NativeView[]) {
         rootViews = views;
+lastCommitTime = performance.now();
       },
       registerEventHandler(handler: typeof handleEvent) {
         handleEvent = handler;
@@ -128,6 +132,7 @@ export function createFakeRenderer(): FakeRenderer {
       isConnected: () => true,
       getParentNode: () => null,
     },
+    getLastCommitTime: () => lastCommitTime,
     listVisibleViews: () => rootViews.flatMap(listVisibleDescendants),
     sendEvent(view, name, payload = {}) {
       eventPriority = DISCRETE_PRIORITY;

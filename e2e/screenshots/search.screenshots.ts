@@ -10,8 +10,8 @@ const QUERIES = {
 };
 
 test('search', async ({ phone, page }) => {
-  await phone.launch();
-  await phone.waitUntilStored(/completed.{0,40}quran_text/);
+  await phone.launch({ isUnmetered: true });
+  await phone.waitUntilStored(/completed.{0,80}quran_text/);
   await phone.openLink('search');
   await captureScreen(page, 'search/introduction', { isMain: true });
 
@@ -27,7 +27,7 @@ test('search', async ({ phone, page }) => {
 });
 
 test('search without the text pack', async ({ phone, page }) => {
-  await phone.launch({ isUnmetered: false });
+  await phone.launch();
   await phone.openLink('search');
   await page.getByRole('searchbox').fill('inch allah');
   await captureScreen(page, 'search/withoutTextPack');
