@@ -39,3 +39,10 @@ export const KNOWN_PASSAGES: KnownPassage[] = [
   { names: ['Tabbat', 'Al-Lahab'], surah: 111 },
   { names: ['Qul huwa llāhu aḥad', 'At-Tawḥīd', 'Aṣ-Ṣamad'], surah: 112 },
 ];
+
+/** The names of the verses that `source`, such as "Coran 2:255", cites. */
+export function listVerseNames(source: string): string[] {
+  const [, surah, verse] = /\b(\d+):(\d+)/.exec(source) ?? [];
+  if (!verse) return [];
+  return KNOWN_PASSAGES.find((passage) => passage.surah === Number(surah) && passage.verse === Number(verse))?.names ?? [];
+}

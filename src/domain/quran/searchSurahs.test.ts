@@ -13,6 +13,7 @@ const surahs = [
   [78, 'An-Naba', 'La nouvelle', 'النبإ', 40],
   [91, 'Ash-Shams', 'Le soleil', 'الشمس', 15],
   [93, 'Ad-Duha', 'Le jour montant', 'الضحى', 11],
+  [94, 'Ash-Sharh', 'L’ouverture de la poitrine', 'الشرح', 8],
   [110, 'An-Nasr', 'Le secours', 'النصر', 3],
   [114, 'An-Nas', 'Les humains', 'الناس', 6],
 ].map(([number, transliteration, nameFr, nameAr, verseCount]) => ({
@@ -79,7 +80,7 @@ it.each([
   expect(searchSurahs(query)).toEqual([{ surah: surahs[1], verse: 255 }]);
 });
 
-it.each(['0', '115', '2:287', '2:0', 'baqara 287', 'juz 31', 'xyz'])(
+it.each(['0', '115', '2:287', '2:0', 'baqara 287', 'juz 31', 'inch allah', 'xyz'])(
   'finds nothing for "%s"',
   (query) => {
     expect(searchSurahs(query)).toEqual([]);

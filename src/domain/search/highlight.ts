@@ -8,6 +8,8 @@ export interface TextSegment {
 
 const WORD_CHARACTER = `(?:${LATIN_LETTER}|${ARABIC_LETTER}|${ARABIC_MARK}|[ʿʾ])`;
 
+const MARKDOWN_MARKS = /\*|^[#>-]+ /gm;
+
 /** In characters: what an excerpt shows before its first match, and in all. */
 const EXCERPT_LEAD_LENGTH = 30;
 const EXCERPT_LENGTH = 220;
@@ -59,7 +61,7 @@ export function createExcerpt(
     texts.find((candidate) => pattern.test(candidate)) ??
     texts[0] ??
     ''
-  ).replace(/[ \n]+/g, ' ');
+  ).replace(MARKDOWN_MARKS, '').replace(/[ \n]+/g, ' ');
   const leadIndex = text.search(pattern) - EXCERPT_LEAD_LENGTH;
   const startIndex = leadIndex > 0 ? text.lastIndexOf(' ', leadIndex) + 1 : 0;
   const excerpt = text.slice(startIndex, startIndex + EXCERPT_LENGTH);

@@ -1,5 +1,6 @@
 import { t } from '../../i18n';
 import type { Schemas } from '../api/schemas';
+import { listVerseNames } from '../quran/knownPassages';
 import type { SearchFields } from './searchItems';
 
 /** What each kind of content is found by, on its own screen and in the search of everything. */
@@ -27,7 +28,7 @@ export function getInvocationFields({
   invocation,
 }: OccasionInvocation): SearchFields {
   return {
-    names: [invocation.title, occasion.title],
+    names: [invocation.title, occasion.title, ...listVerseNames(invocation.source)],
     texts: [invocation.textFr, invocation.textAr],
     transliterations: [
       invocation.transliteration,

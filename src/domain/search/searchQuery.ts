@@ -17,7 +17,7 @@ export interface SearchTerm {
   whole: RegExp;
   /** A whole word in another spelling of the same sounds. */
   sound: RegExp | null;
-  /** The start of a name in another spelling, so that it is found while it is typed. */
+  /** The start of a name in another spelling, so that it is found while it is typed. Only in a query of one word. */
   soundPrefix: RegExp | null;
 }
 
@@ -72,15 +72,14 @@ function createSoundAlternatives(word: string): string | null {
   return patterns.length > 0 ? `(?:${patterns.join('|')})` : null;
 }
 
-function createTerm(word: string): SearchTerm {
+function createTerm(word: string, isOnlyWord: boolean): SearchTerm {
   const isArabic = isArabicWord(word);
   const spelling = createSpellingPattern(toStem(word));
   const sound = createSoundAlternatives(word);
   const [start, end] = isArabic
     ? [ARABIC_WORD_START, ARABIC_WORD_END]
     : [WORD_START, WORD_END];
-  const hasSoundPrefix =
-    sound && word.replace(/e$/, '').length >= MIN_SOUND_PREFIX_LENGTH;
+  const hasSoundPrefix = isOnlyWord && sound && word.replace(/e$/, '').length >= MIN_SOUND_PREFIX_LENGTH;
   return {
     isArabic,
     partial: compilePattern(isArabic ? spelling : start + spelling),
@@ -101,7 +100,7 @@ export function parseSearchQuery(text: string): SearchQuery | null {
     (list) => createSoundAlternatives(list.join('')) ?? [],
   );
   return {
-    terms: keywords.map(createTerm),
+    terms: keywords.map((word) => createTerm(word, keywords.length === 1)),
     phrase: words.length > 1 ? compilePattern(phrase) : null,
     name: compilePattern(`${NAME_START}(?:${phrase}|${stems})${NAME_END}`),
     nameSound:

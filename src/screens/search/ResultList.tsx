@@ -1,8 +1,10 @@
+import { useIsFetching } from '@tanstack/react-query';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   EmptyState,
   ListGroupItem,
+  ListSkeleton,
   SectionHeader,
   VirtualList,
   type GroupPosition,
@@ -34,6 +36,13 @@ function listGroupRows(group: SearchGroup, resultCount: number): Row[] {
       isLast: index === results.length - 1,
     })),
   ];
+}
+
+/** At a first launch, the content may still be arriving. */
+function EmptyResults(): ReactElement {
+  const isLoading = useIsFetching({ predicate: ({ state }) => state.data === undefined }) > 0;
+  if (isLoading) return <ListSkeleton coverSize={0} />;
+  return <EmptyState icon="magnify" title={t('search.noResults.title')} message={t('search.noResults.message')} />;
 }
 
 interface ResultListProps {
@@ -106,13 +115,7 @@ export const ResultList = memo(function ResultList({
           </ListGroupItem>
         )
       }
-      ListEmptyComponent={
-        <EmptyState
-          icon="magnify"
-          title={t('search.noResults.title')}
-          message={t('search.noResults.message')}
-        />
-      }
+      ListEmptyComponent={EmptyResults}
       ListFooterComponent={VerseSearchOffer}
     />
   );
