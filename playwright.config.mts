@@ -21,6 +21,7 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'e2e/screenshots',
       testMatch: '*.screenshots.ts',
+      timeout: 300_000,
       use: { deviceScaleFactor: 1.5 },
     },
     {

@@ -10,6 +10,8 @@ import { createEmitter, type Emitter } from '../../src/services/createEmitter';
 export interface DeviceState {
   isOnline: boolean;
   isUnmetered: boolean;
+  /** The system's text size. Only the preview applies it. */
+  fontScale: number;
   /** The system's Location Services switch. */
   isLocationEnabled: boolean;
   isLocationGranted: boolean;
@@ -46,6 +48,7 @@ const DEFAULT_DEVICE_STATE: DeviceState = {
   isOnline: true,
   // Mobile data, because on Wi-Fi the app starts downloads by itself.
   isUnmetered: false,
+  fontScale: 1,
   isLocationEnabled: true,
   isLocationGranted: true,
   position: BRUSSELS,

@@ -113,7 +113,7 @@ export function createFakeRenderer(): FakeRenderer {
         views.push(view),
       completeRoot(_rootTag: number, views: NativeView[]) {
         rootViews = views;
-lastCommitTime = performance.now();
+        lastCommitTime = performance.now();
       },
       registerEventHandler(handler: typeof handleEvent) {
         handleEvent = handler;

@@ -52,6 +52,11 @@ export function DeviceControls({
         onChange={(isUnmetered) => device.setState({ isUnmetered })}
       />
       <Toggle
+        label="Text size 200%"
+        isOn={state.fontScale === 2}
+        onChange={(isOn) => device.setState({ fontScale: isOn ? 2 : 1 })}
+      />
+      <Toggle
         label="Location Services on"
         isOn={state.isLocationEnabled}
         onChange={(isLocationEnabled) => device.setState({ isLocationEnabled })}

@@ -11,8 +11,10 @@ import { createPreviewAdapters } from './createPreviewAdapters';
 import { createPreviewDevice } from './createPreviewDevice';
 import { API_PREFIX, READY_EVENT } from './previewContract';
 import { simulateBackButton } from './simulateBackButton';
+import { simulateFontScale } from './simulateFontScale';
 
 const device = createPreviewDevice();
+simulateFontScale(device);
 const services = createServices(await createPreviewAdapters(device), {
   apiUrl: `${location.origin}${API_PREFIX}`,
   createPushGateway: (core, deviceService) =>

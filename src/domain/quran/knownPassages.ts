@@ -44,5 +44,10 @@ export const KNOWN_PASSAGES: KnownPassage[] = [
 export function listVerseNames(source: string): string[] {
   const [, surah, verse] = /\b(\d+):(\d+)/.exec(source) ?? [];
   if (!verse) return [];
-  return KNOWN_PASSAGES.find((passage) => passage.surah === Number(surah) && passage.verse === Number(verse))?.names ?? [];
+  return (
+    KNOWN_PASSAGES.find(
+      (passage) =>
+        passage.surah === Number(surah) && passage.verse === Number(verse),
+    )?.names ?? []
+  );
 }

@@ -80,12 +80,18 @@ it.each([
   expect(searchSurahs(query)).toEqual([{ surah: surahs[1], verse: 255 }]);
 });
 
-it.each(['0', '115', '2:287', '2:0', 'baqara 287', 'juz 31', 'inch allah', 'xyz'])(
-  'finds nothing for "%s"',
-  (query) => {
-    expect(searchSurahs(query)).toEqual([]);
-  },
-);
+it.each([
+  '0',
+  '115',
+  '2:287',
+  '2:0',
+  'baqara 287',
+  'juz 31',
+  'inch allah',
+  'xyz',
+])('finds nothing for "%s"', (query) => {
+  expect(searchSurahs(query)).toEqual([]);
+});
 
 it.each(['juz 30', 'djouz 30', 'jouz’ 30', 'juz30', 'hizb 59', 'page 582'])(
   'reads "%s" as the start of an-Naba',

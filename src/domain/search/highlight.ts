@@ -61,7 +61,9 @@ export function createExcerpt(
     texts.find((candidate) => pattern.test(candidate)) ??
     texts[0] ??
     ''
-  ).replace(MARKDOWN_MARKS, '').replace(/[ \n]+/g, ' ');
+  )
+    .replace(MARKDOWN_MARKS, '')
+    .replace(/[ \n]+/g, ' ');
   const leadIndex = text.search(pattern) - EXCERPT_LEAD_LENGTH;
   const startIndex = leadIndex > 0 ? text.lastIndexOf(' ', leadIndex) + 1 : 0;
   const excerpt = text.slice(startIndex, startIndex + EXCERPT_LENGTH);

@@ -28,7 +28,11 @@ export function getInvocationFields({
   invocation,
 }: OccasionInvocation): SearchFields {
   return {
-    names: [invocation.title, occasion.title, ...listVerseNames(invocation.source)],
+    names: [
+      invocation.title,
+      occasion.title,
+      ...listVerseNames(invocation.source),
+    ],
     texts: [invocation.textFr, invocation.textAr],
     transliterations: [
       invocation.transliteration,

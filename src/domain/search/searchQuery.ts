@@ -79,7 +79,10 @@ function createTerm(word: string, isOnlyWord: boolean): SearchTerm {
   const [start, end] = isArabic
     ? [ARABIC_WORD_START, ARABIC_WORD_END]
     : [WORD_START, WORD_END];
-  const hasSoundPrefix = isOnlyWord && sound && word.replace(/e$/, '').length >= MIN_SOUND_PREFIX_LENGTH;
+  const hasSoundPrefix =
+    isOnlyWord &&
+    sound &&
+    word.replace(/e$/, '').length >= MIN_SOUND_PREFIX_LENGTH;
   return {
     isArabic,
     partial: compilePattern(isArabic ? spelling : start + spelling),

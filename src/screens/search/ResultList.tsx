@@ -40,9 +40,16 @@ function listGroupRows(group: SearchGroup, resultCount: number): Row[] {
 
 /** At a first launch, the content may still be arriving. */
 function EmptyResults(): ReactElement {
-  const isLoading = useIsFetching({ predicate: ({ state }) => state.data === undefined }) > 0;
+  const isLoading =
+    useIsFetching({ predicate: ({ state }) => state.data === undefined }) > 0;
   if (isLoading) return <ListSkeleton coverSize={0} />;
-  return <EmptyState icon="magnify" title={t('search.noResults.title')} message={t('search.noResults.message')} />;
+  return (
+    <EmptyState
+      icon="magnify"
+      title={t('search.noResults.title')}
+      message={t('search.noResults.message')}
+    />
+  );
 }
 
 interface ResultListProps {

@@ -35,9 +35,14 @@ it.each(['invocation du matin', 'doua matin', 'subhanallah'])(
 );
 
 it('finds an invocation by the well-known name of its verse', async () => {
-  const verse = createInvocation({ title: 'Le verset du Trône', source: 'Coran 2:255' });
+  const verse = createInvocation({
+    title: 'Le verset du Trône',
+    source: 'Coran 2:255',
+  });
 
-  await searchFor('ayat el koursi', { handlers: { 'GET /invocations': { items: [createOccasion([verse])] } } });
+  await searchFor('ayat el koursi', {
+    handlers: { 'GET /invocations': { items: [createOccasion([verse])] } },
+  });
 
   expect(await screen.findByText('Le verset du Trône')).toBeOnTheScreen();
 });
