@@ -6,7 +6,7 @@ const GUIDE_LIST = '**/api/guide';
 test('Guide list', async ({ phone, page }) => {
   await phone.launch();
   await phone.openLink('guide');
-  await expect(page.getByText('Rappel du jour')).toBeVisible();
+  await expect(page.getByText('Premiers pas').last()).toBeVisible();
   await captureScreen(page, 'guide/list', { isMain: true });
   await page.getByRole('radio', { name: 'Illustrés' }).click();
   await captureScreen(page, 'guide/list-illustrated');

@@ -10,7 +10,7 @@ interface PlayButtonProps {
   track: Track;
   /** The queue that holds `track`. A function, so that a long list does not build one per row. */
   getQueue?: () => Track[];
-  variant?: 'primary' | 'plain' | 'onDark' | 'gold';
+  variant?: 'primary' | 'plain' | 'surface' | 'onDark' | 'gold';
   size?: number;
   icon?: IconName;
   /** Makes it a full-width button with this text. */
@@ -56,7 +56,8 @@ export function PlayButton({
   const isOnlineOnly = !isPlaying && !isPlayable;
   const { icon, text, onPress } =
     actions[isOnlineOnly ? 'explain' : isPlaying ? 'pause' : 'play'];
-  const isTonal = variant === 'plain' || (isOnlineOnly && variant !== 'onDark');
+  const isSubtle = variant === 'plain' || variant === 'surface';
+  const isTonal = isSubtle || (isOnlineOnly && variant !== 'onDark');
 
   return label ? (
     <Button
@@ -71,7 +72,7 @@ export function PlayButton({
       icon={icon}
       label={t('player.actionWithTitle', { action: text, title: track.title })}
       variant={isOnlineOnly && variant === 'primary' ? 'plain' : variant}
-      color={variant === 'plain' && !isOnlineOnly ? 'primary' : undefined}
+      color={isSubtle && !isOnlineOnly ? 'primary' : undefined}
       size={size}
       isLoading={isLoading}
       onPress={onPress}

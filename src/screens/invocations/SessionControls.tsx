@@ -35,7 +35,7 @@ export function SessionControls({
   return (
     <View style={styles.controls}>
       <View style={styles.side}>
-        {track && <PlayButton variant="plain" track={track} />}
+        {track && <PlayButton variant="surface" track={track} />}
       </View>
       <Touchable
         aria-label={

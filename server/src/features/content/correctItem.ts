@@ -23,10 +23,12 @@ export function omitLocalColumns(values: object): Values {
   );
 }
 
-/** Compares as JSON, the form in which the ledger holds dates. */
+/** Compares as JSON, the form in which the ledger holds dates, and without the audio of a guide's steps. */
 function hasValues(row: Values, values: Values): boolean {
   const [rowJson, expectedJson] = JSON.parse(
-    JSON.stringify([row, { ...row, ...values }]),
+    JSON.stringify([row, { ...row, ...values }], (name, value: unknown) =>
+      name === 'audioId' ? undefined : value,
+    ),
   ) as unknown[];
   return isDeepStrictEqual(rowJson, expectedJson);
 }

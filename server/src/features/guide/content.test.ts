@@ -1,14 +1,18 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
-import { beforeAll, expect, it } from 'vitest';
+import { eq } from 'drizzle-orm';
+import { beforeAll, expect, it, vi } from 'vitest';
+import { faith } from '../../../content/guide/faith.js';
 import { illustratedGuides } from '../../../content/guide/index.js';
 import { loadDemoGuideItems } from '../../../dev/demo/guide.js';
 import { createEditorClient } from '../../../test/editorClient.js';
+import { createRecording } from '../../../test/recordings.js';
 import { setUpTestServer } from '../../../test/testServer.js';
 import { serverDirectory } from '../../paths.js';
 import { getContentId } from '../content/ledger.js';
 import { getPassage } from '../quran/passages.js';
 import { guideFeature } from './feature.js';
+import { guideItems } from './tables.js';
 
 const server = setUpTestServer({ keepsData: true });
 
@@ -78,6 +82,27 @@ it('keeps an edit at the next load', async () => {
   expect(await listItems('reminder')).toContainEqual(
     expect.objectContaining({ id, title: 'Titre revu' }),
   );
+});
+
+it('corrects a guide whose only edit is the audio of a step, and keeps that audio', async () => {
+  const editor = await createEditorClient(server);
+  const id = getContentId('guideItem', 'faith');
+  const { id: audioId } = await createRecording(server);
+  const [{ steps }] = await server.db
+    .select()
+    .from(guideItems)
+    .where(eq(guideItems.id, id));
+  await editor.update(`/staff/guide-items/${id}`, {
+    steps: steps.with(0, { ...steps[0], audioId }),
+  });
+  const shippedBody = vi.spyOn(faith, 'body', 'get').mockReturnValue('Corrigé');
+
+  await guideFeature.loadContent(server);
+  shippedBody.mockRestore();
+
+  const guide = (await listItems('illustrated')).find((item) => item.id === id);
+  expect(guide.body).toBe('Corrigé');
+  expect(guide.steps[0].audioUrl).toContain(audioId);
 });
 
 it('does not restore a deleted item at the next load', async () => {

@@ -67,7 +67,7 @@ export const staffGuideItemSchema = editableRecordSchema
         title: z.string(),
         caption: z.string(),
         transliteration: z.string().nullable(),
-        audioId: z.uuid().nullish(),
+        audioId: audioIdSchema,
         ...quotationRecordFields,
       }),
     ),
