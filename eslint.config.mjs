@@ -27,6 +27,7 @@ const NATIVE_ONLY_MODULES = [
   '@react-native-documents/*',
   '@sentry/*',
   'react-native-background-fetch',
+  'react-native-compass-heading',
   'react-native-device-info',
   'react-native-fs',
   'react-native-geolocation-service',

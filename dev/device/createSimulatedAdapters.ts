@@ -6,6 +6,7 @@ import { createSimulatedNotifications } from './createSimulatedNotifications';
 type SimulatedAdapters = Pick<
   PlatformAdapters,
   | 'backgroundTasks'
+  | 'compass'
   | 'connectivity'
   | 'deviceInfo'
   | 'geolocation'
@@ -34,6 +35,19 @@ export function createSimulatedAdapters(
     backgroundTasks: {
       async register(task) {
         device.backgroundTask = task;
+      },
+    },
+    compass: {
+      subscribe(listener) {
+        const { compassReading } = device.getState();
+        if (compassReading) listener(compassReading);
+        return device.subscribe((state, previous) => {
+          if (
+            state.compassReading &&
+            state.compassReading !== previous.compassReading
+          )
+            listener(state.compassReading);
+        });
       },
     },
     connectivity: {

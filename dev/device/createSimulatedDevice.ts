@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import type { CompassReading } from '../../src/platform/compass';
 import type { Coordinates } from '../../src/platform/geolocation';
 import type {
   LocalNotification,
@@ -19,6 +20,8 @@ export interface DeviceState {
   position: Coordinates | null;
   locationPromptCount: number;
   isScreenKeptAwake: boolean;
+  /** Null on a phone without a magnetometer. */
+  compassReading: CompassReading | null;
   notificationPermission: NotificationPermissions['display'];
   notificationPromptAnswer: 'granted' | 'denied';
   canScheduleExactly: boolean;
@@ -54,6 +57,7 @@ const DEFAULT_DEVICE_STATE: DeviceState = {
   position: BRUSSELS,
   locationPromptCount: 0,
   isScreenKeptAwake: false,
+  compassReading: { magneticHeading: 100, needsCalibration: false },
   notificationPermission: 'undetermined',
   notificationPromptAnswer: 'granted',
   canScheduleExactly: true,

@@ -66,6 +66,22 @@ export function DeviceControls({
         isOn={state.isLocationGranted}
         onChange={(isLocationGranted) => device.setState({ isLocationGranted })}
       />
+      <label>
+        Compass heading{' '}
+        <input
+          type="range"
+          max={359}
+          value={state.compassReading?.magneticHeading ?? 0}
+          onChange={(event) =>
+            device.setState({
+              compassReading: {
+                magneticHeading: event.target.valueAsNumber,
+                needsCalibration: false,
+              },
+            })
+          }
+        />
+      </label>
       <Toggle
         label="Notifications granted"
         isOn={state.notificationPermission === 'granted'}

@@ -36,6 +36,13 @@ export const BRUSSELS = createPlace(
   4.3517,
   'Europe/Brussels',
 );
+export const MONTREAL = createPlace(
+  'Montréal',
+  'CA',
+  45.5088,
+  -73.5878,
+  'America/Toronto',
+);
 export const MAKKAH = createPlace(
   'La Mecque',
   'SA',

@@ -8,7 +8,7 @@ test('Home and prayer times', async ({ phone, page }) => {
     isLocationGranted: false,
     notificationPermission: 'granted',
   });
-  await captureScreen(page, 'home/first-launch', { isMain: true });
+  await captureScreen(page, 'home/first-launch');
   await phone.pressButton('Choisir ma ville');
   await phone.pressButton('Utiliser ma position');
   await searchPlace(page, 'France', '00000');
@@ -19,20 +19,20 @@ test('Home and prayer times', async ({ phone, page }) => {
   await page.getByRole('radio').nth(1).waitFor();
   await captureScreen(page, 'prayer/location-cities');
   await searchPlace(page, 'Belgique', '1000');
-  await captureScreen(page, 'prayer/location-postal-code', { isMain: true });
+  await captureScreen(page, 'prayer/location-postal-code');
   await phone.pressButton('Voir les horaires');
-  await captureScreen(page, 'prayer/today', { isMain: true });
+  await captureScreen(page, 'prayer/today');
   await phone.openTab('30 jours');
-  await captureScreen(page, 'prayer/30-days', { isMain: true });
+  await captureScreen(page, 'prayer/30-days');
   await phone.openTab('Aujourd’hui');
   await phone.pressButton('Réglages des prières');
-  await captureScreen(page, 'prayer/settings', { isMain: true });
+  await captureScreen(page, 'prayer/settings');
   await page.getByText('Décalage').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'prayer/settings-corrections', { isMain: true });
+  await captureScreen(page, 'prayer/settings-corrections');
   await phone.pressButton(/Méthode de calcul/);
   await captureScreen(page, 'prayer/methods');
   await phone.restart();
-  await captureScreen(page, 'home/day', { isMain: true });
+  await captureScreen(page, 'home/day');
 
   for (const [period, time] of [
     ['dawn', '2027-01-11T07:30+01:00'],
@@ -45,7 +45,12 @@ test('Home and prayer times', async ({ phone, page }) => {
   }
   await phone.openLink('prayer-times');
   await phone.openTab('30 jours');
-  await captureScreen(page, 'prayer/30-days-estimated', { isMain: true });
+  await captureScreen(page, 'prayer/30-days-estimated');
+
+  await page.clock.setSystemTime(new Date('2027-05-24T12:00+02:00'));
+  await phone.restart();
+  await phone.openLink('prayer-times');
+  await captureScreen(page, 'prayer/twilight-jump');
 });
 
 test('Prayer times under the midnight sun, without exact alarms', async ({

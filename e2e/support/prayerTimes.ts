@@ -19,3 +19,10 @@ export async function readPrayerTimes(page: Page): Promise<string[]> {
     elements.map((element) => element.ariaLabel ?? ''),
   );
 }
+
+/** Fills "Comme ma mosquée" with the board of the Grande Mosquée de Paris on 11 January. */
+export async function typeMosqueTimes(page: Page): Promise<void> {
+  await page.getByRole('textbox', { name: 'Fajr' }).click();
+  // Each complete time moves the focus to the next field.
+  await page.keyboard.type('6481259145717191857', { delay: 30 });
+}

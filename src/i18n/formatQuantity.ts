@@ -49,3 +49,10 @@ export function formatFileSize(sizeBytes: number): string {
     value: formatDecimal(sizeBytes / 1e9, 1),
   });
 }
+
+/** "4 500 km": to the nearest 10 km from 1,000 km on. */
+export function formatDistance(distanceKm: number): string {
+  const precisionKm = distanceKm < 1000 ? 1 : 10;
+  const digits = String(Math.round(distanceKm / precisionKm) * precisionKm);
+  return `${digits.replace(/\B(?=\d{3}$)/, '\u00a0')}\u00a0km`;
+}

@@ -17,7 +17,9 @@ export type ScreenParams = {
   NewsDetail: { id: string };
 
   // Prayer times and calendar
-  PrayerTimes: undefined;
+  PrayerTimes: { view?: 'today' | 'month' | 'ramadan' } | undefined;
+  MosqueTimes: undefined;
+  Qibla: undefined;
   PrayerSettings: undefined;
   PrayerLocation: undefined;
   Calendar: undefined;

@@ -1,5 +1,6 @@
 import type { AudioPlayer } from './audioPlayer';
 import type { BackgroundTasks } from './backgroundTasks';
+import type { Compass } from './compass';
 import type { Connectivity } from './connectivity';
 import type { DeviceInfo } from './deviceInfo';
 import type { ErrorReporter } from './errorReporter';
@@ -21,6 +22,7 @@ import type { WebViewComponent } from './webView';
 export interface PlatformAdapters {
   audioPlayer: AudioPlayer;
   backgroundTasks: BackgroundTasks;
+  compass: Compass;
   connectivity: Connectivity;
   deviceInfo: DeviceInfo;
   errorReporter: ErrorReporter;

@@ -1,6 +1,7 @@
 import { isValidPlace, type Place } from '../domain/location/place';
 import { updateRecentPlaces } from '../domain/location/recentPlaces';
 import { CALCULATION_METHODS } from '../domain/prayer/calculationMethod';
+import type { FittedParameters } from '../domain/prayer/fitPrayerParameters';
 import { HIGH_LATITUDE_RULES } from '../domain/prayer/highLatitudeRule';
 import {
   applyPlaceSettingsChanges,
@@ -90,4 +91,23 @@ export function changePlaceSettings(
   store.setState({
     placeSettings: applyPlaceSettingsChanges(placeSettings, place, changes),
   });
+}
+
+/** Without `fittedParameters`, only the Friday time changes. */
+export function saveMosqueTimes(
+  store: PrayerSettingsStore,
+  fittedParameters: FittedParameters | null,
+  fridayTime: string | null,
+): void {
+  changePlaceSettings(store, { fridayTime });
+  if (!fittedParameters) return;
+  const { method, customRules, highLatitudeRule, corrections, asrSchool } =
+    fittedParameters;
+  changePlaceSettings(store, {
+    method,
+    customRules,
+    highLatitudeRule,
+    corrections,
+  });
+  store.setState({ asrSchool, isMosqueOfferDismissed: true });
 }

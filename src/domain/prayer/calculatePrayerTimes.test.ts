@@ -1,5 +1,6 @@
 import { BRUSSELS, MAKKAH, PARIS, TROMSO } from '../../../dev/testing/places';
-import { MINUTE_MS } from '../time/isoDate';
+import { toMinuteOfDay } from '../time/clockTime';
+import { listDates, MINUTE_MS } from '../time/isoDate';
 import { formatTimeInTimeZone, getDateInTimeZone } from '../time/timeZone';
 import { calculatePrayerTimes } from './calculatePrayerTimes';
 import { getDefaultMethod } from './calculationMethod';
@@ -71,6 +72,99 @@ describe('twilight', () => {
     ).toBe(true);
   });
 });
+
+describe('published timetables', () => {
+  const ankara = {
+    latitude: 39.9394,
+    longitude: 32.8197,
+    timeZone: 'Europe/Istanbul',
+  };
+  const khemisset = { latitude: 33.8303, longitude: -6.0726, timeZone: 'UTC' };
+  const oran = {
+    latitude: 35.699,
+    longitude: -0.636,
+    timeZone: 'Africa/Algiers',
+  };
+
+  // From the Grande Mosquée de Paris, the Ministry of Habous, a mosque of Oran and the Diyanet.
+  it.each([
+    [
+      'paris_mosque',
+      '2025-01-01',
+      PARIS,
+      '06:49 08:44 12:55 14:47 17:08 18:47',
+    ],
+    [
+      'paris_mosque',
+      '2025-04-16',
+      PARIS,
+      '05:17 06:58 13:51 17:39 20:47 22:12',
+    ],
+    [
+      'paris_mosque',
+      '2025-06-18',
+      PARIS,
+      '03:30 05:47 13:52 18:09 22:00 23:48',
+    ],
+    ['morocco', '2026-10-06', khemisset, '04:54 06:18 12:17 15:31 18:07 19:20'],
+    ['algeria', '2018-01-15', oran, '06:43 08:13 13:13 15:55 18:17 19:39'],
+    ['turkey', '2019-01-01', ankara, '06:33 08:03 12:57 15:20 17:40 19:05'],
+  ])(
+    'are matched within two minutes by %s on %s',
+    (method, date, place, published) => {
+      const times = calculateTimesAt(place, date, method);
+
+      const gaps = published.split(' ').map((expected, index) => {
+        const time = formatTimeInTimeZone(
+          times[PRAYER_NAMES[index]].time,
+          place.timeZone,
+        );
+        return Math.abs(toMinuteOfDay(time) - toMinuteOfDay(expected));
+      });
+      expect(Math.max(...gaps)).toBeLessThanOrEqual(2);
+    },
+  );
+});
+
+describe('custom rules', () => {
+  it('take any Fajr angle', () => {
+    const customRules = { fajr: { angle: 15 }, isha: { angle: 17 } };
+
+    const { fajr } = calculateTimesAt(PARIS, '2027-01-11', 'custom', {
+      customRules,
+    });
+
+    expect(fajr).toEqual(calculateTimesAt(PARIS, '2027-01-11', 'isna').fajr);
+  });
+
+  it('keep a fixed Isha interval in Ramadan', () => {
+    const customRules = { fajr: { angle: 15 }, isha: { intervalMinutes: 80 } };
+
+    const times = calculateTimesAt(PARIS, '2027-02-15', 'custom', {
+      customRules,
+    });
+
+    expect(countMinutes(times.maghrib, times.isha)).toBe(80);
+  });
+});
+
+it.each(['seventh_cap', 'angle_based'])(
+  'moves Fajr in Brussels by at most four minutes a day under %s',
+  (highLatitudeRule) => {
+    const fajrs = listDates('2027-04-15', 120).map(
+      (date) =>
+        calculateTimesAt(BRUSSELS, date, 'mwl', { highLatitudeRule }).fajr,
+    );
+
+    const changes = fajrs
+      .slice(1)
+      .map((fajr, index) =>
+        Math.abs(countMinutes(fajrs[index], fajr) - 24 * 60),
+      );
+
+    expect(Math.max(...changes)).toBeLessThanOrEqual(4);
+  },
+);
 
 describe('rounding', () => {
   // In Paris on 1 January 2027, the transit is at 11:54:01 UTC and sunset at 16:04:10 UTC.

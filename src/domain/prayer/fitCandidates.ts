@@ -17,6 +17,7 @@ const FOREIGN_METHOD_PENALTY = 2;
 const UNPUBLISHED_RULE_PENALTY = 3;
 
 const NATIONAL_TIME_ZONES: Partial<Record<PublishedMethod, string>> = {
+  paris_mosque: 'Europe/Paris',
   morocco: 'Africa/Casablanca',
   algeria: 'Africa/Algiers',
   tunisia: 'Africa/Tunis',

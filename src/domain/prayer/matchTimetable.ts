@@ -1,4 +1,5 @@
 import type { Coordinates } from '../../platform/geolocation';
+import type { HijriCalendar } from '../hijri/hijriDate';
 import { toMinuteOfDay } from '../time/clockTime';
 import type { IsoDate } from '../time/isoDate';
 import { formatTimeInTimeZone } from '../time/timeZone';
@@ -13,7 +14,7 @@ import {
 import { HIGH_LATITUDE_RULES, type HighLatitudeRule } from './highLatitudeRule';
 import { DAILY_PRAYERS, type AsrSchool, type DailyPrayer } from './prayer';
 
-export interface Observation extends Coordinates {
+export interface Observation extends Coordinates, HijriCalendar {
   date: IsoDate;
   timeZone: string;
   /** The calls to prayer on the mosque's board for `date`, as `HH:mm`. */
@@ -40,7 +41,7 @@ const MINUTES_PER_DAY = 24 * 60;
 const MIXED_RULES_PENALTY = 3;
 const OTHER_HIGH_LATITUDE_RULE_PENALTY = 4;
 
-/** Mosques add their own margins to Dhuhr and Maghrib, which therefore only break ties. */
+/** Mosques add their own margins to the three daytime prayers, which therefore only break ties. */
 const TIE_BREAK_WEIGHT = 0.1;
 
 /** A fixed interval has no rounding error, so one minute off counts as several. */
@@ -53,7 +54,11 @@ export function calculateResiduals(
   observation: Observation,
   rules: TimetableRules,
 ): Residuals {
-  const times = calculatePrayerTimes({ ...observation, ...rules });
+  const times = calculatePrayerTimes({
+    ...observation,
+    ...rules,
+    corrections: {},
+  });
 
   function getResidual(prayer: DailyPrayer): number {
     const time = times[prayer]?.time;
@@ -99,16 +104,17 @@ function scoreCandidate(
   { choice, penalty }: Candidate,
   residuals: Residuals,
 ): { choice: MethodChoice; fajr: number; isha: number; whole: number } {
-  // Asr seldom has a margin of the mosque's own, so it measures the shift that all times share.
+  const shift = getCommonShift(residuals);
   const getDeviation = (prayer: DailyPrayer): number =>
-    Math.abs(residuals[prayer] - residuals.asr);
+    Math.abs(residuals[prayer] - shift);
   const fajr = getDeviation('fajr');
   const isha =
     'intervalMinutes' in getMethodRules(choice).isha
       ? INTERVAL_WEIGHT * Math.abs(residuals.isha - residuals.maghrib)
       : getDeviation('isha');
   const tieBreak =
-    TIE_BREAK_WEIGHT * (getDeviation('dhuhr') + getDeviation('maghrib'));
+    TIE_BREAK_WEIGHT *
+    (getDeviation('dhuhr') + getDeviation('asr') + getDeviation('maghrib'));
   return {
     choice,
     fajr: fajr + penalty,

@@ -33,3 +33,8 @@ export interface PrayerTime {
 export type PrayerTimes = Record<PrayerName, PrayerTime | null>;
 
 export const MAX_CORRECTION_MINUTES = 30;
+
+/** The fast runs from Fajr to Maghrib. */
+export function isFastLimit(prayer: PrayerName): prayer is 'fajr' | 'maghrib' {
+  return prayer === 'fajr' || prayer === 'maghrib';
+}

@@ -59,8 +59,6 @@ export interface PrayerStatus {
   lastPassedTime: Date;
 }
 
-export const TIMETABLE_DAY_COUNT = 30;
-
 const PERIOD_AFTER: Record<PrayerName, DayPeriod> = {
   fajr: 'dawn',
   sunrise: 'day',

@@ -1,4 +1,4 @@
-import { parseClockTime } from './clockTime';
+import { isClockTimeComplete, parseClockTime } from './clockTime';
 
 it.each([
   ['6h48', '06:48'],
@@ -21,3 +21,14 @@ it.each(['', '6', '64', '6:4', '6:60', '24:00', '12345', 'midi', '-6:48'])(
     expect(parseClockTime(input)).toBeNull();
   },
 );
+
+it.each([
+  ['648', true],
+  ['6h48', true],
+  ['1259', true],
+  ['125', false],
+  ['13h', false],
+  ['6:4', false],
+])('tells whether "%s" is completely typed', (input, expected) => {
+  expect(isClockTimeComplete(input)).toBe(expected);
+});

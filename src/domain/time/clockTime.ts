@@ -13,6 +13,15 @@ export function parseClockTime(input: string): string | null {
   return `${hour.padStart(2, '0')}:${minute}`;
 }
 
+/** True when no further digit can belong to `input`: "648" is complete, and "125" may become "1259". */
+export function isClockTimeComplete(input: string): boolean {
+  return (
+    /\d\d$/.test(input) &&
+    parseClockTime(input) !== null &&
+    parseClockTime(`${input}0`) === null
+  );
+}
+
 /** `time` is `HH:mm`. */
 export function toMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));

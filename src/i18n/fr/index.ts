@@ -21,6 +21,8 @@ import { outbox } from './outbox';
 import { packs } from './packs';
 import { partners } from './partners';
 import { player } from './player';
+import { mosque } from './mosque';
+import { qibla } from './qibla';
 import { prayer } from './prayer';
 import { questions } from './questions';
 import { quiz } from './quiz';
@@ -56,7 +58,9 @@ export const fr = {
   packs,
   partners,
   player,
+  mosque,
   prayer,
+  qibla,
   questions,
   quiz,
   quran,

@@ -17,7 +17,12 @@ export const prayer = {
     maghrib: 'المغرب',
     isha: 'العشاء',
   },
-  views: { label: 'Période', today: 'Aujourd’hui', month: '30 jours' },
+  views: {
+    label: 'Période',
+    today: 'Aujourd’hui',
+    month: '30 jours',
+    ramadan: 'Ramadan',
+  },
   card: {
     next: {
       yesterday: 'Prochaine prière · Isha d’hier',
@@ -34,6 +39,9 @@ export const prayer = {
   estimated: 'Heure estimée',
   unavailable: 'Indisponible',
   afterMidnight: 'Après minuit',
+  friday: 'Prière du vendredi',
+  fridayAt: 'Prière du vendredi à {{time}}',
+  fridayRemark: 'Vendredi à {{time}}',
   corrected: 'Horaires ajustés',
   notes: {
     estimated:
@@ -47,7 +55,29 @@ export const prayer = {
     timeZone:
       'Heures locales du lieu choisi, qui n’est pas à l’heure de votre téléphone.',
   },
+  jump: {
+    change: 'Le {{date}}, {{name}} passe de {{before}} à {{after}}.',
+    toEstimate:
+      'Le soleil ne descend alors plus assez bas, et Oulfa prend un septième de la nuit.',
+    toAngle:
+      'Le soleil descend alors de nouveau assez bas, et l’angle exact remplace le septième de la nuit.',
+    chooseRule: 'Choisir une règle sans saut',
+  },
   timetable: {
+    upcoming: '30 prochains jours',
+    ramadan: 'Ramadan {{year}}',
+    range: 'Du {{start}} au {{end}}',
+    previous: { month: 'Mois précédent', ramadan: 'Ramadan précédent' },
+    next: { month: 'Mois suivant', ramadan: 'Ramadan suivant' },
+    forecast:
+      'Dates prévisionnelles : le début et la fin du mois dépendent de son annonce.',
+    confirmed: 'Le premier jour du Ramadan est confirmé.',
+    date: 'Date',
+    hijriDate: 'Hégire',
+    fastLimits: { fajr: 'Fin du suhur', maghrib: 'Iftar' },
+    shortFastLimits: { fajr: 'Suhur', maghrib: 'Iftar' },
+    fileName: 'horaires-de-priere-{{date}}.pdf',
+    shareFailed: 'Le PDF n’a pas pu être créé. Réessayez.',
     share: 'Partager les horaires',
     shareTitle: 'Horaires de prière · {{place}}',
     shareFooter: 'Calculé avec Oulfa',

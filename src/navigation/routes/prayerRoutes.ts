@@ -1,8 +1,10 @@
 import { CalendarEventScreen } from '../../screens/calendar/CalendarEventScreen';
 import { CalendarScreen } from '../../screens/calendar/CalendarScreen';
+import { MosqueTimesScreen } from '../../screens/prayer/MosqueTimesScreen';
 import { PrayerLocationScreen } from '../../screens/prayer/PrayerLocationScreen';
 import { PrayerSettingsScreen } from '../../screens/prayer/PrayerSettingsScreen';
 import { PrayerTimesScreen } from '../../screens/prayer/PrayerTimesScreen';
+import { QiblaScreen } from '../../screens/prayer/QiblaScreen';
 import type { RouteDefinition } from '../types';
 
 export const prayerRoutes: RouteDefinition[] = [
@@ -17,6 +19,17 @@ export const prayerRoutes: RouteDefinition[] = [
     link: { path: 'prayer-settings', tab: 'ReligionTab' },
   },
   { name: 'PrayerLocation', getComponent: () => PrayerLocationScreen },
+  {
+    name: 'MosqueTimes',
+    getComponent: () => MosqueTimesScreen,
+    presentation: 'fullScreen',
+  },
+  {
+    name: 'Qibla',
+    getComponent: () => QiblaScreen,
+    presentation: 'fullScreen',
+    link: { path: 'qibla', tab: 'ReligionTab' },
+  },
   {
     name: 'Calendar',
     getComponent: () => CalendarScreen,

@@ -1,6 +1,7 @@
 import type { PlatformAdapters } from '../PlatformAdapters';
 import { createNativeAudioPlayer } from './audioPlayer';
 import { createNativeBackgroundTasks } from './backgroundTasks';
+import { createNativeCompass } from './compass';
 import { createNativeConnectivity } from './connectivity';
 import { createNativeDeviceInfo } from './deviceInfo';
 import { createNativeErrorReporter } from './errorReporter';
@@ -31,6 +32,7 @@ export function createNativeAdapters(options: {
   return {
     audioPlayer: createNativeAudioPlayer(),
     backgroundTasks: createNativeBackgroundTasks(errorReporter),
+    compass: createNativeCompass(errorReporter),
     connectivity: createNativeConnectivity(),
     deviceInfo: createNativeDeviceInfo(),
     errorReporter,

@@ -33,11 +33,13 @@ const MAX_INPUT_LENGTH = 60;
 
 interface LocationPickerProps {
   shouldLocateOnOpen?: boolean;
+  confirmLabel?: string;
   onDone?: () => void;
 }
 
 export function LocationPicker({
   shouldLocateOnOpen = false,
+  confirmLabel = t('prayer.location.confirm'),
   onDone,
 }: LocationPickerProps): ReactElement {
   const { location, prayerSettingsStore } = useServices();
@@ -133,7 +135,7 @@ export function LocationPicker({
             />
           </ListGroup>
           <Button
-            label={t('prayer.location.confirm')}
+            label={confirmLabel}
             isBusy={isPlaceholderData}
             onPress={() => confirmPlace(selectedPlace)}
           />

@@ -3,22 +3,22 @@ import { AppText, Notice } from '../../components/ui';
 import type { PrayerParameters } from '../../domain/prayer/calculatePrayerTimes';
 import type { PrayerDay } from '../../domain/prayer/prayerSchedule';
 import { isOnDeviceTime } from '../../domain/time/timeZone';
-import { useIsRamadan } from '../../hooks/usePrayerTimes';
 import { t } from '../../i18n';
 import { formatCalculationSummary } from '../../i18n/formatPrayer';
-import { listPrayerNotes } from './listPrayerNotes';
+import { listPrayerNotes } from '../../i18n/formatTimetable';
 
 interface PrayerNotesProps {
   parameters: PrayerParameters;
   days: PrayerDay[];
+  isInRamadan: boolean;
 }
 
 /** The method in use, and the explanation of the marks in `days`. */
 export function PrayerNotes({
   parameters,
   days,
+  isInRamadan,
 }: PrayerNotesProps): ReactElement {
-  const isInRamadan = useIsRamadan();
   return (
     <>
       <AppText variant="caption" color="textSecondary" align="center">

@@ -52,6 +52,18 @@ export function PrayerSettingsScreen({
             )}
             onPress={() => navigation.navigate('PrayerLocation')}
           />
+          {placeSettings && (
+            <ListRow
+              icon="mosque-outline"
+              title={t('mosque.title')}
+              subtitle={
+                placeSettings.fridayTime
+                  ? t('prayer.fridayAt', { time: placeSettings.fridayTime })
+                  : t('mosque.open')
+              }
+              onPress={() => navigation.navigate('MosqueTimes')}
+            />
+          )}
         </ListGroup>
         {placeSettings && <MethodSettings settings={placeSettings} />}
         <SectionHeader title={t('prayer.settings.asr')} />

@@ -6,6 +6,7 @@ import {
   isAfterMidnight,
   type PrayerDay,
 } from '../../domain/prayer/prayerSchedule';
+import { formatTimeInTimeZone } from '../../domain/time/timeZone';
 import { t } from '../../i18n';
 import { getPrayerTimeTexts } from '../../i18n/formatPrayer';
 import { colors, radii, spacing } from '../../theme';
@@ -40,6 +41,11 @@ export function PrayerTimeRow({
 
   function getRemark(): string | null {
     if (!prayerTime) return t('prayer.unavailable');
+    if (prayer === 'dhuhr' && day.fridayPrayer) {
+      return t('prayer.fridayRemark', {
+        time: formatTimeInTimeZone(day.fridayPrayer, timeZone),
+      });
+    }
     if (prayerTime.isEstimated) return t('prayer.estimated');
     return isAfterMidnight({ ...prayerTime, date: day.date }, timeZone)
       ? t('prayer.afterMidnight')
@@ -53,6 +59,7 @@ export function PrayerTimeRow({
         accessible
         role="group"
         aria-label={`${name}, ${description}`}
+        accessibilityHint={remark ?? undefined}
         style={styles.content}
       >
         <Icon name={PRAYER_ICONS[prayer]} color={colors[color]} />

@@ -8,29 +8,35 @@ import {
   SegmentedControl,
 } from '../../components/ui';
 import {
+  getMonthPeriod,
+  getRamadanPeriod,
+} from '../../domain/prayer/timetablePeriod';
+import {
   usePrayerParameters,
   usePrayerSettings,
   useToday,
 } from '../../hooks/usePrayerTimes';
-import { useShareText } from '../../hooks/useShareText';
 import { t } from '../../i18n';
 import { formatPlaceLabel } from '../../i18n/formatPrayer';
 import type { ScreenProps } from '../../navigation/types';
-import { createTimetableMessage } from './createTimetableMessage';
 import { LocationPicker } from './LocationPicker';
+import { PeriodSelector } from './PeriodSelector';
+import { ShareTimetableButton } from './ShareTimetableButton';
 import { TimetableView } from './TimetableView';
 import { TodayView } from './TodayView';
 
-const VIEWS = ['today', 'month'] as const;
+const VIEWS = ['today', 'month', 'ramadan'] as const;
 
 export function PrayerTimesScreen({
   navigation,
+  route,
 }: ScreenProps<'PrayerTimes'>): ReactElement {
   const place = usePrayerSettings((settings) => settings.place);
   const parameters = usePrayerParameters();
   const today = useToday();
-  const shareText = useShareText();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('today');
+  // A link can carry any text.
+  const view = VIEWS.find((value) => value === route.params?.view) ?? 'today';
+  const [periodIndex, setPeriodIndex] = useState(0);
 
   if (!place || !parameters) {
     return (
@@ -41,6 +47,10 @@ export function PrayerTimesScreen({
     );
   }
 
+  const period =
+    view === 'ramadan'
+      ? getRamadanPeriod(today, periodIndex, parameters)
+      : getMonthPeriod(today, periodIndex);
   const action =
     view === 'today' ? (
       <IconButton
@@ -49,12 +59,10 @@ export function PrayerTimesScreen({
         onPress={() => navigation.navigate('PrayerSettings')}
       />
     ) : (
-      <IconButton
-        icon="share-variant-outline"
-        label={t('prayer.timetable.share')}
-        onPress={() =>
-          shareText(createTimetableMessage(place, parameters, today))
-        }
+      <ShareTimetableButton
+        place={place}
+        parameters={parameters}
+        period={period}
       />
     );
   return (
@@ -72,13 +80,27 @@ export function PrayerTimesScreen({
             label: t(`prayer.views.${value}`),
           }))}
           value={view}
-          onChange={setView}
+          onChange={(value) => {
+            navigation.setParams({ view: value });
+            setPeriodIndex(0);
+          }}
         />
+        {view !== 'today' && (
+          <PeriodSelector
+            period={period}
+            onMove={(step) => setPeriodIndex(periodIndex + step)}
+          />
+        )}
       </View>
       {view === 'today' ? (
         <TodayView parameters={parameters} />
       ) : (
-        <TimetableView parameters={parameters} startDate={today} />
+        <TimetableView
+          key={view}
+          parameters={parameters}
+          period={period}
+          today={today}
+        />
       )}
     </Screen>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/ui';
 import { toHijriDate } from '../../domain/hijri/hijriDate';
 import type { PrayerParameters } from '../../domain/prayer/calculatePrayerTimes';
-import { PRAYER_NAMES } from '../../domain/prayer/prayer';
+import { isFastLimit, PRAYER_NAMES } from '../../domain/prayer/prayer';
 import type { PrayerDay } from '../../domain/prayer/prayerSchedule';
 import { toLocalNoon } from '../../domain/time/isoDate';
 import { t } from '../../i18n';
@@ -25,7 +25,11 @@ function useCellFontSize(): number {
   return Math.min(15, Math.floor(useWindowDimensions().width / 29));
 }
 
-export function TimetableHeader(): ReactElement {
+export function TimetableHeader({
+  isRamadan,
+}: {
+  isRamadan: boolean;
+}): ReactElement {
   const fontSize = useCellFontSize() - 2;
   return (
     <View aria-hidden style={[styles.row, styles.header]}>
@@ -34,11 +38,14 @@ export function TimetableHeader(): ReactElement {
         <AppText
           key={prayer}
           variant="caption"
-          color="textSecondary"
+          color={isRamadan && isFastLimit(prayer) ? 'primary' : 'textSecondary'}
           allowFontScaling={false}
           style={[styles.timeCell, { fontSize }]}
         >
           {formatShortPrayerName(prayer)}
+          {isRamadan &&
+            isFastLimit(prayer) &&
+            `\n${t(`prayer.timetable.shortFastLimits.${prayer}`)}`}
         </AppText>
       ))}
     </View>
@@ -49,12 +56,17 @@ interface TimetableRowProps {
   day: PrayerDay;
   parameters: PrayerParameters;
   isToday: boolean;
+  isFirst: boolean;
+  /** Emphasizes the limits of the fast. */
+  isRamadan: boolean;
 }
 
 export function TimetableRow({
   day: { date, times },
   parameters,
   isToday,
+  isFirst,
+  isRamadan,
 }: TimetableRowProps): ReactElement {
   const fontSize = useCellFontSize();
   const { timeZone } = parameters;
@@ -75,7 +87,7 @@ export function TimetableRow({
   ].join(', ');
   return (
     <>
-      {localNoon.getDate() === 1 && !isToday && (
+      {localNoon.getDate() === 1 && !isFirst && (
         <AppText
           variant="secondary"
           weight="semiBold"
@@ -120,8 +132,10 @@ export function TimetableRow({
         {cells.map(({ prayer, text }) => (
           <AppText
             key={prayer}
-            weight="medium"
-            color={color}
+            weight={isRamadan && isFastLimit(prayer) ? 'semiBold' : 'regular'}
+            color={
+              isRamadan && isFastLimit(prayer) && !isToday ? 'primary' : color
+            }
             allowFontScaling={false}
             style={[styles.timeCell, { fontSize }]}
           >

@@ -1,29 +1,33 @@
 import { useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { ListGroupItem, screenStyles } from '../../components/ui';
+import { ListGroupItem, Notice, screenStyles } from '../../components/ui';
 import type { PrayerParameters } from '../../domain/prayer/calculatePrayerTimes';
-import {
-  listPrayerDays,
-  TIMETABLE_DAY_COUNT,
-} from '../../domain/prayer/prayerSchedule';
+import { listPrayerDays } from '../../domain/prayer/prayerSchedule';
+import type { TimetablePeriod } from '../../domain/prayer/timetablePeriod';
 import type { IsoDate } from '../../domain/time/isoDate';
+import { t } from '../../i18n';
 import { colors, spacing } from '../../theme';
 import { PrayerNotes } from './PrayerNotes';
 import { TimetableHeader, TimetableRow } from './TimetableRow';
+import { TwilightJumpNotice } from './TwilightJumpNotice';
 
 interface TimetableViewProps {
   parameters: PrayerParameters;
-  startDate: IsoDate;
+  period: TimetablePeriod;
+  today: IsoDate;
 }
 
 export function TimetableView({
   parameters,
-  startDate,
+  period,
+  today,
 }: TimetableViewProps): ReactElement {
+  const { startDate, dayCount } = period;
   const days = useMemo(
-    () => listPrayerDays(parameters, startDate, TIMETABLE_DAY_COUNT),
-    [parameters, startDate],
+    () => listPrayerDays(parameters, startDate, dayCount),
+    [parameters, startDate, dayCount],
   );
+  const isRamadan = period.kind === 'ramadan';
   return (
     <ScrollView
       stickyHeaderIndices={[0]}
@@ -31,7 +35,7 @@ export function TimetableView({
     >
       <View style={styles.header}>
         <ListGroupItem isFirst isLast={false}>
-          <TimetableHeader />
+          <TimetableHeader isRamadan={isRamadan} />
         </ListGroupItem>
       </View>
       <ListGroupItem isFirst={false} isLast>
@@ -41,13 +45,30 @@ export function TimetableView({
               key={day.date}
               day={day}
               parameters={parameters}
-              isToday={day.date === startDate}
+              isToday={day.date === today}
+              isFirst={day.date === startDate}
+              isRamadan={isRamadan}
             />
           ))}
         </View>
       </ListGroupItem>
       <View style={[screenStyles.stack, styles.notes]}>
-        <PrayerNotes parameters={parameters} days={days} />
+        <PrayerNotes
+          parameters={parameters}
+          days={days}
+          isInRamadan={isRamadan}
+        />
+        {isRamadan && (
+          <Notice
+            icon="moon-waning-crescent"
+            message={t(
+              period.isConfirmed
+                ? 'prayer.timetable.confirmed'
+                : 'prayer.timetable.forecast',
+            )}
+          />
+        )}
+        <TwilightJumpNotice parameters={parameters} days={days} />
       </View>
     </ScrollView>
   );
