@@ -8,15 +8,15 @@ test('Calendar', async ({ phone, page }) => {
   await phone.launch();
   await phone.openLink('calendar');
   await expect(page.getByText('Aïd al-Fitr')).toBeVisible();
-  await captureScreen(page, 'calendar/month', { isMain: true });
+  await captureScreen(page, 'calendar/month');
   await phone.pressButton('Mois suivant');
   await page.getByRole('radio', { name: 'Lundi 8 février' }).click();
-  await captureScreen(page, 'calendar/selected-day', { isMain: true });
+  await captureScreen(page, 'calendar/selected-day');
   await phone.pressButton('Régler la date hégirienne');
   await captureScreen(page, 'calendar/offset');
   await phone.pressButton('Terminé');
   await phone.pressButton('Les dix dernières nuits');
-  await captureScreen(page, 'calendar/event', { isMain: true });
+  await captureScreen(page, 'calendar/event');
   await page.getByText('1451').scrollIntoViewIfNeeded();
   await captureScreen(page, 'calendar/event-end');
 });

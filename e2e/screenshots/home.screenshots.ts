@@ -41,16 +41,16 @@ test('Home with each card', async ({ phone, page }) => {
     const itemBox = (await firstNewsItem.boundingBox())!;
     const tabBarBox = (await page.getByRole('tablist').boundingBox())!;
     expect(itemBox.y + itemBox.height).toBeLessThan(tabBarBox.y);
-    await captureScreen(page, `home/${name}`, { isMain: name === 'iftar' });
+    await captureScreen(page, `home/${name}`);
   }
 });
 
 test('Home and Religion', async ({ phone, page }) => {
   await launchWithPlace(phone, '2027-01-11T13:30+01:00');
   await expectHomeCard(phone, 'Rappel du jour');
-  await captureScreen(page, 'home/daily-reminder', { isMain: true });
+  await captureScreen(page, 'home/daily-reminder');
   await phone.openTab('Religion');
-  await captureScreen(page, 'religion/hub', { isMain: true });
+  await captureScreen(page, 'religion/hub');
   await phone.setState({ position: null });
   await phone.restart();
   await captureScreen(page, 'home/gps-failure');
@@ -84,7 +84,7 @@ test('Reminders', async ({ phone, page }) => {
   await page.getByRole('radio', { name: 'Réveil' }).click();
   for (let step = 0; step < 9; step++) await phone.pressButton(/^Augmenter/);
   await page.getByRole('switch', { name: /Ramadan/ }).click();
-  await captureScreen(page, 'reminders/sheet', { isMain: true });
+  await captureScreen(page, 'reminders/sheet');
   await phone.setState({ canScheduleExactly: false });
   await page.getByRole('radio', { name: 'Discret' }).click();
   await phone.pressButton(/^Essayer/);
@@ -122,7 +122,7 @@ test('An announced month', async ({ openBackOffice, phone, page }) => {
   await captureScreen(page, 'home/month-announced');
   await phone.pressButton('Le Ramadan est annoncé');
   await page.getByRole('radio', { name: 'Nuit du doute' }).click();
-  await captureScreen(page, 'calendar/announced', { isMain: true });
+  await captureScreen(page, 'calendar/announced');
   await phone.pressButton('Régler la date hégirienne');
   await page.getByRole('switch', { name: /Suivre les annonces/ }).click();
   await captureScreen(page, 'calendar/offset-conflict');

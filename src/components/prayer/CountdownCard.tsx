@@ -46,7 +46,7 @@ function useDayNotes(
   }
   if (fridayPrayer && isFridayPrayerPending) {
     const time = formatTimeInTimeZone(fridayPrayer, timeZone);
-    notes.push(t('prayer.card.friday', { time }));
+    notes.push(t('prayer.fridayAt', { time }));
   }
   return notes;
 }

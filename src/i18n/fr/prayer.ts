@@ -32,7 +32,6 @@ export const prayer = {
     countdown: 'dans {{duration}}',
     hoursAndMinutes: '{{hours}} h {{minutes}} min',
     sunrise: 'Lever du soleil à {{time}}',
-    friday: 'Prière du vendredi à {{time}}',
     openTimes: 'Ouvre les horaires de prière',
     estimateNote: '* Heure estimée : la nuit n’est pas assez noire.',
   },

@@ -195,6 +195,17 @@ it('shows the upcoming events until there is news', async () => {
   expect(screen.getByText('Mois de Ramadan')).toBeOnTheScreen();
 });
 
+it.each(['Coran', 'Invocations', 'Qibla'])(
+  'opens the shortcut %s',
+  async (name) => {
+    await renderHome('2027-01-10T12:00Z');
+
+    fireEvent.press(screen.getByRole('button', { name }));
+
+    expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+  },
+);
+
 it('opens the prayer times from the card', async () => {
   await renderHome('2027-01-10T12:00Z');
 

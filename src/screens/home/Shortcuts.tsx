@@ -8,6 +8,7 @@ import { NARROW_SCREEN_WIDTH, radii, spacing, tints } from '../../theme';
 const SHORTCUTS = [
   { route: 'Quran', icon: 'book-open-page-variant', tint: 'green' },
   { route: 'Invocations', icon: 'heart-outline', tint: 'gold' },
+  { route: 'Qibla', icon: 'compass-outline', tint: 'blue' },
   { route: 'Search', icon: 'magnify', tint: 'plum' },
 ] as const;
 

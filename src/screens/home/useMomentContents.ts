@@ -38,7 +38,7 @@ function useDailyInvocations(key: 'morning' | 'evening'): Content {
       doneCount === 0
         ? t('home.moments.invocationCount', { count: totalCount })
         : t('home.moments.invocationProgress', { doneCount, totalCount }),
-    onPress: () => navigation.navigate('Occasion', keyed.params),
+    onPress: () => navigation.navigate('InvocationSession', keyed.params),
   };
 }
 

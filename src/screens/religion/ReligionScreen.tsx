@@ -41,7 +41,7 @@ export function ReligionScreen({
       ? (['Invocations', 'Lessons'] as const)
       : (['Lessons', 'Invocations'] as const);
   const tileRows = [
-    [otherRoute, 'PrayerTimes'],
+    [otherRoute, 'PrayerTimes', 'Qibla'],
     ['Questions', 'DivineNames', 'Calendar'],
     ['Arabic', 'Glossary', 'Quiz'],
   ] as const;
