@@ -21,6 +21,7 @@ const INVALID_STATES = {
   automaticDownloads: { isWifiOnly: true, declinedIds: null },
   checklists: { checkedKeys: { 'travel:MA': 1 } },
   device: { id: 'id', pushCursor: 'last' },
+  drafts: { byOwnerId: { id: null } },
   downloadSettings: { isWifiOnly: 'yes' },
   followedSeries: { knownEpisodeIds: { id: null } },
   recitation: { verseRepeatCount: 'often' },

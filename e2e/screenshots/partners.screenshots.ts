@@ -15,7 +15,7 @@ test('Partners', async ({ phone, page }) => {
   await phone.launch();
   await phone.openTab('Partenaires');
   await captureScreen(page, 'partners/list', { isMain: true });
-  await phone.pressButton('Mes demandes');
+  await phone.openLink('partner-requests');
   await captureScreen(page, 'partners/requests-empty');
   await phone.pressButton('Voir les partenaires');
   await phone.pressButton('Aide alimentaire');

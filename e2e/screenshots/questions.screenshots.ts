@@ -42,6 +42,14 @@ test('public answers: loading and error', async ({ phone, page }) => {
   await captureScreen(page, 'questions/error');
 });
 
+test('public answers: a new server', async ({ phone, page }) => {
+  await page.route('**/questions/public*', (route) => route.fulfill({ json: { items: [], nextPage: null } }));
+  await phone.launch();
+  await phone.openLink('questions');
+  await expect(page.getByText('Aucune réponse publiée')).toBeVisible();
+  await captureScreen(page, 'questions/public-empty');
+});
+
 test('asking', async ({ phone, page, backend }) => {
   await phone.launch({ notificationPermission: 'granted' });
   await signInNewMember(phone, backend);
@@ -54,6 +62,10 @@ test('asking', async ({ phone, page, backend }) => {
   await captureScreen(page, 'questions/ask-invalid');
   await fillQuestion(phone, LONG_QUESTION);
   await captureScreen(page, 'questions/ask-filled');
+  await phone.restart();
+  await phone.openLink('questions?tab=mine');
+  await phone.pressButton('Poser une question');
+  await captureScreen(page, 'questions/ask-restored');
 
   const message = 'Ce texte contient un caractère non autorisé.';
   await page.route('**/questions', (route) =>
@@ -76,6 +88,9 @@ test('asking', async ({ phone, page, backend }) => {
 test('my questions', async ({ phone, page }) => {
   await phone.launch();
   await signIn(phone, testLogins.member);
+  await phone.openTab('Religion');
+  await expect(page.getByText('Nouveau')).toBeVisible();
+  await captureScreen(page, 'questions/unread-hub');
   await phone.openLink('questions?tab=mine');
   await expect(page.getByText('Réponse reçue')).toBeVisible();
   await captureScreen(page, 'questions/mine', { isMain: true });

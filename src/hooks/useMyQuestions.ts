@@ -15,6 +15,7 @@ import { useServices } from './useServices';
 export interface MyQuestion extends Omit<Question, 'userId'> {
   /** Set while the question is in the outbox. `rejectionReason` is then the server's message. */
   outboxStatus?: OutboxStatus;
+  failureMessage?: string;
 }
 
 function toMyQuestion(entry: OutboxEntry<QuestionPayload>): MyQuestion {
@@ -24,6 +25,7 @@ function toMyQuestion(entry: OutboxEntry<QuestionPayload>): MyQuestion {
     createdAt: entry.createdAt,
     status: entry.status === 'rejected' ? 'rejected' : 'pending',
     outboxStatus: entry.status,
+    failureMessage: entry.failureMessage,
     rejectionReason: entry.rejection?.message ?? null,
     answer: null,
     answeredAt: null,
@@ -31,11 +33,7 @@ function toMyQuestion(entry: OutboxEntry<QuestionPayload>): MyQuestion {
   };
 }
 
-export function isOpenQuestion({ status }: MyQuestion): boolean {
-  return status === 'pending' || status === 'assigned';
-}
-
-/** The member's unsent questions, then the sent ones. A question whose reply was lost appears once. */
+/** The member's unsent questions, then the sent ones. A question whose response was lost appears once. */
 export function useMyQuestions(
   userId: string,
 ): QueryState<MyQuestion[]> & { isFetching: boolean } {

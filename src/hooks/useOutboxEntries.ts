@@ -11,6 +11,7 @@ export interface OutboxEntry<Payload> extends OutboxItem<Payload> {
   status: OutboxStatus;
   /** From 0 to 1 while `status` is `sending`. */
   uploadRatio: number;
+  failureMessage: string | undefined;
 }
 
 /** The current user's unsent items of `queue`, newest first. */
@@ -25,9 +26,9 @@ export function useOutboxEntries<Payload>(
   return queue
     .listItems()
     .map((item): OutboxEntry<Payload> => {
-      const { status = 'queued', uploadRatio = 0 } = attempts[item.id] ?? {};
+      const { status = 'queued', uploadRatio = 0, failureMessage } = attempts[item.id] ?? {};
       const isRejected = item.state === 'rejected';
-      return { ...item, status: isRejected ? 'rejected' : status, uploadRatio };
+      return { ...item, status: isRejected ? 'rejected' : status, uploadRatio, failureMessage };
     })
     .reverse();
 }

@@ -20,6 +20,7 @@ export type ListedRequest = Omit<PartnerRequest, 'status' | 'partnerId'> &
         status: OutboxStatus;
         uploadRatio: number;
         rejection?: OutboxRejection;
+        failureMessage?: string;
       }
   );
 
@@ -41,15 +42,16 @@ export function usePartnerRequests(): {
   });
   const sentRequests = query.data ?? [];
   const unsentRequests = useOutboxEntries(partnerRequests.queue)
-    // After a lost reply, a request is in both.
+    // After a lost response, a request is in both.
     .filter((entry) => !sentRequests.some(({ id }) => id === entry.id))
-    .map(({ id, createdAt, status, uploadRatio, rejection, payload }) => ({
+    .map(({ id, createdAt, status, uploadRatio, rejection, failureMessage, payload }) => ({
       ...payload,
       id,
       createdAt,
       status,
       uploadRatio,
       rejection,
+      failureMessage,
       isSent: false as const,
     }));
   return {

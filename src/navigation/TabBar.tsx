@@ -4,15 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { MiniPlayer } from '../components/player/MiniPlayer';
 import { AppText, Icon, Touchable } from '../components/ui';
 import { useServices } from '../hooks/useServices';
+import { AppText, AttentionDot, Icon, Touchable } from '../components/ui';
 import { t } from '../i18n';
 import { colors, radii, shadows, spacing } from '../theme';
 import { TABS } from './tabs';
 import type { TabName } from './types';
+import { useTabAttention } from './useTabAttention';
 
 interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
   routeKey: string;
   name: TabName;
   isActive: boolean;
+  attention: string | undefined;
 }
 
 /** Memoized, because the bar renders again at each navigation inside a tab. */
@@ -20,6 +23,7 @@ const TabButton = memo(function TabButton({
   routeKey,
   name,
   isActive,
+  attention,
   navigation,
 }: TabButtonProps): ReactElement {
   function selectTab(): void {
@@ -36,6 +40,7 @@ const TabButton = memo(function TabButton({
     <Touchable
       role="tab"
       aria-selected={isActive}
+      aria-label={attention && `${t(`tabs.${name}`)}, ${attention}`}
       onPress={selectTab}
       style={styles.tab}
     >
@@ -44,6 +49,7 @@ const TabButton = memo(function TabButton({
           name={TABS[name][isActive ? 'activeIcon' : 'icon']}
           color={isActive ? colors.primary : colors.textSecondary}
         />
+        {attention && <AttentionDot style={styles.dot} />}
       </View>
       <AppText
         variant="caption"
@@ -67,6 +73,7 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const { toastStore } = useServices();
+  const attention = useTabAttention();
   const openPlayer = useCallback(
     () => navigation.navigate('Player'),
     [navigation],
@@ -102,6 +109,7 @@ export function TabBar({
             routeKey={key}
             name={name as TabName}
             isActive={state.index === index}
+            attention={attention[name as TabName]}
             navigation={navigation}
           />
         ))}
@@ -130,6 +138,7 @@ const styles = StyleSheet.create({
     borderRadius: spacing.lg,
     overflow: 'hidden',
   },
+  dot: { position: 'absolute', top: 2, right: 11 },
   activePill: { backgroundColor: colors.primaryTintStrong },
   label: { fontSize: 11 },
 });

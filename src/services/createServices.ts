@@ -27,6 +27,7 @@ import type { PushGateway } from './push/PushGateway';
 import { setUpPush } from './push/setUpPush';
 import { setUpContentRefresh } from './queries/setUpContentRefresh';
 import { createQuestionService } from './questions/createQuestionService';
+import { createMemberDrafts } from './session/createMemberDrafts';
 import { createSessionService } from './session/createSessionService';
 import { setUpDeviceLink } from './session/setUpDeviceLink';
 import { createInvocationReminders } from './reminders/createInvocationReminders';
@@ -59,6 +60,7 @@ export function createServices(
   const session = createSessionService(core);
   setUpDeviceLink(core, session, device);
   const outbox = createOutbox(core, session);
+  const draftStore = createMemberDrafts(core, session);
   const memberRecords = createMemberRecords(core.storeContext);
   const recordSync = createRecordSync(core, session, memberRecords);
   setUpPush(core, pushGateway, (topic) => {
@@ -108,11 +110,13 @@ export function createServices(
     openings: createOpeningCounter(core, device, media.player),
     memberRecords,
     outbox,
+    draftStore,
     partnerRequests: createPartnerRequestService({
       core,
       device,
       session,
       outbox,
+      draftStore,
     }),
     questions: createQuestionService(core, session, outbox),
     quranReaderStore,

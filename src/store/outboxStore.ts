@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import type { Schemas } from '../domain/api/schemas';
 import { hasFields } from '../domain/storage/hasFields';
 import {
   createPersistedStore,
@@ -9,11 +10,7 @@ import {
 export type OutboxKind = 'question' | 'partnerRequest';
 
 /** The server's French messages for an item that it refused. */
-export interface OutboxRejection {
-  code: string;
-  message: string;
-  fields?: Record<string, string>;
-}
+export type OutboxRejection = Schemas['ApiError'];
 
 export interface OutboxItem<Payload = unknown> {
   /** Sent with every attempt, so that the server creates one row. */
@@ -24,8 +21,13 @@ export interface OutboxItem<Payload = unknown> {
   payload: Payload;
   /** ISO 8601. */
   createdAt: string;
-  /** A `finished` item was sent or discarded, and stays only until its clean-up has run. */
-  state: 'queued' | 'rejected' | 'finished';
+  /**
+   * A `withdrawn` item was discarded after an attempt, and stays until the server has been told.
+   * A `finished` one stays until its clean-up has run.
+   */
+  state: 'queued' | 'rejected' | 'withdrawn' | 'finished';
+  /** A request has left, so the server may hold the item although no response said so. */
+  isAttempted: boolean;
   rejection?: OutboxRejection;
 }
 
@@ -41,8 +43,11 @@ function isValidItem(item: OutboxItem): boolean {
 export function createOutboxStore(context: StoreContext): OutboxStore {
   return createPersistedStore(context, {
     name: 'outbox',
-    version: 1,
+    version: 2,
     initialState: { items: [] as OutboxItem[] },
+    migrate: (state) => ({
+      items: (state as { items: OutboxItem[] }).items.map((item) => ({ ...item, isAttempted: item.state === 'queued' })),
+    }),
     validators: { items: (items) => items.every(isValidItem) },
   });
 }
@@ -71,6 +76,8 @@ export interface DeliveryAttempt {
   status: 'sending' | 'failed';
   /** From 0 to 1. */
   uploadRatio: number;
+  /** The server's French message about a rate limit, which names its delay. */
+  failureMessage?: string;
 }
 
 /** The latest attempt of each queued item, by id. It is not stored. */

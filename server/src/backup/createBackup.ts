@@ -4,14 +4,15 @@ import path from 'node:path';
 import type { Config } from '../config.js';
 import { DAY_MS } from '../durations.js';
 import { getUploadDirectory } from '../http/uploads.js';
+import { BACKUP_RETENTION_DAYS } from '../sharedRules.js';
 import { copyNewFiles } from './copyNewFiles.js';
 import { runPostgresTool } from './runPostgresTool.js';
 
 export const DUMP_FILE_NAME = 'database.dump';
 export const MEDIA_DIRECTORY_NAME = 'media';
 
-/** Under the 30 days of the privacy policy, for a daily backup. */
-const RETENTION_MS = 28 * DAY_MS;
+/** The margin covers the interval between two daily runs. */
+const RETENTION_MS = (BACKUP_RETENTION_DAYS - 2) * DAY_MS;
 
 const INCOMPLETE_SUFFIX = '.incomplete';
 

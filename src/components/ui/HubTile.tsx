@@ -46,7 +46,7 @@ export function HubTile({
       >
         {label}
       </AppText>
-      {badge ? <Badge label={badge} /> : null}
+      {badge ? <Badge label={badge} tone={tint} /> : null}
     </Card>
   );
 }

@@ -2,6 +2,8 @@
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** In a segmented control, what waits behind this option. It is shown as a dot. */
+  attention?: string;
 }
 
 export interface SelectionProps<Value> {

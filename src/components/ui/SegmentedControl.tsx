@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
+import { AttentionDot } from './AttentionDot';
 import type { SelectionProps } from './Option';
 import { Touchable } from './Touchable';
 
@@ -20,6 +21,7 @@ export function SegmentedControl<Value>({
             key={option.label}
             role="tab"
             aria-selected={isSelected}
+            aria-label={option.attention && `${option.label}, ${option.attention}`}
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
@@ -35,6 +37,7 @@ export function SegmentedControl<Value>({
               >
                 {option.label}
               </AppText>
+              {option.attention && <AttentionDot style={styles.dot} />}
             </View>
           </Touchable>
         );
@@ -58,4 +61,5 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: colors.surface },
   label: { fontSize: 14 },
+  dot: { position: 'absolute', top: 6, right: 6 },
 });

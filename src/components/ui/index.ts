@@ -2,6 +2,7 @@ export * from './ActionSheet';
 export * from './AppLogo';
 export * from './AppText';
 export * from './ArabicText';
+export * from './AttentionDot';
 export * from './Badge';
 export * from './Button';
 export * from './Card';

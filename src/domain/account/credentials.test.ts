@@ -1,4 +1,4 @@
-import { extractCode, isEmailPlausible } from './credentials';
+import { extractCode, isEmailAddress } from './credentials';
 
 it.each([
   ['4', '', '4'],
@@ -22,5 +22,5 @@ it.each([
   ['amina@oulfa', false],
   ['amina benali@oulfa.test', false],
 ])('finds the address %j plausible: %s', (email, expected) => {
-  expect(isEmailPlausible(email)).toBe(expected);
+  expect(isEmailAddress(email)).toBe(expected);
 });

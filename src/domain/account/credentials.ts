@@ -1,3 +1,4 @@
+import { EMAIL_PATTERN, INVISIBLE_MARKS } from '../api/rules.generated';
 import { toAsciiDigits } from '../text/toAsciiDigits';
 
 export const CODE_LENGTH = 6;
@@ -5,9 +6,8 @@ export const MIN_PASSWORD_LENGTH = 8;
 
 const WHOLE_CODE = /(?:^|\D)(\d{3})[\s-]?(\d{3})(?!\d)/;
 
-/** A format check for typing errors. The server validates the address. */
-export function isEmailPlausible(email: string): boolean {
-  return /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(email.trim());
+export function isEmailAddress(text: string): boolean {
+  return EMAIL_PATTERN.test(text.replace(INVISIBLE_MARKS, '').trim());
 }
 
 /**

@@ -1,4 +1,4 @@
-import { isContactPlausible, normalizeContact } from './contact';
+import { isValidContact, normalizeContact } from './contact';
 
 it.each([
   '06 12 34 56 78',
@@ -7,13 +7,13 @@ it.each([
   '(+41) 79 123 45 67',
   ' amina@oulfa.test ',
 ])('accepts "%s"', (contact) => {
-  expect(isContactPlausible(contact)).toBe(true);
+  expect(isValidContact(contact)).toBe(true);
 });
 
-it.each(['', '06 12', 'amina@', 'le soir', '1'.repeat(18)])(
+it.each(['', '06 12', 'amina@', 'a@example.org.', 'a..b@example.org', 'é@example.org', 'le soir', '1'.repeat(18)])(
   'rejects "%s"',
   (contact) => {
-    expect(isContactPlausible(contact)).toBe(false);
+    expect(isValidContact(contact)).toBe(false);
   },
 );
 

@@ -1,9 +1,11 @@
+import { DIRECTION_LABELS } from '../../domain/api/rules.generated';
+
 export const partners = {
   title: 'Partenaires',
   subtitle: 'Des services au profit de la communauté',
   empty: {
-    title: 'Aucun partenaire pour le moment',
-    message: 'Les services de nos partenaires seront présentés ici.',
+    title: 'Nos partenaires arrivent',
+    message: 'Vous trouverez ici les associations et les professionnels à qui écrire depuis Oulfa.',
   },
   unavailable: 'Ce partenaire n’est plus disponible',
   contactFuneralPartner: 'Contacter les pompes funèbres',
@@ -48,8 +50,7 @@ export const partners = {
   },
   direction: {
     label: 'Sens de la traduction',
-    fr_ar: 'Du français vers l’arabe',
-    ar_fr: 'De l’arabe vers le français',
+    ...DIRECTION_LABELS,
   },
   attachment: {
     add: 'Ajouter une pièce jointe',
@@ -65,11 +66,13 @@ export const partners = {
     unsupportedType: 'Ce fichier n’est pas un PDF, un JPG ou un PNG.',
     copyFailed:
       'Ce fichier n’a pas pu être ajouté. Vérifiez l’espace libre du téléphone, puis réessayez.',
+    continueWithout: 'Continuer sans document',
+    unresolved: 'Rien n’est envoyé : choisissez un autre fichier, ou continuez sans document.',
     missing: 'La pièce jointe est introuvable. Ajoutez-la de nouveau.',
   },
   requests: {
     title: 'Mes demandes',
-    follow: 'Suivez vos demandes aux partenaires',
+    openCount_zero: 'Aucune demande en cours',
     openCount_one: '{{count}} demande en cours',
     openCount_other: '{{count}} demandes en cours',
     unsentCount: '{{count}} demandes à envoyer',
@@ -110,7 +113,14 @@ export const partners = {
     discard: {
       action: 'Supprimer la demande',
       title: 'Supprimer cette demande ?',
-      message: 'Son texte et sa pièce jointe seront effacés de ce téléphone.',
+      message: 'Son texte et sa pièce jointe seront effacés.',
+    },
+    alerts: {
+      rejected: 'Votre demande n’a pas été envoyée',
+      alreadyMailed: {
+        title: 'Votre demande était déjà partie',
+        body: 'Elle est effacée d’Oulfa, mais le partenaire l’avait reçue par e-mail et peut vous répondre.',
+      },
     },
   },
 } as const;

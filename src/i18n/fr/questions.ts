@@ -111,6 +111,18 @@ export const questions = {
       done: 'Question supprimée.',
     },
   },
+  alerts: {
+    rejected: 'Votre question n’a pas été envoyée',
+    kept: {
+      title: 'Votre question n’a pas pu être supprimée',
+      body: 'Elle était déjà prise en charge. Elle reste privée.',
+    },
+  },
+  unread: {
+    badge: 'Nouveau',
+    count_one: '{{count}} réponse à lire',
+    count_other: '{{count}} réponses à lire',
+  },
   ask: {
     title: 'Poser une question',
     editTitle: 'Modifier la question',

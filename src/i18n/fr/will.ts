@@ -128,7 +128,7 @@ export const will = {
     message:
       'Il est daté d’aujourd’hui et passe en lecture seule. Vous pourrez le déverrouiller pour le modifier.',
     notice:
-      'En lecture seule. Pour lui donner une valeur légale, recopiez-le à la main ou portez-le à un notaire.',
+      'En lecture seule. Pour lui donner une valeur légale, recopiez à la main le texte du PDF, ou portez-le à un notaire.',
   },
   unlock: {
     action: 'Déverrouiller',

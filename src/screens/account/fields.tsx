@@ -3,7 +3,7 @@ import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { FormTextField, IconButton } from '../../components/ui';
 import {
-  isEmailPlausible,
+  isEmailAddress,
   MIN_PASSWORD_LENGTH,
 } from '../../domain/account/credentials';
 import { t } from '../../i18n';
@@ -62,7 +62,7 @@ export function EmailField<Values extends FieldValues>({
       rules={{
         required: t('account.errors.emailRequired'),
         validate: (email: string) =>
-          isEmailPlausible(email) || t('account.errors.emailInvalid'),
+          isEmailAddress(email) || t('account.errors.emailInvalid'),
       }}
     />
   );

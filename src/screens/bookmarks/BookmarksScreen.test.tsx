@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { createGuideItems } from '../../../dev/testing/factories/guide';
 import {
   createLessonHandlers,
@@ -9,6 +9,10 @@ import {
   createSurah,
 } from '../../../dev/testing/factories/quran';
 import { createOccasion } from '../../../dev/testing/factories/invocations';
+import { createSyncHandlers } from '../../../dev/testing/createSyncHandlers';
+import { pressButton } from '../../../dev/testing/formActions';
+import { launchServices } from '../../../dev/testing/launchServices';
+import { signInMember } from '../../../dev/testing/members';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { setBookmarked } from '../../store/memberRecords/accessors';
 
@@ -97,4 +101,25 @@ it('says offline that a target never loaded is available online', async () => {
   );
 
   expect(await screen.findByText('Disponible en ligne')).toBeOnTheScreen();
+});
+
+it('shows the changes of another device when it opens', async () => {
+  const sharedHandlers = { ...handlers, ...createSyncHandlers() };
+  const other = await launchServices({ handlers: sharedHandlers });
+  async function changeElsewhere(targetId, isBookmarked) {
+    setBookmarked(other.services.memberRecords, { targetType: 'verse', targetId }, isBookmarked);
+    await other.services.recordSync.run();
+  }
+  await signInMember(other);
+  await changeElsewhere('1:1', true);
+  await renderApp({ screen: 'More', handlers: sharedHandlers, arrange: signInMember });
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  await changeElsewhere('1:1', false);
+  await changeElsewhere('1:2', true);
+  await act(() => jest.advanceTimersByTimeAsync(100));
+
+  await pressButton(/Favoris/i);
+
+  expect(await screen.findByText('Nom 1, verset 2')).toBeOnTheScreen();
+  expect(screen.queryByText('Nom 1, verset 1')).toBeNull();
 });

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import {
   ActionSheet,
+  Button,
   FieldMessage,
   IconButton,
   ListGroup,
@@ -97,6 +98,7 @@ export function AttachmentField({
     <View>
       <ListGroup>{renderRow()}</ListGroup>
       <FieldMessage error={error} />
+      {error && <Button variant="text" label={t('partners.attachment.continueWithout')} onPress={() => onChange(null)} />}
       <ActionSheet
         title={addLabel}
         isVisible={isSheetVisible}

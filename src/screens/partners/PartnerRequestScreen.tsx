@@ -15,6 +15,7 @@ import {
   type ListedRequest,
 } from '../../hooks/usePartners';
 import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { RequestStatus } from './RequestStatus';
@@ -25,10 +26,16 @@ export function PartnerRequestScreen({
   route: { params },
 }: ScreenProps<'PartnerRequest'>): ReactElement {
   const { partnerRequests, reportError } = useServices();
+  const showToast = useToast();
   const { requests, query } = usePartnerRequests();
   const [isConfirming, setIsConfirming] = useState(false);
   const request = requests.find(({ id }) => id === params.id);
   const isUnsent = request?.isSent === false;
+
+  async function discardRequest(): Promise<void> {
+    const isConfirmed = await partnerRequests.queue.discard(params.id);
+    if (!isConfirmed) showToast(t('outbox.withdrawalPending'));
+  }
 
   function getMainAction({ id, status, partner }: ListedRequest) {
     if (status === 'rejected') {
@@ -100,7 +107,7 @@ export function PartnerRequestScreen({
         onClose={() => setIsConfirming(false)}
         onConfirm={() => {
           navigation.goBack();
-          partnerRequests.queue.discard(params.id).catch(reportError);
+          discardRequest().catch(reportError);
         }}
       />
     </Screen>

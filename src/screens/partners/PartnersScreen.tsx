@@ -31,7 +31,7 @@ export function PartnersScreen(): ReactElement {
           title={t('partners.title')}
           subtitle={t('partners.subtitle')}
         />
-        <RequestsCard requests={requests} />
+        {requests.length > 0 && <RequestsCard requests={requests} />}
         <QueryView
           query={query}
           skeleton={<ListSkeleton coverSize={COVER_SIZE} />}

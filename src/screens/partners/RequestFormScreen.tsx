@@ -27,7 +27,7 @@ export function RequestFormScreen({
   route: { params },
 }: ScreenProps<'PartnerRequestForm'>): ReactElement {
   const isOnline = useIsOnline();
-  const { form, submit, queuedId } = useRequestForm(params);
+  const { form, isRestored, discardDraft, attachmentError, setAttachmentError, submit, queuedId } = useRequestForm(params);
   const { isDirty, isSubmitting } = form.formState;
   const [isCopying, setIsCopying] = useState(false);
   const isTranslation = params.partner.kind === 'translation';
@@ -62,22 +62,23 @@ export function RequestFormScreen({
             message={t('partners.form.offline')}
           />
         )}
+        {isRestored && <Notice icon="history" message={t('outbox.draftRestored')} />}
         <RequestTextFields form={form} kind={params.partner.kind} />
         <Controller
           control={form.control}
           name="attachment"
-          render={({ field, fieldState }) => (
+          render={({ field }) => (
             <AttachmentField
               addLabel={t(
                 `partners.attachment.${isTranslation ? 'addForTranslation' : 'add'}`,
               )}
               value={field.value}
-              error={fieldState.error?.message}
+              error={attachmentError}
               isCopying={isCopying}
               onCopyingChange={setIsCopying}
-              onError={(message) => form.setError('attachment', { message })}
+              onError={setAttachmentError}
               onChange={(attachment) => {
-                form.clearErrors('attachment');
+                setAttachmentError(undefined);
                 field.onChange(attachment);
               }}
             />
@@ -112,7 +113,8 @@ export function RequestFormScreen({
         </AppText>
       </ScreenBody>
       <LeaveConfirmation
-        isEnabled={isDirty && !queuedId}
+        isEnabled={(isDirty || isRestored) && !queuedId}
+        onLeave={discardDraft}
         title={t('partners.form.leave.title')}
         message={t('partners.form.leave.message')}
         confirmLabel={t('partners.form.leave.confirmLabel')}

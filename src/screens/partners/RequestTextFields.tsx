@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { FormTextField } from '../../components/ui';
-import { isContactPlausible } from '../../domain/partners/contact';
+import { isValidContact } from '../../domain/partners/contact';
 import {
-  MAX_MESSAGE_LENGTH,
-  MAX_NAME_LENGTH,
-} from '../../domain/partners/requestLimits';
+  MAX_REQUEST_MESSAGE_LENGTH,
+  MAX_CONTACT_NAME_LENGTH,
+} from '../../domain/api/rules.generated';
 import { t } from '../../i18n';
 import type { Partner } from '../../services/queries/partnerQueries';
 import type { RequestValues } from './useRequestForm';
@@ -46,7 +46,7 @@ export function RequestTextFields({
         onSubmitEditing={() => setFocus('contact')}
         rules={createTextRules(
           t('partners.form.nameRequired'),
-          MAX_NAME_LENGTH,
+          MAX_CONTACT_NAME_LENGTH,
         )}
       />
       <FormTextField
@@ -62,7 +62,7 @@ export function RequestTextFields({
         onSubmitEditing={() => setFocus('message')}
         rules={{
           validate: (contact: string) =>
-            isContactPlausible(contact) || t('partners.form.contactInvalid'),
+            isValidContact(contact) || t('partners.form.contactInvalid'),
         }}
       />
       <FormTextField
@@ -73,7 +73,7 @@ export function RequestTextFields({
         multiline
         rules={createTextRules(
           t('partners.form.messageRequired'),
-          MAX_MESSAGE_LENGTH,
+          MAX_REQUEST_MESSAGE_LENGTH,
         )}
       />
     </>

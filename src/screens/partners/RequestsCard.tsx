@@ -26,11 +26,7 @@ export function RequestsCard({
       <LinkCard
         leading={<Icon name="email-outline" color={colors.primary} />}
         title={t('partners.requests.title')}
-        subtitle={
-          count > 0
-            ? t('partners.requests.openCount', { count })
-            : t('partners.requests.follow')
-        }
+        subtitle={t('partners.requests.openCount', { count })}
         onPress={openRequests}
       />
     );

@@ -109,6 +109,49 @@ describe('the request form', () => {
     expect(await screen.findByText(/dépasse 10.Mo/)).toBeVisible();
   });
 
+  it('sends nothing while the error of a file is shown', async () => {
+    const { adapters, server } = await renderForm();
+    await attachFile(adapters, { mimeType: 'text/plain' });
+
+    await sendForm();
+
+    expect(listPosts(server)).toEqual([]);
+    expect(screen.getByText(/n’est pas un PDF/)).toBeVisible();
+  });
+
+  it('sends without a document once that is chosen', async () => {
+    const { adapters } = await renderForm();
+    await attachFile(adapters, { mimeType: 'text/plain' });
+    await pressButton('Continuer sans document');
+
+    await sendForm();
+
+    expect(await screen.findByText('Envoyée')).toBeVisible();
+  });
+
+  it('keeps the message and the document when the process dies', async () => {
+    const { adapters } = await renderForm();
+    await fillFields({ Message: 'Un acte' });
+    await attachFile(adapters);
+    await screen.findByText('acte.pdf');
+    screen.unmount();
+
+    const { storage, fileSystem } = adapters;
+    await renderForm({}, { adapters: { storage, fileSystem } });
+
+    expect(screen.getByDisplayValue('Un acte')).toBeVisible();
+    expect(screen.getByText('acte.pdf')).toBeVisible();
+    expect(fileSystem.files.size).toBe(1);
+  });
+
+  it('names the delay of a rate limit', async () => {
+    await renderForm({ [POST]: createErrorReply(429, 'rate_limited', 'Réessayez dans 12 min.') });
+
+    await sendForm();
+
+    expect(await screen.findByText('Réessayez dans 12 min.')).toBeVisible();
+  });
+
   it('asks before leaving, then deletes the copy of the attachment', async () => {
     const { adapters } = await renderForm();
     await attachFile(adapters);
@@ -181,4 +224,12 @@ it('lists each request with its status', async () => {
   for (const label of ['Envoyée', 'Vue', 'Clôturée']) {
     expect(await screen.findByText(label)).toBeVisible();
   }
+});
+
+it('hides "Mes demandes" until there is a request', async () => {
+  await renderApp({ screen: 'Partners', handlers: createPartnerHandlers() });
+
+  await screen.findByText('Traduction');
+
+  expect(screen.queryByText('Mes demandes')).toBeNull();
 });

@@ -1,26 +1,24 @@
 import { useEffect, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
 import uuid from 'react-native-uuid';
 import { normalizeContact } from '../../domain/partners/contact';
+import { useDraftForm, type DraftForm } from '../../hooks/useDraftForm';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
+import { useToast } from '../../hooks/useToast';
+import { t } from '../../i18n';
 import type { ScreenParams } from '../../navigation/types';
 import type { RequestDraft } from '../../services/partners/uploadRequest';
 
 export type RequestValues = Omit<RequestDraft, 'partner'>;
 
-/** The form's field for each field that the server can refuse. */
-const FIELD_NAMES = {
-  contactName: 'contactName',
-  contact: 'contact',
-  message: 'message',
-  file: 'attachment',
-} as const;
+const TEXT_FIELD_NAMES = ['contactName', 'contact', 'message'] as const;
 
-interface RequestForm {
-  form: UseFormReturn<RequestValues>;
+interface RequestForm extends DraftForm<RequestValues> {
+  /** Why the chosen file is not attached, or was refused. Nothing is sent until it is cleared. */
+  attachmentError: string | undefined;
+  setAttachmentError: (message: string | undefined) => void;
   submit: () => void;
   /** The request's id, once it is stored in the outbox. */
   queuedId: string | undefined;
@@ -32,13 +30,17 @@ export function useRequestForm({
 }: ScreenParams['PartnerRequestForm']): RequestForm {
   const { partnerRequests } = useServices();
   const { user } = useSession();
+  const showToast = useToast();
   const handleSaveError = useSaveErrorHandler();
   const [id] = useState(() => rejectedId ?? uuid.v4());
   const [rejectedItem] = useState(() =>
     partnerRequests.queue.listItems().find((item) => item.id === rejectedId),
   );
   const [queuedId, setQueuedId] = useState<string>();
-  const form = useForm<RequestValues>({
+  const [attachmentError, setAttachmentError] = useState(rejectedItem?.rejection?.fields?.file);
+  const draftForm = useDraftForm<RequestValues>({
+    name: `partnerRequest:${rejectedId ?? partner.id}`,
+    hasContent: ({ message, attachment }) => message.trim() !== '' || attachment !== null,
     defaultValues: rejectedItem?.payload ?? {
       contactName: user?.displayName ?? '',
       contact: user?.email ?? '',
@@ -47,10 +49,11 @@ export function useRequestForm({
       attachment: null,
     },
   });
+  const { form, discardDraft } = draftForm;
 
   useEffect(() => {
-    for (const [serverName, name] of Object.entries(FIELD_NAMES)) {
-      const message = rejectedItem?.rejection?.fields?.[serverName];
+    for (const name of TEXT_FIELD_NAMES) {
+      const message = rejectedItem?.rejection?.fields?.[name];
       if (message) form.setError(name, { message });
     }
   }, [form, rejectedItem]);
@@ -61,6 +64,7 @@ export function useRequestForm({
   );
 
   const submit = useFormSubmit(form, {}, async (values) => {
+    if (attachmentError) return showToast(t('partners.attachment.unresolved'));
     try {
       await partnerRequests.queue.enqueue(id, {
         ...values,
@@ -69,11 +73,12 @@ export function useRequestForm({
         contact: normalizeContact(values.contact),
         message: values.message.trim(),
       });
+      discardDraft();
       setQueuedId(id);
     } catch (error) {
       handleSaveError(error);
     }
   });
 
-  return { form, submit, queuedId };
+  return { ...draftForm, attachmentError, setAttachmentError, submit, queuedId };
 }

@@ -1,14 +1,15 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import uuid from 'react-native-uuid';
 import { SessionExpiredNotice } from '../../components/account/SessionExpiredNotice';
 import { LeaveConfirmation } from '../../components/LeaveConfirmation';
 import { Button, Notice, ScreenBody } from '../../components/ui';
-import { MAX_OPEN_QUESTION_COUNT } from '../../domain/questions/questionRules';
+import { isOpenQuestion, MAX_OPEN_QUESTION_COUNT } from '../../domain/questions/questionRules';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { isOpenQuestion, useMyQuestions } from '../../hooks/useMyQuestions';
+import { useMyQuestions } from '../../hooks/useMyQuestions';
+import { useNotificationPermissions } from '../../hooks/useNotificationPermissions';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { QuestionPayload } from '../../services/questions/createQuestionService';
@@ -28,6 +29,7 @@ export function AskQuestionForm({
   onQueued,
 }: AskQuestionFormProps): ReactElement {
   const { queue } = useServices().questions;
+  const { permissions, requestPermission } = useNotificationPermissions();
   const isOnline = useIsOnline();
   const [rejectedItem] = useState(() =>
     queue.listItems().find((item) => item.id === rejectedId),
@@ -35,13 +37,18 @@ export function AskQuestionForm({
   // One id per form, so that a double tap queues one question.
   const [id] = useState(() => rejectedItem?.id ?? uuid.v4());
   const [isQueued, setIsQueued] = useState(false);
-  const form = useForm<QuestionPayload>({
+  const { form, isRestored, discardDraft } = useDraftForm<QuestionPayload>({
+    name: `question:${rejectedId ?? 'new'}`,
+    hasContent: ({ text }) => text.trim() !== '',
     defaultValues: rejectedItem?.payload ?? { text: '', isPublic: false },
   });
   const { dirtyFields, errors, isSubmitting } = form.formState;
   const submit = useFormSubmit(form, {}, async (payload) => {
     await queue.enqueue(id, payload);
+    discardDraft();
     setIsQueued(true);
+    // The answer comes days later, as a notification.
+    if (permissions?.display === 'undetermined') void requestPermission();
   });
 
   const openQuestions = (useMyQuestions(userId).data ?? []).filter(
@@ -76,6 +83,7 @@ export function AskQuestionForm({
             message={t('questions.ask.offline')}
           />
         )}
+        {isRestored && <Notice icon="history" message={t('outbox.draftRestored')} />}
         <AskFields control={form.control} />
         {errors.root ? (
           <Notice tone="error" message={t('common.errors.saveFailed')} />
@@ -95,7 +103,8 @@ export function AskQuestionForm({
         style={styles.submit}
       />
       <LeaveConfirmation
-        isEnabled={Boolean(dirtyFields.text) && !isQueued}
+        isEnabled={(isRestored || Boolean(dirtyFields.text)) && !isQueued}
+        onLeave={discardDraft}
         title={t('questions.ask.leave.title')}
         message={t('questions.ask.leave.message')}
         confirmLabel={t('questions.ask.leave.confirm')}

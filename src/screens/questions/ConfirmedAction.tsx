@@ -7,7 +7,8 @@ import { getErrorMessage } from '../../services/api/ApiError';
 
 interface ConfirmedActionProps {
   name: 'revoke' | 'delete';
-  run: () => Promise<void>;
+  /** Resolves to the message that states the outcome. */
+  run: () => Promise<string | undefined>;
 }
 
 /** A button that asks before an irreversible action, and reports its outcome. */
@@ -20,7 +21,7 @@ export function ConfirmedAction({
   // Toasts, because the outcome may remove this button from the screen.
   const mutation = useMutation({
     mutationFn: run,
-    onSuccess: () => showToast(t(`questions.actions.${name}.done`)),
+    onSuccess: (message) => message && showToast(message),
     onError: (error) => showToast(getErrorMessage(error)),
   });
   return (

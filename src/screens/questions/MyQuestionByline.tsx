@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { OutboxBadge } from '../../components/OutboxBadge';
-import { Badge, type BadgeTone } from '../../components/ui';
+import { AppText, AttentionDot, Badge, type BadgeTone } from '../../components/ui';
 import type { MyQuestion } from '../../hooks/useMyQuestions';
 import { t } from '../../i18n';
+import { spacing } from '../../theme';
 import { QuestionByline } from './QuestionByline';
 
 const STATUS_TONES: Record<MyQuestion['status'], BadgeTone> = {
@@ -15,8 +17,10 @@ const STATUS_TONES: Record<MyQuestion['status'], BadgeTone> = {
 
 export function MyQuestionByline({
   question: { topic, createdAt, status, outboxStatus },
+  isUnread = false,
 }: {
   question: MyQuestion;
+  isUnread?: boolean;
 }): ReactElement {
   const statusBadge = outboxStatus ? (
     <OutboxBadge status={outboxStatus} />
@@ -27,6 +31,10 @@ export function MyQuestionByline({
     />
   );
   return (
-    <QuestionByline topic={topic} date={createdAt} statusBadge={statusBadge} />
+    <QuestionByline topic={topic} date={createdAt} statusBadge={<View style={styles.badges}>{statusBadge}{isUnread && (<><AttentionDot /><AppText variant="caption" weight="semiBold" color="error">{t('questions.unread.badge')}</AppText></>)}</View>} />
   );
 }
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+});

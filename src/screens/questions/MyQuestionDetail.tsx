@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { NotificationPermissionNotice } from '../../components/NotificationPermissionNotice';
@@ -10,8 +10,10 @@ import {
   ListRow,
   Notice,
 } from '../../components/ui';
-import { isOpenQuestion, type MyQuestion } from '../../hooks/useMyQuestions';
+import { isOpenQuestion } from '../../domain/questions/questionRules';
+import type { MyQuestion } from '../../hooks/useMyQuestions';
 import { useServices } from '../../hooks/useServices';
+import { useMarkAnswerRead } from '../../hooks/useUnreadAnswers';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { AnswerCard } from './AnswerCard';
@@ -67,7 +69,10 @@ function Consent({ question }: QuestionProps): ReactElement {
       {question.isPublic && !question.outboxStatus && (
         <ConfirmedAction
           name="revoke"
-          run={() => questions.revokeConsent(question.id)}
+          run={async () => {
+ await questions.revokeConsent(question.id);
+ return t('questions.actions.revoke.done');
+}}
         />
       )}
     </>
@@ -80,9 +85,14 @@ export function MyQuestionDetail({ question }: QuestionProps): ReactElement {
   const { id, status, outboxStatus, answer, scholarTitle, answeredAt } =
     question;
 
-  async function deleteQuestion(): Promise<void> {
-    await (outboxStatus ? questions.queue.discard(id) : questions.withdraw(id));
+  useMarkAnswerRead(question, useIsFocused());
+
+  async function deleteQuestion(): Promise<string | undefined> {
+    const outcome = await questions.remove(id);
+    // The question is shown again, and an alert has said why.
+    if (outcome === 'kept') return undefined;
     if (navigation.isFocused()) navigation.goBack();
+    return t(outcome === 'deleted' ? 'questions.actions.delete.done' : 'outbox.withdrawalPending');
   }
 
   return (
@@ -96,6 +106,7 @@ export function MyQuestionDetail({ question }: QuestionProps): ReactElement {
           answeredAt={answeredAt}
         />
       ) : null}
+      {question.failureMessage && <Notice tone="warning" icon="timer-sand" message={question.failureMessage} />}
       {isOpenQuestion(question) && (
         <>
           <QuestionProgress question={question} />

@@ -11,14 +11,14 @@ import {
   ListSkeleton,
   VirtualList,
 } from '../../components/ui';
-import { MAX_OPEN_QUESTION_COUNT } from '../../domain/questions/questionRules';
+import { isOpenQuestion, MAX_OPEN_QUESTION_COUNT } from '../../domain/questions/questionRules';
 import {
-  isOpenQuestion,
   useMyQuestions,
   type MyQuestion,
 } from '../../hooks/useMyQuestions';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSession } from '../../hooks/useSession';
+import { useUnreadAnswerIds } from '../../hooks/useUnreadAnswers';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { FirstQuestionPrompt } from './FirstQuestionPrompt';
@@ -27,8 +27,9 @@ import { QuestionCard } from './QuestionCard';
 import { useAskAction } from './useAskAction';
 
 function MyQuestionRow({ question }: { question: MyQuestion }): ReactElement {
+  const isUnread = useUnreadAnswerIds().includes(question.id);
   const navigation = useNavigation();
-  const byline = <MyQuestionByline question={question} />;
+  const byline = <MyQuestionByline question={question} isUnread={isUnread} />;
   if (question.status === 'withdrawn') {
     return (
       <Card tone="muted" style={styles.block}>

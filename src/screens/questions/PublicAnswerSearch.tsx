@@ -55,7 +55,9 @@ export function PublicAnswerSearch(): ReactElement {
   const answers = usePublicAnswers({ topic, searchText });
   const pullToRefresh = usePullToRefresh(answers.refetch);
 
-  const controls = (
+  const isFiltered = Boolean(topic ?? searchText);
+  const hasNothingToSearch = answers.data?.length === 0 && !isFiltered && !typedText;
+  const filters = (
     <>
       <SearchField
         label={t('questions.public.search')}
@@ -75,13 +77,12 @@ export function PublicAnswerSearch(): ReactElement {
           })),
         ]}
       />
-      <OfflineBanner query={answers} />
     </>
   );
 
   return (
     <SearchResults
-      controls={controls}
+      controls={<>{!hasNothingToSearch && filters}<OfflineBanner query={answers} /></>}
       controlsStyle={styles.controls}
       data={answers.data ?? []}
       List={PublicAnswerList}
@@ -101,7 +102,7 @@ export function PublicAnswerSearch(): ReactElement {
           <QueryView query={answers} skeleton={<ListSkeleton coverSize={0} />}>
             {() => (
               <NoAnswers
-                isFiltered={Boolean(topic ?? searchText)}
+                isFiltered={isFiltered}
                 isOffline={Boolean(answers.error)}
               />
             )}

@@ -7,6 +7,7 @@ import {
   screenStyles,
   SegmentedControl,
 } from '../../components/ui';
+import { useUnreadAnswerIds } from '../../hooks/useUnreadAnswers';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { MembersOnly } from './MembersOnly';
@@ -21,6 +22,7 @@ export function QuestionsScreen({
   route,
 }: ScreenProps<'Questions'>): ReactElement {
   const askAction = useAskAction();
+  const count = useUnreadAnswerIds().length;
   const tab = route.params?.tab === 'mine' ? 'mine' : 'public';
   return (
     <Screen>
@@ -38,6 +40,7 @@ export function QuestionsScreen({
           options={TABS.map((value) => ({
             value,
             label: t(`questions.tabs.${value}`),
+            attention: value === 'mine' && count > 0 ? t('questions.unread.count', { count }) : undefined,
           }))}
         />
       </View>

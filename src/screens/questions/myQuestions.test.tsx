@@ -5,8 +5,9 @@ import {
   createQuestionHandlers,
 } from '../../../dev/testing/factories/questions';
 import { fillFields, pressButton } from '../../../dev/testing/formActions';
-import { OTHER_MEMBER, signInMember } from '../../../dev/testing/members';
+import { MEMBER, OTHER_MEMBER, signInMember } from '../../../dev/testing/members';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { setDrafts } from '../../store/draftStore';
 import { fonts } from '../../theme';
 
 const TEXT = 'Le jeûne est-il rompu par un oubli ?';
@@ -166,7 +167,75 @@ describe('the detail', () => {
   });
 });
 
+describe('an unread answer', () => {
+  it('marks the two tabs and its row', async () => {
+    await renderMine([createQuestion(ANSWER), createQuestion({ id: 'b' })]);
+
+    expect(screen.getAllByRole('tab', { name: /1 réponse à lire/ })).toHaveLength(2);
+    expect(screen.getAllByText('Nouveau')).toHaveLength(1);
+  });
+
+  it('is read once it is opened', async () => {
+    await renderDetail(createQuestion(ANSWER));
+
+    expect(screen.queryByRole('tab', { name: /à lire/ })).toBeNull();
+  });
+
+  it('is unread again after a correction', async () => {
+    const questions = [createQuestion(ANSWER)];
+    const { services } = await renderMine(questions);
+    await pressButton(/prière oubliée/);
+    await pressButton('Retour');
+    questions[0] = createQuestion({ ...ANSWER, answer: 'Corrigée.' });
+
+    await act(services.content.revalidate);
+
+    expect(await screen.findByText('Nouveau')).toBeOnTheScreen();
+  });
+});
+
 describe('the Ask form', () => {
+  async function relaunchForm({ adapters: { storage } }) {
+    screen.unmount();
+    await renderMine([], { screen: 'AskQuestion', adapters: { storage } });
+  }
+
+  it('keeps a half-written question when the process dies', async () => {
+    const app = await renderMine([], { screen: 'AskQuestion' });
+    await fillFields({ 'Votre question': TEXT });
+
+    await relaunchForm(app);
+
+    expect(screen.getByLabelText('Votre question')).toHaveDisplayValue(TEXT);
+  });
+
+  it('drops an abandoned question', async () => {
+    const app = await renderMine([], { screen: 'AskQuestion' });
+    await fillFields({ 'Votre question': TEXT });
+    await pressButton('Retour');
+    await pressButton('Abandonner');
+
+    await relaunchForm(app);
+
+    expect(screen.getByLabelText('Votre question')).toHaveDisplayValue('');
+  });
+
+  it('asks for the notification permission on sending', async () => {
+    const { device } = await renderMine([], {
+      screen: 'AskQuestion',
+      deviceState: { notificationPermission: 'undetermined', notificationPromptAnswer: 'granted' },
+      async arrange(app) {
+        await signInMember(app);
+        setDrafts(app.services.draftStore, MEMBER.id, { 'question:new': PAYLOAD });
+      },
+    });
+
+    await pressButton('Envoyer la question');
+    await advanceTimers();
+
+    expect(device.getState().notificationPermission).toBe('granted');
+  });
+
   it('counts queued questions in the limit', async () => {
     const app = await renderMine([createQuestion({ status: 'assigned' })]);
     act(() => app.device.setState({ isOnline: false }));

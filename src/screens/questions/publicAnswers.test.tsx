@@ -119,3 +119,14 @@ it.each([
   await restartOffline(testServices);
   expect(screen.queryByText(PRAYER.text)).toBeNull();
 });
+
+it('offers no search or filter while nothing is published', async () => {
+  await renderApp({
+    screen: 'Questions',
+    handlers: { 'GET /questions/public': { items: [], nextPage: null } },
+  });
+
+  await screen.findByText('Aucune réponse publiée pour le moment');
+
+  expect(screen.queryByLabelText('Rechercher une réponse')).toBeNull();
+});

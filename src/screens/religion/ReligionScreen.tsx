@@ -10,6 +10,7 @@ import {
   ScreenBody,
 } from '../../components/ui';
 import { useSeriesList } from '../../hooks/useLessons';
+import { useUnreadAnswerIds } from '../../hooks/useUnreadAnswers';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
@@ -35,6 +36,7 @@ type FeaturedRoute = 'Quran' | 'Guide' | 'Lessons' | 'Invocations';
 export function ReligionScreen({
   navigation,
 }: ScreenProps<'Religion'>): ReactElement {
+  const hasUnreadAnswer = useUnreadAnswerIds().length > 0;
   // Without a series, the lessons swap places with the invocations.
   const [featuredRoute, otherRoute] =
     useSeriesList().data?.length === 0
@@ -78,6 +80,7 @@ export function ReligionScreen({
                 key={route}
                 {...TILES[route]}
                 label={t(`religion.tiles.${route}`)}
+                badge={route === 'Questions' && hasUnreadAnswer ? t('questions.unread.badge') : undefined}
                 onPress={() => navigation.navigate(route)}
               />
             ))}

@@ -38,6 +38,11 @@ export function isRetryableError(error: unknown): boolean {
   return error instanceof OfflineError;
 }
 
+/** True when the server refuses the request itself, so that neither a retry nor a new session would help. */
+export function isRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.status !== 401 && !isRetryableError(error);
+}
+
 /** The French sentence that tells the user about `error`. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) return error.body.message;

@@ -2,7 +2,7 @@ import uuid from 'react-native-uuid';
 import {
   findAttachmentProblem,
   type AttachmentProblem,
-} from '../../domain/partners/requestLimits';
+} from '../../domain/partners/attachmentRules';
 import { t } from '../../i18n';
 import type { PickedFile } from '../../platform/filePicker';
 import type { FileSystem } from '../../platform/fileSystem';

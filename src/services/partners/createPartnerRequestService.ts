@@ -1,21 +1,27 @@
 import { isKnownValue, toKnownValue } from '../../domain/api/knownValues';
 import { VISITOR_ID } from '../../domain/records/memberRecord';
-import type { OutboxItem } from '../../store/outboxStore';
+import { t } from '../../i18n';
+import type { DraftStore } from '../../store/draftStore';
 import type { Outbox } from '../../sync/outbox/createOutbox';
 import { OfflineError } from '../api/ApiError';
 import type { CoreServices } from '../createCoreServices';
 import type { DeviceService } from '../createDeviceService';
-import { createStoredQuery } from '../queries/createStoredQuery';
+import { createStoredQuery, OFFLINE_KEY } from '../queries/createStoredQuery';
 import type { SessionService } from '../session/createSessionService';
 import { removeUserQueries } from '../session/removeUserQueries';
+import { showAlert } from '../showAlert';
 import { removeUnusedCopies } from './attachmentFiles';
-import { uploadRequest, type RequestDraft } from './uploadRequest';
+import { resendLostRequests } from './resendLostRequests';
+import { uploadRequest, type PartnerRequest, type RequestDraft } from './uploadRequest';
+
+const REQUESTS_LINK = 'oulfa://partner-requests';
 
 interface Dependencies {
   core: CoreServices;
   device: DeviceService;
   session: SessionService;
   outbox: Outbox;
+  draftStore: DraftStore;
 }
 
 export function createPartnerRequestService({
@@ -23,14 +29,17 @@ export function createPartnerRequestService({
   device,
   session,
   outbox,
+  draftStore,
 }: Dependencies) {
   const { api, adapters, content, lifecycle, queryClient, reportError } = core;
 
   /** The requests that the server holds for `ownerId`, a user id or `VISITOR_ID`. */
   function createSentQuery(ownerId: string) {
+    const key = ['partnerRequests', ownerId];
     return createStoredQuery({
-      key: ['partnerRequests', ownerId],
+      key,
       async request() {
+        const held = queryClient.getQueryData<PartnerRequest[]>([OFFLINE_KEY, ...key]) ?? [];
         await device.register();
         const response = await api.getVersioned('/partner-requests');
         // Without a bearer token the server lists the visitor's requests.
@@ -40,7 +49,9 @@ export function createPartnerRequestService({
         ) {
           throw new OfflineError('The listed requests belong to another owner');
         }
-        return response;
+        const { items } = response.body;
+        const resent = await resendLostRequests(core, held, items);
+        return { ...response, body: { items: [...resent, ...items] } };
       },
       select: ({ items }) => items,
       normalize: (requests) =>
@@ -77,26 +88,41 @@ export function createPartnerRequestService({
         .catch(reportError);
       if (!signal.aborted) void queryClient.invalidateQueries({ queryKey });
     },
+    async withdraw({ id, ownerId }) {
+      const signal = session.getSignal();
+      await device.register();
+      const { wasMailed } = await api.delete('/partner-requests/{id}', { path: { id } });
+      await content.update(
+        createSentQuery(ownerId),
+        (requests) => requests?.filter((request) => request.id !== id),
+        signal,
+      );
+      if (!wasMailed) return;
+      await showAlert(core, {
+        id: `outbox-${id}`,
+        title: t('partners.request.alerts.alreadyMailed.title'),
+        body: t('partners.request.alerts.alreadyMailed.body'),
+        link: REQUESTS_LINK,
+      });
+    },
+    describeRejection: () => ({ title: t('partners.request.alerts.rejected'), link: REQUESTS_LINK }),
     async cleanUp({ payload: { attachment } }) {
       if (attachment) await adapters.fileSystem.remove(attachment.path);
     },
   });
 
-  /** Reads every owner's items: those of an expired session wait hidden, with their files. */
+  /** Reads every owner's items and drafts: those of an expired session wait hidden, with their files. */
   function isAttachmentUsed(path: string): boolean {
-    return outbox.store
-      .getState()
-      .items.filter(
-        (item): item is OutboxItem<RequestDraft> => item.kind === queue.kind,
-      )
-      .some(({ payload }) => payload.attachment?.path === path);
+    const payloads = outbox.store.getState().items.map(({ payload }) => payload);
+    const drafts = Object.values(draftStore.getState().byOwnerId).flatMap((owned) => Object.values(owned ?? {}));
+    return [...payloads, ...drafts].some(
+      (values) => (values as Partial<RequestDraft> | undefined)?.attachment?.path === path,
+    );
   }
 
-  /** Not while a request form is open: its attachment is not yet in the outbox. */
   function removeUnusedAttachments(): Promise<void> {
-    // `flush` rejects if the outbox failed to load, in which case the used copies are unknown.
-    return outbox.store
-      .flush()
+    // `flush` rejects if a store failed to load, in which case the used copies are unknown.
+    return Promise.all([outbox.store.flush(), draftStore.flush()])
       .then(() => removeUnusedCopies(adapters.fileSystem, isAttachmentUsed))
       .catch(reportError);
   }
@@ -113,6 +139,18 @@ export function createPartnerRequestService({
     // At sign-in, the server moves the visitor's requests to the account.
     if (session.getOwnerId() === VISITOR_ID) return;
     removeUserQueries(core, VISITOR_ID).catch(reportError);
+  });
+
+  session.addMemberData({
+    hasUnsentData: () => false,
+    async removeData() {
+      await adapters.notifications.cancelDisplayed(REQUESTS_LINK);
+      await removeUnusedAttachments();
+    },
+    async copyData(fromUserId, toUserId) {
+      const requests = await content.restore(createSentQuery(fromUserId));
+      await content.update(createSentQuery(toUserId), () => requests);
+    },
   });
 
   return { queue, createSentQuery, removeUnusedAttachments };

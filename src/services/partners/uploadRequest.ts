@@ -15,11 +15,15 @@ export type PartnerRequest = Schemas['PartnerRequest'];
 export type RequestDraft = Pick<
   PartnerRequest,
   'partner' | 'contactName' | 'contact' | 'message' | 'translationDirection'
-> & { attachment: LocalAttachment | null };
+> & { attachment: LocalAttachment | null;
+ /** Set on a request that the server lost in a restore. */
+ firstSentAt?: string };
 
-async function createFormData(
+type RequestItem = Pick<OutboxItem<RequestDraft>, 'id' | 'payload'>;
+
+export async function createFormData(
   { adapters: { fileSystem } }: CoreServices,
-  { id, payload }: OutboxItem<RequestDraft>,
+  { id, payload }: RequestItem,
 ): Promise<FormData> {
   const { partner, attachment, ...textFields } = payload;
   const fields = {

@@ -3,7 +3,8 @@ import type { QuestionTopic } from '../../domain/questions/questionRules';
 import { toKnownValue } from '../../domain/api/knownValues';
 import type { Schemas } from '../../domain/api/schemas';
 import type { ApiClient } from '../api/createApiClient';
-import { createStoredQuery } from './createStoredQuery';
+import { recoverQuestions } from '../questions/recoverQuestions';
+import { createStoredQuery, OFFLINE_KEY } from './createStoredQuery';
 
 export type Question = Schemas['Question'];
 export type PublicAnswer = Schemas['PublicAnswer'];
@@ -66,9 +67,15 @@ export function createAnswerQuery(api: ApiClient, id: string) {
 }
 
 export function createMyQuestionsQuery(api: ApiClient, userId: string) {
+  const key = ['questions', 'mine', userId];
   return createStoredQuery({
-    key: ['questions', 'mine', userId],
-    request: () => api.getVersioned('/questions'),
+    key,
+    async request(client) {
+      const held = client.getQueryData<Question[]>([OFFLINE_KEY, ...key]) ?? [];
+      const response = await api.getVersioned('/questions');
+      const items = await recoverQuestions(api, held, response.body.items);
+      return { ...response, body: { items } };
+    },
     select: ({ items }) => items,
     normalize: (questions) => questions.map(normalizeQuestion),
   });

@@ -1,5 +1,8 @@
+import { t } from '../../i18n';
+import type { OutboxItem } from '../../store/outboxStore';
 import type { Outbox } from '../../sync/outbox/createOutbox';
 import type { OutboxQueue } from '../../sync/outbox/outboxTypes';
+import { hasStatus } from '../api/ApiError';
 import type { CoreServices } from '../createCoreServices';
 import {
   createLatestAnswersQuery,
@@ -8,12 +11,16 @@ import {
   type Question,
 } from '../queries/questionQueries';
 import type { SessionService } from '../session/createSessionService';
+import { showAlert } from '../showAlert';
+
+const MY_QUESTION_LINK_PREFIX = 'oulfa://questions/mine/';
 
 export type QuestionPayload = Pick<Question, 'topic' | 'text' | 'isPublic'>;
 
 export interface QuestionService {
   queue: OutboxQueue<QuestionPayload>;
-  withdraw(id: string): Promise<void>;
+  /** Deletes a question, queued or sent. It is `kept` if a scholar already had it, and `pending` until the server is reached. */
+  remove(id: string): Promise<'deleted' | 'pending' | 'kept'>;
   revokeConsent(id: string): Promise<void>;
 }
 
@@ -30,7 +37,7 @@ export function createQuestionService(
 ): QuestionService {
   const { api, content, queryClient, reportError } = core;
 
-  /** Stores the reply of `request`, then reloads the list, which a refusal also shows to be stale. */
+  /** Stores the response of `request`, then reloads the list, which a refusal also shows to be stale. */
   async function applyWrite(request: () => Promise<Question>): Promise<void> {
     const query = createMyQuestionsQuery(api, session.getOwnerId());
     const { queryKey } = query;
@@ -69,27 +76,59 @@ export function createQuestionService(
     hasUnsentData: () => false,
     async removeData(_userId, reason) {
       await core.adapters.notifications.cancelDisplayed(
-        'oulfa://questions/mine/',
+MY_QUESTION_LINK_PREFIX,
       );
       if (reason === 'accountDeletion') await resetPublicAnswers();
     },
+    async copyData(fromUserId, toUserId) {
+      const questions = await content.restore(createMyQuestionsQuery(api, fromUserId));
+      await content.update(createMyQuestionsQuery(api, toUserId), () => questions);
+    },
+  });
+
+  async function revokeConsent(id: string): Promise<void> {
+    await applyWrite(() => api.delete('/questions/{id}/consent', { path: { id } }));
+    await resetPublicAnswers();
+  }
+
+  /** A question that a scholar already has cannot be deleted, but it can be kept from publication. */
+  async function withdrawItem({ id, payload: { topic } }: OutboxItem<QuestionPayload>): Promise<void> {
+    try {
+      await applyWrite(() => api.delete('/questions/{id}', { path: { id }, query: { topic } }));
+    } catch (error) {
+      if (!hasStatus(error, 409)) throw error;
+      await revokeConsent(id);
+      await showAlert(core, {
+        id: `outbox-${id}`,
+        title: t('questions.alerts.kept.title'),
+        body: t('questions.alerts.kept.body'),
+        link: MY_QUESTION_LINK_PREFIX + id,
+      });
+    }
+  }
+
+  const queue = outbox.createQueue<QuestionPayload>({
+    kind: 'question',
+    send: ({ id, payload }, options) =>
+      applyWrite(() => api.post('/questions', { ...options, body: { ...payload, id } })),
+    withdraw: withdrawItem,
+    describeRejection: ({ id }) => ({
+      title: t('questions.alerts.rejected'),
+      link: MY_QUESTION_LINK_PREFIX + id,
+    }),
   });
 
   return {
-    queue: outbox.createQueue<QuestionPayload>({
-      kind: 'question',
-      send: ({ id, payload }, options) =>
-        applyWrite(() =>
-          api.post('/questions', { ...options, body: { ...payload, id } }),
-        ),
-    }),
-    withdraw: (id) =>
-      applyWrite(() => api.delete('/questions/{id}', { path: { id } })),
-    async revokeConsent(id) {
-      await applyWrite(() =>
-        api.delete('/questions/{id}/consent', { path: { id } }),
-      );
-      await resetPublicAnswers();
+    queue,
+    revokeConsent,
+    async remove(id) {
+      if (!queue.listItems().some((item) => item.id === id)) {
+        await applyWrite(() => api.delete('/questions/{id}', { path: { id } }));
+        return 'deleted';
+      }
+      if (!(await queue.discard(id))) return 'pending';
+      const questions = await content.restore(createMyQuestionsQuery(api, session.getOwnerId()));
+      return questions?.some((other) => other.id === id && other.status !== 'withdrawn') ? 'kept' : 'deleted';
     },
   };
 }

@@ -1,3 +1,4 @@
+import { BACKUP_RETENTION_DAYS } from '../../domain/api/rules.generated';
 import type { Schemas } from '../../domain/api/schemas';
 import { DAY_MS } from '../../domain/time/isoDate';
 import {
@@ -6,9 +7,6 @@ import {
 } from '../../store/accountStatusStore';
 import type { SessionUser } from '../../store/sessionStore';
 import type { CoreServices } from '../createCoreServices';
-
-/** No backup of the server is older. */
-const BACKUP_RETENTION_MS = 30 * DAY_MS;
 
 type Account = Pick<SessionUser, 'id' | 'email'>;
 
@@ -61,7 +59,7 @@ export function createAccountStatus({
         path: { id },
         body: { deletionToken },
       });
-      if (Date.now() - seenAt < BACKUP_RETENTION_MS) continue;
+      if (Date.now() - seenAt < BACKUP_RETENTION_DAYS * DAY_MS) continue;
       const { [id]: _, ...deletions } = store.getState().deletions;
       store.setState({ deletions });
     }

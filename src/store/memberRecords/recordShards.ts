@@ -1,5 +1,6 @@
 import type { MemberRecord } from '../../domain/records/memberRecord';
 import { hasFields } from '../../domain/storage/hasFields';
+import { hashText } from '../../domain/text/hashText';
 import {
   createPersistedStore,
   type PersistedStore,
@@ -35,12 +36,7 @@ function isValidRecord(record: MemberRecord): boolean {
 
 /** The owner is not hashed, so moving a visitor's record to a member is one atomic write. */
 function getShardIndex({ key }: MemberRecord): number {
-  // FNV-1a.
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < key.length; index += 1) {
-    hash = Math.imul(hash ^ key.charCodeAt(index), 0x01000193);
-  }
-  return (hash >>> 0) % SHARD_COUNT;
+  return hashText(key) % SHARD_COUNT;
 }
 
 /** Spreads records over several storage entries, so that a change rewrites one small entry. */

@@ -6,6 +6,7 @@ import {
 } from '../../services/api/ApiError';
 import type { CoreServices } from '../../services/createCoreServices';
 import type { SessionService } from '../../services/session/createSessionService';
+import { showAlert } from '../../services/showAlert';
 import {
   removeItem,
   updateItems,
@@ -25,7 +26,7 @@ export interface DeliveryDependencies {
 }
 
 export interface Delivery {
-  /** Tries each queued item once. Rejects afterwards if one of them should be retried. */
+  /** Tries each withdrawn and each queued item once. Rejects afterwards if one of them should be retried. */
   sendQueuedItems(): Promise<void>;
   cleanUpFinishedItems(): Promise<void>;
   /** Aborts the request in flight, if its item may no longer be sent. */
@@ -36,6 +37,10 @@ function toRejection(error: unknown): OutboxRejection {
   return error instanceof ApiError
     ? error.body
     : { code: 'unexpected', message: getErrorMessage(error) };
+}
+
+function shouldRetry(error: unknown): boolean {
+  return isRetryableError(error) || hasStatus(error, 401);
 }
 
 /** Sends the items of `handler.kind`, in the order in which they were queued. */
@@ -52,12 +57,32 @@ export function createDelivery(
       .filter((item) => item.state === state);
   }
 
+  function hasSession({ ownerId }: OutboxItem): boolean {
+    return ownerId === session.getOwnerId() && session.getStatus() !== 'expired';
+  }
+
   function canSend(item: OutboxItem): boolean {
-    return (
-      listItems('queued').includes(item) &&
-      item.ownerId === session.getOwnerId() &&
-      session.getStatus() !== 'expired'
-    );
+    return listItems('queued').includes(item) && hasSession(item);
+  }
+
+  async function withdrawItem(item: OutboxItem): Promise<void> {
+    if (!hasSession(item)) return;
+    try {
+      await handler.withdraw(item);
+    } catch (error) {
+      if (shouldRetry(error)) throw error;
+      core.reportError(error);
+    }
+    updateItems(store, (other) => other === item, { state: 'finished' });
+  }
+
+  /** The attempt is stored before its request leaves, so that it is known after a crash too. */
+  async function attemptItem(id: string): Promise<void> {
+    const isSendable = (item: OutboxItem): boolean => item.id === id && canSend(item);
+    updateItems(store, (item) => isSendable(item) && !item.isAttempted, { isAttempted: true });
+    await store.flush();
+    const item = listItems('queued').find(isSendable);
+    if (item) await sendItem(item);
   }
 
   async function sendItem(item: OutboxItem): Promise<void> {
@@ -82,12 +107,16 @@ export function createDelivery(
     } catch (error) {
       setAttempt(undefined);
       if (controller.signal.aborted || !canSend(item)) return;
-      if (isRetryableError(error) || hasStatus(error, 401)) {
-        setAttempt({ status: 'failed', uploadRatio: 0 });
+      if (shouldRetry(error)) {
+        const failureMessage = hasStatus(error, 429) ? error.body.message : undefined;
+        setAttempt({ status: 'failed', uploadRatio: 0, failureMessage });
         throw error;
       }
       if (!(error instanceof ApiError)) core.reportError(error);
-      setState({ state: 'rejected', rejection: toRejection(error) });
+      const rejection = toRejection(error);
+      setState({ state: 'rejected', rejection, isAttempted: false });
+      const alert = handler.describeRejection(item);
+      await showAlert(core, { ...alert, id: `outbox-${item.id}`, body: rejection.message });
     } finally {
       request = undefined;
     }
@@ -106,11 +135,9 @@ export function createDelivery(
     cleanUpFinishedItems,
     async sendQueuedItems() {
       const errors: unknown[] = [];
-      for (const item of listItems('queued')) {
-        await store.flush();
-        if (!canSend(item)) continue;
-        await sendItem(item).catch((error: unknown) => errors.push(error));
-      }
+      const keepError = (error: unknown): void => void errors.push(error);
+      for (const item of listItems('withdrawn')) await withdrawItem(item).catch(keepError);
+      for (const { id } of listItems('queued')) await attemptItem(id).catch(keepError);
       await cleanUpFinishedItems();
       if (errors.length > 0) throw errors[0];
     },

@@ -123,7 +123,7 @@ describe('delivery', () => {
 });
 
 describe('one row on the server', () => {
-  it('repeats the id after a lost reply', async () => {
+  it('repeats the id after a lost response', async () => {
     const app = await launchSignedIn({
       handler: () => Promise.reject(createNetworkError()),
     });
@@ -191,6 +191,7 @@ describe('failures', () => {
   it.each([
     ['429', createErrorReply(429)],
     ['500', createErrorReply(500)],
+    ['507, from a full disk', createErrorReply(507)],
     ['a proxy’s 502 page', new FakeReply(502, '<html>')],
     ['a timeout', throwTimeout],
     ['a captive portal', new FakeReply(200, '<html>')],
@@ -267,15 +268,15 @@ describe('members', () => {
     ['success', {}],
     ['refusal', TOO_SHORT],
     ['401', UNAUTHENTICATED],
-  ])('drops a late %s of the previous member', async (_name, lateReply) => {
-    const reply = createDeferred();
-    const app = await launchSignedIn({ handler: () => reply.promise });
+  ])('drops a late %s of the previous member', async (_name, lateResponse) => {
+    const response = createDeferred();
+    const app = await launchSignedIn({ handler: () => response.promise });
     await enqueueItem(app, 'a');
     await enqueueItem(app, 'b');
 
     await app.services.session.signOut();
     await signInMember(app, OTHER_MEMBER);
-    reply.resolve(lateReply);
+    response.resolve(lateResponse);
     await flushPromises();
 
     expect(listAttempts(app)).toEqual(['a']);

@@ -51,6 +51,7 @@ export function createOutbox(
       ownerId: session.getOwnerId(),
       createdAt: new Date().toISOString(),
       state: 'queued',
+      isAttempted: false,
     };
     store.setState({
       items: [...items.filter((other) => other !== previous), item],
@@ -98,7 +99,7 @@ export function createOutbox(
           .getState()
           .items.filter(
             (item): item is OutboxItem<Payload> =>
-              item.kind === kind && isUnsent(item, session.getOwnerId()),
+              item.kind === kind && item.state !== 'withdrawn' && isUnsent(item, session.getOwnerId()),
           ),
       retry(id) {
         updateItems(
@@ -108,7 +109,18 @@ export function createOutbox(
         );
         return task.run();
       },
-      discard: (id) => discardItems((item) => item.id === id),
+      async discard(id) {
+        const hasId = (item: OutboxItem): boolean => item.id === id;
+        if (store.getState().items.some((item) => hasId(item) && !item.isAttempted)) {
+          await discardItems(hasId);
+          return true;
+        }
+        updateItems(store, hasId, { state: 'withdrawn' });
+        delivery.abortObsoleteRequest();
+        await store.flush();
+        await task.run();
+        return !store.getState().items.some(hasId);
+      },
     };
   }
 
@@ -121,6 +133,10 @@ export function createOutbox(
     hasUnsentData: (userId) =>
       store.getState().items.some((item) => isUnsent(item, userId)),
     removeData: (userId) => discardItems((item) => item.ownerId === userId),
+    copyData(fromUserId, toUserId) {
+      updateItems(store, (item) => isUnsent(item, fromUserId), { ownerId: toUserId });
+      return store.flush();
+    },
   });
 
   return { store, attemptStore, createQueue };

@@ -1,4 +1,5 @@
 import type { AxiosProgressEvent } from 'axios';
+import type { Alert } from '../../services/showAlert';
 import type { OutboxItem, OutboxKind } from '../../store/outboxStore';
 
 /** Spread into the options of the API call. */
@@ -12,6 +13,10 @@ export interface OutboxHandler<Payload> {
   kind: OutboxKind;
   /** Resolves once the server holds the item. It may run again for the same `item.id`. */
   send(item: OutboxItem<Payload>, options: SendOptions): Promise<void>;
+  /** Resolves once the server has deleted the item, or knows not to accept it. Must be idempotent. */
+  withdraw(item: OutboxItem<Payload>): Promise<void>;
+  /** The title and the link of the alert about an item that the server refused. */
+  describeRejection(item: OutboxItem<Payload>): Pick<Alert, 'title' | 'link'>;
   /** Deletes what the payload refers to, such as a file copy. Must be idempotent. */
   cleanUp?(item: OutboxItem<Payload>): Promise<void>;
 }
@@ -28,5 +33,6 @@ export interface OutboxQueue<Payload> {
   listItems(): OutboxItem<Payload>[];
   /** Sends the queued items now. With `id`, a rejected item is queued again unchanged. */
   retry(id?: string): Promise<void>;
-  discard(id: string): Promise<void>;
+  /** Resolves to false while the server, which may hold the item, has yet to confirm its withdrawal. */
+  discard(id: string): Promise<boolean>;
 }

@@ -1,6 +1,4 @@
-export const MAX_NAME_LENGTH = 80;
-export const MAX_MESSAGE_LENGTH = 2000;
-const MAX_ATTACHMENT_BYTES = 10 * 1024 * 1024;
+import { MAX_ATTACHMENT_BYTES } from '../api/rules.generated';
 
 /** The iOS photo picker reports `image/jpg`, and some Android providers report no specific type. */
 const ACCEPTED_TYPES = [
