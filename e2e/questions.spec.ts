@@ -1,6 +1,10 @@
 import { expect, test } from './support/backOffice';
 import { createMember, signIn, signInNewMember } from './support/members';
-import { fillQuestion, postQuestion } from './support/questions';
+import {
+  answerQuestion,
+  fillQuestion,
+  postQuestion,
+} from './support/questions';
 
 function getVisibleText(page, text) {
   return page.getByText(text).filter({ visible: true });
@@ -89,35 +93,61 @@ test('a question goes from the app through an editor and a scholar, and back', a
     ).toBeVisible();
     await expect(getVisibleText(page, 'Imam et enseignant')).toBeVisible();
   });
-
-  await test.step('the answer is public until consent is revoked', async () => {
-    const search = async () => {
-      await phone.pressButton('Retour');
-      await phone.openTab('Réponses publiées');
-      await page.getByRole('searchbox').fill('oncle eloigne');
-    };
-    await search();
-    await expect(page.getByText(wording, { exact: true })).toBeVisible();
-    await phone.openTab('Mes questions');
-    await phone.pressButton(wording);
-    await phone.pressButton('Retirer mon accord');
-    await phone.pressButton('Rendre privée');
-    await expect(
-      page.getByText('Question privée', { exact: true }),
-    ).toBeVisible();
-    await search();
-    await expect(page.getByText('Aucune réponse trouvée')).toBeVisible();
-  });
 });
 
-test('a member deletes one question and reads why an editor rejected another', async ({
+test('revoking consent removes an answer from the public list', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  const text = 'Faut-il inviter une tante très éloignée ?';
+  const member = await createMember(backend);
+  const id = await postQuestion(backend, member, text, { isPublic: true });
+  await answerQuestion(backend, id);
+  await phone.launch();
+  await signIn(phone, member);
+  await phone.openLink('questions');
+  await expect(page.getByText(text, { exact: true })).toBeVisible();
+
+  await phone.openTab('Mes questions');
+  await phone.pressButton(text);
+  await phone.pressButton('Retirer mon accord');
+  await phone.pressButton('Rendre privée');
+  await expect(
+    page.getByText('Question privée', { exact: true }),
+  ).toBeVisible();
+
+  await phone.pressButton('Retour');
+  await phone.openTab('Réponses publiées');
+  await page.getByRole('searchbox').fill('tante eloignee');
+  await expect(page.getByText('Aucune réponse trouvée')).toBeVisible();
+});
+
+test('a member deletes a pending question', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  const member = await createMember(backend);
+  await postQuestion(backend, member, 'Une question posée par erreur.');
+  await phone.launch();
+  await signIn(phone, member);
+  await phone.openLink('questions?tab=mine');
+
+  await phone.pressButton('posée par erreur');
+  await phone.pressButton('Supprimer la question');
+  await page.getByRole('button', { name: 'Supprimer', exact: true }).click();
+
+  await expect(getVisibleText(page, 'Son texte est effacé')).toBeVisible();
+});
+
+test('a member reads why an editor rejected a question', async ({
   phone,
   page,
   backend,
   openBackOffice,
 }) => {
   const member = await createMember(backend);
-  await postQuestion(backend, member, 'Une question posée par erreur.');
   const id = await postQuestion(backend, member, 'Quel notaire choisir ici ?');
   const editor = await openBackOffice('editor');
   await editor.goto(`${backend.apiUrl}/admin/#/questions/${id}`);
@@ -129,11 +159,7 @@ test('a member deletes one question and reads why an editor rejected another', a
   await phone.launch();
   await signIn(phone, member);
   await phone.openLink('questions?tab=mine');
-  await phone.pressButton('posée par erreur');
-  await phone.pressButton('Supprimer la question');
-  await page.getByRole('button', { name: 'Supprimer', exact: true }).click();
 
-  await expect(getVisibleText(page, 'Son texte est effacé')).toBeVisible();
   await expect(page.getByText('Hors sujet.')).toBeVisible();
 });
 

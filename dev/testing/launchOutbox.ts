@@ -43,7 +43,8 @@ export function launchOutbox({
       const body = { id, text: payload };
       await post('/items', { ...sendOptions, body });
     },
-    withdraw: async ({ id }) => void (await post('/withdrawals', { body: { id } })),
+    withdraw: async ({ id }) =>
+      void (await post('/withdrawals', { body: { id } })),
     describeRejection: () => ({ title: 'Refusée', link: 'oulfa://items' }),
     cleanUp: async ({ id }) => void cleanedUpIds.push(id),
   });

@@ -68,3 +68,27 @@ test('acceptance 12: deleting the account removes the will, questions, bookmarks
   );
   expect(rowCount).toBe(0);
 });
+
+test('another phone of a deleted account erases its will', async ({
+  phone,
+  page,
+  request,
+  backend,
+}) => {
+  await phone.launch();
+  const member = await signInNewMember(phone, backend);
+  await startWill(phone);
+  await fillDebts(phone, 'Aucune dette.');
+  await saveFirstWill(phone);
+  await request.delete(`${backend.apiUrl}/account`, {
+    headers: { Authorization: `Bearer ${member.token}` },
+    data: { password: member.password },
+  });
+
+  await phone.restart();
+
+  await expect(page.getByText('Votre compte est supprimé.')).toBeVisible();
+  expect(await page.evaluate(() => window.preview.readStorage())).not.toContain(
+    'ciphertext',
+  );
+});

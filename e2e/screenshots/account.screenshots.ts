@@ -1,7 +1,12 @@
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { waitForCode, waitForMail } from '../support/mailInbox';
-import { createMember, generateEmail, signIn } from '../support/members';
+import {
+  createMember,
+  loseAccount,
+  generateEmail,
+  signIn,
+} from '../support/members';
 
 test('sign-in and password reset', async ({ phone, addPhone, backend }) => {
   const { page } = phone;
@@ -103,4 +108,14 @@ test('unsent data and expired session', async ({ phone, backend }) => {
   await captureScreen(page, 'account/expired-prompt');
   await phone.pressButton('Plus tard');
   await captureScreen(page, 'account/expired');
+});
+
+test('an account that a restore lost', async ({ phone, page, backend }) => {
+  const member = await createMember(backend);
+  await phone.launch();
+  await signIn(phone, member);
+  await loseAccount(backend, member);
+  await phone.restart();
+  await expect(page.getByText('Recréez votre compte')).toBeVisible();
+  await captureScreen(page, 'account/missing-prompt');
 });

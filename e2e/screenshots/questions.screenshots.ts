@@ -43,7 +43,9 @@ test('public answers: loading and error', async ({ phone, page }) => {
 });
 
 test('public answers: a new server', async ({ phone, page }) => {
-  await page.route('**/questions/public*', (route) => route.fulfill({ json: { items: [], nextPage: null } }));
+  await page.route('**/questions/public*', (route) =>
+    route.fulfill({ json: { items: [], nextPage: null } }),
+  );
   await phone.launch();
   await phone.openLink('questions');
   await expect(page.getByText('Aucune réponse publiée')).toBeVisible();

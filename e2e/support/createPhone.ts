@@ -48,7 +48,9 @@ export function createPhone(page: Page, previewUrl: string): Phone {
         (incomingLink) => window.preview.device.setState({ incomingLink }),
         `oulfa://${path}`,
       ),
-    openTab: (name) => page.getByRole('tab', { name, exact: true }).click(),
+    // A tab's name continues after a comma when something waits behind it.
+    openTab: (name) =>
+      page.getByRole('tab', { name: new RegExp(`^${name}(,|$)`) }).click(),
     pressButton: (name) => page.getByRole('button', { name }).click(),
     async scrollTo(target) {
       await page.mouse.move(195, 500);

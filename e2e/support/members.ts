@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
+import { queryDatabase } from '../../server/dev/databases';
 import type { Phone } from './createPhone';
 import { waitForCode } from './mailInbox';
 import type { Backend } from './startBackend';
@@ -78,4 +79,12 @@ export async function signInNewMember(
   const member = await createMember(backend);
   await signIn(phone, member);
   return member;
+}
+
+/** Leaves the database as the restore of a backup that predates the member would. */
+export async function loseAccount(
+  { databaseUrl }: Backend,
+  { id }: Member,
+): Promise<void> {
+  await queryDatabase(databaseUrl, 'delete from users where id = $1', [id]);
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Phone } from './createPhone';
+import { createStaffApi } from './createStaffApi';
 import { expect } from './fixtures';
 import type { Member } from './members';
 import type { Backend } from './startBackend';
@@ -22,6 +23,24 @@ export async function postQuestion(
   });
   expect(response.status).toBe(201);
   return id;
+}
+
+/** Assigns a question to the test scholar, who answers it. */
+export async function answerQuestion(
+  { apiUrl }: Backend,
+  id: string,
+): Promise<void> {
+  const editorApi = await createStaffApi(apiUrl);
+  const scholarApi = await createStaffApi(apiUrl, 'scholar');
+  const scholar = (await (await scholarApi.get('/account')).json()) as {
+    id: string;
+  };
+  await editorApi.put(`/staff/questions/${id}`, {
+    data: { version: 1, scholarId: scholar.id },
+  });
+  await scholarApi.put(`/staff/assigned-questions/${id}/answer`, {
+    data: { answer: 'Oui, entretenez ce lien.' },
+  });
 }
 
 /** Fills the Ask form that is already open. */

@@ -53,5 +53,6 @@ export const MAX_PREVIOUS_CHANGE_COUNT = 100;
 
 /** The number of newest items that the app stores. */
 export const LATEST_NEWS_COUNT = 50;
+
 /** No backup is older, as the privacy policy says. */
 export const BACKUP_RETENTION_DAYS = 30;

@@ -1,5 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { getDrafts, setDrafts } from '../store/draftStore';
 import { useServices } from './useServices';
 
@@ -29,11 +34,17 @@ export function useDraftForm<Values extends FieldValues>({
 }: DraftFormOptions<Values>): DraftForm<Values> {
   const { draftStore, session } = useServices();
   const [ownerId] = useState(session.getOwnerId);
-  const [draft] = useState(() => getDrafts(draftStore, ownerId)[name] as DefaultValues<Values> | undefined);
+  const [draft] = useState(
+    () =>
+      getDrafts(draftStore, ownerId)[name] as DefaultValues<Values> | undefined,
+  );
   const form = useForm<Values>({ defaultValues: draft ?? defaultValues });
 
   function setDraft(values: Values | undefined): void {
-    setDrafts(draftStore, ownerId, { ...getDrafts(draftStore, ownerId), [name]: values });
+    setDrafts(draftStore, ownerId, {
+      ...getDrafts(draftStore, ownerId),
+      [name]: values,
+    });
   }
 
   const storeValues = useEffectEvent((values: Values) => {
@@ -51,5 +62,9 @@ export function useDraftForm<Values extends FieldValues>({
     [form],
   );
 
-  return { form, isRestored: draft !== undefined, discardDraft: () => setDraft(undefined) };
+  return {
+    form,
+    isRestored: draft !== undefined,
+    discardDraft: () => setDraft(undefined),
+  };
 }

@@ -26,9 +26,18 @@ export function useOutboxEntries<Payload>(
   return queue
     .listItems()
     .map((item): OutboxEntry<Payload> => {
-      const { status = 'queued', uploadRatio = 0, failureMessage } = attempts[item.id] ?? {};
+      const {
+        status = 'queued',
+        uploadRatio = 0,
+        failureMessage,
+      } = attempts[item.id] ?? {};
       const isRejected = item.state === 'rejected';
-      return { ...item, status: isRejected ? 'rejected' : status, uploadRatio, failureMessage };
+      return {
+        ...item,
+        status: isRejected ? 'rejected' : status,
+        uploadRatio,
+        failureMessage,
+      };
     })
     .reverse();
 }

@@ -14,7 +14,10 @@ export function useUnreadAnswerIds(): string[] {
   const ownerId = useStore(session.store, getOwnerId);
   const reads = useRecordCollection('answerRead');
   // The content sync loads the list, and only for a member.
-  const { data = [] } = useQuery({ ...createMyQuestionsQuery(api, ownerId), enabled: false });
+  const { data = [] } = useQuery({
+    ...createMyQuestionsQuery(api, ownerId),
+    enabled: false,
+  });
   return data
     .filter((question) => {
       const digest = getAnswerDigest(question);
@@ -24,12 +27,17 @@ export function useUnreadAnswerIds(): string[] {
 }
 
 /** Marks the answer as read while `isShown`. */
-export function useMarkAnswerRead(question: MyQuestion, isShown: boolean): void {
+export function useMarkAnswerRead(
+  question: MyQuestion,
+  isShown: boolean,
+): void {
   const { memberRecords } = useServices();
   const { id, outboxStatus } = question;
   const digest = outboxStatus ? null : getAnswerDigest(question);
   useEffect(() => {
-    const readDigest = memberRecords.getCollection('answerRead')[id]?.value?.digest;
-    if (isShown && digest && digest !== readDigest) memberRecords.writeRecord('answerRead', id, { digest });
+    const readDigest =
+      memberRecords.getCollection('answerRead')[id]?.value?.digest;
+    if (isShown && digest && digest !== readDigest)
+      memberRecords.writeRecord('answerRead', id, { digest });
   }, [memberRecords, id, digest, isShown]);
 }

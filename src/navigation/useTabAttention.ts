@@ -8,9 +8,13 @@ import type { TabName } from './types';
 export function useTabAttention(): Partial<Record<TabName, string>> {
   const { partnerRequests } = useServices();
   const count = useUnreadAnswerIds().length;
-  const isRequestRejected = useOutboxEntries(partnerRequests.queue).some(({ status }) => status === 'rejected');
+  const isRequestRejected = useOutboxEntries(partnerRequests.queue).some(
+    ({ status }) => status === 'rejected',
+  );
   return {
     ...(count > 0 && { ReligionTab: t('questions.unread.count', { count }) }),
-    ...(isRequestRejected && { PartnersTab: t('partners.request.alerts.rejected') }),
+    ...(isRequestRejected && {
+      PartnersTab: t('partners.request.alerts.rejected'),
+    }),
   };
 }

@@ -11,7 +11,8 @@ export async function showAlert(
 ): Promise<void> {
   try {
     const { display } = await notifications.getPermissions();
-    if (display === 'granted') await notifications.display({ ...alert, channel: 'news' });
+    if (display === 'granted')
+      await notifications.display({ ...alert, channel: 'news' });
     else showToast(toastStore, `${alert.title}. ${alert.body}`);
   } catch (error) {
     reportError(error);

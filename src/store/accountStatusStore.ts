@@ -1,21 +1,14 @@
-import { hasFields } from '../domain/storage/hasFields';
 import {
   createPersistedStore,
   type PersistedStore,
   type StoreContext,
 } from './createPersistedStore';
 
-interface Deletion {
-  deletionToken: string;
-  /** Milliseconds since the epoch. */
-  seenAt: number;
-}
-
 interface AccountStatusState {
   /** By e-mail address, the ids of the accounts that a restored server no longer has. */
   missingUserIds: Record<string, string>;
-  /** By user id, the deletions that a restore could still undo. */
-  deletions: Record<string, Deletion>;
+  /** By deletion token, when the device learned of a deletion that a restore could still undo. */
+  deletionTimes: Record<string, number>;
 }
 
 export type AccountStatusStore = PersistedStore<AccountStatusState>;
@@ -26,12 +19,9 @@ export function createAccountStatusStore(
   return createPersistedStore<AccountStatusState>(context, {
     name: 'accountStatus',
     version: 1,
-    initialState: { missingUserIds: {}, deletions: {} },
+    initialState: { missingUserIds: {}, deletionTimes: {} },
     validators: {
-      deletions: (deletions) =>
-        Object.values(deletions).every((deletion) =>
-          hasFields(deletion, { deletionToken: 'string', seenAt: 'number' }),
-        ),
+      deletionTimes: (times) => Object.values(times).every(Number.isFinite),
     },
   });
 }

@@ -46,7 +46,10 @@ export function createOutboxStore(context: StoreContext): OutboxStore {
     version: 2,
     initialState: { items: [] as OutboxItem[] },
     migrate: (state) => ({
-      items: (state as { items: OutboxItem[] }).items.map((item) => ({ ...item, isAttempted: item.state === 'queued' })),
+      items: (state as { items: OutboxItem[] }).items.map((item) => ({
+        ...item,
+        isAttempted: item.state === 'queued',
+      })),
     }),
     validators: { items: (items) => items.every(isValidItem) },
   });

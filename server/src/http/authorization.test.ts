@@ -14,7 +14,7 @@ const ROUTES_BY_ROLE = {
   visitor: [
     'GET /account-deletion',
     'POST /account-deletion',
-    'PUT /accounts/{id}/deletion',
+    'POST /accounts/deletions',
     'GET /accounts/{id}/status',
     'GET /arabic',
     'GET /attachments/{token}',

@@ -21,7 +21,9 @@ export function SegmentedControl<Value>({
             key={option.label}
             role="tab"
             aria-selected={isSelected}
-            aria-label={option.attention && `${option.label}, ${option.attention}`}
+            aria-label={
+              option.attention && `${option.label}, ${option.attention}`
+            }
             onPress={() => onChange(option.value)}
             style={styles.target}
           >

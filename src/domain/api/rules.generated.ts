@@ -1,4 +1,5 @@
 // Generated from server/src/sharedRules.ts.
+export const BACKUP_RETENTION_DAYS = 30;
 export const DIRECTION_LABELS = {
   fr_ar: 'Du français vers l’arabe',
   ar_fr: 'De l’arabe vers le français'

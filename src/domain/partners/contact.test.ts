@@ -10,12 +10,18 @@ it.each([
   expect(isValidContact(contact)).toBe(true);
 });
 
-it.each(['', '06 12', 'amina@', 'a@example.org.', 'a..b@example.org', 'é@example.org', 'le soir', '1'.repeat(18)])(
-  'rejects "%s"',
-  (contact) => {
-    expect(isValidContact(contact)).toBe(false);
-  },
-);
+it.each([
+  '',
+  '06 12',
+  'amina@',
+  'a@example.org.',
+  'a..b@example.org',
+  'é@example.org',
+  'le soir',
+  '1'.repeat(18),
+])('rejects "%s"', (contact) => {
+  expect(isValidContact(contact)).toBe(false);
+});
 
 it.each([
   ['\u202d+33\u00a06\u201112\u202c', '+33 6-12'],

@@ -1,5 +1,10 @@
 import { isEmailAddress } from '../account/credentials';
-import { INVISIBLE_MARKS, MIN_CONTACT_DIGIT_COUNT, PHONE_PATTERN, TYPOGRAPHIC_HYPHENS } from '../api/rules.generated';
+import {
+  INVISIBLE_MARKS,
+  MIN_CONTACT_DIGIT_COUNT,
+  PHONE_PATTERN,
+  TYPOGRAPHIC_HYPHENS,
+} from '../api/rules.generated';
 import { toAsciiDigits } from '../text/toAsciiDigits';
 
 /** Removes what a paste from the address book adds: direction marks and typographic hyphens. */
@@ -15,5 +20,8 @@ export function normalizeContact(text: string): string {
 export function isValidContact(text: string): boolean {
   const contact = normalizeContact(text);
   const digitCount = contact.replace(/\D/g, '').length;
-  return isEmailAddress(contact) || (PHONE_PATTERN.test(contact) && digitCount >= MIN_CONTACT_DIGIT_COUNT);
+  return (
+    isEmailAddress(contact) ||
+    (PHONE_PATTERN.test(contact) && digitCount >= MIN_CONTACT_DIGIT_COUNT)
+  );
 }

@@ -22,7 +22,9 @@ export function countQuestionCharacters(text: string): number {
   return [...text.normalize('NFC').replace(/\r\n?/g, '\n').trim()].length;
 }
 
-export function isOpenQuestion({ status }: Pick<Schemas['Question'], 'status'>): boolean {
+export function isOpenQuestion({
+  status,
+}: Pick<Schemas['Question'], 'status'>): boolean {
   return status === 'pending' || status === 'assigned';
 }
 

@@ -6,5 +6,6 @@ export const outbox = {
     rejected: 'Non envoyée',
   },
   draftRestored: 'Nous avons retrouvé ce que vous aviez commencé à écrire.',
-  withdrawalPending: 'Elle a peut-être déjà été reçue : sa suppression sera confirmée au retour de la connexion.',
+  withdrawalPending:
+    'Elle a peut-être déjà été reçue : sa suppression sera confirmée au retour de la connexion.',
 } as const;

@@ -5,7 +5,8 @@ export const partners = {
   subtitle: 'Des services au profit de la communauté',
   empty: {
     title: 'Nos partenaires arrivent',
-    message: 'Vous trouverez ici les associations et les professionnels à qui écrire depuis Oulfa.',
+    message:
+      'Vous trouverez ici les associations et les professionnels à qui écrire depuis Oulfa.',
   },
   unavailable: 'Ce partenaire n’est plus disponible',
   contactFuneralPartner: 'Contacter les pompes funèbres',
@@ -67,7 +68,8 @@ export const partners = {
     copyFailed:
       'Ce fichier n’a pas pu être ajouté. Vérifiez l’espace libre du téléphone, puis réessayez.',
     continueWithout: 'Continuer sans document',
-    unresolved: 'Rien n’est envoyé : choisissez un autre fichier, ou continuez sans document.',
+    unresolved:
+      'Rien n’est envoyé : choisissez un autre fichier, ou continuez sans document.',
     missing: 'La pièce jointe est introuvable. Ajoutez-la de nouveau.',
   },
   requests: {

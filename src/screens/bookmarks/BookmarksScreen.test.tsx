@@ -107,12 +107,20 @@ it('shows the changes of another device when it opens', async () => {
   const sharedHandlers = { ...handlers, ...createSyncHandlers() };
   const other = await launchServices({ handlers: sharedHandlers });
   async function changeElsewhere(targetId, isBookmarked) {
-    setBookmarked(other.services.memberRecords, { targetType: 'verse', targetId }, isBookmarked);
+    setBookmarked(
+      other.services.memberRecords,
+      { targetType: 'verse', targetId },
+      isBookmarked,
+    );
     await other.services.recordSync.run();
   }
   await signInMember(other);
   await changeElsewhere('1:1', true);
-  await renderApp({ screen: 'More', handlers: sharedHandlers, arrange: signInMember });
+  await renderApp({
+    screen: 'More',
+    handlers: sharedHandlers,
+    arrange: signInMember,
+  });
   await act(() => jest.advanceTimersByTimeAsync(100));
   await changeElsewhere('1:1', false);
   await changeElsewhere('1:2', true);

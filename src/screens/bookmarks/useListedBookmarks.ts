@@ -25,9 +25,13 @@ export function useListedBookmarks(): Bookmark[] {
   );
 
   const listedKeys = new Set(listedBookmarks.map(getBookmarkKey));
-  const addedBookmarks = bookmarks.filter((bookmark) => !listedKeys.has(getBookmarkKey(bookmark)));
-  if (!isFocused && listedBookmarks !== bookmarks) setListedBookmarks(bookmarks);
-  else if (addedBookmarks.length > 0) setListedBookmarks([...addedBookmarks, ...listedBookmarks]);
+  const addedBookmarks = bookmarks.filter(
+    (bookmark) => !listedKeys.has(getBookmarkKey(bookmark)),
+  );
+  if (!isFocused && listedBookmarks !== bookmarks)
+    setListedBookmarks(bookmarks);
+  else if (addedBookmarks.length > 0)
+    setListedBookmarks([...addedBookmarks, ...listedBookmarks]);
 
   return listedBookmarks.filter((bookmark) => {
     const record = records[getBookmarkKey(bookmark)];

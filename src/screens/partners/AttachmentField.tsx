@@ -98,7 +98,13 @@ export function AttachmentField({
     <View>
       <ListGroup>{renderRow()}</ListGroup>
       <FieldMessage error={error} />
-      {error && <Button variant="text" label={t('partners.attachment.continueWithout')} onPress={() => onChange(null)} />}
+      {error && (
+        <Button
+          variant="text"
+          label={t('partners.attachment.continueWithout')}
+          onPress={() => onChange(null)}
+        />
+      )}
       <ActionSheet
         title={addLabel}
         isVisible={isSheetVisible}

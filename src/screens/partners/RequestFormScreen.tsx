@@ -27,7 +27,15 @@ export function RequestFormScreen({
   route: { params },
 }: ScreenProps<'PartnerRequestForm'>): ReactElement {
   const isOnline = useIsOnline();
-  const { form, isRestored, discardDraft, attachmentError, setAttachmentError, submit, queuedId } = useRequestForm(params);
+  const {
+    form,
+    isRestored,
+    discardDraft,
+    attachmentError,
+    setAttachmentError,
+    submit,
+    queuedId,
+  } = useRequestForm(params);
   const { isDirty, isSubmitting } = form.formState;
   const [isCopying, setIsCopying] = useState(false);
   const isTranslation = params.partner.kind === 'translation';
@@ -62,7 +70,9 @@ export function RequestFormScreen({
             message={t('partners.form.offline')}
           />
         )}
-        {isRestored && <Notice icon="history" message={t('outbox.draftRestored')} />}
+        {isRestored && (
+          <Notice icon="history" message={t('outbox.draftRestored')} />
+        )}
         <RequestTextFields form={form} kind={params.partner.kind} />
         <Controller
           control={form.control}

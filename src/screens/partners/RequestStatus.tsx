@@ -39,7 +39,13 @@ export function RequestStatus({
       {!request.isSent && request.rejection && (
         <Notice tone="error" message={request.rejection.message} />
       )}
-      {!request.isSent && request.failureMessage && <Notice tone="warning" icon="timer-sand" message={request.failureMessage} />}
+      {!request.isSent && request.failureMessage && (
+        <Notice
+          tone="warning"
+          icon="timer-sand"
+          message={request.failureMessage}
+        />
+      )}
       <SessionExpiredNotice />
     </>
   );

@@ -112,6 +112,7 @@ describe('the request form', () => {
   it('sends nothing while the error of a file is shown', async () => {
     const { adapters, server } = await renderForm();
     await attachFile(adapters, { mimeType: 'text/plain' });
+    await screen.findByText(/n’est pas un PDF/);
 
     await sendForm();
 
@@ -145,7 +146,9 @@ describe('the request form', () => {
   });
 
   it('names the delay of a rate limit', async () => {
-    await renderForm({ [POST]: createErrorReply(429, 'rate_limited', 'Réessayez dans 12 min.') });
+    await renderForm({
+      [POST]: createErrorReply(429, 'rate_limited', 'Réessayez dans 12 min.'),
+    });
 
     await sendForm();
 

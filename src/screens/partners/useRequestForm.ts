@@ -37,10 +37,13 @@ export function useRequestForm({
     partnerRequests.queue.listItems().find((item) => item.id === rejectedId),
   );
   const [queuedId, setQueuedId] = useState<string>();
-  const [attachmentError, setAttachmentError] = useState(rejectedItem?.rejection?.fields?.file);
+  const [attachmentError, setAttachmentError] = useState(
+    rejectedItem?.rejection?.fields?.file,
+  );
   const draftForm = useDraftForm<RequestValues>({
     name: `partnerRequest:${rejectedId ?? partner.id}`,
-    hasContent: ({ message, attachment }) => message.trim() !== '' || attachment !== null,
+    hasContent: ({ message, attachment }) =>
+      message.trim() !== '' || attachment !== null,
     defaultValues: rejectedItem?.payload ?? {
       contactName: user?.displayName ?? '',
       contact: user?.email ?? '',
@@ -80,5 +83,11 @@ export function useRequestForm({
     }
   });
 
-  return { ...draftForm, attachmentError, setAttachmentError, submit, queuedId };
+  return {
+    ...draftForm,
+    attachmentError,
+    setAttachmentError,
+    submit,
+    queuedId,
+  };
 }

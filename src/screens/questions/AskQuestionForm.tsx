@@ -4,7 +4,10 @@ import uuid from 'react-native-uuid';
 import { SessionExpiredNotice } from '../../components/account/SessionExpiredNotice';
 import { LeaveConfirmation } from '../../components/LeaveConfirmation';
 import { Button, Notice, ScreenBody } from '../../components/ui';
-import { isOpenQuestion, MAX_OPEN_QUESTION_COUNT } from '../../domain/questions/questionRules';
+import {
+  isOpenQuestion,
+  MAX_OPEN_QUESTION_COUNT,
+} from '../../domain/questions/questionRules';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -83,7 +86,9 @@ export function AskQuestionForm({
             message={t('questions.ask.offline')}
           />
         )}
-        {isRestored && <Notice icon="history" message={t('outbox.draftRestored')} />}
+        {isRestored && (
+          <Notice icon="history" message={t('outbox.draftRestored')} />
+        )}
         <AskFields control={form.control} />
         {errors.root ? (
           <Notice tone="error" message={t('common.errors.saveFailed')} />

@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OutboxBadge } from '../../components/OutboxBadge';
-import { AppText, AttentionDot, Badge, type BadgeTone } from '../../components/ui';
+import {
+  AppText,
+  AttentionDot,
+  Badge,
+  type BadgeTone,
+} from '../../components/ui';
 import type { MyQuestion } from '../../hooks/useMyQuestions';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
@@ -31,10 +36,31 @@ export function MyQuestionByline({
     />
   );
   return (
-    <QuestionByline topic={topic} date={createdAt} statusBadge={<View style={styles.badges}>{statusBadge}{isUnread && (<><AttentionDot /><AppText variant="caption" weight="semiBold" color="error">{t('questions.unread.badge')}</AppText></>)}</View>} />
+    <QuestionByline
+      topic={topic}
+      date={createdAt}
+      statusBadge={
+        <View style={styles.badges}>
+          {statusBadge}
+          {isUnread && (
+            <>
+              <AttentionDot />
+              <AppText variant="caption" weight="semiBold" color="error">
+                {t('questions.unread.badge')}
+              </AppText>
+            </>
+          )}
+        </View>
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
 });

@@ -70,9 +70,9 @@ function Consent({ question }: QuestionProps): ReactElement {
         <ConfirmedAction
           name="revoke"
           run={async () => {
- await questions.revokeConsent(question.id);
- return t('questions.actions.revoke.done');
-}}
+            await questions.revokeConsent(question.id);
+            return t('questions.actions.revoke.done');
+          }}
         />
       )}
     </>
@@ -92,7 +92,11 @@ export function MyQuestionDetail({ question }: QuestionProps): ReactElement {
     // The question is shown again, and an alert has said why.
     if (outcome === 'kept') return undefined;
     if (navigation.isFocused()) navigation.goBack();
-    return t(outcome === 'deleted' ? 'questions.actions.delete.done' : 'outbox.withdrawalPending');
+    return t(
+      outcome === 'deleted'
+        ? 'questions.actions.delete.done'
+        : 'outbox.withdrawalPending',
+    );
   }
 
   return (
@@ -106,7 +110,13 @@ export function MyQuestionDetail({ question }: QuestionProps): ReactElement {
           answeredAt={answeredAt}
         />
       ) : null}
-      {question.failureMessage && <Notice tone="warning" icon="timer-sand" message={question.failureMessage} />}
+      {question.failureMessage && (
+        <Notice
+          tone="warning"
+          icon="timer-sand"
+          message={question.failureMessage}
+        />
+      )}
       {isOpenQuestion(question) && (
         <>
           <QuestionProgress question={question} />

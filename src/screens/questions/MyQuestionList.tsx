@@ -11,11 +11,11 @@ import {
   ListSkeleton,
   VirtualList,
 } from '../../components/ui';
-import { isOpenQuestion, MAX_OPEN_QUESTION_COUNT } from '../../domain/questions/questionRules';
 import {
-  useMyQuestions,
-  type MyQuestion,
-} from '../../hooks/useMyQuestions';
+  isOpenQuestion,
+  MAX_OPEN_QUESTION_COUNT,
+} from '../../domain/questions/questionRules';
+import { useMyQuestions, type MyQuestion } from '../../hooks/useMyQuestions';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSession } from '../../hooks/useSession';
 import { useUnreadAnswerIds } from '../../hooks/useUnreadAnswers';

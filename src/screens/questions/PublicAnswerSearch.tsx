@@ -56,7 +56,8 @@ export function PublicAnswerSearch(): ReactElement {
   const pullToRefresh = usePullToRefresh(answers.refetch);
 
   const isFiltered = Boolean(topic ?? searchText);
-  const hasNothingToSearch = answers.data?.length === 0 && !isFiltered && !typedText;
+  const hasNothingToSearch =
+    answers.data?.length === 0 && !isFiltered && !typedText;
   const filters = (
     <>
       <SearchField
@@ -82,7 +83,12 @@ export function PublicAnswerSearch(): ReactElement {
 
   return (
     <SearchResults
-      controls={<>{!hasNothingToSearch && filters}<OfflineBanner query={answers} /></>}
+      controls={
+        <>
+          {!hasNothingToSearch && filters}
+          <OfflineBanner query={answers} />
+        </>
+      }
       controlsStyle={styles.controls}
       data={answers.data ?? []}
       List={PublicAnswerList}

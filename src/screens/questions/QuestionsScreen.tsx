@@ -40,7 +40,10 @@ export function QuestionsScreen({
           options={TABS.map((value) => ({
             value,
             label: t(`questions.tabs.${value}`),
-            attention: value === 'mine' && count > 0 ? t('questions.unread.count', { count }) : undefined,
+            attention:
+              value === 'mine' && count > 0
+                ? t('questions.unread.count', { count })
+                : undefined,
           }))}
         />
       </View>

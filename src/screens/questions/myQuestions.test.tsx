@@ -5,7 +5,11 @@ import {
   createQuestionHandlers,
 } from '../../../dev/testing/factories/questions';
 import { fillFields, pressButton } from '../../../dev/testing/formActions';
-import { MEMBER, OTHER_MEMBER, signInMember } from '../../../dev/testing/members';
+import {
+  MEMBER,
+  OTHER_MEMBER,
+  signInMember,
+} from '../../../dev/testing/members';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { setDrafts } from '../../store/draftStore';
 import { fonts } from '../../theme';
@@ -171,7 +175,9 @@ describe('an unread answer', () => {
   it('marks the two tabs and its row', async () => {
     await renderMine([createQuestion(ANSWER), createQuestion({ id: 'b' })]);
 
-    expect(screen.getAllByRole('tab', { name: /1 réponse à lire/ })).toHaveLength(2);
+    expect(
+      screen.getAllByRole('tab', { name: /1 réponse à lire/ }),
+    ).toHaveLength(2);
     expect(screen.getAllByText('Nouveau')).toHaveLength(1);
   });
 
@@ -223,10 +229,15 @@ describe('the Ask form', () => {
   it('asks for the notification permission on sending', async () => {
     const { device } = await renderMine([], {
       screen: 'AskQuestion',
-      deviceState: { notificationPermission: 'undetermined', notificationPromptAnswer: 'granted' },
+      deviceState: {
+        notificationPermission: 'undetermined',
+        notificationPromptAnswer: 'granted',
+      },
       async arrange(app) {
         await signInMember(app);
-        setDrafts(app.services.draftStore, MEMBER.id, { 'question:new': PAYLOAD });
+        setDrafts(app.services.draftStore, MEMBER.id, {
+          'question:new': PAYLOAD,
+        });
       },
     });
 

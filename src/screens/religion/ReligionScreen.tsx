@@ -80,7 +80,11 @@ export function ReligionScreen({
                 key={route}
                 {...TILES[route]}
                 label={t(`religion.tiles.${route}`)}
-                badge={route === 'Questions' && hasUnreadAnswer ? t('questions.unread.badge') : undefined}
+                badge={
+                  route === 'Questions' && hasUnreadAnswer
+                    ? t('questions.unread.badge')
+                    : undefined
+                }
                 onPress={() => navigation.navigate(route)}
               />
             ))}

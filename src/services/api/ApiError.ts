@@ -40,7 +40,11 @@ export function isRetryableError(error: unknown): boolean {
 
 /** True when the server refuses the request itself, so that neither a retry nor a new session would help. */
 export function isRefusal(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status !== 401 && !isRetryableError(error);
+  return (
+    error instanceof ApiError &&
+    error.status !== 401 &&
+    !isRetryableError(error)
+  );
 }
 
 /** The French sentence that tells the user about `error`. */

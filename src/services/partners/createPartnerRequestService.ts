@@ -12,7 +12,11 @@ import { removeUserQueries } from '../session/removeUserQueries';
 import { showAlert } from '../showAlert';
 import { removeUnusedCopies } from './attachmentFiles';
 import { resendLostRequests } from './resendLostRequests';
-import { uploadRequest, type PartnerRequest, type RequestDraft } from './uploadRequest';
+import {
+  uploadRequest,
+  type PartnerRequest,
+  type RequestDraft,
+} from './uploadRequest';
 
 const REQUESTS_LINK = 'oulfa://partner-requests';
 
@@ -39,7 +43,9 @@ export function createPartnerRequestService({
     return createStoredQuery({
       key,
       async request() {
-        const held = queryClient.getQueryData<PartnerRequest[]>([OFFLINE_KEY, ...key]) ?? [];
+        const held =
+          queryClient.getQueryData<PartnerRequest[]>([OFFLINE_KEY, ...key]) ??
+          [];
         await device.register();
         const response = await api.getVersioned('/partner-requests');
         // Without a bearer token the server lists the visitor's requests.
@@ -91,7 +97,9 @@ export function createPartnerRequestService({
     async withdraw({ id, ownerId }) {
       const signal = session.getSignal();
       await device.register();
-      const { wasMailed } = await api.delete('/partner-requests/{id}', { path: { id } });
+      const { wasMailed } = await api.delete('/partner-requests/{id}', {
+        path: { id },
+      });
       await content.update(
         createSentQuery(ownerId),
         (requests) => requests?.filter((request) => request.id !== id),
@@ -105,7 +113,10 @@ export function createPartnerRequestService({
         link: REQUESTS_LINK,
       });
     },
-    describeRejection: () => ({ title: t('partners.request.alerts.rejected'), link: REQUESTS_LINK }),
+    describeRejection: () => ({
+      title: t('partners.request.alerts.rejected'),
+      link: REQUESTS_LINK,
+    }),
     async cleanUp({ payload: { attachment } }) {
       if (attachment) await adapters.fileSystem.remove(attachment.path);
     },
@@ -113,10 +124,16 @@ export function createPartnerRequestService({
 
   /** Reads every owner's items and drafts: those of an expired session wait hidden, with their files. */
   function isAttachmentUsed(path: string): boolean {
-    const payloads = outbox.store.getState().items.map(({ payload }) => payload);
-    const drafts = Object.values(draftStore.getState().byOwnerId).flatMap((owned) => Object.values(owned ?? {}));
+    const payloads = outbox.store
+      .getState()
+      .items.map(({ payload }) => payload);
+    const drafts = Object.values(draftStore.getState().byOwnerId).flatMap(
+      (owned) => Object.values(owned ?? {}),
+    );
     return [...payloads, ...drafts].some(
-      (values) => (values as Partial<RequestDraft> | undefined)?.attachment?.path === path,
+      (values) =>
+        (values as Partial<RequestDraft> | undefined)?.attachment?.path ===
+        path,
     );
   }
 

@@ -6,7 +6,10 @@ import { createFormData, type PartnerRequest } from './uploadRequest';
 
 /** An older request is in every backup, so the server has deleted it on purpose. */
 function canBeLost({ status, createdAt }: PartnerRequest): boolean {
-  return status !== 'closed' && Date.now() - Date.parse(createdAt) < BACKUP_RETENTION_DAYS * DAY_MS;
+  return (
+    status !== 'closed' &&
+    Date.now() - Date.parse(createdAt) < BACKUP_RETENTION_DAYS * DAY_MS
+  );
 }
 
 /**
@@ -20,9 +23,25 @@ export async function resendLostRequests(
 ): Promise<PartnerRequest[]> {
   const resent: PartnerRequest[] = [];
   for (const request of held.filter(canBeLost)) {
-    const { id, partner, contactName, contact, message, translationDirection, createdAt } = request;
+    const {
+      id,
+      partner,
+      contactName,
+      contact,
+      message,
+      translationDirection,
+      createdAt,
+    } = request;
     if (listed.some((other) => other.id === id)) continue;
-    const payload = { partner, contactName, contact, message, translationDirection, attachment: null, firstSentAt: createdAt };
+    const payload = {
+      partner,
+      contactName,
+      contact,
+      message,
+      translationDirection,
+      attachment: null,
+      firstSentAt: createdAt,
+    };
     try {
       const body = await createFormData(core, { id, payload });
       resent.push(await core.api.post('/partner-requests', { body }));

@@ -15,9 +15,11 @@ export type PartnerRequest = Schemas['PartnerRequest'];
 export type RequestDraft = Pick<
   PartnerRequest,
   'partner' | 'contactName' | 'contact' | 'message' | 'translationDirection'
-> & { attachment: LocalAttachment | null;
- /** Set on a request that the server lost in a restore. */
- firstSentAt?: string };
+> & {
+  attachment: LocalAttachment | null;
+  /** Set on a request that the server lost in a restore. */
+  firstSentAt?: string;
+};
 
 type RequestItem = Pick<OutboxItem<RequestDraft>, 'id' | 'payload'>;
 

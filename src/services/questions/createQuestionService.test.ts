@@ -1,6 +1,15 @@
-import { createErrorReply, createNetworkError } from '../../../dev/memory/createFakeServer';
-import { createQuestion, createQuestionHandlers } from '../../../dev/testing/factories/questions';
-import { flushPromises, launchServices } from '../../../dev/testing/launchServices';
+import {
+  createErrorReply,
+  createNetworkError,
+} from '../../../dev/memory/createFakeServer';
+import {
+  createQuestion,
+  createQuestionHandlers,
+} from '../../../dev/testing/factories/questions';
+import {
+  flushPromises,
+  launchServices,
+} from '../../../dev/testing/launchServices';
 import { MEMBER, signInMember } from '../../../dev/testing/members';
 import { createMyQuestionsQuery } from '../queries/questionQueries';
 
@@ -24,7 +33,9 @@ async function launchWithQuestions(questions) {
 }
 
 function listWrites({ server }) {
-  return server.requests.map(({ route }) => route).filter((route) => /^(POST|DELETE) \/questions/.test(route));
+  return server.requests
+    .map(({ route }) => route)
+    .filter((route) => /^(POST|DELETE) \/questions/.test(route));
 }
 
 describe('after a restore', () => {
@@ -34,12 +45,20 @@ describe('after a restore', () => {
     questions.splice(0, 1, ...(restored ? [createQuestion(restored)] : []));
     await app.services.content.revalidate();
     const query = createMyQuestionsQuery(app.services.api, MEMBER.id);
-    return { writes: listWrites(app), listed: await app.services.content.restore(query) };
+    return {
+      writes: listWrites(app),
+      listed: await app.services.content.restore(query),
+    };
   }
 
   it.each([
     ['a revocation', ANSWER, { ...ANSWER, isPublic: true }, [REVOCATION_ROUTE]],
-    ['a withdrawal', { status: 'withdrawn' }, { isPublic: true }, [WITHDRAWAL_ROUTE]],
+    [
+      'a withdrawal',
+      { status: 'withdrawn' },
+      { isPublic: true },
+      [WITHDRAWAL_ROUTE],
+    ],
     ['an open question', { status: 'assigned' }, null, ['POST /questions']],
     ['nothing for a withdrawn question', { status: 'withdrawn' }, null, []],
     ['nothing for a later answer', {}, ANSWER, []],
@@ -47,9 +66,12 @@ describe('after a restore', () => {
     expect((await restore(held, restored)).writes).toEqual(expected);
   });
 
-  it.each([[null], [{ status: 'assigned' }]])('keeps an answer when the server has %j', async (restored) => {
-    expect((await restore(ANSWER, restored)).listed).toMatchObject([ANSWER]);
-  });
+  it.each([[null], [{ status: 'assigned' }]])(
+    'keeps an answer when the server has %j',
+    async (restored) => {
+      expect((await restore(ANSWER, restored)).listed).toMatchObject([ANSWER]);
+    },
+  );
 });
 
 describe('deleting a queued question that the server received', () => {
@@ -60,7 +82,11 @@ describe('deleting a queued question that the server received', () => {
       questions[0] = createQuestion({ status, isPublic: true });
       throw createNetworkError();
     };
-    await app.services.questions.queue.enqueue('question-1', { topic: 'prayer', text: 'Texte', isPublic: true });
+    await app.services.questions.queue.enqueue('question-1', {
+      topic: 'prayer',
+      text: 'Texte',
+      isPublic: true,
+    });
     await flushPromises();
     return app;
   }
@@ -75,7 +101,10 @@ describe('deleting a queued question that the server received', () => {
 
   it('revokes its consent when a scholar already has it', async () => {
     const app = await launchWithLostResponse('assigned');
-    app.server.handlers[WITHDRAWAL_ROUTE] = createErrorReply(409, 'question_not_pending');
+    app.server.handlers[WITHDRAWAL_ROUTE] = createErrorReply(
+      409,
+      'question_not_pending',
+    );
 
     expect(await app.services.questions.remove('question-1')).toBe('kept');
 

@@ -76,25 +76,37 @@ export function createQuestionService(
     hasUnsentData: () => false,
     async removeData(_userId, reason) {
       await core.adapters.notifications.cancelDisplayed(
-MY_QUESTION_LINK_PREFIX,
+        MY_QUESTION_LINK_PREFIX,
       );
       if (reason === 'accountDeletion') await resetPublicAnswers();
     },
     async copyData(fromUserId, toUserId) {
-      const questions = await content.restore(createMyQuestionsQuery(api, fromUserId));
-      await content.update(createMyQuestionsQuery(api, toUserId), () => questions);
+      const questions = await content.restore(
+        createMyQuestionsQuery(api, fromUserId),
+      );
+      await content.update(
+        createMyQuestionsQuery(api, toUserId),
+        () => questions,
+      );
     },
   });
 
   async function revokeConsent(id: string): Promise<void> {
-    await applyWrite(() => api.delete('/questions/{id}/consent', { path: { id } }));
+    await applyWrite(() =>
+      api.delete('/questions/{id}/consent', { path: { id } }),
+    );
     await resetPublicAnswers();
   }
 
   /** A question that a scholar already has cannot be deleted, but it can be kept from publication. */
-  async function withdrawItem({ id, payload: { topic } }: OutboxItem<QuestionPayload>): Promise<void> {
+  async function withdrawItem({
+    id,
+    payload: { topic },
+  }: OutboxItem<QuestionPayload>): Promise<void> {
     try {
-      await applyWrite(() => api.delete('/questions/{id}', { path: { id }, query: { topic } }));
+      await applyWrite(() =>
+        api.delete('/questions/{id}', { path: { id }, query: { topic } }),
+      );
     } catch (error) {
       if (!hasStatus(error, 409)) throw error;
       await revokeConsent(id);
@@ -110,7 +122,9 @@ MY_QUESTION_LINK_PREFIX,
   const queue = outbox.createQueue<QuestionPayload>({
     kind: 'question',
     send: ({ id, payload }, options) =>
-      applyWrite(() => api.post('/questions', { ...options, body: { ...payload, id } })),
+      applyWrite(() =>
+        api.post('/questions', { ...options, body: { ...payload, id } }),
+      ),
     withdraw: withdrawItem,
     describeRejection: ({ id }) => ({
       title: t('questions.alerts.rejected'),
@@ -127,8 +141,14 @@ MY_QUESTION_LINK_PREFIX,
         return 'deleted';
       }
       if (!(await queue.discard(id))) return 'pending';
-      const questions = await content.restore(createMyQuestionsQuery(api, session.getOwnerId()));
-      return questions?.some((other) => other.id === id && other.status !== 'withdrawn') ? 'kept' : 'deleted';
+      const questions = await content.restore(
+        createMyQuestionsQuery(api, session.getOwnerId()),
+      );
+      return questions?.some(
+        (other) => other.id === id && other.status !== 'withdrawn',
+      )
+        ? 'kept'
+        : 'deleted';
     },
   };
 }

@@ -13,7 +13,7 @@ import { setBookmarked } from '../../store/memberRecords/accessors';
 import { OfflineError } from '../api/ApiError';
 
 const DELETED = { status: 'deleted', deletionToken: 'token' };
-const REPEAT_ROUTE = 'PUT /accounts/member-1/deletion';
+const REPEAT_ROUTE = 'POST /accounts/deletions';
 const NEW_ACCOUNT = { ...MEMBER, id: 'member-3' };
 
 beforeEach(() => jest.useFakeTimers());

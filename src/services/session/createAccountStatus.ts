@@ -35,33 +35,32 @@ export function createAccountStatus({
     email,
   }: Account): ReturnType<AccountStatus['fetchStatus']> {
     const account = await api.get('/accounts/{id}/status', { path: { id } });
-    const { missingUserIds, deletions } = store.getState();
+    const { missingUserIds, deletionTimes } = store.getState();
     if (account.status === 'missing') {
       store.setState({ missingUserIds: { ...missingUserIds, [email]: id } });
     } else {
       clearMissingAccount(email);
     }
     if (account.status === 'deleted') {
-      const deletion = {
-        deletionToken: account.deletionToken,
-        seenAt: Date.now(),
-      };
-      store.setState({ deletions: { ...deletions, [id]: deletion } });
+      store.setState({
+        deletionTimes: {
+          ...deletionTimes,
+          [account.deletionToken]: Date.now(),
+        },
+      });
     }
     return account.status;
   }
 
   /** A restore brings back the accounts that were deleted after its backup. */
   async function repeatDeletions(): Promise<void> {
-    for (const [id, deletion] of Object.entries(store.getState().deletions)) {
-      const { deletionToken, seenAt } = deletion;
-      await api.put('/accounts/{id}/deletion', {
-        path: { id },
-        body: { deletionToken },
-      });
-      if (Date.now() - seenAt < BACKUP_RETENTION_DAYS * DAY_MS) continue;
-      const { [id]: _, ...deletions } = store.getState().deletions;
-      store.setState({ deletions });
+    const entries = Object.entries(store.getState().deletionTimes);
+    for (const [deletionToken, time] of entries) {
+      await api.post('/accounts/deletions', { body: { deletionToken } });
+      if (Date.now() - time < BACKUP_RETENTION_DAYS * DAY_MS) continue;
+      const { [deletionToken]: _, ...deletionTimes } =
+        store.getState().deletionTimes;
+      store.setState({ deletionTimes });
     }
   }
 

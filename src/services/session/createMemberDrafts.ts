@@ -1,9 +1,17 @@
-import { createDraftStore, getDrafts, setDrafts, type DraftStore } from '../../store/draftStore';
+import {
+  createDraftStore,
+  getDrafts,
+  setDrafts,
+  type DraftStore,
+} from '../../store/draftStore';
 import type { CoreServices } from '../createCoreServices';
 import type { SessionService } from './createSessionService';
 
 /** The store of drafts, whose entries leave the device with their member. */
-export function createMemberDrafts({ storeContext }: CoreServices, session: SessionService): DraftStore {
+export function createMemberDrafts(
+  { storeContext }: CoreServices,
+  session: SessionService,
+): DraftStore {
   const store = createDraftStore(storeContext);
   session.addMemberData({
     hasUnsentData: (userId) => userId in store.getState().byOwnerId,

@@ -58,7 +58,9 @@ export function createDelivery(
   }
 
   function hasSession({ ownerId }: OutboxItem): boolean {
-    return ownerId === session.getOwnerId() && session.getStatus() !== 'expired';
+    return (
+      ownerId === session.getOwnerId() && session.getStatus() !== 'expired'
+    );
   }
 
   function canSend(item: OutboxItem): boolean {
@@ -78,8 +80,11 @@ export function createDelivery(
 
   /** The attempt is stored before its request leaves, so that it is known after a crash too. */
   async function attemptItem(id: string): Promise<void> {
-    const isSendable = (item: OutboxItem): boolean => item.id === id && canSend(item);
-    updateItems(store, (item) => isSendable(item) && !item.isAttempted, { isAttempted: true });
+    const isSendable = (item: OutboxItem): boolean =>
+      item.id === id && canSend(item);
+    updateItems(store, (item) => isSendable(item) && !item.isAttempted, {
+      isAttempted: true,
+    });
     await store.flush();
     const item = listItems('queued').find(isSendable);
     if (item) await sendItem(item);
@@ -108,7 +113,9 @@ export function createDelivery(
       setAttempt(undefined);
       if (controller.signal.aborted || !canSend(item)) return;
       if (shouldRetry(error)) {
-        const failureMessage = hasStatus(error, 429) ? error.body.message : undefined;
+        const failureMessage = hasStatus(error, 429)
+          ? error.body.message
+          : undefined;
         setAttempt({ status: 'failed', uploadRatio: 0, failureMessage });
         throw error;
       }
@@ -116,7 +123,11 @@ export function createDelivery(
       const rejection = toRejection(error);
       setState({ state: 'rejected', rejection, isAttempted: false });
       const alert = handler.describeRejection(item);
-      await showAlert(core, { ...alert, id: `outbox-${item.id}`, body: rejection.message });
+      await showAlert(core, {
+        ...alert,
+        id: `outbox-${item.id}`,
+        body: rejection.message,
+      });
     } finally {
       request = undefined;
     }
@@ -136,8 +147,10 @@ export function createDelivery(
     async sendQueuedItems() {
       const errors: unknown[] = [];
       const keepError = (error: unknown): void => void errors.push(error);
-      for (const item of listItems('withdrawn')) await withdrawItem(item).catch(keepError);
-      for (const { id } of listItems('queued')) await attemptItem(id).catch(keepError);
+      for (const item of listItems('withdrawn'))
+        await withdrawItem(item).catch(keepError);
+      for (const { id } of listItems('queued'))
+        await attemptItem(id).catch(keepError);
       await cleanUpFinishedItems();
       if (errors.length > 0) throw errors[0];
     },

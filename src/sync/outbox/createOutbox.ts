@@ -99,7 +99,9 @@ export function createOutbox(
           .getState()
           .items.filter(
             (item): item is OutboxItem<Payload> =>
-              item.kind === kind && item.state !== 'withdrawn' && isUnsent(item, session.getOwnerId()),
+              item.kind === kind &&
+              item.state !== 'withdrawn' &&
+              isUnsent(item, session.getOwnerId()),
           ),
       retry(id) {
         updateItems(
@@ -111,7 +113,11 @@ export function createOutbox(
       },
       async discard(id) {
         const hasId = (item: OutboxItem): boolean => item.id === id;
-        if (store.getState().items.some((item) => hasId(item) && !item.isAttempted)) {
+        if (
+          store
+            .getState()
+            .items.some((item) => hasId(item) && !item.isAttempted)
+        ) {
           await discardItems(hasId);
           return true;
         }
@@ -134,7 +140,9 @@ export function createOutbox(
       store.getState().items.some((item) => isUnsent(item, userId)),
     removeData: (userId) => discardItems((item) => item.ownerId === userId),
     copyData(fromUserId, toUserId) {
-      updateItems(store, (item) => isUnsent(item, fromUserId), { ownerId: toUserId });
+      updateItems(store, (item) => isUnsent(item, fromUserId), {
+        ownerId: toUserId,
+      });
       return store.flush();
     },
   });

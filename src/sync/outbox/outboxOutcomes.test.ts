@@ -1,4 +1,7 @@
-import { createErrorReply, createNetworkError } from '../../../dev/memory/createFakeServer';
+import {
+  createErrorReply,
+  createNetworkError,
+} from '../../../dev/memory/createFakeServer';
 import { createMemoryStorage } from '../../../dev/memory/createMemoryStorage';
 import { launchOutbox } from '../../../dev/testing/launchOutbox';
 import { flushPromises } from '../../../dev/testing/launchServices';
@@ -16,7 +19,9 @@ async function launchWithItem(handler, deviceState = {}) {
 }
 
 function listWithdrawals({ server }) {
-  return server.requests.filter(({ route }) => route === WITHDRAWAL_ROUTE).map(({ body }) => body.id);
+  return server.requests
+    .filter(({ route }) => route === WITHDRAWAL_ROUTE)
+    .map(({ body }) => body.id);
 }
 
 describe('discarding an item whose response was lost', () => {
@@ -45,17 +50,35 @@ describe('discarding an item whose response was lost', () => {
     await previous.queue.discard('a');
     previous.stop();
 
-    const app = launchOutbox({ handler: {}, adapters: { storage: previous.adapters.storage } });
+    const app = launchOutbox({
+      handler: {},
+      adapters: { storage: previous.adapters.storage },
+    });
     app.server.handlers[WITHDRAWAL_ROUTE] = {};
     await flushPromises();
 
-    expect(app.server.requests.map(({ route }) => route)).toEqual([WITHDRAWAL_ROUTE]);
+    expect(app.server.requests.map(({ route }) => route)).toEqual([
+      WITHDRAWAL_ROUTE,
+    ]);
   });
 
   it('also withdraws an item of version 1, which recorded no attempt', async () => {
-    const item = { id: 'a', kind: 'partnerRequest', ownerId: 'visitor', payload: 'Texte', createdAt: '', state: 'queued' };
-    const storage = createMemoryStorage({ 'store:outbox': JSON.stringify({ version: 1, state: { items: [item] } }) });
-    const app = launchOutbox({ handler: {}, isOnline: false, adapters: { storage } });
+    const item = {
+      id: 'a',
+      kind: 'partnerRequest',
+      ownerId: 'visitor',
+      payload: 'Texte',
+      createdAt: '',
+      state: 'queued',
+    };
+    const storage = createMemoryStorage({
+      'store:outbox': JSON.stringify({ version: 1, state: { items: [item] } }),
+    });
+    const app = launchOutbox({
+      handler: {},
+      isOnline: false,
+      adapters: { storage },
+    });
     await flushPromises();
 
     expect(await app.queue.discard('a')).toBe(false);
@@ -66,14 +89,22 @@ describe('a refusal', () => {
   const refusal = createErrorReply(400, 'validation_failed', 'Trop court.');
 
   it('raises a notification', async () => {
-    const { device } = await launchWithItem(refusal, { notificationPermission: 'granted' });
+    const { device } = await launchWithItem(refusal, {
+      notificationPermission: 'granted',
+    });
 
-    expect(device.getState().shownNotifications).toMatchObject([{ title: 'Refusée', body: 'Trop court.' }]);
+    expect(device.getState().shownNotifications).toMatchObject([
+      { title: 'Refusée', body: 'Trop court.' },
+    ]);
   });
 
   it('raises a toast when notifications are not allowed', async () => {
-    const { services } = await launchWithItem(refusal, { notificationPermission: 'denied' });
+    const { services } = await launchWithItem(refusal, {
+      notificationPermission: 'denied',
+    });
 
-    expect(JSON.stringify(services.toastStore.getState())).toContain('Refusée. Trop court.');
+    expect(JSON.stringify(services.toastStore.getState())).toContain(
+      'Refusée. Trop court.',
+    );
   });
 });

@@ -25,7 +25,7 @@ function deleteMember() {
 
 function repeatDeletion(deletionToken) {
   return server.request
-    .put(`/accounts/${member.id}/deletion`)
+    .post('/accounts/deletions')
     .send({ deletionToken })
     .expect(204);
 }

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { AddRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
@@ -43,17 +43,16 @@ export function registerAccountStatusRoutes(
   });
 
   addRoute({
-    method: 'put',
-    path: '/accounts/{id}/deletion',
+    method: 'post',
+    path: '/accounts/deletions',
     summary: 'Delete again an account that a restore brought back',
     role: 'visitor',
-    params: idParamsSchema,
     body: z.object({ deletionToken: z.uuid() }),
-    async handle({ db, params: { id }, body: { deletionToken } }) {
+    async handle({ db, body: { deletionToken } }) {
       const [user] = await db
         .select()
         .from(users)
-        .where(and(eq(users.id, id), eq(users.deletionToken, deletionToken)));
+        .where(eq(users.deletionToken, deletionToken));
       if (user) await deleteAccount(db, user, features);
     },
   });

@@ -29,7 +29,10 @@ export const users = pgTable(
     /** The arrival time of the newest work that an editor was mailed about. */
     workMailCursor: timestamp(timestampConfig),
     /** Disclosed only once the account is deleted. It lets a phone repeat the deletion after a restore. */
-    deletionToken: uuid().notNull().defaultRandom(),
+    deletionToken: uuid()
+      .notNull()
+      .defaultRandom()
+      .unique('users_deletion_token_unique'),
   },
   (table) => [index('users_role_index').on(table.role)],
 );

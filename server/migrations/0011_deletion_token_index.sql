@@ -1,0 +1,1 @@
+ALTER TABLE "users" ADD CONSTRAINT "users_deletion_token_unique" UNIQUE("deletion_token");
