@@ -4,7 +4,8 @@ import type { Express } from 'express';
 /**
  * Returns `createServer` options that construct requests and responses with the
  * prototypes of `app`. Express otherwise replaces the prototype of each one,
- * which makes V8 deoptimize every later access to it.
+ * which makes V8 deoptimize every later access to it, and doubles the CPU time of
+ * a cached `GET /news`.
  */
 export function createMessageClasses(app: Express): ServerOptions {
   class AppRequest extends IncomingMessage {}
