@@ -29,7 +29,7 @@ test('a term that is corrected while the app is closed is right offline after on
   await phone.launch();
   await phone.waitUntilStored('"versions"');
   const appUrl = page.url();
-  await page.goto('about:blank');
+  await page.goto(`${backend.apiUrl}/privacy`);
   const staffApi = await createStaffApi(backend.apiUrl);
   const [term] = (
     await (await staffApi.get('/staff/glossary-terms?sort=term')).json()

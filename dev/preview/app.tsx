@@ -27,7 +27,8 @@ window.preview = {
   async readStorage() {
     const { storage } = services.adapters;
     const keys = await storage.getAllKeys();
-    return (await Promise.all(keys.map((key) => storage.getItem(key)))).join();
+    const values = await Promise.all(keys.map((key) => storage.getItem(key)));
+    return [...keys, ...values].join();
   },
   async emitFakePush() {
     const [item] = (await services.api.get('/news')).items;

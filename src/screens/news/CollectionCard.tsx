@@ -5,8 +5,7 @@ import { getDeviceDate } from '../../domain/time/getDeviceDate';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { t } from '../../i18n';
-import { formatAmount, formatTimeLeft } from '../../i18n/formatCollection';
-import { formatUpdateTime } from '../../i18n/formatDate';
+import { formatAmount, formatTimeLeft, formatUpdateDay } from '../../i18n/formatCollection';
 import type { Collection } from '../../services/queries/newsQueries';
 import { colors, radii, spacing } from '../../theme';
 
@@ -44,9 +43,7 @@ export function CollectionCard({
       />
       <View style={styles.captions}>
         <AppText variant="caption" color="textSecondary">
-          {t('news.collection.updated', {
-            time: formatUpdateTime(new Date(raisedUpdatedAt)),
-          })}
+          {formatUpdateDay(new Date(raisedUpdatedAt), today)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {formatTimeLeft(endDate, today)}

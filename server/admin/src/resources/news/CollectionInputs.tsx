@@ -34,7 +34,7 @@ export function CollectionInputs(): ReactElement | null {
       <Typography variant="subtitle2" component="p">
         Collecte
       </Typography>
-      <Typography variant="body2" color="text.secondary" sx={{ mb: 2 }}>
+      <Typography variant="body2" color="textSecondary" sx={{ mb: 2 }}>
         Facultatif. Une collecte reste à l’accueil jusqu’à son dernier jour.
         Oulfa ne reçoit aucun paiement&nbsp;: mettez à jour le montant ici.
       </Typography>
