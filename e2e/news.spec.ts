@@ -206,3 +206,32 @@ test('offline, an article that was never opened has its cover', async ({
       );
   await expect.poll(getCoverWidths).toContain(page.viewportSize().width);
 });
+
+test('a toast shows above the mini-player', async ({ phone, page }) => {
+  await phone.launch();
+  await phone.pressButton('Tout voir');
+  await phone.scrollTo(
+    page.getByRole('button', { name: 'Avec la difficulté' }),
+  );
+  await phone.pressButton('Avec la difficulté');
+  await phone.pressButton(/^Écouter/);
+  await page
+    .getByRole('button', { name: /^Pause/ })
+    .first()
+    .click();
+  await phone.setState({ isOnline: false });
+
+  await page
+    .getByRole('button', { name: /^Disponible en ligne/ })
+    .first()
+    .click();
+
+  const toast = await page
+    .getByText('n’est pas téléchargé')
+    .first()
+    .boundingBox();
+  const miniPlayerCaption = await page
+    .getByText(/^Actualités · /)
+    .boundingBox();
+  expect(toast.y + toast.height).toBeLessThan(miniPlayerCaption.y);
+});

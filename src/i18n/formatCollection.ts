@@ -22,5 +22,7 @@ export function formatUpdateDay(updatedAt: Date, today: IsoDate): string {
   const dayCount = countDaysBetween(getDeviceDate(updatedAt), today);
   if (dayCount <= 0) return t('news.collection.updatedToday');
   if (dayCount === 1) return t('news.collection.updatedYesterday');
-  return t('news.collection.updatedOn', { date: formatDate(updatedAt, 'd MMM') });
+  return t('news.collection.updatedOn', {
+    date: formatDate(updatedAt, 'd MMM'),
+  });
 }

@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createErrorReply } from '../../../dev/memory/createFakeServer';
 import {
   createVideoFields,
   createLessonHandlers,
@@ -139,4 +140,14 @@ it('says offline that an episode is available online, and does not play it', asy
 
   expect(screen.getByText(/n’est pas téléchargé/)).toBeOnTheScreen();
   expect(adapters.audioPlayer.source).toBeNull();
+});
+
+it('says that an open series was withdrawn', async () => {
+  const { server, services } = await renderSeries();
+  server.handlers['GET /lessons'] = { items: [] };
+  server.handlers['GET /lessons/prayer'] = createErrorReply(404);
+
+  await act(services.content.revalidate);
+
+  expect(await screen.findByText('Contenu retiré')).toBeOnTheScreen();
 });

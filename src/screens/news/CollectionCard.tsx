@@ -5,7 +5,11 @@ import { getDeviceDate } from '../../domain/time/getDeviceDate';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { t } from '../../i18n';
-import { formatAmount, formatTimeLeft, formatUpdateDay } from '../../i18n/formatCollection';
+import {
+  formatAmount,
+  formatTimeLeft,
+  formatUpdateDay,
+} from '../../i18n/formatCollection';
 import type { Collection } from '../../services/queries/newsQueries';
 import { colors, radii, spacing } from '../../theme';
 

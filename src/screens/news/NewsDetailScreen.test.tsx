@@ -114,14 +114,17 @@ it('opens from a notification that launches the app', async () => {
 describe('a collection', () => {
   beforeEach(() => jest.setSystemTime(new Date(2027, 0, 11, 12)));
 
-  it.each(['4 080 €', 'sur 6 000 €', 'Encore 12 jours', 'Mis à jour hier', 'Sur dons.oulfa.test'])(
-    'shows "%s"',
-    async (text) => {
-      await renderItem({ collection: createCollection() });
+  it.each([
+    '4 080 €',
+    'sur 6 000 €',
+    'Encore 12 jours',
+    'Mis à jour hier',
+    'Sur dons.oulfa.test',
+  ])('shows "%s"', async (text) => {
+    await renderItem({ collection: createCollection() });
 
-      expect(screen.getByText(text)).toBeOnTheScreen();
-    },
-  );
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
 
   it('opens its donation link, on its last day too', async () => {
     const collection = createCollection({ endDate: '2027-01-11' });

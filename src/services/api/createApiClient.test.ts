@@ -28,7 +28,7 @@ it('resolves a media path against the API address', () => {
 });
 
 it.each([200, 302, 401, 511])(
-  'treats an HTML reply with status %i as offline',
+  'treats an HTML response with status %i as offline',
   async (status) => {
     const api = createApi({
       'GET /news': new FakeReply(status, '<html>Portail Wi-Fi</html>'),

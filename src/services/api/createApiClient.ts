@@ -52,7 +52,7 @@ interface UntypedOptions extends TransportOptions {
 function checkResponse(response: AxiosResponse<unknown>): AxiosResponse {
   const { status, data } = response;
   const isJson = typeof data === 'object' && data !== null;
-  // Every reply of the API is JSON or empty: anything else comes from a captive portal or a proxy.
+  // Every response of the API is JSON or empty: anything else comes from a captive portal or a proxy.
   if (!isJson && status !== 204) {
     throw new OfflineError(`Response with status ${status} is not JSON`);
   }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { AddRoute } from '../../http/route.js';
+import { addReceivedCounts } from '../push/receipts.js';
 import { listAnnouncements, saveAnnouncement } from './announcements.js';
 import { describeMonthsAround } from './hijriMonths.js';
 import {
@@ -30,7 +31,10 @@ export function registerAnnouncementRoutes(addRoute: AddRoute): void {
     query: z.object({ date: calendarDateSchema }),
     response: z.object({ items: z.array(staffHijriMonthSchema) }),
     handle: async ({ db, query }) => ({
-      items: describeMonthsAround(query.date, await listAnnouncements(db)),
+      items: describeMonthsAround(
+        query.date,
+        await addReceivedCounts(db, await listAnnouncements(db)),
+      ),
     }),
   });
 

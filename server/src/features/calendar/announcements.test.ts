@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createSignedInUser } from '../../../test/factories.js';
+import { createDevice, createSignedInUser } from '../../../test/factories.js';
 import { setUpTestServer } from '../../../test/testServer.js';
 import { listDeliverableMessages } from '../push/messages.js';
 import type { AnnouncementInput, StaffHijriMonth } from './schemas.js';
@@ -42,6 +42,17 @@ async function listPushTitles(): Promise<string[]> {
 }
 
 describe('an announcement', () => {
+  it('counts the devices that received its notification', async () => {
+    await announce({ ...SHAWWAL, startDate: '2027-03-09', shouldNotify: true });
+    const device = await createDevice(server);
+
+    await server.request.get('/push/messages?after=0').set(device.headers);
+
+    expect(await listMonths('2027-03-09')).toContainEqual(
+      expect.objectContaining({ ...SHAWWAL, receivedCount: 1 }),
+    );
+  });
+
   it('is published at once', async () => {
     await listPublished();
 

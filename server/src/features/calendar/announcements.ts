@@ -107,14 +107,14 @@ export async function saveAnnouncement(
     shouldNotify &&
     (isChanged || !stored?.notifiedAt)
   ) {
-    await transaction
-      .update(monthAnnouncements)
-      .set({ notifiedAt: new Date() })
-      .where(isThisMonth);
-    await notifyAnnouncement(
+    const pushMessageId = await notifyAnnouncement(
       transaction,
       { year, month, startDate },
       isChanged && stored !== undefined,
     );
+    await transaction
+      .update(monthAnnouncements)
+      .set({ notifiedAt: new Date(), pushMessageId })
+      .where(isThisMonth);
   }
 }

@@ -62,10 +62,10 @@ export function listPossibleDates(
     .map(String);
 }
 
-export function findAnnouncement(
+export function findAnnouncement<Row extends HijriMonth>(
   month: HijriMonth,
-  announcements: MonthAnnouncementRow[],
-): MonthAnnouncementRow | undefined {
+  announcements: Row[],
+): Row | undefined {
   return announcements.find((other) => countMonthsBetween(other, month) === 0);
 }
 
@@ -79,10 +79,13 @@ function getStartDate(
   );
 }
 
+type StaffAnnouncement = MonthAnnouncementRow &
+  Pick<StaffHijriMonth, 'receivedCount'>;
+
 function describeMonth(
   firstDay: CalendarDate,
   today: CalendarDate,
-  announcements: MonthAnnouncementRow[],
+  announcements: StaffAnnouncement[],
 ): StaffHijriMonth {
   const { year, month } = firstDay;
   const announcement = findAnnouncement(firstDay, announcements);
@@ -105,13 +108,14 @@ function describeMonth(
       today.compare(startDate) < DUE_DAY_COUNT,
     possibleDates: listPossibleDates(firstDay, announcements).sort(),
     notifiedAt: announcement?.notifiedAt ?? null,
+    receivedCount: announcement?.receivedCount ?? null,
   };
 }
 
 /** Describes the next, current and previous months as of `date`, the latest first. */
 export function describeMonthsAround(
   date: string,
-  announcements: MonthAnnouncementRow[],
+  announcements: StaffAnnouncement[],
 ): StaffHijriMonth[] {
   const today = parseDate(date);
   const firstDay = toCalendar(today, HIJRI_CALENDAR).set({ day: 1 });

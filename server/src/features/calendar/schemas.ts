@@ -73,6 +73,7 @@ export const staffHijriMonthSchema = z
     isDue: z.boolean(),
     possibleDates: z.array(z.iso.date()),
     notifiedAt: z.date().nullable(),
+    receivedCount: z.int().nullable(),
   })
   .meta({ id: 'StaffHijriMonth' });
 

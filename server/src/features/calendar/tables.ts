@@ -34,6 +34,7 @@ export const monthAnnouncements = pgTable(
     startDate: date().notNull(),
     /** When `startDate` was notified. A correction resets it. */
     notifiedAt: timestamp(timestampConfig),
+    pushMessageId: integer(),
   },
   (table) => [primaryKey({ columns: [table.year, table.month] })],
 );

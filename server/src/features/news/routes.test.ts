@@ -143,7 +143,7 @@ describe('GET /news', () => {
     ['identity', undefined],
     ['gzip;q=0', undefined],
   ])(
-    'encodes the reply for Accept-Encoding: %s',
+    'encodes the response for Accept-Encoding: %s',
     async (accepted, expected) => {
       const response = await server.request
         .get('/news')

@@ -11,6 +11,7 @@ import { useState, type ReactElement } from 'react';
 import { Title } from 'react-admin';
 import { formatDayHeading } from '../../../../src/features/calendar/formatDay';
 import { formatDateTime } from '../../components/formatDateTime';
+import { formatCount } from '../../components/formatQuantity';
 import { FORM_PAGE_STYLE } from '../../components/ResourceForm';
 import { StatusChip } from '../../components/StatusChip';
 import { AnnouncementDialog } from './AnnouncementDialog';
@@ -50,6 +51,9 @@ function MonthCard({ month, onEdit }: MonthCardProps): ReactElement {
         {month.notifiedAt && (
           <Typography variant="body2" color="textSecondary">
             Notification envoyée le {formatDateTime(month.notifiedAt)}
+            {month.receivedCount
+              ? `, reçue par ${formatCount(month.receivedCount, 'téléphone')}`
+              : null}
           </Typography>
         )}
       </Box>

@@ -1,0 +1,1 @@
+ALTER TABLE "month_announcements" ADD COLUMN "push_message_id" integer;
