@@ -1,3 +1,4 @@
+import { shouldSkipConversion } from '../../server/test/ffmpeg';
 import { expect, test } from '../support/backOffice';
 import { fetchSeries } from '../support/downloads';
 import {
@@ -21,6 +22,7 @@ test('an editor uploads, publishes and reorders a series', async ({
   openBackOffice,
   backend,
 }) => {
+  test.skip(shouldSkipConversion, 'ffmpeg is not installed');
   const page = await openBackOffice();
   await publishSeries(page, 'Le pèlerinage');
   await publishEpisode(page, 'Le retour', AUDIO_PATH, 'Audio · 2 s');
@@ -41,6 +43,7 @@ test('an editor uploads, publishes and reorders a series', async ({
 test('a file that is not a recording is refused beside its field', async ({
   openBackOffice,
 }) => {
+  test.skip(shouldSkipConversion, 'ffmpeg is not installed');
   const page = await openBackOffice();
   await openNewEpisodeForm(page);
 
@@ -51,7 +54,7 @@ test('a file that is not a recording is refused beside its field', async ({
   });
 
   await expect(page.getByRole('alert')).toHaveText(
-    'Choisissez un fichier MP3, M4A ou MP4.',
+    'Ce fichier n’est pas un enregistrement audio ou vidéo lisible.',
   );
 });
 

@@ -1,8 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 import { expect, selectOption } from './backOffice';
 
+export const CONVERSION_TIMEOUT_MS = 60_000;
+
 export function getRecordingInput(page: Page): Locator {
-  return page.locator('input[type=file][accept*=mp3]');
+  return page.getByRole('group', { name: 'Fichier audio' }).locator('input');
 }
 
 export function saveForm(page: Page): Promise<void> {
@@ -31,7 +33,9 @@ export async function publishEpisode(
   await page.getByRole('link', { name: 'Nouvel épisode' }).click();
   await page.getByRole('textbox', { name: 'Titre' }).fill(title);
   await getRecordingInput(page).setInputFiles(filePath);
-  await expect(page.getByText(expectedSummary)).toBeVisible();
+  await expect(page.getByText(expectedSummary)).toBeVisible({
+    timeout: CONVERSION_TIMEOUT_MS,
+  });
   await page.getByRole('radio', { name: 'Publié' }).check();
   await saveForm(page);
   await expect(page.getByRole('row', { name: title })).toBeVisible();

@@ -32,6 +32,8 @@ export const ARABIC_STYLE = {
   lineHeight: 1.9,
 };
 
+const PHONE = '@media (max-width: 599.95px)';
+
 export const theme = createTheme(
   {
     palette: {
@@ -95,6 +97,50 @@ export const theme = createTheme(
           head: { color: colors.secondaryText, whiteSpace: 'nowrap' },
         },
       },
+      // On a phone, a row is a small card whose cells wrap.
+      RaDataTable: {
+        styleOverrides: {
+          root: {
+            [PHONE]: {
+              '& table, & tbody': { display: 'block' },
+              '& thead, & td:empty': { display: 'none' },
+              '& tr': {
+                display: 'flex',
+                flexWrap: 'wrap',
+                alignItems: 'center',
+                gap: '6px 12px',
+                padding: '12px 16px',
+                borderBottom: `1px solid ${colors.border}`,
+              },
+              '& td': {
+                padding: 0,
+                border: 0,
+                width: 'auto',
+                maxWidth: '100%',
+              },
+            },
+          },
+        },
+      },
+      RaFilterFormInput: {
+        styleOverrides: {
+          root: {
+            [PHONE]: {
+              flex: '1 1 40%',
+              width: 'auto',
+              '& .MuiFormControl-root': { minWidth: 0 },
+              '& .RaFilterFormInput-spacer': { display: 'none' },
+            },
+          },
+        },
+      },
+      RaFilterForm: { styleOverrides: { root: { [PHONE]: { columnGap: 8 } } } },
+      RaListToolbar: {
+        styleOverrides: { root: { [PHONE]: { background: 'none' } } },
+      },
+      RaTopToolbar: {
+        styleOverrides: { root: { [PHONE]: { display: 'contents' } } },
+      },
       RaLayout: {
         styleOverrides: {
           root: {
@@ -102,7 +148,10 @@ export const theme = createTheme(
             '& .RaLayout-content': {
               minWidth: 0,
               padding: '8px min(24px, 2vw) 32px',
+              // Clears the toolbar of a form and the create button, which are fixed there.
+              [PHONE]: { padding: '0 12px 96px' },
             },
+            '& .RaLayout-appFrame': { minWidth: 0 },
           },
         },
       },
@@ -110,6 +159,7 @@ export const theme = createTheme(
         styleOverrides: {
           root: {
             '& .RaList-content': { overflowX: 'auto', minWidth: 0 },
+            '& .RaList-main': { minWidth: 0 },
             '& .RaList-actions': { marginBottom: 8 },
           },
         },

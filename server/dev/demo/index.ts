@@ -4,6 +4,7 @@ import {
   runLoaders,
   type ContentLoader,
 } from '../../src/features/content/loadContent.js';
+import { backfillNextVideo } from '../../src/features/media/conversion/videoBackfill.js';
 import { loadDemoGuideItems } from './guide.js';
 import { loadDemoLessons } from './lessons.js';
 import { loadDemoNews } from './news/index.js';
@@ -29,6 +30,7 @@ async function loadNewDemoData(context: Context): Promise<void> {
   for (const { load } of await claimNewItems(context.db, 'demo', demoLoaders)) {
     await load(context);
   }
+  while (await backfillNextVideo(context));
 }
 
 export function loadDemoData(context: Context): Promise<void> {

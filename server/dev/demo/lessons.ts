@@ -43,6 +43,7 @@ export async function loadDemoLessons(context: Context): Promise<void> {
         seriesId,
         mediaId: recording.id,
         position: index + 1,
+        openingCount: Math.round(480 / (seriesIndex + index + 1.5)),
         status: 'published',
       });
     }

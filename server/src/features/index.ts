@@ -15,6 +15,7 @@ import { invocationsFeature } from './invocations/feature.js';
 import { jobQueueFeature } from './jobQueue/feature.js';
 import { lessonsFeature } from './lessons/feature.js';
 import { createManifestFeature } from './manifest/feature.js';
+import { createVideoBackfillJob } from './media/conversion/videoBackfill.js';
 import { mediaFeature } from './media/feature.js';
 import { createMediaCleanupJob } from './media/unusedMedia.js';
 import { newsFeature } from './news/feature.js';
@@ -77,6 +78,12 @@ export function collectRoutes(): Route[] {
   return routes;
 }
 
+export function collectCacheTopics(): string[] {
+  return [
+    ...new Set(collectRoutes().flatMap(({ cacheTopics = [] }) => cacheTopics)),
+  ];
+}
+
 export function collectJobs(): Job<unknown>[] {
   const mediaColumns = features.flatMap(
     ({ mediaColumns = [] }) => mediaColumns,
@@ -84,5 +91,6 @@ export function collectJobs(): Job<unknown>[] {
   return [
     ...features.flatMap(({ jobs = [] }) => jobs),
     createMediaCleanupJob(mediaColumns),
+    createVideoBackfillJob(collectCacheTopics()),
   ];
 }

@@ -9,7 +9,7 @@ import type { AddRoute } from './route.js';
 type OrderedTable = PgTable & Record<'id' | 'version' | 'position', PgColumn>;
 
 /** A position after that of every row, and so after every row of any one list. */
-async function getNextPosition(
+export async function getNextPosition(
   db: Database,
   table: OrderedTable,
 ): Promise<number> {

@@ -21,6 +21,7 @@ import { createValidRequest, listBadRequests } from './requests.js';
 
 const server = setUpTestServer({ keepsData: true });
 let partner;
+let lesson;
 let staff;
 
 beforeAll(async () => {
@@ -30,7 +31,7 @@ beforeAll(async () => {
   };
   await loadContent(server);
   await createNewsItem(server);
-  await createLesson(server, (await createSeries(server)).id);
+  lesson = await createLesson(server, (await createSeries(server)).id);
   await createQuestion(server, {
     userId: (await createSignedInUser(server, 'member')).id,
     status: 'assigned',
@@ -82,6 +83,7 @@ async function readValidFields({ name, routePath }, headers) {
     contact: '06 12 34 56 78',
     message: 'Bonjour',
     partnerId: partner.id,
+    episodes: [{ id: randomUUID(), title: 'Un', mediaId: lesson.mediaId }],
     ...list?.body.items?.[0],
     // The id of a stored record would make a creation a repeat.
     ...(name === `POST ${listPath}` && { id: randomUUID() }),

@@ -6,13 +6,14 @@ import { sendWithSession } from './sessionRenewal';
 
 interface UploadResponses {
   '/staff/media/images': Schemas['UploadedImage'];
-  '/staff/media/recordings': Schemas['StaffRecording'];
+  '/staff/media/recordings': Schemas['UploadedRecording'];
 }
 
 interface UploadOptions {
   /** Receives a fraction from 0 to 1. */
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;
+  query?: object;
 }
 
 /** `fetch` reports no upload progress, so uploads use XMLHttpRequest, through axios. */
@@ -22,7 +23,7 @@ async function postFile<Result>(
   path: string,
   file: File,
   headers: Record<string, string>,
-  { onProgress, signal }: UploadOptions,
+  { onProgress, signal, query }: UploadOptions,
 ): Promise<Result> {
   const idleController = new AbortController();
   let idleTimer: number | undefined;
@@ -42,6 +43,7 @@ async function postFile<Result>(
       { file },
       {
         headers,
+        params: query,
         signal: signal
           ? AbortSignal.any([signal, idleController.signal])
           : idleController.signal,

@@ -1,6 +1,11 @@
 import { Card, Typography } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
-import { DataTable, Pagination, ReferenceManyField } from 'react-admin';
+import {
+  DataTable,
+  Pagination,
+  ReferenceManyField,
+  type ReferenceManyFieldProps,
+} from 'react-admin';
 
 interface ChildTableProps {
   /** The resource of the rows. */
@@ -10,6 +15,7 @@ interface ChildTableProps {
   sortField: string;
   perPage: number;
   emptyMessage: string;
+  queryOptions?: ReferenceManyFieldProps['queryOptions'];
   /** The columns. */
   children: ReactNode;
 }

@@ -1,6 +1,3 @@
-import DownIcon from '@mui/icons-material/KeyboardArrowDown';
-import UpIcon from '@mui/icons-material/KeyboardArrowUp';
-import { IconButton, NativeSelect, Stack } from '@mui/material';
 import { useState, type ReactElement } from 'react';
 import {
   useListContext,
@@ -9,6 +6,7 @@ import {
   useRefresh,
 } from 'react-admin';
 import { requestJson } from '../api/sendRequest';
+import { PositionControls } from './PositionControls';
 
 interface PositionFieldProps {
   /** The field that names a row in the labels of the controls. */
@@ -44,41 +42,11 @@ export function PositionField({
   }
 
   return (
-    // A click on the row opens the record.
-    <Stack
-      direction="row"
-      sx={{ alignItems: 'center' }}
-      onClick={(event) => event.stopPropagation()}
-    >
-      <IconButton
-        size="small"
-        aria-label={`Monter\u00a0: ${title}`}
-        disabled={index === 0}
-        onClick={() => moveRow(index - 1)}
-      >
-        <UpIcon />
-      </IconButton>
-      <IconButton
-        size="small"
-        aria-label={`Descendre\u00a0: ${title}`}
-        disabled={index === total - 1}
-        onClick={() => moveRow(index + 1)}
-      >
-        <DownIcon />
-      </IconButton>
-      <NativeSelect
-        disableUnderline
-        value={index}
-        inputProps={{ 'aria-label': `Rang\u00a0: ${title}` }}
-        onChange={({ target }) => moveRow(Number(target.value))}
-        sx={{ ml: 1, fontSize: 'inherit' }}
-      >
-        {Array.from({ length: total }, (_, optionIndex) => (
-          <option key={optionIndex} value={optionIndex}>
-            {optionIndex + 1}
-          </option>
-        ))}
-      </NativeSelect>
-    </Stack>
+    <PositionControls
+      title={title}
+      index={index}
+      total={total}
+      onMove={moveRow}
+    />
   );
 }

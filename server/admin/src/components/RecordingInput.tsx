@@ -1,25 +1,14 @@
 import UploadIcon from '@mui/icons-material/FileUploadOutlined';
-import {
-  Button,
-  FormHelperText,
-  LinearProgress,
-  Stack,
-  Typography,
-} from '@mui/material';
+import { Button, FormHelperText, Stack, Typography } from '@mui/material';
 import { useRef, type ChangeEvent, type ReactElement } from 'react';
-import { FieldTitle, InputHelperText, useInput } from 'react-admin';
-import { RecordingPreview } from './RecordingPreview';
+import { FieldTitle, InputHelperText } from 'react-admin';
+import { RecordingPreview } from './recordings/RecordingPreview';
+import { UploadProgress } from './recordings/RecordingStatus';
+import { ACCEPTED_FILES } from './recordings/uploadRecording';
 import {
-  useRecordingUpload,
-  type Recording,
-  type UploadProgress,
-} from './useRecordingUpload';
-
-const FORMATS = {
-  audio: { accept: '.mp3,.m4a', name: 'MP3 ou M4A' },
-  video: { accept: '.mp4', name: 'MP4' },
-  any: { accept: '.mp3,.m4a,.mp4', name: 'MP3, M4A ou MP4' },
-};
+  useRecordingField,
+  type RecordingFieldOptions,
+} from './recordings/useRecordingField';
 
 const FRAME_STYLE = {
   gap: 1.5,
@@ -31,68 +20,43 @@ const FRAME_STYLE = {
   borderRadius: 1,
 };
 
-interface RecordingInputProps {
-  source: string;
-  label: string;
-  /** Accepts both types when omitted. */
-  mediaType?: Recording['mediaType'];
-  isRequired?: boolean;
+function getHint(
+  { isRecitation, canSaveWhileConverting }: RecordingFieldOptions,
+  isConverting: boolean,
+): string {
+  if (isConverting) {
+    return canSaveWhileConverting
+      ? 'Vous pouvez enregistrer\u00a0: ce fichier paraîtra dans l’application une fois converti.'
+      : 'Gardez cette page ouverte jusqu’à la fin de la conversion.';
+  }
+  return `Tout format courant, 1\u00a0Go au plus. ${isRecitation ? 'Le son n’est pas retouché.' : 'Le serveur le convertit pour les téléphones.'}`;
 }
 
-function UploadProgressBar({
-  fileName,
-  fraction,
-}: UploadProgress): ReactElement {
-  const percent = Math.floor(fraction * 100);
-  return (
-    <div>
-      <Typography variant="body2" noWrap sx={{ mb: 1 }}>
-        {percent < 100 ? `Envoi · ${percent}\u00a0%` : 'Vérification'} ·{' '}
-        {fileName}
-      </Typography>
-      <LinearProgress
-        aria-label="Envoi du fichier"
-        variant={percent < 100 ? 'determinate' : 'indeterminate'}
-        value={percent}
-        sx={{ height: 6, borderRadius: 3 }}
-      />
-    </div>
-  );
-}
-
-/** Uploads an audio or video file at once, and holds its media id, or null. */
+/** Uploads an audio or video file at once, follows its conversion, and holds its media id, or null. */
 export function RecordingInput({
-  source,
   label,
-  mediaType,
-  isRequired = false,
-}: RecordingInputProps): ReactElement {
+  ...options
+}: RecordingFieldOptions & { label: string }): ReactElement {
+  const { mediaType, isRequired = false } = options;
   const inputRef = useRef<HTMLInputElement>(null);
-  const isUploadingRef = useRef(false);
-  const { field, fieldState } = useInput({
-    source,
-    validate(id: string | null) {
-      if (isUploadingRef.current) return 'Attendez la fin de l’envoi.';
-      return isRequired && !id ? 'Choisissez un fichier.' : undefined;
-    },
-  });
-  const upload = useRecordingUpload(mediaType, ({ id }) => {
-    isUploadingRef.current = false;
-    field.onChange(id);
-  });
-  const { accept, name: formatName } = FORMATS[mediaType ?? 'any'];
-  const errorMessage = upload.errorMessage ?? fieldState.error?.message;
+  const {
+    id,
+    focusRef,
+    uploadFraction,
+    isConverting,
+    canCancel,
+    errorMessage,
+    upload,
+    cancel,
+    clear,
+  } = useRecordingField(options);
+  const isBusy = uploadFraction !== null || (isConverting && canCancel);
 
-  async function uploadChosenFile({
-    target,
-  }: ChangeEvent<HTMLInputElement>): Promise<void> {
+  function uploadChosenFile({ target }: ChangeEvent<HTMLInputElement>): void {
     const file = target.files?.[0];
-    if (!file) return;
+    if (file) void upload(file);
     // Choosing the same file again must fire `change`.
     target.value = '';
-    isUploadingRef.current = true;
-    await upload.start(file);
-    isUploadingRef.current = false;
   }
 
   return (
@@ -111,34 +75,42 @@ export function RecordingInput({
         ref={inputRef}
         type="file"
         hidden
-        accept={accept}
+        accept={
+          mediaType
+            ? ACCEPTED_FILES[mediaType]
+            : Object.values(ACCEPTED_FILES).join()
+        }
         aria-label={label}
         onChange={uploadChosenFile}
       />
-      {upload.progress && <UploadProgressBar {...upload.progress} />}
-      {!upload.progress && field.value && <RecordingPreview id={field.value} />}
-      <Stack direction="row" sx={{ gap: 1 }}>
-        {upload.progress ? (
-          <Button ref={field.ref} size="small" onClick={upload.cancel}>
-            Annuler l’envoi
-          </Button>
-        ) : (
+      {uploadFraction === null ? (
+        id && <RecordingPreview id={id} />
+      ) : (
+        <UploadProgress fraction={uploadFraction} />
+      )}
+      <Stack direction="row" sx={{ gap: 1, flexWrap: 'wrap' }}>
+        {!isBusy && (
           <Button
-            ref={field.ref}
+            ref={focusRef}
             variant="outlined"
             size="small"
             startIcon={<UploadIcon />}
             onClick={() => inputRef.current?.click()}
           >
-            {field.value ? 'Remplacer le fichier' : 'Choisir un fichier'}
+            {id ? 'Remplacer le fichier' : 'Choisir un fichier'}
           </Button>
         )}
-        {field.value && !isRequired && !upload.progress && (
+        {canCancel && (
           <Button
+            ref={isBusy ? focusRef : undefined}
             size="small"
-            color="error"
-            onClick={() => field.onChange(null)}
+            onClick={cancel}
           >
+            Annuler l’envoi
+          </Button>
+        )}
+        {id && !isRequired && !canCancel && (
+          <Button size="small" color="error" onClick={clear}>
             Retirer
           </Button>
         )}
@@ -150,7 +122,7 @@ export function RecordingInput({
       >
         <InputHelperText
           error={errorMessage}
-          helperText={`${formatName}, 1\u00a0Go au plus.`}
+          helperText={getHint(options, isConverting)}
         />
       </FormHelperText>
     </Stack>

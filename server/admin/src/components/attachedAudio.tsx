@@ -4,7 +4,14 @@ import { RecordingInput } from './RecordingInput';
 import { StatusChip } from './StatusChip';
 
 export function AudioInput(): ReactElement {
-  return <RecordingInput source="audioId" label="Audio" mediaType="audio" />;
+  return (
+    <RecordingInput
+      source="audioId"
+      label="Audio"
+      mediaType="audio"
+      isRecitation
+    />
+  );
 }
 
 export function AudioField(): ReactElement {

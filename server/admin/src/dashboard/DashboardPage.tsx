@@ -5,8 +5,8 @@ import { Title, usePermissions, useRefresh } from 'react-admin';
 import { Navigate } from 'react-router';
 import { api, readData } from '../api/client';
 import { DueAnnouncement } from '../resources/calendar/DueAnnouncement';
-import { LatestNews } from './LatestNews';
 import { LaunchChecklist } from './LaunchChecklist';
+import { LatestNews, TopEpisodes } from './OpeningCards';
 import { StatCards } from './StatCards';
 import { useWaitingWork } from './useWaitingWork';
 import { WorkMailSwitch } from './WorkMailSwitch';
@@ -58,6 +58,7 @@ function DashboardContent(): ReactElement {
       >
         <LatestNews />
         <LaunchChecklist checklist={checklist} />
+        <TopEpisodes />
       </Box>
       <WorkMailSwitch isOn={receivesWorkMail} />
     </>

@@ -3,7 +3,7 @@ import type { Context } from '../../context.js';
 import type { Database } from '../../db/database.js';
 import { acquireAdvisoryLock } from '../../db/locks.js';
 import { invalidateCache } from '../../http/responseCache.js';
-import { collectRoutes, features } from '../index.js';
+import { collectCacheTopics, features } from '../index.js';
 import { queueMediaCleanup } from '../media/usage.js';
 import { contentKeys } from './tables.js';
 
@@ -14,12 +14,11 @@ export async function runLoaders(
   context: Context,
   loaders: ContentLoader[],
 ): Promise<void> {
-  const topics = collectRoutes().flatMap(({ cacheTopics = [] }) => cacheTopics);
   await context.db.transaction(async (transaction) => {
     await acquireAdvisoryLock(transaction, 'content');
     for (const load of loaders) await load({ ...context, db: transaction });
     await queueMediaCleanup(transaction);
-    await invalidateCache(transaction, [...new Set(topics)]);
+    await invalidateCache(transaction, collectCacheTopics());
   });
 }
 

@@ -1,4 +1,5 @@
 import type { Feature } from '../feature.js';
+import { attachConvertedFilesJob } from './episodeFiles.js';
 import { registerLessonRoutes } from './routes.js';
 import {
   registerStaffLessonRoutes,
@@ -12,5 +13,11 @@ export const lessonsFeature: Feature = {
     registerStaffSeriesRoutes(addRoute);
     registerStaffLessonRoutes(addRoute);
   },
-  mediaColumns: [lessonSeries.coverId, lessons.mediaId, lessons.notes],
+  jobs: [attachConvertedFilesJob],
+  mediaColumns: [
+    lessonSeries.coverId,
+    lessons.mediaId,
+    lessons.pendingMediaId,
+    lessons.notes,
+  ],
 };

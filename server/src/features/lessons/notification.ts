@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { sendPushMessage } from '../push/messages.js';
 import { lessons, lessonSeries } from './tables.js';
@@ -21,6 +21,7 @@ export async function sendPendingNotification(
         eq(lessonSeries.status, 'published'),
         eq(lessons.seriesId, seriesId),
         eq(lessons.status, 'published'),
+        isNotNull(lessons.mediaId),
         eq(lessons.shouldNotify, true),
         isNull(lessons.notifiedAt),
       ),

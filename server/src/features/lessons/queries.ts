@@ -2,8 +2,12 @@ import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { sortByIds } from '../../db/sortByIds.js';
 import { getImageUrls } from '../media/images.js';
-import { toRecording, type Recording } from '../media/recordings.js';
+import { toRecording } from '../media/recordings.js';
 import { media } from '../media/tables.js';
+import {
+  findUploadedRecordings,
+  type UploadedRecording,
+} from '../media/uploadedRecordings.js';
 import type { Lesson, LessonSeries } from './schemas.js';
 import {
   lessons,
@@ -14,9 +18,14 @@ import {
 
 type SeriesSummary = LessonSeriesRow & LessonSeries & { draftCount: number };
 
+type StaffLesson = LessonRow & {
+  playingMediaId: string | null;
+  upload: UploadedRecording | null;
+};
+
 const isLessonPublished = eq(lessons.status, 'published');
 
-/** `episodeCount` and `totalDurationSec` cover the published episodes. */
+/** `episodeCount` and `totalDurationSec` cover the published episodes that have a file. */
 async function listSeriesSummaries(
   db: Database,
   condition: SQL | undefined,
@@ -24,7 +33,7 @@ async function listSeriesSummaries(
   const rows = await db
     .select({
       ...getTableColumns(lessonSeries),
-      episodeCount: sql<number>`(count(*) filter (where ${isLessonPublished}))::int`,
+      episodeCount: sql<number>`(count(*) filter (where ${isLessonPublished} and ${lessons.mediaId} is not null))::int`,
       draftCount: sql<number>`(count(*) filter (where not ${isLessonPublished}))::int`,
       totalDurationSec: sql<number>`coalesce(sum(${media.durationSec}) filter (where ${isLessonPublished}), 0)::int`,
     })
@@ -38,19 +47,6 @@ async function listSeriesSummaries(
     ...row,
     coverUrl: getImageUrls(row.coverId).imageUrl,
   }));
-}
-
-async function listLessonsWithRecording(
-  db: Database,
-  condition: SQL | undefined,
-): Promise<(LessonRow & Recording)[]> {
-  const rows = await db
-    .select()
-    .from(lessons)
-    .innerJoin(media, eq(media.id, lessons.mediaId))
-    .where(condition)
-    .orderBy(lessons.position, lessons.id);
-  return rows.map((row) => ({ ...row.lessons, ...toRecording(row.media) }));
 }
 
 /** The published series that have a published episode, or only the one with `id`. */
@@ -72,11 +68,17 @@ export async function listPublishedLessons(
   db: Database,
   seriesId: string,
 ): Promise<Lesson[]> {
-  const rows = await listLessonsWithRecording(
-    db,
-    and(eq(lessons.seriesId, seriesId), isLessonPublished),
-  );
-  return rows.map((row, index) => ({ ...row, order: index + 1 }));
+  const rows = await db
+    .select()
+    .from(lessons)
+    .innerJoin(media, eq(media.id, lessons.mediaId))
+    .where(and(eq(lessons.seriesId, seriesId), isLessonPublished))
+    .orderBy(lessons.position, lessons.id);
+  return rows.map((row, index) => ({
+    ...row.lessons,
+    ...toRecording(row.media),
+    order: index + 1,
+  }));
 }
 
 export async function toStaffSeries(
@@ -91,8 +93,18 @@ export async function toStaffSeries(
 export async function toStaffLessons(
   db: Database,
   rows: LessonRow[],
-): Promise<(LessonRow & Recording)[]> {
-  const ids = rows.map(({ id }) => id);
-  const condition = inArray(lessons.id, ids);
-  return sortByIds(await listLessonsWithRecording(db, condition), ids);
+): Promise<StaffLesson[]> {
+  const records = rows.map((row) => ({
+    ...row,
+    mediaId: row.pendingMediaId ?? row.mediaId,
+    playingMediaId: row.mediaId,
+  }));
+  const uploads = await findUploadedRecordings(
+    db,
+    records.flatMap(({ mediaId }) => mediaId ?? []),
+  );
+  return records.map((record) => ({
+    ...record,
+    upload: uploads.get(record.mediaId ?? '') ?? null,
+  }));
 }

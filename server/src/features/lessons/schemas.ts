@@ -5,6 +5,7 @@ import {
   createTextSchema,
 } from '../../http/schemas.js';
 import { recordingSchema } from '../media/recordings.js';
+import { uploadedRecordingSchema } from '../media/uploadedRecordings.js';
 import { coverTint, lessonStatus, teacherRole } from './tables.js';
 
 export const teacherRoleSchema = z
@@ -84,12 +85,22 @@ export const staffLessonSchema = editableRecordSchema
     seriesId: z.uuid(),
     title: z.string(),
     notes: z.string(),
-    mediaId: z.uuid(),
+    mediaId: z
+      .uuid()
+      .describe('The latest upload, which may not be converted yet.'),
+    playingMediaId: z
+      .uuid()
+      .nullable()
+      .describe('The file that the app plays.'),
     status: lessonStatusSchema,
     shouldNotify: z.boolean(),
     notifiedAt: z.date().nullable(),
     receivedCount: z.int().nullable(),
     openingCount: z.int(),
-    ...recordingSchema.shape,
+    upload: z
+      .union([uploadedRecordingSchema, z.null()])
+      .describe(
+        'The state of `mediaId`. Null once a failed upload is forgotten.',
+      ),
   })
   .meta({ id: 'StaffLesson' });

@@ -4,9 +4,11 @@ import type { Database } from '../../db/database.js';
 import { createValidationError } from '../../http/errors.js';
 import { registerOrderedCrudRoutes } from '../../http/orderedCrud.js';
 import type { AddRoute } from '../../http/route.js';
-import { findRecording } from '../media/recordings.js';
+import { idParamsSchema } from '../../http/schemas.js';
 import { requireMedia, trackMediaChange } from '../media/usage.js';
 import { addReceivedCounts } from '../push/receipts.js';
+import { queueFileAttachment, resolveEpisodeFile } from './episodeFiles.js';
+import { episodeImportSchema, importEpisodes } from './importEpisodes.js';
 import { sendPendingNotification } from './notification.js';
 import { toStaffLessons, toStaffSeries } from './queries.js';
 import {
@@ -65,17 +67,28 @@ export function registerStaffLessonRoutes(addRoute: AddRoute): void {
     filters: { seriesId: z.uuid(), status: lessonStatusSchema },
     toRecords: async (db, rows) =>
       addReceivedCounts(db, await toStaffLessons(db, rows)),
-    async beforeSave(transaction, input) {
-      const { seriesId, mediaId } = input;
-      await requireSeries(transaction, seriesId);
-      if (!(await findRecording(transaction, mediaId))) {
-        throw createValidationError({
-          mediaId: 'Ajoutez un fichier audio ou vidéo.',
-        });
-      }
-      return input;
+    async beforeSave(transaction, input, previous) {
+      await requireSeries(transaction, input.seriesId);
+      return {
+        ...input,
+        ...(await resolveEpisodeFile(transaction, input.mediaId, previous)),
+      };
     },
-    afterSave: (transaction, { seriesId }) =>
-      sendPendingNotification(transaction, seriesId),
+    async afterSave(transaction, { seriesId }) {
+      await queueFileAttachment(transaction);
+      await sendPendingNotification(transaction, seriesId);
+    },
+    beforeDelete: queueFileAttachment,
+  });
+
+  addRoute({
+    method: 'post',
+    path: '/staff/lesson-series/{id}/episodes',
+    summary:
+      'Add episodes, which appear together once converted and share one notification',
+    role: 'editor',
+    params: idParamsSchema,
+    body: episodeImportSchema,
+    handle: ({ db, params, body }) => importEpisodes(db, params.id, body),
   });
 }

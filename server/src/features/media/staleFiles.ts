@@ -1,10 +1,11 @@
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { and, eq, lt } from 'drizzle-orm';
 import { DAY_MS, MINUTE_MS } from '../../durations.js';
 import { getUploadDirectory } from '../../http/uploads.js';
 import type { Job } from '../../jobs/job.js';
-import { getPublicMediaDirectory } from './storage.js';
-import { media } from './tables.js';
+import { getConversionDirectory, getPublicMediaDirectory } from './storage.js';
+import { media, recordingConversions } from './tables.js';
 
 /** How long an upload waits for its form to be saved. */
 const GRACE_PERIOD_MS = DAY_MS;
@@ -40,6 +41,29 @@ export const deleteOrphanFilesJob: Job = {
     const rows = await db.select({ id: media.id }).from(media);
     const ids = new Set(rows.map(({ id }) => id));
     await deleteStaleEntries(publicDirectory, getGracePeriodCutoff(), ids);
+  },
+};
+
+/** Long enough for an editor to come back and read the cause. */
+const FAILED_CONVERSION_RETENTION_MS = 30 * DAY_MS;
+
+export const deleteStaleConversionsJob: Job = {
+  name: 'deleteStaleConversions',
+  schedule: '50 3 * * *',
+  async run({ db, config }) {
+    const { id, status, createdAt } = recordingConversions;
+    const cutoff = new Date(Date.now() - FAILED_CONVERSION_RETENTION_MS);
+    await db
+      .delete(recordingConversions)
+      .where(and(eq(status, 'failed'), lt(createdAt, cutoff)));
+    const directory = getConversionDirectory(config);
+    await mkdir(directory, { recursive: true });
+    const rows = await db.select({ id }).from(recordingConversions);
+    await deleteStaleEntries(
+      directory,
+      getGracePeriodCutoff(),
+      new Set(rows.map((row) => row.id)),
+    );
   },
 };
 

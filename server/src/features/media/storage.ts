@@ -8,11 +8,16 @@ import { media, type Media } from './tables.js';
 
 export type MediaContext = Pick<Context, 'db' | 'config'>;
 
-type MediaDescription = Omit<typeof media.$inferInsert, 'id'>;
+export type MediaDescription = Omit<typeof media.$inferInsert, 'id'>;
 
 /** Holds one directory per media id. Everything in it is public. */
 export function getPublicMediaDirectory(config: Config): string {
   return path.join(config.mediaDirectory, 'public');
+}
+
+/** Holds one private directory per conversion, with the uploaded file. */
+export function getConversionDirectory(config: Config, id = ''): string {
+  return path.join(config.mediaDirectory, 'conversions', id);
 }
 
 export async function requireWritableMediaDirectory(

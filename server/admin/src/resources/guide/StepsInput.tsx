@@ -57,6 +57,7 @@ function WordsInputs({ index }: { index: number }): ReactElement {
         source="audioId"
         label="Audio des paroles"
         mediaType="audio"
+        isRecitation
       />
     </>
   );

@@ -1,6 +1,7 @@
 import { Box, Card, Stack, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { CreateButton, EditButton, Show, useRecordContext } from 'react-admin';
+import { EpisodeImport } from './import/EpisodeImport';
 import { EpisodeTable } from './EpisodeTable';
 import { TEACHER_ROLE_LABELS, type SeriesRecord } from './labels';
 import { SeriesCover } from './SeriesCover';
@@ -43,6 +44,7 @@ function SeriesDetails(): ReactElement | null {
           state={{ record: { seriesId: series.id } }}
         />
       </Stack>
+      <EpisodeImport series={series} />
       <EpisodeTable />
     </Stack>
   );

@@ -9,14 +9,14 @@ import { getUnavailability, type StaffQuestion } from './labels';
 const OVERDUE_DAY_COUNT = 7;
 
 /** The scholar of the question in context, with what keeps an open question from being answered. */
-export function ScholarField(): ReactElement {
+export function ScholarField(): ReactElement | null {
   const question = useRecordContext<StaffQuestion>();
   const { referenceRecord: scholar } = useReference<StaffUser>({
     reference: 'users',
     id: question?.scholarId ?? '',
     options: { enabled: Boolean(question?.scholarId) },
   });
-  if (!question || !scholar) return <>—</>;
+  if (!question || !scholar) return null;
 
   const isOpen = question.status === 'assigned';
   const unavailability = getUnavailability(scholar);
