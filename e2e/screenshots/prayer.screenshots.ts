@@ -2,7 +2,7 @@ import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { searchPlace } from '../support/prayerTimes';
 
-test('Home and prayer times', async ({ phone, page }) => {
+test('Choosing a place, and its times', async ({ phone, page }) => {
   await page.clock.setSystemTime(new Date('2027-01-10T15:46+01:00'));
   await phone.launch({
     isLocationGranted: false,
@@ -31,18 +31,9 @@ test('Home and prayer times', async ({ phone, page }) => {
   await captureScreen(page, 'prayer/settings-corrections');
   await phone.pressButton(/Méthode de calcul/);
   await captureScreen(page, 'prayer/methods');
-  await phone.restart();
-  await captureScreen(page, 'home/day');
 
-  for (const [period, time] of [
-    ['dawn', '2027-01-11T07:30+01:00'],
-    ['dusk', '2027-01-11T17:40+01:00'],
-    ['night', '2027-06-20T23:40+02:00'],
-  ] as const) {
-    await page.clock.setSystemTime(new Date(time));
-    await phone.restart();
-    await captureScreen(page, `home/${period}`);
-  }
+  await page.clock.setSystemTime(new Date('2027-06-20T23:40+02:00'));
+  await phone.restart();
   await phone.openLink('prayer-times');
   await phone.openTab('30 jours');
   await captureScreen(page, 'prayer/30-days-estimated');

@@ -4,12 +4,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { PostalCountryCode } from '../domain/location/postalCode';
-import { loadCityIndexes } from '../domain/location/searchCities';
 import {
   searchPlaces,
   type PlaceSearchResult,
 } from '../domain/location/searchPlaces';
-import { useServices } from './useServices';
 
 /** Searches the bundled tables: nothing that the user types leaves the phone. */
 export function usePlaceSearch(
@@ -23,12 +21,4 @@ export function usePlaceSearch(
     staleTime: Infinity,
     gcTime: 0,
   });
-}
-
-/** Loads a search's tables while the keyboard opens, so that the first letter does not wait for them. */
-export function usePreloadPlaces(
-  countryCode: PostalCountryCode | null,
-): () => void {
-  const { reportError } = useServices();
-  return () => void loadCityIndexes(countryCode).catch(reportError);
 }

@@ -19,18 +19,3 @@ export function calculateDistanceKm(
       getHaversine(end.longitude - start.longitude);
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(centralAngleHaversine));
 }
-
-/** `candidates` must not be empty. */
-export function findNearest<Candidate extends Coordinates>(
-  position: Coordinates,
-  candidates: Candidate[],
-): Candidate {
-  return candidates
-    .map((candidate) => ({
-      candidate,
-      distanceKm: calculateDistanceKm(position, candidate),
-    }))
-    .reduce((nearest, other) =>
-      other.distanceKm < nearest.distanceKm ? other : nearest,
-    ).candidate;
-}

@@ -1,10 +1,11 @@
-import { loadTable } from './locationTables';
+import { findRows, loadTable } from './locationTables';
 import type { TablePlace } from './place';
 import {
   isPostalCountryCode,
   parsePostalCode,
   type PostalCountryCode,
 } from './postalCode';
+import { POSTAL_CODE_PREFIX, type EncodedTable } from './tableFormat';
 
 /** The tables of these countries are partial, and codes that share these leading digits are close. */
 const SHARED_PREFIX_LENGTHS: Partial<Record<PostalCountryCode, number>> = {
@@ -13,15 +14,15 @@ const SHARED_PREFIX_LENGTHS: Partial<Record<PostalCountryCode, number>> = {
 };
 
 function findNearestCode(
-  places: TablePlace[],
+  table: EncodedTable,
   postalCode: string,
   prefixLength: number,
 ): TablePlace | undefined {
   const prefix = postalCode.slice(0, prefixLength);
   const getGap = (place: TablePlace): number =>
     Math.abs(Number(place.postalCode) - Number(postalCode));
-  return places
-    .filter((place) => place.postalCode?.startsWith(prefix))
+  return findRows(table, POSTAL_CODE_PREFIX + prefix)
+    .map((row) => row.place)
     .sort((first, second) => getGap(first) - getGap(second))[0];
 }
 
@@ -38,13 +39,15 @@ export async function resolvePostalCode(
   if (postalCode === null) {
     return null;
   }
-  const places = (await loadTable(country)).map((row) => row.place);
-  const exactPlace = places.find((place) => place.postalCode === postalCode);
-  const prefixLength = SHARED_PREFIX_LENGTHS[country];
-  if (exactPlace || prefixLength === undefined) {
-    return exactPlace ?? null;
+  const table = await loadTable(country);
+  // The most populous place that has the code names it.
+  const [row] = findRows(table, POSTAL_CODE_PREFIX + postalCode, 1);
+  if (row) {
+    return { ...row.place, postalCode };
   }
-  const nearestPlace = findNearestCode(places, postalCode, prefixLength);
+  const prefixLength = SHARED_PREFIX_LENGTHS[country];
+  const nearestPlace =
+    prefixLength && findNearestCode(table, postalCode, prefixLength);
   return nearestPlace
     ? { ...nearestPlace, postalCode, isApproximate: true }
     : null;

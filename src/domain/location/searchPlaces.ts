@@ -1,4 +1,5 @@
-import { toAsciiDigits } from '../text/toAsciiDigits';
+import { calculateDistanceKm } from './distance';
+import { parsePlaceQuery } from './parsePlaceQuery';
 import type { TablePlace } from './place';
 import { parsePostalCode, type PostalCountryCode } from './postalCode';
 import { resolvePostalCode } from './resolvePostalCode';
@@ -16,6 +17,7 @@ export type PlaceSearchResult =
     };
 
 const MIN_QUERY_LENGTH = 2;
+const SAME_AREA_RADIUS_KM = 30;
 
 async function searchPostalCode(
   input: string,
@@ -33,7 +35,23 @@ async function searchPostalCode(
     : { status: 'unknownPostalCode' };
 }
 
-/** Reads `input` as a postal code if it has a digit, else as a city name. */
+/** True when the search for a name gave the town of `postalPlace`, or a place that is far from it. */
+function isNameDecisive(
+  places: TablePlace[],
+  postalPlace: TablePlace,
+): boolean {
+  return (
+    places.some(({ postalCode }) => postalCode === postalPlace.postalCode) ||
+    places.every(
+      (place) => calculateDistanceKm(place, postalPlace) > SAME_AREA_RADIUS_KM,
+    )
+  );
+}
+
+/**
+ * Takes a name, a postal code, or both. With both, the code picks a district of the named city
+ * ("1080 Bruxelles"), and is ignored if it belongs elsewhere ("Casablanca 20000" from France).
+ */
 export async function searchPlaces(
   input: string,
   countryCode: PostalCountryCode | null,
@@ -41,10 +59,23 @@ export async function searchPlaces(
   if (input.trim().length < MIN_QUERY_LENGTH) {
     return { status: 'tooShort' };
   }
-  if (/\d/.test(toAsciiDigits(input))) {
+  const { words, postalCode } = parsePlaceQuery(input);
+  const hasDigit = words.some((word) => /\d/.test(word));
+  // A shorter word beside digits is a country prefix, as in "B-1000".
+  if (hasDigit && !words.some((word) => /^\D{3}/.test(word))) {
     return searchPostalCode(input, countryCode);
   }
-  const places = await searchCities(input, countryCode);
+  const places = await searchCities(words, countryCode);
+  const postalPlace = await resolvePostalCode(
+    countryCode ?? '',
+    postalCode ?? input,
+  );
+  if (
+    postalPlace &&
+    !(places.length > 0 && isNameDecisive(places, postalPlace))
+  ) {
+    return { status: 'found', places: [postalPlace] };
+  }
   return places.length > 0
     ? { status: 'found', places }
     : { status: 'unknownCity' };

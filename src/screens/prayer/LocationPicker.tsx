@@ -15,7 +15,7 @@ import {
 } from '../../domain/prayer/calculationMethod';
 import { getPlaceSettings } from '../../domain/prayer/placeSettings';
 import { getDeviceTimeZone } from '../../domain/time/timeZone';
-import { usePlaceSearch, usePreloadPlaces } from '../../hooks/usePlaceSearch';
+import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { usePrayerSettings } from '../../hooks/usePrayerTimes';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
@@ -57,7 +57,6 @@ export function LocationPicker({
     isError,
     isPlaceholderData,
   } = usePlaceSearch(input, countryCode);
-  const preloadPlaces = usePreloadPlaces(countryCode);
   const places = result?.status === 'found' ? result.places : [];
   const selectedPlace =
     places.length === 1
@@ -87,7 +86,6 @@ export function LocationPicker({
       <View style={styles.fields}>
         <CountryField countryCode={countryCode} onChange={setCountryCode} />
         <TextField
-          onFocus={preloadPlaces}
           ref={inputRef}
           label={t(
             countryCode ? 'prayer.location.query' : 'prayer.location.cityQuery',

@@ -7,6 +7,17 @@ const MIN_POPULATION = 15_000;
 const LANDMARK_MIN_POPULATION = 200_000;
 const CAPITAL_FEATURE_CODE = 'PPLC';
 
+/** Many users have family there, and no postal table covers them: every town is kept, with its spellings. */
+const MAGHREB_COUNTRY_CODES = ['MA', 'DZ', 'TN'];
+
+/** Leaves out airport codes and other scripts. */
+const LATIN_SPELLING = /^[A-Z][a-z' -][A-Za-zéèêïâ' -]+$/;
+
+/** Replaces a name that French speakers do not use, by GeoNames id. */
+const NAME_CORRECTIONS: Record<number, string> = {
+  2470384: 'Djerba (Houmt Souk)',
+};
+
 /** Districts that GeoNames lists beside their city, such as "Marseille 08". */
 const NUMBERED_DISTRICT = /^(Paris|Marseille|Lyon) \d/;
 
@@ -58,8 +69,9 @@ export function buildCityRows(
 ): SourceRow[] {
   const cities = places
     .filter(
-      ({ name, population, featureCode }) =>
+      ({ name, population, featureCode, countryCode }) =>
         (population >= MIN_POPULATION ||
+          MAGHREB_COUNTRY_CODES.includes(countryCode) ||
           featureCode === CAPITAL_FEATURE_CODE) &&
         !NUMBERED_DISTRICT.test(name),
     )
@@ -69,7 +81,9 @@ export function buildCityRows(
       frenchName:
         place.countryCode === 'FR'
           ? place.name
-          : (frenchNameByGeoNamesId.get(place.id) ?? place.name),
+          : (NAME_CORRECTIONS[place.id] ??
+            frenchNameByGeoNamesId.get(place.id) ??
+            place.name),
     }));
 
   const usedNames = new Set<string>();
@@ -81,8 +95,12 @@ export function buildCityRows(
     return {
       name: qualifier ? `${city.frenchName} (${qualifier})` : city.frenchName,
       alternateNames: [
-        ...new Set([city.name, ...(ADDITIONAL_NAMES[city.id] ?? [])]),
-      ].filter((name) => normalizeSearchText(name) !== nameKey),
+        city.name,
+        ...(ADDITIONAL_NAMES[city.id] ?? []),
+        ...(MAGHREB_COUNTRY_CODES.includes(city.countryCode)
+          ? city.alternateNames.filter((name) => LATIN_SPELLING.test(name))
+          : []),
+      ],
       latitude: city.latitude,
       longitude: city.longitude,
       countryCode: city.countryCode,

@@ -1,9 +1,13 @@
-import { findNearest } from '../../../src/domain/location/distance';
+import { findNearest } from './findNearest';
 import type { Coordinates } from '../../../src/platform/geolocation';
 import type { SourceRow } from './encodeTable';
 import type { GeoLitePostalCode } from './geoLite';
 import type { GeoNamesPlace } from './geoNames';
 import { readSourceJson } from './sourceFile';
+import {
+  SUPPLEMENTARY_POINTS,
+  TIME_ZONE_BY_COMMUNE,
+} from './supplementaryPoints';
 
 interface Commune {
   code: string;
@@ -19,6 +23,13 @@ interface Epci {
 }
 
 const DATA_DIRECTORY = '@etalab/decoupage-administratif/data';
+
+/** The codes that people give for a whole city, and that the post office does not use. */
+const CITY_WIDE_CODES: Record<string, string> = {
+  '75056': '75000',
+  '13055': '13000',
+  '69123': '69000',
+};
 
 /** GeoNames files the overseas territories under their own country codes. */
 const OVERSEAS_COUNTRY_BY_PREFIX: Record<string, string> = {
@@ -46,13 +57,12 @@ function calculateCentroid(points: Coordinates[]): Coordinates | undefined {
       };
 }
 
-/** Returns the communes of each postal code, the most populous first. */
-function readCommunesByPostalCode(): Map<string, Commune[]> {
-  const communes = readSourceJson<Commune[]>(`${DATA_DIRECTORY}/communes.json`)
-    .filter((commune) => commune.type === 'commune-actuelle')
-    .sort(
-      (first, second) => (second.population ?? 0) - (first.population ?? 0),
-    );
+function findSupplementaryPoint({ code }: Commune): Coordinates | undefined {
+  const point = SUPPLEMENTARY_POINTS[code];
+  return point && { latitude: point[0], longitude: point[1] };
+}
+
+function groupByPostalCode(communes: Commune[]): Map<string, Commune[]> {
   const communesByPostalCode = new Map<string, Commune[]>();
   for (const commune of communes) {
     for (const postalCode of commune.codesPostaux ?? []) {
@@ -63,6 +73,7 @@ function readCommunesByPostalCode(): Map<string, Commune[]> {
   return communesByPostalCode;
 }
 
+/** Returns every commune and municipal arrondissement that can be located, the most populous first. */
 export function buildFrenchRows(
   places: GeoNamesPlace[],
   geoLiteCodes: GeoLitePostalCode[],
@@ -75,12 +86,22 @@ export function buildFrenchRows(
   const placeByInseeCode = new Map(
     frenchPlaces.toReversed().map((place) => [place.admin4Code, place]),
   );
+  const divisions = readSourceJson<Commune[]>(
+    `${DATA_DIRECTORY}/communes.json`,
+  ).sort((first, second) => (second.population ?? 0) - (first.population ?? 0));
+  const communesByPostalCode = groupByPostalCode(
+    divisions.filter(({ type }) => type === 'commune-actuelle'),
+  );
   const epcis = readSourceJson<Epci[]>(`${DATA_DIRECTORY}/epci.json`);
 
   function findOverseasPlace({ code, nom }: Commune): Coordinates | undefined {
     const countryCode = OVERSEAS_COUNTRY_BY_PREFIX[code.slice(0, 3)];
     return frenchPlaces.find(
-      (place) => place.countryCode === countryCode && place.name === nom,
+      (place) =>
+        place.countryCode === countryCode &&
+        (place.name === nom ||
+          place.admin2Code === code ||
+          place.admin1Code === code),
     );
   }
 
@@ -94,32 +115,78 @@ export function buildFrenchRows(
     );
   }
 
-  return [...readCommunesByPostalCode()].flatMap(([postalCode, communes]) => {
-    const [mainCommune] = communes;
-    if (!mainCommune) {
-      return [];
-    }
+  function findGeoLitePoint({
+    codesPostaux,
+  }: Commune): Coordinates | undefined {
+    return geoLiteCodes.find(
+      (row) => row.countryCode === 'FR' && row.postalCode === codesPostaux?.[0],
+    );
+  }
+
+  /** A village that GeoNames lacks takes the position of the largest commune of its postal code. */
+  function locateCommune(commune: Commune): Coordinates | undefined {
+    const neighbours =
+      communesByPostalCode.get(commune.codesPostaux?.[0] ?? '') ?? [];
+    return (
+      placeByInseeCode.get(commune.code) ??
+      findSupplementaryPoint(commune) ??
+      findOverseasPlace(commune) ??
+      neighbours.map(({ code }) => placeByInseeCode.get(code)).find(Boolean) ??
+      findGeoLitePoint(commune) ??
+      findEpciCentroid(commune)
+    );
+  }
+
+  function createCommuneRow(commune: Commune): SourceRow | undefined {
+    const point = locateCommune(commune);
+    const cityWideCode = CITY_WIDE_CODES[commune.code];
+    return (
+      point && {
+        name: commune.nom,
+        postalCodes: cityWideCode
+          ? [cityWideCode]
+          : commune.codesPostaux?.toSorted(),
+        latitude: point.latitude,
+        longitude: point.longitude,
+        countryCode: 'FR',
+        timeZone:
+          commune.zone === 'metro'
+            ? 'Europe/Paris'
+            : (TIME_ZONE_BY_COMMUNE[commune.code] ??
+              findNearest(point, frenchPlaces).timeZone),
+      }
+    );
+  }
+
+  function createArrondissementRow(
+    arrondissement: Commune,
+  ): SourceRow | undefined {
+    const [, name = '', number = ''] =
+      /^(\S+) (\d+)/.exec(arrondissement.nom) ?? [];
     const point =
-      communes.map(({ code }) => placeByInseeCode.get(code)).find(Boolean) ??
-      findOverseasPlace(mainCommune) ??
-      geoLiteCodes.find(
-        (row) => row.countryCode === 'FR' && row.postalCode === postalCode,
-      ) ??
-      findEpciCentroid(mainCommune);
-    if (!point) {
-      return [];
-    }
-    const { latitude, longitude } = point;
-    return {
-      postalCode,
-      name: mainCommune.nom,
-      latitude,
-      longitude,
-      countryCode: 'FR',
-      timeZone:
-        mainCommune.zone === 'metro'
-          ? 'Europe/Paris'
-          : findNearest(point, frenchPlaces).timeZone,
-    };
+      frenchPlaces.find(
+        (place) => place.name === `${name} ${number.padStart(2, '0')}`,
+      ) ?? findSupplementaryPoint(arrondissement);
+    return (
+      point && {
+        name,
+        searchName: `${name} ${number}`,
+        postalCodes: arrondissement.codesPostaux,
+        latitude: point.latitude,
+        longitude: point.longitude,
+        countryCode: 'FR',
+        timeZone: 'Europe/Paris',
+      }
+    );
+  }
+
+  return divisions.flatMap((division) => {
+    if (division.type === 'arrondissement-municipal')
+      return createArrondissementRow(division) ?? [];
+    if (division.type !== 'commune-actuelle') return [];
+    const row = createCommuneRow(division);
+    if (!row)
+      console.warn(`No position for commune ${division.code} ${division.nom}`);
+    return row ?? [];
   });
 }

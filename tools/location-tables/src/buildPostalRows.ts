@@ -1,4 +1,4 @@
-import { findNearest } from '../../../src/domain/location/distance';
+import { findNearest } from './findNearest';
 import type { SourceRow } from './encodeTable';
 import type { GeoLitePostalCode } from './geoLite';
 import type { GeoNamesPlace } from './geoNames';
@@ -44,6 +44,7 @@ export function buildGeoLiteRows(
     )
     .map((row) => ({
       ...row,
+      postalCodes: [row.postalCode],
       name: NAME_CORRECTIONS[`${countryCode} ${row.postalCode}`] ?? row.name,
       timeZone: findNearest(row, nationalPlaces).timeZone,
     }));
@@ -56,7 +57,7 @@ export function buildSwissRows(): SourceRow[] {
   return Object.entries(localitiesByCode).flatMap(([postalCode, [locality]]) =>
     locality
       ? {
-          postalCode,
+          postalCodes: [postalCode],
           name: locality.name,
           latitude: Number(locality.latitude),
           longitude: Number(locality.longitude),

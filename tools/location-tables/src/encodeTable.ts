@@ -1,6 +1,11 @@
 import countries from 'i18n-iso-countries';
 import {
-  COORDINATE_SCALE,
+  encodePosition,
+  KEY_DELIMITER,
+  normalizePlaceName,
+  POSTAL_CODE_PREFIX,
+  toDefaultName,
+  toSearchKey,
   NUMBER_RADIX,
   type EncodedTable,
 } from '../../../src/domain/location/tableFormat';
@@ -11,19 +16,31 @@ export interface SourceRow {
   longitude: number;
   countryCode: string;
   timeZone: string;
-  postalCode?: string;
+  postalCodes?: string[];
+  /** Replaces `name` in a search, as "Paris 18" does for a district that is shown as "Paris". */
+  searchName?: string;
   alternateNames?: string[];
 }
 
-function encodeCoordinate(degrees: number): string {
-  return Math.round(degrees * COORDINATE_SCALE).toString(NUMBER_RADIX);
-}
-
 function encodeName(name: string): string {
-  if (/[|;=\n]/.test(name)) {
+  if (/[|=_@#\n]/.test(name)) {
     throw new Error(`name must not contain a delimiter, received "${name}"`);
   }
   return name.replaceAll("'", '’').replace(/[^ -~]|%/gu, encodeURIComponent);
+}
+
+/** A spelling with a space for each apostrophe lets "isle adam" find "L’Isle-Adam". */
+function listSearchKeys({
+  name,
+  searchName = name,
+  alternateNames = [],
+}: SourceRow): string[] {
+  const spellings = [searchName, ...alternateNames]
+    .map((text) => text.replace(/ \(.*\)$/, ''))
+    .flatMap((text) => [text, text.replace(/['’]/g, ' ')]);
+  return [
+    ...new Set(spellings.map((text) => toSearchKey(normalizePlaceName(text)))),
+  ];
 }
 
 /** Writes the format that src/domain/location/tableFormat.ts describes. */
@@ -53,14 +70,17 @@ export function encodeTable(
     return regions.length - 1;
   }
 
-  const lines = rows.map((row) =>
-    [
-      [row.name, ...(row.alternateNames ?? [])].map(encodeName).join(';'),
-      encodeCoordinate(row.latitude),
-      encodeCoordinate(row.longitude),
+  const lines = rows.map((row) => {
+    const keys = listSearchKeys(row);
+    return [
+      ['', ...keys, ''].join(KEY_DELIMITER),
+      row.name === toDefaultName(keys[0] ?? '') ? '' : encodeName(row.name),
+      encodePosition(row),
       getRegionIndex(row).toString(NUMBER_RADIX),
-      ...(row.postalCode === undefined ? [] : [row.postalCode]),
-    ].join('|'),
-  );
+      ...(row.postalCodes
+        ? [['', ...row.postalCodes].join(POSTAL_CODE_PREFIX)]
+        : []),
+    ].join('|');
+  });
   return { regions, rows: lines.join('\n') };
 }

@@ -4,6 +4,7 @@ export interface GeoNamesPlace {
   id: number;
   name: string;
   asciiName: string;
+  alternateNames: string[];
   latitude: number;
   longitude: number;
   featureCode: string;
@@ -31,6 +32,7 @@ export function readGeoNamesPlaces(): GeoNamesPlace[] {
         id: Number(getColumn(0)),
         name: getColumn(1),
         asciiName: getColumn(2),
+        alternateNames: getColumn(3).split(','),
         latitude: Number(getColumn(4)),
         longitude: Number(getColumn(5)),
         featureCode: getColumn(7),
