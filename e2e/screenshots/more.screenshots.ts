@@ -28,6 +28,6 @@ test('About', async ({ phone, page }) => {
   await captureScreen(page, 'more/about-sources');
   await phone.pressButton('Logiciels libres');
   await captureScreen(page, 'more/licenses');
-  await phone.pressButton('notify-kit');
+  await phone.pressButton('async-storage');
   await captureScreen(page, 'more/license-text');
 });

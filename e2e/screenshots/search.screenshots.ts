@@ -31,6 +31,6 @@ test('search without the text pack', async ({ phone, page }) => {
   await phone.openLink('search');
   await page.getByRole('searchbox').fill('inch allah');
   await expect(page.getByText(/^Arabe et français/)).toBeVisible();
-  await expect(page.getByText('Glossaire')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Glossaire' })).toBeVisible();
   await captureScreen(page, 'search/withoutTextPack');
 });
