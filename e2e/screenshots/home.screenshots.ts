@@ -16,7 +16,7 @@ const CARDS = [
   ['iftar', '2027-02-15T17:23+01:00', 'L’invocation de l’iftar'],
   ['suhur', '2027-02-16T04:40+01:00', 'Rappel du jour'],
   ['fasting', '2027-02-16T11:10+01:00', 'Les invocations du matin'],
-  ['last-ten-nights', '2027-03-05T19:30+01:00', 'Les dix dernières nuits'],
+  ['last-ten-nights', '2027-03-05T19:30+01:00', 'Dix dernières nuits'],
   ['night-of-doubt', NIGHT_OF_DOUBT, 'la nuit du doute'],
   ['eid', '2027-03-10T08:30+01:00', 'Aïd moubarak'],
   ['kahf', '2027-01-15T11:00+01:00', 'Sourate Al-Kahf'],
@@ -123,6 +123,11 @@ test('An announced month', async ({ openBackOffice, phone, page }) => {
   await phone.pressButton('Le Ramadan est annoncé');
   await page.getByRole('radio', { name: 'Nuit du doute' }).click();
   await captureScreen(page, 'calendar/announced');
+  await phone.pressButton('Mois de Ramadan');
+  await captureScreen(page, 'calendar/event-confirmed');
+  await phone.pressButton('Retour');
+  await page.getByText('Aïd al-Fitr').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'calendar/upcoming-confirmed');
   await phone.pressButton('Régler la date hégirienne');
   await page.getByRole('switch', { name: /Suivre les annonces/ }).click();
   await captureScreen(page, 'calendar/offset-conflict');

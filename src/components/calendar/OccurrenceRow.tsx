@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, ListRow } from '../ui';
 import type { EventOccurrence } from '../../domain/calendar/eventOccurrences';
 import type { IsoDate } from '../../domain/time/isoDate';
+import { t } from '../../i18n';
 import { formatDay, formatHijriMonth } from '../../i18n/formatDay';
 import { colors, radii, spacing } from '../../theme';
-import { DateStatusBadge } from './DateStatusBadge';
 import { formatTiming } from './formatOccurrence';
 
 interface OccurrenceRowProps {
@@ -20,14 +20,21 @@ export function OccurrenceRow({
 }: OccurrenceRowProps): ReactElement {
   const navigation = useNavigation();
   const { event, hijriYear, hijriDay, startDate } = occurrence;
+  const { isStartConfirmed } = occurrence;
+  const color = isStartConfirmed ? 'onDark' : 'goldText';
+  const details = [
+    `${hijriDay} ${formatHijriMonth(event.hijriMonth)}`,
+    formatTiming(occurrence, today),
+    ...(isStartConfirmed ? [t('calendar.status.confirmed')] : []),
+  ];
   return (
     <ListRow
       leading={
-        <View style={styles.date}>
+        <View style={[styles.date, isStartConfirmed && styles.confirmedDate]}>
           <AppText
             variant="reading"
             weight="semiBold"
-            color="goldText"
+            color={color}
             maxFontSizeMultiplier={1.4}
             style={styles.day}
           >
@@ -35,7 +42,7 @@ export function OccurrenceRow({
           </AppText>
           <AppText
             variant="caption"
-            color="goldText"
+            color={color}
             maxFontSizeMultiplier={1.4}
           >
             {formatDay(startDate, 'MMM')}
@@ -43,12 +50,7 @@ export function OccurrenceRow({
         </View>
       }
       title={event.title}
-      subtitle={`${hijriDay} ${formatHijriMonth(event.hijriMonth)} · ${formatTiming(occurrence, today)}`}
-      accessory={
-        occurrence.isStartConfirmed ? (
-          <DateStatusBadge isConfirmed />
-        ) : undefined
-      }
+      subtitle={details.join(' · ')}
       onPress={() =>
         navigation.navigate('CalendarEvent', { id: event.id, hijriYear })
       }
@@ -64,5 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: colors.goldTint,
   },
+  confirmedDate: { backgroundColor: colors.primary },
   day: { marginBottom: -2 },
 });

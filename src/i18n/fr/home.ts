@@ -44,7 +44,7 @@ export const home = {
       date: 'Confirmé pour le {{date}}',
     },
     lastTenNights: {
-      title: 'Les dix dernières nuits · la {{nightNumber}}e',
+      title: 'Dix dernières nuits : la {{nightNumber}}e',
       subtitle: 'L’invocation de la nuit du Destin',
     },
     eid: {

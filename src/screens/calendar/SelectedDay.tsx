@@ -21,7 +21,7 @@ import {
   formatHijriDate,
   formatHijriMonth,
 } from '../../i18n/formatDay';
-import { DateStatusBadge } from '../../components/calendar/DateStatusBadge';
+import { DateStatusBadge } from './DateStatusBadge';
 import { OccurrenceRow } from '../../components/calendar/OccurrenceRow';
 
 interface SelectedDayProps {

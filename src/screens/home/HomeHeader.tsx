@@ -13,21 +13,25 @@ import { MIN_TOUCH_SIZE, NARROW_SCREEN_WIDTH, spacing } from '../../theme';
 /** The longest date that fits beside the place at the title's size. */
 const MAX_TITLE_LENGTH = 17;
 
+/** With larger text, the place goes under the dates. */
+const MAX_INLINE_FONT_SCALE = 1.3;
+
 export function HomeHeader(): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const place = usePrayerSettings((settings) => settings.place);
   const calendar = useHijriCalendar();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const hijriDate = formatHijriDate(toHijriDate(today, calendar));
   const isTight =
     width < NARROW_SCREEN_WIDTH || hijriDate.length > MAX_TITLE_LENGTH;
+  const isInline = !place || fontScale <= MAX_INLINE_FONT_SCALE;
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isInline && styles.inlineHeader]}>
       <Touchable
         accessibilityHint={t('home.openCalendar')}
         onPress={() => navigation.navigate('Calendar')}
-        style={styles.dates}
+        style={isInline && styles.dates}
       >
         <AppText
           variant={isTight ? 'heading' : 'title'}
@@ -40,7 +44,7 @@ export function HomeHeader(): ReactElement {
         </AppText>
       </Touchable>
       {place ? (
-        <View style={styles.place}>
+        <View style={isInline ? styles.inlinePlace : styles.stackedPlace}>
           <Chip
             icon="map-marker-outline"
             label={formatPlaceName(place)}
@@ -55,12 +59,9 @@ export function HomeHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingTop: spacing.xs,
-  },
+  header: { gap: spacing.sm, paddingTop: spacing.xs },
+  inlineHeader: { flexDirection: 'row', alignItems: 'center' },
   dates: { flex: 1 },
-  place: { maxWidth: '42%' },
+  inlinePlace: { maxWidth: '42%' },
+  stackedPlace: { alignItems: 'flex-start' },
 });

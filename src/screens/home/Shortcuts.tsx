@@ -43,11 +43,12 @@ export function Shortcuts(): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   shortcut: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     alignItems: 'center',
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
   },
   // Equal widths would cut the longest label.
-  narrowShortcut: { flex: undefined, flexGrow: 1 },
+  narrowShortcut: { flexBasis: 'auto' },
 });

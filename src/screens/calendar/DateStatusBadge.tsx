@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Badge } from '../ui';
+import { Badge } from '../../components/ui';
 import { t } from '../../i18n';
 
 export function DateStatusBadge({
