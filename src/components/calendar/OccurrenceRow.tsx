@@ -40,11 +40,7 @@ export function OccurrenceRow({
           >
             {formatDay(startDate, 'd')}
           </AppText>
-          <AppText
-            variant="caption"
-            color={color}
-            maxFontSizeMultiplier={1.4}
-          >
+          <AppText variant="caption" color={color} maxFontSizeMultiplier={1.4}>
             {formatDay(startDate, 'MMM')}
           </AppText>
         </View>

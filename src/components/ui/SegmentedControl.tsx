@@ -35,6 +35,7 @@ export function SegmentedControl<Value>({
                 weight="medium"
                 color={isSelected ? 'primary' : 'textSecondary'}
                 align="center"
+                maxFontSizeMultiplier={1.3}
                 style={styles.label}
               >
                 {option.label}

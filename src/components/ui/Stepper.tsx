@@ -37,6 +37,7 @@ export function Stepper({
         variant="label"
         align="center"
         aria-live="polite"
+        maxFontSizeMultiplier={1.3}
         style={styles.value}
       >
         {valueText}
