@@ -7,7 +7,7 @@ test('Guide list', async ({ phone, page }) => {
   await phone.launch();
   await phone.openLink('guide');
   await expect(page.getByText('Premiers pas').last()).toBeVisible();
-  await captureScreen(page, 'guide/list', { isMain: true });
+  await captureScreen(page, 'guide/list');
   await page.getByRole('radio', { name: 'Illustrés' }).click();
   await captureScreen(page, 'guide/list-illustrated');
   await page.getByRole('radio', { name: 'Tout' }).click();
@@ -17,7 +17,7 @@ test('Guide list', async ({ phone, page }) => {
   await phone.setState({ isOnline: false });
   await captureScreen(page, 'guide/list-topic-offline');
   await phone.setState({ isOnline: true });
-  await phone.pressButton(/^Ajouter aux favoris/);
+  await phone.pressButton(/^Ajouter aux favoris.*La prière préserve/);
   await page.getByRole('checkbox', { name: 'Favoris' }).click();
   await page.getByRole('radio', { name: 'Vidéo' }).click();
   await captureScreen(page, 'guide/no-bookmarks');
@@ -26,19 +26,19 @@ test('Guide list', async ({ phone, page }) => {
   await page.getByRole('searchbox').fill('pardon');
   await captureScreen(page, 'guide/search');
   await phone.pressButton(/Ne jamais désespérer du pardon,/);
-  await captureScreen(page, 'guide/reminder', { isMain: true });
+  await captureScreen(page, 'guide/reminder');
 });
 
 test('Guide recordings', async ({ phone, page }) => {
   await phone.launch();
   await phone.openLink('guide');
   await phone.pressButton(/^Le déroulement de la prière/);
-  await captureScreen(page, 'guide/video', { isMain: true });
+  await captureScreen(page, 'guide/video');
   await phone.pressButton('Retour');
   await page.getByRole('radio', { name: 'Audio' }).click();
   await phone.pressButton(/^La patience au quotidien/);
   await phone.pressButton(/^Écouter$/);
-  await captureScreen(page, 'guide/audio', { isMain: true });
+  await captureScreen(page, 'guide/audio');
   await phone.openLink('guide/deleted');
   await expect(page.getByText('Contenu indisponible')).toBeVisible();
   await captureScreen(page, 'guide/unavailable');
@@ -49,13 +49,13 @@ test('Illustrated guides', async ({ phone, page }) => {
   await phone.openLink('guide');
   await page.getByRole('radio', { name: 'Illustrés' }).click();
   await phone.pressButton(/^La prière\s?Illustré/);
-  await captureScreen(page, 'guide/illustrated', { isMain: true });
+  await captureScreen(page, 'guide/illustrated');
   await page.getByRole('button', { name: '8. ' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'guide/illustrated-steps');
   await phone.pressButton('4. La récitation');
   await captureScreen(page, 'guide/step-long-text');
   await phone.pressButton('Suivant');
-  await captureScreen(page, 'guide/step', { isMain: true });
+  await captureScreen(page, 'guide/step');
   await phone.pressButton('Agrandir l’image');
   await page.getByRole('button', { name: 'Agrandir', exact: true }).click();
   await captureScreen(page, 'guide/zoom');
@@ -65,12 +65,12 @@ test('First steps', async ({ phone, page }) => {
   await phone.launch();
   await phone.openLink('guide');
   await phone.pressButton(/^Premiers pas/);
-  await captureScreen(page, 'guide/first-steps', { isMain: true });
+  await captureScreen(page, 'guide/first-steps');
   await phone.pressButton('Commencer');
   await phone.pressButton('4. Un nouveau départ');
   await phone.pressButton('Terminer');
   await page.getByText('Revoir les étapes').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'guide/first-steps-next', { isMain: true });
+  await captureScreen(page, 'guide/first-steps-next');
   await phone.pressButton('Retour');
   await captureScreen(page, 'guide/first-steps-progress');
   await phone.pressButton('Retour');
