@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../i18n';
-import { Button, screenStyles } from './ui';
+import { spacing } from '../theme';
+import { Button, screenStyles, useIsLargeText } from './ui';
 
 interface RestartButtonsProps {
   restartLabel: string;
@@ -14,19 +16,25 @@ export function RestartButtons({
   onRestart,
 }: RestartButtonsProps): ReactElement {
   const navigation = useNavigation();
+  const isInline = !useIsLargeText();
   return (
-    <>
+    <View style={[styles.buttons, isInline && styles.inline]}>
       <Button
         variant="outline"
         label={restartLabel}
         onPress={onRestart}
-        style={screenStyles.fill}
+        style={isInline && screenStyles.fill}
       />
       <Button
         label={t('common.content.finish')}
         onPress={() => navigation.goBack()}
-        style={screenStyles.fill}
+        style={isInline && screenStyles.fill}
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flex: 1, gap: spacing.md },
+  inline: { flexDirection: 'row' },
+});

@@ -8,10 +8,11 @@ import {
   Icon,
   PatternBackground,
   Touchable,
+  useIsLargeText,
   type IconName,
 } from './ui';
 
-/** Lays `TopicTile` elements out in two columns. */
+/** Lays `TopicTile` elements out in two columns, or one with large text. */
 export function TileGrid({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.grid}>{children}</View>;
 }
@@ -36,8 +37,12 @@ export function TopicTile({
   arabicTitle,
   onPress,
 }: TopicTileProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <Touchable onPress={onPress} style={styles.tile}>
+    <Touchable
+      onPress={onPress}
+      style={[styles.tile, isLargeText && styles.wideTile]}
+    >
       <PatternBackground gradient={tints[tint].gradient} tileSize={36} />
       {arabicTitle && (
         <ArabicText
@@ -75,6 +80,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   arabicTitle: { position: 'absolute', top: 0, right: spacing.lg },
+  wideTile: { flexBasis: '100%' },
   top: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
-import { AppText, ArabicText } from './ui';
+import { AppText, ArabicText, useIsLargeText } from './ui';
 
 interface WordSummaryProps {
   title: string;
@@ -9,15 +9,16 @@ interface WordSummaryProps {
   textAr: string;
 }
 
-/** Two lines of Latin text, with the Arabic word on their right. */
+/** Two lines of Latin text, with the Arabic word on their right, or under them with large text. */
 export function WordSummary({
   title,
   subtitle,
   textAr,
 }: WordSummaryProps): ReactElement {
+  const isInline = !useIsLargeText();
   return (
-    <View style={styles.summary}>
-      <View style={styles.texts}>
+    <View style={isInline && styles.summary}>
+      <View style={isInline && styles.texts}>
         <AppText variant="reading" weight="medium">
           {title}
         </AppText>
@@ -25,7 +26,7 @@ export function WordSummary({
           {subtitle}
         </AppText>
       </View>
-      <ArabicText size={26} color="primary" style={styles.arabic}>
+      <ArabicText size={26} color="primary" style={isInline && styles.arabic}>
         {textAr}
       </ArabicText>
     </View>

@@ -44,5 +44,6 @@ export * from './SwitchRow';
 export * from './TextField';
 export * from './Touchable';
 export * from './useAnnouncement';
+export * from './useIsLargeText';
 export * from './useReducedMotion';
 export * from './VirtualList';

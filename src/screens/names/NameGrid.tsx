@@ -3,7 +3,12 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NoResults } from '../../components/NoResults';
 import { AudioPackOffer } from '../../components/packs/AudioPackOffer';
-import { AppText, useReducedMotion, VirtualList } from '../../components/ui';
+import {
+  AppText,
+  useIsLargeText,
+  useReducedMotion,
+  VirtualList,
+} from '../../components/ui';
 import { listPairs, type Pair } from '../../domain/arrays/listPairs';
 import { t } from '../../i18n';
 import type { DivineName } from '../../services/queries/divineNameQueries';
@@ -24,7 +29,10 @@ export function NameGrid({
 }: NameGridProps): ReactElement {
   const listRef = useRef<FlashListRef<Pair<DivineName>>>(null);
   const animated = !useReducedMotion();
-  const rows = listPairs(names);
+  const isWide = useIsLargeText();
+  const rows = isWide
+    ? names.map((name): Pair<DivineName> => [name])
+    : listPairs(names);
   const playingIndex = rows.findIndex((row) =>
     row.some((name) => name?.id === playingId),
   );
@@ -38,7 +46,9 @@ export function NameGrid({
   }, [animated, playingIndex]);
 
   function renderTile(name: DivineName): ReactElement {
-    return <NameTile name={name} isPlaying={name.id === playingId} />;
+    return (
+      <NameTile name={name} isWide={isWide} isPlaying={name.id === playingId} />
+    );
   }
 
   return (

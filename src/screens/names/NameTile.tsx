@@ -9,11 +9,14 @@ import { colors, spacing } from '../../theme';
 interface NameTileProps {
   name: DivineName;
   isPlaying: boolean;
+  /** Fills its row. */
+  isWide: boolean;
 }
 
 export const NameTile = memo(function NameTile({
   name: { number, textAr, transliteration, meaningFr },
   isPlaying,
+  isWide,
 }: NameTileProps): ReactElement {
   const navigation = useNavigation();
   return (
@@ -24,7 +27,11 @@ export const NameTile = memo(function NameTile({
       onPress={() =>
         navigation.navigate('DivineName', { number: String(number) })
       }
-      style={[styles.tile, isPlaying && styles.playingTile]}
+      style={[
+        styles.tile,
+        isWide && styles.wideTile,
+        isPlaying && styles.playingTile,
+      ]}
     >
       <NumberStar number={number} />
       <ArabicText size={30} color="primary" align="center">
@@ -47,5 +54,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     padding: spacing.md,
   },
+  wideTile: { width: '100%' },
   playingTile: { borderColor: colors.primary },
 });
