@@ -68,9 +68,13 @@ export function formatTwilightRule(
   isInRamadan = false,
 ): string {
   if ('intervalMinutes' in rule) {
-    return t('common.time.minutes', {
-      minutes: getIntervalMinutes(rule, isInRamadan),
-    });
+    const minutes = getIntervalMinutes(rule, isInRamadan);
+    const ramadanMinutes = getIntervalMinutes(rule, true);
+    const interval = t('common.time.minutes', { minutes });
+    // A timetable that starts before Ramadan can reach into it.
+    return minutes === ramadanMinutes
+      ? interval
+      : t('prayer.intervalWithRamadan', { interval, minutes: ramadanMinutes });
   }
   return 'angle' in rule
     ? `${formatDecimal(rule.angle)}°`

@@ -25,7 +25,11 @@ export const about = {
       credit:
         'Muhammad Hamidullah, via Tanzil (usage non commercial) et quran-json, CC BY-SA 4.0. Oulfa en a corrigé les coquilles et la ponctuation',
     },
-    prayerTimes: { title: 'Calcul des horaires', credit: 'Adhan, licence MIT' },
+    prayerTimes: {
+      title: 'Calcul des horaires',
+      credit:
+        'Adhan, licence MIT ; boussole : World Magnetic Model 2025 (NOAA et BGS), par magvar, licence MIT',
+    },
     cities: {
       title: 'Villes et fuseaux horaires',
       credit:

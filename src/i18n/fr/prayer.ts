@@ -63,6 +63,7 @@ export const prayer = {
     chooseRule: 'Choisir une règle sans saut',
   },
   timetable: {
+    thirtyDays: 'Calendrier de 30 jours',
     upcoming: '30 prochains jours',
     ramadan: 'Ramadan {{year}}',
     range: 'Du {{start}} au {{end}}',
@@ -81,6 +82,7 @@ export const prayer = {
     shareTitle: 'Horaires de prière · {{place}}',
     shareFooter: 'Calculé avec Oulfa',
   },
+  intervalWithRamadan: '{{interval}}, {{minutes}} en Ramadan',
   seasonalAngle: '{{winter}}° à {{summer}}°',
   methods: {
     france_uoif: { name: 'Musulmans de France (UOIF)', region: 'France' },

@@ -32,17 +32,18 @@ import { colors } from '../../theme';
 const STYLES = `
 @page { size: A4; margin: 20mm; }
 body { margin: 0; color: ${colors.text}; font: 9.5pt/12pt -apple-system, Roboto, 'Noto Sans', sans-serif; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-header { position: relative; height: 60pt; padding-right: 56pt; }
+header { position: relative; min-height: 60pt; padding-right: 56pt; }
 header svg { position: absolute; top: 0; right: 0; width: 50pt; height: 50pt; }
 h1, p { margin: 0; }
 h1 { color: ${colors.primary}; font-size: 21pt; line-height: 27pt; }
 .kind { color: ${colors.goldText}; font-size: 8pt; letter-spacing: 1.5pt; text-transform: uppercase; }
-table { width: 100%; border-collapse: collapse; table-layout: fixed; }
+table { width: 100%; border-collapse: collapse; }
 th, td { padding: 2pt 0; text-align: center; white-space: nowrap; }
+thead th:not(.date) { width: 10.5%; }
 thead th { padding: 4pt 0; border-bottom: 1.5pt solid ${colors.gold}; background: ${colors.primaryTint}; color: ${colors.primary}; }
 small { display: block; font-size: 8pt; font-weight: normal; }
 tbody tr { border-bottom: 0.5pt solid ${colors.border}; }
-.date { width: 16%; padding-left: 6pt; text-align: left; }
+.date { padding-left: 6pt; text-align: left; }
 td.date { color: ${colors.textSecondary}; font-size: 8.5pt; }
 .friday { background: ${colors.goldTint}; }
 .fast { color: ${colors.primary}; font-weight: bold; }
@@ -108,16 +109,13 @@ export function createTimetablePdf(
   const placeLabel = formatPlaceLabel(place);
   const title = t('prayer.timetable.shareTitle', { place: placeLabel });
   // "The next 30 days" would be false for a later reader.
-  const [heading, subheading] =
+  const heading =
     period.kind === 'upcoming'
-      ? [formatPeriodRange(period), placeLabel]
-      : [
-          formatPeriodTitle(period),
-          `${placeLabel} · ${formatPeriodRange(period)}`,
-        ];
+      ? t('prayer.timetable.thirtyDays')
+      : formatPeriodTitle(period);
   const html = `<!doctype html>
 <html lang="fr"><head><meta charset="utf-8"><title>${escapeHtml(title)}</title><style>${STYLES}</style></head><body>
-<header>${STAR}<p class="kind">${t('prayer.title')}</p><h1>${heading}</h1><p>${escapeHtml(subheading)}</p></header>
+<header>${STAR}<p class="kind">${t('prayer.title')}</p><h1>${heading}</h1><p>${escapeHtml(placeLabel)} · ${formatPeriodRange(period)}</p></header>
 <table><thead>${renderHeadings(period)}</thead><tbody>${days.map((day) => renderDay(day, parameters, period)).join('')}</tbody></table>
 <footer>${listFooterLines(days, parameters, period)
     .map((line) => `<p>${line}</p>`)
