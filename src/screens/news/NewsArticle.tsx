@@ -60,7 +60,7 @@ export function NewsArticle({ item }: { item: NewsItem }): ReactElement {
       >
         <View style={styles.article}>
           <NewsByline item={item} isInArticle />
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="title" maxFontSizeMultiplier={1.6}>
             {item.title}
           </AppText>
           {item.collection && <CollectionCard collection={item.collection} />}
