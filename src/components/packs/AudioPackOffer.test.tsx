@@ -4,7 +4,10 @@ import {
   serveRequests,
 } from '../../../dev/testing/downloads';
 import { createDivineName } from '../../../dev/testing/factories/divineNames';
-import { createOccasion } from '../../../dev/testing/factories/invocations';
+import {
+  createInvocation,
+  createOccasion,
+} from '../../../dev/testing/factories/invocations';
 import { pressButton } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 
@@ -15,7 +18,13 @@ function renderCollection(screenName, id, audioFiles) {
   return renderApp({
     screen: screenName,
     handlers: {
-      'GET /invocations': { items: [createOccasion()] },
+      'GET /invocations': {
+        items: [
+          createOccasion([
+            createInvocation({ audioUrl: audioFiles[0]?.url ?? null }),
+          ]),
+        ],
+      },
       'GET /divine-names': { items: [createDivineName(1)] },
       [`GET /packs/${id}`]: { ...pack, audioFiles },
     },

@@ -11,14 +11,14 @@ interface AudioPackOfferProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Offers a collection's recordings, or their update. Shows nothing when there is no file to download. */
+/** Offers a collection's recordings, or their update, until the current ones are on the phone. */
 export function AudioPackOffer({
   id,
   style,
 }: AudioPackOfferProps): ReactElement | null {
   const { data: request } = usePack(id, t(`packs.names.${id}`));
   const { status } = useDownloadState(request ? [request] : []);
-  if (!request?.files.length || status === 'downloaded') return null;
+  if (status === 'downloaded') return null;
   return (
     <Card tone="primary" isPadded={false} style={style}>
       <MainPackRow id={id} />

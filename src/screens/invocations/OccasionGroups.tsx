@@ -25,6 +25,9 @@ export const OccasionGroups = memo(function OccasionGroups({
 }): ReactElement {
   const navigation = useNavigation();
   const getProgress = useOccasionProgress();
+  const hasAudio = occasions.some(({ invocations }) =>
+    invocations.some(({ audioUrl }) => audioUrl),
+  );
 
   function formatProgress(occasion: Occasion): string | undefined {
     const { doneCount, totalCount, isFinished } = getProgress(occasion);
@@ -72,7 +75,7 @@ export const OccasionGroups = memo(function OccasionGroups({
 
   return (
     <ScreenBody>
-      <AudioPackOffer id="invocations" />
+      {hasAudio && <AudioPackOffer id="invocations" />}
       {GROUPS.map((group) => {
         const members = occasions.filter(
           (occasion) => occasion.group === group,

@@ -13,6 +13,7 @@ import {
   isInvocationDone,
   type InvocationCounts,
 } from '../../domain/invocations/invocationProgress';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { Occasion } from '../../services/queries/invocationQueries';
@@ -34,6 +35,7 @@ export function SessionPager({
 }: SessionPagerProps): ReactElement {
   const { Pager } = useServices().adapters;
   const isMotionReduced = useReducedMotion();
+  useKeepAwake();
   const { invocations } = occasion;
   const firstPending = findPendingInvocation(invocations, counts);
   const [selectedId, setSelectedId] = useState(firstPending?.id);

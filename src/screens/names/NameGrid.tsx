@@ -29,6 +29,8 @@ export function NameGrid({
 }: NameGridProps): ReactElement {
   const listRef = useRef<FlashListRef<Pair<DivineName>>>(null);
   const animated = !useReducedMotion();
+  const isOfferVisible =
+    searchText === '' && names.some(({ audioUrl }) => audioUrl);
   const isWide = useIsLargeText();
   const rows = isWide
     ? names.map((name): Pair<DivineName> => [name])
@@ -64,9 +66,9 @@ export function NameGrid({
         </View>
       )}
       ListHeaderComponent={
-        searchText !== '' ? null : (
+        isOfferVisible ? (
           <AudioPackOffer id="names" style={styles.offer} />
-        )
+        ) : null
       }
       ListEmptyComponent={NoResults}
       ListFooterComponent={
