@@ -142,6 +142,18 @@ describe('a backup', () => {
     ).toMatchObject({ ino });
   });
 
+  it('copies again a file that the previous backup caught half-written', async () => {
+    const name = `backups/${OLD_NAME}/media/public/a/cover.jpg`;
+    await writeTestFile(name);
+    await truncate(path.join(root, name), 3);
+
+    const backupPath = await backUp();
+
+    expect(
+      await readFile(path.join(backupPath, 'media/public/a/cover.jpg'), 'utf8'),
+    ).toBe('content');
+  });
+
   it('deletes expired backups and nothing else', async () => {
     await writeTestFile(`backups/${OLD_NAME}/database.dump`);
     await writeTestFile('backups/1999-notes/file');

@@ -1,5 +1,5 @@
-import { existsSync } from 'node:fs';
-import { copyFile, link, mkdir, readdir, rename } from 'node:fs/promises';
+import { existsSync, statSync } from 'node:fs';
+import { copyFile, link, mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 interface CopyOptions {
@@ -9,8 +9,8 @@ interface CopyOptions {
 }
 
 /**
- * Copies the files that `target` lacks. A media file never changes, so its name identifies it.
- * A file that the running server deletes meanwhile is skipped.
+ * Copies the files that `target` lacks. A media file never changes once it is whole, so its name
+ * and size identify it. A file that the running server deletes meanwhile is skipped.
  */
 export async function copyNewFiles(
   source: string,
@@ -26,7 +26,7 @@ export async function copyNewFiles(
     try {
       if (entry.isDirectory()) {
         await copyNewFiles(sourcePath, targetPath, { linkDirectory: linkPath });
-      } else if (!existsSync(targetPath)) {
+      } else if (!isCopyOf(sourcePath, targetPath)) {
         await copyOrLinkFile(sourcePath, targetPath, linkPath);
       }
     } catch (error) {
@@ -35,13 +35,21 @@ export async function copyNewFiles(
   }
 }
 
+function isCopyOf(sourcePath: string, copyPath: string): boolean {
+  return (
+    statSync(copyPath, { throwIfNoEntry: false })?.size ===
+    statSync(sourcePath).size
+  );
+}
+
 async function copyOrLinkFile(
   sourcePath: string,
   targetPath: string,
   linkPath: string | undefined,
 ): Promise<void> {
-  if (linkPath && existsSync(linkPath)) return link(linkPath, targetPath);
-  // Renamed once whole, so that an interrupted copy is not taken for the file.
-  await copyFile(sourcePath, `${targetPath}.partial`);
-  await rename(`${targetPath}.partial`, targetPath);
+  // Overwriting in place would also change the backups that share the file.
+  await rm(targetPath, { force: true });
+  if (linkPath && isCopyOf(sourcePath, linkPath))
+    await link(linkPath, targetPath);
+  else await copyFile(sourcePath, targetPath);
 }
