@@ -66,7 +66,9 @@ test('A request, from the form to the back office', async ({
   await captureScreen(page, 'partners/list-unsent');
   await phone.pressButton('Votre demande de traduction');
   await phone.setState({ isOnline: true });
-  await expect(page.getByText('n’est pas un PDF')).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'n’est pas un PDF' }),
+  ).toBeVisible();
   await captureScreen(page, 'partners/requests-rejected');
   await phone.pressButton('Bonjour');
   await captureScreen(page, 'partners/request-rejected');

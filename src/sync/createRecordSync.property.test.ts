@@ -12,7 +12,7 @@ import { setBookmarked } from '../store/memberRecords/accessors';
 const DEVICE_COUNT = 3;
 
 const stepArbitrary = fc.record({
-  action: fc.constantFrom('add', 'remove', 'sync', 'lostReply', 'restart'),
+  action: fc.constantFrom('add', 'remove', 'sync', 'lostResponse', 'restart'),
   deviceIndex: fc.nat(DEVICE_COUNT - 1),
   targetId: fc.constantFrom('1:1', '1:2', '1:3', '1:4'),
 });
@@ -23,7 +23,7 @@ function listBookmarks({ services }) {
     .sort();
 }
 
-async function syncWithLostReply({ services, server }) {
+async function syncWithLostResponse({ services, server }) {
   const handler = server.handlers['PUT /bookmarks'];
   server.handlers['PUT /bookmarks'] = (request) => {
     handler(request);
@@ -53,7 +53,7 @@ it('ends with the latest change to each bookmark on every device', () =>
           await jest.advanceTimersByTimeAsync(10);
           const app = apps[deviceIndex];
           if (action === 'sync') await app.services.recordSync.run();
-          else if (action === 'lostReply') await syncWithLostReply(app);
+          else if (action === 'lostResponse') await syncWithLostResponse(app);
           else if (action === 'restart') {
             apps[deviceIndex] = await launchServices(getRestartOptions(app));
           } else {

@@ -110,6 +110,22 @@ it('does not conflict with its own change after a lost response', async () => {
   expect(await readDebts(device, server.stored)).toBe('second');
 });
 
+it('takes an edit that another device made on top of its unconfirmed change', async () => {
+  const [first, second] = await launchTwoDevices(server);
+  first.server.handlers['PUT /will'] = (request) => {
+    server.handlers['PUT /will'](request);
+    throw createNetworkError();
+  };
+  await saveWill(first, { debts: 'unconfirmed' });
+  first.server.handlers['PUT /will'] = server.handlers['PUT /will'];
+  await second.services.will.synchronize();
+  await saveWill(second, { debts: 'corrected' });
+
+  await first.services.will.synchronize();
+
+  expect(await readDebts(first)).toBe('corrected');
+});
+
 it('sends a first will over the deletion of one that it never had', async () => {
   const first = await launchMemberDevice(server);
   await saveWill(first);

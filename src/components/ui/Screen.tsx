@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
   content: { flex: 1 },
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

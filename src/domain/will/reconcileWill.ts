@@ -122,6 +122,18 @@ export function reconcileWill(
   if (record.sentChangeIds.some((changeId) => changeId === server.changeId)) {
     return confirmChange(record, server);
   }
+  // The response was lost, and another device has since built on this change.
+  if (
+    record.isUnsent &&
+    server.previousChangeIds.some((id) => id === local.changeId)
+  ) {
+    const confirmed = confirmChange(record, {
+      ...base,
+      ...local,
+      revision: base.revision + 1,
+    });
+    return reconcileWill(confirmed, server, cipher);
+  }
   if (!conflict && server.changeId === base.changeId)
     return { ...record, base: server };
   if (local.changeId && isAncestor(server, base))

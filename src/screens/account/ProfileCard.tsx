@@ -14,7 +14,12 @@ export function ProfileCard({ user }: { user: SessionUser }): ReactElement {
     <HeroCard>
       <MemberAvatar name={user.displayName} size={84} />
       <View style={styles.texts}>
-        <AppText variant="title" color="onDark" align="center">
+        <AppText
+          variant="title"
+          color="onDark"
+          align="center"
+          maxFontSizeMultiplier={1.4}
+        >
           {user.displayName}
         </AppText>
         <AppText color="onDarkSecondary" align="center">

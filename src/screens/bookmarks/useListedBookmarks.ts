@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { getTargetKey } from '../../domain/records/memberRecord';
 import { useBookmarks, type Bookmark } from '../../hooks/useBookmarks';
 import { useRecordCollection } from '../../hooks/useMemberRecords';
-import { useServices } from '../../hooks/useServices';
+import { useRecordSyncOnFocus } from '../../hooks/useRecordSyncOnFocus';
 
 export function getBookmarkKey({ targetType, targetId }: Bookmark): string {
   return getTargetKey(targetType, targetId);
@@ -11,18 +11,13 @@ export function getBookmarkKey({ targetType, targetId }: Bookmark): string {
 
 /** Syncs when the screen opens. A bookmark that is removed meanwhile stays listed, so that a second tap restores it. */
 export function useListedBookmarks(): Bookmark[] {
-  const { recordSync } = useServices();
+  useRecordSyncOnFocus();
   const bookmarks = useBookmarks();
   const records = useRecordCollection('bookmark');
   const isFocused = useIsFocused();
   const [listedBookmarks, setListedBookmarks] = useState(bookmarks);
   const [openedAt, setOpenedAt] = useState(Date.now);
-  useFocusEffect(
-    useCallback(() => {
-      setOpenedAt(Date.now());
-      void recordSync.run();
-    }, [recordSync]),
-  );
+  useFocusEffect(useCallback(() => setOpenedAt(Date.now()), []));
 
   const listedKeys = new Set(listedBookmarks.map(getBookmarkKey));
   const addedBookmarks = bookmarks.filter(

@@ -15,6 +15,7 @@ import {
 } from '../../components/ui';
 import { NEWS_CATEGORIES } from '../../domain/news/newsCategories';
 import type { PushTopic } from '../../domain/push/pushTopic';
+import { useRecordSyncOnFocus } from '../../hooks/useRecordSyncOnFocus';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
@@ -46,6 +47,7 @@ function TopicRow({ topic, icon }: TopicRowProps): ReactElement {
 export function NotificationPreferencesScreen({
   navigation,
 }: ScreenProps<'NotificationPreferences'>): ReactElement {
+  useRecordSyncOnFocus();
   return (
     <Screen>
       <ScreenHeader title={t('notifications.title')} />

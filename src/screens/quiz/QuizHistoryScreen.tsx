@@ -10,6 +10,7 @@ import {
   VirtualList,
 } from '../../components/ui';
 import { useQuizAttempts } from '../../hooks/useQuizAttempts';
+import { useRecordSyncOnFocus } from '../../hooks/useRecordSyncOnFocus';
 import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
@@ -18,6 +19,7 @@ import { AttemptRow } from './AttemptRow';
 export function QuizHistoryScreen({
   navigation,
 }: ScreenProps<'QuizHistory'>): ReactElement {
+  useRecordSyncOnFocus();
   const attempts = useQuizAttempts();
   const { user } = useSession();
   const count = attempts.length;

@@ -13,6 +13,7 @@ export function CodeCard({ groups }: { groups: string[] }): ReactElement {
       </AppText>
       <AppText
         selectable
+        maxFontSizeMultiplier={1.4}
         variant="title"
         color="darkSurface"
         align="center"

@@ -5,7 +5,6 @@ import {
   Button,
   FormTextField,
   Notice,
-  screenStyles,
   SectionHeader,
 } from '../../components/ui';
 import { normalizeRecoveryCode } from '../../domain/will/recoveryCode';
@@ -14,7 +13,7 @@ import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { t } from '../../i18n';
 import { CodeCard } from './CodeCard';
-import { WillLayout } from './WillLayout';
+import { footerStyles, WillLayout } from './WillLayout';
 
 interface CodeCheckViewProps {
   groups: string[];
@@ -52,11 +51,12 @@ export function CodeCheckView({
             label={t('will.code.check.back')}
             variant="outline"
             onPress={onBack}
+            style={footerStyles.button}
           />
           <Button
             label={t('will.code.check.action')}
             onPress={submit}
-            style={screenStyles.fill}
+            style={footerStyles.button}
           />
         </>
       }

@@ -1,13 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import {
-  AppText,
-  Button,
-  Card,
-  ConfirmSheet,
-  screenStyles,
-} from '../../components/ui';
+import { AppText, Button, Card, ConfirmSheet } from '../../components/ui';
 import { t } from '../../i18n';
-import { WillLayout } from './WillLayout';
+import { footerStyles, WillLayout } from './WillLayout';
 
 interface ConflictLayoutProps {
   message: string;
@@ -38,12 +32,13 @@ export function ConflictLayout({
               label={t('will.conflict.later')}
               variant="outline"
               onPress={onPostpone}
+              style={footerStyles.button}
             />
             <Button
               label={keepLabel}
               isDisabled={!isChosen}
               onPress={() => setIsConfirming(true)}
-              style={screenStyles.fill}
+              style={footerStyles.button}
             />
           </>
         }

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Button, EmptyState, screenStyles } from '../../components/ui';
+import { Button, EmptyState } from '../../components/ui';
 import { t } from '../../i18n';
 import { LegalNotice } from './LegalNotice';
-import { WillLayout } from './WillLayout';
+import { footerStyles, WillLayout } from './WillLayout';
 
 interface IntroductionViewProps {
   notices: ReactNode;
@@ -20,7 +20,7 @@ export function IntroductionView({
           label={t('will.introduction.action')}
           icon="pencil-outline"
           onPress={onStart}
-          style={screenStyles.fill}
+          style={footerStyles.button}
         />
       }
     >

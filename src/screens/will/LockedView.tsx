@@ -1,10 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import {
-  Button,
-  ConfirmSheet,
-  Notice,
-  screenStyles,
-} from '../../components/ui';
+import { Button, ConfirmSheet, Notice } from '../../components/ui';
 import type { Will } from '../../domain/will/will';
 import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { t } from '../../i18n';
@@ -12,7 +7,7 @@ import { LegalNotice } from './LegalNotice';
 import { SaveStatus } from './SaveStatus';
 import { useSharePdf } from './useSharePdf';
 import { WillDocument } from './WillDocument';
-import { WillLayout } from './WillLayout';
+import { footerStyles, WillLayout } from './WillLayout';
 import type { WillViewProps } from './WillViewProps';
 
 export function LockedView({
@@ -37,13 +32,13 @@ export function LockedView({
               label={t('will.unlock.action')}
               variant="outline"
               onPress={() => setIsConfirming(true)}
-              style={screenStyles.fill}
+              style={footerStyles.button}
             />
             <Button
               label={t('will.export')}
               isBusy={isSharing}
               onPress={exportWill}
-              style={screenStyles.fill}
+              style={footerStyles.button}
             />
           </>
         }

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { Button, EmptyState, Notice, screenStyles } from '../../components/ui';
+import { Button, EmptyState, Notice } from '../../components/ui';
 import { splitRecoveryCode } from '../../domain/will/recoveryCode';
 import { useShareText } from '../../hooks/useShareText';
 import { t } from '../../i18n';
 import { CodeCard } from './CodeCard';
 import { CodeCheckView } from './CodeCheckView';
-import { WillLayout } from './WillLayout';
+import { footerStyles, WillLayout } from './WillLayout';
 
 interface RecoveryCodeViewProps {
   code: string;
@@ -40,18 +40,19 @@ export function RecoveryCodeView({
               label={t('will.conflict.later')}
               variant="outline"
               onPress={onClose}
+              style={footerStyles.button}
             />
             <Button
               label={t('will.code.confirm')}
               onPress={() => setIsChecking(true)}
-              style={screenStyles.fill}
+              style={footerStyles.button}
             />
           </>
         ) : (
           <Button
             label={t('common.close')}
             onPress={onClose}
-            style={screenStyles.fill}
+            style={footerStyles.button}
           />
         )
       }

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, View, type ScrollView } from 'react-native';
-import { Button, ConfirmSheet, screenStyles } from '../../components/ui';
+import { Button, ConfirmSheet } from '../../components/ui';
 import {
   listInvalidSections,
   validateWillForm,
@@ -20,7 +20,7 @@ import { LegalNotice } from './LegalNotice';
 import { SaveStatus } from './SaveStatus';
 import { SectionCard } from './SectionCard';
 import { useSharePdf } from './useSharePdf';
-import { WillLayout } from './WillLayout';
+import { footerStyles, WillLayout } from './WillLayout';
 import type { WillViewProps } from './WillViewProps';
 
 export function WillEditor({
@@ -96,13 +96,13 @@ export function WillEditor({
               icon="lock-outline"
               variant="outline"
               onPress={() => setIsConfirmingLock(checkForm('locked'))}
-              style={screenStyles.fill}
+              style={footerStyles.button}
             />
             <Button
               label={t('common.save')}
               isBusy={isSharing}
               onPress={() => checkForm('draft') && saveForm('draft')}
-              style={screenStyles.fill}
+              style={footerStyles.button}
             />
           </>
         }

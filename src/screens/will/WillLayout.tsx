@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import type { ScrollView } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { SessionExpiredNotice } from '../../components/account/SessionExpiredNotice';
 import { Screen, ScreenBody, ScreenHeader } from '../../components/ui';
 import type { WillStatus } from '../../domain/will/will';
@@ -34,3 +34,8 @@ export function WillLayout({
     </Screen>
   );
 }
+
+/** Two footer buttons share a row, and take a row each when the text is large. */
+export const footerStyles = StyleSheet.create({
+  button: { flexGrow: 1, flexShrink: 1 },
+});

@@ -154,9 +154,9 @@ describe('delivery', () => {
     ['429', createErrorReply(429)],
     ['503', createErrorReply(503)],
     ['a captive portal', new FakeReply(200, '<html>')],
-  ])('keeps the request and its copy after %s', async (_, reply) => {
+  ])('keeps the request and its copy after %s', async (_, response) => {
     const test = await launchRequestService();
-    test.server.handlers[POST] = reply;
+    test.server.handlers[POST] = response;
 
     await test.enqueue();
 

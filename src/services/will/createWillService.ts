@@ -42,7 +42,7 @@ import type { SessionService } from '../session/createSessionService';
 import { createKeyring, type Keyring } from './createKeyring';
 import { createWillCipher, encryptWithNewNonce } from './createWillCipher';
 import { renderWillHtml } from './renderWillHtml';
-import { setUpWillRemoval } from './setUpWillRemoval';
+import { setUpWillMemberData } from './setUpWillMemberData';
 
 /** Above any valid form, and low enough for the storage's limit on one entry. */
 const MAX_AUTOSAVE_LENGTH = 200_000;
@@ -118,7 +118,7 @@ export function createWillService(
   const autosaveStore = createWillAutosaveStore(core.storeContext);
   const keyring = createKeyring(core.adapters);
   const sync = createWillSync(core, session, { store, keyring });
-  setUpWillRemoval(session, { store, autosaveStore, keyring, pdfSharing });
+  setUpWillMemberData(session, { store, autosaveStore, keyring, pdfSharing });
 
   async function encrypt(userId: string, value: unknown): Promise<Envelope> {
     const codes = await keyring.loadCodes(userId);

@@ -24,8 +24,8 @@ const actionArbitrary = fc.constantFrom(
 
 const outcomeArbitrary = fc.constantFrom(
   'success',
-  'lostReply',
-  'slowReply',
+  'lostResponse',
+  'slowResponse',
   'serverError',
   'unauthenticated',
 );
@@ -41,11 +41,11 @@ async function runScenario(actions, outcomes) {
     if (outcome === 'serverError') return createErrorReply(503);
     if (outcome === 'unauthenticated') return createErrorReply(401, outcome);
     senders[body.id] = new Set(senders[body.id]).add(headers.Authorization);
-    if (outcome === 'lostReply') throw createNetworkError();
-    if (outcome === 'slowReply') {
-      const reply = createDeferred();
-      setTimeout(reply.resolve, 10_000);
-      await reply.promise;
+    if (outcome === 'lostResponse') throw createNetworkError();
+    if (outcome === 'slowResponse') {
+      const response = createDeferred();
+      setTimeout(response.resolve, 10_000);
+      await response.promise;
     }
     return {};
   }

@@ -180,7 +180,7 @@ describe('failed insert', () => {
     await sendRequest().expect(500);
   }
 
-  it('keeps the attachment, because the error could be a lost COMMIT reply', async () => {
+  it('keeps the attachment, because the error could be a lost COMMIT response', async () => {
     await sendFailingRequest();
 
     expect(await readdir(getAttachmentDirectory(server.config))).toHaveLength(

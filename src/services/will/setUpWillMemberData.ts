@@ -17,7 +17,7 @@ interface WillStorage {
 }
 
 /** Declares what becomes of a member's will when the session ends, or a new account replaces a lost one. */
-export function setUpWillRemoval(
+export function setUpWillMemberData(
   session: SessionService,
   { store, autosaveStore, keyring, pdfSharing }: WillStorage,
 ): void {
