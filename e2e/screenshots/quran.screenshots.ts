@@ -18,7 +18,7 @@ test('Indexes', async ({ phone, page }) => {
   await phone.launch();
   await phone.openLink('quran');
   await expect(page.getByText(/Arabe et français/)).toBeVisible();
-  await captureScreen(page, 'quran/list', { isMain: true });
+  await captureScreen(page, 'quran/list');
   await phone.pressButton('Rechercher');
   await page.getByRole('searchbox').fill('nas');
   await captureScreen(page, 'quran/search');
@@ -39,7 +39,7 @@ test('Reading plan', async ({ phone, page }) => {
   await phone.openLink('reading-plan');
   await captureScreen(page, 'quran/plan-empty');
   await phone.pressButton('Créer mon programme');
-  await captureScreen(page, 'quran/plan-form', { isMain: true });
+  await captureScreen(page, 'quran/plan-form');
   await page.getByRole('radio', { name: 'À une date choisie' }).click();
   await page.getByRole('switch', { name: 'Rappel quotidien' }).click();
   await phone.pressButton(/^Commencer$/);
@@ -49,34 +49,34 @@ test('Reading plan', async ({ phone, page }) => {
   await phone.pressButton(/^Commencer$/);
   await phone.pressButton('Continuer page 50');
   await phone.pressButton('Page suivante');
-  await captureScreen(page, 'quran/plan-reader', { isMain: true });
+  await captureScreen(page, 'quran/plan-reader');
   await phone.openLink('quran/18/24');
   await phone.waitUntilStored(/verse\W+24/);
   await phone.restart();
   await phone.openLink('quran');
   await phone.openTab('Juz');
-  await captureScreen(page, 'quran/plan', { isMain: true });
+  await captureScreen(page, 'quran/plan');
 });
 
 test('Verse view', async ({ phone, page }) => {
   await phone.launch();
   await phone.openLink('quran/78');
   await phone.pressButton(/favoris\s: Verset 1$/);
-  await captureScreen(page, 'quran/reader', { isMain: true });
+  await captureScreen(page, 'quran/reader');
   await phone.openLink('quran/1');
   await phone.pressButton('Affichage');
   await page.getByRole('switch', { name: 'Phonétique' }).click();
-  await captureScreen(page, 'quran/display', { isMain: true });
+  await captureScreen(page, 'quran/display');
   await closeSheet(phone);
   await phone.pressButton('Louange à Allah');
   await captureScreen(page, 'quran/verse-actions');
   await phone.pressButton('Répéter');
   await page.getByRole('radio', { name: 'En boucle' }).last().click();
-  await captureScreen(page, 'quran/learning-form', { isMain: true });
+  await captureScreen(page, 'quran/learning-form');
   await phone.pressButton('Commencer');
   await phone.pressButton('Masquer le texte');
   await phone.pressButton('Verset 2 masqué');
-  await captureScreen(page, 'quran/learning', { isMain: true });
+  await captureScreen(page, 'quran/learning');
   await setView(phone, 'Pages');
   await captureScreen(page, 'quran/learning-page');
   await setView(phone, 'Versets');
@@ -89,7 +89,7 @@ test('Verse view', async ({ phone, page }) => {
   await phone.openLink('quran/32/15');
   await captureScreen(page, 'quran/prostration');
   await phone.pressButton('Garder hors ligne');
-  await captureScreen(page, 'quran/packs', { isMain: true });
+  await captureScreen(page, 'quran/packs');
   await closeSheet(phone);
   await phone.setState({ isOnline: false });
   await captureScreen(page, 'quran/reader-offline');
@@ -101,7 +101,7 @@ test('Page view', async ({ phone, page }) => {
   await setView(phone, 'Pages');
   await captureScreen(page, 'quran/page');
   await page.getByTestId('verse-78:8').click();
-  await captureScreen(page, 'quran/page-selected', { isMain: true });
+  await captureScreen(page, 'quran/page-selected');
   for (const [name, link] of [
     ['long-verse', '2/282'],
     ['prostration', '96/19'],
@@ -125,13 +125,13 @@ for (const [sizeName, buttonName, pressCount] of [
       await phone.pressButton(buttonName);
     }
     await closeSheet(phone);
-    await captureScreen(page, `quran/${sizeName}-1`, { isMain: true });
+    await captureScreen(page, `quran/${sizeName}-1`);
     await phone.openLink('quran/2/255');
     await expect(page.getByTestId('verse-255')).toBeInViewport();
     await captureScreen(page, `quran/${sizeName}-2-255`);
     await setView(phone, 'Pages');
     await page.getByTestId('verse-2:255').click();
-    await captureScreen(page, `quran/${sizeName}-page`, { isMain: true });
+    await captureScreen(page, `quran/${sizeName}-page`);
   });
 }
 
@@ -139,7 +139,7 @@ test('Packs', async ({ phone, page }) => {
   await phone.launch();
   await phone.openLink('downloads');
   await downloadPack(phone, 'Invocations');
-  await captureScreen(page, 'quran/downloads', { isMain: true });
+  await captureScreen(page, 'quran/downloads');
   await phone.pressButton('Récitation du Coran');
   await downloadPack(phone, 'Al-Baqara');
   await captureScreen(page, 'quran/recitation-downloads');
