@@ -130,7 +130,7 @@ for (const [sizeName, buttonName, pressCount] of [
     await expect(page.getByTestId('verse-255')).toBeInViewport();
     await captureScreen(page, `quran/${sizeName}-2-255`);
     await setView(phone, 'Pages');
-    await page.getByTestId('verse-2:255').click();
+    await phone.openLink('quran/2/256');
     await captureScreen(page, `quran/${sizeName}-page`);
   });
 }

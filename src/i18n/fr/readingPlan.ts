@@ -1,5 +1,5 @@
 export const readingPlan = {
-  title: 'Programme de lecture',
+  title: 'Mon programme',
   edit: 'Modifier le programme',
   progress: 'Part du Coran lue',
   percent: '{{percent}} %',

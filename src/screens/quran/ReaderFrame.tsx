@@ -51,7 +51,7 @@ export function ReaderFrame({
   useKeepAwake();
   const { player, recitation } = useServices();
   const { range } = useRecitationState();
-  const selection = useVerseSelection(initialSelection);
+  const selection = useVerseSelection(position.surah, initialSelection);
   const { selectedVerse, selectVerse, passage, setPassage } = selection;
   const [isFormVisible, setIsFormVisible] = useState(false);
   const [draft, setDraft] = useState(createPassage(position));

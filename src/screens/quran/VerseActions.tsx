@@ -68,12 +68,12 @@ export function VerseActions({
           <AppText
             aria-live="polite"
             color="onDark"
-            style={fonts.transliterationStyle}
+            {...fonts.transliterationProps}
           >
             <AppText
               weight="semiBold"
               color="goldOnDark"
-              style={fonts.transliterationStyle}
+              {...fonts.transliterationProps}
             >
               {textAr.includes(PROSTRATION_MARK)
                 ? `${id} · ${t('quran.prostration')}  `
@@ -82,7 +82,7 @@ export function VerseActions({
             {hasTranslation ? textFr : surah.transliteration}
           </AppText>
           {hasTransliteration && transliteration ? (
-            <AppText color="goldOnDark" style={fonts.transliterationStyle}>
+            <AppText color="goldOnDark" {...fonts.transliterationProps}>
               {transliteration}
             </AppText>
           ) : null}

@@ -92,12 +92,12 @@ export const VerseRow = memo(function VerseRow({
           )}
         </View>
         {hasTransliteration && transliteration && !isHidden ? (
-          <AppText color="goldText" style={fonts.transliterationStyle}>
+          <AppText color="goldText" {...fonts.transliterationProps}>
             {transliteration}
           </AppText>
         ) : null}
         {hasTranslation && (
-          <AppText color="textSecondary" style={fonts.translationStyle}>
+          <AppText color="textSecondary" {...fonts.translationProps}>
             {textFr}
           </AppText>
         )}

@@ -5,6 +5,7 @@ import {
   pressControl,
 } from '../../../dev/testing/formActions';
 import { renderReader } from '../../../dev/testing/renderReader';
+import { savePageRead } from '../../store/memberRecords/readingPlanRecords';
 
 async function openForm() {
   const app = await renderReader({ screen: 'Quran' });
@@ -103,6 +104,18 @@ it('goes back to an earlier page', async () => {
 
   expect(
     screen.getByRole('button', { name: 'Continuer page 5' }),
+  ).toBeOnTheScreen();
+});
+
+it('keeps the pages that another device reads while the form is open', async () => {
+  const { services } = await createMonthPlan();
+  await pressButton('Modifier le programme');
+
+  await act(async () => savePageRead(services.memberRecords, 9, '2027-01-11'));
+  await pressButton('Enregistrer');
+
+  expect(
+    screen.getByRole('button', { name: 'Continuer page 10' }),
   ).toBeOnTheScreen();
 });
 

@@ -44,15 +44,15 @@ export function usePlanForm(current: ActivePlan | null): PlanForm {
   const ramadanYear =
     current?.status.phase === 'late' ? null : current?.plan.ramadanYear;
   const choices = listPlanChoices(today, calendar, ramadanYear ?? undefined);
-  const [values, setValues] = useState<PlanFormValues>(() => {
-    const hasEndDate =
-      current && current.status.phase !== 'late' && !ramadanYear;
-    return {
-      choiceName: hasEndDate ? 'date' : (choices[0]?.name ?? 'date'),
-      endDateText: hasEndDate ? formatTypedDate(current.status.endDate) : '',
-      nextPageText: String((current?.status.readPageCount ?? 0) + 1),
-    };
-  });
+  const hasEndDate = current && current.status.phase !== 'late' && !ramadanYear;
+  // A field that was not edited follows the plan, which another device may advance.
+  const [edits, setEdits] = useState<Partial<PlanFormValues>>({});
+  const values: PlanFormValues = {
+    choiceName: hasEndDate ? 'date' : (choices[0]?.name ?? 'date'),
+    endDateText: hasEndDate ? formatTypedDate(current.status.endDate) : '',
+    nextPageText: String((current?.status.readPageCount ?? 0) + 1),
+    ...edits,
+  };
   const typedEndDate = parseEndDate(values.endDateText, today);
   const nextPage = parseOrdinal(values.nextPageText, PAGE_COUNT);
 
@@ -86,7 +86,7 @@ export function usePlanForm(current: ActivePlan | null): PlanForm {
 
   return {
     values,
-    setValues: (changes) => setValues({ ...values, ...changes }),
+    setValues: (changes) => setEdits({ ...edits, ...changes }),
     today,
     choices,
     typedEndDate,

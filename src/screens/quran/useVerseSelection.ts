@@ -27,13 +27,16 @@ export interface VerseSelection {
 }
 
 export function useVerseSelection(
+  initialSurah: number,
   initialVerse: VersePosition | null,
 ): VerseSelection {
   const [selectedVerse, selectVerse] = useState(initialVerse);
   const { position: recited, range } = useRecitationState();
   // A repetition goes on when its screen is left.
   const [passage, setPassage] = useState<LearningPassage | null>(
-    range && recited && { ...range, surah: recited.surah, isHidden: false },
+    range && recited?.surah === initialSurah
+      ? { ...range, surah: initialSurah, isHidden: false }
+      : null,
   );
   const [revealedIds, setRevealedIds] = useState<string[]>([]);
 
