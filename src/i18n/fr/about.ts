@@ -25,7 +25,10 @@ export const about = {
       credit:
         'Muhammad Hamidullah, via Tanzil (usage non commercial) et quran-json, CC BY-SA 4.0. Oulfa en a corrigé les coquilles et la ponctuation',
     },
-    divisions: { title: 'Pages, juz et hizb', credit: 'quran-meta, licence MIT' },
+    divisions: {
+      title: 'Pages, juz et hizb',
+      credit: 'quran-meta, licence MIT',
+    },
     prayerTimes: {
       title: 'Calcul des horaires',
       credit:

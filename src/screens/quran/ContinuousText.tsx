@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions } from 'react-native';
 import { ArabicText } from '../../components/ui';
 import {
   attachMarks,
@@ -10,6 +10,9 @@ import { t } from '../../i18n';
 import { colors } from '../../theme';
 import { useVerseFonts } from './useVerseFonts';
 import type { VerseItem } from './VerseRow';
+
+/** On a shorter line, justification leaves gaps wider than the words. */
+const MIN_JUSTIFIED_WIDTH_EM = 12;
 
 function VerseSpan({
   surahNumber,
@@ -53,11 +56,13 @@ export function ContinuousText({
   isCentered,
 }: ContinuousTextProps): ReactElement {
   const { arabicSize } = useVerseFonts();
+  const { width, fontScale } = useWindowDimensions();
+  const canJustify = width / (arabicSize * fontScale) >= MIN_JUSTIFIED_WIDTH_EM;
   return (
     <ArabicText
       script="quran"
       size={arabicSize}
-      style={isCentered ? styles.centered : styles.justified}
+      style={[canJustify && styles.justified, isCentered && styles.centered]}
     >
       {items.map((item) => (
         <Fragment key={item.verse.number}>

@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, type LayoutRectangle } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { screenStyles } from '../../components/ui';
 import { listPageRanges } from '../../domain/quran/divisions';
 import type { VersePosition } from '../../domain/quran/verseId';
@@ -25,26 +25,12 @@ export function Page({
   selection,
 }: PageProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
-  const [layouts, setLayouts] = useState<Record<number, LayoutRectangle>>({});
-  const ranges = listPageRanges(page);
-
-  // A span of text has no layout, so its offset is interpolated within its surah's section.
-  function estimateOffset({ surah, verse }: VersePosition): number {
-    const range = ranges.find((candidate) => candidate.surah === surah);
-    const layout = layouts[surah];
-    if (!range || !layout) return 0;
-    const { firstVerse, lastVerse } = range;
-    const ratio = (verse - firstVerse) / (lastVerse - firstVerse + 1);
-    return layout.y + layout.height * ratio;
-  }
-
-  const targetOffset = targetVerse ? estimateOffset(targetVerse) : null;
   const marginRef = useRef(0);
-  useEffect(() => {
-    if (targetOffset === null) return;
-    const y = Math.max(0, targetOffset - marginRef.current);
+
+  function scrollToOffset(offset: number): void {
+    const y = Math.max(0, offset - marginRef.current);
     scrollViewRef.current?.scrollTo({ y, animated: false });
-  }, [targetOffset]);
+  }
 
   return (
     <ScrollView
@@ -56,15 +42,16 @@ export function Page({
       style={screenStyles.fill}
       contentContainerStyle={styles.content}
     >
-      {ranges.map((range) => (
+      {listPageRanges(page).map((range) => (
         <PageSection
           key={range.surah}
           range={range}
           isCentered={page <= LAST_CENTERED_PAGE}
           selection={selection}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setLayouts((current) => ({ ...current, [range.surah]: layout }))
+          targetVerse={
+            targetVerse?.surah === range.surah ? targetVerse.verse : null
           }
+          onTargetOffset={scrollToOffset}
         />
       ))}
     </ScrollView>

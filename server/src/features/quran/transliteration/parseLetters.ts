@@ -38,7 +38,7 @@ export interface Letter {
 
 /** The ā of Allāh and Allāhumma is not written. */
 const DIVINE_NAME =
-  /(?<=[ٱ\u0653]ل|ل\u0651?\u0650)(ل\u0651\u064e)(?=ه[\u064e-\u0650](?:م\u0651\u064e)?$)/u;
+  /(?<=ٱل|\u0653ل|ل\u0651?\u0650)(ل\u0651\u064e)(?=ه[\u064e-\u0650](?:م\u0651\u064e)?$)/u;
 /** The article loses its alif after the particles li and la. */
 const PARTICLE_BEFORE_ARTICLE =
   /^((?:[وف]\u064e)?ل\u0651?[\u064e\u0650])(?=ل[^\u064e-\u0650])/u;
