@@ -57,7 +57,6 @@ const NEW_COUNTRY_CODE = 'IS';
 const FIELD_OVERRIDES = {
   'POST /questions': { text: QUESTION_TEXT },
   'POST /staff/travel-countries': { code: NEW_COUNTRY_CODE },
-  'GET /staff/hijri-months': { date: '2027-02-07' },
   'PUT /staff/month-announcements': { startDate: null },
   'PUT /will': {
     baseRevision: 0,

@@ -6,6 +6,7 @@ export type Fields = Record<string, unknown>;
 const FORMAT_SAMPLES: Record<string, () => string> = {
   uuid: randomUUID,
   email: () => `${randomUUID()}@oulfa.test`,
+  date: () => '2027-02-07',
   'date-time': () => new Date().toISOString(),
 };
 
