@@ -1,5 +1,4 @@
 import { Box } from '@mui/material';
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import {
   DeleteButton,
@@ -7,32 +6,13 @@ import {
   SimpleForm,
   Toolbar,
   useRecordContext,
-  useRecordFromLocation,
   type DeleteButtonProps,
   type SimpleFormProps,
 } from 'react-admin';
-import { useFormContext } from 'react-hook-form';
-import { getChangedFields } from '../api/changedFields';
-import { LeaveConfirmation } from './LeaveConfirmation';
+import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 import { VersionConflictAlert } from './VersionConflictAlert';
 
 export const FORM_PAGE_STYLE = { maxWidth: 1040 };
-
-/** react-admin's own guard takes a prefilled field for a change, and a failed save for a success. */
-function UnsavedChangesGuard(): ReactElement {
-  const { getValues, formState } = useFormContext();
-  const prefilledValues = useRecordFromLocation();
-  const queryClient = useQueryClient();
-
-  function hasUnsavedWork(): boolean {
-    // A save or a deletion that succeeds leaves the page before its mutation has settled.
-    if (queryClient.isMutating() > 0) return false;
-    const initialValues = { ...formState.defaultValues, ...prefilledValues };
-    return Object.keys(getChangedFields(initialValues, getValues())).length > 0;
-  }
-
-  return <LeaveConfirmation hasUnsavedWork={hasUnsavedWork} />;
-}
 
 interface ResourceFormProps extends SimpleFormProps {
   /** Extra buttons beside the save button. */
