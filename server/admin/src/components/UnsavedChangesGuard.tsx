@@ -26,7 +26,10 @@ export function UnsavedChangesGuard(): ReactElement {
       listeners.abort();
     }
     for (const type of INTERACTION_EVENTS) {
-      document.addEventListener(type, storeInitialValues, { capture: true, signal: listeners.signal });
+      document.addEventListener(type, storeInitialValues, {
+        capture: true,
+        signal: listeners.signal,
+      });
     }
     return () => listeners.abort();
   }, [serializedRecord, getValues]);
@@ -34,7 +37,10 @@ export function UnsavedChangesGuard(): ReactElement {
   function hasUnsavedWork(): boolean {
     // A save or a deletion that succeeds leaves the page before its mutation has settled.
     if (!initialValuesRef.current || queryClient.isMutating() > 0) return false;
-    return Object.keys(getChangedFields(initialValuesRef.current, getValues())).length > 0;
+    return (
+      Object.keys(getChangedFields(initialValuesRef.current, getValues()))
+        .length > 0
+    );
   }
 
   return <LeaveConfirmation hasUnsavedWork={hasUnsavedWork} />;

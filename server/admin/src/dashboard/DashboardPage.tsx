@@ -54,6 +54,7 @@ function DashboardContent(): ReactElement {
             lg: 'minmax(0, 3fr) minmax(0, 2fr)',
           },
           alignItems: 'start',
+          '& > :last-of-type:nth-of-type(odd)': { gridColumn: '1 / -1' },
         }}
       >
         <LatestNews />

@@ -7,6 +7,9 @@ import { TEACHER_ROLE_LABELS, type SeriesRecord } from './labels';
 import { SeriesCover } from './SeriesCover';
 import { SeriesStatusChip } from './SeriesStatusChip';
 
+/** The first episode appears by itself, when its conversion ends. */
+const EMPTY_SERIES_POLL_INTERVAL_MS = 5000;
+
 const ROW_STYLE = { gap: 2, alignItems: 'center', flexWrap: 'wrap' };
 
 function SeriesDetails(): ReactElement | null {
@@ -52,7 +55,15 @@ function SeriesDetails(): ReactElement | null {
 
 export function SeriesPage(): ReactElement {
   return (
-    <Show title="Série de cours" actions={false} component="div">
+    <Show<SeriesRecord>
+      title="Série de cours"
+      actions={false}
+      component="div"
+      queryOptions={{
+        refetchInterval: ({ state }) =>
+          state.data?.episodeCount === 0 && EMPTY_SERIES_POLL_INTERVAL_MS,
+      }}
+    >
       <SeriesDetails />
     </Show>
   );
