@@ -13,13 +13,13 @@ test('Downloads', async ({ phone, page, backend }) => {
   const prayer = await fetchSeries(backend.apiUrl, 'Apprendre la prière');
   await phone.launch();
   await phone.openLink('downloads');
-  await captureScreen(page, 'downloads/empty', { isMain: true });
+  await captureScreen(page, 'downloads/empty');
 
   await downloadSeries(phone, faith);
   await phone.openLink('downloads');
-  await expect(page.getByText(/attente|%/)).toHaveCount(0);
+  await expect(page.getByText(/^3 éléments/)).toBeVisible();
   await scrollToEpisodes(page);
-  await captureScreen(page, 'downloads/list', { isMain: true });
+  await captureScreen(page, 'downloads/list');
 
   await page.route(`**${prayer.episodes[1].mediaUrl}`, (route) =>
     route.fulfill({ contentType: 'text/html', body: '<html></html>' }),
@@ -30,7 +30,7 @@ test('Downloads', async ({ phone, page, backend }) => {
   await captureScreen(page, 'downloads/series-in-progress');
   await phone.openLink('downloads');
   await scrollToEpisodes(page);
-  await captureScreen(page, 'downloads/queue', { isMain: true });
+  await captureScreen(page, 'downloads/queue');
 
   await page.getByRole('switch', { name: 'Wi-Fi uniquement' }).click();
   await scrollToEpisodes(page);
@@ -70,5 +70,6 @@ test('Downloads on a new server', async ({ phone, page }) => {
   });
   await phone.launch();
   await phone.openLink('downloads');
+  await expect(page.getByText('Déjà sur ce téléphone')).toBeVisible();
   await captureScreen(page, 'downloads/new-server');
 });

@@ -59,7 +59,7 @@ test('Series and audio player', async ({ phone, page }) => {
   await phone.pressButton(/^2\. Les heures.*en lecture/);
   await page.getByRole('button', { name: 'Pause', exact: true }).click();
   await page.getByRole('slider').click();
-  await captureScreen(page, 'player/paused', { isMain: true });
+  await captureScreen(page, 'player/paused');
   await phone.pressButton(/^Vitesse/);
   await captureScreen(page, 'player/speed');
   await page.getByRole('radio', { name: '1,25×' }).click();
@@ -74,16 +74,16 @@ test('Series and audio player', async ({ phone, page }) => {
     .getByRole('heading', { name: 'Apprendre la prière' })
     .last()
     .evaluate((heading) => heading.scrollIntoView({ block: 'end' }));
-  await captureScreen(page, 'lessons/series', { isMain: true });
+  await captureScreen(page, 'lessons/series');
   await phone.pressButton('Retour');
-  await captureScreen(page, 'lessons/list', { isMain: true });
+  await captureScreen(page, 'lessons/list');
   await phone.pressButton(/^Reprendre/);
-  await captureScreen(page, 'lessons/episode-audio', { isMain: true });
+  await captureScreen(page, 'lessons/episode-audio');
 
   await phone.setState({ isOnline: false });
   await page.getByRole('region', { name: 'Lecture en cours' }).click();
   await phone.pressButton(/^Suivant$/);
-  await captureScreen(page, 'player/offline', { isMain: true });
+  await captureScreen(page, 'player/offline');
   await phone.pressButton('Retour');
   await phone.pressButton('Toute la série');
   await page.getByRole('button', { name: /^7\. / }).scrollIntoViewIfNeeded();
@@ -102,7 +102,7 @@ test('Video episode', async ({ phone, page }) => {
   await captureScreen(page, 'lessons/video-playing');
   await phone.openTab('Plus');
   await phone.openTab('Religion');
-  await captureScreen(page, 'lessons/video-poster', { isMain: true });
+  await captureScreen(page, 'lessons/video-poster');
   await phone.setState({ isOnline: false });
   await captureScreen(page, 'lessons/video-offline');
   await phone.setState({ isOnline: true });
@@ -129,9 +129,9 @@ test('Commuter', async ({ phone, page }) => {
   await phone.restart();
   await phone.openLink('lessons');
   await expect(page.getByText('5 nouveaux')).toBeVisible();
-  await captureScreen(page, 'lessons/list-followed', { isMain: true });
+  await captureScreen(page, 'lessons/list-followed');
   await openSeries(phone, 'Apprendre la prière');
-  await captureScreen(page, 'lessons/series-followed', { isMain: true });
+  await captureScreen(page, 'lessons/series-followed');
 
   await phone.pressButton('Commencer la série');
   await page
@@ -153,7 +153,7 @@ test('Commuter', async ({ phone, page }) => {
   await phone.pressButton(/^À suivre$/);
   await captureScreen(page, 'player/queue-mixed');
   await phone.pressButton('Réorganiser');
-  await captureScreen(page, 'player/queue-edit', { isMain: true });
+  await captureScreen(page, 'player/queue-edit');
   await closeSheet(page);
   await phone.pressButton('Retour');
   await phone.openLink('downloads');
@@ -183,9 +183,9 @@ test('Long text and playback problems', async ({ phone, page }) => {
   await phone.launch();
   await openSeries(phone, 'Les bases de la foi');
   await phone.pressButton('Commencer la série');
-  await captureScreen(page, 'lessons/series-long-text', { isMain: true });
+  await captureScreen(page, 'lessons/series-long-text');
   await page.getByRole('region', { name: 'Lecture en cours' }).click();
-  await captureScreen(page, 'player/failed', { isMain: true });
+  await captureScreen(page, 'player/failed');
   await page.route('**/media/**', () => {});
   await page.getByRole('button', { name: 'Écouter', exact: true }).click();
   await captureScreen(page, 'player/buffering');

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { MarkdownText } from '../../components/markdown/MarkdownText';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
 import { TrackChips } from '../../components/player/TrackChips';
-import {
+import { useIsLargeText,
   AppText,
   Card,
   ListGroup,
@@ -80,6 +80,7 @@ export function EpisodeDetails({
 function EpisodeSummary({ series, episode }: SeriesEpisode): ReactElement {
   const track = createLessonTrack(series, episode);
   const { state, ratio, remainingSec } = useTrackProgress(track);
+  const isLargeText = useIsLargeText();
   const isAudio = episode.mediaType === 'audio';
   const isStarted = state === 'inProgress';
   const label = t(`player.mediaTypes.${episode.mediaType}`);
@@ -87,7 +88,7 @@ function EpisodeSummary({ series, episode }: SeriesEpisode): ReactElement {
 
   return (
     <>
-      <View style={styles.summary}>
+      <View style={[styles.summary, !isLargeText && styles.sideBySide]}>
         {isAudio && (
           <ArtworkCover
             artwork={track.artwork}
@@ -124,11 +125,10 @@ function EpisodeSummary({ series, episode }: SeriesEpisode): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
   summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.lg,
     paddingTop: spacing.md,
   },
-  texts: { flex: 1, gap: 2 },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

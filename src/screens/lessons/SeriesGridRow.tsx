@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
-import { AppText, Badge, Skeleton, Touchable } from '../../components/ui';
+import { useIsLargeText, AppText, Badge, Skeleton, Touchable } from '../../components/ui';
 import {
   useFollowedSeries,
   useNewEpisodeCount,
@@ -81,6 +81,17 @@ export const SeriesGridRow = memo(function SeriesGridRow({
   left,
   right,
 }: SeriesGridRowProps): ReactElement {
+  if (useIsLargeText()) {
+    return (
+      <>
+        {[left, right].map((series) => series && (
+          <View key={series.id} style={styles.row}>
+            <SeriesTile series={series} />
+          </View>
+        ))}
+      </>
+    );
+  }
   return (
     <View style={styles.row}>
       <SeriesTile series={left} />

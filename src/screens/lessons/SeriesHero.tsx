@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
-import { AppText, PatternBackground, ProgressBar } from '../../components/ui';
+import { useIsLargeText, AppText, PatternBackground, ProgressBar } from '../../components/ui';
 import { getSeriesProgress } from '../../domain/lessons/seriesProgress';
 import { useLessonPositions } from '../../hooks/useLessons';
 import { t } from '../../i18n';
@@ -33,11 +33,12 @@ export function SeriesHero({
   const paddingTop = useSafeAreaInsets().top + TOP_BAR_HEIGHT + spacing.xs;
   const coverSize = Math.round(useWindowDimensions().width * COVER_WIDTH_RATIO);
   const progress = getSeriesProgress(series.episodes, useLessonPositions());
+  const isLargeText = useIsLargeText();
   const total = series.episodes.length;
 
   return (
     <View>
-      <View style={[styles.hero, { paddingTop }]}>
+      <View style={[styles.hero, !isLargeText && styles.sideBySide, { paddingTop }]}>
         <PatternBackground gradient={playerGradients[series.tint]} />
         <ArtworkCover
           artwork={getSeriesArtwork(series)}
@@ -93,14 +94,13 @@ export function SeriesHero({
 }
 
 const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
   hero: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xl,
   },
-  summary: { flex: 1, gap: 2 },
+  summary: { flexGrow: 1, flexShrink: 1, gap: 2 },
   progress: { gap: 6, marginTop: 6 },
   body: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.md },
 });

@@ -41,7 +41,8 @@ export function QueueSheet({
   const { player } = useServices();
   const { tracks, currentIndex } = useQueue();
   const [isEditRequested, setIsEditRequested] = useState(false);
-  const maxHeight = useWindowDimensions().height * 0.6;
+  const { height, fontScale } = useWindowDimensions();
+  const listHeight = Math.min(height * 0.6, (tracks.length + 0.5) * ROW_HEIGHT * fontScale);
   const canEdit = isEditable && currentIndex < tracks.length - 1;
   const isEditing = isEditRequested && canEdit;
   const firstIndex = isEditing ? currentIndex + 1 : 0;
@@ -67,11 +68,7 @@ export function QueueSheet({
       isScrollable={false}
       onHidden={() => setIsEditRequested(false)}
     >
-      <View
-        style={{
-          height: Math.min(maxHeight, (tracks.length + 0.5) * ROW_HEIGHT),
-        }}
-      >
+      <View style={[styles.list, { height: listHeight }]}>
         <FlashList
           key={String(isEditing)}
           data={tracks.slice(firstIndex)}
@@ -103,5 +100,6 @@ export function QueueSheet({
 }
 
 const styles = StyleSheet.create({
+  list: { flexShrink: 1 },
   editButton: { marginHorizontal: spacing.lg, marginTop: spacing.sm },
 });

@@ -65,7 +65,7 @@ export function createTrackCatalog(
     const tracksByKey: TracksByKey = new Map();
     for (const kind of new Set(references.map(({ kind }) => kind))) {
       const ofKind = references.filter((reference) => reference.kind === kind);
-      const tracks = await TRACK_LOADERS[kind]?.(reader, ofKind).catch(
+      const tracks = await TRACK_LOADERS[kind](reader, ofKind).catch(
         reportError,
       );
       if (!tracks) continue;
@@ -110,7 +110,7 @@ export function createTrackCatalog(
       return latest;
     },
 
-    listTracks: async (kind) => TRACK_LOADERS[kind]?.(storedReader, []) ?? [],
+    listTracks: (kind) => TRACK_LOADERS[kind](storedReader, []),
     listSeriesTracks: (seriesId) => loadSeriesTracks(storedReader, seriesId),
     subscribe: changes.subscribe,
   };

@@ -134,7 +134,7 @@ const loadNewsTracks: TrackLoader = async ({ api, readQuery }, references) => {
   return tracks.filter((track) => track !== null);
 };
 
-export const TRACK_LOADERS: Partial<Record<TrackKind, TrackLoader>> = {
+export const TRACK_LOADERS: Record<TrackKind, TrackLoader> = {
   lesson: loadLessonTracks,
   guide: loadGuideTracks,
   step: loadStepTracks,
