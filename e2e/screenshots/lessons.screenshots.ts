@@ -159,6 +159,10 @@ test('Commuter', async ({ phone, page }) => {
   await phone.openLink('downloads');
   await captureScreen(page, 'downloads/followed');
   await phone.scrollTo(page.getByText(/^Son seul/).last());
+  await page
+    .getByText(/^Son seul/)
+    .last()
+    .scrollIntoViewIfNeeded();
   await captureScreen(page, 'downloads/audio-only');
 });
 

@@ -51,7 +51,7 @@ export function VideoPoster({
             <>
               <CoverImage path={track.posterUrl} />
               <View style={styles.badge}>
-                <Icon name={icon} size={34} color={colors.onDark} />
+                <Icon name={icon} size={34} color={colors.goldOnDark} />
               </View>
             </>
           ) : null}
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     padding: spacing.lg,
     borderRadius: radii.pill,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.darkSurface,
   },
   problem: {
     position: 'absolute',

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { MarkdownText } from '../../components/markdown/MarkdownText';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
 import { TrackChips } from '../../components/player/TrackChips';
-import { useIsLargeText,
+import {
+  useIsLargeText,
   AppText,
   Card,
   ListGroup,

@@ -2,7 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
-import { useIsLargeText, AppText, Badge, Skeleton, Touchable } from '../../components/ui';
+import {
+  useIsLargeText,
+  AppText,
+  Badge,
+  Skeleton,
+  Touchable,
+} from '../../components/ui';
 import {
   useFollowedSeries,
   useNewEpisodeCount,
@@ -84,11 +90,14 @@ export const SeriesGridRow = memo(function SeriesGridRow({
   if (useIsLargeText()) {
     return (
       <>
-        {[left, right].map((series) => series && (
-          <View key={series.id} style={styles.row}>
-            <SeriesTile series={series} />
-          </View>
-        ))}
+        {[left, right].map(
+          (series) =>
+            series && (
+              <View key={series.id} style={styles.row}>
+                <SeriesTile series={series} />
+              </View>
+            ),
+        )}
       </>
     );
   }

@@ -2,7 +2,12 @@ import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
-import { useIsLargeText, AppText, PatternBackground, ProgressBar } from '../../components/ui';
+import {
+  useIsLargeText,
+  AppText,
+  PatternBackground,
+  ProgressBar,
+} from '../../components/ui';
 import { getSeriesProgress } from '../../domain/lessons/seriesProgress';
 import { useLessonPositions } from '../../hooks/useLessons';
 import { t } from '../../i18n';
@@ -38,7 +43,9 @@ export function SeriesHero({
 
   return (
     <View>
-      <View style={[styles.hero, !isLargeText && styles.sideBySide, { paddingTop }]}>
+      <View
+        style={[styles.hero, !isLargeText && styles.sideBySide, { paddingTop }]}
+      >
         <PatternBackground gradient={playerGradients[series.tint]} />
         <ArtworkCover
           artwork={getSeriesArtwork(series)}

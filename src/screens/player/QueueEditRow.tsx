@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton } from '../../components/ui';
 import { moveTrack, removeTrack } from '../../domain/player/queue';
-import { getNumberedTitle, type Track } from '../../domain/player/track';
+import type { Track } from '../../domain/player/track';
 import { useQueue } from '../../hooks/usePlayer';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
@@ -32,7 +32,7 @@ export function QueueEditRow({
       />
       <View style={styles.texts}>
         <AppText variant="label" numberOfLines={2}>
-          {getNumberedTitle(track)}
+          {title}
         </AppText>
         <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
           {track.collectionTitle}

@@ -28,10 +28,15 @@ interface QueueSheetProps extends SheetVisibilityProps {
   isEditable: boolean;
 }
 
-function getTrackNumber(track: Track): number | undefined {
-  return track.kind === 'verse'
-    ? getVersePosition(track)?.verse
-    : track.ordinal?.number;
+/** None for an episode of another series, whose number would read as a rank in the queue. */
+function getTrackNumber(
+  track: Track,
+  current: Track | undefined,
+): number | undefined {
+  if (track.kind === 'verse') return getVersePosition(track)?.verse;
+  return track.seriesId === current?.seriesId
+    ? track.ordinal?.number
+    : undefined;
 }
 
 export function QueueSheet({
@@ -42,7 +47,10 @@ export function QueueSheet({
   const { tracks, currentIndex } = useQueue();
   const [isEditRequested, setIsEditRequested] = useState(false);
   const { height, fontScale } = useWindowDimensions();
-  const listHeight = Math.min(height * 0.6, (tracks.length + 0.5) * ROW_HEIGHT * fontScale);
+  const listHeight = Math.min(
+    height * 0.6,
+    (tracks.length + 0.5) * ROW_HEIGHT * fontScale,
+  );
   const canEdit = isEditable && currentIndex < tracks.length - 1;
   const isEditing = isEditRequested && canEdit;
   const firstIndex = isEditing ? currentIndex + 1 : 0;
@@ -52,7 +60,7 @@ export function QueueSheet({
     return (
       <TrackRow
         track={track}
-        number={getTrackNumber(track)}
+        number={getTrackNumber(track, tracks[currentIndex])}
         captionLabel={track.collectionTitle}
         onPress={() => {
           player.playIndex(index);

@@ -171,7 +171,12 @@ export function createDownloadManager(core: CoreServices): DownloadManager {
     ids: string[],
     update: (record: DownloadRecord) => DownloadRecord,
   ): void {
-    setDeclined(ids, true);
+    const { records } = store.getState();
+    // A series' button passes all of its episodes, also those that were never requested.
+    setDeclined(
+      ids.filter((id) => records[id]),
+      true,
+    );
     updateRecords(ids, update);
   }
 

@@ -64,6 +64,15 @@ it('does not download again an episode that the user removed', async () => {
   expect(phone.getDownloadedIds()).toEqual(toIds(3, 4));
 });
 
+it('goes on with later episodes after the user removed the series', async () => {
+  const phone = await followSeries();
+  phone.services.downloads.remove(toIds(1, 2, 3, 4, 5));
+
+  await markFinished(phone, 0);
+
+  expect(phone.getDownloadedIds()).toEqual(toIds(4));
+});
+
 it('downloads a newly published episode', async () => {
   const phone = await followSeries({ followed: createSeries({}, [{}]) });
 
