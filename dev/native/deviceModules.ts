@@ -58,8 +58,10 @@ export function createDeviceModules({ state }: NativeContext): FakeModules {
     },
     RNDeviceInfo: { appVersion: '1.0.0', buildNumber: '1' },
     RNFusedLocation: {
-      requestAuthorization: async () =>
-        state.isLocationGranted ? 'granted' : 'denied',
+      requestAuthorization: async () => {
+        if (state.isLocationDisabled) return 'disabled';
+        return state.isLocationGranted ? 'granted' : 'denied';
+      },
       getCurrentPosition: (
         _options: object,
         succeed: (position: object) => void,

@@ -8,6 +8,8 @@ export interface NativeState {
   files: Record<string, MemoryFile>;
   isOnline: boolean;
   isLocationGranted: boolean;
+  /** The Location Services switch of iOS. */
+  isLocationDisabled?: boolean;
 }
 
 export interface NativeContext {

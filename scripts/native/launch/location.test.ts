@@ -31,6 +31,12 @@ it('ios: asks for the position while the app is in use only', async (test) => {
   );
 });
 
+it('ios: does not take disabled Location Services for a refusal', async (test) => {
+  const phone = await openPrayerTimes(test, 'ios', { isLocationDisabled: true });
+
+  await phone.waitForText(/Votre position est introuvable/);
+});
+
 for (const platform of PLATFORMS) {
   it(`${platform}: names the position from the bundled tables`, async (test) => {
     const phone = await openPrayerTimes(test, platform);
