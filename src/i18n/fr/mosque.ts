@@ -10,7 +10,7 @@ export const mosque = {
     'Recopiez les heures d’appel affichées aujourd’hui à votre mosquée. Oulfa suivra son calendrier toute l’année.',
   optional: 'Facultatif',
   empty: {
-    title: 'Cinq heures suffisent',
+    title: 'Cinq horaires suffisent',
     message:
       'Prenez l’heure de l’adhan, et non celle de l’iqama. Pour 6 h 48, tapez 648.',
   },
@@ -19,7 +19,7 @@ export const mosque = {
   corrections: 'Écarts en minutes : {{corrections}}',
   checkDates: 'Vérifiez une autre date',
   checkHint:
-    'Si ces heures s’écartent un jour des siennes, recopiez-les de nouveau.',
+    'Si votre mosquée change de règle en cours d’année, recopiez de nouveau ses heures.',
   save: 'Utiliser ces horaires',
   saved: 'Oulfa suit désormais votre mosquée.',
   fridaySaved: 'Prière du vendredi mise à jour.',

@@ -71,6 +71,7 @@ export const prayer = {
     next: { month: 'Mois suivant', ramadan: 'Ramadan suivant' },
     forecast:
       'Dates prévisionnelles : le début et la fin du mois dépendent de son annonce.',
+    shortForecast: 'prévision',
     confirmed: 'Le premier jour du Ramadan est confirmé.',
     date: 'Date',
     hijriDate: 'Hégire',

@@ -45,6 +45,7 @@ export function PeriodSelector({
           maxFontSizeMultiplier={1.3}
         >
           {formatPeriodRange(period)}
+{period.kind === 'ramadan' && !period.isConfirmed && ` · ${t('prayer.timetable.shortForecast')}`}
         </AppText>
       </View>
       <IconButton

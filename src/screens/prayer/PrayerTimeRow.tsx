@@ -68,7 +68,7 @@ export function PrayerTimeRow({
             {name}
           </AppText>
           {remark && (
-            <AppText variant="caption" color="goldText">
+            <AppText variant="caption" color="goldText" maxFontSizeMultiplier={1.3}>
               {remark}
             </AppText>
           )}
