@@ -12,13 +12,19 @@ async function openQibla(test, platform, event) {
 
 for (const platform of PLATFORMS) {
   it(`${platform}: follows the heading of the compass`, async (test) => {
-    const phone = await openQibla(test, platform, { heading: 117, accuracy: 10 });
+    const phone = await openQibla(test, platform, {
+      heading: 117,
+      accuracy: 10,
+    });
 
     await phone.waitForText(/Vous êtes face à la qibla/);
   });
 
   it(`${platform}: asks for a calibration when the accuracy is negative`, async (test) => {
-    const phone = await openQibla(test, platform, { heading: 117, accuracy: -1 });
+    const phone = await openQibla(test, platform, {
+      heading: 117,
+      accuracy: -1,
+    });
 
     await phone.waitForText(/Boussole à étalonner/);
   });

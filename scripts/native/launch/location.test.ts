@@ -32,7 +32,9 @@ it('ios: asks for the position while the app is in use only', async (test) => {
 });
 
 it('ios: does not take disabled Location Services for a refusal', async (test) => {
-  const phone = await openPrayerTimes(test, 'ios', { isLocationDisabled: true });
+  const phone = await openPrayerTimes(test, 'ios', {
+    isLocationDisabled: true,
+  });
 
   await phone.waitForText(/Votre position est introuvable/);
 });

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '../../i18n';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { MIN_TOUCH_SIZE, NARROW_SCREEN_WIDTH, spacing } from '../../theme';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -24,6 +24,7 @@ export const ScreenHeader = memo(function ScreenHeader({
   variant = 'surface',
 }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const isOnLight = variant === 'surface';
   return (
     <View style={styles.header}>
@@ -42,6 +43,7 @@ export const ScreenHeader = memo(function ScreenHeader({
             align="center"
             numberOfLines={1}
             maxFontSizeMultiplier={1.3}
+            style={isNarrow && styles.narrowTitle}
           >
             {title}
           </AppText>
@@ -71,6 +73,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  narrowTitle: { fontSize: 16 },
   titles: { flex: 1 },
   action: { minWidth: MIN_TOUCH_SIZE },
 });

@@ -45,7 +45,9 @@ export function PeriodSelector({
           maxFontSizeMultiplier={1.3}
         >
           {formatPeriodRange(period)}
-{period.kind === 'ramadan' && !period.isConfirmed && ` · ${t('prayer.timetable.shortForecast')}`}
+          {period.kind === 'ramadan' &&
+            !period.isConfirmed &&
+            ` · ${t('prayer.timetable.shortForecast')}`}
         </AppText>
       </View>
       <IconButton

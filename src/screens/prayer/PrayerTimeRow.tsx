@@ -68,7 +68,11 @@ export function PrayerTimeRow({
             {name}
           </AppText>
           {remark && (
-            <AppText variant="caption" color="goldText" maxFontSizeMultiplier={1.3}>
+            <AppText
+              variant="caption"
+              color="goldText"
+              maxFontSizeMultiplier={1.3}
+            >
               {remark}
             </AppText>
           )}
