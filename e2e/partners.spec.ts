@@ -42,7 +42,23 @@ test('acceptance 7: a request made offline waits, then is sent', async ({
   expect(await download.text()).toBe(PDF_CONTENT);
 });
 
-test('a refused request is corrected, then read and closed by an editor', async ({
+test('a refused request is corrected and sent', async ({ phone, page }) => {
+  await phone.launch();
+  await openRequestForm(phone, 'Création graphique');
+  await fillRequestForm(phone, 'Une affiche pour une collecte.');
+  await attachDocument(phone, '<html>Acte</html>');
+  await phone.pressButton('Envoyer la demande');
+  await phone.pressButton('Modifier la demande');
+  await expect(page.getByRole('alert')).toContainText('n’est pas un PDF');
+  await phone.pressButton('Retirer la pièce jointe');
+  await attachDocument(phone);
+  await phone.pressButton('Envoyer la demande');
+  await expect(
+    page.getByRole('heading', { name: 'Envoyée', exact: true }),
+  ).toBeVisible();
+});
+
+test('an editor reads and closes a request', async ({
   phone,
   page,
   openBackOffice,
@@ -50,11 +66,6 @@ test('a refused request is corrected, then read and closed by an editor', async 
   await phone.launch();
   await openRequestForm(phone, 'Création graphique');
   await fillRequestForm(phone, 'Un logo pour notre école.');
-  await attachDocument(phone, '<html>Acte</html>');
-  await phone.pressButton('Envoyer la demande');
-  await phone.pressButton('Modifier la demande');
-  await expect(page.getByRole('alert')).toContainText('n’est pas un PDF');
-  await phone.pressButton('Retirer la pièce jointe');
   await attachDocument(phone);
   await phone.pressButton('Envoyer la demande');
   await expect(
