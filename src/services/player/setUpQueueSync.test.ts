@@ -1,5 +1,6 @@
 import { createTestPlayer } from '../../../dev/testing/createTestPlayer';
 import { TEST_API_URL } from '../../../dev/testing/createTestServices';
+import { createArabicLetter } from '../../../dev/testing/factories/arabic';
 import { createSeries } from '../../../dev/testing/factories/lessons';
 import {
   launchLessons,
@@ -8,6 +9,7 @@ import {
 import { flushPromises } from '../../../dev/testing/launchServices';
 import { createReleasedPhone } from '../../../dev/testing/releasedPhone';
 import { moveTrack } from '../../domain/player/queue';
+import { createLetterTrack } from '../tracks/arabicTracks';
 
 const series = createSeries();
 const [first, second, third] = series.episodes;
@@ -46,6 +48,21 @@ describe('a replaced file', () => {
 
     expect(phone.audio.source.uri).toBe(`${TEST_API_URL}/media/new.mp3`);
     expect(phone.getState().status).toBe('playing');
+  });
+
+  it('of a letter is found before any failure is shown', async () => {
+    const letter = createArabicLetter({ audioUrl: '/media/new.mp3' });
+    const { audio, playQueue, services } = await createTestPlayer({
+      handlers: { 'GET /arabic': { letters: [letter], lists: [] } },
+    });
+    audio.missingUris = [`${TEST_API_URL}/media/old.mp3`];
+
+    await playQueue([
+      createLetterTrack({ ...letter, audioUrl: '/media/old.mp3' }),
+    ]);
+
+    expect(audio.source.uri).toBe(`${TEST_API_URL}/media/new.mp3`);
+    expect(services.toastStore.getState().message).toBeFalsy();
   });
 
   it('does not interrupt the old one', async () => {
