@@ -126,3 +126,16 @@ test('back office: a correction after a redaction', async ({
   ).toHaveValue(/^Oui, si/);
   await captureScreen(page, 'admin/scholar-redacted');
 });
+
+test('back office: dashboard of a new server', async ({ openBackOffice }) => {
+  const page = await openBackOffice();
+  await page.route(/staff\/(news|lessons)\?/, (route) => route.fulfill({ json: { items: [], total: 0 } }));
+  await page.route('**/staff/dashboard{,/work}', async (route) => {
+    const body = await (await route.fetch()).text();
+    const emptyBody = body.replace(/:"[^"]+"/, ':null').replace(/:\d+/g, ':0').replace(/("has\w+":)true/g, '$1false');
+    await route.fulfill({ body: emptyBody });
+  });
+  await page.reload();
+  await expect(page.getByText('0 sur 6')).toBeVisible();
+  await captureScreen(page, 'admin/dashboard-new-server');
+});

@@ -9,7 +9,6 @@ import { setUpTestServer } from '../testServer.js';
 import {
   countFailedJobs,
   startApiProcess,
-  startSmtpStub,
 } from './processes.js';
 import { listTemporaryFiles, startEndlessUpload } from './uploads.js';
 import {

@@ -90,8 +90,8 @@ describe('the limit of 3 open questions', () => {
   it('accepts one of 10 concurrent submissions, and a retry of that one', async () => {
     await createOwnQuestions('pending', 'assigned');
 
-    const replies = await Promise.all(Array.from({ length: 10 }, () => ask()));
-    const successes = replies.filter(({ status }) => status === 201);
+    const responses = await Promise.all(Array.from({ length: 10 }, () => ask()));
+    const successes = responses.filter(({ status }) => status === 201);
 
     expect(successes).toHaveLength(1);
     await ask(createQuestionInput({ id: successes[0].body.id })).expect(201);

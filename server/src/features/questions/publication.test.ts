@@ -88,7 +88,7 @@ describe('privacy', () => {
       .expect('Cache-Control', 'no-store');
   });
 
-  it('replies with the published wording and nothing of the asker', async () => {
+  it('responds with the published wording and nothing of the asker', async () => {
     const { id, answeredAt } = await publish({
       text: 'Je suis Karim. Puis-je prier assis ?',
       publishedText: 'Puis-je prier assis ?',

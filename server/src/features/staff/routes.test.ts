@@ -251,10 +251,10 @@ describe('staff update', () => {
   it('keeps one of two editors who deactivate themselves at once', async () => {
     const other = await createSignedInUser(server, 'editor');
 
-    const replies = await Promise.all(
+    const responses = await Promise.all(
       [editor, other].map((user) => update(user, { isActive: false }, user)),
     );
 
-    expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
   });
 });
