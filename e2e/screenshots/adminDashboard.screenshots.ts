@@ -129,10 +129,15 @@ test('back office: a correction after a redaction', async ({
 
 test('back office: dashboard of a new server', async ({ openBackOffice }) => {
   const page = await openBackOffice();
-  await page.route(/staff\/(news|lessons)\?/, (route) => route.fulfill({ json: { items: [], total: 0 } }));
+  await page.route(/staff\/(news|lessons)\?/, (route) =>
+    route.fulfill({ json: { items: [], total: 0 } }),
+  );
   await page.route('**/staff/dashboard{,/work}', async (route) => {
     const body = await (await route.fetch()).text();
-    const emptyBody = body.replace(/:"[^"]+"/, ':null').replace(/:\d+/g, ':0').replace(/("has\w+":)true/g, '$1false');
+    const emptyBody = body
+      .replace(/:"[^"]+"/, ':null')
+      .replace(/:\d+/g, ':0')
+      .replace(/("has\w+":)true/g, '$1false');
     await route.fulfill({ body: emptyBody });
   });
   await page.reload();

@@ -126,7 +126,7 @@ export const theme = createTheme(
         styleOverrides: {
           root: {
             [PHONE]: {
-              flex: '1 1 40%',
+              flex: '1 1 150px',
               width: 'auto',
               '& .MuiFormControl-root': { minWidth: 0 },
               '& .RaFilterFormInput-spacer': { display: 'none' },

@@ -6,10 +6,7 @@ import { setUpMailInbox } from '../mailInbox.js';
 import { connectPushClient } from '../pushClient.js';
 import { startRefusingMailServer } from '../refusingMailServer.js';
 import { setUpTestServer } from '../testServer.js';
-import {
-  countFailedJobs,
-  startApiProcess,
-} from './processes.js';
+import { countFailedJobs, startApiProcess } from './processes.js';
 import { listTemporaryFiles, startEndlessUpload } from './uploads.js';
 import {
   expectMailedAtLeastOnce,

@@ -34,10 +34,10 @@ export function ResourceForm({
       noValidate
       sx={{ p: { xs: 2, sm: 3 } }}
       toolbar={
-        <Toolbar sx={{ gap: 1.5 }}>
+        <Toolbar sx={{ columnGap: 1.5, flexWrap: 'wrap' }}>
           <SaveButton />
           {actions}
-          <Box sx={{ flex: 1 }} />
+          <Box sx={{ flex: 1, display: { xs: 'none', sm: 'block' } }} />
           {isSaved && deleteButton !== false && (
             <DeleteButton
               mutationMode="pessimistic"

@@ -90,7 +90,9 @@ describe('the limit of 3 open questions', () => {
   it('accepts one of 10 concurrent submissions, and a retry of that one', async () => {
     await createOwnQuestions('pending', 'assigned');
 
-    const responses = await Promise.all(Array.from({ length: 10 }, () => ask()));
+    const responses = await Promise.all(
+      Array.from({ length: 10 }, () => ask()),
+    );
     const successes = responses.filter(({ status }) => status === 201);
 
     expect(successes).toHaveLength(1);

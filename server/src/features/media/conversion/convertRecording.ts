@@ -1,8 +1,7 @@
-import { existsSync } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import path from 'node:path';
 import { MINUTE_MS } from '../../../durations.js';
-import { FORMATS, POSTER_FILE_NAME } from '../recordings.js';
+import { FORMATS } from '../recordings.js';
 import type { MediaDescription } from '../storage.js';
 import { writeAudio } from './audio.js';
 import { ConversionError } from './ConversionError.js';
@@ -77,11 +76,10 @@ async function writeFiles(
   };
   if (!output.video) return { ...description, kind: 'audio' };
 
-  await writePoster(output, output.video, directory, signal);
   return {
     ...description,
     kind: 'video',
-    hasPoster: existsSync(path.join(directory, POSTER_FILE_NAME)),
+    hasPoster: await writePoster(output, output.video, directory, signal),
     audioSizeBytes: audioFile?.sizeBytes,
   };
 }

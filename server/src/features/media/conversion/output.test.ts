@@ -232,6 +232,15 @@ describe.skipIf(shouldSkipConversion)('video', () => {
     });
   });
 
+  it('has a poster when it is one still picture', async () => {
+    const { posterUrl } = await convertSample(
+      'still.mp4',
+      '-f lavfi -i testsrc2=duration=20:rate=1/20',
+    );
+
+    expect(posterUrl).toContain('poster.jpg');
+  });
+
   it('has an audio rendition that lasts as long as the picture', async () => {
     const { audioRendition } = await convertSample(
       'late.mp4',

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { FORMATS, POSTER_FILE_NAME } from '../recordings.js';
 import {
@@ -118,24 +119,33 @@ export async function writeVideo(
   );
 }
 
-/** The first seconds are skipped, because they are often black or shaky. */
+/** Skips the first seconds, which are often black, unless no frame follows. Returns whether it found one. */
 export async function writePoster(
   source: Probe,
   video: Stream,
   directory: string,
   signal: AbortSignal,
-): Promise<void> {
-  const timeSec = Math.min(
+): Promise<boolean> {
+  const filePath = path.join(directory, POSTER_FILE_NAME);
+  const preferredTimeSec = Math.min(
     POSTER_TIME_SEC,
     Math.floor((video.duration ?? 0) / 2),
   );
-  await runFfmpeg(
-    [
-      ...['-ss', String(timeSec), ...createInputArguments(source.filePath)],
-      ...['-map', `0:${video.index}`, '-vf', listPictureFilters(video).join()],
-      ...['-frames:v', '1', '-q:v', '4', '-update', '1'],
-      path.join(directory, POSTER_FILE_NAME),
-    ],
-    { signal },
-  );
+  for (const timeSec of [preferredTimeSec, 0]) {
+    await runFfmpeg(
+      [
+        ...['-ss', String(timeSec), ...createInputArguments(source.filePath)],
+        ...[
+          '-map',
+          `0:${video.index}`,
+          '-vf',
+          listPictureFilters(video).join(),
+        ],
+        ...['-frames:v', '1', '-q:v', '4', '-update', '1', filePath],
+      ],
+      { signal },
+    );
+    if (existsSync(filePath)) return true;
+  }
+  return false;
 }

@@ -1,10 +1,8 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../../../context.js';
 import { invalidateCache } from '../../../http/responseCache.js';
 import { addJob, type Job } from '../../../jobs/job.js';
-import { POSTER_FILE_NAME } from '../recordings.js';
 import { getPublicMediaDirectory } from '../storage.js';
 import { media, type Media } from '../tables.js';
 import { writeAudio } from './audio.js';
@@ -30,10 +28,10 @@ async function writeVideoExtras(
     const audioFile =
       source.audio &&
       (await writeAudio(source, source.audio, directory, { signal }));
-    if (source.video)
-      await writePoster(source, source.video, directory, signal);
     return {
-      hasPoster: existsSync(path.join(directory, POSTER_FILE_NAME)),
+      hasPoster: source.video
+        ? await writePoster(source, source.video, directory, signal)
+        : false,
       audioSizeBytes: audioFile?.sizeBytes ?? null,
     };
   });
