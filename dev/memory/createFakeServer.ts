@@ -13,7 +13,7 @@ export interface FakeRequest {
   >;
 }
 
-export class FakeReply {
+export class FakeResponse {
   readonly status: number;
   readonly body: unknown;
 
@@ -23,7 +23,7 @@ export class FakeReply {
   }
 }
 
-/** A JSON body, a `FakeReply`, or a function of the request that gives either. */
+/** A JSON body, a `FakeResponse`, or a function of the request that gives either. */
 export type FakeHandler = object | ((request: FakeRequest) => unknown);
 
 export interface FakeServer {
@@ -33,12 +33,12 @@ export interface FakeServer {
   handlers: Record<string, FakeHandler>;
 }
 
-export function createErrorReply(
+export function createErrorResponse(
   status: number,
   code = 'error',
   message = 'Erreur du serveur.',
-): FakeReply {
-  return new FakeReply(status, { code, message });
+): FakeResponse {
+  return new FakeResponse(status, { code, message });
 }
 
 /** The ETag of a response, which `GET /manifest` lists while the response is current. */
@@ -72,7 +72,7 @@ export function createFakeServer(
     const result: unknown =
       typeof handler === 'function' ? await handler(request) : handler;
     const { status, body } =
-      result instanceof FakeReply ? result : new FakeReply(200, result);
+      result instanceof FakeResponse ? result : new FakeResponse(200, result);
     const headers = { etag: getFakeVersion(route, body) };
     return { status, statusText: '', headers, config, data: body };
   };

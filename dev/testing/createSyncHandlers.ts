@@ -4,7 +4,7 @@ import type {
   RecordKind,
 } from '../../src/domain/records/memberRecord';
 import {
-  FakeReply,
+  FakeResponse,
   type FakeRequest,
   type FakeServer,
 } from '../memory/createFakeServer';
@@ -16,7 +16,7 @@ export function createSyncHandlers(pageSize = 500): FakeServer['handlers'] {
   let lastSequence = 0;
 
   function createPushHandler(kind: RecordKind) {
-    return ({ headers, body }: FakeRequest): FakeReply => {
+    return ({ headers, body }: FakeRequest): FakeResponse => {
       for (const item of (body as { items: RecordChange[] }).items) {
         const records = accounts.get(headers.Authorization) ?? [];
         const current = records.find(
@@ -31,7 +31,7 @@ export function createSyncHandlers(pageSize = 500): FakeServer['handlers'] {
           { ...winner, sequence: lastSequence },
         ]);
       }
-      return new FakeReply(204);
+      return new FakeResponse(204);
     };
   }
 

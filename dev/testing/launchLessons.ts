@@ -3,7 +3,7 @@ import {
   createSeriesDownloads,
   createSeriesQueue,
 } from '../../src/services/tracks/lessonTracks';
-import { createErrorReply } from '../memory/createFakeServer';
+import { createErrorResponse } from '../memory/createFakeServer';
 import { createTestPlayer } from './createTestPlayer';
 import type { TestOptions, TestServices } from './createTestServices';
 import { serveRequests } from './downloads';
@@ -17,7 +17,7 @@ export function publishSeries(
 ): void {
   for (const route of Object.keys(server.handlers)) {
     if (route.startsWith('GET /lessons/')) {
-      server.handlers[route] = createErrorReply(404, 'not_found');
+      server.handlers[route] = createErrorResponse(404, 'not_found');
     }
   }
   Object.assign(server.handlers, createLessonHandlers(...allSeries));

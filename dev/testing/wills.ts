@@ -9,7 +9,10 @@ import {
 import { createWillCipher } from '../../src/services/will/createWillCipher';
 import type { EditOrigin } from '../../src/services/will/createWillService';
 import { getWillRecord } from '../../src/store/willStores';
-import { createErrorReply, type FakeRequest } from '../memory/createFakeServer';
+import {
+  createErrorResponse,
+  type FakeRequest,
+} from '../memory/createFakeServer';
 import type { TestOptions, TestServices } from './createTestServices';
 import { launchServices } from './launchServices';
 import { MEMBER, signInMember } from './members';
@@ -72,7 +75,7 @@ export function createFakeWillServer(): FakeWillServer {
     }
     return server.stored.changeId === changeId
       ? { revision: server.stored.revision }
-      : createErrorReply(409, 'will_conflict');
+      : createErrorResponse(409, 'will_conflict');
   }
   const server: FakeWillServer = {
     stored: EMPTY_RECORD.base,

@@ -13,9 +13,9 @@ test('sign-in and password reset', async ({ phone, addPhone, backend }) => {
   const { email } = await createMember(backend);
   await phone.launch();
   await phone.openTab('Plus');
-  await captureScreen(page, 'account/more-visitor', { isMain: true });
+  await captureScreen(page, 'account/more-visitor');
   await phone.pressButton('Se connecter');
-  await captureScreen(page, 'account/sign-in', { isMain: true });
+  await captureScreen(page, 'account/sign-in');
 
   await page.getByLabel('Adresse e-mail').fill(email);
   await page.getByLabel('Mot de passe', { exact: true }).fill('incorrect');
@@ -28,7 +28,7 @@ test('sign-in and password reset', async ({ phone, addPhone, backend }) => {
   await phone.pressButton('Recevoir un code');
   const mail = await waitForMail(backend, email);
   await page.getByLabel('Code à 6 chiffres').fill('4821');
-  await captureScreen(page, 'account/reset-confirm', { isMain: true });
+  await captureScreen(page, 'account/reset-confirm');
 
   const { page: mailPage } = await addPhone();
   await mailPage.setContent(mail.html);
@@ -42,7 +42,7 @@ test('sign-up', async ({ phone, backend }) => {
   await phone.openLink('account');
   await captureScreen(page, 'account/signed-out');
   await phone.pressButton('Créer un compte');
-  await captureScreen(page, 'account/sign-up', { isMain: true });
+  await captureScreen(page, 'account/sign-up');
   await phone.pressButton('Recevoir mon code');
   await captureScreen(page, 'account/sign-up-errors');
 
@@ -67,7 +67,7 @@ test('account', async ({ phone, backend }) => {
   await phone.openTab('Plus');
   await captureScreen(page, 'account/more-member');
   await phone.pressButton(/^Mon compte/);
-  await captureScreen(page, 'account/account', { isMain: true });
+  await captureScreen(page, 'account/account');
   for (const [label, name] of [
     ['Modifier mon nom', 'change-name'],
     ['Changer le mot de passe', 'change-password'],
@@ -94,7 +94,7 @@ test('unsent data and expired session', async ({ phone, backend }) => {
   await phone.openLink('notifications');
   await page.getByRole('switch', { name: 'Pèlerinage' }).click();
   await phone.openLink('account');
-  await captureScreen(page, 'account/account-offline', { isMain: true });
+  await captureScreen(page, 'account/account-offline');
   await phone.pressButton('Se déconnecter');
   await captureScreen(page, 'account/sign-out-unsent');
   await phone.pressButton('Annuler');

@@ -46,7 +46,7 @@ test('back office: dashboard', async ({ openBackOffice, backend }) => {
 test('back office: on a phone', async ({ openBackOffice }) => {
   const page = await openBackOffice('editor', phoneOptions.viewport);
   await openDashboard(page);
-  await captureScreen(page, 'admin/phone-dashboard', { isMain: true });
+  await captureScreen(page, 'admin/phone-dashboard');
   await page
     .getByRole('button', { name: /février/ })
     .first()
@@ -59,13 +59,13 @@ test('back office: on a phone', async ({ openBackOffice }) => {
   await expect(page.getByText('Je m’appelle Nadia')).toBeVisible();
   await captureScreen(page, 'admin/phone-questions');
   await page.getByText('Je m’appelle Nadia').click();
-  await captureScreen(page, 'admin/phone-question', { isMain: true });
+  await captureScreen(page, 'admin/phone-question');
   await openMenuItem(page, 'Demandes');
   await captureScreen(page, 'admin/phone-requests');
   await openMenuItem(page, 'Actualités');
   await captureScreen(page, 'admin/phone-news');
   await page.getByRole('link', { name: 'Nouvelle actualité' }).click();
-  await captureScreen(page, 'admin/phone-news-form', { isMain: true });
+  await captureScreen(page, 'admin/phone-news-form');
   await page.getByRole('radio', { name: 'Publiée' }).check();
   await page.mouse.wheel(0, 2000);
   await captureScreen(page, 'admin/phone-news-form-end');

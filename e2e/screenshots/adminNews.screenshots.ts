@@ -83,7 +83,7 @@ test('shared news page', async ({ page, backend, request }) => {
     ({ imageUrl }: { imageUrl: string | null }) => imageUrl,
   );
   await page.goto(`${backend.apiUrl}/share/news/${id}`);
-  await captureScreen(page, 'share/news', { isMain: true });
+  await captureScreen(page, 'share/news');
   await page.goto(`${backend.apiUrl}/share/news/unknown`);
   await captureScreen(page, 'share/unavailable');
 });

@@ -28,5 +28,5 @@ test('Bookmarks', async ({ phone, page, backend, request }) => {
   }
   await phone.openLink('bookmarks');
   await expect(page.getByText(/verset 1$/)).toBeVisible();
-  await captureScreen(page, 'bookmarks/list', { isMain: true });
+  await captureScreen(page, 'bookmarks/list');
 });

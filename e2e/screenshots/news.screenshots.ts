@@ -7,11 +7,11 @@ const NEWS_LIST = /\/api\/news\?/;
 test('News', async ({ phone, page }) => {
   await phone.launch();
   await phone.pressButton('Tout voir');
-  await captureScreen(page, 'news/feed', { isMain: true });
+  await captureScreen(page, 'news/feed');
   await page.getByRole('radio', { name: 'Aumône' }).click();
   await captureScreen(page, 'news/feed-filtered');
   await page.getByRole('button', { name: 'Aumône' }).first().click();
-  await captureScreen(page, 'news/detail', { isMain: true });
+  await captureScreen(page, 'news/detail');
   await phone.pressButton('Retour');
   await phone.setState({ isOnline: false });
   await captureScreen(page, 'news/feed-offline');
@@ -46,14 +46,14 @@ test('News: collections, pins and recordings', async ({
   });
   await phone.launch();
   await page.getByText('Omra').first().scrollIntoViewIfNeeded();
-  await captureScreen(page, 'news/home-featured', { isMain: true });
+  await captureScreen(page, 'news/home-featured');
   await phone.openLink(`news/${endedId}`);
-  await captureScreen(page, 'news/collection-ended', { isMain: true });
+  await captureScreen(page, 'news/collection-ended');
   await phone.openLink(`news/${videoId}`);
   await captureScreen(page, 'news/detail-video');
   await phone.openLink(`news/${audioId}`);
   await phone.pressButton(/^Écouter/);
-  await captureScreen(page, 'news/detail-audio', { isMain: true });
+  await captureScreen(page, 'news/detail-audio');
   await page
     .getByRole('button', { name: /^Pause/ })
     .first()
@@ -81,9 +81,9 @@ test('News with long text', async ({ phone, page, backend }) => {
   const { id } = await response.json();
   await phone.launch();
   await phone.openLink('news');
-  await captureScreen(page, 'news/feed-long-text', { isMain: true });
+  await captureScreen(page, 'news/feed-long-text');
   await phone.openLink(`news/${id}`);
-  await captureScreen(page, 'news/detail-long-text', { isMain: true });
+  await captureScreen(page, 'news/detail-long-text');
   await staffApi.delete(`/staff/news/${id}`);
   await expect(page.getByText('n’est plus disponible')).toBeVisible();
   await captureScreen(page, 'news/detail-unavailable');

@@ -14,7 +14,7 @@ const MESSAGE =
 test('Partners', async ({ phone, page }) => {
   await phone.launch();
   await phone.openTab('Partenaires');
-  await captureScreen(page, 'partners/list', { isMain: true });
+  await captureScreen(page, 'partners/list');
   await phone.openLink('partner-requests');
   await captureScreen(page, 'partners/requests-empty');
   await phone.pressButton('Voir les partenaires');
@@ -27,7 +27,7 @@ test('Partners', async ({ phone, page }) => {
   await page.getByText('Contacter les pompes').scrollIntoViewIfNeeded();
   await captureScreen(page, 'partners/death-procedures');
   await phone.pressButton('Contacter les pompes funèbres');
-  await captureScreen(page, 'partners/funeral', { isMain: true });
+  await captureScreen(page, 'partners/funeral');
   await phone.openLink('partners/unknown');
   await captureScreen(page, 'partners/unavailable');
 });
@@ -52,7 +52,7 @@ test('A request, from the form to the back office', async ({
   test.slow();
   await phone.launch();
   await openRequestForm(phone, 'Traduction');
-  await captureScreen(page, 'partners/form', { isMain: true });
+  await captureScreen(page, 'partners/form');
   await phone.pressButton('Envoyer la demande');
   await captureScreen(page, 'partners/form-invalid');
   await fillRequestForm(phone, MESSAGE);
@@ -60,7 +60,7 @@ test('A request, from the form to the back office', async ({
   await phone.setState({ isOnline: false });
   await captureScreen(page, 'partners/form-offline');
   await phone.pressButton('Envoyer la demande');
-  await captureScreen(page, 'partners/request-queued', { isMain: true });
+  await captureScreen(page, 'partners/request-queued');
   await phone.pressButton('Terminé');
   await phone.pressButton('Retour');
   await captureScreen(page, 'partners/list-unsent');
@@ -119,7 +119,7 @@ test('A request, from the form to the back office', async ({
 
   await phone.pressButton('Retour');
   await phone.openLink('partner-requests');
-  await captureScreen(page, 'partners/requests', { isMain: true });
+  await captureScreen(page, 'partners/requests');
   const { html } = await waitForMail(backend, 'contact@traduction.test');
   await page.goto(`${backend.apiUrl}/attachments/expired`);
   await captureScreen(page, 'partners/expired-link');

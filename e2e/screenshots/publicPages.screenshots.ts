@@ -5,7 +5,7 @@ import { createMember } from '../support/members';
 
 test('privacy policy', async ({ page, backend }) => {
   await page.goto(`${backend.apiUrl}/privacy`);
-  await captureScreen(page, 'public/privacy', { isMain: true });
+  await captureScreen(page, 'public/privacy');
   for (const [name, heading] of [
     ['data', 'Vos demandes aux partenaires'],
     ['rights', 'Supprimer votre compte'],
@@ -19,7 +19,7 @@ test('account deletion page', async ({ page, backend }) => {
   const { email } = await createMember(backend);
   const codeField = page.getByLabel('Code à 6 chiffres');
   await page.goto(`${backend.apiUrl}/account-deletion`);
-  await captureScreen(page, 'public/deletion-email', { isMain: true });
+  await captureScreen(page, 'public/deletion-email');
 
   await page.getByLabel('Adresse e-mail du compte').fill(email);
   await page.getByRole('button', { name: 'Recevoir un code' }).click();

@@ -11,9 +11,9 @@ test('public answers', async ({ phone, page }) => {
   await phone.launch();
   await phone.openLink('questions');
   await expect(page.getByText('prière de l’aube')).toBeVisible();
-  await captureScreen(page, 'questions/public', { isMain: true });
+  await captureScreen(page, 'questions/public');
   await phone.pressButton('prière de l’aube');
-  await captureScreen(page, 'questions/answer', { isMain: true });
+  await captureScreen(page, 'questions/answer');
   await phone.pressButton('Retour');
   await page.getByRole('searchbox').fill('introuvable');
   await expect(page.getByText('Aucune réponse trouvée')).toBeVisible();
@@ -57,9 +57,9 @@ test('asking', async ({ phone, page, backend }) => {
   await signInNewMember(phone, backend);
   await phone.openLink('questions?tab=mine');
   await expect(page.getByText('Coran 20:114')).toBeVisible();
-  await captureScreen(page, 'questions/mine-empty', { isMain: true });
+  await captureScreen(page, 'questions/mine-empty');
   await phone.pressButton('Poser une question');
-  await captureScreen(page, 'questions/ask', { isMain: true });
+  await captureScreen(page, 'questions/ask');
   await phone.pressButton('Envoyer la question');
   await captureScreen(page, 'questions/ask-invalid');
   await fillQuestion(phone, LONG_QUESTION);
@@ -95,14 +95,14 @@ test('my questions', async ({ phone, page }) => {
   await captureScreen(page, 'questions/unread-hub');
   await phone.openLink('questions?tab=mine');
   await expect(page.getByText('Réponse reçue')).toBeVisible();
-  await captureScreen(page, 'questions/mine', { isMain: true });
+  await captureScreen(page, 'questions/mine');
   for (const [name, label] of [
     ['pending', 'En attente'],
     ['answered', 'Réponse reçue'],
     ['rejected', 'Non retenue'],
   ]) {
     await phone.pressButton(label);
-    await captureScreen(page, `questions/detail-${name}`, { isMain: true });
+    await captureScreen(page, `questions/detail-${name}`);
     await phone.pressButton('Retour');
   }
   await phone.setState({ isOnline: false });

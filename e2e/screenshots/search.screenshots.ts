@@ -13,11 +13,11 @@ test('search', async ({ phone, page }) => {
   await phone.launch({ isUnmetered: true });
   await phone.waitUntilStored(/completed.{0,80}quran_text/);
   await phone.openLink('search');
-  await captureScreen(page, 'search/introduction', { isMain: true });
+  await captureScreen(page, 'search/introduction');
 
   for (const [name, text] of Object.entries(QUERIES)) {
     await page.getByRole('searchbox').fill(text);
-    await captureScreen(page, `search/${name}`, { isMain: name === 'french' });
+    await captureScreen(page, `search/${name}`);
   }
 
   await page.getByRole('searchbox').fill('patience');

@@ -28,7 +28,7 @@ test('writing a will', async ({ phone, page, backend }) => {
   await signInNewMember(phone, backend);
   await phone.openLink('will');
   await expect(page.getByText('Écrivez vos volontés')).toBeVisible();
-  await captureScreen(page, 'will/introduction', { isMain: true });
+  await captureScreen(page, 'will/introduction');
   await phone.pressButton('Rédiger mon testament');
   await fillSection(phone, 'Identité', { Lieu: 'Bruxelles' });
   await captureScreen(page, 'will/testator');
@@ -46,7 +46,7 @@ test('writing a will', async ({ phone, page, backend }) => {
     'Aide aux orphelins': '15',
   });
   await page.getByLabel('Part du legs 2').blur();
-  await captureScreen(page, 'will/above-third', { isMain: true });
+  await captureScreen(page, 'will/above-third');
   await page.getByLabel('Part du legs 2').fill('1e1');
   await phone.pressButton('Enregistrer');
   await captureScreen(page, 'will/invalid-share');
@@ -64,11 +64,11 @@ test('writing a will', async ({ phone, page, backend }) => {
   await phone.openLink('will');
   await captureScreen(page, 'will/restored');
   await phone.pressButton('Enregistrer');
-  await captureScreen(page, 'will/recovery-code', { isMain: true });
+  await captureScreen(page, 'will/recovery-code');
   await phone.pressButton('J’ai noté mon code');
   await page.getByRole('textbox', { name: /^Groupe/ }).fill('ABCDE');
   await phone.pressButton('Confirmer');
-  await captureScreen(page, 'will/code-check', { isMain: true });
+  await captureScreen(page, 'will/code-check');
   await phone.pressButton('Revoir le code');
   await phone.pressButton('Plus tard');
   await captureScreen(page, 'will/code-pending');
@@ -79,7 +79,7 @@ test('writing a will', async ({ phone, page, backend }) => {
   await phone.pressButton('Verrouiller');
   await captureScreen(page, 'will/lock');
   await pressSheetButton(phone, 'Verrouiller');
-  await captureScreen(page, 'will/locked', { isMain: true });
+  await captureScreen(page, 'will/locked');
   await writeFile(`${OUTPUT_DIRECTORY}/short.pdf`, await exportPdf(phone));
   // A toast that is fading out would fail the contrast check.
   await expect(page.getByText('Testament verrouillé')).toBeHidden();
@@ -115,10 +115,10 @@ test('a will on two phones', async ({ phone, addPhone, backend }) => {
   await waitUntilBackedUp(phone);
   await otherPhone.setState({ isOnline: true });
   await enterCode(otherPhone, 'ABCDE-'.repeat(6));
-  await captureScreen(page, 'will/other-code', { isMain: true });
+  await captureScreen(page, 'will/other-code');
   await enterCode(otherPhone, code);
   await page.getByRole('radio', { name: /^Ce téléphone/ }).click();
-  await captureScreen(page, 'will/conflict', { isMain: true });
+  await captureScreen(page, 'will/conflict');
   await otherPhone.pressButton('Plus tard');
   await captureScreen(page, 'will/conflict-postponed');
 

@@ -1,4 +1,4 @@
-import { createErrorReply } from '../../dev/memory/createFakeServer';
+import { createErrorResponse } from '../../dev/memory/createFakeServer';
 import { createDeferred } from '../../dev/testing/createDeferred';
 import { createSyncHandlers } from '../../dev/testing/createSyncHandlers';
 import {
@@ -199,7 +199,7 @@ it('sends progress every 30 seconds during playback', async () => {
 
 it('syncs the other kinds when the server refuses one', async () => {
   const phone = await launchSignedIn();
-  phone.server.handlers['PUT /bookmarks'] = createErrorReply(400);
+  phone.server.handlers['PUT /bookmarks'] = createErrorResponse(400);
   setBookmark(phone, '1:1');
   savePlaybackProgress(phone.services.memberRecords, PROGRESS);
 

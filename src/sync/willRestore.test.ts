@@ -1,4 +1,4 @@
-import { createErrorReply } from '../../dev/memory/createFakeServer';
+import { createErrorResponse } from '../../dev/memory/createFakeServer';
 import { flushPromises } from '../../dev/testing/launchServices';
 import { MEMBER, signInMember } from '../../dev/testing/members';
 import {
@@ -75,7 +75,7 @@ it.each([
   async (_, act) => {
     const { handlers } = first.server;
     server.stored = EMPTY_RECORD.base;
-    handlers['GET /account'] = createErrorReply(401, 'unauthenticated');
+    handlers['GET /account'] = createErrorResponse(401, 'unauthenticated');
     handlers[`GET /accounts/${MEMBER.id}/status`] = { status: 'missing' };
     await first.device.runBackgroundFetch();
     await flushPromises();

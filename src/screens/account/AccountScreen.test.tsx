@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import {
-  createErrorReply,
-  FakeReply,
+  createErrorResponse,
+  FakeResponse,
 } from '../../../dev/memory/createFakeServer';
 import { fillFields, pressButton } from '../../../dev/testing/formActions';
 import { MEMBER, signInMember } from '../../../dev/testing/members';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { setTopicEnabled } from '../../store/memberRecords/accessors';
 
-const WRONG_PASSWORD = new FakeReply(400, {
+const WRONG_PASSWORD = new FakeResponse(400, {
   fields: { password: 'Mot de passe incorrect.' },
 });
 
@@ -39,7 +39,7 @@ it('shows the new name once it is saved', async () => {
 
 it('changes the password', async () => {
   const { server } = await renderAccount({
-    'PUT /account/password': new FakeReply(204),
+    'PUT /account/password': new FakeResponse(204),
   });
   await pressButton('Changer le mot de passe');
   await fillFields({
@@ -80,7 +80,7 @@ it('warns before signing out with unsent data', async () => {
 });
 
 it('returns to visitor mode once the account is deleted', async () => {
-  await renderAccount({ 'DELETE /account': new FakeReply(204) });
+  await renderAccount({ 'DELETE /account': new FakeResponse(204) });
 
   await requestDeletion();
 
@@ -110,7 +110,7 @@ it('offers no deletion to staff', async () => {
 
 it('asks to sign in again after a 401, with the address filled in', async () => {
   await renderAccount({
-    'GET /account': createErrorReply(401, 'unauthenticated'),
+    'GET /account': createErrorResponse(401, 'unauthenticated'),
   });
   await screen.findByText('Reconnectez-vous');
 

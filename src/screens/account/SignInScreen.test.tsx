@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
-  createErrorReply,
-  FakeReply,
+  createErrorResponse,
+  FakeResponse,
 } from '../../../dev/memory/createFakeServer';
 import { createDeferred } from '../../../dev/testing/createDeferred';
 import { fillFields, pressButton } from '../../../dev/testing/formActions';
@@ -21,7 +21,7 @@ function renderSignIn(handlers = {}, options = {}) {
 async function renderVerification(verifyHandler = SESSION) {
   const app = await renderSignIn(
     {
-      'POST /auth/signup': new FakeReply(204),
+      'POST /auth/signup': new FakeResponse(204),
       'POST /auth/verify': verifyHandler,
     },
     { params: { step: 'signUp' } },
@@ -68,7 +68,7 @@ describe('sign-in', () => {
   });
 
   it.each([
-    [createErrorReply(401, 'invalid_credentials', 'Refusé.'), 'Refusé.'],
+    [createErrorResponse(401, 'invalid_credentials', 'Refusé.'), 'Refusé.'],
     [undefined, /Pas de connexion/],
   ])('shows a failure and keeps the text', async (handler, message) => {
     await renderSignIn({ 'POST /auth/signin': handler });
@@ -117,7 +117,7 @@ describe('sign-up', () => {
 
   it('shows the refusal of a code', async () => {
     const fields = { code: 'Code refusé.' };
-    await renderVerification(new FakeReply(400, { fields }));
+    await renderVerification(new FakeResponse(400, { fields }));
 
     await fillFields({ 'Code à 6 chiffres': '482193' });
 

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createErrorReply } from '../../../dev/memory/createFakeServer';
+import { createErrorResponse } from '../../../dev/memory/createFakeServer';
 import {
   createGuideItems,
   createIllustratedGuide,
@@ -101,7 +101,7 @@ describe('the list', () => {
   it('loads after a retry', async () => {
     const { server } = await renderApp({
       screen: 'Guide',
-      handlers: { 'GET /guide': createErrorReply(400) },
+      handlers: { 'GET /guide': createErrorResponse(400) },
     });
     await screen.findByText('Chargement impossible');
     Object.assign(server.handlers, handlers);

@@ -1,5 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { createErrorReply } from '../../../dev/memory/createFakeServer';
+import { createErrorResponse } from '../../../dev/memory/createFakeServer';
 import {
   createVideoFields,
   createLessonHandlers,
@@ -145,7 +145,7 @@ it('says offline that an episode is available online, and does not play it', asy
 it('says that an open series was withdrawn', async () => {
   const { server, services } = await renderSeries();
   server.handlers['GET /lessons'] = { items: [] };
-  server.handlers['GET /lessons/prayer'] = createErrorReply(404);
+  server.handlers['GET /lessons/prayer'] = createErrorResponse(404);
 
   await act(services.content.revalidate);
 

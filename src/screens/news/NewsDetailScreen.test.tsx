@@ -1,5 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { createErrorReply } from '../../../dev/memory/createFakeServer';
+import { createErrorResponse } from '../../../dev/memory/createFakeServer';
 import {
   createCollection,
   createNewsHandler,
@@ -73,7 +73,7 @@ it('says that an archived item is no longer available', async () => {
     params: { id: 'news-1' },
     handlers: {
       'GET /news': createNewsHandler([createNewsItem()]),
-      'GET /news/news-1': createErrorReply(404),
+      'GET /news/news-1': createErrorResponse(404),
     },
   });
 
@@ -87,7 +87,7 @@ it('shows the 50th item offline, after a failed refresh and a restart three days
     handlers: { 'GET /news': createNewsHandler(createNewsItems(60)) },
   });
   await screen.findByText('Actualité 1');
-  firstRun.server.handlers['GET /news'] = createErrorReply(500);
+  firstRun.server.handlers['GET /news'] = createErrorResponse(500);
   await act(() => jest.advanceTimersByTimeAsync(6 * 60_000));
   screen.unmount();
   jest.setSystemTime(Date.now() + 3 * 24 * 3_600_000);
@@ -176,7 +176,7 @@ describe('a recording', () => {
     );
     await act(async () => services.player.pause());
     server.handlers['GET /news'] = createNewsHandler([]);
-    server.handlers[`GET /news/${item.id}`] = createErrorReply(404);
+    server.handlers[`GET /news/${item.id}`] = createErrorResponse(404);
 
     await act(services.content.revalidate);
 

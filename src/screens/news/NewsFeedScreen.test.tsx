@@ -1,5 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { createErrorReply } from '../../../dev/memory/createFakeServer';
+import { createErrorResponse } from '../../../dev/memory/createFakeServer';
 import {
   createNewsHandler,
   createNewsItem,
@@ -40,7 +40,7 @@ it('filters by category', async () => {
 
 it('loads the feed on retry after a server error', async () => {
   const { server } = await renderFeed([], {
-    handlers: { 'GET /news': createErrorReply(500) },
+    handlers: { 'GET /news': createErrorResponse(500) },
   });
   const retryButton = await screen.findByRole('button', { name: 'Réessayer' });
   server.handlers['GET /news'] = createNewsHandler([createNewsItem()]);

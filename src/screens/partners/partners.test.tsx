@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
-  createErrorReply,
-  FakeReply,
+  createErrorResponse,
+  FakeResponse,
 } from '../../../dev/memory/createFakeServer';
 import {
   createPartner,
@@ -147,7 +147,11 @@ describe('the request form', () => {
 
   it('names the delay of a rate limit', async () => {
     await renderForm({
-      [POST]: createErrorReply(429, 'rate_limited', 'Réessayez dans 12 min.'),
+      [POST]: createErrorResponse(
+        429,
+        'rate_limited',
+        'Réessayez dans 12 min.',
+      ),
     });
 
     await sendForm();
@@ -167,11 +171,11 @@ describe('the request form', () => {
   });
 
   it('retries a failed request with the same id', async () => {
-    const { server } = await renderForm({ [POST]: createErrorReply(503) });
+    const { server } = await renderForm({ [POST]: createErrorResponse(503) });
     await sendForm();
     await screen.findByText(/L’envoi n’a pas abouti/);
     server.handlers[POST] = createPartnerHandlers()[POST];
-    server.handlers['GET /partner-requests'] = createErrorReply(503);
+    server.handlers['GET /partner-requests'] = createErrorResponse(503);
 
     await pressButton('Réessayer');
 
@@ -182,7 +186,7 @@ describe('the request form', () => {
   it('reopens a refused request with its text and the server’s message', async () => {
     const message = 'Ce numéro est refusé.';
     await renderForm({
-      [POST]: new FakeReply(400, { message, fields: { contact: message } }),
+      [POST]: new FakeResponse(400, { message, fields: { contact: message } }),
     });
     await sendForm();
 
@@ -204,7 +208,7 @@ describe('the request form', () => {
   });
 
   it('deletes an unsent request after a confirmation', async () => {
-    const { services } = await renderForm({ [POST]: createErrorReply(410) });
+    const { services } = await renderForm({ [POST]: createErrorResponse(410) });
     await sendForm();
 
     await pressButton('Supprimer la demande');

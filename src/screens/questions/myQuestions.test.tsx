@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createErrorReply } from '../../../dev/memory/createFakeServer';
+import { createErrorResponse } from '../../../dev/memory/createFakeServer';
 import {
   createQuestion,
   createQuestionHandlers,
@@ -161,7 +161,11 @@ describe('the detail', () => {
 
   it('explains a deletion that came after the assignment', async () => {
     const { server } = await renderDetail(createQuestion());
-    const refusal = createErrorReply(409, 'question_not_pending', 'Trop tard.');
+    const refusal = createErrorResponse(
+      409,
+      'question_not_pending',
+      'Trop tard.',
+    );
     server.handlers['DELETE /questions/question-1'] = refusal;
 
     await pressButton('Supprimer la question');
@@ -298,7 +302,11 @@ describe('the Ask form', () => {
     const app = await renderMine();
     const { handlers } = app.server;
     const acceptQuestion = handlers['POST /questions'];
-    handlers['POST /questions'] = createErrorReply(400, 'invalid', 'Refusée.');
+    handlers['POST /questions'] = createErrorResponse(
+      400,
+      'invalid',
+      'Refusée.',
+    );
     await enqueue(app);
     handlers['POST /questions'] = acceptQuestion;
 

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createErrorReply } from '../../../dev/memory/createFakeServer';
+import { createErrorResponse } from '../../../dev/memory/createFakeServer';
 import { createPublicAnswer } from '../../../dev/testing/factories/questions';
 import { fillFields, pressButton } from '../../../dev/testing/formActions';
 import { signInMember } from '../../../dev/testing/members';
@@ -91,7 +91,7 @@ it('searches the stored page offline without regard to accents', async () => {
 
 it('does not show a listed answer that the server no longer publishes', async () => {
   const { server } = await renderAnswers();
-  server.handlers['GET /questions/public/answer-2'] = createErrorReply(404);
+  server.handlers['GET /questions/public/answer-2'] = createErrorResponse(404);
 
   await pressButton(/Quand verser/);
 

@@ -1,9 +1,9 @@
 import { AxiosError } from 'axios';
 import { createSimulatedDevice } from '../../../dev/device/createSimulatedDevice';
 import {
-  createErrorReply,
+  createErrorResponse,
   createFakeServer,
-  FakeReply,
+  FakeResponse,
 } from '../../../dev/memory/createFakeServer';
 import { getErrorMessage, OfflineError } from './ApiError';
 import { createApiClient } from './createApiClient';
@@ -31,7 +31,7 @@ it.each([200, 302, 401, 511])(
   'treats an HTML response with status %i as offline',
   async (status) => {
     const api = createApi({
-      'GET /news': new FakeReply(status, '<html>Portail Wi-Fi</html>'),
+      'GET /news': new FakeResponse(status, '<html>Portail Wi-Fi</html>'),
     });
 
     await expect(api.get('/news')).rejects.toBeInstanceOf(OfflineError);
@@ -50,7 +50,7 @@ it('treats a 15 s timeout as offline', async () => {
 
 it('gives the message of the server for a refused request', async () => {
   const api = createApi({
-    'GET /news': createErrorReply(400, 'invalid_input', 'Page invalide.'),
+    'GET /news': createErrorResponse(400, 'invalid_input', 'Page invalide.'),
   });
 
   const error = await api.get('/news').catch((reason) => reason);

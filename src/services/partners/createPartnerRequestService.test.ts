@@ -1,7 +1,7 @@
 import {
-  createErrorReply,
+  createErrorResponse,
   createNetworkError,
-  FakeReply,
+  FakeResponse,
 } from '../../../dev/memory/createFakeServer';
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import {
@@ -151,9 +151,9 @@ describe('delivery', () => {
   });
 
   it.each([
-    ['429', createErrorReply(429)],
-    ['503', createErrorReply(503)],
-    ['a captive portal', new FakeReply(200, '<html>')],
+    ['429', createErrorResponse(429)],
+    ['503', createErrorResponse(503)],
+    ['a captive portal', new FakeResponse(200, '<html>')],
   ])('keeps the request and its copy after %s', async (_, response) => {
     const test = await launchRequestService();
     test.server.handlers[POST] = response;
@@ -169,7 +169,7 @@ describe('delivery', () => {
     const acceptRequest = test.server.handlers[POST];
     test.server.handlers[POST] = (request) =>
       readFormFields(request).id === 'first'
-        ? createErrorReply(400)
+        ? createErrorResponse(400)
         : acceptRequest(request);
 
     await test.enqueue('first');

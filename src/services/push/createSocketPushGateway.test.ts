@@ -1,4 +1,4 @@
-import { createErrorReply } from '../../../dev/memory/createFakeServer';
+import { createErrorResponse } from '../../../dev/memory/createFakeServer';
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import { createSocketPushGateway } from './createSocketPushGateway';
 
@@ -62,7 +62,7 @@ it('registers a new device id when the server refuses the stored one', async () 
   const ids = [];
   server.handlers['POST /devices'] = ({ body }) =>
     ids.push(body.id) === 1
-      ? createErrorReply(409, 'device_id_taken')
+      ? createErrorResponse(409, 'device_id_taken')
       : { deviceToken: 'new-token' };
 
   await gateway.catchUp();

@@ -1,5 +1,5 @@
 import {
-  createErrorReply,
+  createErrorResponse,
   getFakeVersion,
 } from '../../../dev/memory/createFakeServer';
 import { createDeferred } from '../../../dev/testing/createDeferred';
@@ -136,7 +136,7 @@ describe('a series that was withdrawn', () => {
   async function withdrawSeries() {
     const app = await launchPhone();
     app.server.handlers['GET /lessons'] = { items: [] };
-    app.server.handlers[SERIES_ROUTE] = createErrorReply(404);
+    app.server.handlers[SERIES_ROUTE] = createErrorResponse(404);
     await app.services.content.revalidate();
     return app;
   }
@@ -163,7 +163,7 @@ it.each(['GET /manifest', 'GET /glossary'])(
   async (route) => {
     const app = await launchPhone();
     app.server.handlers['GET /glossary'] = createGlossary('Correction');
-    app.server.handlers[route] = createErrorReply(429);
+    app.server.handlers[route] = createErrorResponse(429);
 
     await app.services.content.revalidate();
 

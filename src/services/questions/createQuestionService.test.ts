@@ -1,5 +1,5 @@
 import {
-  createErrorReply,
+  createErrorResponse,
   createNetworkError,
 } from '../../../dev/memory/createFakeServer';
 import {
@@ -101,7 +101,7 @@ describe('deleting a queued question that the server received', () => {
 
   it('revokes its consent when a scholar already has it', async () => {
     const app = await launchWithLostResponse('assigned');
-    app.server.handlers[WITHDRAWAL_ROUTE] = createErrorReply(
+    app.server.handlers[WITHDRAWAL_ROUTE] = createErrorResponse(
       409,
       'question_not_pending',
     );

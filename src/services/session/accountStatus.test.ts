@@ -1,7 +1,7 @@
 import {
-  createErrorReply,
+  createErrorResponse,
   createNetworkError,
-  FakeReply,
+  FakeResponse,
 } from '../../../dev/memory/createFakeServer';
 import {
   flushPromises,
@@ -22,9 +22,9 @@ beforeEach(() => jest.useFakeTimers());
 async function launchWithStatus(status, handlers = {}) {
   const app = await launchServices({
     handlers: {
-      'GET /account': createErrorReply(401, 'unauthenticated'),
+      'GET /account': createErrorResponse(401, 'unauthenticated'),
       'GET /accounts/member-1/status': status,
-      [REPEAT_ROUTE]: new FakeReply(204),
+      [REPEAT_ROUTE]: new FakeResponse(204),
       ...handlers,
     },
   });

@@ -1,6 +1,6 @@
 import {
-  createErrorReply,
-  FakeReply,
+  createErrorResponse,
+  FakeResponse,
 } from '../../../dev/memory/createFakeServer';
 import { createDeferred } from '../../../dev/testing/createDeferred';
 import {
@@ -22,9 +22,9 @@ async function launchSignedIn(handlers = {}) {
   const app = await launchServices({
     handlers: {
       'GET /account': MEMBER,
-      'DELETE /account': new FakeReply(204),
-      'POST /auth/signout': new FakeReply(204),
-      'PUT /devices/session': new FakeReply(204),
+      'DELETE /account': new FakeResponse(204),
+      'POST /auth/signout': new FakeResponse(204),
+      'PUT /devices/session': new FakeResponse(204),
       ...handlers,
     },
   });
@@ -111,9 +111,9 @@ describe('token', () => {
 
 describe('responses', () => {
   it.each([
-    ['expired', createErrorReply(401, 'unauthenticated')],
-    ['signedIn', createErrorReply(401, 'unknown_device')],
-    ['signedIn', new FakeReply(401, '<html>')],
+    ['expired', createErrorResponse(401, 'unauthenticated')],
+    ['signedIn', createErrorResponse(401, 'unknown_device')],
+    ['signedIn', new FakeResponse(401, '<html>')],
   ])('leave the session %s after %j', async (status, response) => {
     const app = await launchSignedIn({ 'GET /account': response });
 

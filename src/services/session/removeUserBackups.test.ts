@@ -1,4 +1,4 @@
-import { FakeReply } from '../../../dev/memory/createFakeServer';
+import { FakeResponse } from '../../../dev/memory/createFakeServer';
 import { createMemoryStorage } from '../../../dev/memory/createMemoryStorage';
 import { launchServices } from '../../../dev/testing/launchServices';
 import {
@@ -29,7 +29,7 @@ async function countBackupsAfter(endSession, key, text = '{"version":1,"sta') {
   const storage = createMemoryStorage({ [`backup:${key}:1`]: text });
   const app = await launchServices({
     adapters: { storage },
-    handlers: { 'DELETE /account': new FakeReply(204) },
+    handlers: { 'DELETE /account': new FakeResponse(204) },
   });
   await signInMember(app);
   await endSession(app.services.session);

@@ -1,4 +1,4 @@
-import { FakeReply } from '../../../dev/memory/createFakeServer';
+import { FakeResponse } from '../../../dev/memory/createFakeServer';
 import {
   getRestartOptions,
   launchServices,
@@ -275,7 +275,7 @@ describe('the session', () => {
 
   it('removes the will, the autosave and the code with the account', async () => {
     const device = await launchMemberDevice(server);
-    device.server.handlers['DELETE /account'] = new FakeReply(204);
+    device.server.handlers['DELETE /account'] = new FakeResponse(204);
     await saveWill(device);
     await device.services.will.autosave(EDIT);
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {
-  createErrorReply,
+  createErrorResponse,
   createNetworkError,
 } from '../../../dev/memory/createFakeServer';
 import { createMemoryStorage } from '../../../dev/memory/createMemoryStorage';
@@ -38,8 +38,8 @@ async function runScenario(actions, outcomes) {
 
   async function handler({ body, headers }) {
     const outcome = pendingOutcomes.shift() ?? 'success';
-    if (outcome === 'serverError') return createErrorReply(503);
-    if (outcome === 'unauthenticated') return createErrorReply(401, outcome);
+    if (outcome === 'serverError') return createErrorResponse(503);
+    if (outcome === 'unauthenticated') return createErrorResponse(401, outcome);
     senders[body.id] = new Set(senders[body.id]).add(headers.Authorization);
     if (outcome === 'lostResponse') throw createNetworkError();
     if (outcome === 'slowResponse') {

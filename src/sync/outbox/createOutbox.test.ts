@@ -1,8 +1,8 @@
 import { AxiosError } from 'axios';
 import {
-  createErrorReply,
+  createErrorResponse,
   createNetworkError,
-  FakeReply,
+  FakeResponse,
 } from '../../../dev/memory/createFakeServer';
 import { createMemoryStorage } from '../../../dev/memory/createMemoryStorage';
 import { createDeferred } from '../../../dev/testing/createDeferred';
@@ -10,8 +10,8 @@ import { launchOutbox } from '../../../dev/testing/launchOutbox';
 import { flushPromises } from '../../../dev/testing/launchServices';
 import { OTHER_MEMBER, signInMember } from '../../../dev/testing/members';
 
-const UNAUTHENTICATED = createErrorReply(401, 'unauthenticated');
-const TOO_SHORT = createErrorReply(400, 'validation_failed', 'Trop court.');
+const UNAUTHENTICATED = createErrorResponse(401, 'unauthenticated');
+const TOO_SHORT = createErrorResponse(400, 'validation_failed', 'Trop court.');
 
 function listAttempts({ server }) {
   return server.requests.map(({ body }) => body.id);
@@ -189,12 +189,12 @@ describe('storage', () => {
 
 describe('failures', () => {
   it.each([
-    ['429', createErrorReply(429)],
-    ['500', createErrorReply(500)],
-    ['507, from a full disk', createErrorReply(507)],
-    ['a proxy’s 502 page', new FakeReply(502, '<html>')],
+    ['429', createErrorResponse(429)],
+    ['500', createErrorResponse(500)],
+    ['507, from a full disk', createErrorResponse(507)],
+    ['a proxy’s 502 page', new FakeResponse(502, '<html>')],
     ['a timeout', throwTimeout],
-    ['a captive portal', new FakeReply(200, '<html>')],
+    ['a captive portal', new FakeResponse(200, '<html>')],
   ])('keeps the item queued after %s', async (_name, handler) => {
     const app = launchOutbox({ handler });
 

@@ -1,5 +1,5 @@
 import {
-  createErrorReply,
+  createErrorResponse,
   createNetworkError,
 } from '../../../dev/memory/createFakeServer';
 import { createMemoryStorage } from '../../../dev/memory/createMemoryStorage';
@@ -86,7 +86,7 @@ describe('discarding an item whose response was lost', () => {
 });
 
 describe('a refusal', () => {
-  const refusal = createErrorReply(400, 'validation_failed', 'Trop court.');
+  const refusal = createErrorResponse(400, 'validation_failed', 'Trop court.');
 
   it('raises a notification', async () => {
     const { device } = await launchWithItem(refusal, {

@@ -14,7 +14,7 @@ export function computeVersion(content: string): string {
 }
 
 /**
- * Describes the JSON reply of `path`, whose parsed response must equal `body`: the app verifies
+ * Describes the JSON response of `path`, whose parsed response must equal `body`: the app verifies
  * the size. The route ignores `version`, which gives new content a new file on the phone.
  */
 export function describeJsonFile(path: string, body: unknown): PackFile {
