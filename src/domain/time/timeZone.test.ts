@@ -9,6 +9,8 @@ describe.each([
   ['2027-03-27T23:30Z', 'America/Toronto', '2027-03-27', '19:30'],
   ['2027-03-28T01:00Z', 'Europe/Paris', '2027-03-28', '03:00'],
   ['2026-12-31T18:15Z', 'Asia/Kathmandu', '2027-01-01', '00:00'],
+  ['2026-09-19T12:00Z', 'Africa/Casablanca', '2026-09-19', '13:00'],
+  ['2027-01-11T23:30Z', 'Africa/Casablanca', '2027-01-11', '23:30'],
 ])('%s in %s', (instant, timeZone, expectedDate, expectedTime) => {
   it(`falls on ${expectedDate}`, () => {
     expect(getDateInTimeZone(new Date(instant), timeZone)).toBe(expectedDate);

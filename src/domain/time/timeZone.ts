@@ -1,9 +1,14 @@
+import { toMinuteOfDay } from './clockTime';
 import type { IsoDate } from './isoDate';
 
 interface ZonedFields {
   date: IsoDate;
   time: string;
 }
+
+/** Morocco returned to UTC for good. A system whose zone data predates tzdb 2026c still adds an hour. */
+const MOROCCAN_TIME_ZONES = ['Africa/Casablanca', 'Africa/El_Aaiun'];
+const MOROCCAN_UTC_START = new Date('2026-09-20T01:00Z');
 
 // `formatToParts` is unreliable on iOS, so every zone conversion parses the output of `format`.
 const formatters = new Map<string, Intl.DateTimeFormat>();
@@ -41,7 +46,10 @@ export function parseFormattedDate(text: string): ZonedFields {
 }
 
 function getZonedFields(instant: Date, timeZone: string): ZonedFields {
-  return parseFormattedDate(getFormatter(timeZone).format(instant));
+  const isUtc =
+    MOROCCAN_TIME_ZONES.includes(timeZone) && instant >= MOROCCAN_UTC_START;
+  const formatter = getFormatter(isUtc ? 'UTC' : timeZone);
+  return parseFormattedDate(formatter.format(instant));
 }
 
 export function getDateInTimeZone(instant: Date, timeZone: string): IsoDate {
@@ -61,8 +69,8 @@ export function getDeviceTimeZone(): string {
 export function isOnDeviceTime(timeZone: string): boolean {
   const now = new Date();
   return (
-    formatTimeInTimeZone(now, timeZone) ===
-    formatTimeInTimeZone(now, getDeviceTimeZone())
+    toMinuteOfDay(formatTimeInTimeZone(now, timeZone)) ===
+    now.getHours() * 60 + now.getMinutes()
   );
 }
 
