@@ -23,29 +23,29 @@ function endingOn(endDate) {
 describe('selectHomeItems', () => {
   it.each([
     ['the 5 newest', {}, [1, 2, 3, 4, 5]],
-    ['a collection on its last day', { 8: endingOn(TODAY) }, [8, 1, 2, 3, 4]],
+    ['a collection on its last day', { 8: endingOn(TODAY) }, [8, 1, 2, 3, 4, 5]],
     ['no ended collection', { 8: endingOn('2027-01-10') }, [1, 2, 3, 4, 5]],
     [
       'a pinned item before a collection',
       { 3: endingOn(TODAY), 7: { pinnedUntil: TODAY } },
-      [7, 3, 1, 2, 4],
+      [7, 3, 1, 2, 4, 5],
     ],
     ['no expired pin', { 7: { pinnedUntil: '2027-01-10' } }, [1, 2, 3, 4, 5]],
     [
       'a pinned collection once',
       { 7: { ...endingOn(TODAY), pinnedUntil: TODAY } },
-      [7, 1, 2, 3, 4],
+      [7, 1, 2, 3, 4, 5],
     ],
   ])('gives %s', (_, overrides, expected) => {
     expect(selectNumbers(overrides)).toEqual(expected);
   });
 
-  it('keeps the newest item when 5 others are pinned', () => {
-    const pin = { pinnedUntil: TODAY };
+  it('keeps 5 open collections and the 5 newest items', () => {
+    const open = endingOn(TODAY);
 
-    expect(selectNumbers({ 4: pin, 5: pin, 6: pin, 7: pin, 8: pin })).toEqual([
-      4, 5, 6, 7, 1,
-    ]);
+    expect(
+      selectNumbers({ 4: open, 5: open, 6: open, 7: open, 8: open }),
+    ).toEqual([4, 5, 6, 7, 8, 1, 2, 3]);
   });
 });
 

@@ -3,7 +3,7 @@ import type { IsoDate } from '../time/isoDate';
 
 type NewsItem = Schemas['NewsItem'];
 
-const HOME_ITEM_COUNT = 5;
+const NEWEST_ITEM_COUNT = 5;
 
 export function isPinned({ pinnedUntil }: NewsItem, today: IsoDate): boolean {
   return pinnedUntil !== null && today <= pinnedUntil;
@@ -13,14 +13,14 @@ function hasOpenCollection({ collection }: NewsItem, today: IsoDate): boolean {
   return collection !== null && today <= collection.endDate;
 }
 
-/** Pinned items, then open collections, then the newest. One slot is always left for the newest. */
+/** Every pinned item, then every open collection, then the rest of the 5 newest items. */
 export function selectHomeItems(items: NewsItem[], today: IsoDate): NewsItem[] {
-  const featuredItems = new Set([
+  const homeItems = new Set([
     ...items.filter((item) => isPinned(item, today)),
     ...items.filter((item) => hasOpenCollection(item, today)),
+    ...items.slice(0, NEWEST_ITEM_COUNT),
   ]);
-  const firstItems = [...featuredItems].slice(0, HOME_ITEM_COUNT - 1);
-  return [...new Set([...firstItems, ...items])].slice(0, HOME_ITEM_COUNT);
+  return [...homeItems];
 }
 
 /** Replaces or inserts the item `id` in a list that is sorted newest first, or removes it if `item` is null. */
