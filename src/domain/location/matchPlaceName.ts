@@ -17,8 +17,20 @@ const MAX_PARTIAL_MATCH_COUNT = 100;
 /** One edit turns a shorter name into too many others. */
 const MIN_MISSPELT_LENGTH = 4;
 
+const ARTICLES = ['le', 'la', 'les'];
+
 export function findByWholeName(table: EncodedTable, key: string): TableRow[] {
   return findRows(table, KEY_DELIMITER + key + KEY_DELIMITER);
+}
+
+/** Finds "Le Havre" for "havre". */
+export function findByNameAfterArticle(
+  table: EncodedTable,
+  key: string,
+): TableRow[] {
+  return ARTICLES.flatMap((article) =>
+    findByWholeName(table, article + WORD_DELIMITER + key),
+  );
 }
 
 export function findByNameStart(table: EncodedTable, key: string): TableRow[] {

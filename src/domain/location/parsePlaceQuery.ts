@@ -9,6 +9,8 @@ export interface PlaceQuery {
 
 const ORDINAL = /\b(\d{1,2}) ?(?:er|e|em|eme|ieme)\b/g;
 const PADDED_DISTRICT = /\b(paris|lyon|marseille) 0/;
+const ADDRESS_START =
+  /^(?:\d.*|rue|av|avenue|bd|boulevard|place|allee|chemin|chaussee|route|impasse)$/;
 const NOISE = /\b(?:arrondissement|arrdt|arr|cedex(?: \d{1,2})?)\b/g;
 
 /** Reads "Paris 18e", "18ème Paris", "Marseille 13015" or "3 rue Myrha, 75018 Paris". */
@@ -27,8 +29,8 @@ export function parsePlaceQuery(input: string): PlaceQuery {
       words.slice(0, codeIndex),
       words.slice(codeIndex + 1),
     ];
-    // Before a code stands either the town, or a street address with its number.
-    const isAddress = /^\d/.test(before[0] ?? '') && after.length > 0;
+    // Before a code stands either the town, or a street address.
+    const isAddress = ADDRESS_START.test(before[0] ?? '') && after.length > 0;
     return {
       words: [...(isAddress ? [] : before), ...after, postalCode],
       postalCode,

@@ -4,6 +4,7 @@ import { loadPostalTables, loadTable, type TableRow } from './locationTables';
 import {
   findByLaterWord,
   findByMisspeltName,
+  findByNameAfterArticle,
   findByNameStart,
   findByWholeName,
 } from './matchPlaceName';
@@ -11,6 +12,7 @@ import type { TablePlace } from './place';
 import {
   normalizePlaceName,
   toSearchKey,
+  WORD_DELIMITER,
   type EncodedTable,
 } from './tableFormat';
 
@@ -39,7 +41,7 @@ function listMatchGroups(
   const match = (tables: EncodedTable[], matcher: Matcher): TableRow[] =>
     tables.flatMap((table) => matcher(table, key));
   const exactGroups = [
-    match(cities, findByWholeName),
+    [...match(cities, findByWholeName), ...match(cities, findByNameAfterArticle)],
     match(towns, findByWholeName),
   ];
   const matchers = [
@@ -52,6 +54,21 @@ function listMatchGroups(
       matchers.map((matcher) => match(tables, matcher)),
     ),
   ];
+}
+
+/** Finds "Aulnay-sous-Bois" for the key "aulnay" and `laterWords` that omit or abbreviate "sous". */
+function listCompoundNameRows(
+  { cities, towns }: Tables,
+  key: string,
+  laterWords: string[],
+): TableRow[] {
+  if (laterWords.length === 0) return [];
+  return [...cities, ...towns]
+    .flatMap((table) => findByNameStart(table, key + WORD_DELIMITER))
+    .filter(({ place }) => {
+      const name = normalizePlaceName(place.placeName);
+      return laterWords.some((word) => name.endsWith(` ${word}`));
+    });
 }
 
 /** `qualifier` is the start of a country's name or of a postal code, such as a department's number. */
@@ -100,6 +117,7 @@ export async function searchCities(
     loadTable('cities'),
     loadPostalTables(),
   ]);
+  const tables = { cities: [cities], towns };
   const isLocal = ({ place }: TableRow): boolean =>
     place.countryCode === countryCode;
   for (
@@ -110,11 +128,10 @@ export async function searchCities(
     const key = toSearchKey(words.slice(0, wordCount).join(' '));
     if (key === '') break;
     const qualifiers = words.slice(wordCount);
-    const rows = listMatchGroups(
-      { cities: [cities], towns },
-      key,
-      qualifiers.length > 0,
-    ).flatMap((group) => [
+    const rows = [
+      listCompoundNameRows(tables, key, qualifiers),
+      ...listMatchGroups(tables, key, qualifiers.length > 0),
+    ].flatMap((group) => [
       ...group.filter(isLocal),
       ...group.filter((row) => !isLocal(row)),
     ]);
