@@ -30,6 +30,12 @@ export const DIRECTION_LABELS = {
 
 /** What a word processor leaves in pasted text, replaced in this order before Markdown is parsed. */
 export const MARKDOWN_REPLACEMENTS = [
+  // Without a blank line, the paragraph that follows a pasted list would continue its last item.
+  {
+    pattern:
+      /^([ \t]*[\uf020-\uf0ff•▪●·].*)\r?\n(?![ \t]*[\uf020-\uf0ff•▪●·])/gm,
+    replacement: '$1\n\n',
+  },
   { pattern: /\r\n?|[\v\f\u0085\u2028\u2029]/g, replacement: '\n' },
   // Word's bullets are private-use characters of its symbol fonts.
   { pattern: /^[ \t]*[\uf020-\uf0ff•▪●·][ \t\u00a0]*/gm, replacement: '- ' },

@@ -25,6 +25,12 @@ it.each(cases)('renders $name', ({ source, lines, links }) => {
   }).toEqual({ lines, links });
 });
 
+it('ends a list from Word before the paragraph that follows it', () => {
+  const html = renderMarkdownHtml('\uf0b7\tRiz\r\n\uf0b7\tHuile\r\nMerci');
+
+  expect(html).toMatch(/<li>Huile<\/li>\s*<\/ul>\s*<p[^>]*>Merci/);
+});
+
 it('omits an image of another server', () => {
   const html = renderMarkdownHtml(
     '![](https://example.org/a.png) ![](/media/a/large.webp)',
