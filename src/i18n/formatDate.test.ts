@@ -3,6 +3,7 @@ import { formatRelativeDate } from './formatDate';
 const now = new Date('2027-01-10T15:00');
 
 it.each([
+  ['2028-01-08T09:00', '8 janv. 2028'],
   ['2027-01-10T15:02', 'À l’instant'],
   ['2027-01-10T14:55', 'Il y a 5\u00a0min'],
   ['2027-01-10T12:30', 'Il y a 2\u00a0h'],

@@ -18,6 +18,8 @@ function formatShortDate(date: Date, now: Date): string {
 export function formatRelativeDate(date: Date, now = new Date()): string {
   const minuteCount = differenceInMinutes(now, date);
   const dayCount = differenceInCalendarDays(now, date);
+  // The device's clock is late by more than a drift.
+  if (minuteCount <= -60) return formatShortDate(date, now);
   if (minuteCount < 1) return t('common.time.justNow');
   if (minuteCount < 60) {
     return t('common.time.minutesAgo', { count: minuteCount });
