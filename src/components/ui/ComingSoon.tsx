@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { Badge } from './Badge';
 import { EmptyState } from './EmptyState';
+import { HubTile } from './HubTile';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet, type SheetVisibilityProps } from './Sheet';
@@ -11,7 +13,7 @@ interface ComingSoonProps {
   message: string;
 }
 
-export function ComingSoonSheet({
+function ComingSoonSheet({
   icon,
   message,
   ...sheetProps
@@ -54,3 +56,30 @@ export function ComingSoonRow({
     </>
   );
 }
+
+/** A greyed-out tile that opens only its notice. */
+export function ComingSoonTile({
+  title,
+  icon,
+  message,
+}: ComingSoonProps & { title: string }): ReactElement {
+  const [isNoticeVisible, setIsNoticeVisible] = useState(false);
+  return (
+    <View style={styles.tile}>
+      <HubTile
+        label={title}
+        icon={icon}
+        badge={t('common.soon')}
+        onPress={() => setIsNoticeVisible(true)}
+      />
+      <ComingSoonSheet
+        icon={icon}
+        message={message}
+        isVisible={isNoticeVisible}
+        onClose={() => setIsNoticeVisible(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { flex: 1, flexDirection: 'row' } });

@@ -12,7 +12,6 @@ export const religion = {
   tiles: {
     Guide: 'Guide',
     Lessons: 'Cours',
-    Qibla: 'Qibla',
     Quran: 'Coran',
     Invocations: 'Invocations',
     PrayerTimes: 'Horaires',

@@ -125,3 +125,12 @@ it('shows the grid when the events were never fetched', async () => {
   ).toBeOnTheScreen();
   expect(screen.getAllByRole('radio')).toHaveLength(31);
 });
+
+it('stores the user’s own offset', async () => {
+  const { services } = await renderCalendar();
+
+  await pressButton('Régler la date hégirienne');
+  await pressButton('Diminuer\u00a0: Décalage');
+
+  expect(services.prayerSettingsStore.getState().hijriOffsetDays).toBe(-1);
+});

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { HijriOffsetSetting } from '../../components/prayer/HijriOffsetSetting';
-import { OffsetConflictNotice } from '../../components/prayer/OffsetConflictNotice';
+import { OccurrenceRow } from '../../components/calendar/OccurrenceRow';
+import { OffsetConflictNotice } from '../../components/calendar/OffsetConflictNotice';
 import { QueryView } from '../../components/QueryView';
 import {
   Button,
@@ -22,8 +22,8 @@ import { useCalendarEvents } from '../../hooks/useCalendarEvents';
 import { useHijriCalendar } from '../../hooks/useHijriCalendar';
 import { useToday } from '../../hooks/usePrayerTimes';
 import { t } from '../../i18n';
+import { HijriOffsetSetting } from './HijriOffsetSetting';
 import { MonthCard } from './MonthCard';
-import { OccurrenceRow } from '../../components/calendar/OccurrenceRow';
 import { SelectedDay } from './SelectedDay';
 
 export function CalendarScreen(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 import { LatestNews } from '../../components/news/LatestNews';
-import { OffsetConflictNotice } from '../../components/prayer/OffsetConflictNotice';
+import { OffsetConflictNotice } from '../../components/calendar/OffsetConflictNotice';
 import { PlaceNotices } from '../../components/prayer/PlaceNotices';
 import { Screen, ScreenBody } from '../../components/ui';
 import { findOffsetConflict } from '../../domain/hijri/announcedMonths';

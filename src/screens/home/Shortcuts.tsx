@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   // Equal widths would cut the longest label.
-  narrowShortcut: { flexBasis: 'auto' },
+  narrowShortcut: { flexBasis: 'auto', paddingHorizontal: spacing.xs },
 });

@@ -1,10 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Card,
-  ComingSoonSheet,
+  ComingSoonTile,
   Cover,
-  HubTile,
   LargeTitle,
   ListRow,
   Screen,
@@ -19,35 +18,6 @@ const SECTIONS = [
   { key: 'will', route: 'Will', icon: 'script-text', tint: 'gold' },
   { key: 'travel', route: 'Travel', icon: 'passport', tint: 'blue' },
 ] as const;
-
-const COMING_SOON_ICONS = {
-  books: 'bookshelf',
-  holyMosques: 'mosque',
-} as const;
-
-function ComingSoonTile({
-  name,
-}: {
-  name: keyof typeof COMING_SOON_ICONS;
-}): ReactElement {
-  const [isNoticeVisible, setIsNoticeVisible] = useState(false);
-  return (
-    <View style={styles.tile}>
-      <HubTile
-        label={t(`information.${name}.title`)}
-        icon={COMING_SOON_ICONS[name]}
-        badge={t('common.soon')}
-        onPress={() => setIsNoticeVisible(true)}
-      />
-      <ComingSoonSheet
-        icon={COMING_SOON_ICONS[name]}
-        message={t(`information.${name}.notice`)}
-        isVisible={isNoticeVisible}
-        onClose={() => setIsNoticeVisible(false)}
-      />
-    </View>
-  );
-}
 
 export function InformationScreen({
   navigation,
@@ -70,8 +40,8 @@ export function InformationScreen({
           </Card>
         ))}
         <View style={styles.tiles}>
-          <ComingSoonTile name="books" />
-          <ComingSoonTile name="holyMosques" />
+          <ComingSoonTile icon="bookshelf" title={t('information.books.title')} message={t('information.books.notice')} />
+          <ComingSoonTile icon="mosque" title={t('information.holyMosques.title')} message={t('information.holyMosques.notice')} />
         </View>
       </ScreenBody>
     </Screen>
@@ -80,5 +50,4 @@ export function InformationScreen({
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: spacing.md },
-  tile: { flex: 1, flexDirection: 'row' },
 });

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { HijriOffsetSetting } from '../../components/prayer/HijriOffsetSetting';
 import {
   ChoiceRow,
   ListGroup,
@@ -83,8 +82,6 @@ export function PrayerSettingsScreen({
         </View>
         <ReminderSettings />
         <CorrectionSettings />
-        <SectionHeader title={t('calendar.offset.title')} />
-        <HijriOffsetSetting />
       </ScreenBody>
     </Screen>
   );

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TileGrid, TopicTile } from '../../components/TopicTile';
 import {
-  Card,
-  ComingSoonRow,
+  ComingSoonTile,
   HubTile,
   LargeTitle,
   Screen,
@@ -22,7 +21,6 @@ const TILES = {
   Lessons: { icon: 'headphones', tint: 'blue' },
   Invocations: { icon: 'heart-outline', tint: 'gold' },
   PrayerTimes: { icon: 'clock-outline', tint: 'green' },
-  Qibla: { icon: 'compass-outline', tint: 'blue' },
   Questions: { icon: 'message-question-outline', tint: 'plum' },
   DivineNames: { icon: 'star-four-points', tint: 'gold' },
   Calendar: { icon: 'calendar-month-outline', tint: 'clay' },
@@ -42,11 +40,18 @@ export function ReligionScreen({
     useSeriesList().data?.length === 0
       ? (['Invocations', 'Lessons'] as const)
       : (['Lessons', 'Invocations'] as const);
-  const tileRows = [
-    [otherRoute, 'PrayerTimes', 'Qibla'],
-    ['Questions', 'DivineNames', 'Calendar'],
-    ['Arabic', 'Glossary', 'Quiz'],
-  ] as const;
+
+  function renderTile(route: keyof typeof TILES): ReactElement {
+    const isUnread = route === 'Questions' && hasUnreadAnswer;
+    return (
+      <HubTile
+        {...TILES[route]}
+        label={t(`religion.tiles.${route}`)}
+        badge={isUnread ? t('questions.unread.badge') : undefined}
+        onPress={() => navigation.navigate(route)}
+      />
+    );
+  }
 
   function renderFeaturedTile(route: FeaturedRoute): ReactElement {
     return (
@@ -73,30 +78,25 @@ export function ReligionScreen({
           {renderFeaturedTile('Guide')}
           {renderFeaturedTile(featuredRoute)}
         </TileGrid>
-        {tileRows.map((routes) => (
-          <View key={routes[0]} style={styles.row}>
-            {routes.map((route) => (
-              <HubTile
-                key={route}
-                {...TILES[route]}
-                label={t(`religion.tiles.${route}`)}
-                badge={
-                  route === 'Questions' && hasUnreadAnswer
-                    ? t('questions.unread.badge')
-                    : undefined
-                }
-                onPress={() => navigation.navigate(route)}
-              />
-            ))}
-          </View>
-        ))}
-        <Card tone="muted" isPadded={false}>
-          <ComingSoonRow
+        <View style={styles.row}>
+          {renderTile(otherRoute)}
+          {renderTile('PrayerTimes')}
+          {renderTile('Calendar')}
+        </View>
+        <View style={styles.row}>
+          {renderTile('Questions')}
+          {renderTile('DivineNames')}
+          {renderTile('Arabic')}
+        </View>
+        <View style={styles.row}>
+          {renderTile('Glossary')}
+          {renderTile('Quiz')}
+          <ComingSoonTile
             icon="hand-coin-outline"
             title={t('religion.zakat')}
             message={t('religion.zakatNotice')}
           />
-        </Card>
+        </View>
       </ScreenBody>
     </Screen>
   );

@@ -1,4 +1,7 @@
 import type { ReactElement } from 'react';
+import { OffsetConflictNotice } from '../../components/calendar/OffsetConflictNotice';
+import { StepperRow } from '../../components/prayer/StepperRow';
+import { AppText, ListGroup, SwitchRow } from '../../components/ui';
 import { getEquivalentOffset } from '../../domain/hijri/announcedMonths';
 import {
   MAX_HIJRI_OFFSET_DAYS,
@@ -10,9 +13,6 @@ import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { formatHijriDate } from '../../i18n/formatDay';
 import { formatSignedNumber } from '../../i18n/formatPrayer';
-import { AppText, ListGroup, SwitchRow } from '../ui';
-import { OffsetConflictNotice } from './OffsetConflictNotice';
-import { StepperRow } from './StepperRow';
 
 /** The one offset that Home, the prayer times and the calendar share. */
 export function HijriOffsetSetting(): ReactElement {
