@@ -189,7 +189,7 @@ test('offline, an article that was never opened has its cover', async ({
   page,
 }) => {
   await phone.launch();
-  const row = page.getByRole('button', { name: 'Collecte d’hiver' });
+  const row = page.getByRole('button', { name: 'Collecte solidaire' });
   await expect(row.locator('img')).toBeAttached();
   await phone.setState({ isOnline: false });
   await phone.restart();

@@ -20,7 +20,7 @@ function insertRequest({ databaseUrl }, status, mailFailure = '') {
 async function openDashboard(page) {
   await page.clock.setFixedTime(NIGHT_OF_DOUBT);
   await page.reload();
-  await expect(page.getByText('Collecte d’hiver')).toBeVisible();
+  await expect(page.getByText('Collecte solidaire')).toBeVisible();
 }
 
 async function openMenuItem(page, name) {

@@ -13,7 +13,7 @@ test('back office: sign-in', async ({ openBackOffice }) => {
 test('back office: news list', async ({ openBackOffice }) => {
   const page = await openBackOffice();
   await page.getByRole('menuitem', { name: 'Actualités' }).click();
-  await expect(page.getByText('Collecte d’hiver')).toBeVisible();
+  await expect(page.getByText('Collecte solidaire')).toBeVisible();
   await captureScreen(page, 'admin/news-list');
   await page.getByRole('button', { name: 'Notifier' }).first().click();
   await captureScreen(page, 'admin/news-notify');
@@ -31,7 +31,7 @@ test('back office: news form', async ({ openBackOffice, backend }) => {
   const page = await openBackOffice();
   await page.getByRole('menuitem', { name: 'Actualités' }).click();
   const saveButton = page.getByRole('button', { name: 'Enregistrer' });
-  await page.getByText('Se préparer au Ramadan').click();
+  await page.getByText('Jeûner tout au long').click();
   await expect(saveButton).toBeVisible();
   await captureScreen(page, 'admin/news-edit');
 
@@ -58,8 +58,8 @@ test('back office: collection and pasted text', async ({ openBackOffice }) => {
   const page = await openBackOffice('editor', { width: 1280, height: 1500 });
   await page.getByRole('menuitem', { name: 'Actualités' }).click();
   await page
-    .getByRole('row', { name: 'Collecte d’hiver' })
-    .getByText('Collecte d’hiver')
+    .getByRole('row', { name: 'Collecte solidaire' })
+    .getByText('Collecte solidaire')
     .click();
   await page
     .getByRole('textbox', { name: 'Texte' })

@@ -27,7 +27,9 @@ test('Choosing a place, and its times', async ({ phone, page }) => {
   await phone.openTab('Aujourd’hui');
   await phone.pressButton('Réglages des prières');
   await captureScreen(page, 'prayer/settings');
-  await page.getByRole('button', { name: /^Augmenter.*Isha/ }).scrollIntoViewIfNeeded();
+  await page
+    .getByRole('button', { name: /^Augmenter.*Isha/ })
+    .scrollIntoViewIfNeeded();
   await captureScreen(page, 'prayer/settings-corrections');
   await phone.pressButton(/Méthode de calcul/);
   await captureScreen(page, 'prayer/methods');

@@ -41,7 +41,10 @@ function listMatchGroups(
   const match = (tables: EncodedTable[], matcher: Matcher): TableRow[] =>
     tables.flatMap((table) => matcher(table, key));
   const exactGroups = [
-    [...match(cities, findByWholeName), ...match(cities, findByNameAfterArticle)],
+    [
+      ...match(cities, findByWholeName),
+      ...match(cities, findByNameAfterArticle),
+    ],
     match(towns, findByWholeName),
   ];
   const matchers = [

@@ -23,7 +23,11 @@ function endingOn(endDate) {
 describe('selectHomeItems', () => {
   it.each([
     ['the 5 newest', {}, [1, 2, 3, 4, 5]],
-    ['a collection on its last day', { 8: endingOn(TODAY) }, [8, 1, 2, 3, 4, 5]],
+    [
+      'a collection on its last day',
+      { 8: endingOn(TODAY) },
+      [8, 1, 2, 3, 4, 5],
+    ],
     ['no ended collection', { 8: endingOn('2027-01-10') }, [1, 2, 3, 4, 5]],
     [
       'a pinned item before a collection',

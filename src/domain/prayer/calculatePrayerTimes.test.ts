@@ -79,7 +79,11 @@ describe('published timetables', () => {
     longitude: 32.8197,
     timeZone: 'Europe/Istanbul',
   };
-  const khemisset = { latitude: 33.8303, longitude: -6.0726, timeZone: 'Africa/Casablanca' };
+  const khemisset = {
+    latitude: 33.8303,
+    longitude: -6.0726,
+    timeZone: 'Africa/Casablanca',
+  };
   const oran = {
     latitude: 35.699,
     longitude: -0.636,

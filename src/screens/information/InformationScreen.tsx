@@ -40,8 +40,16 @@ export function InformationScreen({
           </Card>
         ))}
         <View style={styles.tiles}>
-          <ComingSoonTile icon="bookshelf" title={t('information.books.title')} message={t('information.books.notice')} />
-          <ComingSoonTile icon="mosque" title={t('information.holyMosques.title')} message={t('information.holyMosques.notice')} />
+          <ComingSoonTile
+            icon="bookshelf"
+            title={t('information.books.title')}
+            message={t('information.books.notice')}
+          />
+          <ComingSoonTile
+            icon="mosque"
+            title={t('information.holyMosques.title')}
+            message={t('information.holyMosques.notice')}
+          />
         </View>
       </ScreenBody>
     </Screen>
