@@ -56,7 +56,7 @@ export function createDeviceModules({ state }: NativeContext): FakeModules {
         },
       }),
     },
-    RNDeviceInfo: { appVersion: '1.0.0', buildNumber: '1' },
+    RNDeviceInfo: { appVersion: '1.1.0', buildNumber: '1' },
     RNFusedLocation: {
       requestAuthorization: async () => {
         if (state.isLocationDisabled) return 'disabled';

@@ -76,6 +76,6 @@ export function createOpenApiDocument(
   }
   return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',
-    info: { title: 'Oulfa API', version: '1.0.0' },
+    info: { title: 'Oulfa API', version: '1.1.0' },
   });
 }
