@@ -69,6 +69,19 @@ it('drops the next source when another one is loaded', async () => {
   expect(nativeModule.removeUpcomingTracks).toHaveBeenCalledTimes(1);
 });
 
+it('ignores a late report that a dropped source has started', async () => {
+  const listener = jest.fn();
+  const unsubscribe = player.subscribe(listener);
+  await player.setNextSource(createSource('file:///2.mp3'));
+  const [[track]] = nativeModule.add.mock.lastCall;
+  await player.load(createSource('file:///9.mp3'));
+
+  DeviceEventEmitter.emit('playback-active-track-changed', { track });
+  unsubscribe();
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
 it('stops the service when it is closed, and starts it again at the next load', async () => {
   await player.close();
   await player.load(createSource('file:///1.mp3'));

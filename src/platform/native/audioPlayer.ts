@@ -107,7 +107,8 @@ export function createNativeAudioPlayer(): AudioPlayer {
   let isSetUp = false;
   let hasQueuedTracks = false;
   let nextTrackCount = 0;
-  let lastStartedNumber = 0;
+  /** The tracks up to this number have started or were dropped. */
+  let lastSettledNumber = 0;
   let finishHeadlessTask = () => {};
 
   // Android runs JavaScript timers in the background only while a headless task is pending, so it
@@ -119,6 +120,7 @@ export function createNativeAudioPlayer(): AudioPlayer {
   return {
     async load(source) {
       const { positionSec, rate } = source;
+      lastSettledNumber = nextTrackCount;
       if (!isSetUp) await setUpPlayer();
       isSetUp = true;
       if (hasQueuedTracks) await removeInactiveTracks();
@@ -180,8 +182,8 @@ export function createNativeAudioPlayer(): AudioPlayer {
           Event.PlaybackActiveTrackChanged,
           ({ track }) => {
             const next = track?.next as NextTrackTag | undefined;
-            if (!next || next.number <= lastStartedNumber) return;
-            lastStartedNumber = next.number;
+            if (!next || next.number <= lastSettledNumber) return;
+            lastSettledNumber = next.number;
             listener({ type: 'ended', nextUri: next.uri });
           },
         ),
