@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, Text, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, Text, useWindowDimensions } from 'react-native';
 import { ArabicText } from '../../components/ui';
 import {
   attachMarks,
@@ -75,7 +75,11 @@ export function ContinuousText({
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
-  justified: { textAlign: 'justify' },
+  justified: {
+    textAlign: 'justify',
+    // Android ignores `writingDirection`, and would align the last line to the left.
+    ...Platform.select({ android: { direction: 'rtl' } }),
+  },
   highlighted: { backgroundColor: colors.primaryTintStrong },
   // A span has no opacity. Its text keeps its width, so that no line moves when it is revealed.
   hidden: { color: colors.border, backgroundColor: colors.border },
