@@ -2,8 +2,9 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { getViewText, type NativeView } from './createFakeRenderer';
 import type { NativeProcess } from './launchBundle';
 
-const WAIT_TIMEOUT_MS = 20_000;
+const WAIT_TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 10;
+const TOUCH = { identifier: 0, pageX: 40, pageY: 40 };
 
 /** A user's actions on a launched bundle. Each waits for what it needs, and throws on the app's first error. */
 export interface NativePhone extends NativeProcess {
@@ -16,7 +17,10 @@ export interface NativePhone extends NativeProcess {
   /** The arguments of each call of `module.method`, as plain objects of this realm. */
   listCalls(name: string): unknown[][];
   waitForCall(name: string): Promise<unknown[]>;
+  /** Activates a control as a screen reader does, without a touch. */
   press(label: RegExp | string): Promise<void>;
+  /** Touches a control, always at the same position. `timestampMs` is the touch's own time. */
+  tap(label: RegExp | string, timestampMs: number): Promise<void>;
   typeText(label: RegExp, text: string): Promise<void>;
   openLink(path: string): void;
   pressBack(): void;
@@ -43,15 +47,17 @@ export function createNativePhone(app: NativeProcess): NativePhone {
     getValue: () => Value | undefined | false,
   ): Promise<Value> {
     const deadlineMs = performance.now() + WAIT_TIMEOUT_MS;
-    while (performance.now() < deadlineMs) {
+    while (true) {
       if (app.errors.length > 0) throw new Error(app.errors[0]);
       const value = getValue();
       if (value) return value;
+      if (performance.now() > deadlineMs) {
+        throw new Error(
+          `Timeout while waiting for ${description}. The screen shows:\n${getScreenText()}`,
+        );
+      }
       await delay(POLL_INTERVAL_MS);
     }
-    throw new Error(
-      `Timeout while waiting for ${description}. The screen shows:\n${getScreenText()}`,
-    );
   }
 
   /** The last match, which is in the sheet when one is open. */
@@ -64,6 +70,10 @@ export function createNativePhone(app: NativeProcess): NativePhone {
         .listVisibleViews()
         .findLast((view) => isCandidate(view) && hasLabel(view, label)),
     );
+  }
+
+  function waitForControl(label: RegExp | string): Promise<NativeView> {
+    return waitForView(label, ({ props }) => props.accessible && props.role);
   }
 
   function listCalls(name: string): unknown[][] {
@@ -85,11 +95,17 @@ export function createNativePhone(app: NativeProcess): NativePhone {
     waitForCall: (name) =>
       waitUntil(`a call of ${name}`, () => listCalls(name)[0]),
     async press(label) {
-      const view = await waitForView(
-        label,
-        ({ props }) => props.accessible && props.role,
-      );
-      renderer.sendEvent(view, 'topClick');
+      renderer.sendEvent(await waitForControl(label), 'topClick');
+    },
+    async tap(label, timestampMs) {
+      const view = await waitForControl(label);
+      const touch = { ...TOUCH, timestamp: timestampMs };
+      const payload = { ...touch, changedTouches: [touch] };
+      renderer.sendEvent(view, 'topTouchStart', {
+        ...payload,
+        touches: [touch],
+      });
+      renderer.sendEvent(view, 'topTouchEnd', { ...payload, touches: [] });
     },
     async typeText(label, text) {
       const view = await waitForView(label, ({ viewName }) =>

@@ -11,6 +11,17 @@ async function resumeEpisode(test, platform) {
   return phone;
 }
 
+/** The released phone has the four verses of this surah, with one recording for all. */
+async function reciteSurah(test, platform) {
+  const phone = await launchPhone(test, platform);
+  phone.openLink('quran/112');
+  await phone.press(/^Écouter\s: Al-Ikhlas/);
+  await phone.waitForCall('TrackPlayerModule.play');
+  phone.emitEvent('playback-state', { state: 'playing' });
+  const [[nextTrack]] = await phone.waitForCall('TrackPlayerModule.add');
+  return { phone, nextTrack };
+}
+
 for (const platform of PLATFORMS) {
   it(`${platform}: does not set the player up at launch`, async (test) => {
     const phone = await launchPhone(test, platform);
@@ -54,4 +65,31 @@ for (const platform of PLATFORMS) {
 
     await phone.waitForCall('TrackPlayerModule.pause');
   });
+
+  it(`${platform}: queues the file of the next verse`, async (test) => {
+    const { nextTrack } = await reciteSurah(test, platform);
+
+    assert.match(nextTrack.title, /2$/);
+    assert.match(nextTrack.url, /^file:/);
+  });
+
+  it(`${platform}: does not load a queued verse that has started`, async (test) => {
+    const { phone, nextTrack } = await reciteSurah(test, platform);
+
+    phone.emitEvent('playback-active-track-changed', { track: nextTrack });
+
+    await phone.waitUntil(
+      'the third verse to be queued',
+      () => phone.listCalls('TrackPlayerModule.add')[1],
+    );
+    assert.equal(phone.listCalls('TrackPlayerModule.load').length, 1);
+  });
 }
+
+it('android: stops the service when the player is closed', async (test) => {
+  const phone = await resumeEpisode(test, 'android');
+
+  await phone.press('Arrêter la lecture');
+
+  await phone.waitForCall('TrackPlayerModule.stopService');
+});

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { launchPhone } from './launchPhone';
+import { startCardReview } from './startCardReview';
 
 const EXIT = 'DeviceEventManager.invokeDefaultBackPressHandler';
 
@@ -59,6 +60,50 @@ it('closes that prompt at the next press, and keeps the quiz', async (test) => {
   assert.match(phone.getScreenText(), /Question suivante/);
 });
 
+it('leaves a card review without an answer at once', async (test) => {
+  const phone = await startCardReview(test, 'android');
+
+  phone.pressBack();
+
+  await phone.waitForText(/Réviser avec les cartes/);
+});
+
+it('asks before it leaves a card review with an answer', async (test) => {
+  const phone = await startCardReview(test, 'android');
+  await phone.press('Je savais');
+  await phone.waitForText(/Carte 2 sur 2/);
+
+  phone.pressBack();
+
+  await phone.waitForText(/Quitter la révision/);
+});
+
+it('asks before it discards the typed times of a mosque', async (test) => {
+  const phone = await launchPhone(test, 'android');
+  phone.openLink('prayer-settings');
+  await phone.press(/Comme ma mosquée/);
+  await phone.typeText(/Fajr/, '648');
+
+  phone.pressBack();
+
+  await phone.waitForText(/Abandonner ces heures/);
+});
+
+it('closes the sheet of a reminder, and stays on the prayer times', async (test) => {
+  const phone = await launchPhone(test, 'android');
+  phone.openLink('prayer-times');
+  await phone.press(/^Rappel de Fajr/);
+  await phone.waitForText(/Prévenir aussi avant/);
+
+  phone.pressBack();
+
+  await phone.waitUntil(
+    'the sheet to close',
+    () => !/Prévenir aussi avant/.test(phone.getScreenText()),
+  );
+  assert.doesNotMatch(phone.getScreenText(), /Favoris/);
+});
+
 it('asks before it discards a typed question', async (test) => {
   const phone = await launchPhone(test, 'android');
   phone.openLink('questions');
@@ -76,6 +121,7 @@ it('asks before it discards an edit of the will', async (test) => {
   await phone.press(/Déverrouiller/);
   await phone.waitForText(/Annuler/);
   await phone.press(/Déverrouiller/);
+  await phone.press('Plus tard');
   await phone.press(/^\W*Dettes/);
   await phone.typeText(/Vos dettes/, 'Une nouvelle dette');
 
