@@ -21,6 +21,9 @@ export interface SurahMatch<Surah> {
 /** Above the score of any name. */
 const REFERENCE_SCORE = 2000;
 
+/** A shorter text would bring in a passage for a part of one of its many names. */
+const MIN_KNOWN_NAME_LENGTH = 4;
+
 const SURAH_WORD =
   /^(?:(?:la|le) )?(?:s(?:ou|u|o)ra(?:te?|h)?|coran|quran|سوره) (?:(?:de la|de|du|des|n°?|no|numero) )?/;
 const VERSE_NUMBER = /^(.+?) (?:(?:verset|v|aya[ht]?|ايه) ?)?(\d+)$/;
@@ -45,7 +48,7 @@ function rankByName<Surah extends SearchableSurah>(
     query,
   ).map(({ item, score }) => ({ item: { surah: item }, score }));
   const passages = rankItems(
-    KNOWN_PASSAGES,
+    text.length >= MIN_KNOWN_NAME_LENGTH ? KNOWN_PASSAGES : [],
     ({ names }) => ({ names }),
     query,
   ).flatMap(({ item, score }) =>
