@@ -18,6 +18,9 @@ export function formatHijriDate({ year, month, day }: HijriDate): string {
   return `${day} ${formatHijriMonth(month)} ${year}`;
 }
 
+/** "lundi 8 février". */
+export const WEEKDAY_PATTERN = 'EEEE do MMMM';
+
 /** Formats a calendar day with a date-fns `pattern`, whatever the device's zone. */
 export function formatDay(date: IsoDate, pattern: string): string {
   return formatDate(toLocalNoon(date), pattern);

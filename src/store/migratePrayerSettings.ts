@@ -36,13 +36,9 @@ function getVersion1DefaultMethod(countryCode: string): PublishedMethod {
  * A corrected time must not move, so its correction loses the method's margin, and the method that
  * it corrected is kept even where the country's default has changed.
  */
-function toVersion2({
-  chosenMethod,
-  corrections,
-  notify,
-  reminderLeadMinutes,
-  ...settings
-}: Version1Settings): PrayerSettings {
+export function migratePrayerSettings(storedState: unknown): PrayerSettings {
+  const { chosenMethod, corrections, notify, reminderLeadMinutes, ...settings } =
+    storedState as Version1Settings;
   const migrated = {
     ...settings,
     recentPlaces: [],
@@ -76,8 +72,4 @@ function toVersion2({
       ),
     }),
   };
-}
-
-export function migratePrayerSettings(storedState: unknown): PrayerSettings {
-  return toVersion2(storedState as Version1Settings);
 }

@@ -4,10 +4,8 @@ import { useHijriCalendar } from '../../hooks/useHijriCalendar';
 import { useToday } from '../../hooks/usePrayerTimes';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
-import { formatDay, formatHijriMonth } from '../../i18n/formatDay';
+import { formatDay, formatHijriMonth, WEEKDAY_PATTERN } from '../../i18n/formatDay';
 import { Notice } from '../ui';
-
-const DAY_PATTERN = 'EEEE do MMMM';
 
 /** Tells a user whose own offset contradicts the announced month. */
 export function OffsetConflictNotice(): ReactElement | null {
@@ -20,8 +18,8 @@ export function OffsetConflictNotice(): ReactElement | null {
       icon="moon-waning-crescent"
       message={t('calendar.offset.conflict', {
         month: formatHijriMonth(conflict.announcement.month),
-        announcedDate: formatDay(conflict.announcement.startDate, DAY_PATTERN),
-        ownDate: formatDay(conflict.ownStartDate, DAY_PATTERN),
+        announcedDate: formatDay(conflict.announcement.startDate, WEEKDAY_PATTERN),
+        ownDate: formatDay(conflict.ownStartDate, WEEKDAY_PATTERN),
       })}
       action={{
         label: t('calendar.offset.followAnnouncement'),

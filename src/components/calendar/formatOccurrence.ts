@@ -2,7 +2,7 @@ import type { EventOccurrence } from '../../domain/calendar/eventOccurrences';
 import { toHijriDate, type HijriCalendar } from '../../domain/hijri/hijriDate';
 import { countDaysBetween, type IsoDate } from '../../domain/time/isoDate';
 import { t } from '../../i18n';
-import { formatDay, formatHijriDate } from '../../i18n/formatDay';
+import { formatDay, formatHijriDate, WEEKDAY_PATTERN } from '../../i18n/formatDay';
 
 /** "dans 29 jours", "demain" or "en cours". */
 export function formatTiming(
@@ -33,7 +33,7 @@ export function formatGregorianDates({
   isStartConfirmed,
   isEndConfirmed,
 }: EventOccurrence): string {
-  const start = formatDay(startDate, 'EEEE do MMMM');
+  const start = formatDay(startDate, WEEKDAY_PATTERN);
   const end = formatDay(endDate, 'EEEE do MMMM yyyy');
   if (startDate === endDate) {
     return isStartConfirmed

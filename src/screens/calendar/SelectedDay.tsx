@@ -19,8 +19,7 @@ import {
   formatDay,
   formatDayHeading,
   formatHijriDate,
-  formatHijriMonth,
-} from '../../i18n/formatDay';
+  formatHijriMonth, WEEKDAY_PATTERN } from '../../i18n/formatDay';
 import { DateStatusBadge } from './DateStatusBadge';
 import { OccurrenceRow } from '../../components/calendar/OccurrenceRow';
 
@@ -41,7 +40,7 @@ function describeSoughtMonth(
   return isMonthConfirmed(month, calendar)
     ? t('calendar.nightOfDoubt.announced', {
         month: name,
-        date: formatDay(startDate, 'EEEE do MMMM'),
+        date: formatDay(startDate, WEEKDAY_PATTERN),
       })
     : t('calendar.nightOfDoubt.pending', { month: name });
 }
@@ -60,7 +59,7 @@ export function SelectedDay({
   const soughtMonth = findSoughtMonth(date, calendar);
   return (
     <>
-      <SectionHeader title={formatDayHeading(date, 'EEEE do MMMM')} />
+      <SectionHeader title={formatDayHeading(date, WEEKDAY_PATTERN)} />
       <ListGroup>
         <ListRow
           icon="moon-waning-crescent"

@@ -18,7 +18,7 @@ import { useHijriCalendar } from '../../hooks/useHijriCalendar';
 import { useKeyedInvocation } from '../../hooks/useInvocations';
 import { useToday } from '../../hooks/usePrayerTimes';
 import { t } from '../../i18n';
-import { formatDay } from '../../i18n/formatDay';
+import { formatDay, WEEKDAY_PATTERN } from '../../i18n/formatDay';
 import type { MomentRowProps } from './MomentRow';
 
 const KAHF_SURAH = '18';
@@ -86,7 +86,7 @@ function useSoughtMonth(): Record<'nightOfDoubt' | 'monthAnnounced', Content> {
       icon: 'moon-waning-crescent',
       title: t(`home.moments.monthAnnounced.${key}`),
       subtitle: t('home.moments.monthAnnounced.date', {
-        date: formatDay(startDate, 'EEEE do MMMM'),
+        date: formatDay(startDate, WEEKDAY_PATTERN),
       }),
     },
   };

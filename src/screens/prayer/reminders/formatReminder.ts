@@ -6,9 +6,7 @@ import {
   getDateInTimeZone,
 } from '../../../domain/time/timeZone';
 import { t } from '../../../i18n';
-import { formatDay, formatDayHeading } from '../../../i18n/formatDay';
-
-const DAY_PATTERN = 'EEEE do MMMM';
+import { formatDay, formatDayHeading, WEEKDAY_PATTERN } from '../../../i18n/formatDay';
 
 /** "Sonnerie" or "Réveil, aussi 45 min avant en Ramadan". */
 export function formatReminderSetting(setting: ReminderSetting): string {
@@ -32,7 +30,7 @@ function formatTriggerTime(
   if (date === today) return t('reminders.lead.today', { time });
   if (date === addDays(today, 1)) return t('reminders.lead.tomorrow', { time });
   return t('reminders.lead.onDay', {
-    day: formatDayHeading(date, DAY_PATTERN),
+    day: formatDayHeading(date, WEEKDAY_PATTERN),
     time,
   });
 }
@@ -54,11 +52,11 @@ export function formatCoverage(scheduled: PlannedReminder[]): string | null {
   const lastOnTime = scheduled.filter(({ leadMinutes }) => !leadMinutes).at(-1);
   const lastEarly = scheduled.filter(({ leadMinutes }) => leadMinutes).at(-1);
   if (!lastOnTime) return null;
-  const date = formatDay(lastOnTime.date, DAY_PATTERN);
+  const date = formatDay(lastOnTime.date, WEEKDAY_PATTERN);
   return lastEarly && lastEarly.date < lastOnTime.date
     ? t('reminders.leadScheduledUntil', {
         date,
-        leadDate: formatDay(lastEarly.date, DAY_PATTERN),
+        leadDate: formatDay(lastEarly.date, WEEKDAY_PATTERN),
       })
     : t('reminders.scheduledUntil', { date });
 }
