@@ -1,5 +1,6 @@
 import type { PrayerSettings } from '../../src/domain/prayer/prayerSettings';
 import type { TestServices } from './createTestServices';
+import { PARIS } from './places';
 import { renderApp } from './renderApp';
 
 type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
@@ -12,5 +13,24 @@ export function renderPrayerApp(
   return renderApp({
     ...options,
     arrange: ({ services }) => services.prayerSettingsStore.setState(settings),
+  });
+}
+
+interface PrayerScreenOptions extends RenderOptions {
+  now?: string;
+  settings?: Partial<PrayerSettings>;
+}
+
+/** Opens Prayer times in Paris with notifications granted, on fake timers that start at `now`. */
+export function renderPrayerScreen({
+  now = '2027-01-10T10:00+01:00',
+  settings = { place: PARIS },
+  ...options
+}: PrayerScreenOptions = {}): Promise<TestServices> {
+  jest.useFakeTimers({ now: new Date(now) });
+  return renderPrayerApp(settings, {
+    screen: 'PrayerTimes',
+    deviceState: { notificationPermission: 'granted' },
+    ...options,
   });
 }

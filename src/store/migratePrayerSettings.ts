@@ -37,8 +37,13 @@ function getVersion1DefaultMethod(countryCode: string): PublishedMethod {
  * it corrected is kept even where the country's default has changed.
  */
 export function migratePrayerSettings(storedState: unknown): PrayerSettings {
-  const { chosenMethod, corrections, notify, reminderLeadMinutes, ...settings } =
-    storedState as Version1Settings;
+  const {
+    chosenMethod,
+    corrections,
+    notify,
+    reminderLeadMinutes,
+    ...settings
+  } = storedState as Version1Settings;
   const migrated = {
     ...settings,
     recentPlaces: [],

@@ -4,7 +4,11 @@ import { useHijriCalendar } from '../../hooks/useHijriCalendar';
 import { useToday } from '../../hooks/usePrayerTimes';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
-import { formatDay, formatHijriMonth, WEEKDAY_PATTERN } from '../../i18n/formatDay';
+import {
+  formatDay,
+  formatHijriMonth,
+  WEEKDAY_PATTERN,
+} from '../../i18n/formatDay';
 import { Notice } from '../ui';
 
 /** Tells a user whose own offset contradicts the announced month. */
@@ -18,7 +22,10 @@ export function OffsetConflictNotice(): ReactElement | null {
       icon="moon-waning-crescent"
       message={t('calendar.offset.conflict', {
         month: formatHijriMonth(conflict.announcement.month),
-        announcedDate: formatDay(conflict.announcement.startDate, WEEKDAY_PATTERN),
+        announcedDate: formatDay(
+          conflict.announcement.startDate,
+          WEEKDAY_PATTERN,
+        ),
         ownDate: formatDay(conflict.ownStartDate, WEEKDAY_PATTERN),
       })}
       action={{

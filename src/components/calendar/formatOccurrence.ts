@@ -2,7 +2,11 @@ import type { EventOccurrence } from '../../domain/calendar/eventOccurrences';
 import { toHijriDate, type HijriCalendar } from '../../domain/hijri/hijriDate';
 import { countDaysBetween, type IsoDate } from '../../domain/time/isoDate';
 import { t } from '../../i18n';
-import { formatDay, formatHijriDate, WEEKDAY_PATTERN } from '../../i18n/formatDay';
+import {
+  formatDay,
+  formatHijriDate,
+  WEEKDAY_PATTERN,
+} from '../../i18n/formatDay';
 
 /** "dans 29 jours", "demain" or "en cours". */
 export function formatTiming(

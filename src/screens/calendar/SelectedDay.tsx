@@ -19,7 +19,9 @@ import {
   formatDay,
   formatDayHeading,
   formatHijriDate,
-  formatHijriMonth, WEEKDAY_PATTERN } from '../../i18n/formatDay';
+  formatHijriMonth,
+  WEEKDAY_PATTERN,
+} from '../../i18n/formatDay';
 import { DateStatusBadge } from './DateStatusBadge';
 import { OccurrenceRow } from '../../components/calendar/OccurrenceRow';
 

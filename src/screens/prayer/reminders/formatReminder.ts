@@ -6,7 +6,11 @@ import {
   getDateInTimeZone,
 } from '../../../domain/time/timeZone';
 import { t } from '../../../i18n';
-import { formatDay, formatDayHeading, WEEKDAY_PATTERN } from '../../../i18n/formatDay';
+import {
+  formatDay,
+  formatDayHeading,
+  WEEKDAY_PATTERN,
+} from '../../../i18n/formatDay';
 
 /** "Sonnerie" or "Réveil, aussi 45 min avant en Ramadan". */
 export function formatReminderSetting(setting: ReminderSetting): string {
