@@ -58,10 +58,14 @@ export function createMemoryFileSystem(): MemoryFileSystem {
     );
   }
 
-  function writeFile(path: string, file: MemoryFile): void {
-    if (file.sizeBytes > getFreeBytes()) {
-      throw new Error(`No space left for ${file.sizeBytes} bytes at ${path}`);
+  function assertSpace(path: string, sizeBytes: number): void {
+    if (sizeBytes > getFreeBytes()) {
+      throw new Error(`No space left for ${sizeBytes} bytes at ${path}`);
     }
+  }
+
+  function writeFile(path: string, file: MemoryFile): void {
+    assertSpace(path, file.sizeBytes);
     files.set(path, file);
   }
 
@@ -129,6 +133,7 @@ export function createMemoryFileSystem(): MemoryFileSystem {
     },
     async append(sourcePath, targetPath) {
       const source = getFile(sourcePath);
+      assertSpace(targetPath, source.sizeBytes);
       const target = files.get(targetPath) ?? createFile('');
       files.set(
         targetPath,

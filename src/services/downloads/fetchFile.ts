@@ -78,7 +78,13 @@ async function fetchRange(
 
     const partialPath = getPartialPath(file);
     if (range && result?.statusCode === 206) {
-      await fileSystem.append(path, partialPath);
+      try {
+        await fileSystem.append(path, partialPath);
+      } catch (error) {
+        const freeBytes = await fileSystem.getFreeBytes();
+        if (freeBytes < result.sizeBytes) return 'diskFull';
+        throw error;
+      }
     } else {
       await repository.storeFile(file, path);
       // A proxy may ignore the range and send the whole file.

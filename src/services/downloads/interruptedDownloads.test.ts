@@ -46,6 +46,18 @@ it('continues by itself after a cut that the system does not report', async () =
   expect(listSizes(fileSystem)).toEqual([file.sizeBytes]);
 });
 
+it('reports a full disk when a received range cannot be appended', async () => {
+  const { fileSystem, downloads } = await interruptDownload('disconnect');
+  serveRequests(fileSystem, [request]);
+  fileSystem.capacityBytes = 2.5 * RANGE_BYTES;
+
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(downloads.store.getState().records.large.pending.failure).toBe(
+    'diskFull',
+  );
+});
+
 it('fails after three retries', async () => {
   const { fileSystem, downloads } = await interruptDownload('disconnect');
 
