@@ -3,16 +3,23 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { useServices } from '../hooks/useServices';
+import type { ToastState } from '../store/toastStore';
 import { radii } from '../theme';
 import { screenStyles, useAnnouncement } from './ui';
 
 const TOAST_DURATION_MS = 4_000;
-/** Clears the tab bar or a screen's footer. */
-const BOTTOM_OFFSET = 72;
+const TAB_BAR_HEIGHT = 72;
+
+/** From the bottom of the safe area. */
+function getBottomOffset({ footer, miniPlayerHeight }: ToastState): number {
+  if (footer && !footer.isAboveTabBar) return footer.height;
+  return TAB_BAR_HEIGHT + miniPlayerHeight + (footer?.height ?? 0);
+}
 
 export function Toast(): ReactElement {
   const { toastStore } = useServices();
-  const { message, isVisible, miniPlayerHeight } = useStore(toastStore);
+  const state = useStore(toastStore);
+  const { message, isVisible } = state;
   useAnnouncement(isVisible ? message : undefined);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
@@ -27,7 +34,7 @@ export function Toast(): ReactElement {
           style={styles.toast}
           wrapperStyle={[
             styles.wrapper,
-            { bottom: BOTTOM_OFFSET + miniPlayerHeight },
+            { bottom: getBottomOffset(state) },
           ]}
         >
           {message}

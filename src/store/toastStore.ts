@@ -1,10 +1,12 @@
 import { createStore, type StoreApi } from 'zustand';
 
-interface ToastState {
+export interface ToastState {
   message: string;
   isVisible: boolean;
   /** 0 while there is no mini-player. The toast shows above it. */
   miniPlayerHeight: number;
+  /** The footer of the focused screen. The toast shows above it. */
+  footer: { height: number; isAboveTabBar: boolean } | null;
 }
 
 export type ToastStore = StoreApi<ToastState>;
@@ -14,6 +16,7 @@ export function createToastStore(): ToastStore {
     message: '',
     isVisible: false,
     miniPlayerHeight: 0,
+    footer: null,
   }));
 }
 

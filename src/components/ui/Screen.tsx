@@ -8,7 +8,8 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing } from '../../theme';
+import { colors } from '../../theme';
+import { ScreenFooter } from './ScreenFooter';
 
 interface ScreenProps {
   children: ReactNode;
@@ -55,7 +56,7 @@ export function Screen({
       {background}
       <View style={[styles.content, padding]}>
         {children}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -64,13 +65,4 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flex: 1 },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
 });

@@ -29,6 +29,7 @@ export * from './PatternBackground';
 export * from './ProgressBar';
 export * from './Screen';
 export * from './ScreenBody';
+export * from './ScreenFooter';
 export * from './ScreenHeader';
 export * from './SearchField';
 export * from './SearchHeader';

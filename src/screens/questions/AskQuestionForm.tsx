@@ -1,13 +1,9 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import uuid from 'react-native-uuid';
 import { SessionExpiredNotice } from '../../components/account/SessionExpiredNotice';
 import { LeaveConfirmation } from '../../components/LeaveConfirmation';
-import { Button, Notice, ScreenBody } from '../../components/ui';
-import {
-  isOpenQuestion,
-  MAX_OPEN_QUESTION_COUNT,
-} from '../../domain/questions/questionRules';
+import { Button, Notice, ScreenBody, ScreenFooter, screenStyles } from '../../components/ui';
+import { isOpenQuestion, MAX_OPEN_QUESTION_COUNT } from '../../domain/questions/questionRules';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -16,7 +12,6 @@ import { useNotificationPermissions } from '../../hooks/useNotificationPermissio
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { QuestionPayload } from '../../services/questions/createQuestionService';
-import { spacing } from '../../theme';
 import { AskFields } from './AskFields';
 
 interface AskQuestionFormProps {
@@ -99,14 +94,14 @@ export function AskQuestionForm({
           />
         )}
       </ScreenBody>
-      <Button
+      <ScreenFooter><Button
         label={t('questions.ask.submit')}
         icon="send-outline"
         isDisabled={isAtLimit}
         isBusy={isSubmitting}
         onPress={submit}
-        style={styles.submit}
-      />
+        style={screenStyles.fill}
+      /></ScreenFooter>
       <LeaveConfirmation
         isEnabled={(isRestored || Boolean(dirtyFields.text)) && !isQueued}
         onLeave={discardDraft}
@@ -118,7 +113,3 @@ export function AskQuestionForm({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  submit: { marginHorizontal: spacing.lg, marginVertical: spacing.md },
-});
