@@ -103,6 +103,7 @@ export const account = {
   },
   deletion: {
     action: 'Supprimer mon compte',
+    title: 'Suppression',
     message:
       'Cette action est définitive. Votre compte sera effacé, avec tout ce qui suit.',
     will: 'Votre testament',

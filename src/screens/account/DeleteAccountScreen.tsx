@@ -43,7 +43,7 @@ export function DeleteAccountScreen(): ReactElement {
   );
   return (
     <Screen>
-      <ScreenHeader title={t('account.deletion.action')} />
+      <ScreenHeader title={t('account.deletion.title')} />
       <ScreenBody>
         <Notice tone="error" message={t('account.deletion.message')} />
         <ListGroup>

@@ -7,7 +7,9 @@ import {
   IconButton,
   Notice,
   ProgressBar,
+  screenStyles,
   TextField,
+  useIsLargeText,
 } from '../../components/ui';
 import {
   formatShare,
@@ -29,9 +31,7 @@ export function BequestTotal({
   return (
     <AppText
       weight="semiBold"
-      align="right"
       color={total > MAX_TOTAL_BASIS_POINTS ? 'error' : 'primary'}
-      style={styles.total}
     >
       {t('will.bequests.total', {
         total: formatShare(total),
@@ -50,6 +50,7 @@ function BequestRow({
 }: SectionProps & { index: number; isAboveThird: boolean }): ReactElement {
   const { beneficiary, share } = bequests[index]!;
   const number = index + 1;
+  const isLargeText = useIsLargeText();
   const beneficiaryError = errors[`bequests.${index}.beneficiary`];
   const shareError = errors[`bequests.${index}.share`];
 
@@ -66,14 +67,14 @@ function BequestRow({
 
   return (
     <View>
-      <View style={styles.row}>
+      <View style={[styles.row, isLargeText && styles.wrappedRow]}>
         <TextField
           label={t('will.bequests.beneficiary')}
           aria-label={t('will.bequests.beneficiaryLabel', { number })}
           value={beneficiary}
           isInvalid={!!beneficiaryError}
           onChangeText={(text) => updateBequest({ beneficiary: text })}
-          style={styles.beneficiary}
+          style={isLargeText ? styles.fullWidth : styles.beneficiary}
         />
         <TextField
           label={t('will.bequests.share')}
@@ -84,7 +85,7 @@ function BequestRow({
           isInvalid={isAboveThird || !!shareError}
           onChangeText={(text) => updateBequest({ share: text })}
           onBlur={addPercentSign}
-          style={styles.share}
+          style={isLargeText ? screenStyles.fill : styles.share}
         />
         <IconButton
           icon="close"
@@ -145,8 +146,9 @@ export function BequestFields(props: SectionProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  total: { maxWidth: '75%' },
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+  wrappedRow: { flexWrap: 'wrap', rowGap: spacing.sm, marginRight: 0 },
+  fullWidth: { width: '100%' },
   beneficiary: { flex: 1, marginRight: 6 },
   share: { width: 88 },
   addButton: { alignSelf: 'flex-start', marginBottom: -spacing.sm },

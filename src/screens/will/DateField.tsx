@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, TextField } from '../../components/ui';
+import { Button, TextField, useIsLargeText } from '../../components/ui';
 import { formatTypedDate, parseTypedDate } from '../../domain/time/typedDate';
 import { useToday } from '../../hooks/usePrayerTimes';
 import { t } from '../../i18n';
@@ -15,6 +15,7 @@ interface DateFieldProps {
 
 export function DateField(props: DateFieldProps): ReactElement {
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const { value, onChangeText } = props;
 
   function addSeparators(): void {
@@ -22,24 +23,29 @@ export function DateField(props: DateFieldProps): ReactElement {
     if (text && text !== value) onChangeText(text);
   }
 
-  return (
-    <TextField
-      {...props}
-      inputMode="numeric"
-      placeholder={t('will.datePlaceholder')}
-      onBlur={addSeparators}
-      action={
-        <Button
-          variant="text"
-          label={t('will.today')}
-          style={styles.action}
-          onPress={() => onChangeText(formatTypedDate(today))}
-        />
-      }
+  const todayButton = (
+    <Button
+      variant="text"
+      label={t('will.today')}
+      style={isLargeText ? styles.buttonBelow : styles.buttonInside}
+      onPress={() => onChangeText(formatTypedDate(today))}
     />
+  );
+  return (
+    <>
+      <TextField
+        {...props}
+        inputMode="numeric"
+        placeholder={t('will.datePlaceholder')}
+        onBlur={addSeparators}
+        action={isLargeText ? undefined : todayButton}
+      />
+      {isLargeText && todayButton}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  action: { marginTop: -spacing.lg, marginRight: spacing.sm },
+  buttonInside: { marginTop: -spacing.lg, marginRight: spacing.sm },
+  buttonBelow: { alignSelf: 'flex-start' },
 });

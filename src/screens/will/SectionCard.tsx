@@ -6,6 +6,7 @@ import {
   Icon,
   screenStyles,
   Touchable,
+  useIsLargeText,
 } from '../../components/ui';
 import { listInvalidSections } from '../../domain/will/validateWillForm';
 import type { WillSection } from '../../domain/will/will';
@@ -49,6 +50,8 @@ export function SectionCard({
   const isInvalid = listInvalidSections(errors).includes(section);
   const summary = isInvalid ? t('will.progress.invalid') : progress.label;
   const completion = progress.isComplete ? 'complete' : 'incomplete';
+  const showsTotal = isOpen && section === 'bequests';
+  const isLargeText = useIsLargeText();
   return (
     <Card isPadded={false}>
       <Touchable
@@ -58,9 +61,9 @@ export function SectionCard({
         style={styles.header}
       >
         {!isOpen && <Icon {...MARKS[isInvalid ? 'invalid' : completion]} />}
-        <AppText
+        <View style={[screenStyles.fill, !isLargeText && styles.texts]}><AppText
           variant={isOpen ? 'heading' : 'label'}
-          style={screenStyles.fill}
+          style={!isLargeText && screenStyles.fill}
         >
           {title}
         </AppText>
@@ -72,9 +75,9 @@ export function SectionCard({
             {summary}
           </AppText>
         )}
-        {isOpen && section === 'bequests' ? (
-          <BequestTotal bequests={form.bequests} />
-        ) : (
+        {showsTotal && <BequestTotal bequests={form.bequests} />}
+        </View>
+        {!showsTotal && (
           <Icon
             name={isOpen ? 'chevron-up' : 'chevron-down'}
             color={colors.textSecondary}
@@ -99,6 +102,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.md,
   },
+  texts: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fields: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
