@@ -20,12 +20,11 @@ export function LockedView({
   const handleSaveError = useSaveErrorHandler();
   const { isSharing, sharePdf } = useSharePdf();
   const [isConfirming, setIsConfirming] = useState(false);
-  const exportWill = () => sharePdf(will);
   return (
     <>
       <WillLayout
         status="locked"
-        action={renderMenu(exportWill)}
+        action={renderMenu()}
         footer={
           <>
             <Button
@@ -37,7 +36,7 @@ export function LockedView({
             <Button
               label={t('will.export')}
               isBusy={isSharing}
-              onPress={exportWill}
+              onPress={() => sharePdf(will)}
               style={footerStyles.button}
             />
           </>

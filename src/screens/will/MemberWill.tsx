@@ -107,7 +107,7 @@ export function MemberWill({ user, codes }: MemberWillProps): ReactElement {
     const viewProps = {
       notices,
       backupStatus: getBackupStatus(record),
-      renderMenu: (onExport: () => void) =>
+      renderMenu: (onExport?: () => void) =>
         saved && (
           <WillMenu
             hasConflict={!!record.conflict?.envelope}

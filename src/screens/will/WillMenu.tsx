@@ -7,7 +7,8 @@ import { t } from '../../i18n';
 
 interface WillMenuProps {
   hasConflict: boolean;
-  onExport: () => void;
+  /** Omitted when the screen has its own button. */
+  onExport?: () => void;
   onShowCode: () => void;
   onRemove: () => void;
 }
@@ -42,11 +43,11 @@ export function WillMenu({
         isVisible={openSheet === 'actions'}
         onClose={closeSheet}
         actions={[
-          {
+          ...(onExport ? [{
             label: t('will.export'),
             icon: 'file-export-outline',
             onPress: onExport,
-          },
+          } as const] : []),
           {
             label: t('will.code.show'),
             icon: 'key-outline',

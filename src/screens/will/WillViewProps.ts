@@ -7,5 +7,5 @@ export interface WillViewProps {
   editing: WillEditing;
   backupStatus: BackupStatus;
   notices: ReactNode;
-  renderMenu: (onExport: () => void) => ReactNode;
+  renderMenu: (onExport?: () => void) => ReactNode;
 }
