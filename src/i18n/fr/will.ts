@@ -290,6 +290,8 @@ export const will = {
         copy: 'Sur une feuille blanche, recopiez à la main tout le texte de la partie 2, sans ordinateur ni collage.',
         complete:
           'Remplacez chaque passage entre crochets. Désignez chaque bénéficiaire par son nom complet et son adresse : un legs va à une personne ou à un organisme précis.',
+        revoke:
+          'Si ce texte remplace un autre testament, ajoutez « Je révoque mes testaments antérieurs ». Sinon, les anciens legs qu’il ne contredit pas restent valables (article 1036).',
         sign: 'Numérotez les pages, datez du jour où vous écrivez, puis signez à la fin.',
         alone:
           'Personne d’autre n’écrit ni ne signe sur ces feuilles, pas même vos témoins : ils signent la partie 3, qui reste à part.',

@@ -28,7 +28,7 @@ ol { margin: 0; padding-left: 18pt; }
 .signature { width: 55%; height: 50pt; border-bottom: 0.5pt solid ${colors.borderStrong}; }
 `;
 
-const STEPS = ['copy', 'complete', 'sign', 'alone', 'keep'] as const;
+const STEPS = ['copy', 'complete', 'revoke', 'sign', 'alone', 'keep'] as const;
 
 /** `bdi` keeps an Arabic name from reordering the French around it. */
 function renderField(text: string): string {

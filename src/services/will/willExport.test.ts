@@ -38,6 +38,12 @@ describe('the HTML', () => {
     );
   });
 
+  it('explains how to revoke an earlier will', () => {
+    expect(renderWillHtml(createWill())).toContain(
+      'Je révoque mes testaments antérieurs',
+    );
+  });
+
   describe('the text to copy', () => {
     const html = renderWillHtml(createWill({ status: 'locked' }));
     const [, text] = /class="copy">(.*?)<\/section>/s.exec(html);
