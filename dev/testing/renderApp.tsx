@@ -15,7 +15,7 @@ const PHONE_METRICS = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
-interface RenderOptions extends TestOptions {
+export interface RenderOptions extends TestOptions {
   screen?: keyof ScreenParams;
   params?: object;
   launchUrl?: string;

@@ -118,6 +118,11 @@ export async function saveWill(
   await will.synchronize();
 }
 
+export async function reconnectDevice({ device, services }: TestServices): Promise<void> {
+  device.setState({ isOnline: true });
+  await services.will.synchronize();
+}
+
 export function getLatestCode({ services }: TestServices): Promise<string> {
   return services.will.keyring.getLatestCode(MEMBER.id);
 }

@@ -1,21 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../dev/memory/createFakeServer';
-import {
-  createQuestion,
-  createQuestionHandlers,
-} from '../../../dev/testing/factories/questions';
-import { fillFields, pressButton } from '../../../dev/testing/formActions';
-import {
-  MEMBER,
-  OTHER_MEMBER,
-  signInMember,
-} from '../../../dev/testing/members';
-import { renderApp } from '../../../dev/testing/renderApp';
-import { setDrafts } from '../../store/draftStore';
+import { createQuestion, createQuestionHandlers } from '../../../dev/testing/factories/questions';
+import { pressButton } from '../../../dev/testing/formActions';
+import { OTHER_MEMBER, signInMember } from '../../../dev/testing/members';
+import { advanceTimers, enqueueQuestion, QUESTION_TEXT, renderMyQuestions } from '../../../dev/testing/renderMyQuestions';
 import { fonts } from '../../theme';
 
-const TEXT = 'Le jeûne est-il rompu par un oubli ?';
-const PAYLOAD = { topic: 'fasting', text: TEXT, isPublic: false };
 const ANSWER = {
   status: 'answered',
   answer: 'Dès votre réveil.',
@@ -23,36 +13,9 @@ const ANSWER = {
   answeredAt: '2027-01-06T10:00:00.000Z',
 };
 
-function advanceTimers() {
-  return act(() => jest.advanceTimersByTimeAsync(300));
-}
-
-async function renderMine(questions = [], options = {}) {
-  const testServices = await renderApp({
-    screen: 'Questions',
-    params: { tab: 'mine' },
-    handlers: createQuestionHandlers(questions),
-    arrange: signInMember,
-    ...options,
-  });
-  await advanceTimers();
-  return testServices;
-}
-
 function renderDetail(question) {
   const params = { id: question.id };
-  return renderMine([question], { screen: 'MyQuestion', params });
-}
-
-async function enqueue({ services }, id = 'queued-1') {
-  await act(() => services.questions.queue.enqueue(id, PAYLOAD));
-  await advanceTimers();
-}
-
-function listSubmissions({ server }) {
-  return server.requests
-    .filter(({ route }) => route === 'POST /questions')
-    .map(({ body }) => body);
+  return renderMyQuestions([question], { screen: 'MyQuestion', params });
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -60,7 +23,7 @@ afterEach(() => jest.useRealTimers());
 
 describe('the list', () => {
   it('invites a visitor to sign in', async () => {
-    await renderMine([], { arrange: undefined });
+    await renderMyQuestions([], { arrange: undefined });
 
     expect(screen.getByText('Interrogez un savant')).toBeOnTheScreen();
   });
@@ -74,7 +37,7 @@ describe('the list', () => {
       'GET /quran/surahs/20': { verses },
     };
 
-    await renderMine([], { handlers });
+    await renderMyQuestions([], { handlers });
 
     expect(screen.getByText('Posez votre première question')).toBeOnTheScreen();
     expect(await screen.findByText('a b c 114')).toBeOnTheScreen();
@@ -87,27 +50,27 @@ describe('the list', () => {
     ['rejected', 'Non retenue'],
     ['withdrawn', 'Supprimée'],
   ])('labels a question that is %s', async (status, label) => {
-    await renderMine([createQuestion({ status })]);
+    await renderMyQuestions([createQuestion({ status })]);
 
     expect(screen.getByText(label)).toBeOnTheScreen();
   });
 
   it('shows once a queued question that the server already holds', async () => {
-    const app = await renderMine([createQuestion({ id: 'a', text: TEXT })]);
+    const app = await renderMyQuestions([createQuestion({ id: 'a', text: QUESTION_TEXT })]);
     delete app.server.handlers['POST /questions'];
 
-    await enqueue(app, 'a');
+    await enqueueQuestion(app, 'a');
 
-    expect(screen.getAllByText(TEXT)).toHaveLength(1);
+    expect(screen.getAllByText(QUESTION_TEXT)).toHaveLength(1);
   });
 
   it('keeps a sent question after an offline restart', async () => {
-    const app = await renderMine();
+    const app = await renderMyQuestions();
     delete app.server.handlers['GET /questions'];
-    await enqueue(app);
+    await enqueueQuestion(app);
     screen.unmount();
 
-    await renderMine([], {
+    await renderMyQuestions([], {
       adapters: { storage: app.adapters.storage },
       deviceState: { isOnline: false },
     });
@@ -116,9 +79,9 @@ describe('the list', () => {
   });
 
   it('shows nothing of the previous member to the next', async () => {
-    const app = await renderMine([createQuestion()]);
+    const app = await renderMyQuestions([createQuestion()]);
     act(() => app.device.setState({ isOnline: false }));
-    await enqueue(app);
+    await enqueueQuestion(app);
 
     await act(() => signInMember(app, OTHER_MEMBER));
     await advanceTimers();
@@ -177,7 +140,7 @@ describe('the detail', () => {
 
 describe('an unread answer', () => {
   it('marks the two tabs and its row', async () => {
-    await renderMine([createQuestion(ANSWER), createQuestion({ id: 'b' })]);
+    await renderMyQuestions([createQuestion(ANSWER), createQuestion({ id: 'b' })]);
 
     expect(
       screen.getAllByRole('tab', { name: /1 réponse à lire/ }),
@@ -193,7 +156,7 @@ describe('an unread answer', () => {
 
   it('is unread again after a correction', async () => {
     const questions = [createQuestion(ANSWER)];
-    const { services } = await renderMine(questions);
+    const { services } = await renderMyQuestions(questions);
     await pressButton(/prière oubliée/);
     await pressButton('Retour');
     questions[0] = createQuestion({ ...ANSWER, answer: 'Corrigée.' });
@@ -204,122 +167,3 @@ describe('an unread answer', () => {
   });
 });
 
-describe('the Ask form', () => {
-  async function relaunchForm({ adapters: { storage } }) {
-    screen.unmount();
-    await renderMine([], { screen: 'AskQuestion', adapters: { storage } });
-  }
-
-  it('keeps a half-written question when the process dies', async () => {
-    const app = await renderMine([], { screen: 'AskQuestion' });
-    await fillFields({ 'Votre question': TEXT });
-
-    await relaunchForm(app);
-
-    expect(screen.getByLabelText('Votre question')).toHaveDisplayValue(TEXT);
-  });
-
-  it('drops an abandoned question', async () => {
-    const app = await renderMine([], { screen: 'AskQuestion' });
-    await fillFields({ 'Votre question': TEXT });
-    await pressButton('Retour');
-    await pressButton('Abandonner');
-
-    await relaunchForm(app);
-
-    expect(screen.getByLabelText('Votre question')).toHaveDisplayValue('');
-  });
-
-  it('asks for the notification permission on sending', async () => {
-    const { device } = await renderMine([], {
-      screen: 'AskQuestion',
-      deviceState: {
-        notificationPermission: 'undetermined',
-        notificationPromptAnswer: 'granted',
-      },
-      async arrange(app) {
-        await signInMember(app);
-        setDrafts(app.services.draftStore, MEMBER.id, {
-          'question:new': PAYLOAD,
-        });
-      },
-    });
-
-    await pressButton('Envoyer la question');
-    await advanceTimers();
-
-    expect(device.getState().notificationPermission).toBe('granted');
-  });
-
-  it('counts queued questions in the limit', async () => {
-    const app = await renderMine([createQuestion({ status: 'assigned' })]);
-    act(() => app.device.setState({ isOnline: false }));
-    await enqueue(app, 'a');
-    await enqueue(app, 'b');
-
-    await pressButton('Poser une question');
-
-    expect(screen.getByText(/déjà 3 questions en cours/)).toBeOnTheScreen();
-    expect(
-      screen.getByRole('button', { name: 'Envoyer la question' }),
-    ).toBeDisabled();
-  });
-
-  it.each([
-    ['a'.repeat(19), 'Écrivez au moins 20 caractères.'],
-    ['🕌'.repeat(1002), 'Votre question a 2 caractères de trop.'],
-  ])('refuses invalid text %# and a missing topic', async (text, message) => {
-    const app = await renderMine([], { screen: 'AskQuestion' });
-
-    await fillFields({ 'Votre question': text });
-    await pressButton('Envoyer la question');
-
-    expect(screen.getByText(message)).toBeOnTheScreen();
-    expect(screen.getByText('Choisissez un thème.')).toBeOnTheScreen();
-    expect(listSubmissions(app)).toEqual([]);
-  });
-
-  it('asks before discarding typed text', async () => {
-    await renderMine([], { screen: 'AskQuestion' });
-    await fillFields({ 'Votre question': TEXT });
-
-    await pressButton('Retour');
-
-    expect(screen.getByText(/Abandonner cette question/)).toBeOnTheScreen();
-  });
-
-  it('clears the typed text when another member signs in', async () => {
-    const app = await renderMine([], { screen: 'AskQuestion' });
-    await fillFields({ 'Votre question': TEXT });
-
-    await act(() => signInMember(app, OTHER_MEMBER));
-    await advanceTimers();
-
-    expect(screen.getByLabelText('Votre question')).toHaveDisplayValue('');
-  });
-
-  it('resends a refused question once, edited and under the same id', async () => {
-    const app = await renderMine();
-    const { handlers } = app.server;
-    const acceptQuestion = handlers['POST /questions'];
-    handlers['POST /questions'] = createErrorResponse(
-      400,
-      'invalid',
-      'Refusée.',
-    );
-    await enqueue(app);
-    handlers['POST /questions'] = acceptQuestion;
-
-    await pressButton(/Refusée/);
-    await pressButton('Modifier et renvoyer');
-    await fillFields({ 'Votre question': `${TEXT} Merci.` });
-    const button = screen.getByRole('button', { name: 'Envoyer la question' });
-    fireEvent.press(button);
-    fireEvent.press(button);
-    await advanceTimers();
-
-    expect(listSubmissions(app).slice(1)).toEqual([
-      { ...PAYLOAD, id: 'queued-1', text: `${TEXT} Merci.` },
-    ]);
-  });
-});

@@ -2,13 +2,12 @@ import { stat } from 'node:fs/promises';
 import path from 'node:path';
 import { FORMATS } from '../recordings.js';
 import { createInputArguments, runFfmpeg, type RunOptions } from './ffmpeg.js';
+import { hasFitLoudness, hasOppositePhases } from './loudness.js';
 import type { Probe, Stream } from './probe.js';
 
 /** 25 MB an hour, less the container's index. */
 const MAX_SPEECH_BIT_RATE = 53_000;
 const TARGET_LOUDNESS_LUFS = -16;
-/** A file within this range is not worth the loss of another encoding. */
-const FIT_LOUDNESS_LUFS = { min: -24, max: -11 };
 const AAC_PROFILES = ['LC', 'HE-AAC', 'HE-AACv2'];
 
 export const REMOVE_METADATA_ARGUMENTS = [
@@ -33,36 +32,18 @@ export function isPlayableAac({
   );
 }
 
-/** Decodes the whole stream, which is about ten times faster than encoding it. */
-export async function hasFitLoudness(
-  { filePath }: Probe,
-  { index }: Stream,
-  signal: AbortSignal,
-): Promise<boolean> {
-  const log = await runFfmpeg(
-    [
-      '-v',
-      'info',
-      ...createInputArguments(filePath),
-      '-map',
-      `0:${index}`,
-      '-af',
-      'ebur128=framelog=verbose',
-      '-f',
-      'null',
-      '-',
-    ],
-    { signal },
-  );
-  const loudness = Number([...log.matchAll(/ I: +(\S+) LUFS/g)].at(-1)?.[1]);
-  return loudness >= FIT_LOUDNESS_LUFS.min && loudness <= FIT_LOUDNESS_LUFS.max;
-}
-
 /** The silence that a video has before and after its sound is kept, so that both share one position. */
-function createSpeechArguments({ video, durationSec }: Probe): string[] {
+async function createSpeechArguments(
+  source: Probe,
+  audio: Stream,
+  signal: AbortSignal,
+): Promise<string[]> {
+  const { video, durationSec } = source;
   const filters = [
     'aresample=async=1:first_pts=0',
-    'aformat=channel_layouts=mono',
+    (await hasOppositePhases(source, audio, signal))
+      ? 'pan=mono|c0=c0'
+      : 'aformat=channel_layouts=mono',
     `loudnorm=I=${TARGET_LOUDNESS_LUFS}:LRA=7:TP=-1.5`,
     'aresample=44100',
     'asetpts=N/SR/TB',
@@ -119,15 +100,18 @@ export async function writeAudio(
   const isFit = await isFitAudio(source, audio, isRecitation, options.signal);
   const isMp3 = isFit && audio.codec_name === 'mp3';
   const { fileName, contentType } = isMp3 ? FORMATS.mp3 : FORMATS.m4a;
-  const encodingArguments = isRecitation
-    ? RECITATION_ARGUMENTS
-    : createSpeechArguments(source);
+  let codecArguments = ['-c:a', 'copy'];
+  if (!isFit) {
+    codecArguments = isRecitation
+      ? RECITATION_ARGUMENTS
+      : await createSpeechArguments(source, audio, options.signal);
+  }
   const filePath = path.join(directory, fileName);
   await runFfmpeg(
     [
       ...createInputArguments(source.filePath),
       ...['-map', `0:${audio.index}`],
-      ...(isFit ? ['-c:a', 'copy'] : encodingArguments),
+      ...codecArguments,
       ...REMOVE_METADATA_ARGUMENTS,
       ...(isMp3 ? [] : INDEX_FIRST_ARGUMENTS),
       filePath,

@@ -2,12 +2,12 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { FORMATS, POSTER_FILE_NAME } from '../recordings.js';
 import {
-  hasFitLoudness,
   INDEX_FIRST_ARGUMENTS,
   isPlayableAac,
   REMOVE_METADATA_ARGUMENTS,
 } from './audio.js';
 import { createInputArguments, runFfmpeg, type RunOptions } from './ffmpeg.js';
+import { hasFitLoudness } from './loudness.js';
 import type { Probe, Stream } from './probe.js';
 
 const MAX_LONG_SIDE = 1280;
@@ -20,6 +20,8 @@ const POSTER_TIME_SEC = 5;
 
 /** Without it, the HDR video of a recent phone looks washed out. */
 const TONE_MAPPING_FILTERS = [
+  // Both HDR standards use BT.2020, which an editing app may leave undeclared.
+  'setparams=color_primaries=bt2020:colorspace=bt2020nc',
   'zscale=t=linear:npl=100',
   'format=gbrpf32le',
   'zscale=p=bt709',
