@@ -43,3 +43,11 @@ test('a draft whose response was lost causes no conflict', async ({
 
   await expect(page.getByText('Brouillon enregistré')).toBeVisible();
 });
+
+test('a draft pasted from Word is shown as saved', async ({
+  answerPage: { page, field },
+}) => {
+  await field.fill('\uf0b7\tOui,\vassis.');
+
+  await expect(page.getByText('Brouillon enregistré')).toBeVisible();
+});

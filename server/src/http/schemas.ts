@@ -1,14 +1,10 @@
 import { z } from 'zod';
 import { EMAIL_PATTERN, INVISIBLE_MARKS } from '../sharedRules.js';
+import { normalizeText } from './normalizeText.js';
 
 /** PostgreSQL rejects NUL in text, and unpaired surrogates in JSON. */
 function isStorableText(value: string): boolean {
   return !value.includes('\0') && !/\p{Surrogate}/u.test(value);
-}
-
-/** Word's line break and bullets, which a phone shows as boxes. */
-function replaceWordCharacters(text: string): string {
-  return text.replace(/\v/g, '\n').replace(/[\uf020-\uf0ff]/g, '•');
 }
 
 /** Text as it was typed, such as a password. */
@@ -22,8 +18,7 @@ export function createTextSchema(
   minLength = 1,
 ): z.ZodString {
   return untrimmedTextSchema
-    .overwrite(replaceWordCharacters)
-    .trim()
+    .overwrite(normalizeText)
     .min(minLength)
     .max(maxLength);
 }

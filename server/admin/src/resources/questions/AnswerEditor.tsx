@@ -4,6 +4,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Confirm, useNotify, useRedirect } from 'react-admin';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { normalizeText } from '../../../../src/http/normalizeText';
 import { getErrorCode } from '../../api/errors';
 import { LeaveConfirmation } from '../../components/LeaveConfirmation';
 import { MarkdownInput } from '../../components/MarkdownInput';
@@ -49,8 +50,9 @@ export function AnswerEditor({
   });
   const storedValues = toAnswerValues(question);
   const isSaved =
-    answer.trim() === storedValues.answer &&
-    (!isRedacted || publishedAnswer.trim() === storedValues.publishedAnswer);
+    normalizeText(answer) === storedValues.answer &&
+    (!isRedacted ||
+      normalizeText(publishedAnswer) === storedValues.publishedAnswer);
   const needsAutosave =
     !isCorrection && !isSaved && !conflictingQuestion && !send.isPending;
   const error = send.error ?? autosave.error;
@@ -131,12 +133,8 @@ export function AnswerEditor({
         <Typography role="status" variant="body2" color="textSecondary">
           {!isCorrection && isSaved && answer && 'Brouillon enregistré'}
         </Typography>
-        {!isCorrection && (
-          <Button
-            variant="outlined"
-            disabled={!needsAutosave}
-            onClick={() => startAutosave(answer)}
-          >
+        {needsAutosave && autosave.isError && (
+          <Button variant="outlined" onClick={() => startAutosave(answer)}>
             Enregistrer le brouillon
           </Button>
         )}
@@ -157,7 +155,7 @@ export function AnswerEditor({
         isOpen={isConfirming}
         loading={send.isPending}
         title={`${sendLabel}\u00a0?`}
-        content={`${answer.trim() === question.answer ? '' : 'La personne sera prévenue.'} ${describePublication(isPublic, isRedacted)}`}
+        content={`${normalizeText(answer) === question.answer ? '' : 'La personne sera prévenue.'} ${describePublication(isPublic, isRedacted)}`}
         confirm="Envoyer"
         onConfirm={() => send.mutate({ answer, publishedAnswer })}
         onClose={() => setIsConfirming(false)}

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { normalizeText } from '../../../../src/http/normalizeText';
 import { api, readData } from '../../api/client';
 import { getErrorCode } from '../../api/errors';
 import type { AssignedQuestion } from './labels';
@@ -77,7 +78,7 @@ export function useAssignedQuestion(
     conflictingQuestion,
     rebase,
     saveDraft(draft) {
-      unconfirmedDraftsRef.current.add(draft.trim());
+      unconfirmedDraftsRef.current.add(normalizeText(draft));
       return writeQuestion((base) =>
         api.PUT('/staff/assigned-questions/{id}/draft', {
           params,
