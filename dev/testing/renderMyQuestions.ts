@@ -8,7 +8,11 @@ import { renderApp, type RenderOptions } from './renderApp';
 
 export const QUESTION_TEXT = 'Le jeûne est-il rompu par un oubli ?';
 
-export const QUESTION_PAYLOAD: QuestionPayload = { topic: 'fasting', text: QUESTION_TEXT, isPublic: false };
+export const QUESTION_PAYLOAD: QuestionPayload = {
+  topic: 'fasting',
+  text: QUESTION_TEXT,
+  isPublic: false,
+};
 
 export async function advanceTimers(): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(300));
@@ -29,7 +33,10 @@ export async function renderMyQuestions(
   return testServices;
 }
 
-export async function enqueueQuestion({ services }: TestServices, id = 'queued-1'): Promise<void> {
+export async function enqueueQuestion(
+  { services }: TestServices,
+  id = 'queued-1',
+): Promise<void> {
   await act(() => services.questions.queue.enqueue(id, QUESTION_PAYLOAD));
   await advanceTimers();
 }

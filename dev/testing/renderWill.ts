@@ -12,7 +12,12 @@ export function renderWill(
   { handlers }: FakeWillServer,
   options?: RenderOptions,
 ): Promise<TestServices> {
-  return renderApp({ screen: 'Will', handlers, arrange: signInMember, ...options });
+  return renderApp({
+    screen: 'Will',
+    handlers,
+    arrange: signInMember,
+    ...options,
+  });
 }
 
 /** Returns the rendered device, and another one that holds the same code. */
@@ -23,7 +28,10 @@ export async function renderSavedWill(
   const other = await launchMemberDevice(server);
   await saveWill(other, overrides);
   const { secureStorage } = other.adapters;
-  return { other, device: await renderWill(server, { adapters: { secureStorage } }) };
+  return {
+    other,
+    device: await renderWill(server, { adapters: { secureStorage } }),
+  };
 }
 
 export async function typeDebts(text: string): Promise<void> {

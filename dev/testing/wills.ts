@@ -118,7 +118,10 @@ export async function saveWill(
   await will.synchronize();
 }
 
-export async function reconnectDevice({ device, services }: TestServices): Promise<void> {
+export async function reconnectDevice({
+  device,
+  services,
+}: TestServices): Promise<void> {
   device.setState({ isOnline: true });
   await services.will.synchronize();
 }

@@ -32,10 +32,7 @@ export function Toast(): ReactElement {
           duration={TOAST_DURATION_MS}
           onDismiss={() => toastStore.setState({ isVisible: false })}
           style={styles.toast}
-          wrapperStyle={[
-            styles.wrapper,
-            { bottom: getBottomOffset(state) },
-          ]}
+          wrapperStyle={[styles.wrapper, { bottom: getBottomOffset(state) }]}
         >
           {message}
         </Snackbar>

@@ -1,7 +1,16 @@
 import { createNetworkError } from '../../dev/memory/createFakeServer';
 import { createDeferred } from '../../dev/testing/createDeferred';
 import { flushPromises } from '../../dev/testing/launchServices';
-import { createFakeWillServer, createWill, getEditOrigin, launchMemberDevice, launchTwoDevices, readDebts, reconnectDevice, saveWill } from '../../dev/testing/wills';
+import {
+  createFakeWillServer,
+  createWill,
+  getEditOrigin,
+  launchMemberDevice,
+  launchTwoDevices,
+  readDebts,
+  reconnectDevice,
+  saveWill,
+} from '../../dev/testing/wills';
 
 jest.useFakeTimers();
 
@@ -115,4 +124,3 @@ it('sends a first will over the deletion of one that it never had', async () => 
 
   expect(await readDebts(second, server.stored)).toBe('new');
 });
-

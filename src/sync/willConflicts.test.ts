@@ -1,4 +1,17 @@
-import { alterCiphertext, createFakeWillServer, createWill, getEditOrigin, getLatestCode, getRecord, launchMemberDevice, launchTwoDevices, readDebts, readWill, reconnectDevice, saveWill } from '../../dev/testing/wills';
+import {
+  alterCiphertext,
+  createFakeWillServer,
+  createWill,
+  getEditOrigin,
+  getLatestCode,
+  getRecord,
+  launchMemberDevice,
+  launchTwoDevices,
+  readDebts,
+  readWill,
+  reconnectDevice,
+  saveWill,
+} from '../../dev/testing/wills';
 
 jest.useFakeTimers();
 

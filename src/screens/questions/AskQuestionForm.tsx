@@ -2,8 +2,17 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import uuid from 'react-native-uuid';
 import { SessionExpiredNotice } from '../../components/account/SessionExpiredNotice';
 import { LeaveConfirmation } from '../../components/LeaveConfirmation';
-import { Button, Notice, ScreenBody, ScreenFooter, screenStyles } from '../../components/ui';
-import { isOpenQuestion, MAX_OPEN_QUESTION_COUNT } from '../../domain/questions/questionRules';
+import {
+  Button,
+  Notice,
+  ScreenBody,
+  ScreenFooter,
+  screenStyles,
+} from '../../components/ui';
+import {
+  isOpenQuestion,
+  MAX_OPEN_QUESTION_COUNT,
+} from '../../domain/questions/questionRules';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -94,14 +103,16 @@ export function AskQuestionForm({
           />
         )}
       </ScreenBody>
-      <ScreenFooter><Button
-        label={t('questions.ask.submit')}
-        icon="send-outline"
-        isDisabled={isAtLimit}
-        isBusy={isSubmitting}
-        onPress={submit}
-        style={screenStyles.fill}
-      /></ScreenFooter>
+      <ScreenFooter>
+        <Button
+          label={t('questions.ask.submit')}
+          icon="send-outline"
+          isDisabled={isAtLimit}
+          isBusy={isSubmitting}
+          onPress={submit}
+          style={screenStyles.fill}
+        />
+      </ScreenFooter>
       <LeaveConfirmation
         isEnabled={(isRestored || Boolean(dirtyFields.text)) && !isQueued}
         onLeave={discardDraft}

@@ -1,9 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../dev/memory/createFakeServer';
-import { createQuestion, createQuestionHandlers } from '../../../dev/testing/factories/questions';
+import {
+  createQuestion,
+  createQuestionHandlers,
+} from '../../../dev/testing/factories/questions';
 import { pressButton } from '../../../dev/testing/formActions';
 import { OTHER_MEMBER, signInMember } from '../../../dev/testing/members';
-import { advanceTimers, enqueueQuestion, QUESTION_TEXT, renderMyQuestions } from '../../../dev/testing/renderMyQuestions';
+import {
+  advanceTimers,
+  enqueueQuestion,
+  QUESTION_TEXT,
+  renderMyQuestions,
+} from '../../../dev/testing/renderMyQuestions';
 import { fonts } from '../../theme';
 
 const ANSWER = {
@@ -56,7 +64,9 @@ describe('the list', () => {
   });
 
   it('shows once a queued question that the server already holds', async () => {
-    const app = await renderMyQuestions([createQuestion({ id: 'a', text: QUESTION_TEXT })]);
+    const app = await renderMyQuestions([
+      createQuestion({ id: 'a', text: QUESTION_TEXT }),
+    ]);
     delete app.server.handlers['POST /questions'];
 
     await enqueueQuestion(app, 'a');
@@ -140,7 +150,10 @@ describe('the detail', () => {
 
 describe('an unread answer', () => {
   it('marks the two tabs and its row', async () => {
-    await renderMyQuestions([createQuestion(ANSWER), createQuestion({ id: 'b' })]);
+    await renderMyQuestions([
+      createQuestion(ANSWER),
+      createQuestion({ id: 'b' }),
+    ]);
 
     expect(
       screen.getAllByRole('tab', { name: /1 réponse à lire/ }),
@@ -166,4 +179,3 @@ describe('an unread answer', () => {
     expect(await screen.findByText('Nouveau')).toBeOnTheScreen();
   });
 });
-

@@ -61,21 +61,22 @@ export function SectionCard({
         style={styles.header}
       >
         {!isOpen && <Icon {...MARKS[isInvalid ? 'invalid' : completion]} />}
-        <View style={[screenStyles.fill, !isLargeText && styles.texts]}><AppText
-          variant={isOpen ? 'heading' : 'label'}
-          style={!isLargeText && screenStyles.fill}
-        >
-          {title}
-        </AppText>
-        {!isOpen && (
+        <View style={[screenStyles.fill, !isLargeText && styles.texts]}>
           <AppText
-            variant="caption"
-            color={isInvalid ? 'error' : 'textSecondary'}
+            variant={isOpen ? 'heading' : 'label'}
+            style={!isLargeText && screenStyles.fill}
           >
-            {summary}
+            {title}
           </AppText>
-        )}
-        {showsTotal && <BequestTotal bequests={form.bequests} />}
+          {!isOpen && (
+            <AppText
+              variant="caption"
+              color={isInvalid ? 'error' : 'textSecondary'}
+            >
+              {summary}
+            </AppText>
+          )}
+          {showsTotal && <BequestTotal bequests={form.bequests} />}
         </View>
         {!showsTotal && (
           <Icon

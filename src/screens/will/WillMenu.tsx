@@ -43,11 +43,15 @@ export function WillMenu({
         isVisible={openSheet === 'actions'}
         onClose={closeSheet}
         actions={[
-          ...(onExport ? [{
-            label: t('will.export'),
-            icon: 'file-export-outline',
-            onPress: onExport,
-          } as const] : []),
+          ...(onExport
+            ? [
+                {
+                  label: t('will.export'),
+                  icon: 'file-export-outline',
+                  onPress: onExport,
+                } as const,
+              ]
+            : []),
           {
             label: t('will.code.show'),
             icon: 'key-outline',

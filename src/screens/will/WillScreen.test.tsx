@@ -1,7 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { pressButton } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { advanceTimers, renderSavedWill, renderWill } from '../../../dev/testing/renderWill';
+import {
+  advanceTimers,
+  renderSavedWill,
+  renderWill,
+} from '../../../dev/testing/renderWill';
 import { createFakeWillServer } from '../../../dev/testing/wills';
 
 jest.useFakeTimers();
@@ -29,7 +33,9 @@ it('refuses to save an empty will', async () => {
 });
 
 it('opens the section that prevents a lock', async () => {
-  await renderSavedWill(server, { witnesses: [{ name: 'Karim', date: '2026-03-14' }] });
+  await renderSavedWill(server, {
+    witnesses: [{ name: 'Karim', date: '2026-03-14' }],
+  });
 
   await pressButton('Verrouiller');
 
@@ -97,4 +103,3 @@ it('shares the burial wishes alone', async () => {
     },
   ]);
 });
-

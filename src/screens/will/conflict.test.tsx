@@ -1,7 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { pressButton, pressControl } from '../../../dev/testing/formActions';
 import { renderSavedWill, typeDebts } from '../../../dev/testing/renderWill';
-import { createFakeWillServer, readWill, saveWill } from '../../../dev/testing/wills';
+import {
+  createFakeWillServer,
+  readWill,
+  saveWill,
+} from '../../../dev/testing/wills';
 
 jest.useFakeTimers();
 
@@ -50,4 +54,3 @@ describe('during a conflict', () => {
     expect(screen.getByText(/sur ce téléphone seulement/)).toBeOnTheScreen();
   });
 });
-

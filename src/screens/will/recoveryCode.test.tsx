@@ -2,7 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { fillFields, pressButton } from '../../../dev/testing/formActions';
 import { signInMember } from '../../../dev/testing/members';
 import { renderWill, typeDebts } from '../../../dev/testing/renderWill';
-import { alterCiphertext, createFakeWillServer, getLatestCode, getRecord, launchMemberDevice, readDebts, saveWill } from '../../../dev/testing/wills';
+import {
+  alterCiphertext,
+  createFakeWillServer,
+  getLatestCode,
+  getRecord,
+  launchMemberDevice,
+  readDebts,
+  saveWill,
+} from '../../../dev/testing/wills';
 import { splitRecoveryCode } from '../../domain/will/recoveryCode';
 
 jest.useFakeTimers();

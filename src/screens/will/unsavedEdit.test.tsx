@@ -3,7 +3,12 @@ import { AppState } from 'react-native';
 import { pressButton } from '../../../dev/testing/formActions';
 import { getRestartOptions } from '../../../dev/testing/launchServices';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { advanceTimers, DEBTS_LABEL, renderSavedWill, typeDebts } from '../../../dev/testing/renderWill';
+import {
+  advanceTimers,
+  DEBTS_LABEL,
+  renderSavedWill,
+  typeDebts,
+} from '../../../dev/testing/renderWill';
 import { createFakeWillServer } from '../../../dev/testing/wills';
 
 jest.useFakeTimers();
@@ -74,4 +79,3 @@ it('keeps the text when the device cannot store it', async () => {
   ).toBeOnTheScreen();
   expect(screen.getByLabelText(DEBTS_LABEL)).toHaveDisplayValue('Modifiées');
 });
-
