@@ -11,7 +11,7 @@ export interface VerseRange {
   lastVerse: number;
 }
 
-export const VERSE_COUNT = 6236;
+const VERSE_COUNT = 6236;
 export const PAGE_COUNT = FIRST_ORDINALS.page.length;
 
 export function getDivisionCount(division: Division): number {
@@ -44,10 +44,7 @@ export function getDivisionStart(
   return toPosition(getFirstOrdinal(division, number));
 }
 
-export function getDivisionEnd(
-  division: Division,
-  number: number,
-): VersePosition {
+function getDivisionEnd(division: Division, number: number): VersePosition {
   return toPosition(getFirstOrdinal(division, number + 1) - 1);
 }
 

@@ -35,9 +35,15 @@ export const KNOWN_PASSAGES: KnownPassage[] = [
   { names: ['Sabbiḥ', 'Hizb Sabbiḥ'], surah: 87 },
   { names: ['Al-Inshirāḥ', 'Alam nashraḥ'], surah: 94 },
   { names: ['Iqraʾ', 'اقرأ'], surah: 96 },
+  { names: ['Innā anzalnāh'], surah: 97 },
   { names: ['Az-Zilzāl'], surah: 99 },
+  { names: ['Wa l-ʿaṣr'], surah: 103 },
+  { names: ['Innā aʿṭaynāk'], surah: 108 },
   { names: ['Tabbat', 'Al-Lahab'], surah: 111 },
-  { names: ['Qul huwa llāhu aḥad', 'At-Tawḥīd', 'Aṣ-Ṣamad'], surah: 112 },
+  {
+    names: ['Qul huwa llāhu aḥad', 'Qul huwa llāh', 'At-Tawḥīd', 'Aṣ-Ṣamad'],
+    surah: 112,
+  },
 ];
 
 /** The names of the verses that `source`, such as "Coran 2:255", cites. */

@@ -30,6 +30,7 @@ it.each([
   [' 002 ', 2],
   ['٣٦', 36],
   ['sourate 12', 12],
+  ['s12', 12],
   ['VACHE', 2],
   ['lumiere', 24],
   ["l'ouverture", 1],
@@ -69,6 +70,12 @@ it.each([
   '2 255',
   '2.255',
   '2, verset 255',
+  '2:255-257',
+  'Al-Baqara 2:255',
+  'S2V255',
+  'S.2, v.255',
+  'verset 255 sourate 2',
+  'le verset 255 de la Baqara',
   'baqara 255',
   'baqara255',
   'Al-Bakara verset 255',
@@ -93,14 +100,19 @@ it.each([
   expect(searchSurahs(query)).toEqual([]);
 });
 
-it.each(['juz 30', 'djouz 30', 'jouz’ 30', 'juz30', 'hizb 59', 'page 582'])(
-  'reads "%s" as the start of an-Naba',
-  (query) => {
-    expect(searchSurahs(query)).toMatchObject([
-      { surah: { number: 78 }, verse: 1 },
-    ]);
-  },
-);
+it.each([
+  'juz 30',
+  'djouz 30',
+  'jouz’ 30',
+  'juz30',
+  '30e juz',
+  'hizb 59',
+  'page 582',
+])('reads "%s" as the start of an-Naba', (query) => {
+  expect(searchSurahs(query)).toMatchObject([
+    { surah: { number: 78 }, verse: 1 },
+  ]);
+});
 
 it('lists every surah for a blank query', () => {
   expect(searchSurahs('  ')).toHaveLength(surahs.length);

@@ -2,7 +2,7 @@ import { normalizeQuery } from '../search/queryWords';
 import { rankItems, type SearchMatch } from '../search/searchItems';
 import { parseSearchQuery } from '../search/searchQuery';
 import { getDivisionCount, getDivisionStart, type Division } from './divisions';
-import { KNOWN_PASSAGES } from './knownPassages';
+import { KNOWN_PASSAGES, type KnownPassage } from './knownPassages';
 
 interface SearchableSurah {
   number: number;
@@ -26,6 +26,16 @@ const MIN_KNOWN_NAME_LENGTH = 4;
 
 const SURAH_WORD =
   /^(?:(?:la|le) )?(?:s(?:ou|u|o)ra(?:te?|h)?|coran|quran|سوره) (?:(?:de la|de|du|des|n°?|no|numero) )?/;
+/** Captures the first verse of "2:255-257". */
+const VERSE_RANGE = /([^\d\s]\s*\d+)\s*[-–]\s*\d+\s*$/;
+/** Applied in order, to put a reference in the form "2 255" or "juz 30". */
+const REFERENCE_RULES: [RegExp, string][] = [
+  [/^(?:le )?verset (\d+) (?:de la |de |du |d )?(.+)$/, '$2 $1'],
+  [/^(\d+) ?(?:e|eme|er) (\S+)$/, '$2 $1'],
+  [/^s ?(?=\d)/, ''],
+  [/^(\d+) ?v ?(?=\d)/, '$1 '],
+  [SURAH_WORD, ''],
+];
 const VERSE_NUMBER = /^(.+?) (?:(?:verset|v|aya[ht]?|ايه) ?)?(\d+)$/;
 
 const DIVISION_PATTERNS: [Division, RegExp][] = [
@@ -34,36 +44,46 @@ const DIVISION_PATTERNS: [Division, RegExp][] = [
   ['page', /^(?:page|p|صفحه) ?(\d+)$/],
 ];
 
+interface NamedMatch<Surah> {
+  match: SurahMatch<Surah>;
+  names: string[];
+}
+
+function listNamedMatches<Surah extends SearchableSurah>(
+  surahs: Surah[],
+  passages: KnownPassage[],
+): NamedMatch<Surah>[] {
+  return [
+    ...surahs.map((surah) => ({
+      match: { surah },
+      names: [surah.transliteration, surah.nameFr, surah.nameAr],
+    })),
+    ...passages.flatMap(({ surah, verse, names }) =>
+      findPassage(surahs, surah, verse).map((match) => ({ match, names })),
+    ),
+  ];
+}
+
 function rankByName<Surah extends SearchableSurah>(
   surahs: Surah[],
   text: string,
 ): SearchMatch<SurahMatch<Surah>>[] {
   const query = parseSearchQuery(text);
   if (!query) return [];
-  const namedSurahs = rankItems(
-    surahs,
-    ({ transliteration, nameFr, nameAr }) => ({
-      names: [transliteration, nameFr, nameAr],
-    }),
-    query,
-  ).map(({ item, score }) => ({ item: { surah: item }, score }));
-  const passages = rankItems(
-    text.length >= MIN_KNOWN_NAME_LENGTH ? KNOWN_PASSAGES : [],
+  const passages = text.length >= MIN_KNOWN_NAME_LENGTH ? KNOWN_PASSAGES : [];
+  const matches = rankItems(
+    listNamedMatches(surahs, passages),
     ({ names }) => ({ names }),
     query,
-  ).flatMap(({ item, score }) =>
-    findPassage(surahs, item.surah, item.verse).map((match) => ({
-      item: match,
-      score,
-    })),
-  );
-  const otherPassages = passages.filter(
-    ({ item }) =>
-      item.verse ||
-      !namedSurahs.some((named) => named.item.surah === item.surah),
-  );
-  return [...namedSurahs, ...otherPassages].sort(
-    (first, second) => second.score - first.score,
+  ).map(({ item, score }) => ({ item: item.match, score }));
+  // A surah that matches by two of its names keeps its best rank.
+  return matches.filter(
+    ({ item }, index) =>
+      index ===
+      matches.findIndex(
+        (other) =>
+          other.item.surah === item.surah && other.item.verse === item.verse,
+      ),
   );
 }
 
@@ -102,12 +122,20 @@ function findReference<Surah extends SearchableSurah>(
     : null;
 }
 
+function normalizeReference(text: string): string {
+  return REFERENCE_RULES.reduce(
+    (reference, [pattern, replacement]) =>
+      reference.replace(pattern, replacement),
+    normalizeQuery(text.replace(VERSE_RANGE, '$1')),
+  );
+}
+
 /** Matches a number, a reference, a division, a name of a surah or a well-known name of a verse. */
 export function rankSurahs<Surah extends SearchableSurah>(
   surahs: Surah[],
   text: string,
 ): SearchMatch<SurahMatch<Surah>>[] {
-  const normalizedText = normalizeQuery(text).replace(SURAH_WORD, '');
+  const normalizedText = normalizeReference(text);
   const references = findReference(surahs, normalizedText);
   if (references)
     return references.map((item) => ({ item, score: REFERENCE_SCORE }));

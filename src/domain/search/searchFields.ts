@@ -69,6 +69,10 @@ function listQuotationTexts(
   return quotation ? [quotation.textFr, quotation.textAr] : [];
 }
 
+/** A word with a sign of the transliteration, or alone in parentheses: "la shahāda", "(ghusl)". */
+const TRANSLITERATED_WORD =
+  /[a-zāīūḍḥṣṭẓʿʾ]*[āīūḍḥṣṭẓʿʾ][a-zāīūḍḥṣṭẓʿʾ]*|\([a-z]+\)/gi;
+
 export function getGuideItemFields(item: Schemas['GuideItem']): SearchFields {
   const steps = item.type === 'illustrated' ? item.steps : [];
   return {
@@ -85,7 +89,10 @@ export function getGuideItemFields(item: Schemas['GuideItem']): SearchFields {
         ...listQuotationTexts(step.quotation),
       ]),
     ],
-    transliterations: steps.flatMap((step) => step.transliteration ?? []),
+    transliterations: [
+      ...(item.body.match(TRANSLITERATED_WORD) ?? []),
+      ...steps.flatMap((step) => step.transliteration ?? []),
+    ],
   };
 }
 

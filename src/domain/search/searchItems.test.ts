@@ -35,6 +35,10 @@ it.each([
   ['French vowels', 'Ghafour', 'Al-Ghafūr'],
   ['French vowels', 'Ouahab', 'Al-Wahhāb'],
   ['another consonant', 'Hafid', 'Al-Ḥafīẓ'],
+  ['a dropped vowel', 'Krim', 'Al-Karīm'],
+  ['a dropped vowel', 'nchallah', 'In shāʾa llāh'],
+  ['an added vowel', 'Rahamane', 'Ar-Raḥmān'],
+  ['the nearest French consonant', 'Mouguit', 'Al-Muqīt'],
   ['an article', 'El Karim', 'Al-Karīm'],
   ['a joined article', 'elkarim', 'Al-Karīm'],
   ['an assimilated article', 'errahmane', 'Ar-Raḥmān'],
@@ -58,6 +62,25 @@ it('does not read a French word as another with the same consonants', () => {
   expect(findTexts(['Il prie pour eux.', 'Son père.'], 'père')).toEqual([
     'Son père.',
   ]);
+});
+
+it('does not add the names with the same consonants to a closer match', () => {
+  expect(findNames('Ghafour')).toEqual(['Al-Ghafūr']);
+});
+
+it('does not start a word at an ayn inside it', () => {
+  const items = [{ transliterations: ['aʿūdhu'] }];
+
+  expect(searchItems(items, (fields) => fields, 'woudou')).toEqual([]);
+});
+
+it.each([
+  ['Moussa', 'Et Moïse dit.'],
+  ['Firaoun', 'Va vers Pharaon.'],
+  ['sabah', 'Le matin'],
+  ['الصباح', 'Le matin'],
+])('finds the French for "%s"', (query, text) => {
+  expect(findTexts([text, 'Le soir'], query)).toEqual([text]);
 });
 
 it('matches the start of a word, not its middle', () => {

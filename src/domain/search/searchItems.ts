@@ -29,6 +29,7 @@ const SCORES = {
   wordInText: 20,
   soundInText: 15,
   partInText: 10,
+  nameConsonants: 1,
 };
 
 function matchesAny(
@@ -67,7 +68,11 @@ function scoreFields(query: SearchQuery, fields: SearchFields): number {
   let score = 0;
   for (const term of query.terms) {
     const termScore = scoreTerm(term, fields);
-    if (termScore === 0) return 0;
+    if (termScore === 0) {
+      return names && matchesAny(query.nameConsonants, names)
+        ? SCORES.nameConsonants
+        : 0;
+    }
     score += termScore;
   }
   const hasPhrase =
@@ -86,7 +91,13 @@ export function rankItems<Item>(
     const score = scoreFields(query, getFields(item));
     if (score > 0) matches.push({ item, score });
   }
-  return matches.sort((first, second) => second.score - first.score);
+  // Many French words share their consonants with a name, so those matches are only a fallback.
+  const closeMatches = matches.filter(
+    ({ score }) => score > SCORES.nameConsonants,
+  );
+  return (closeMatches.length > 0 ? closeMatches : matches).sort(
+    (first, second) => second.score - first.score,
+  );
 }
 
 /** Returns every item if `text` has no word. */

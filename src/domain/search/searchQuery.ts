@@ -1,3 +1,5 @@
+import { createConsonantPattern } from './consonantPattern';
+import { findFrenchEquivalent } from './frenchEquivalents';
 import { removeFillerWords, splitWords } from './queryWords';
 import { createSoundPattern } from './soundPattern';
 import {
@@ -28,10 +30,12 @@ export interface SearchQuery {
   /** A whole name, as typed and in another spelling. */
   name: RegExp;
   nameSound: RegExp | null;
+  /** A whole name with the same consonants. */
+  nameConsonants: RegExp | null;
 }
 
-const WORD_START = `(?<!${LATIN_LETTER})`;
-const WORD_END = `(?!${LATIN_LETTER})`;
+const WORD_START = `(?<!${LATIN_LETTER}[ʿʾ]?)`;
+const WORD_END = `(?![ʿʾ]?${LATIN_LETTER})`;
 /** Optionally a conjunction, a preposition and the article. */
 const ARABIC_PARTICLES = ['[وف]', '[بلك]', '[اٱ]', 'ل']
   .map((letter) => `(?:${letter}${ARABIC_MARK}*)?`)
@@ -79,14 +83,18 @@ function createTerm(word: string, isOnlyWord: boolean): SearchTerm {
   const [start, end] = isArabic
     ? [ARABIC_WORD_START, ARABIC_WORD_END]
     : [WORD_START, WORD_END];
+  const frenchWord = sound && findFrenchEquivalent(sound);
+  const orFrenchWord = frenchWord
+    ? `|${WORD_START}${createLatinPattern(frenchWord)}${WORD_END}`
+    : '';
   const hasSoundPrefix =
     isOnlyWord &&
     sound &&
     word.replace(/e$/, '').length >= MIN_SOUND_PREFIX_LENGTH;
   return {
     isArabic,
-    partial: compilePattern(isArabic ? spelling : start + spelling),
-    whole: compilePattern(`${start}${spelling}[sx]?${end}`),
+    partial: compilePattern((isArabic ? '' : start) + spelling + orFrenchWord),
+    whole: compilePattern(`${start}${spelling}[sx]?${end}${orFrenchWord}`),
     sound: sound ? compilePattern(start + sound + end) : null,
     soundPrefix: hasSoundPrefix ? compilePattern(NAME_START + sound) : null,
   };
@@ -102,6 +110,7 @@ export function parseSearchQuery(text: string): SearchQuery | null {
   const sounds = [words, keywords].flatMap(
     (list) => createSoundAlternatives(list.join('')) ?? [],
   );
+  const consonants = createConsonantPattern(keywords.join(''));
   return {
     terms: keywords.map((word) => createTerm(word, keywords.length === 1)),
     phrase: words.length > 1 ? compilePattern(phrase) : null,
@@ -110,5 +119,8 @@ export function parseSearchQuery(text: string): SearchQuery | null {
       sounds.length > 0
         ? compilePattern(`${NAME_START}(?:${sounds.join('|')})${ARABIC_MARK}*$`)
         : null,
+    nameConsonants: consonants
+      ? compilePattern(`${NAME_START}${consonants}$`)
+      : null,
   };
 }

@@ -1,7 +1,7 @@
 /** Matches the many Latin spellings of an Arabic word: "Youssef" finds "Yūsuf". */
 
 /** Letters, and pairs, that no spelling of Arabic has. */
-const NON_ARABIC_SPELLING = /[pvx\d]|eu|ion/;
+export const NON_ARABIC_SPELLING = /[pvx\d]|eu|ion/;
 
 /** Applied in order, to leave one symbol per sound. */
 const SOUND_RULES: [RegExp, string][] = [

@@ -32,5 +32,5 @@ export const search = {
   },
   textPack: 'Pour chercher aussi dans les versets :',
   /** Words that people add to a query to name the kind of content. */
-  keywords: { invocation: 'invocation, doua, dhikr, adhkar' },
+  keywords: { invocation: 'invocation, doua, dhikr, adhkar, دعاء، أذكار' },
 } as const;

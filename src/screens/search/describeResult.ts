@@ -64,8 +64,9 @@ export function describeResult({
       return {
         key: invocation.id,
         icon: occasion.icon,
-        title: invocation.title,
-        texts: [occasion.title, invocation.textFr, invocation.textAr],
+        // The same invocation belongs to several occasions.
+        title: `${invocation.title} · ${occasion.title}`,
+        texts: [invocation.textFr, invocation.textAr],
         isQuran: invocation.isQuranic,
         action: createPushAction('Occasion', {
           id: occasion.id,
