@@ -10,7 +10,7 @@ export const ablutionBreakers: IllustratedGuideContent = {
       drawing: 'toilet',
       title: 'Aller aux toilettes',
       caption:
-        'L’urine, les selles et les gaz annulent les ablutions dans toutes les écoles, tout comme le liquide qui précède l’éjaculation (madhy). Nettoyez-vous, puis refaites-les avant de prier.',
+        'L’urine, les selles et les gaz annulent les ablutions dans toutes les écoles, tout comme le liquide qui précède l’éjaculation (madhy). Nettoyez-vous, puis refaites-les avant de prier. Après un rapport sexuel ou une éjaculation, elles ne suffisent pas : il faut le ghusl.',
     },
     {
       drawing: 'sleep',
@@ -22,7 +22,7 @@ export const ablutionBreakers: IllustratedGuideContent = {
       drawing: 'differences',
       title: 'Ce qui dépend des écoles',
       caption:
-        'Toucher son sexe à main nue les annule, sauf chez les hanafites. Le contact de la peau entre un homme et une femme, hors proches parents, les annule chez les chaféites ; chez les malikites et les hanbalites, seulement avec désir. Un saignement qui coule ou un vomissement abondant les annule chez les hanafites, et s’il est important chez les hanbalites.',
+        'Toucher son sexe à main nue les annule, sauf chez les hanafites. Le contact de la peau entre un homme et une femme, hors proches parents, les annule chez les chaféites ; chez les malikites et les hanbalites, seulement avec désir. Un saignement qui coule ou un vomissement abondant les annule chez les hanafites, et s’il est important chez les hanbalites. Ceux-ci ajoutent le fait de manger du chameau.',
     },
     {
       drawing: 'doubt',

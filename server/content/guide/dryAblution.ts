@@ -5,7 +5,7 @@ export const dryAblution: IllustratedGuideContent = {
   key: 'dry-ablution',
   topic: 'purification',
   title: 'Les ablutions sèches',
-  body: 'Le tayammum remplace les ablutions quand l’eau manque, ou quand son usage nuirait à la santé (Coran 5:6). Ce qui annule les ablutions l’annule aussi, et il prend fin dès que l’on peut de nouveau utiliser de l’eau.\n\nChez les hanafites, il peut se faire à l’avance et servir à plusieurs prières. Les autres écoles demandent que l’heure de la prière soit entrée, et les malikites et les chaféites le renouvellent pour chaque prière obligatoire. Le refaire à chaque prière, son heure venue, est donc valable pour toutes.',
+  body: 'Les ablutions sèches (tayammum) remplacent l’eau quand elle manque, ou quand son usage nuirait à la santé (Coran 5:6). Ce qui annule les ablutions annule aussi le tayammum, qui prend fin dès que l’on peut de nouveau utiliser de l’eau.\n\nChez les hanafites, il peut se faire à l’avance et servir à plusieurs prières. Les autres écoles demandent que l’heure de la prière soit entrée, et les malikites et les chaféites le renouvellent pour chaque prière obligatoire. Le refaire à chaque prière, son heure venue, est donc valable pour toutes.',
   steps: [
     {
       drawing: 'intention',

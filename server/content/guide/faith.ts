@@ -4,7 +4,7 @@ export const faith: IllustratedGuideContent = {
   key: 'faith',
   topic: 'belief',
   title: 'La profession de foi',
-  body: 'On devient musulman en prononçant la shahāda avec conviction. Aucune cérémonie n’est nécessaire, et vous n’avez pas à changer de prénom. Après une conversion, le reste s’apprend peu à peu : personne n’attend de vous que vous sachiez tout le premier jour.\n\nD’après les hadiths des cinq piliers et de Jibrīl, rapportés par al-Bukhārī et Muslim.',
+  body: 'Pour se convertir et devenir musulman, il suffit de prononcer la shahāda avec conviction. Aucune cérémonie n’est nécessaire, et vous n’avez pas à changer de prénom. Après une conversion, le reste s’apprend peu à peu : personne n’attend de vous que vous sachiez tout le premier jour.\n\nD’après les hadiths des cinq piliers et de Jibrīl, rapportés par al-Bukhārī et Muslim.',
   steps: [
     {
       drawing: 'testimony',

@@ -35,7 +35,7 @@ export const prayer: IllustratedGuideContent = {
       drawing: 'recitation',
       title: 'La récitation',
       caption:
-        'Debout, récitez la Fatiha. La place des mains varie selon les écoles. Tant que vous ne la savez pas, apprenez-la verset par verset, sans cesser de prier.',
+        'Debout, récitez la Fatiha. La place des mains varie selon les écoles. Tant que vous ne la savez pas, priez quand même : dites à sa place « subḥāna llāh, al-ḥamdu li-llāh, Allāhu akbar », et apprenez-la verset par verset.',
       words: {
         verseReference: '1:1-7',
         transliteration:

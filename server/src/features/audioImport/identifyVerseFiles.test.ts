@@ -4,35 +4,41 @@ import { identifyVerseFiles } from './identifyVerseFiles.js';
 
 const verses = listAllVerses();
 
-function pad(number: number): string {
+function padNumber(number: number): string {
   return String(number).padStart(3, '0');
 }
 
 function listNames(first: number, last: number, prefix = ''): string[] {
   return Array.from(
     { length: last - first + 1 },
-    (_, index) => `${prefix}${pad(first + index)}.mp3`,
+    (_, index) => `${prefix}${padNumber(first + index)}.mp3`,
   );
 }
 
 type NameFormat = (surah: number, verse: number, ordinal: number) => string;
 
 it.each<[string, NameFormat]>([
-  ['002255', (surah, verse) => `Alafasy_128kbps/${pad(surah)}${pad(verse)}`],
-  ['husary_002255', (surah, verse) => `husary_${pad(surah)}${pad(verse)}`],
-  ['2255', (surah, verse) => `${surah}${pad(verse)}`],
-  ['002_255', (surah, verse) => `${pad(surah)}_${pad(verse)}`],
+  [
+    '002255',
+    (surah, verse) => `Alafasy_128kbps/${padNumber(surah)}${padNumber(verse)}`,
+  ],
+  [
+    'husary_002255',
+    (surah, verse) => `husary_${padNumber(surah)}${padNumber(verse)}`,
+  ],
+  ['2255', (surah, verse) => `${surah}${padNumber(verse)}`],
+  ['002_255', (surah, verse) => `${padNumber(surah)}_${padNumber(verse)}`],
   ['2-255', (surah, verse) => `${surah}-${verse}`],
   ['2.255', (surah, verse) => `${surah}.${verse}`],
-  ['S002A255', (surah, verse) => `S${pad(surah)}A${pad(verse)}`],
+  ['S002A255', (surah, verse) => `S${padNumber(surah)}A${padNumber(verse)}`],
   [
     'Sourate 2 - Verset 255',
     (surah, verse) => `Sourate ${surah} - Verset ${verse}`,
   ],
-  ['002/255', (surah, verse) => `${pad(surah)}/${pad(verse)}`],
+  ['002/255', (surah, verse) => `${padNumber(surah)}/${padNumber(verse)}`],
   ['2 - Nom/Verset 255', (surah, verse) => `${surah} - Nom/Verset ${verse}`],
   ['surah_2/255', (surah, verse) => `surah_${surah}/${verse}`],
-  ['2/2255', (surah, verse) => `${surah}/${surah}${pad(verse)}`],
+  ['2/2255', (surah, verse) => `${surah}/${surah}${padNumber(verse)}`],
   ['2/262', (surah, _, ordinal) => `${surah}/${ordinal}`],
   ['262', (_surah, _verse, ordinal) => `128/ar.alafasy/${ordinal}`],
   ['64/262', (_surah, _verse, ordinal) => `64/${ordinal}`],

@@ -15,6 +15,8 @@ it.each([
   [20, 40, 'Et voilà'],
   [37, 61, 'œuvrer ceux qui œuvrent'],
   [3, 3, 'l’Évangile'],
+  [21, 28, 'ce qui est derrière eux'],
+  [63, 4, 'Prends-y garde'],
 ])('corrects %i:%i', (surah, number, expectedText) => {
   expect(getFrench(surah, number)).toContain(expectedText);
 });

@@ -3,7 +3,7 @@ import { findVerseRange } from '../passages.js';
 import { listAllVerses } from '../quranText.js';
 import { transliterateVerse } from './transliterateVerse.js';
 
-function transliterate(reference: string): string {
+function getTransliteration(reference: string): string {
   return transliterateVerse(findVerseRange(reference)?.[0]?.textAr ?? '');
 }
 
@@ -15,7 +15,7 @@ it.each([
   ['78:1', 'ʿAmma yatasāʾalūn'],
   ['112:2', 'Allāhu ṣ-ṣamad'],
 ])('spells %s', (reference, expectedText) => {
-  expect(transliterate(reference)).toBe(expectedText);
+  expect(getTransliteration(reference)).toBe(expectedText);
 });
 
 it.each([
@@ -44,7 +44,7 @@ it.each([
   ['hyphenates a preposition', '113:1', 'bi-rabbi l-falaq'],
   ['separates the vocative', '109:1', 'yā ayyuha l-kāfirūn'],
 ])('%s', (_, reference, expectedText) => {
-  expect(transliterate(reference)).toContain(expectedText);
+  expect(getTransliteration(reference)).toContain(expectedText);
 });
 
 it('writes every verse with the letters of the scheme only', () => {
