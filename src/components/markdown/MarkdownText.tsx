@@ -6,7 +6,7 @@ import {
   MARKDOWN_LINK_PATTERN,
 } from '../../domain/api/rules.generated';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
-import { ArabicText, screenStyles } from '../ui';
+import { ArabicText, guardDoubleTap, screenStyles } from '../ui';
 import { MarkdownImage } from './MarkdownImage';
 import { markdownParser, normalizeMarkdown } from './markdownParser';
 import { compactMarkdownStyles, markdownStyles } from './markdownStyles';
@@ -41,7 +41,7 @@ function createRules(openUrl: (url: string) => void): RenderRules {
       <Text
         key={key}
         role="link"
-        onPress={() => openUrl(url)}
+        onPress={guardDoubleTap(() => openUrl(url))}
         style={[markdownStyles.link, { textDecorationLine: 'underline' }]}
       >
         {children}

@@ -11,6 +11,7 @@ export * from './ChoiceRow';
 export * from './ComingSoon';
 export * from './ConfirmSheet';
 export * from './Cover';
+export * from './doubleTap';
 export * from './EmptyState';
 export * from './FilterChips';
 export * from './FormTextField';

@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { Platform, StyleSheet, Text, useWindowDimensions } from 'react-native';
-import { ArabicText } from '../../components/ui';
+import { ArabicText, guardDoubleTap } from '../../components/ui';
 import {
   attachMarks,
   formatVerseMarker,
@@ -32,7 +32,9 @@ function VerseSpan({
       aria-label={
         isHidden ? t('quran.learning.hiddenVerse', { number }) : undefined
       }
-      onPress={() => onPress({ surah: surahNumber, verse: number })}
+      onPress={guardDoubleTap(() =>
+        onPress({ surah: surahNumber, verse: number }),
+      )}
       style={(isRecited || isSelected) && styles.highlighted}
     >
       <Text aria-hidden={isHidden} style={isHidden && styles.hidden}>

@@ -77,6 +77,16 @@ it('shows the translation of a tapped verse', async () => {
   expect(screen.getByText(/Traduction 1:3/)).toBeOnTheScreen();
 });
 
+it('keeps a double tap on a verse from reaching its actions', async () => {
+  await renderPages({ surah: '1' });
+  const tap = { nativeEvent: { pageX: 200, pageY: 700, timestamp: 1000 } };
+
+  fireEvent.press(screen.getByRole('link', { name: /نص 1 3/ }), tap);
+  fireEvent.press(screen.getByLabelText('Fermer les actions du verset'), tap);
+
+  expect(screen.getByText(/Traduction 1:3/)).toBeOnTheScreen();
+});
+
 it('selects the verse of a link', async () => {
   const { device } = await renderPages({ surah: '1' });
 
