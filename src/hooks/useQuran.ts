@@ -75,17 +75,6 @@ export function useDownloadedSurahs(): Surah[] | undefined {
   }).data;
 }
 
-/** Returns a function that reads a surah's downloaded file ahead of its screen. It makes no request. */
-export function usePreloadSurah(): (surah: SurahSummary) => void {
-  const { downloads, queryClient } = useServices();
-  return ({ number, textUrl }) => {
-    const { records } = downloads.store.getState();
-    const url = findDownloadedSurahUrl(records, number, textUrl);
-    if (!url) return;
-    void queryClient.prefetchQuery(createDownloadedSurahQuery(downloads, url));
-  };
-}
-
 export function useQuranReader<Selection>(
   selector: (state: QuranReaderState) => Selection,
 ): Selection {

@@ -10,6 +10,18 @@ const ICONS = {
   glossary: 'book-alphabet',
 } as const;
 
-export function MainPackRow({ id }: { id: MainPackId }): ReactElement {
-  return <PackRow id={id} title={t(`packs.names.${id}`)} icon={ICONS[id]} />;
+interface MainPackRowProps {
+  id: MainPackId;
+  label?: string;
+}
+
+export function MainPackRow({ id, label }: MainPackRowProps): ReactElement {
+  return (
+    <PackRow
+      id={id}
+      label={label}
+      title={t(`packs.names.${id}`)}
+      icon={ICONS[id]}
+    />
+  );
 }

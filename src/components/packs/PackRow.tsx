@@ -18,13 +18,22 @@ import { Icon, IconButton, ListRow, type IconName } from '../ui';
 interface PackRowProps {
   id: PackId;
   title: string;
+  /** Replaces `title` in the row, but not in the buttons' labels. */
+  label?: string;
   icon?: IconName;
   leading?: ReactNode;
 }
 
 /** A pack with its size and state, and the buttons that download, update and delete it. */
-export function PackRow({ id, ...rowProps }: PackRowProps): ReactElement {
-  const { data: request, error, refetch } = usePack(id, rowProps.title);
+export function PackRow({
+  id,
+  title,
+  label = title,
+  icon,
+  leading,
+}: PackRowProps): ReactElement {
+  const { data: request, error, refetch } = usePack(id, title);
+  const rowProps = { title: label, icon, leading };
   if (request) return <AvailablePackRow {...rowProps} request={request} />;
   if (!error) return <ListRow {...rowProps} subtitle={t('common.loading')} />;
 
@@ -37,7 +46,7 @@ export function PackRow({ id, ...rowProps }: PackRowProps): ReactElement {
         <IconButton
           icon={isOffline ? 'cloud-off-outline' : 'refresh'}
           variant="plain"
-          label={t('downloads.actions.retry', { title: rowProps.title })}
+          label={t('downloads.actions.retry', { title })}
           onPress={() => void refetch()}
         />
       }
@@ -48,7 +57,9 @@ export function PackRow({ id, ...rowProps }: PackRowProps): ReactElement {
 function AvailablePackRow({
   request,
   ...rowProps
-}: Omit<PackRowProps, 'id'> & { request: DownloadRequest }): ReactElement {
+}: Omit<PackRowProps, 'id' | 'label'> & {
+  request: DownloadRequest;
+}): ReactElement {
   const { id, title, files } = request;
   const { status } = useDownloadState([request]);
   const caption = useDownloadCaption([request]);

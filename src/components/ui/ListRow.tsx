@@ -24,7 +24,6 @@ interface ListRowProps {
   action?: ReactNode;
   tone?: keyof typeof TONES;
   onPress?: () => void;
-  onPressIn?: () => void;
 }
 
 export function ListRow({
@@ -37,13 +36,12 @@ export function ListRow({
   action,
   tone = 'default',
   onPress,
-  onPressIn,
 }: ListRowProps): ReactElement {
   const Container = onPress ? Touchable : View;
   const hasChevron = onPress && accessory === undefined && !action;
   const content = (
     <Container
-      {...(onPress && { onPress, onPressIn })}
+      {...(onPress && { onPress })}
       style={[styles.content, Boolean(action) && styles.contentBeforeAction]}
     >
       {leading}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '../../i18n';
 import { MIN_TOUCH_SIZE, NARROW_SCREEN_WIDTH, spacing } from '../../theme';
@@ -16,7 +16,7 @@ interface ScreenHeaderProps {
   variant?: 'surface' | 'onDark' | 'onImage';
 }
 
-export const ScreenHeader = memo(function ScreenHeader({
+export function ScreenHeader({
   title,
   subtitle,
   action,
@@ -63,7 +63,7 @@ export const ScreenHeader = memo(function ScreenHeader({
       <View style={styles.action}>{action}</View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { t } from '../../i18n';
 import { colors, radii, spacing, textVariants } from '../../theme';
@@ -12,7 +12,7 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   onChangeText: (text: string) => void;
 }
 
-const ClearButton = memo(function ClearButton({
+function ClearButton({
   onChangeText,
 }: Pick<SearchFieldProps, 'onChangeText'>): ReactElement {
   return (
@@ -23,7 +23,7 @@ const ClearButton = memo(function ClearButton({
       onPress={() => onChangeText('')}
     />
   );
-});
+}
 
 export function SearchField({
   label,

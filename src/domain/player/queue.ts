@@ -126,8 +126,8 @@ export function removeTrack(queue: Queue, track: Track): Queue {
 }
 
 /**
- * The queue after its current track has ended, or null at its end. A talk that cannot be played
- * gives way to the next one that can, and stays in the queue behind it.
+ * The queue after its current track has ended, or null at its end. If the next talk cannot be played,
+ * the first one that can is moved before it.
  */
 export function advanceQueue(
   queue: Queue,

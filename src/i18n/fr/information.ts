@@ -44,6 +44,5 @@ export const information = {
       'Les règles changent souvent. Vérifiez-les auprès des sources officielles avant de réserver.',
     updatedOn: 'Mis à jour le {{date}}',
     empty: 'Aucun pays pour le moment',
-    unavailable: 'Cette fiche n’est plus disponible',
   },
 } as const;

@@ -6,6 +6,11 @@ export const packs = {
     names: 'Noms d’Allah',
     glossary: 'Glossaire',
   },
+  offers: {
+    quran_text: 'Lire hors ligne',
+    invocations: 'Écouter hors ligne',
+    names: 'Écouter hors ligne',
+  },
   contents: {
     quran_text: 'Arabe et français · {{size}}',
     audio: 'Audio · {{size}}',

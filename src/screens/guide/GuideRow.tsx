@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { formatGuideCaption } from '../../components/guide/guidePresentation';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
 import { PlayButton } from '../../components/player/PlayButton';
@@ -8,11 +8,7 @@ import type { GuideItem } from '../../services/queries/guideQueries';
 import { createGuideTrack } from '../../services/tracks/guideTracks';
 import { useOpenGuideItem } from './useOpenGuideItem';
 
-export const GuideRow = memo(function GuideRow({
-  item,
-}: {
-  item: GuideItem;
-}): ReactElement {
+export function GuideRow({ item }: { item: GuideItem }): ReactElement {
   return (
     <ListRow
       title={item.title}
@@ -24,4 +20,4 @@ export const GuideRow = memo(function GuideRow({
       onPress={useOpenGuideItem(item.id)}
     />
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BookmarkButton } from '../../components/BookmarkButton';
 import { AppText, Badge, Card, Touchable } from '../../components/ui';
@@ -13,7 +13,7 @@ interface ReminderCardProps {
   isDaily: boolean;
 }
 
-export const ReminderCard = memo(function ReminderCard({
+export function ReminderCard({
   reminder: { id, title, topic, quotation, source },
   isDaily,
 }: ReminderCardProps): ReactElement {
@@ -40,7 +40,7 @@ export const ReminderCard = memo(function ReminderCard({
       </View>
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, padding: spacing.lg },

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatGuideCaption } from '../../components/guide/guidePresentation';
 import { ArtworkCover } from '../../components/player/ArtworkCover';
@@ -13,11 +13,7 @@ import { colors, radii, spacing } from '../../theme';
 import { createGuideTrack } from '../../services/tracks/guideTracks';
 import { useOpenGuideItem } from './useOpenGuideItem';
 
-export const VideoCard = memo(function VideoCard({
-  video,
-}: {
-  video: GuideRecording;
-}): ReactElement {
+export function VideoCard({ video }: { video: GuideRecording }): ReactElement {
   const track = createGuideTrack(video);
   const detail = useIsPlayable(track, 'video')
     ? t(`guide.topics.${video.topic}`)
@@ -50,7 +46,7 @@ export const VideoCard = memo(function VideoCard({
       </View>
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   duration: {

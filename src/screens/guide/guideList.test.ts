@@ -61,7 +61,7 @@ describe('the daily reminder', () => {
   });
 
   it('is undefined without reminders', () => {
-    expect(getDailyReminder([], new Date())).toBeUndefined();
+    expect(getDailyReminder([], new Date(2027, 0, 10))).toBeUndefined();
   });
 
   it('comes first, and the other reminders last', () => {

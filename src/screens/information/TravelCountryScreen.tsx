@@ -1,11 +1,6 @@
 import type { ReactElement } from 'react';
-import { QueryView } from '../../components/QueryView';
-import {
-  EmptyState,
-  Screen,
-  ScreenBody,
-  ScreenHeader,
-} from '../../components/ui';
+import { ContentPlaceholder } from '../../components/ContentPlaceholder';
+import { Screen, ScreenBody, ScreenHeader } from '../../components/ui';
 import { useChecklist } from '../../hooks/useChecklist';
 import { useTravelCountries } from '../../hooks/useInformation';
 import { t } from '../../i18n';
@@ -23,31 +18,26 @@ export function TravelCountryScreen({
     `travel:${params.code}`,
     country?.documents.map(({ key }) => key) ?? [],
   );
+  if (!country) {
+    return (
+      <ContentPlaceholder
+        title={t('information.travel.title')}
+        query={query}
+        reason="removed"
+      />
+    );
+  }
   return (
     <Screen>
       <ScreenHeader
-        title={country?.name ?? t('information.travel.title')}
-        subtitle={
-          country &&
-          t('information.travel.updatedOn', {
-            date: formatDate(new Date(country.updatedAt)),
-          })
-        }
+        title={country.name}
+        subtitle={t('information.travel.updatedOn', {
+          date: formatDate(new Date(country.updatedAt)),
+        })}
         action={<ResetChecklistButton checklist={checklist} />}
       />
       <ScreenBody>
-        <QueryView query={query}>
-          {() =>
-            country ? (
-              <TravelFormalities country={country} checklist={checklist} />
-            ) : (
-              <EmptyState
-                icon="passport"
-                title={t('information.travel.unavailable')}
-              />
-            )
-          }
-        </QueryView>
+        <TravelFormalities country={country} checklist={checklist} />
       </ScreenBody>
     </Screen>
   );

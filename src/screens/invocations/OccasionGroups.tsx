@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, memo, type ReactElement } from 'react';
-import { AudioPackOffer } from '../../components/packs/AudioPackOffer';
+import { Fragment, type ReactElement } from 'react';
+import { PackOffer } from '../../components/packs/PackOffer';
 import { TileGrid, TopicTile } from '../../components/TopicTile';
 import {
   Icon,
@@ -18,7 +18,7 @@ import { getOccasionTint } from '../../domain/invocations/getOccasionTint';
 
 const GROUPS = ['daily', 'worship', 'life', 'hardship'] as const;
 
-export const OccasionGroups = memo(function OccasionGroups({
+export function OccasionGroups({
   occasions,
 }: {
   occasions: Occasion[];
@@ -75,7 +75,7 @@ export const OccasionGroups = memo(function OccasionGroups({
 
   return (
     <ScreenBody>
-      {hasAudio && <AudioPackOffer id="invocations" />}
+      {hasAudio && <PackOffer id="invocations" />}
       {GROUPS.map((group) => {
         const members = occasions.filter(
           (occasion) => occasion.group === group,
@@ -94,4 +94,4 @@ export const OccasionGroups = memo(function OccasionGroups({
       })}
     </ScreenBody>
   );
-});
+}

@@ -6,7 +6,7 @@ import {
 import { pressButton, pressControl } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-11T10:00') }));
 afterEach(() => jest.useRealTimers());
 
 async function renderInvocation(overrides = {}) {

@@ -44,11 +44,7 @@ function NewEpisodesBadge({
   );
 }
 
-const SeriesTile = memo(function SeriesTile({
-  series,
-}: {
-  series: LessonSeries;
-}): ReactElement {
+function SeriesTile({ series }: { series: LessonSeries }): ReactElement {
   const navigation = useNavigation();
   const coverHeight = useCoverHeight();
   const isFollowed = series.id in useFollowedSeries();
@@ -76,7 +72,7 @@ const SeriesTile = memo(function SeriesTile({
       {isFollowed && <NewEpisodesBadge seriesId={series.id} />}
     </Touchable>
   );
-});
+}
 
 interface SeriesGridRowProps {
   left: LessonSeries;

@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NoResults } from '../../components/NoResults';
-import { AudioPackOffer } from '../../components/packs/AudioPackOffer';
+import { PackOffer } from '../../components/packs/PackOffer';
 import {
   AppText,
   useIsLargeText,
@@ -66,9 +66,7 @@ export function NameGrid({
         </View>
       )}
       ListHeaderComponent={
-        isOfferVisible ? (
-          <AudioPackOffer id="names" style={styles.offer} />
-        ) : null
+        isOfferVisible ? <PackOffer id="names" style={styles.offer} /> : null
       }
       ListEmptyComponent={NoResults}
       ListFooterComponent={

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NoResults } from '../../components/NoResults';
+import { PackOffer } from '../../components/packs/PackOffer';
 import { SegmentedControl, VirtualList } from '../../components/ui';
 import { getDivisionCount } from '../../domain/quran/divisions';
 import type { SurahMatch } from '../../domain/quran/searchSurahs';
@@ -12,7 +13,6 @@ import { DivisionRow } from './DivisionRow';
 import { PlanCard, PlanInvitation } from './PlanCard';
 import { RecentPositions } from './RecentPositions';
 import { SurahRow } from './SurahRow';
-import { TextPackOffer } from './TextPackOffer';
 
 const INDEX_NAMES = ['surah', 'juz', 'hizb'] as const;
 
@@ -76,7 +76,7 @@ export function QuranIndex({
           <View style={styles.header}>
             {activePlan ? <PlanCard {...activePlan} /> : <PlanInvitation />}
             <RecentPositions surahs={surahs} />
-            <TextPackOffer />
+            <PackOffer id="quran_text" />
             <SegmentedControl
               label={t('quran.index.label')}
               options={INDEX_NAMES.map((name) => ({

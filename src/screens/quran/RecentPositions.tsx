@@ -5,7 +5,7 @@ import { AppText, Icon, ListGroup, Touchable } from '../../components/ui';
 import { getDeviceDate } from '../../domain/time/getDeviceDate';
 import { countDaysBetween, type IsoDate } from '../../domain/time/isoDate';
 import { useClockValue } from '../../hooks/useClockValue';
-import { usePreloadSurah, useQuranReader } from '../../hooks/useQuran';
+import { useQuranReader } from '../../hooks/useQuran';
 import { t } from '../../i18n';
 import { formatDay } from '../../i18n/formatDay';
 import type { SurahSummary } from '../../services/queries/quranQueries';
@@ -29,7 +29,6 @@ export function RecentPositions({
   surahs: SurahSummary[];
 }): ReactElement | null {
   const navigation = useNavigation();
-  const preloadSurah = usePreloadSurah();
   const today = useClockValue(getDeviceDate);
   const positions = useQuranReader((state) => state.positions);
   if (positions.length === 0) return null;
@@ -44,7 +43,6 @@ export function RecentPositions({
           <Touchable
             key={surah}
             aria-label={t('quran.recent.label', { name, verse })}
-            onPressIn={() => preloadSurah(summary)}
             onPress={() =>
               navigation.navigate('Surah', {
                 surah: String(surah),

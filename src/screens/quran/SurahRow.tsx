@@ -8,7 +8,6 @@ import {
   type GroupPosition,
 } from '../../components/ui';
 import type { SurahMatch } from '../../domain/quran/searchSurahs';
-import { usePreloadSurah } from '../../hooks/useQuran';
 import { t } from '../../i18n';
 import type { SurahSummary } from '../../services/queries/quranQueries';
 
@@ -18,7 +17,6 @@ export const SurahRow = memo(function SurahRow({
   ...position
 }: SurahMatch<SurahSummary> & GroupPosition): ReactElement {
   const navigation = useNavigation();
-  const preloadSurah = usePreloadSurah();
   const { number, nameFr, verseCount } = surah;
   return (
     <ListGroupItem {...position}>
@@ -35,7 +33,6 @@ export const SurahRow = memo(function SurahRow({
             {surah.nameAr}
           </ArabicText>
         }
-        onPressIn={() => preloadSurah(surah)}
         onPress={() =>
           navigation.navigate('Surah', {
             surah: String(number),

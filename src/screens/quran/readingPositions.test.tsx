@@ -36,7 +36,7 @@ function listPositions({ services }) {
     .positions.map(({ surah, verse }) => `${surah}:${verse}`);
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-11T10:00') }));
 afterEach(() => jest.useRealTimers());
 
 it('keeps the position and the settings of version 1', async () => {

@@ -15,6 +15,7 @@ import {
   useState,
   type RefObject,
 } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from '../../components/ui';
 import { useQuranReader } from '../../hooks/useQuran';
 import { useRecitationState } from '../../hooks/useRecitationState';
@@ -63,9 +64,11 @@ export function useVerseScroll({
   const [isFollowing, setIsFollowing] = useState(
     recitedVerse === null || recitedVerse === initialVerse,
   );
+  const { width, fontScale } = useWindowDimensions();
+  // Whatever changes the height of the rows.
   const layoutKey = useQuranReader(
     (state) =>
-      `${state.textScalePercent} ${state.isTranslationVisible} ${state.isTransliterationVisible}`,
+      `${width} ${fontScale} ${state.textScalePercent} ${state.isTranslationVisible} ${state.isTransliterationVisible}`,
   );
 
   function isVisible(verse: number | null): boolean {

@@ -45,13 +45,13 @@ function verifyTransfer(
 /** Resolves early when `signal` is aborted. */
 function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
   return new Promise((resolve) => {
-    const timer = setTimeout(finish, delayMs);
-    function finish(): void {
+    const timer = setTimeout(endDelay, delayMs);
+    function endDelay(): void {
       clearTimeout(timer);
-      signal.removeEventListener('abort', finish);
+      signal.removeEventListener('abort', endDelay);
       resolve();
     }
-    signal.addEventListener('abort', finish);
+    signal.addEventListener('abort', endDelay);
   });
 }
 

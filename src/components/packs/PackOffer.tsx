@@ -6,22 +6,19 @@ import { t } from '../../i18n';
 import { Card } from '../ui';
 import { MainPackRow } from './MainPackRow';
 
-interface AudioPackOfferProps {
-  id: 'invocations' | 'names';
+interface PackOfferProps {
+  id: 'quran_text' | 'invocations' | 'names';
   style?: StyleProp<ViewStyle>;
 }
 
-/** Offers a collection's recordings, or their update, until the current ones are on the phone. */
-export function AudioPackOffer({
-  id,
-  style,
-}: AudioPackOfferProps): ReactElement | null {
+/** Offers a pack, or its update, until the current one is on the phone. */
+export function PackOffer({ id, style }: PackOfferProps): ReactElement | null {
   const { data: request } = usePack(id, t(`packs.names.${id}`));
   const { status } = useDownloadState(request ? [request] : []);
   if (status === 'downloaded') return null;
   return (
     <Card tone="primary" isPadded={false} style={style}>
-      <MainPackRow id={id} />
+      <MainPackRow id={id} label={t(`packs.offers.${id}`)} />
     </Card>
   );
 }
