@@ -93,6 +93,11 @@ export function changePlaceSettings(
   });
 }
 
+/** Saves the current place's defaults as its settings, so that no distant settings are reported there. */
+export function acceptLocalDefaults(store: PrayerSettingsStore): void {
+  changePlaceSettings(store, {});
+}
+
 /** Without `fittedParameters`, only the Friday time changes. */
 export function saveMosqueTimes(
   store: PrayerSettingsStore,

@@ -7,6 +7,7 @@ import { usePrayerSettings } from '../../hooks/usePrayerTimes';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { prefixWithDe } from '../../i18n/formatPrayer';
+import { acceptLocalDefaults } from '../../store/prayerSettingsStore';
 import { Notice } from '../ui';
 
 /** Says when the times may not be those that the user expects: a stale position, or another place's method. */
@@ -17,10 +18,8 @@ export function PlaceNotices(): ReactElement | null {
     (settings) => settings.locationSource === 'gps',
   );
   const distantPlace = usePrayerSettings(findDistantSettingsPlace);
-  const failure = useStore(
-    useServices().location.store,
-    (state) => state.failure,
-  );
+  const { location, prayerSettingsStore } = useServices();
+  const failure = useStore(location.store, (state) => state.failure);
   if (!place) return null;
   return (
     <>
@@ -46,6 +45,10 @@ export function PlaceNotices(): ReactElement | null {
               `prayer.methods.${getDefaultMethod(place.countryCode)}.name`,
             ),
           })}
+          action={{
+            label: t('common.understood'),
+            onPress: () => acceptLocalDefaults(prayerSettingsStore),
+          }}
         />
       )}
     </>

@@ -80,6 +80,16 @@ it('says that distant settings do not apply', async () => {
   ).toBeOnTheScreen();
 });
 
+it('stops mentioning distant settings once the user has understood', async () => {
+  await renderPrayerScreen({
+    settings: { ...createSettingsAt(PARIS, { method: 'isna' }), place: MAKKAH },
+  });
+
+  await pressButton('Compris');
+
+  expect(screen.queryByText(/^Loin de Paris/)).not.toBeOnTheScreen();
+});
+
 it('says that the position could not be updated', async () => {
   await renderPrayerScreen({
     settings: { place: PARIS, locationSource: 'gps' },
