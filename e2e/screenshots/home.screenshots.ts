@@ -130,8 +130,9 @@ test('An announced month', async ({ openBackOffice, phone, page }) => {
   await captureScreen(page, 'calendar/upcoming-confirmed');
   await phone.pressButton('Régler la date hégirienne');
   await page.getByRole('switch', { name: /Suivre les annonces/ }).click();
-  await captureScreen(page, 'calendar/offset-conflict');
   await phone.pressButton('Terminé');
+  await page.getByText('Votre décalage').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'calendar/offset-conflict');
   await phone.pressButton('Retour');
   await captureScreen(page, 'home/offset-conflict');
 });

@@ -47,5 +47,5 @@ export function PrayerCard({
 }
 
 const styles = StyleSheet.create({
-  arc: { marginTop: -spacing.sm, paddingHorizontal: spacing.sm },
+  arc: { paddingHorizontal: spacing.sm },
 });

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { OffsetConflictNotice } from '../../components/calendar/OffsetConflictNotice';
 import { StepperRow } from '../../components/prayer/StepperRow';
 import { AppText, ListGroup, SwitchRow } from '../../components/ui';
 import { getEquivalentOffset } from '../../domain/hijri/announcedMonths';
@@ -48,7 +47,6 @@ export function HijriOffsetSetting(): ReactElement {
           onChange={setOffset}
         />
       </ListGroup>
-      <OffsetConflictNotice />
     </>
   );
 }

@@ -47,7 +47,7 @@ export function MomentRow({
           <AppText variant="label" color={gradient ? 'onDark' : 'text'}>
             {title}
           </AppText>
-          <AppText variant="secondary" color={accent} numberOfLines={2}>
+          <AppText variant="secondary" color={accent}>
             {subtitle}
           </AppText>
         </View>

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { SelectField } from '../../components/ui';
 import {
   POSTAL_COUNTRY_CODES,
@@ -8,6 +8,9 @@ import {
 import { t } from '../../i18n';
 
 const COUNTRY_CHOICES = [...POSTAL_COUNTRY_CODES, 'other'] as const;
+
+/** Holds the longest country name at the default text size. */
+const MIN_WIDTH = 144;
 
 interface CountryFieldProps {
   /** Null for a country that has no postal table. */
@@ -19,6 +22,7 @@ export const CountryField = memo(function CountryField({
   countryCode,
   onChange,
 }: CountryFieldProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <SelectField
       label={t('prayer.location.country')}
@@ -28,9 +32,7 @@ export const CountryField = memo(function CountryField({
       }))}
       value={countryCode ?? 'other'}
       onChange={(value) => onChange(value === 'other' ? null : value)}
-      style={styles.field}
+      style={{ flexGrow: 1, flexBasis: MIN_WIDTH * fontScale }}
     />
   );
 });
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 144 } });
