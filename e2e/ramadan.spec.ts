@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { expectHomeCard, launchWithPlace } from './support/home';
+import { chooseFajrReminder } from './support/prayerTimes';
 
 test('a Ramadan day runs from the suhur alarm to the iftar invocation', async ({
   phone,
@@ -14,8 +15,7 @@ test('a Ramadan day runs from the suhur alarm to the iftar invocation', async ({
   await page.clock.install();
   await launchWithPlace(phone, '2027-02-15T04:00+01:00');
   await phone.pressButton(/Fin du suhur/);
-  await phone.pressButton(/^Rappel de Fajr/);
-  await page.getByRole('radio', { name: 'Réveil' }).click();
+  await chooseFajrReminder(page, 'Réveil');
   await phone.pressButton(/^Augmenter/);
   await expect(
     page.getByText(/^Aujourd’hui à .*, pour le suhur/),

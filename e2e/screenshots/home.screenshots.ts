@@ -8,8 +8,11 @@ import {
   restartAt,
   withdrawAnnouncements,
 } from '../support/home';
+import { chooseFajrReminder } from '../support/prayerTimes';
+import { shiftNewsDates } from '../support/shiftNewsDates';
 import { startBackend } from '../support/startBackend';
 
+const ORDINARY_DAY = '2027-01-11T13:30+01:00';
 const NIGHT_OF_DOUBT = '2027-02-07T20:00+01:00';
 
 const CARDS = [
@@ -31,13 +34,16 @@ test.afterEach(({ backend }) => withdrawAnnouncements(backend.apiUrl));
 
 test('Home with each card', async ({ phone, page }) => {
   test.slow();
-  await launchWithPlace(phone, '2027-01-11T13:30+01:00');
+  await shiftNewsDates(page, ORDINARY_DAY);
+  await launchWithPlace(phone, ORDINARY_DAY);
   const firstNewsItem = page
     .getByRole('button', { name: /Aumône|Pèlerinage|Annonce/ })
     .first();
   for (const [name, time, title] of CARDS) {
+    await shiftNewsDates(page, time);
     await restartAt(phone, time);
     await expectHomeCard(phone, title);
+    await expect(firstNewsItem).toContainText(/Encore 1\d\sjours/);
     const itemBox = (await firstNewsItem.boundingBox())!;
     const tabBarBox = (await page.getByRole('tablist').boundingBox())!;
     expect(itemBox.y + itemBox.height).toBeLessThan(tabBarBox.y);
@@ -46,7 +52,8 @@ test('Home with each card', async ({ phone, page }) => {
 });
 
 test('Home and Religion', async ({ phone, page }) => {
-  await launchWithPlace(phone, '2027-01-11T13:30+01:00');
+  await shiftNewsDates(page, ORDINARY_DAY);
+  await launchWithPlace(phone, ORDINARY_DAY);
   await expectHomeCard(phone, 'Rappel du jour');
   await captureScreen(page, 'home/daily-reminder');
   await phone.openTab('Religion');
@@ -61,11 +68,11 @@ test('a new server', async ({ phone: { page } }) => {
   const backend = await startBackend({ hasDemoData: false });
   const phone = createPhone(page, backend.previewUrl);
   try {
-    await page.clock.setSystemTime(new Date('2027-01-11T13:30+01:00'));
+    await page.clock.setSystemTime(new Date(ORDINARY_DAY));
     await phone.launch();
     await expect(page.getByText('Mois de Ramadan')).toBeVisible();
     await captureScreen(page, 'home/new-server-first-launch');
-    await launchWithPlace(phone, '2027-01-11T13:30+01:00');
+    await launchWithPlace(phone, ORDINARY_DAY);
     await captureScreen(page, 'home/new-server');
     for (const tab of ['Religion', 'Partenaires']) {
       await phone.openTab(tab);
@@ -80,8 +87,7 @@ test('a new server', async ({ phone: { page } }) => {
 test('Reminders', async ({ phone, page }) => {
   await launchWithPlace(phone, '2027-02-15T15:00+01:00');
   await phone.openLink('prayer-times');
-  await phone.pressButton(/^Rappel de Fajr/);
-  await page.getByRole('radio', { name: 'Réveil' }).click();
+  await chooseFajrReminder(page, 'Réveil');
   for (let step = 0; step < 9; step++) await phone.pressButton(/^Augmenter/);
   await page.getByRole('switch', { name: /Ramadan/ }).click();
   await captureScreen(page, 'reminders/sheet');
@@ -101,6 +107,7 @@ test('Reminders', async ({ phone, page }) => {
 });
 
 test('An announced month', async ({ openBackOffice, phone, page }) => {
+  await shiftNewsDates(page, NIGHT_OF_DOUBT);
   await launchWithPlace(phone, NIGHT_OF_DOUBT);
   const backOffice = await openBackOffice();
   await backOffice.clock.setSystemTime(new Date(NIGHT_OF_DOUBT));

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 /** Fills the location picker, which must be on screen. */
 export async function searchPlace(
@@ -25,4 +25,13 @@ export async function typeMosqueTimes(page: Page): Promise<void> {
   await page.getByRole('textbox', { name: 'Fajr' }).click();
   // Each complete time moves the focus to the next field.
   await page.keyboard.type('6481259145717191857', { delay: 30 });
+}
+
+/** Opens the sheet of Fajr's bell and chooses `mode`. A click is lost while the sheet slides in. */
+export async function chooseFajrReminder(
+  page: Page,
+  mode: string,
+): Promise<void> {
+  await page.getByRole('button', { name: /^Rappel de Fajr/ }).click();
+  await expect(() => page.getByRole('radio', { name: mode }).check()).toPass();
 }
