@@ -30,10 +30,12 @@ export const DIRECTION_LABELS = {
 
 /** What a word processor leaves in pasted text, replaced in this order before Markdown is parsed. */
 export const MARKDOWN_REPLACEMENTS = [
+  // The bullet of Word's second level.
+  { pattern: /^[ \t]*o\t/gm, replacement: '• ' },
   // Without a blank line, the paragraph that follows a pasted list would continue its last item.
   {
     pattern:
-      /^([ \t]*[\uf020-\uf0ff•▪●·].*)\r?\n(?![ \t]*[\uf020-\uf0ff•▪●·])/gm,
+      /^([ \t]*(?:[\uf020-\uf0ff•▪●·]|\d+[.)]\t).*)\r?\n(?![ \t]*(?:[\uf020-\uf0ff•▪●·]|\d+[.)]\t))/gm,
     replacement: '$1\n\n',
   },
   { pattern: /\r\n?|[\v\f\u0085\u2028\u2029]/g, replacement: '\n' },

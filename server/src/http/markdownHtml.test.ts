@@ -25,10 +25,13 @@ it.each(cases)('renders $name', ({ source, lines, links }) => {
   }).toEqual({ lines, links });
 });
 
-it('ends a list from Word before the paragraph that follows it', () => {
-  const html = renderMarkdownHtml('\uf0b7\tRiz\r\n\uf0b7\tHuile\r\nMerci');
-
-  expect(html).toMatch(/<li>Huile<\/li>\s*<\/ul>\s*<p[^>]*>Merci/);
+it.each([
+  ['bulleted', '\uf0b7\tRiz\r\n\uf0b7\tHuile\r\nMerci'],
+  ['numbered', '1.\tRiz\r\n2.\tHuile\r\nMerci'],
+])('ends a %s list from Word before the next paragraph', (_, source) => {
+  expect(renderMarkdownHtml(source)).toMatch(
+    /<li>Huile<\/li>\s*<\/[uo]l>\s*<p[^>]*>Merci/,
+  );
 });
 
 it('omits an image of another server', () => {
