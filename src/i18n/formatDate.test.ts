@@ -1,4 +1,4 @@
-import { formatRelativeDate } from './formatDate';
+import { formatDate, formatRelativeDate } from './formatDate';
 
 const now = new Date('2027-01-10T15:00');
 
@@ -12,4 +12,11 @@ it.each([
   ['2026-12-24T09:00', '24 déc. 2026'],
 ])('formats %s as %s', (date, expected) => {
   expect(formatRelativeDate(new Date(date), now)).toBe(expected);
+});
+
+it.each([
+  ['2027-03-01T12:00', '1er mars 2027'],
+  ['2027-03-02T12:00', '2 mars 2027'],
+])('writes %s in full as %s', (date, expected) => {
+  expect(formatDate(new Date(date))).toBe(expected);
 });

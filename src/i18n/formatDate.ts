@@ -5,7 +5,7 @@ import { fr } from 'date-fns/locale/fr';
 import { t } from './index';
 
 /** Formats `date` in French, in the device's time zone, with a date-fns `pattern`. */
-export function formatDate(date: Date, pattern = 'd MMMM yyyy'): string {
+export function formatDate(date: Date, pattern = 'do MMMM yyyy'): string {
   return format(date, pattern, { locale: fr });
 }
 

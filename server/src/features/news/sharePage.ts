@@ -34,6 +34,10 @@ pre{white-space:pre-wrap}
 .progress{height:8px;margin:8px 0;border-radius:4px;background:#E6E2D4;overflow:hidden}
 .progress div{height:100%;border-radius:4px;background:#2E6F59}`;
 
+function formatDate(date: Date): string {
+  return dateFormat.format(date).replace(/^1 /, '1er ');
+}
+
 export function getNewsLink(id: string): string {
   return `oulfa://news/${id}`;
 }
@@ -42,7 +46,7 @@ function renderCollection(collection: Collection): string {
   const { donationUrl, siteName, goalAmount, raisedAmount, endDate } =
     collection;
   const percent = Math.min(100, Math.floor((100 * raisedAmount) / goalAmount));
-  const endText = dateFormat.format(new Date(endDate));
+  const endText = formatDate(new Date(endDate));
   const footer =
     endDate < isoDateFormat.format(new Date())
       ? `<p class="note">Collecte terminée le ${endText}. Merci à tous.</p>`
@@ -95,7 +99,7 @@ export function renderSharePage(item: NewsItem, publicUrl: string): string {
 <style>${STYLES}</style>`,
     bodyHtml: `
       ${imageUrl ? `<img class="cover" src="${imageUrl}" alt="">` : ''}
-      <p class="caption">${dateFormat.format(publishedAt)}</p>
+      <p class="caption">${formatDate(publishedAt)}</p>
       <h1>${escapeHtml(title)}</h1>
       ${collection ? renderCollection(collection) : ''}
       ${recording ? renderRecording(recording) : ''}
