@@ -14,7 +14,10 @@ export async function shiftNewsDates(page: Page, time: string): Promise<void> {
     for (const item of json.items) {
       item.publishedAt = shiftDate(item.publishedAt);
       if (item.collection) {
-        item.collection.endDate = shiftDate(item.collection.endDate).slice(0, 10);
+        item.collection.endDate = shiftDate(item.collection.endDate).slice(
+          0,
+          10,
+        );
       }
     }
     await route.fulfill({ json });

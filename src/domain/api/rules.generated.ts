@@ -10,8 +10,9 @@ export const LATEST_NEWS_COUNT = 50;
 export const MARKDOWN_IMAGE_PATTERN = /^\/media(\/[\w-]+)+\.\w+$/;
 export const MARKDOWN_LINK_PATTERN = /^(https?:\/\/|mailto:|tel:)/i;
 export const MARKDOWN_REPLACEMENTS = [
+  { pattern: /^[ \t]*o\t/gm, replacement: '• ' },
   {
-    pattern: /^([ \t]*[\uf020-\uf0ff•▪●·].*)\r?\n(?![ \t]*[\uf020-\uf0ff•▪●·])/gm,
+    pattern: /^([ \t]*(?:[\uf020-\uf0ff•▪●·]|\d+[.)]\t).*)\r?\n(?![ \t]*(?:[\uf020-\uf0ff•▪●·]|\d+[.)]\t))/gm,
     replacement: '$1\n\n'
   },
   { pattern: /\r\n?|[\v\f\u0085\u2028\u2029]/g, replacement: '\n' },
