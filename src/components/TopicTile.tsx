@@ -59,7 +59,7 @@ export function TopicTile({
         <Icon name={icon} size={28} color={colors.goldOnDark} />
         {badge ? <Badge label={badge} tone={tint} /> : null}
       </View>
-      <AppText variant="heading" color="onDark" maxFontSizeMultiplier={1.3}>
+      <AppText variant="heading" color="onDark" maxFontSizeMultiplier={1.6}>
         {title}
       </AppText>
       <AppText variant="caption" color="onDark">

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { Badge } from './Badge';
 import { EmptyState } from './EmptyState';
@@ -65,7 +64,7 @@ export function ComingSoonTile({
 }: ComingSoonProps & { title: string }): ReactElement {
   const [isNoticeVisible, setIsNoticeVisible] = useState(false);
   return (
-    <View style={styles.tile}>
+    <>
       <HubTile
         label={title}
         icon={icon}
@@ -78,8 +77,6 @@ export function ComingSoonTile({
         isVisible={isNoticeVisible}
         onClose={() => setIsNoticeVisible(false)}
       />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ tile: { flex: 1, flexDirection: 'row' } });

@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Notice } from '../../components/ui';
 import type { PrayerParameters } from '../../domain/prayer/calculatePrayerTimes';
 import { findTwilightJumps } from '../../domain/prayer/findTwilightJumps';
+import { DEFAULT_HIGH_LATITUDE_RULE } from '../../domain/prayer/highLatitudeRule';
 import {
   listPrayerDays,
   type PrayerDay,
@@ -21,7 +22,7 @@ interface TwilightJumpNoticeProps {
 
 /** Explains each overnight jump of Fajr or Isha within `days`, and offers the continuous rules. */
 export function TwilightJumpNotice({
-  parameters: { highLatitudeRule = 'seventh_fallback', timeZone },
+  parameters: { highLatitudeRule = DEFAULT_HIGH_LATITUDE_RULE, timeZone },
   days,
 }: TwilightJumpNoticeProps): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
