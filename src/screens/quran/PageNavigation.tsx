@@ -26,7 +26,6 @@ export function PageNavigation({
         icon="chevron-left"
         variant="plain"
         color="primary"
-        isRepeatable
         isDisabled={page === PAGE_COUNT}
         label={t('quran.page.next')}
         onPress={() => onGoToPage(page + 1)}
@@ -53,7 +52,6 @@ export function PageNavigation({
         icon="chevron-right"
         variant="plain"
         color="primary"
-        isRepeatable
         isDisabled={page === 1}
         label={t('quran.page.previous')}
         onPress={() => onGoToPage(page - 1)}

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   fillFields,
   pressButton,
@@ -66,6 +66,17 @@ it.each(['', '10/01/2027', '31/02/2027', '11/01/2030'])(
     expect(screen.getByText(/dans les deux ans à venir/)).toBeOnTheScreen();
   },
 );
+
+it('turns one page on a double tap', async () => {
+  await createMonthPlan();
+  await pressButton('Commencer page 1');
+  const tap = { nativeEvent: { pageX: 40, pageY: 780, timestamp: 1000 } };
+
+  fireEvent.press(screen.getByLabelText('Page suivante'), tap);
+  fireEvent.press(screen.getByLabelText('Page suivante'), tap);
+
+  expect(await screen.findByText('Page 2 · Encore 20 pages')).toBeOnTheScreen();
+});
 
 it('counts a page once, when it is turned', async () => {
   await createMonthPlan();
