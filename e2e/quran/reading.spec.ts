@@ -86,6 +86,19 @@ test('a larger text keeps the verse in view', async ({ phone, page }) => {
   await expectVerseAtTop(page, 255);
 });
 
+test('a larger system text keeps the verse in view', async ({
+  phone,
+  page,
+}) => {
+  await phone.launch();
+  await phone.openLink('quran/2/255');
+  await expectVerseAtTop(page, 255);
+
+  await phone.setState({ fontScale: 2 });
+
+  await expectVerseAtTop(page, 255);
+});
+
 test('a downloaded recitation plays offline, and the list follows it', async ({
   phone,
   page,

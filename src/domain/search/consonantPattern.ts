@@ -7,8 +7,8 @@ const CONSONANT_RULES: [RegExp, string][] = [
   [/[cq]/g, 'k'],
   [/dj/g, 'j'],
   [/mb/g, 'nb'],
-  [/(?!^y)[aeiouwy]/g, ''],
   [/(.)\1+/g, '$1'],
+  [/(?!^y)[aeiouwy]/g, ''],
 ];
 
 /** French has no letter for several Arabic consonants, and writes the nearest sound. */

@@ -17,6 +17,8 @@ const NAMES = [
   ['In shāʾa llāh'],
   ['Subḥāna llāh'],
   ['Laylat al-qadr'],
+  ['Sayyid al-istighfār'],
+  ['Al-Muʾminūn'],
   ['Les poètes'],
 ];
 
@@ -49,6 +51,8 @@ it.each([
   ['words split elsewhere', 'inch allah', 'In shāʾa llāh'],
   ['joined words', 'subhanallah', 'Subḥāna llāh'],
   ['a case ending', 'laylatoul qadr', 'Laylat al-qadr'],
+  ['a case ending', 'sayidoul istighfar', 'Sayyid al-istighfār'],
+  ['a case ending', 'mouminine', 'Al-Muʾminūn'],
   ['filler words', 'c’est quoi la omra', 'ʿUmra'],
   ['a written alif', 'الرحمان', 'Ar-Raḥmān'],
   ['no accents', 'GENEREUX', 'Al-Karīm'],

@@ -63,14 +63,14 @@ function createSpellingPattern(word: string): string {
     : createLatinPattern(word);
 }
 
-/** Also without a joined article, as in "elkarim", and without a plural. */
+/** Also without a joined article, as in "elkarim" or "sayidoul", and without a plural. */
 function createSoundAlternatives(word: string): string | null {
   if (isArabicWord(word))
     return createArabicPattern(toStem(word), { isAlifOptional: true });
   const forms = new Set([
     word,
     word.replace(/^[ae]l(?=....)/, ''),
-    word.replace(/(?<=....)s$/, ''),
+    word.replace(/(?<=....)(?:s|o?ul)$/, ''),
   ]);
   const patterns = [...forms].flatMap((form) => createSoundPattern(form) ?? []);
   return patterns.length > 0 ? `(?:${patterns.join('|')})` : null;
