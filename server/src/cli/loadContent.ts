@@ -14,7 +14,7 @@ await runCommand(async (context) => {
   console.log(`Loaded ${report.newItemCount} new content items.`);
   printKeys('Corrected:', report.correctedKeys);
   printKeys(
-    'Not corrected, because an editor changed them. To take the shipped text, run again with --overwrite <key>:',
+    'Kept as an editor saved them, although the shipped text differs. To replace one, run again with --overwrite <key>:',
     report.skippedKeys,
   );
 });
