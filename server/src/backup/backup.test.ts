@@ -6,6 +6,7 @@ import {
   readFile,
   rm,
   stat,
+  symlink,
   truncate,
   writeFile,
 } from 'node:fs/promises';
@@ -29,6 +30,10 @@ import {
 } from '../../dev/databases.js';
 import { createTestConfig, createTestEnvironment } from '../../test/config.js';
 import { createSignedInUser } from '../../test/factories.js';
+import {
+  createReleasedDatabase,
+  RELEASED_MIGRATION_COUNT,
+} from '../../test/release/releasedDatabase.js';
 import { createContext } from '../context.js';
 import { databaseEpoch } from '../db/epoch.js';
 import {
@@ -83,10 +88,10 @@ async function listEmails() {
   return (await context.db.select().from(users)).map(({ email }) => email);
 }
 
-function runScript(name, argument, overrides = {}) {
+function runScript(name, scriptArguments, overrides = {}) {
   return promisify(execFile)(
     process.execPath,
-    ['--import', 'tsx', `src/cli/${name}.ts`, argument],
+    ['--import', 'tsx', `src/cli/${name}.ts`, ...scriptArguments],
     {
       env: createTestEnvironment({
         ...environment,
@@ -104,12 +109,11 @@ it('moves the database and the media to a new server with the two commands', asy
   };
   await createDatabaseIfMissing(target.DATABASE_URL);
   onTestFinished(() => dropDatabase(target.DATABASE_URL));
-  const { stdout } = await runScript(
-    'createBackup',
+  const { stdout } = await runScript('createBackup', [
     path.join(root, 'backups'),
-  );
+  ]);
 
-  await runScript('restoreBackup', stdout.trim().split(' ').at(-1), target);
+  await runScript('restoreBackup', [stdout.trim().split(' ').at(-1)], target);
 
   const { rows } = await queryDatabase(
     target.DATABASE_URL,
@@ -119,6 +123,39 @@ it('moves the database and the media to a new server with the two commands', asy
   expect(
     await readFile(path.join(root, 'new-media/public/a/cover.jpg'), 'utf8'),
   ).toBe('content');
+});
+
+describe('a backup of version 1.0.0', () => {
+  /** Returns the number of migrations that the restored database has. */
+  async function restoreReleasedBackup(options) {
+    const databaseUrl = generateDatabaseUrl('oulfa_test');
+    await createReleasedDatabase(databaseUrl);
+    onTestFinished(() => dropDatabase(databaseUrl));
+    const backupPath = await createBackup(
+      { ...context.config, databaseUrl },
+      path.join(root, 'backups'),
+    );
+    await runScript('restoreBackup', [backupPath, '--replace', ...options], {
+      DATABASE_URL: databaseUrl,
+    });
+    const { rowCount } = await queryDatabase(
+      databaseUrl,
+      'select from drizzle.__drizzle_migrations',
+    );
+    return rowCount;
+  }
+
+  it('is migrated by the restore', async () => {
+    expect(await restoreReleasedBackup([])).toBeGreaterThan(
+      RELEASED_MIGRATION_COUNT,
+    );
+  });
+
+  it('keeps its schema with --no-migrate', async () => {
+    expect(await restoreReleasedBackup(['--no-migrate'])).toBe(
+      RELEASED_MIGRATION_COUNT,
+    );
+  });
 });
 
 describe('a backup', () => {
@@ -232,6 +269,14 @@ describe('a restore into the same database', () => {
     await expect(
       restoreBackup(context, await backUp(), { canReplace: false }),
     ).rejects.toThrow('--replace');
+  });
+
+  it('names the cause when the dump is not readable', async () => {
+    // A link loop fails like a denied permission, and also for root.
+    const backupPath = path.join(root, 'loop');
+    await symlink(backupPath, backupPath);
+
+    await expect(replaceWith(backupPath)).rejects.toThrow('ELOOP');
   });
 
   it('is refused while a server is connected', async () => {

@@ -1,9 +1,7 @@
-import { existsSync } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { access, constants, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Context } from '../context.js';
-import { migrateDatabase } from '../db/migrate.js';
 import { copyNewFiles } from './copyNewFiles.js';
 import { DUMP_FILE_NAME, MEDIA_DIRECTORY_NAME } from './createBackup.js';
 import { runPostgresTool } from './runPostgresTool.js';
@@ -11,6 +9,18 @@ import { runPostgresTool } from './runPostgresTool.js';
 /** `pg_restore --clean` would fail on the tables of migrations that are newer than the dump. */
 const EMPTY_DATABASE_SQL =
   'drop schema if exists public, drizzle, graphile_worker cascade; create schema public';
+
+async function checkDump(dumpPath: string): Promise<void> {
+  try {
+    await access(dumpPath, constants.R_OK);
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    throw new Error(
+      `${dumpPath} is not readable (${code}): give a backup's directory that this user can read.`,
+      { cause: error },
+    );
+  }
+}
 
 async function checkDatabase(
   { pool }: Context,
@@ -65,7 +75,7 @@ async function replaceDatabase(
   }
 }
 
-/** Media files that the backup lacks stay, until the job that deletes files without a row. */
+/** The schema stays that of the backup. Media files that the backup lacks stay, until the job that deletes files without a row. */
 export async function restoreBackup(
   context: Context,
   backupPath: string,
@@ -73,16 +83,11 @@ export async function restoreBackup(
 ): Promise<void> {
   const { databaseUrl, mediaDirectory } = context.config;
   const dumpPath = path.join(backupPath, DUMP_FILE_NAME);
-  if (!existsSync(dumpPath)) {
-    throw new Error(
-      `${backupPath} is not a backup: it has no ${DUMP_FILE_NAME}.`,
-    );
-  }
+  await checkDump(dumpPath);
   await checkDatabase(context, canReplace);
   await copyNewFiles(
     path.join(backupPath, MEDIA_DIRECTORY_NAME),
     mediaDirectory,
   );
   await replaceDatabase(databaseUrl, dumpPath);
-  await migrateDatabase(context);
 }

@@ -7,7 +7,7 @@ import pg from 'pg';
 import { createDatabaseIfMissing } from '../../dev/databases.js';
 import { serverDirectory } from '../../src/paths.js';
 
-const RELEASED_MIGRATION_COUNT = 2;
+export const RELEASED_MIGRATION_COUNT = 2;
 
 /** The credentials of the fixture's phone. */
 export const RELEASED_PHONE_HEADERS = {
