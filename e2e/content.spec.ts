@@ -1,12 +1,19 @@
 import { createStaffApi } from './support/createStaffApi';
 import { expect, test } from './support/fixtures';
 
+/** Each revalidation ends by storing the manifest with its time. */
+async function readStoredManifest(page) {
+  const storage = await page.evaluate(() => window.preview.readStorage());
+  return /"versions":.*?"fetchedAt":\d+/.exec(storage)[0];
+}
+
 test('a launch requests no content when nothing has changed', async ({
   phone,
   page,
 }) => {
   await phone.launch();
   await phone.waitUntilStored('"versions"');
+  const firstManifest = await readStoredManifest(page);
   const paths = [];
   page.on('request', (request) => {
     const { pathname } = new URL(request.url());
@@ -15,7 +22,7 @@ test('a launch requests no content when nothing has changed', async ({
   });
 
   await phone.restart();
-  await page.waitForLoadState('networkidle');
+  await expect.poll(() => readStoredManifest(page)).not.toBe(firstManifest);
 
   expect(paths).toEqual(['/api/manifest']);
 });

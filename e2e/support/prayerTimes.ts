@@ -24,7 +24,9 @@ export async function readPrayerTimes(page: Page): Promise<string[]> {
 export async function typeMosqueTimes(page: Page): Promise<void> {
   await page.getByRole('textbox', { name: 'Fajr' }).click();
   // Each complete time moves the focus to the next field.
-  await page.keyboard.type('6481259145717191857', { delay: 30 });
+  for (const digits of ['648', '1259', '1457', '1719', '1857']) {
+    await page.locator('input:focus').fill(digits);
+  }
 }
 
 /** Opens the sheet of Fajr's bell and chooses `mode`. A click is lost while the sheet slides in. */
