@@ -1,22 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  AppText,
-  Button,
-  FieldMessage,
-  IconButton,
-  Notice,
-  ProgressBar,
-  screenStyles,
-  TextField,
-  useIsLargeText,
-} from '../../components/ui';
-import {
-  formatShare,
-  MAX_TOTAL_BASIS_POINTS,
-  parseShare,
-  sumShares,
-} from '../../domain/will/bequestShare';
+import { AppText, Button, FieldMessage, IconButton, Notice, ProgressBar, TextField, useIsLargeText } from '../../components/ui';
+import { formatShare, MAX_TOTAL_BASIS_POINTS, parseShare, sumShares } from '../../domain/will/bequestShare';
 import { MAX_BEQUEST_COUNT } from '../../domain/will/validateWillForm';
 import type { WillForm } from '../../domain/will/willForm';
 import { t } from '../../i18n';
@@ -85,7 +70,7 @@ function BequestRow({
           isInvalid={isAboveThird || !!shareError}
           onChangeText={(text) => updateBequest({ share: text })}
           onBlur={addPercentSign}
-          style={isLargeText ? screenStyles.fill : styles.share}
+          style={isLargeText ? styles.wideShare : styles.share}
         />
         <IconButton
           icon="close"
@@ -151,5 +136,6 @@ const styles = StyleSheet.create({
   fullWidth: { width: '100%' },
   beneficiary: { flex: 1, marginRight: 6 },
   share: { width: 88 },
+  wideShare: { width: '60%' },
   addButton: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
 });
