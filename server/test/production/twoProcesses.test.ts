@@ -36,7 +36,10 @@ it('notifies the devices of the other process', async () => {
 
   await publishNews(server, supertest(first.url));
 
-  expect((await client.waitForFrame('message')).message.title).toBe('Collecte');
+  // The process outlives each test, and may still be delivering the message of the previous one.
+  await expect
+    .poll(() => client.frames.map(({ message }) => message?.title))
+    .toContain('Collecte');
 });
 
 it('counts the attempts on both processes against one limit', async () => {

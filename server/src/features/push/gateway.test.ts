@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createDevice, createSignedInUser } from '../../../test/factories.js';
+import { waitUntilQueryBlocks } from '../../../test/locks.js';
 import { connectPushClient, openPushSocket } from '../../../test/pushClient.js';
 import { startSecondInstance } from '../../../test/secondInstance.js';
 import { setUpTestServer } from '../../../test/testServer.js';
@@ -87,6 +88,24 @@ it('sends nothing for a transaction that rolls back', async () => {
   await sendPushMessage(server.db, message);
 
   expect((await client.waitForFrame('message')).message.title).toBe('Réponse');
+});
+
+it('sends a message whose first delivery lost its connection, before the next heartbeat', async () => {
+  const member = await createSignedInUser(server, 'member');
+  const client = await connectDevice(member.id);
+  const lockHolder = await server.pool.connect();
+  onTestFinished(() => lockHolder.release(true));
+  await lockHolder.query('begin; lock table devices');
+  await sendPushMessage(server.db, { ...message, userId: member.id });
+  await waitUntilQueryBlocks(server);
+
+  await server.pool.query(`
+    select pg_terminate_backend(pid, 5000) from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`);
+  await lockHolder.query('commit');
+
+  await client.waitForFrame('message');
+  expect(client.frames.map(({ type }) => type)).toEqual(['ready', 'message']);
 });
 
 describe('newsChanged, for the app 1.0.0', () => {

@@ -14,6 +14,7 @@ import { countReceipts } from './receipts.js';
 import { pushMessageSchema, type ServerFrame } from './schemas.js';
 
 export const HEARTBEAT_INTERVAL_MS = 25_000;
+const RETRY_DELAY_MS = 1000;
 
 async function findDeviceIds(
   db: Database,
@@ -79,12 +80,12 @@ export async function startPushGateway(
     await countReceipts(db, rows, connections.listDeviceIds());
   }
 
-  /** The next heartbeat retries a failed delivery. */
   function queueDelivery(): void {
     if (limit.pendingCount > 0) return;
-    limit(deliverPendingFrames).catch((error: unknown) =>
-      logger.error({ err: error }, 'push delivery failed'),
-    );
+    limit(deliverPendingFrames).catch((error: unknown) => {
+      logger.error({ err: error }, 'push delivery failed');
+      setTimeout(queueDelivery, RETRY_DELAY_MS).unref();
+    });
   }
 
   function queueContentChange(topic: string): void {
