@@ -19,6 +19,10 @@ export const PHONE_PATTERN =
 /** A short number, such as 112, is no way to reach a person. */
 export const MIN_CONTACT_DIGIT_COUNT = 8;
 
+export const MIN_QUESTION_LENGTH = 20;
+export const MAX_QUESTION_LENGTH = 1000;
+export const MAX_OPEN_QUESTION_COUNT = 3;
+
 export const MAX_CONTACT_NAME_LENGTH = 80;
 export const MAX_REQUEST_MESSAGE_LENGTH = 2000;
 export const MAX_ATTACHMENT_BYTES = 10 * 1024 * 1024;

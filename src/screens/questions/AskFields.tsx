@@ -8,9 +8,11 @@ import {
   TextField,
 } from '../../components/ui';
 import {
-  countQuestionCharacters,
   MAX_QUESTION_LENGTH,
   MIN_QUESTION_LENGTH,
+} from '../../domain/api/rules.generated';
+import {
+  countQuestionCharacters,
   QUESTION_TOPICS,
 } from '../../domain/questions/questionRules';
 import { t } from '../../i18n';

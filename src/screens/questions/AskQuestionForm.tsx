@@ -9,10 +9,8 @@ import {
   ScreenFooter,
   screenStyles,
 } from '../../components/ui';
-import {
-  isOpenQuestion,
-  MAX_OPEN_QUESTION_COUNT,
-} from '../../domain/questions/questionRules';
+import { MAX_OPEN_QUESTION_COUNT } from '../../domain/api/rules.generated';
+import { isOpenQuestion } from '../../domain/questions/questionRules';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOnline } from '../../hooks/useIsOnline';

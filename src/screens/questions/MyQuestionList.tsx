@@ -11,10 +11,8 @@ import {
   ListSkeleton,
   VirtualList,
 } from '../../components/ui';
-import {
-  isOpenQuestion,
-  MAX_OPEN_QUESTION_COUNT,
-} from '../../domain/questions/questionRules';
+import { MAX_OPEN_QUESTION_COUNT } from '../../domain/api/rules.generated';
+import { isOpenQuestion } from '../../domain/questions/questionRules';
 import { useMyQuestions, type MyQuestion } from '../../hooks/useMyQuestions';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSession } from '../../hooks/useSession';

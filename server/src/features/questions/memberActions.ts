@@ -1,12 +1,11 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { ApiError } from '../../http/errors.js';
+import { MAX_OPEN_QUESTION_COUNT } from '../../sharedRules.js';
 import { lockUser } from '../auth/users.js';
 import { changeQuestion, OPEN_STATUSES } from './changeQuestion.js';
 import type { QuestionInput } from './schemas.js';
 import { questions, type QuestionRow } from './tables.js';
-
-const MAX_OPEN_QUESTION_COUNT = 3;
 
 const WITHDRAWN_VALUES = {
   status: 'withdrawn',

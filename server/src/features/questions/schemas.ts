@@ -4,6 +4,7 @@ import {
   createOptionalTextSchema,
   createTextSchema,
 } from '../../http/schemas.js';
+import { MAX_QUESTION_LENGTH, MIN_QUESTION_LENGTH } from '../../sharedRules.js';
 import { questionStatus, questionTopic } from './tables.js';
 
 export const MAX_ANSWER_LENGTH = 20_000;
@@ -20,7 +21,7 @@ export const questionStatusSchema = z
 const questionTextSchema = z
   .string()
   .transform((text) => text.normalize('NFC').replace(/\r\n?/g, '\n'))
-  .pipe(createTextSchema(1000, 20))
+  .pipe(createTextSchema(MAX_QUESTION_LENGTH, MIN_QUESTION_LENGTH))
   .meta({ description: '20 to 1,000 code points, trimmed and in NFC form' });
 
 export const questionInputSchema = z.object({
@@ -79,7 +80,7 @@ export const staffQuestionSchema = editableRecordSchema
 export const questionReviewSchema = z.object({
   /** Read only while the question is open. Null makes it pending. */
   scholarId: z.uuid().nullable(),
-  publishedText: createTextSchema(1000),
+  publishedText: createTextSchema(MAX_QUESTION_LENGTH),
   /** Read only once the question is answered. */
   publishedAnswer: createOptionalTextSchema(MAX_ANSWER_LENGTH),
 });
