@@ -1,5 +1,11 @@
+import { testLogins } from '../../server/dev/testLogins';
 import { assignQuestion } from '../support/assignQuestion';
-import { expect, loseNextResponse, test as base } from '../support/backOffice';
+import {
+  expect,
+  expireSession,
+  loseNextResponse,
+  test as base,
+} from '../support/backOffice';
 import { createStaffApi } from '../support/createStaffApi';
 
 const test = base.extend({
@@ -50,4 +56,30 @@ test('a draft pasted from Word is shown as saved', async ({
   await field.fill('\uf0b7\tOui,\vassis.');
 
   await expect(page.getByText('Brouillon enregistré')).toBeVisible();
+});
+
+test('a draft is saved after the password when the session has expired', async ({
+  answerPage: { page, field },
+}) => {
+  await expireSession(page);
+  await field.fill('Oui, assis.');
+
+  await page
+    .getByRole('textbox', { name: 'Mot de passe' })
+    .fill(testLogins.scholar.password);
+  await page.getByRole('button', { name: 'Se connecter' }).click();
+
+  await expect(page.getByText('Brouillon enregistré')).toBeVisible();
+});
+
+test('an answer whose response was lost is called unconfirmed', async ({
+  answerPage: { page, field },
+}) => {
+  await loseNextResponse(page, '**/answer');
+  await field.fill('Oui, assis.');
+
+  await page.getByRole('button', { name: 'Envoyer la réponse' }).click();
+  await page.getByRole('button', { name: 'Envoyer', exact: true }).click();
+
+  await expect(page.getByText('son envoi n’est pas confirmé')).toBeVisible();
 });

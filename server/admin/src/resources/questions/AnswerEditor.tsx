@@ -55,7 +55,7 @@ export function AnswerEditor({
       normalizeText(publishedAnswer) === storedValues.publishedAnswer);
   const needsAutosave =
     !isCorrection && !isSaved && !conflictingQuestion && !send.isPending;
-  const error = send.error ?? autosave.error;
+  const { error } = send.submittedAt > autosave.submittedAt ? send : autosave;
 
   const { mutate: startAutosave } = autosave;
   useEffect(() => {
@@ -113,8 +113,10 @@ export function AnswerEditor({
       )}
       {error && getErrorCode(error) !== 'version_conflict' && (
         <Alert severity="error" sx={{ mb: 2 }}>
-          {error.message} Votre texte est toujours là, mais il n’est pas
-          enregistré.
+          {error.message} Votre texte est toujours là, mais{' '}
+          {error === send.error
+            ? 'son envoi n’est pas confirmé.'
+            : 'il n’est pas enregistré.'}
         </Alert>
       )}
       <Stack
