@@ -139,3 +139,19 @@ test('clearing the Guide’s filters stays on the same tab', async ({
   await expect(page.getByPlaceholder('Rechercher')).toBeEmpty();
   await expect(page.getByRole('tab', { selected: true })).toHaveText('Vidéos');
 });
+
+test('a double click on a delete button leaves its confirmation open', async ({
+  openBackOffice,
+}) => {
+  const page = await openBackOffice();
+  await openMenuItem(page, 'Glossaire');
+  await page.getByRole('row').nth(1).click();
+
+  await page.getByRole('button', { name: 'Supprimer' }).dblclick({ delay: 50 });
+
+  // A dialog that is closing is still visible, but never becomes opaque.
+  await expect(page.getByRole('dialog').locator('..')).toHaveCSS(
+    'opacity',
+    '1',
+  );
+});

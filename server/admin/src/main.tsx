@@ -8,6 +8,9 @@ import '@fontsource/readex-pro/latin-600.css';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { App } from './App';
+import { ignoreDoubleClicks } from './ignoreDoubleClicks';
+
+ignoreDoubleClicks();
 
 createRoot(document.getElementById('root')!).render(
   <StrictMode>
