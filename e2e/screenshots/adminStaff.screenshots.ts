@@ -13,7 +13,7 @@ test('back office: staff', async ({ openBackOffice, backend }) => {
   await page.getByRole('textbox', { name: 'Titre' }).fill('Imam et juriste');
   await captureScreen(page, 'admin/staff-invite');
   await page.getByRole('button', { name: 'Enregistrer' }).click();
-  await expect(page.getByText('Invitation envoyée')).toBeVisible();
+  await expect(page.getByText('Invitation en attente')).toBeVisible();
   await captureScreen(page, 'admin/staff-list');
   await page.getByText(email).click();
   await expect(page.getByLabel('Compte actif')).toBeChecked();

@@ -23,7 +23,7 @@ export const waitingWorkSchema = z
 
 export type WaitingWork = z.infer<typeof waitingWorkSchema>;
 
-export const launchChecklistSchema = z
+const launchChecklistSchema = z
   .object({
     hasNews: z.boolean(),
     hasScholar: z.boolean(),

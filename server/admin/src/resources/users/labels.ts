@@ -11,6 +11,6 @@ export const ROLE_LABELS: Record<string, string> = {
 export function getStatus(user: StaffUser): StatusChipProps {
   if (!user.isActive) return { label: 'Désactivé', tone: 'neutral' };
   return user.isInvitationPending
-    ? { label: 'Invitation envoyée', tone: 'pending' }
+    ? { label: 'Invitation en attente', tone: 'pending' }
     : { label: 'Actif', tone: 'positive' };
 }
