@@ -38,6 +38,23 @@ function listWrites({ server }) {
     .filter((route) => /^(POST|DELETE) \/questions/.test(route));
 }
 
+it.each([
+  ['remove', WITHDRAWAL_ROUTE],
+  ['revokeConsent', REVOCATION_ROUTE],
+])('completes %s after a lost response', async (action, route) => {
+  const app = await launchWithQuestions([createQuestion()]);
+  const { handlers } = app.server;
+  const handler = handlers[route];
+  handlers[route] = () => {
+    handlers[route] = handler;
+    throw createNetworkError();
+  };
+
+  await app.services.questions[action]('question-1');
+
+  expect(listWrites(app)).toEqual([route, route]);
+});
+
 describe('after a restore', () => {
   async function restore(held, restored) {
     const questions = [createQuestion(held)];

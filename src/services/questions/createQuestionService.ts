@@ -2,7 +2,7 @@ import { t } from '../../i18n';
 import type { OutboxItem } from '../../store/outboxStore';
 import type { Outbox } from '../../sync/outbox/createOutbox';
 import type { OutboxQueue } from '../../sync/outbox/outboxTypes';
-import { hasStatus } from '../api/ApiError';
+import { hasStatus, OfflineError } from '../api/ApiError';
 import type { CoreServices } from '../createCoreServices';
 import {
   createLatestAnswersQuery,
@@ -28,6 +28,14 @@ function mergeQuestion(questions: Question[], question: Question): Question[] {
   return questions.some(({ id }) => id === question.id)
     ? questions.map((other) => (other.id === question.id ? question : other))
     : [question, ...questions];
+}
+
+/** Repeats an idempotent request once, since it may have succeeded with its response lost. */
+function retryOnce<Result>(request: () => Promise<Result>): Promise<Result> {
+  return request().catch((error: unknown) => {
+    if (error instanceof OfflineError) return request();
+    throw error;
+  });
 }
 
 export function createQuestionService(
@@ -93,7 +101,7 @@ export function createQuestionService(
 
   async function revokeConsent(id: string): Promise<void> {
     await applyWrite(() =>
-      api.delete('/questions/{id}/consent', { path: { id } }),
+      retryOnce(() => api.delete('/questions/{id}/consent', { path: { id } })),
     );
     await resetPublicAnswers();
   }
@@ -137,7 +145,9 @@ export function createQuestionService(
     revokeConsent,
     async remove(id) {
       if (!queue.listItems().some((item) => item.id === id)) {
-        await applyWrite(() => api.delete('/questions/{id}', { path: { id } }));
+        await applyWrite(() =>
+          retryOnce(() => api.delete('/questions/{id}', { path: { id } })),
+        );
         return 'deleted';
       }
       if (!(await queue.discard(id))) return 'pending';
