@@ -1,9 +1,7 @@
 import type { PrayerSettings } from '../../src/domain/prayer/prayerSettings';
 import type { TestServices } from './createTestServices';
 import { PARIS } from './places';
-import { renderApp } from './renderApp';
-
-type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
+import { renderApp, type RenderOptions } from './renderApp';
 
 /** `renderApp` with stored prayer settings. */
 export function renderPrayerApp(

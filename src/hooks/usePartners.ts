@@ -44,26 +44,7 @@ export function usePartnerRequests(): {
   const unsentRequests = useOutboxEntries(partnerRequests.queue)
     // After a lost response, a request is in both.
     .filter((entry) => !sentRequests.some(({ id }) => id === entry.id))
-    .map(
-      ({
-        id,
-        createdAt,
-        status,
-        uploadRatio,
-        rejection,
-        failureMessage,
-        payload,
-      }) => ({
-        ...payload,
-        id,
-        createdAt,
-        status,
-        uploadRatio,
-        rejection,
-        failureMessage,
-        isSent: false as const,
-      }),
-    );
+    .map((entry) => ({ ...entry.payload, ...entry, isSent: false as const }));
   return {
     query,
     requests: [
