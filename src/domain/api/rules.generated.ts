@@ -30,8 +30,11 @@ export const MARKDOWN_REPLACEMENTS = [
 export const MAX_ATTACHMENT_BYTES = 10485760;
 export const MAX_CONTACT_NAME_LENGTH = 80;
 export const MAX_OPENINGS_PER_REQUEST = 100;
+export const MAX_OPEN_QUESTION_COUNT = 3;
 export const MAX_PREVIOUS_CHANGE_COUNT = 100;
+export const MAX_QUESTION_LENGTH = 1000;
 export const MAX_REQUEST_MESSAGE_LENGTH = 2000;
 export const MIN_CONTACT_DIGIT_COUNT = 8;
+export const MIN_QUESTION_LENGTH = 20;
 export const PHONE_PATTERN = /^(?=.{1,40}$)\(?\+?[\s()./-]*(?:\d[\s()./-]*){2,17}$/;
 export const TYPOGRAPHIC_HYPHENS = /[\u2010-\u2015]/g;
