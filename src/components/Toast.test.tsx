@@ -4,7 +4,7 @@ import { Snackbar } from 'react-native-paper';
 import { pressButton } from '../../dev/testing/formActions';
 import { signInMember } from '../../dev/testing/members';
 import { renderApp } from '../../dev/testing/renderApp';
-import { ScreenFooter } from './ui';
+import { focusedFooterStore, ScreenFooter } from './ui';
 
 jest.useFakeTimers();
 
@@ -37,12 +37,12 @@ it('returns above the tab bar once the footer has gone', async () => {
 it('shows above the tab bar, the mini-player and a footer together', async () => {
   const { services } = await renderApp({ screen: 'More' });
 
-  act(() =>
-    services.toastStore.setState({
-      miniPlayerHeight: 60,
+  act(() => {
+    services.toastStore.setState({ miniPlayerHeight: 60 });
+    focusedFooterStore.setState({
       footer: { height: 70, isAboveTabBar: true },
-    }),
-  );
+    });
+  });
 
   expect(getToastOffset()).toBe(72 + 60 + 70);
 });

@@ -3,23 +3,30 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { useServices } from '../hooks/useServices';
-import type { ToastState } from '../store/toastStore';
 import { radii } from '../theme';
-import { screenStyles, useAnnouncement } from './ui';
+import {
+  focusedFooterStore,
+  screenStyles,
+  useAnnouncement,
+  type FooterLayout,
+} from './ui';
 
 const TOAST_DURATION_MS = 4_000;
 const TAB_BAR_HEIGHT = 72;
 
 /** From the bottom of the safe area. */
-function getBottomOffset({ footer, miniPlayerHeight }: ToastState): number {
+function getBottomOffset(
+  footer: FooterLayout | null,
+  miniPlayerHeight: number,
+): number {
   if (footer && !footer.isAboveTabBar) return footer.height;
   return TAB_BAR_HEIGHT + miniPlayerHeight + (footer?.height ?? 0);
 }
 
 export function Toast(): ReactElement {
   const { toastStore } = useServices();
-  const state = useStore(toastStore);
-  const { message, isVisible } = state;
+  const { message, isVisible, miniPlayerHeight } = useStore(toastStore);
+  const { footer } = useStore(focusedFooterStore);
   useAnnouncement(isVisible ? message : undefined);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
@@ -32,7 +39,10 @@ export function Toast(): ReactElement {
           duration={TOAST_DURATION_MS}
           onDismiss={() => toastStore.setState({ isVisible: false })}
           style={styles.toast}
-          wrapperStyle={[styles.wrapper, { bottom: getBottomOffset(state) }]}
+          wrapperStyle={[
+            styles.wrapper,
+            { bottom: getBottomOffset(footer, miniPlayerHeight) },
+          ]}
         >
           {message}
         </Snackbar>

@@ -1,12 +1,10 @@
 import { createStore, type StoreApi } from 'zustand';
 
-export interface ToastState {
+interface ToastState {
   message: string;
   isVisible: boolean;
   /** 0 while there is no mini-player. The toast shows above it. */
   miniPlayerHeight: number;
-  /** The footer of the focused screen. The toast shows above it. */
-  footer: { height: number; isAboveTabBar: boolean } | null;
 }
 
 export type ToastStore = StoreApi<ToastState>;
@@ -16,7 +14,6 @@ export function createToastStore(): ToastStore {
     message: '',
     isVisible: false,
     miniPlayerHeight: 0,
-    footer: null,
   }));
 }
 

@@ -8,24 +8,33 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '../../hooks/useServices';
+import { createStore } from 'zustand';
 import { colors, spacing } from '../../theme';
 
-/** Actions docked under a screen's content. It reports its height, so that a toast shows above it. */
+export interface FooterLayout {
+  height: number;
+  isAboveTabBar: boolean;
+}
+
+/** The footer of the focused screen, which a toast must not cover. */
+export const focusedFooterStore = createStore<{ footer: FooterLayout | null }>(
+  () => ({ footer: null }),
+);
+
+/** Actions docked under a screen's content. */
 export function ScreenFooter({
   children,
 }: {
   children: ReactNode;
 }): ReactElement {
-  const { toastStore } = useServices();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const [height, setHeight] = useState(0);
 
   useFocusEffect(
     useCallback(() => {
-      toastStore.setState({ footer: { height, isAboveTabBar } });
-      return () => toastStore.setState({ footer: null });
-    }, [height, isAboveTabBar, toastStore]),
+      focusedFooterStore.setState({ footer: { height, isAboveTabBar } });
+      return () => focusedFooterStore.setState({ footer: null });
+    }, [height, isAboveTabBar]),
   );
 
   return (

@@ -1,7 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button, FieldMessage, IconButton, Notice, ProgressBar, TextField, useIsLargeText } from '../../components/ui';
-import { formatShare, MAX_TOTAL_BASIS_POINTS, parseShare, sumShares } from '../../domain/will/bequestShare';
+import {
+  AppText,
+  Button,
+  FieldMessage,
+  IconButton,
+  Notice,
+  ProgressBar,
+  TextField,
+  useIsLargeText,
+} from '../../components/ui';
+import {
+  formatShare,
+  MAX_TOTAL_BASIS_POINTS,
+  parseShare,
+  sumShares,
+} from '../../domain/will/bequestShare';
 import { MAX_BEQUEST_COUNT } from '../../domain/will/validateWillForm';
 import type { WillForm } from '../../domain/will/willForm';
 import { t } from '../../i18n';
