@@ -1,12 +1,13 @@
-import { NON_ARABIC_SPELLING } from './soundPattern';
+import {
+  applyRules,
+  NON_ARABIC_SPELLING,
+  SHARED_CONSONANT_RULES,
+  type SpellingRule,
+} from './soundPattern';
 
 /** Applied in order, to leave one symbol per consonant. */
-const CONSONANT_RULES: [RegExp, string][] = [
-  [/[cs]h/g, 'š'],
-  [/c(?=[eiy])/g, 's'],
-  [/[cq]/g, 'k'],
-  [/dj/g, 'j'],
-  [/mb/g, 'nb'],
+const CONSONANT_RULES: SpellingRule[] = [
+  ...SHARED_CONSONANT_RULES,
   [/(.)\1+/g, '$1'],
   [/(?!^y)[aeiouwy]/g, ''],
 ];
@@ -17,6 +18,7 @@ const PATTERNS_BY_CONSONANT: Record<string, string> = {
   g: '[gjq]',
   h: 'k?[hḥ]',
   k: '[kq]h?',
+  ɱ: '[mn]',
   r: 'r|gh',
   s: '[sṣ](?!h)|th',
   š: 'sh',
@@ -34,10 +36,7 @@ const MIN_CONSONANT_COUNT = 3;
  */
 export function createConsonantPattern(word: string): string | null {
   if (NON_ARABIC_SPELLING.test(word)) return null;
-  const consonants = CONSONANT_RULES.reduce(
-    (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    word,
-  );
+  const consonants = applyRules(word, CONSONANT_RULES);
   if (consonants.length < MIN_CONSONANT_COUNT) return null;
   const patterns = [...consonants].map(
     (consonant) =>

@@ -63,13 +63,16 @@ function createSpellingPattern(word: string): string {
     : createLatinPattern(word);
 }
 
-/** Also without a joined article, as in "elkarim" or "sayidoul", and without a plural. */
+/** Also without "abd", without a joined article, as in "elkarim" or "sayidoul", and without a plural. */
 function createSoundAlternatives(word: string): string | null {
   if (isArabicWord(word))
     return createArabicPattern(toStem(word), { isAlifOptional: true });
+  // "abdoulaziz" becomes "elaziz".
+  const name = word.replace(/^abd(?:[ae]|o?u)(?=....)/, 'e');
   const forms = new Set([
     word,
-    word.replace(/^[ae]l(?=....)/, ''),
+    name,
+    name.replace(/^[ae]l(?=....)/, ''),
     word.replace(/(?<=....)(?:s|o?ul)$/, ''),
   ]);
   const patterns = [...forms].flatMap((form) => createSoundPattern(form) ?? []);

@@ -3,12 +3,27 @@
 /** Letters, and pairs, that no spelling of Arabic has. */
 export const NON_ARABIC_SPELLING = /[pvx\d]|eu|ion/;
 
-/** Applied in order, to leave one symbol per sound. */
-const SOUND_RULES: [RegExp, string][] = [
+export type SpellingRule = [pattern: RegExp, replacement: string];
+
+/** One symbol for the spellings of a consonant. Arabic's n sounds like m before b: "ambiya". */
+export const SHARED_CONSONANT_RULES: SpellingRule[] = [
   [/[cs]h/g, 'š'],
   [/c(?=[eiy])/g, 's'],
   [/[cq]/g, 'k'],
   [/dj/g, 'j'],
+  [/[mn](?=b)/g, 'ɱ'],
+];
+
+export function applyRules(word: string, rules: SpellingRule[]): string {
+  return rules.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    word,
+  );
+}
+
+/** Applied in order, to leave one symbol per sound. */
+const SOUND_RULES: SpellingRule[] = [
+  ...SHARED_CONSONANT_RULES,
   [/dh/g, 'ð'],
   [/th/g, 'þ'],
   [/[ouw]+/g, 'u'],
@@ -29,10 +44,11 @@ const PATTERNS_BY_SOUND: Record<string, string> = {
   ð: '(?:[dḍ]h?|[zẓ])',
   z: '(?:[zẓ]|dh)',
   t: '[tṭ]h?',
-  þ: '(?:th?|s)',
+  þ: '(?:th?|dh|[sẓ])',
   h: '[hḥ]',
   j: 'd?j',
   k: '[kq]',
+  ɱ: '[mn]',
   s: '(?:[sṣç]|c(?=[ei]))',
   š: '[sc]h',
 };
@@ -57,10 +73,7 @@ function createSymbolPattern(
 /** Null if `word` is too short to tell from others, or cannot be Arabic. */
 export function createSoundPattern(word: string): string | null {
   if (NON_ARABIC_SPELLING.test(word)) return null;
-  const sounds = SOUND_RULES.reduce(
-    (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    word,
-  );
+  const sounds = applyRules(word, SOUND_RULES);
   if (sounds.length < MIN_SOUND_COUNT) return null;
 
   const firstVowelIndex = sounds.search(/[aeiu]/);
