@@ -32,7 +32,9 @@ test('Downloads', async ({ phone, page, backend }) => {
   await scrollToEpisodes(page);
   await captureScreen(page, 'downloads/queue');
 
-  await page.getByRole('switch', { name: 'Wi-Fi uniquement' }).click();
+  await phone.pressButton(/^Télécharger sans Wi-Fi/);
+  await captureScreen(page, 'downloads/mobile-data');
+  await page.getByRole('radio', { name: /^Jamais/ }).click();
   await scrollToEpisodes(page);
   await captureScreen(page, 'downloads/waiting-for-wifi');
   await phone.setState({ isOnline: false });

@@ -5,7 +5,6 @@ import {
 } from './createPersistedStore';
 
 interface AutomaticDownloadsState {
-  isWifiOnly: boolean;
   /** The downloads that the user cancelled or removed, which the app must not request again. */
   declinedIds: string[];
 }
@@ -18,6 +17,6 @@ export function createAutomaticDownloadsStore(
   return createPersistedStore<AutomaticDownloadsState>(context, {
     name: 'automaticDownloads',
     version: 1,
-    initialState: { isWifiOnly: true, declinedIds: [] },
+    initialState: { declinedIds: [] },
   });
 }

@@ -12,6 +12,11 @@ export type QueueBlocker = 'waitingForNetwork' | 'waitingForWifi';
 /** What stops the user's downloads, and what stops those that the app requested. */
 export type QueueBlockers = Record<'manual' | 'automatic', QueueBlocker | null>;
 
+/** Which downloads may use a metered connection: none, those that the user requested, or all. */
+export const MOBILE_DATA_POLICIES = ['never', 'manualOnly', 'always'] as const;
+
+export type MobileDataPolicy = (typeof MOBILE_DATA_POLICIES)[number];
+
 const IN_PROGRESS_STATUSES = [
   'active',
   'waitingForNetwork',
@@ -42,14 +47,18 @@ export interface DownloadProgress {
   receivedBytes: number;
 }
 
-export function getQueueBlocker(conditions: {
-  isOnline: boolean;
-  isUnmetered: boolean;
-  isWifiOnly: boolean;
-}): QueueBlocker | null {
-  const { isOnline, isUnmetered, isWifiOnly } = conditions;
-  if (!isOnline) return 'waitingForNetwork';
-  return isWifiOnly && !isUnmetered ? 'waitingForWifi' : null;
+export function getQueueBlockers(
+  { isOnline, isUnmetered }: { isOnline: boolean; isUnmetered: boolean },
+  policy: MobileDataPolicy,
+): QueueBlockers {
+  function getBlocker(canUseMobileData: boolean): QueueBlocker | null {
+    if (!isOnline) return 'waitingForNetwork';
+    return isUnmetered || canUseMobileData ? null : 'waitingForWifi';
+  }
+  return {
+    manual: getBlocker(policy !== 'never'),
+    automatic: getBlocker(policy === 'always'),
+  };
 }
 
 export function getRecordBlocker(

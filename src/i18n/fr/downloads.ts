@@ -3,10 +3,21 @@ export const downloads = {
   episodes: 'Cours et guide',
   storageUsed: 'Espace utilisé',
   storageFree: '{{size}} libres sur ce téléphone',
-  wifiOnly: 'Wi-Fi uniquement',
-  wifiOnlyHint: 'Préserve vos données mobiles.',
-  followedWifiOnly: 'Séries suivies en Wi-Fi',
-  followedWifiOnlyHint: 'Leurs épisodes attendent le Wi-Fi.',
+  mobileData: {
+    title: 'Télécharger sans Wi-Fi',
+    never: {
+      label: 'Jamais',
+      description: 'Tout attend le Wi-Fi, pour préserver vos données mobiles.',
+    },
+    manualOnly: {
+      label: 'À ma demande',
+      description: 'Les épisodes des séries suivies attendent le Wi-Fi.',
+    },
+    always: {
+      label: 'Toujours',
+      description: 'Les séries suivies utilisent aussi vos données mobiles.',
+    },
+  },
   nothingStored: 'Pas encore sur ce téléphone',
   audioOnly: 'Son seul · {{size}}',
   rendition: {

@@ -158,10 +158,11 @@ it.each([
   expect(adapters.fileSystem.files.size).toBe(fileCount);
 });
 
-it('waits for Wi-Fi once the switch is on', async () => {
+it('waits for Wi-Fi once mobile data is refused', async () => {
   const { device } = await renderDownloads([first], STALLED_RESPONSE);
 
-  await userEvent.press(screen.getByRole('switch', { name: /Wi-Fi/ }));
+  await pressButton(/^Télécharger sans Wi-Fi/);
+  await userEvent.press(screen.getByRole('radio', { name: /^Jamais/ }));
   await act(async () => device.setState({ isUnmetered: false }));
 
   expect(await screen.findByText('En attente du Wi-Fi')).toBeOnTheScreen();

@@ -1,31 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import {
-  AppText,
-  ListGroup,
-  PatternBackground,
-  ProgressBar,
-  SwitchRow,
-} from '../../components/ui';
+import { AppText, PatternBackground, ProgressBar } from '../../components/ui';
 import { useDownloadedBytes, useFreeBytes } from '../../hooks/useDownloads';
-import { useFollowedSeries } from '../../hooks/useFollowedSeries';
-import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { formatFileSize } from '../../i18n/formatQuantity';
 import { heroGradients, radii, spacing } from '../../theme';
+import { MobileDataRow } from './MobileDataRow';
 
 /** Keeps a few megabytes visible on a bar that spans gigabytes. */
 const MIN_VISIBLE_RATIO = 0.02;
 
 export function StorageSummary(): ReactElement {
-  const { settingsStore, automaticStore } = useServices().downloads;
-  const isWifiOnly = useStore(settingsStore, (state) => state.isWifiOnly);
-  const isFollowedWifiOnly = useStore(
-    automaticStore,
-    (state) => state.isWifiOnly,
-  );
-  const hasFollowedSeries = Object.keys(useFollowedSeries()).length > 0;
   const usedBytes = useDownloadedBytes();
   const freeBytes = useFreeBytes();
   const ratio =
@@ -56,24 +41,7 @@ export function StorageSummary(): ReactElement {
           </AppText>
         )}
       </View>
-      <ListGroup>
-        <SwitchRow
-          icon="wifi"
-          title={t('downloads.wifiOnly')}
-          subtitle={t('downloads.wifiOnlyHint')}
-          isOn={isWifiOnly}
-          onChange={(isOn) => settingsStore.setState({ isWifiOnly: isOn })}
-        />
-        {hasFollowedSeries && !isWifiOnly && (
-          <SwitchRow
-            icon="rss"
-            title={t('downloads.followedWifiOnly')}
-            subtitle={t('downloads.followedWifiOnlyHint')}
-            isOn={isFollowedWifiOnly}
-            onChange={(isOn) => automaticStore.setState({ isWifiOnly: isOn })}
-          />
-        )}
-      </ListGroup>
+      <MobileDataRow />
     </View>
   );
 }

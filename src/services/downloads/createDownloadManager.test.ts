@@ -206,7 +206,7 @@ describe('connection', () => {
 
   it('suspends a transfer when Wi-Fi is required and lost', async () => {
     await setDeviceState({ isUnmetered: true });
-    downloads.settingsStore.setState({ isWifiOnly: true });
+    downloads.settingsStore.setState({ mobileDataPolicy: 'never' });
     fileSystem.serve(firstUrl, STALLED_RESPONSE);
     await runCommand('enqueue', [first]);
 

@@ -3,7 +3,7 @@ import type {
   DownloadRecord,
   DownloadRequest,
 } from '../../domain/downloads/download';
-import { getQueueBlocker } from '../../domain/downloads/downloadState';
+import { getQueueBlockers } from '../../domain/downloads/downloadState';
 import {
   listPendingDownloads,
   queueRequest,
@@ -91,17 +91,9 @@ export function createDownloadManager(core: CoreServices): DownloadManager {
   const isStored = (url: string) => repository.findPath(url) !== null;
 
   function updateBlockers(): void {
-    const conditions = {
-      ...connectionStore.getState(),
-      ...settingsStore.getState(),
-    };
-    const isWifiOnly =
-      conditions.isWifiOnly || automaticStore.getState().isWifiOnly;
+    const { mobileDataPolicy } = settingsStore.getState();
     store.setState({
-      blockers: {
-        manual: getQueueBlocker(conditions),
-        automatic: getQueueBlocker({ ...conditions, isWifiOnly }),
-      },
+      blockers: getQueueBlockers(connectionStore.getState(), mobileDataPolicy),
     });
     // A transfer often fails before the system reports the lost connection.
     runner.retryFailures();
@@ -128,9 +120,6 @@ export function createDownloadManager(core: CoreServices): DownloadManager {
       store.setState({ isLoaded: true });
       connectionStore.subscribe(updateBlockers);
       settingsStore.subscribe(updateBlockers);
-      automaticStore.subscribe(({ isWifiOnly }, previous) => {
-        if (isWifiOnly !== previous.isWifiOnly) updateBlockers();
-      });
       updateBlockers();
     });
 

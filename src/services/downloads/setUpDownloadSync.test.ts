@@ -124,7 +124,9 @@ describe('a downloaded episode', () => {
 
 it('fetches the new file of an episode that was replaced while it was queued', async () => {
   const phone = await launchLessons([series]);
-  phone.services.downloads.settingsStore.setState({ isWifiOnly: true });
+  phone.services.downloads.settingsStore.setState({
+    mobileDataPolicy: 'never',
+  });
   await phone.downloadSeries(series);
   await phone.publish(replacedSeries);
 
@@ -244,5 +246,25 @@ it.each(Object.entries(ITEM_DESCRIPTIONS))(
     await playQueue([replaced.track]);
 
     expect(audio.source.uri).toBe(services.downloads.getLocalUri(oldFile.url));
+  },
+);
+
+it.each(['guide recording', 'invocation', 'name'])(
+  'streams the new file of a replaced %s that is not downloaded',
+  async (kind) => {
+    const { handlers, track } = ITEM_DESCRIPTIONS[kind](oldFile.url);
+    const { audio, server, services, playQueue } = await createTestPlayer({
+      handlers,
+    });
+    await services.content.revalidate();
+    Object.assign(
+      server.handlers,
+      ITEM_DESCRIPTIONS[kind]('/media/new.mp3').handlers,
+    );
+    audio.missingUris = [services.api.resolveUrl(oldFile.url)];
+
+    await playQueue([track]);
+
+    expect(audio.source.uri).toBe(services.api.resolveUrl('/media/new.mp3'));
   },
 );

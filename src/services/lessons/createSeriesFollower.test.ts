@@ -73,6 +73,19 @@ it('goes on with later episodes after the user removed the series', async () => 
   expect(phone.getDownloadedIds()).toEqual(toIds(4));
 });
 
+it('removes after a restart a heard episode that it added', async () => {
+  const { adapters } = await followSeries();
+  const { storage, fileSystem } = adapters;
+  const phone = await launchLessons([series], {
+    adapters: { storage, fileSystem },
+    deviceState: { isUnmetered: true },
+  });
+
+  await markFinished(phone, 0);
+
+  expect(phone.getDownloadedIds()).toEqual(toIds(2, 3, 4));
+});
+
 it('downloads a newly published episode', async () => {
   const phone = await followSeries({ followed: createSeries({}, [{}]) });
 
@@ -109,7 +122,7 @@ describe('on mobile data', () => {
       isUnmetered: false,
     });
 
-    services.downloads.automaticStore.setState({ isWifiOnly: false });
+    services.downloads.settingsStore.setState({ mobileDataPolicy: 'always' });
     await flushPromises();
 
     expect(getDownloadedIds()).toHaveLength(3);
