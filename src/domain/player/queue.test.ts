@@ -95,3 +95,17 @@ it('moves a track', () => {
 it('removes a track', () => {
   expect(formatQueue(removeTrack(seriesQueue, a2))).toBe('[a1] a3');
 });
+
+describe('starting the current episode again', () => {
+  it('keeps the order that the user chose', () => {
+    const queue = moveTrack(seriesQueue, a3, 1);
+
+    expect(formatQueue(startQueue(queue, [a1, a2, a3], {}))).toBe('[a1] a3 a2');
+  });
+
+  it('queues its series when nothing follows it', () => {
+    const queue = addNextTrack(EMPTY_QUEUE, b1);
+
+    expect(formatQueue(startQueue(queue, [b1, b2], {}))).toBe('[b1] b2');
+  });
+});

@@ -13,7 +13,7 @@ export interface Queue {
   currentIndex: number;
   /** What the user added with "Lire ensuite". It is kept when another queue starts. */
   addedTracks: Track[];
-  /** The series whose order the queue follows, until the user rearranges it. */
+  /** The series whose order the queue follows, until one of its episodes is moved or removed. */
   seriesId: string | null;
   loop: QueueLoop | null;
 }
@@ -50,6 +50,14 @@ function insertTracks(tracks: Track[], index: number, added: Track[]): Track[] {
   return [...tracks.slice(0, index), ...added, ...tracks.slice(index)];
 }
 
+function createAddedQueue(addedTracks: Track[]): Queue {
+  return { ...EMPTY_QUEUE, tracks: addedTracks, addedTracks };
+}
+
+export function hasNextTrack({ tracks, currentIndex }: Queue): boolean {
+  return currentIndex < tracks.length - 1;
+}
+
 /** Keeps the same track current. */
 export function replaceTracks(queue: Queue, tracks: Track[]): Queue {
   const currentIndex = findTrackIndex(tracks, getCurrentTrack(queue));
@@ -65,7 +73,10 @@ function listAddedTracks(queue: Queue): Track[] {
     .filter((track) => includesTrack(queue.addedTracks, track));
 }
 
-/** Replaces `previous` with `tracks`. What the user added follows the first track, if that is a talk. */
+/**
+ * Replaces `previous` with `tracks`. What the user added follows the first track, if that is a talk.
+ * Resuming the current talk keeps what follows it.
+ */
 export function startQueue(
   previous: Queue,
   tracks: Track[],
@@ -80,6 +91,10 @@ export function startQueue(
       `startIndex must be below ${tracks.length}, received ${startIndex}`,
     );
   }
+  const isResumed =
+    isSpeech(startTrack) && isSameTrack(getCurrentTrack(previous), startTrack);
+  if (isResumed && hasNextTrack(previous)) return previous;
+
   const addedTracks = excludeTracks(listAddedTracks(previous), [startTrack]);
   const seriesId = startTrack.seriesId ?? null;
   const queue = {
@@ -97,7 +112,13 @@ function insertAfterCurrent(queue: Queue, added: Track[]): Queue {
     queue,
     excludeTracks(queue.tracks, added),
   );
-  return replaceTracks(queue, insertTracks(tracks, currentIndex + 1, added));
+  const isSeriesReordered = added.some(
+    ({ seriesId }) => seriesId === queue.seriesId,
+  );
+  return {
+    ...replaceTracks(queue, insertTracks(tracks, currentIndex + 1, added)),
+    seriesId: isSeriesReordered ? null : queue.seriesId,
+  };
 }
 
 export function addNextTrack(queue: Queue, track: Track): Queue {
@@ -107,7 +128,7 @@ export function addNextTrack(queue: Queue, track: Track): Queue {
     track,
     ...excludeTracks(listAddedTracks(queue), [track]),
   ];
-  if (!current) return { ...EMPTY_QUEUE, tracks: addedTracks, addedTracks };
+  if (!current) return createAddedQueue(addedTracks);
   if (!isSpeech(current)) return { ...queue, addedTracks };
   return insertAfterCurrent({ ...queue, addedTracks }, [track]);
 }
@@ -138,7 +159,10 @@ export function advanceQueue(
   const [next] = upcoming;
   if (next) {
     const playable = isSpeech(next) ? upcoming.find(isPlayable) : undefined;
-    const ordered = playable ? insertAfterCurrent(queue, [playable]) : queue;
+    const ordered =
+      playable && playable !== next
+        ? insertAfterCurrent(queue, [playable])
+        : queue;
     return { ...ordered, currentIndex: currentIndex + 1 };
   }
   if (!loop || !hasPlaysLeft(loop.repeatCount, loop.playNumber)) return null;
@@ -151,7 +175,7 @@ export function endQueue(queue: Queue): Queue {
   const addedTracks = listAddedTracks(queue).filter(
     (track) => !isSameTrack(getCurrentTrack(queue), track),
   );
-  return { ...EMPTY_QUEUE, tracks: addedTracks, addedTracks };
+  return createAddedQueue(addedTracks);
 }
 
 /**
@@ -174,7 +198,7 @@ export function refreshTracks(
   ).length;
   return currentIndex < tracks.length
     ? { ...queue, tracks, currentIndex, addedTracks }
-    : { ...EMPTY_QUEUE, tracks: addedTracks, addedTracks };
+    : createAddedQueue(addedTracks);
 }
 
 /** Gives the queue the episodes and order of its series, around the current and the added tracks. */

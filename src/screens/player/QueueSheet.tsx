@@ -9,6 +9,7 @@ import {
   Sheet,
   type SheetVisibilityProps,
 } from '../../components/ui';
+import { hasNextTrack } from '../../domain/player/queue';
 import {
   getTrackKey,
   getVersePosition,
@@ -44,14 +45,15 @@ export function QueueSheet({
   ...sheetProps
 }: QueueSheetProps): ReactElement {
   const { player } = useServices();
-  const { tracks, currentIndex } = useQueue();
+  const queue = useQueue();
+  const { tracks, currentIndex } = queue;
   const [isEditRequested, setIsEditRequested] = useState(false);
   const { height, fontScale } = useWindowDimensions();
   const listHeight = Math.min(
     height * 0.6,
     (tracks.length + 0.5) * ROW_HEIGHT * fontScale,
   );
-  const canEdit = isEditable && currentIndex < tracks.length - 1;
+  const canEdit = isEditable && hasNextTrack(queue);
   const isEditing = isEditRequested && canEdit;
   const firstIndex = isEditing ? currentIndex + 1 : 0;
 

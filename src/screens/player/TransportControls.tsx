@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlayPauseButton } from '../../components/player/PlayPauseButton';
 import { IconButton } from '../../components/ui';
+import { hasNextTrack } from '../../domain/player/queue';
 import { useQueue } from '../../hooks/usePlayer';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
@@ -19,7 +20,7 @@ const BUTTON_PROPS = {
 
 export function TransportControls(): ReactElement {
   const { player } = useServices();
-  const { tracks, currentIndex } = useQueue();
+  const queue = useQueue();
   return (
     <View style={styles.row}>
       <IconButton
@@ -49,7 +50,7 @@ export function TransportControls(): ReactElement {
         icon="skip-next"
         iconSize={32}
         label={t('player.next')}
-        isDisabled={currentIndex >= tracks.length - 1}
+        isDisabled={!hasNextTrack(queue)}
         onPress={player.next}
       />
     </View>

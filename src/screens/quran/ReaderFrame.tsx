@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Screen, ScreenHeader, Sheet } from '../../components/ui';
+import { endQueue } from '../../domain/player/queue';
 import { getVerseCount } from '../../domain/quran/divisions';
 import type { VersePosition } from '../../domain/quran/verseId';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
@@ -77,7 +78,9 @@ export function ReaderFrame({
 
   function stopLearning(): void {
     setPassage(null);
-    if (range) player.dismiss();
+    if (!range) return;
+    player.pause();
+    player.updateQueue(endQueue);
   }
 
   return (

@@ -1,12 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AppText, Icon, Touchable, type IconName } from '../../components/ui';
-import type { Track } from '../../domain/player/track';
-import { useIsPlayable, useTrackStatus } from '../../hooks/usePlayer';
-import { useServices } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
-import { t } from '../../i18n';
-import type { Surah, Verse } from '../../services/queries/quranQueries';
 import { colors, spacing } from '../../theme';
 
 interface VerseActionProps {
@@ -14,6 +8,7 @@ interface VerseActionProps {
   label: string;
   /** Makes the action a checkbox. */
   isChecked?: boolean;
+  isLoading?: boolean;
   onPress: () => void;
 }
 
@@ -21,6 +16,7 @@ export function VerseAction({
   icon,
   label,
   isChecked,
+  isLoading,
   onPress,
 }: VerseActionProps): ReactElement {
   return (
@@ -28,10 +24,15 @@ export function VerseAction({
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-label={label}
       aria-checked={isChecked}
+      aria-busy={isLoading}
       onPress={onPress}
       style={styles.action}
     >
-      <Icon name={icon} color={isChecked ? colors.gold : colors.onDark} />
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors.onDark} />
+      ) : (
+        <Icon name={icon} color={isChecked ? colors.gold : colors.onDark} />
+      )}
       <AppText
         variant="caption"
         weight="medium"
@@ -42,50 +43,6 @@ export function VerseAction({
         {label}
       </AppText>
     </Touchable>
-  );
-}
-
-interface ListenActionProps {
-  surah: Surah;
-  verse: Verse;
-  track: Track;
-  onPlay: () => void;
-}
-
-export function ListenAction({
-  surah,
-  verse,
-  track,
-  onPlay,
-}: ListenActionProps): ReactElement {
-  const { player, recitation } = useServices();
-  const showToast = useToast();
-  const { isPlaying } = useTrackStatus(track);
-  const isPlayable = useIsPlayable(track);
-  if (isPlaying) {
-    return (
-      <VerseAction
-        icon="pause"
-        label={t('quran.actions.pause')}
-        onPress={player.pause}
-      />
-    );
-  }
-  return isPlayable ? (
-    <VerseAction
-      icon="play"
-      label={t('quran.actions.listen')}
-      onPress={() => {
-        recitation.playFromVerse(surah, verse.number);
-        onPlay();
-      }}
-    />
-  ) : (
-    <VerseAction
-      icon="cloud-off-outline"
-      label={t('quran.actions.online')}
-      onPress={() => showToast(t('player.problems.unavailable'))}
-    />
   );
 }
 

@@ -15,8 +15,9 @@ import { t } from '../../i18n';
 import type { Surah, Verse } from '../../services/queries/quranQueries';
 import { createVerseTrack } from '../../services/tracks/verseTracks';
 import { colors, radii, spacing } from '../../theme';
+import { ListenAction } from './ListenAction';
 import { useVerseFonts } from './useVerseFonts';
-import { ListenAction, VerseAction } from './VerseAction';
+import { VerseAction } from './VerseAction';
 
 /** The share of the window that a long translation may take before it scrolls. */
 const MAX_TEXT_HEIGHT_RATIO = 0.26;

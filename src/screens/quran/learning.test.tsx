@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
+import { createTrack } from '../../../dev/testing/factories/lessons';
 import {
   fillFields,
   pressButton,
   pressControl,
 } from '../../../dev/testing/formActions';
 import { renderReader } from '../../../dev/testing/renderReader';
+import { addNextTrack } from '../../domain/player/queue';
 
 async function openForm(firstVerse = '2', lastVerse = '3') {
   const app = await renderReader({ screen: 'Surah', params: { surah: '1' } });
@@ -87,4 +89,20 @@ it('stops the repetition when learning ends', async () => {
   await pressButton('Quitter l’apprentissage');
 
   expect(getRecitedId(app)).toBeUndefined();
+});
+
+it('leaves paused what "Lire ensuite" added when learning ends', async () => {
+  const { player } = (await openForm()).services;
+  const track = createTrack('episode');
+  await startLearning();
+  await act(async () =>
+    player.updateQueue((queue) => addNextTrack(queue, track)),
+  );
+
+  await pressButton('Quitter l’apprentissage');
+
+  expect(player.playbackStore.getState()).toMatchObject({
+    track,
+    status: 'paused',
+  });
 });

@@ -10,6 +10,7 @@ import {
 } from '../../domain/player/playbackStatus';
 import {
   isResumable,
+  isSameTrack,
   type Medium,
   type Track,
 } from '../../domain/player/track';
@@ -126,7 +127,7 @@ export function createPlayback(
     const latest = await catalog.fetchTrack(track);
     const { track: current, status } = store.getState();
     const isSuperseded =
-      current?.id !== track.id ||
+      !isSameTrack(current, track) ||
       status !== 'buffering' ||
       controller.getLoadedUri() !== null;
     // The catalog's listeners remove a withdrawn track.

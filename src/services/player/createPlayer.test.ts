@@ -77,19 +77,46 @@ describe('queue', () => {
     expect(audio.loadedSources).toHaveLength(1);
   });
 
-  it('goes on offline with the next episode that is downloaded', async () => {
+  describe('offline, before an episode that is not downloaded', () => {
     const third = createTrack('third');
-    const { device, download, player, playQueue, finishTrack, getState } =
-      await createTestPlayer();
-    await download(first);
-    await download(third);
-    device.setState({ isOnline: false });
-    await playQueue([first, second, third]);
 
-    await finishTrack();
+    async function startOfflineQueue() {
+      const phone = await createTestPlayer();
+      await phone.download(first);
+      await phone.download(third);
+      phone.device.setState({ isOnline: false });
+      await phone.playQueue([first, second, third]);
+      return phone;
+    }
 
-    expect(getState()).toMatchObject({ track: third, status: 'playing' });
-    expect(player.queueStore.getState().tracks).toEqual([first, third, second]);
+    it('goes on with the next downloaded one', async () => {
+      const { finishTrack, getState } = await startOfflineQueue();
+
+      await finishTrack();
+
+      expect(getState()).toMatchObject({ track: third, status: 'playing' });
+    });
+
+    it('plays the next downloaded one on the next command', async () => {
+      const { audio, getState } = await startOfflineQueue();
+
+      audio.emitRemoteCommand({ type: 'next' });
+      await flushPromises();
+
+      expect(getState()).toMatchObject({ track: third, status: 'playing' });
+    });
+
+    it('keeps the skipped episode for later', async () => {
+      const { finishTrack, player } = await startOfflineQueue();
+
+      await finishTrack();
+
+      expect(player.queueStore.getState().tracks).toEqual([
+        first,
+        third,
+        second,
+      ]);
+    });
   });
 
   it('frees the system player when it is closed', async () => {

@@ -7,6 +7,7 @@ import {
   EMPTY_QUEUE,
   endQueue,
   getCurrentTrack,
+  hasNextTrack,
   hasPlaysLeft,
   startQueue,
   type Queue,
@@ -161,7 +162,12 @@ export function createPlayer(
   }
 
   function next(): void {
-    playIndex(queueStore.getState().currentIndex + 1);
+    const queue = queueStore.getState();
+    const advanced =
+      hasNextTrack(queue) && advanceQueue(queue, audio.isPlayable);
+    if (!advanced) return;
+    selectQueue(advanced);
+    play();
   }
 
   function previous(): void {
@@ -179,9 +185,20 @@ export function createPlayer(
   }
 
   function handleRemoteCommand(command: RemoteCommand): void {
-    if (command.type === 'seekTo') audio.seekTo(command.positionSec);
-    else if (command.type === 'seekBy') seekBy(command.offsetSec);
-    else ({ play, pause: audio.pause, next, previous })[command.type]();
+    switch (command.type) {
+      case 'play':
+        return play();
+      case 'pause':
+        return audio.pause();
+      case 'next':
+        return next();
+      case 'previous':
+        return previous();
+      case 'seekTo':
+        return audio.seekTo(command.positionSec);
+      case 'seekBy':
+        return seekBy(command.offsetSec);
+    }
   }
 
   audio.store.subscribe(({ status }, previousState) => {

@@ -1,5 +1,6 @@
 import {
   getCurrentTrack,
+  hasNextTrack,
   replaceTracks,
   type Queue,
   type RepeatCount,
@@ -36,8 +37,7 @@ function getVerseNumber(track: Track): number {
 
 /** The number of the surah whose last verse is being recited, outside a range. */
 function findEndingSurah(queue: Queue): number | undefined {
-  const isLast = queue.currentIndex === queue.tracks.length - 1;
-  return isLast && !queue.loop
+  return !hasNextTrack(queue) && !queue.loop
     ? getVersePosition(getCurrentTrack(queue))?.surah
     : undefined;
 }

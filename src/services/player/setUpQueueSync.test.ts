@@ -8,7 +8,7 @@ import {
 } from '../../../dev/testing/launchLessons';
 import { flushPromises } from '../../../dev/testing/launchServices';
 import { createReleasedPhone } from '../../../dev/testing/releasedPhone';
-import { moveTrack } from '../../domain/player/queue';
+import { addNextTrack, moveTrack } from '../../domain/player/queue';
 import { createLetterTrack } from '../tracks/arabicTracks';
 
 const series = createSeries();
@@ -113,6 +113,30 @@ describe('the queue', () => {
   it('keeps the order that the user chose', async () => {
     const { player, publish, getQueueIds } = await startSeries();
     player.updateQueue((queue) => moveTrack(queue, queue.tracks[2], 1));
+
+    await publish({ ...series, title: 'Autre titre' });
+
+    expect(getQueueIds()).toEqual([first.id, third.id, second.id]);
+  });
+
+  it('keeps next an episode that was skipped offline', async () => {
+    const phone = await launchLessons([series]);
+    await phone.downloadSeries(withEpisodes(first, third));
+    phone.device.setState({ isOnline: false });
+    await phone.playSeries(series);
+    await phone.finishTrack();
+
+    phone.device.setState({ isOnline: true });
+    await phone.publish({ ...series, title: 'Autre titre' });
+
+    expect(phone.getQueueIds()).toEqual([first.id, third.id, second.id]);
+  });
+
+  it('does not repeat a later episode that "Lire ensuite" brought forward', async () => {
+    const { player, publish, finishTrack, getQueueIds } = await startSeries();
+    player.updateQueue((queue) => addNextTrack(queue, queue.tracks[2]));
+    await finishTrack();
+    await finishTrack();
 
     await publish({ ...series, title: 'Autre titre' });
 
