@@ -59,15 +59,13 @@ test('back office: many files', async ({ openBackOffice }) => {
   };
   const page = await openBackOffice();
   await publishSeries(page, 'Le pèlerinage');
-  await page
-    .getByLabel('Fichiers des épisodes')
-    .setInputFiles(
-      Object.entries(files).map(([name, buffer]) => ({
-        name,
-        buffer,
-        mimeType: 'audio/ogg',
-      })),
-    );
+  await page.getByLabel('Fichiers des épisodes').setInputFiles(
+    Object.entries(files).map(([name, buffer]) => ({
+      name,
+      buffer,
+      mimeType: 'audio/ogg',
+    })),
+  );
   await expect(page.getByText(/Conversion · \d/)).toBeVisible({
     timeout: CONVERSION_TIMEOUT_MS,
   });
