@@ -46,10 +46,10 @@ body,
  */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  content-visibility: hidden;
+  visibility: hidden;
 }
 
 /* A phone detaches an inactive tab. React Navigation only lowers it, and it would still be painted. */
 [style*='z-index: -1'] > [aria-hidden='true'] {
-  content-visibility: hidden;
+  visibility: hidden;
 }
