@@ -118,7 +118,9 @@ describe.skipIf(shouldSkipConversion)('an upload', () => {
 });
 
 describe.skipIf(shouldSkipConversion)('a conversion', () => {
-  const REPORT_HALF_THEN_WAIT = 'echo out_time_us=1080000; exec sleep 60';
+  // The loudness measurements come before the encoding, and report no progress.
+  const REPORT_HALF_THEN_WAIT =
+    'case "$*" in *ebur128*) exit 0;; esac; echo out_time_us=1080000; exec sleep 60';
 
   async function convertUpload(upload) {
     await server.runJobs();
