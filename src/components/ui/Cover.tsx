@@ -37,7 +37,7 @@ export function Cover({
       align="center"
       numberOfLines={1}
       allowFontScaling={false}
-      style={{ maxWidth: starSize }}
+      style={{ maxWidth: height }}
     >
       {arabicWord}
     </ArabicText>

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { Fragment, memo, useState, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import {
   AppText,
@@ -49,7 +49,7 @@ export const FlipCard = memo(function FlipCard({
   }
 
   const front = (
-    <>
+    <Fragment key="front">
       <PatternBackground gradient={heroGradients.day} />
       <ArabicText size={56} color="goldOnDark" align="center">
         {word.textAr}
@@ -62,11 +62,11 @@ export const FlipCard = memo(function FlipCard({
       >
         {t('arabic.review.flipHint')}
       </AppText>
-    </>
+    </Fragment>
   );
 
   const back = (
-    <>
+    <Fragment key="back">
       <ArabicText size={36} color="primary" align="center">
         {word.textAr}
       </ArabicText>
@@ -76,7 +76,7 @@ export const FlipCard = memo(function FlipCard({
       <AppText variant="largeTitle" align="center" maxFontSizeMultiplier={1.3}>
         {word.meaningFr}
       </AppText>
-    </>
+    </Fragment>
   );
 
   return (
