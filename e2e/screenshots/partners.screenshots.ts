@@ -73,7 +73,9 @@ test('A request, from the form to the back office', async ({
   await phone.pressButton('Bonjour');
   await captureScreen(page, 'partners/request-rejected');
   await phone.pressButton('Modifier la demande');
-  await expect(page.getByText(/^Votre demande n’a pas été envoyée/)).toBeHidden();
+  await expect(
+    page.getByText(/^Votre demande n’a pas été envoyée/),
+  ).toBeHidden();
   await captureScreen(page, 'partners/form-rejected');
 
   await phone.pressButton('Retirer la pièce jointe');
