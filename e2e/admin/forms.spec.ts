@@ -7,6 +7,7 @@ import {
 } from '../support/backOffice';
 import { createStaffApi } from '../support/createStaffApi';
 import { saveForm } from '../support/lessonForms';
+import { generateEmail } from '../support/members';
 
 async function fillNewsForm(page, title) {
   await page.getByRole('link', { name: 'Nouvelle actualité' }).click();
@@ -153,5 +154,36 @@ test('a double click on a delete button leaves its confirmation open', async ({
   await expect(page.getByRole('dialog').locator('..')).toHaveCSS(
     'opacity',
     '1',
+  );
+});
+
+test('a deactivation with an expired session goes through after the password', async ({
+  openBackOffice,
+  backend,
+}) => {
+  const email = generateEmail();
+  const api = await createStaffApi(backend.apiUrl);
+  await api.post('/staff/users', {
+    data: {
+      email,
+      displayName: 'Savant',
+      role: 'scholar',
+      scholarTitle: 'Imam',
+    },
+  });
+  const page = await openBackOffice();
+  await openMenuItem(page, 'Équipe');
+  await page.getByText(email).click();
+  await page.getByLabel('Compte actif').uncheck();
+  await expireSession(page);
+
+  await saveForm(page);
+  await page
+    .getByRole('textbox', { name: 'Mot de passe' })
+    .fill(testLogins.editor.password);
+  await page.getByRole('button', { name: 'Se connecter' }).click();
+
+  await expect(page.getByRole('row', { name: email })).toContainText(
+    'Désactivé',
   );
 });
