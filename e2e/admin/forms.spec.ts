@@ -45,7 +45,7 @@ test('a save with an expired session keeps the text when the password is not giv
   await expireSession(page);
 
   await saveForm(page);
-  await page.getByRole('button', { name: 'Fermer' }).click();
+  await page.getByRole('button', { name: 'Fermer', exact: true }).click();
 
   await expect(page.getByText('Veuillez vous reconnecter.')).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Titre' })).toHaveValue(

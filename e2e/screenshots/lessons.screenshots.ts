@@ -11,7 +11,7 @@ async function openSeries(phone: Phone, title: string): Promise<void> {
 
 function closeSheet(page: Page): Promise<void> {
   return page
-    .getByRole('button', { name: 'Fermer' })
+    .getByRole('button', { name: 'Fermer', exact: true })
     .click({ position: { x: 20, y: 20 } });
 }
 
